@@ -1,0 +1,57 @@
+import expo from 'eslint-config-expo/flat.js'
+import { defineConfig, globalIgnores } from 'eslint/config'
+import typescript from 'typescript-eslint'
+
+const workspace = (name) => [`@tendfold/${name}`, `@tendfold/${name}/**`, `../**/${name}/src/**`]
+const unshipped = [...workspace('dev'), ...workspace('test'), '../**/dev/**', '../**/test/**']
+const platforms = ['node:*', 'react', 'react-native', 'react-native-*', 'expo', 'expo-*']
+const notInApp = [...unshipped, ...workspace('backend'), 'node:*']
+const deviceModules = ['expo-*', '!expo-image', '!expo-font', '!expo-status-bar', 'axios']
+const coreInternals = ['@tendfold/core/cache', '@tendfold/core/sync']
+
+const forbidImports = (files, group) => ({
+  files,
+  ignores: ['**/__tests__/**'],
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message: 'See docs/architecture.md.' }] }] },
+})
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', '**/.data', '**/test-results', '**/playwright-report']),
+  expo,
+  {
+    // TypeScript resolves imports; these rules would only parse every dependency again.
+    rules: Object.fromEntries(
+      [
+        'no-unresolved',
+        'namespace',
+        'named',
+        'default',
+        'export',
+        'no-named-as-default',
+        'no-named-as-default-member',
+      ].map((rule) => [`import/${rule}`, 'off'])
+    ),
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      ...Object.assign({}, ...typescript.configs.recommended.map((config) => config.rules)),
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['**/__tests__/**', 'test/**'],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  // Users' text must never reach a log.
+  { files: ['packages/**', 'mobile/src/**'], rules: { 'no-console': 'error' } },
+  forbidImports(['backend/**'], [...unshipped, ...workspace('mobile'), ...workspace('core')]),
+  forbidImports(['packages/api/**'], [...notInApp, ...platforms, ...workspace('mobile'), ...workspace('core')]),
+  forbidImports(['packages/core/**'], [...notInApp, ...platforms, ...workspace('mobile')]),
+  forbidImports(['mobile/index.ts', 'mobile/src/**'], [...notInApp, ...deviceModules, ...coreInternals]),
+  forbidImports(['mobile/src/device/**'], notInApp)
+)

@@ -1,0 +1,112 @@
+import type { DeviceCalendar, Notifier } from '@tendfold/core/device'
+import type { VaultServices } from '@tendfold/core/vault'
+import type { ComponentType } from 'react'
+
+/** A plain file that a picker left in a temporary place. Call `discard` when done with it. */
+export interface PickedFile {
+  uri: string
+  name: string
+  mimeType: string
+  /** Known without reading it, so that a file over the limit is refused at once. */
+  sizeBytes: number
+  read(): Promise<Uint8Array>
+  discard(): Promise<void>
+}
+
+/** An empty list means that the user cancelled. */
+export type PickResult = PickedFile[] | 'denied'
+
+export interface Pickers {
+  camera(): Promise<PickResult>
+  photoLibrary(): Promise<PickResult>
+  files(): Promise<PickedFile[]>
+  /** A photo taken just before Android closed the app behind the camera. */
+  interruptedPhotos(): Promise<PickedFile[]>
+}
+
+export interface Jpeg {
+  bytes: Uint8Array
+  width: number
+  height: number
+}
+
+export interface JpegOptions {
+  /** The longer side, in pixels. A smaller picture is not enlarged. */
+  maxSide: number
+  /** From 0 to 1. */
+  quality: number
+  /** Clockwise, after the picture is set upright. */
+  quarterTurns?: number
+}
+
+export interface Images {
+  /** Encodes a picture anew: upright, and with none of its tags. Rejects what is not a picture. */
+  toJpeg(uri: string, options: JpegOptions): Promise<Jpeg>
+}
+
+export interface PlainFile {
+  name: string
+  mimeType: string
+  bytes: Uint8Array
+}
+
+/** Hands things to other apps. Temporary files are deleted after use, and swept at launch. */
+export interface Outside {
+  viewFile(file: PlainFile): Promise<void>
+  /** A `tel:`, `sms:`, `mailto:`, `http:` or `https:` address. Rejects if no app takes it. */
+  openUrl(url: string): Promise<void>
+  openMaps(place: string): Promise<void>
+  /** This app's page in the system's settings. */
+  openSettings(): Promise<void>
+}
+
+export interface Clipboard {
+  write(text: string): Promise<void>
+  clear(): Promise<void>
+}
+
+/** `inactive` is iOS's state under a system prompt or in the app switcher. */
+export type AppActivity = 'active' | 'inactive' | 'background'
+
+export interface Lifecycle {
+  current(): AppActivity
+  /** Returns how to stop listening. */
+  onChange(listener: (activity: AppActivity) => void): () => void
+  /** Runs now and then while the app is closed, or never. Call it as the bundle loads: no screen may ever mount. */
+  runInBackground(task: () => Promise<void>): void
+  /** The first screen is drawn, so the splash can go. */
+  ready(): void
+}
+
+export interface Region {
+  /** BCP 47. */
+  locale: string
+  uses24HourClock: boolean
+  /** 0 is Sunday. */
+  firstWeekday: number
+}
+
+/** The bare control: its label, error and "clear" button belong to the form. */
+export interface DateInputProps {
+  mode: 'date' | 'time'
+  /** `YYYY-MM-DD` or `HH:mm`, in no time zone. Empty when not set. */
+  value: string
+  /** The value as the app words it, or a prompt when it is empty. */
+  displayText: string
+  accessibilityLabel: string
+  invalid: boolean
+  onChange(value: string): void
+}
+
+/** Everything that touches the device. Each entry point hands in its own. */
+export interface Services extends VaultServices {
+  notifier: Notifier
+  deviceCalendar: DeviceCalendar
+  pickers: Pickers
+  images: Images
+  outside: Outside
+  clipboard: Clipboard
+  lifecycle: Lifecycle
+  region(): Region
+  DateInput: ComponentType<DateInputProps>
+}

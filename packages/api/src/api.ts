@@ -1,0 +1,51 @@
+import type { Batch, BatchResult, Page, PageQuery } from './schemas/records'
+import type { NewProfile, SectionList } from './schemas/sections'
+import type { AccessUpdate } from './schemas/shares'
+
+export interface BlobAddress {
+  id: string
+  sectionId: string
+  /** The record that the blob belongs to, and is deleted with. */
+  recordId: string
+}
+
+export interface BlobRequest {
+  url: string
+  headers: Record<string, string>
+  /** Called with a fraction from 0 to 1. */
+  onProgress(fraction: number): void
+}
+
+/** Moves stored blobs over HTTP without passing them through JavaScript. Both calls reject if no answer comes. */
+export interface BlobTransport {
+  /** Sends the stored blob as the body of a PUT, and resolves with any answer. */
+  upload(id: string, request: BlobRequest): Promise<{ status: number; body: string }>
+  /** Stores the body of a successful GET, whole or not at all, and resolves with its size. Rejects other statuses. */
+  download(id: string, request: BlobRequest): Promise<number>
+}
+
+/** The server, as one account sees it. Calls sign in by themselves, and reject with `ApiError`. */
+export interface Api {
+  /** `POST /accounts`. Harmless to repeat. Until it has run, other calls get `unknown_account`. */
+  register(): Promise<void>
+  /** `GET /sections` */
+  listSections(): Promise<SectionList>
+  /** `PUT /profiles/{id}`. Does nothing to a deleted profile. */
+  putProfile(profileId: string, profile: NewProfile): Promise<void>
+  /** `DELETE /profiles/{id}` */
+  deleteProfile(profileId: string): Promise<void>
+  /** `PUT /sections/{id}/access` */
+  putAccess(sectionId: string, update: AccessUpdate): Promise<void>
+  /** `GET /sections/{id}/records` */
+  readRecords(sectionId: string, query: PageQuery): Promise<Page>
+  /** `POST /sections/{id}/records`. One transaction: a write that the role does not allow refuses them all. */
+  writeRecords(sectionId: string, batch: Batch): Promise<BatchResult>
+  /** `GET /sections/{id}/attachments` */
+  listBlobs(sectionId: string): Promise<string[]>
+  /** `PUT /attachments/{id}`. Its record must be there. A blob never changes: a second upload does nothing. */
+  uploadBlob(blob: BlobAddress, onProgress: BlobRequest['onProgress']): Promise<void>
+  /** `GET /attachments/{id}`. Resolves with the stored size. */
+  downloadBlob(blob: BlobAddress, onProgress: BlobRequest['onProgress']): Promise<number>
+}
+
+export type Connect = (loginToken: string, transport: BlobTransport) => Api

@@ -1,0 +1,19 @@
+/** One record's content, before encryption. */
+export const MAX_RECORD_BYTES = 64 * 1024
+/** One attached file, before encryption. */
+export const MAX_FILE_BYTES = 25 * 1024 * 1024
+
+export const NONCE_BYTES = 12
+export const TAG_BYTES = 16
+/** A stored blob is a format byte, the nonce, the ciphertext and the tag. */
+export const BLOB_OVERHEAD_BYTES = 1 + NONCE_BYTES + TAG_BYTES
+export const MAX_BLOB_BYTES = MAX_FILE_BYTES + BLOB_OVERHEAD_BYTES
+
+export const MAX_BATCH_WRITES = 500
+/** A batch or a page is closed once its ciphertext passes this many characters. */
+export const MAX_BATCH_CHARS = 1024 * 1024
+export const MAX_PAGE_RECORDS = 1000
+/** How many earlier write ids a version remembers. */
+export const MAX_BASES = 32
+
+export const INVITATION_DAYS = 7

@@ -1,0 +1,75 @@
+import { z } from 'zod'
+import { MAX_BASES, MAX_BATCH_WRITES } from '../limits'
+import { idSchema, instantSchema, sealedSchema } from './common'
+
+const versionFields = {
+  id: idSchema,
+  /** Fixed by a record's first write. */
+  parentId: idSchema.nullable(),
+  writeId: idSchema,
+  /** The writes that this one builds on, newest first. */
+  bases: z.array(idSchema).max(MAX_BASES),
+  updatedAt: instantSchema,
+}
+
+/** A `conflict` holds a losing version of its parent, so it decrypts with the parent's id. */
+export const liveRecordSchema = z.object({
+  ...versionFields,
+  kind: z.enum(['item', 'conflict']),
+  keyId: idSchema,
+  sealed: sealedSchema,
+})
+export const tombstoneSchema = z.object({ ...versionFields, kind: z.literal('deleted') })
+
+/** One version of a record, as it is written and as it is read. */
+export const recordSchema = z.discriminatedUnion('kind', [liveRecordSchema, tombstoneSchema])
+export type LiveRecord = z.infer<typeof liveRecordSchema>
+export type Tombstone = z.infer<typeof tombstoneSchema>
+export type WireRecord = z.infer<typeof recordSchema>
+
+/**
+ * A place in a section's history: the id of a write, and a random mark that the server gave it. The mark keeps a
+ * write that was replayed onto a restored server from passing for its old place.
+ */
+export const cursorSchema = z.string().min(1).max(80)
+
+export const batchSchema = z.object({
+  /** The newest key that the sender holds. Any other than the section's gets `stale_key`. */
+  keyId: idSchema,
+  /** The newest cursor that the sender was given. One that the server does not know gets `unknown_cursor`. */
+  witness: cursorSchema.nullable(),
+  writes: z.array(recordSchema).min(1).max(MAX_BATCH_WRITES, `A batch can hold at most ${MAX_BATCH_WRITES} writes`),
+})
+export type Batch = z.infer<typeof batchSchema>
+
+export const writeResultSchema = z.discriminatedUnion('outcome', [
+  /** The write is the record's current version. */
+  z.object({ outcome: z.literal('current') }),
+  /** The write was taken, now or earlier, but another version is current. */
+  z.object({ outcome: z.literal('superseded'), current: recordSchema }),
+  /** The write was not taken, because the record or its parent is deleted. */
+  z.object({ outcome: z.literal('gone') }),
+])
+export type WriteResult = z.infer<typeof writeResultSchema>
+
+export const batchResultSchema = z.object({
+  /** One for each write, in order. */
+  results: z.array(writeResultSchema),
+  /** The section's newest cursor after the batch. */
+  cursor: cursorSchema.nullable(),
+  /** True if nothing but the batch's own writes lies between `witness` and `cursor`, so there is nothing to read. */
+  contiguous: z.boolean(),
+})
+export type BatchResult = z.infer<typeof batchResultSchema>
+
+export const pageQuerySchema = z.object({ since: cursorSchema.optional(), witness: cursorSchema.optional() })
+export type PageQuery = z.infer<typeof pageQuerySchema>
+
+/** The current version of each record that changed after `since`, oldest change first. */
+export const pageSchema = z.object({
+  records: z.array(recordSchema),
+  /** Where the next read starts. On the last page it is the section's newest cursor. */
+  cursor: cursorSchema.nullable(),
+  more: z.boolean(),
+})
+export type Page = z.infer<typeof pageSchema>

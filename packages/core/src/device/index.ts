@@ -1,0 +1,3 @@
+export type * from './deviceCalendar'
+export type * from './notifier'
+export type * from './storage'

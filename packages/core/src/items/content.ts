@@ -1,0 +1,76 @@
+import type { Entry, Item, ItemType, UnreadableItem } from './item'
+
+/** A section's decrypted records. It never changes: an edit makes a new object, so it can key a WeakMap. */
+export interface SectionContent {
+  /** False while records are still being decrypted. */
+  loaded: boolean
+  entries: ReadonlyMap<string, Entry>
+}
+
+export const UNLOADED_CONTENT: SectionContent = { loaded: false, entries: new Map() }
+
+/** Remembers a function's result for as long as its argument lives. */
+export function memoize<Key extends object, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const results = new WeakMap<Key, Value>()
+  return (key) => {
+    if (!results.has(key)) results.set(key, compute(key))
+    return results.get(key) as Value
+  }
+}
+
+function groupEntries(keyOf: (entry: Entry) => string | null): (content: SectionContent) => Map<string, Entry[]> {
+  return memoize((content) => {
+    const groups = new Map<string, Entry[]>()
+    for (const entry of content.entries.values()) {
+      const key = keyOf(entry)
+      if (key === null) continue
+      const group = groups.get(key)
+      if (group) group.push(entry)
+      else groups.set(key, [entry])
+    }
+    return groups
+  })
+}
+
+const byType = groupEntries((entry) => (entry.isConflictCopy ? null : entry.type))
+const byParent = groupEntries((entry) => entry.parentId)
+const NONE: readonly Entry[] = []
+
+export function itemsOfType<Type extends ItemType>(content: SectionContent, type: Type): readonly Item<Type>[] {
+  return (byType(content).get(type) ?? NONE) as readonly Item<Type>[]
+}
+
+export function unreadableItems(content: SectionContent): readonly UnreadableItem[] {
+  return (byType(content).get('unreadable') ?? NONE) as readonly UnreadableItem[]
+}
+
+export function findItem<Type extends ItemType>(
+  content: SectionContent,
+  type: Type,
+  id: string
+): Item<Type> | undefined {
+  const entry = content.entries.get(id)
+  return entry?.type === type && !entry.isConflictCopy ? (entry as Item<Type>) : undefined
+}
+
+export function childrenOf<Type extends ItemType>(content: SectionContent, parentId: string, type: Type): Item<Type>[] {
+  const children = byParent(content).get(parentId) ?? NONE
+  return children.filter((child) => child.type === type && !child.isConflictCopy) as Item<Type>[]
+}
+
+/** The versions of an item that lost to another, and that nobody has dismissed. */
+export function conflictCopiesOf<Type extends ItemType>(content: SectionContent, item: Item<Type>): Item<Type>[] {
+  const children = byParent(content).get(item.id) ?? NONE
+  return children.filter((child) => child.type === item.type && child.isConflictCopy) as Item<Type>[]
+}
+
+/** What is attached to an item, or to one occurrence of it, oldest first. */
+export function attachmentsOf(
+  content: SectionContent,
+  parentId: string,
+  occurrenceDate?: string
+): Item<'attachment'>[] {
+  return childrenOf(content, parentId, 'attachment')
+    .filter(({ data }) => !data.removed && data.occurrenceDate === occurrenceDate)
+    .sort((first, second) => first.data.addedAt - second.data.addedAt)
+}

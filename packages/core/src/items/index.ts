@@ -1,0 +1,3 @@
+export * from './content'
+export * from './item'
+export * from './structure'

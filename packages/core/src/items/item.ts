@@ -1,0 +1,40 @@
+import type { z } from 'zod'
+import { calendarSchemas } from '../calendar/records'
+import { kindSchemas } from './kinds'
+import { structureSchemas } from './structure'
+
+/** What each type of record may hold once decrypted. Every schema keeps the fields that it does not know. */
+export const dataSchemas = { ...structureSchemas, ...kindSchemas, ...calendarSchemas }
+
+export type ItemType = keyof typeof dataSchemas
+export type ItemData<Type extends ItemType> = z.infer<(typeof dataSchemas)[Type]>
+
+export interface ItemMeta {
+  id: string
+  sectionId: string
+  parentId: string | null
+  /** Names this version. */
+  writeId: string
+  /** Saved on this phone, and not yet on the server. */
+  pending: boolean
+  /** A losing version of its parent. */
+  isConflictCopy: boolean
+}
+
+export interface Author {
+  accountId: string
+  /** Empty if they have not given one. */
+  name: string
+}
+
+/** A decrypted record. It never changes: an edit makes a new object, so it can key a WeakMap. */
+export type Item<Type extends ItemType = ItemType> = {
+  [Each in Type]: ItemMeta & { type: Each; data: ItemData<Each>; editedBy: Author; editedAt: number }
+}[Type]
+
+/** A record that failed to decrypt or parse, or whose type this version does not know. */
+export interface UnreadableItem extends ItemMeta {
+  type: 'unreadable'
+}
+
+export type Entry = Item | UnreadableItem

@@ -1,0 +1,29 @@
+export type VaultErrorCode =
+  /** The user's role does not allow it. */
+  | 'viewOnly'
+  /** The item, its parent or its section is no longer there. */
+  | 'gone'
+  | 'recordTooLarge'
+  | 'fileTooLarge'
+  | 'tooManyAttachments'
+  | 'notAPdf'
+  /** The file has not reached this phone yet. */
+  | 'fileNotHere'
+  /** The phone could not store it, as when it is full. Nothing was changed. */
+  | 'storageFailed'
+  /** A newer version of the app wrote it. Nothing was changed. */
+  | 'newerFormat'
+  | 'mistypedCode'
+  /** A well-formed recovery code that does not open the data on this phone. */
+  | 'wrongCode'
+
+/** A refusal that the user can be told about. Its message never holds their text. */
+export class VaultError extends Error {
+  readonly code: VaultErrorCode
+
+  constructor(code: VaultErrorCode, options?: ErrorOptions) {
+    super(code, options)
+    this.name = 'VaultError'
+    this.code = code
+  }
+}

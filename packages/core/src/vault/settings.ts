@@ -1,0 +1,17 @@
+import { z } from 'zod'
+
+/** What one person chose on one phone. Stored encrypted, and never synced. */
+export const settingsSchema = z.looseObject({
+  ownName: z.string().default(''),
+  namesInReminders: z.boolean().default(false),
+  defaultReminderMin: z.int().default(60),
+  /** This person's own offsets by appointment id, in place of the appointment's. An empty list mutes it. */
+  ownReminders: z.record(z.string(), z.array(z.int())).default({}),
+  /** The device calendar to copy to. */
+  calendarId: z.string().nullable().default(null),
+  /** Whether to copy, by profile id. */
+  copyRelatives: z.record(z.string(), z.boolean()).default({}),
+  /** Overrides `copyRelatives`, by appointment id. */
+  copyAppointments: z.record(z.string(), z.boolean()).default({}),
+})
+export type Settings = z.infer<typeof settingsSchema>

@@ -1,0 +1,64 @@
+import type { ApiErrorCode, MemberRole, Role } from '@tendfold/api'
+import type { Item, SectionContent, SectionKind } from '../items'
+import type { Settings } from './settings'
+
+export interface Participant {
+  shareId: string
+  name: string
+  role: MemberRole
+  status: 'invited' | 'accepted'
+  expiresAt: number
+}
+
+export interface Section {
+  id: string
+  profileId: string
+  kind: SectionKind
+  role: Role
+  /** Who else has it. Only its owner knows. */
+  participants: Participant[]
+}
+
+export interface ProfileFields {
+  displayName: string
+  timeZone: string
+  /** A small JPEG in base64. */
+  photo?: string
+  birthDate?: string
+  notes?: string
+}
+
+/** A relative, as far as the sections that this person holds tell. */
+export interface Relative extends ProfileFields {
+  id: string
+  owned: boolean
+  sections: Partial<Record<SectionKind, Section>>
+}
+
+/** Something that the user must be told, kept until they dismiss it. */
+export type Notice = { id: string; relativeName: string; sectionKind: SectionKind } & (
+  | { type: 'refused'; reason: 'viewOnly' | 'deleted'; item: Item }
+  | { type: 'sectionEnded'; reason: 'removed' | 'deleted'; unsentChanges: number }
+)
+
+/** A blob with no entry has not reached this phone. `progress` runs from 0 to 1. */
+export type BlobStatus =
+  { state: 'stored' | 'waitingToUpload' } | { state: 'uploading' | 'downloading'; progress: number }
+
+/** Why the last sync stopped short. `device` means that this phone could not store what came. */
+export type SyncProblem = ApiErrorCode | 'device'
+
+export interface VaultState {
+  /** Ordered by name. */
+  relatives: Relative[]
+  sections: Record<string, Section>
+  /** By section id. */
+  contents: Record<string, SectionContent>
+  /** By blob id. */
+  blobs: Record<string, BlobStatus>
+  notices: Notice[]
+  settings: Settings
+  syncProblem: SyncProblem | null
+  /** The account is erased and this phone is cleared. The vault is of no more use: open a new one. */
+  erased: boolean
+}
