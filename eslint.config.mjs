@@ -4,7 +4,7 @@ import typescript from 'typescript-eslint'
 
 const workspace = (name) => [`@tendfold/${name}`, `@tendfold/${name}/**`, `../**/${name}/src/**`]
 const unshipped = [...workspace('dev'), ...workspace('test'), '../**/dev/**', '../**/test/**']
-const platforms = ['node:*', 'react', 'react-native', 'react-native-*', 'expo', 'expo-*']
+const platforms = ['react', 'react-native', 'react-native-*', 'expo', 'expo-*']
 const notInApp = [...unshipped, ...workspace('backend'), 'node:*']
 const deviceModules = ['expo-*', '!expo-image', '!expo-font', '!expo-status-bar', 'axios']
 const coreInternals = ['@tendfold/core/cache', '@tendfold/core/sync']
