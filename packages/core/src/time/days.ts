@@ -1,0 +1,66 @@
+import { z } from 'zod'
+
+/** A calendar date, `YYYY-MM-DD`. It belongs to no time zone, and sorts as text. */
+export type Day = string
+/** A reading of a 24-hour clock, `HH:mm`. It sorts as text. */
+export type Time = string
+
+/** What a calendar and a clock on the wall show. */
+export interface WallClock {
+  day: Day
+  time: Time
+}
+
+export const MINUTE_MS = 60_000
+export const DAY_MS = 86_400_000
+
+export const daySchema = z.iso.date()
+export const timeSchema = z.iso.time({ precision: -1 })
+
+export function isDay(text: string): boolean {
+  return daySchema.safeParse(text).success
+}
+
+export function isTime(text: string): boolean {
+  return timeSchema.safeParse(text).success
+}
+
+/** Counts a wall clock in milliseconds as if clocks never changed. The result is not an instant. */
+export function toWallMs({ day, time }: WallClock): number {
+  return Date.parse(`${day}T${time}:00Z`)
+}
+
+export function fromWallMs(wallMs: number): WallClock {
+  const text = new Date(wallMs).toISOString()
+  return { day: text.slice(0, 10), time: text.slice(11, 16) }
+}
+
+export function addDays(day: Day, count: number): Day {
+  return count === 0 ? day : fromWallMs(Date.parse(day) + count * DAY_MS).day
+}
+
+/** Negative when `to` comes first. */
+export function daysBetween(from: Day, to: Day): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS
+}
+
+/** Turns the hands of the clock, whatever any time zone does meanwhile. */
+export function addMinutes(wall: WallClock, count: number): WallClock {
+  return fromWallMs(toWallMs(wall) + count * MINUTE_MS)
+}
+
+/** On the face of the clock. Negative when `to` comes first. */
+export function minutesBetween(from: WallClock, to: WallClock): number {
+  return (toWallMs(to) - toWallMs(from)) / MINUTE_MS
+}
+
+/** 0 is Sunday and 6 is Saturday. */
+export function weekdayOf(day: Day): number {
+  return new Date(day).getUTCDay()
+}
+
+/** Whole years, as an age is counted. A year from February 29 is complete on March 1. */
+export function yearsBetween(from: Day, to: Day): number {
+  const years = Number(to.slice(0, 4)) - Number(from.slice(0, 4))
+  return to.slice(5) < from.slice(5) ? years - 1 : years
+}
