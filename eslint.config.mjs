@@ -7,7 +7,7 @@ const unshipped = [...workspace('dev'), ...workspace('test'), '../**/dev/**', '.
 const platforms = ['react', 'react-native', 'react-native-*', 'expo', 'expo-*']
 const notInApp = [...unshipped, ...workspace('backend'), 'node:*']
 const deviceModules = ['expo-*', '!expo-image', '!expo-font', '!expo-status-bar', 'axios']
-const coreInternals = ['@tendfold/core/cache', '@tendfold/core/sync']
+const coreInternals = ['@tendfold/core/cache', '@tendfold/core/replica', '@tendfold/core/sync']
 
 const forbidImports = (files, group) => ({
   files,

@@ -1,4 +1,6 @@
+export { checkFile, checkFileSize, isPdf } from './attachments'
 export * from './errors'
+export * from './openVault'
 export type { Settings } from './settings'
 export type * from './state'
 export * from './vault'

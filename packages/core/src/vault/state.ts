@@ -35,11 +35,12 @@ export interface Relative extends ProfileFields {
   sections: Partial<Record<SectionKind, Section>>
 }
 
-/** Something that the user must be told, kept until they dismiss it. */
-export type Notice = { id: string; relativeName: string; sectionKind: SectionKind } & (
+export type NoticeDetails =
   | { type: 'refused'; reason: 'viewOnly' | 'deleted'; item: Item }
   | { type: 'sectionEnded'; reason: 'removed' | 'deleted'; unsentChanges: number }
-)
+
+/** Something that the user must be told, kept until they dismiss it. */
+export type Notice = NoticeDetails & { id: string; relativeName: string; sectionKind: SectionKind }
 
 /** A blob with no entry has not reached this phone. `progress` runs from 0 to 1. */
 export type BlobStatus =

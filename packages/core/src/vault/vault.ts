@@ -23,7 +23,10 @@ export interface NewFile {
   thumbnail?: Uint8Array
 }
 
-/** Adds an item. If the id is taken, as after a double tap or with a derived id, it changes that item instead. */
+/**
+ * Adds an item. If the id is taken, as after a double tap or with a derived id, it counts as a change by someone who
+ * never saw that item: whatever it overwrites is kept as a conflict copy. For an item in hand, use `change`.
+ */
 export type Put = {
   [Type in ItemType]: { op: 'put'; id: string; parentId?: string; type: Type; data: ItemData<Type> }
 }[ItemType]
@@ -35,10 +38,17 @@ export interface Change {
   patch: Record<string, unknown>
 }
 
+export interface Attach {
+  op: 'attach'
+  parentId: string
+  occurrenceDate?: string
+  file: NewFile
+}
+
 export type Edit =
   | Put
   | Change
-  | { op: 'attach'; parentId: string; occurrenceDate?: string; file: NewFile }
+  | Attach
   /** Deletes the file if the user owns the section, and otherwise marks it removed. */
   | { op: 'detach'; attachment: Item<'attachment'> }
   | { op: 'dismiss'; conflictCopy: Item }

@@ -1,0 +1,31 @@
+import type { BlobAddress } from '@tendfold/api'
+import type { Database, Statement } from '../device'
+
+/** A blob whose file is on this phone. */
+export interface HeldBlob extends BlobAddress {
+  uploaded: boolean
+}
+
+export async function readBlobs(database: Database): Promise<HeldBlob[]> {
+  const sql = 'SELECT id, zone_id AS sectionId, record_id AS recordId, uploaded FROM blobs'
+  const rows = await database.query<BlobAddress & { uploaded: number }>(sql)
+  return rows.map((row) => ({ ...row, uploaded: row.uploaded === 1 }))
+}
+
+export function putBlobs(blobs: HeldBlob[]): Statement {
+  return {
+    sql: 'INSERT OR REPLACE INTO blobs (id, zone_id, record_id, uploaded) VALUES (?, ?, ?, ?)',
+    rows: blobs.map((blob) => [blob.id, blob.sectionId, blob.recordId, Number(blob.uploaded)]),
+  }
+}
+
+export function dropBlobs(ids: string[]): Statement {
+  return { sql: 'DELETE FROM blobs WHERE id = ?', rows: ids.map((id) => [id]) }
+}
+
+/** Blobs whose record is deleted or gone. */
+export function readUnusedBlobs(database: Database): Promise<Pick<HeldBlob, 'id' | 'recordId'>[]> {
+  return database.query(`SELECT blobs.id, blobs.record_id AS recordId FROM blobs
+    LEFT JOIN records ON records.zone_id = blobs.zone_id AND records.id = blobs.record_id
+    WHERE records.id IS NULL OR json_extract(records.record, '$.kind') = 'deleted'`)
+}

@@ -1,0 +1,5 @@
+export * from './account'
+export * from './blobs'
+export * from './records'
+export * from './schema'
+export * from './zones'

@@ -1,0 +1,99 @@
+import type { WireRecord } from '@tendfold/api'
+import type { Database, SqlValue, Statement } from '../device'
+
+/**
+ * The edit queue is the records that are not `synced`: `queued` ones were changed here, and `replay` ones were once on
+ * a server that has since lost part of its history.
+ */
+export type RecordState = 'synced' | 'queued' | 'replay'
+
+export interface CachedRecord {
+  record: WireRecord
+  state: RecordState
+  /** For a queued record, the server's version: what to put back if the change is refused. */
+  confirmed: WireRecord | null
+}
+
+interface RecordRow {
+  record: string
+  state: RecordState
+  confirmed: string | null
+}
+
+const SELECT = 'SELECT record, state, confirmed FROM records'
+
+async function select(database: Database, sql: string, params: SqlValue[]): Promise<CachedRecord[]> {
+  return (await database.query<RecordRow>(sql, params)).map((row) => ({
+    record: JSON.parse(row.record) as WireRecord,
+    state: row.state,
+    confirmed: row.confirmed === null ? null : (JSON.parse(row.confirmed) as WireRecord),
+  }))
+}
+
+export async function readRecords(
+  database: Database,
+  zoneId: string,
+  ids: string[]
+): Promise<Map<string, CachedRecord>> {
+  const sql = `${SELECT} WHERE zone_id = ? AND id IN (SELECT value FROM json_each(?))`
+  return new Map((await select(database, sql, [zoneId, JSON.stringify(ids)])).map((row) => [row.record.id, row]))
+}
+
+export function readCovers(database: Database): Promise<CachedRecord[]> {
+  return select(database, `${SELECT} WHERE (zone_id, id) IN (SELECT id, id FROM zones)`, [])
+}
+
+export function readAfter(database: Database, zoneId: string, afterId: string, limit: number): Promise<CachedRecord[]> {
+  return select(database, `${SELECT} WHERE zone_id = ? AND id > ? ORDER BY id LIMIT ?`, [zoneId, afterId, limit])
+}
+
+export function readUnsent(
+  database: Database,
+  zoneId: string,
+  afterId: string,
+  limit: number
+): Promise<CachedRecord[]> {
+  const sql = `${SELECT} INDEXED BY records_unsent WHERE state <> 'synced' AND zone_id = ? AND id > ? ORDER BY id LIMIT ?`
+  return select(database, sql, [zoneId, afterId, limit])
+}
+
+export async function zonesWithUnsent(database: Database): Promise<Set<string>> {
+  const sql = "SELECT DISTINCT zone_id FROM records INDEXED BY records_unsent WHERE state <> 'synced'"
+  return new Set((await database.query<{ zone_id: string }>(sql)).map((row) => row.zone_id))
+}
+
+export async function countQueued(database: Database, zoneId: string): Promise<number> {
+  const sql = "SELECT count(*) AS count FROM records WHERE state = 'queued' AND zone_id = ?"
+  return (await database.query<{ count: number }>(sql, [zoneId]))[0]?.count ?? 0
+}
+
+/** The children of these records, their children, and so on. */
+export function readDescendants(database: Database, zoneId: string, ids: string[]): Promise<CachedRecord[]> {
+  const sql = `WITH RECURSIVE family (id) AS (
+      SELECT value FROM json_each(?)
+      UNION SELECT child.id FROM family CROSS JOIN records child ON child.zone_id = ? AND child.parent_id = family.id
+    ) ${SELECT} WHERE zone_id = ? AND parent_id IN (SELECT id FROM family)`
+  return select(database, sql, [JSON.stringify(ids), zoneId, zoneId])
+}
+
+export function putRecords(zoneId: string, records: CachedRecord[]): Statement {
+  return {
+    sql: 'INSERT OR REPLACE INTO records (zone_id, id, parent_id, state, record, confirmed) VALUES (?, ?, ?, ?, ?, ?)',
+    rows: records.map(({ record, state, confirmed }) => [
+      zoneId,
+      record.id,
+      record.parentId,
+      state,
+      JSON.stringify(record),
+      confirmed && JSON.stringify(confirmed),
+    ]),
+  }
+}
+
+export function dropRecords(zoneId: string, ids: string[]): Statement {
+  return { sql: 'DELETE FROM records WHERE zone_id = ? AND id = ?', rows: ids.map((id) => [zoneId, id]) }
+}
+
+export function markForReplay(zoneId: string): Statement {
+  return { sql: "UPDATE records SET state = 'replay' WHERE zone_id = ? AND state = 'synced'", rows: [[zoneId]] }
+}

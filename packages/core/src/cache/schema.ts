@@ -1,0 +1,35 @@
+import type { Database, Statement } from '../device'
+import { VaultError } from '../vault/errors'
+
+/** Each entry takes the cache up one version. Never change one that was released. */
+const MIGRATIONS = [
+  [
+    'CREATE TABLE account (id TEXT NOT NULL)',
+    'CREATE TABLE boxes (name TEXT PRIMARY KEY, sealed TEXT NOT NULL)',
+    'CREATE TABLE zones (id TEXT PRIMARY KEY, access TEXT NOT NULL, position TEXT NOT NULL)',
+    `CREATE TABLE records (zone_id TEXT NOT NULL, id TEXT NOT NULL, parent_id TEXT, state TEXT NOT NULL,
+      record TEXT NOT NULL, confirmed TEXT, PRIMARY KEY (zone_id, id))`,
+    'CREATE INDEX records_by_parent ON records (zone_id, parent_id) WHERE parent_id IS NOT NULL',
+    "CREATE INDEX records_unsent ON records (zone_id, id) WHERE state <> 'synced'",
+    `CREATE TABLE blobs (id TEXT PRIMARY KEY, zone_id TEXT NOT NULL, record_id TEXT NOT NULL,
+      uploaded INTEGER NOT NULL)`,
+  ],
+]
+
+function once(sql: string): Statement {
+  return { sql, rows: [[]] }
+}
+
+export async function migrateCache(database: Database): Promise<void> {
+  const [row] = await database.query<{ user_version: number }>('PRAGMA user_version')
+  const version = row?.user_version ?? 0
+  if (version > MIGRATIONS.length) throw new VaultError('newerFormat')
+  if (version === MIGRATIONS.length) return
+  await database.transact([...MIGRATIONS.slice(version).flat(), `PRAGMA user_version = ${MIGRATIONS.length}`].map(once))
+}
+
+export function clearCache(database: Database): Promise<void> {
+  return database.transact(
+    ['account', 'boxes', 'zones', 'records', 'blobs'].map((table) => once(`DELETE FROM ${table}`))
+  )
+}

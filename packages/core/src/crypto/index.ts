@@ -1,0 +1,5 @@
+export * from './identity'
+export * from './keyRing'
+export * from './places'
+export * from './recoveryCode'
+export * from './sealing'

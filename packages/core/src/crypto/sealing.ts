@@ -1,0 +1,73 @@
+import { base64 } from '@scure/base'
+import { idFromBytes, NONCE_BYTES, SEALED_VERSION, type Sealed } from '@tendfold/api'
+import type { AesKey, Cipher } from '../device'
+
+const KEY_BYTES = 32
+const BLOB_VERSION = 1
+const BLOB_HEADER_BYTES = 1 + NONCE_BYTES
+const encoder = new TextEncoder()
+const decoder = new TextDecoder()
+
+export function randomId(cipher: Cipher): string {
+  return idFromBytes(cipher.randomBytes(16))
+}
+
+/** An AES-256 key in base64. */
+export function randomKey(cipher: Cipher): string {
+  return base64.encode(cipher.randomBytes(KEY_BYTES))
+}
+
+export function jsonBytes(value: unknown): Uint8Array {
+  return encoder.encode(JSON.stringify(value))
+}
+
+/** Encrypts under one key. `place` says where a ciphertext belongs, and it opens nowhere else. */
+export class Sealer {
+  private readonly cipher: Cipher
+  private readonly raw: string
+  private imported: Promise<AesKey> | undefined
+
+  constructor(cipher: Cipher, base64Key: string) {
+    this.cipher = cipher
+    this.raw = base64Key
+  }
+
+  async seal(place: string, plain: Uint8Array): Promise<Sealed> {
+    const { nonce, ciphertext } = await this.encrypt(place, plain)
+    return { v: SEALED_VERSION, nonce: base64.encode(nonce), ct: base64.encode(ciphertext) }
+  }
+
+  sealJson(place: string, value: unknown): Promise<Sealed> {
+    return this.seal(place, jsonBytes(value))
+  }
+
+  async openJson(place: string, sealed: Sealed): Promise<unknown> {
+    return JSON.parse(decoder.decode(await this.decrypt(place, base64.decode(sealed.nonce), base64.decode(sealed.ct))))
+  }
+
+  async sealBlob(place: string, plain: Uint8Array): Promise<Uint8Array> {
+    const { nonce, ciphertext } = await this.encrypt(place, plain)
+    const blob = new Uint8Array(BLOB_HEADER_BYTES + ciphertext.length)
+    blob[0] = BLOB_VERSION
+    blob.set(nonce, 1)
+    blob.set(ciphertext, BLOB_HEADER_BYTES)
+    return blob
+  }
+
+  openBlob(place: string, blob: Uint8Array): Promise<Uint8Array> {
+    return this.decrypt(place, blob.subarray(1, BLOB_HEADER_BYTES), blob.subarray(BLOB_HEADER_BYTES))
+  }
+
+  private key(): Promise<AesKey> {
+    return (this.imported ??= this.cipher.importKey(base64.decode(this.raw)))
+  }
+
+  private async encrypt(place: string, plain: Uint8Array): Promise<{ nonce: Uint8Array; ciphertext: Uint8Array }> {
+    const nonce = this.cipher.randomBytes(NONCE_BYTES)
+    return { nonce, ciphertext: await (await this.key()).encrypt(nonce, plain, encoder.encode(place)) }
+  }
+
+  private async decrypt(place: string, nonce: Uint8Array, ciphertext: Uint8Array): Promise<Uint8Array> {
+    return (await this.key()).decrypt(nonce, ciphertext, encoder.encode(place))
+  }
+}

@@ -1,0 +1,5 @@
+export * from './changeset'
+export * from './loading'
+export * from './payload'
+export * from './replica'
+export * from './views'

@@ -1,0 +1,90 @@
+import pLimit from 'p-limit'
+import { createStore } from 'zustand/vanilla'
+import * as cache from '../cache'
+import { places, type Identity } from '../crypto'
+import { settingsSchema } from '../vault/settings'
+import type { Notice, VaultState } from '../vault/state'
+import type { VaultServices } from '../vault/vault'
+import { openEntry } from './payload'
+import { emptyZone, heldZones, isHeld, type Access, type Replica, type Zone } from './replica'
+import { contentOf, relativesOf, statusOf } from './views'
+
+/** Few enough that a tap or a save never waits long behind one step. */
+const RECORDS_PER_STEP = 100
+
+export async function openBox(
+  { services, identity }: Pick<Replica, 'services' | 'identity'>,
+  name: string
+): Promise<unknown> {
+  const sealed = await cache.readBox(services.database, name)
+  return sealed && identity.wrapper.openJson(places.local(name), sealed)
+}
+
+async function decryptInto(replica: Replica, zone: Zone | undefined, cached: cache.CachedRecord): Promise<void> {
+  const entry = zone && (await openEntry(replica, zone, cached))
+  if (entry) zone.entries.set(entry.id, entry)
+}
+
+/** Opens the working copy, decrypting only covers, so that launch does not grow with the data. */
+export async function openReplica(services: VaultServices, identity: Identity): Promise<Replica> {
+  const [settings, notices, cachedZones, covers, blobs] = await Promise.all([
+    openBox({ services, identity }, 'settings'),
+    openBox({ services, identity }, 'notices'),
+    cache.readZones(services.database),
+    cache.readCovers(services.database),
+    cache.readBlobs(services.database),
+  ])
+  const zones = await Promise.all(
+    cachedZones.map(async ({ id, access, position }): Promise<Zone> => {
+      const opened = (await identity.wrapper.openJson(places.local(id), access)) as Access
+      return { ...emptyZone(id, opened, position), decryptedTo: '' }
+    })
+  )
+  const replica: Replica = {
+    services,
+    identity,
+    api: services.connect(identity.loginToken, services.files),
+    zones: new Map(zones.map((zone) => [zone.id, zone])),
+    blobs: new Map(blobs.map((blob) => [blob.id, blob])),
+    sweepDue: true,
+    exclusive: pLimit(1),
+    store: createStore<VaultState>(() => ({
+      relatives: [],
+      sections: {},
+      contents: {},
+      blobs: Object.fromEntries(blobs.map((blob) => [blob.id, statusOf(blob)])),
+      notices: (notices ?? []) as Notice[],
+      settings: settingsSchema.parse(settings ?? {}),
+      syncProblem: null,
+      erased: false,
+    })),
+  }
+  await Promise.all(covers.map((cover) => decryptInto(replica, replica.zones.get(cover.record.id), cover)))
+  const contents = Object.fromEntries(heldZones(replica).map((zone) => [zone.id, contentOf(zone)]))
+  replica.store.setState({ contents, ...relativesOf(replica) })
+  return replica
+}
+
+export function needsDecrypting(replica: Replica, zone: Zone): boolean {
+  return zone.decryptedTo !== null && isHeld(replica, zone)
+}
+
+/** Decrypts the next few records of a zone. */
+export function decryptStep(replica: Replica, zone: Zone): Promise<void> {
+  return replica.exclusive(async () => {
+    if (!needsDecrypting(replica, zone)) return
+    const rows = await cache.readAfter(replica.services.database, zone.id, zone.decryptedTo ?? '', RECORDS_PER_STEP)
+    await Promise.all(rows.map((row) => decryptInto(replica, zone, row)))
+    zone.decryptedTo = rows[RECORDS_PER_STEP - 1]?.record.id ?? null
+
+    // Showing a zone copies it, so show it only each time it has grown fourfold.
+    const { contents } = replica.store.getState()
+    if (zone.decryptedTo === null || zone.entries.size > 4 * (contents[zone.id]?.entries.size ?? 0)) {
+      replica.store.setState({ contents: { ...contents, [zone.id]: contentOf(zone) } })
+    }
+  })
+}
+
+export async function decryptZone(replica: Replica, zone: Zone): Promise<void> {
+  while (needsDecrypting(replica, zone)) await decryptStep(replica, zone)
+}

@@ -1,0 +1,67 @@
+import { ApiError, isApiError } from '@tendfold/api'
+import type { Replica } from '../replica'
+import type { SyncProblem } from '../vault/state'
+import { syncFiles, type Listing, type RemoteBlobs } from './files'
+import { syncRecords } from './records'
+import { serially, type SerialTask } from './serially'
+import { sweepFiles } from './sweep'
+
+export interface SyncEngine {
+  records: SerialTask
+  /** Runs beside `records`, so that a large file never holds up a small edit. */
+  files: SerialTask
+  sweep: SerialTask
+}
+
+function problemOf(error: unknown): SyncProblem {
+  return error instanceof ApiError ? error.code : 'device'
+}
+
+export function createSyncEngine(replica: Replica, onErased: () => Promise<void>): SyncEngine {
+  const remote: RemoteBlobs = new Map()
+  let listing: Listing = { sections: [], uploadedSince: new Set() }
+  let nextUploads = new Set<string>()
+  let recordProblem: SyncProblem | null = null
+  let fileProblem: SyncProblem | null = null
+
+  function report(): void {
+    const syncProblem = recordProblem ?? fileProblem
+    if (syncProblem !== replica.store.getState().syncProblem) replica.store.setState({ syncProblem })
+  }
+
+  function noteUpload(blobId: string): void {
+    listing.uploadedSince.add(blobId)
+    nextUploads.add(blobId)
+  }
+
+  // A file that cannot be deleted now is ciphertext, and the next sweep tries again.
+  const sweep = serially(() => sweepFiles(replica).catch(() => undefined))
+
+  const files = serially(async () => {
+    fileProblem = await syncFiles(replica, remote, listing, noteUpload).then(
+      () => null,
+      (error: unknown) => (isApiError(error, 'unreachable') ? null : problemOf(error))
+    )
+    report()
+  })
+
+  async function exchange(): Promise<void> {
+    try {
+      nextUploads = new Set()
+      listing = { uploadedSince: nextUploads, sections: await syncRecords(replica) }
+      void files.run()
+    } catch (error) {
+      if (!isApiError(error, 'account_erased')) throw error
+      await onErased()
+    }
+  }
+
+  const records = serially(async () => {
+    if (replica.store.getState().erased) return
+    recordProblem = await exchange().then(() => null, problemOf)
+    report()
+    void sweep.run()
+  })
+
+  return { records, files, sweep }
+}

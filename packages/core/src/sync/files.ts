@@ -1,0 +1,114 @@
+import { BLOB_OVERHEAD_BYTES, isApiError, type BlobAddress, type ListedSection } from '@tendfold/api'
+import pLimit from 'p-limit'
+import { itemsOfType, UNLOADED_CONTENT } from '../items'
+import { alter, decryptZone, statusOf, type Replica } from '../replica'
+import type { BlobStatus } from '../vault/state'
+
+const AT_ONCE = 3
+const PROGRESS_STEP = 0.05
+
+interface Transfer {
+  state: 'uploading' | 'downloading'
+  blob: BlobAddress
+  sizeBytes: number
+}
+
+export interface Listing {
+  sections: ListedSection[]
+  /** Blobs that arrived after the server was asked, so that the list does not show them. */
+  uploadedSince: Set<string>
+}
+
+/** The blobs that the server had, by section id, for as long as the section's mark stays the same. */
+export type RemoteBlobs = Map<string, { mark: string; ids: Set<string> }>
+
+async function remoteIds({ api }: Replica, remote: RemoteBlobs, { id, blobMark }: ListedSection): Promise<Set<string>> {
+  if (blobMark === null) return new Set()
+  const known = remote.get(id)
+  if (known?.mark === blobMark) return known.ids
+  const ids = new Set(await api.listBlobs(id))
+  remote.set(id, { mark: blobMark, ids })
+  return ids
+}
+
+/** Compares the files that a section refers to with those on this phone and on the server. */
+async function plan(replica: Replica, remote: RemoteBlobs, listed: ListedSection): Promise<Transfer[]> {
+  const zone = replica.zones.get(listed.id)
+  if (!zone) return []
+  const onServer = await remoteIds(replica, remote, listed)
+  await decryptZone(replica, zone)
+  const transfers: Transfer[] = []
+  const content = replica.store.getState().contents[zone.id] ?? UNLOADED_CONTENT
+  for (const { id: recordId, data, pending } of itemsOfType(content, 'attachment')) {
+    if (data.removed || pending) continue
+    for (const { id, sizeBytes } of data.thumbnail ? [data.thumbnail, data.file] : [data.file]) {
+      const blob = { id, sectionId: zone.id, recordId }
+      const held = replica.blobs.get(id)
+      if (!held) {
+        if (onServer.has(id)) transfers.push({ state: 'downloading', blob, sizeBytes })
+      } else if (held.sectionId !== zone.id) {
+        continue
+      } else if (!onServer.has(id)) {
+        if (listed.role !== 'viewer') transfers.push({ state: 'uploading', blob, sizeBytes })
+      } else if (!held.uploaded) {
+        await alter(replica, (changes) => changes.holdBlob({ ...held, uploaded: true }))
+      }
+    }
+  }
+  return transfers
+}
+
+function showStatus({ store }: Replica, id: string, status: BlobStatus | undefined): void {
+  const { [id]: _earlier, ...others } = store.getState().blobs
+  store.setState({ blobs: status ? { ...others, [id]: status } : others })
+}
+
+async function move(replica: Replica, { state, blob, sizeBytes }: Transfer): Promise<void> {
+  let shown = -1
+  const onProgress = (progress: number): void => {
+    if (progress < shown + PROGRESS_STEP) return
+    shown = progress
+    showStatus(replica, blob.id, { state, progress })
+  }
+  try {
+    onProgress(0)
+    if (state === 'uploading') await replica.api.uploadBlob(blob, onProgress)
+    // Any other size is not our file: a Wi-Fi login page, for one.
+    else if ((await replica.api.downloadBlob(blob, onProgress)) !== sizeBytes + BLOB_OVERHEAD_BYTES) return
+    await alter(replica, (changes) => changes.holdBlob({ ...blob, uploaded: true }))
+  } finally {
+    shown = Infinity
+    const held = replica.blobs.get(blob.id)
+    showStatus(replica, blob.id, held && statusOf(held))
+  }
+}
+
+/** Sends the files that the server lacks and fetches those that this phone lacks, smallest first. */
+export async function syncFiles(
+  replica: Replica,
+  remote: RemoteBlobs,
+  { sections, uploadedSince }: Listing,
+  onUploaded: (blobId: string) => void
+): Promise<void> {
+  const holding = new Set([...replica.blobs.values()].map(({ sectionId }) => sectionId))
+  const transfers: Transfer[] = []
+  for (const listed of sections) {
+    if (listed.blobMark !== null || holding.has(listed.id)) transfers.push(...(await plan(replica, remote, listed)))
+  }
+  transfers.sort((first, second) => first.sizeBytes - second.sizeBytes)
+
+  const failures: unknown[] = []
+  const limit = pLimit(AT_ONCE)
+  const tryToMove = async (transfer: Transfer): Promise<void> => {
+    // After a few failures the rest would fail too. The next sync tries them again.
+    if (failures.length >= 2 * AT_ONCE || uploadedSince.has(transfer.blob.id)) return
+    try {
+      await move(replica, transfer)
+      if (transfer.state === 'uploading') onUploaded(transfer.blob.id)
+    } catch (error) {
+      if (!isApiError(error, 'not_found', 'forbidden')) failures.push(error)
+    }
+  }
+  await Promise.all(transfers.map((transfer) => limit(tryToMove, transfer)))
+  if (failures.length > 0) throw failures[0]
+}

@@ -1,0 +1,60 @@
+import { isApiError, type ListedSection } from '@tendfold/api'
+import { markForReplay, zonesWithUnsent } from '../cache'
+import { alterHeld, type Replica, type Zone } from '../replica'
+import { pull } from './pull'
+import { push } from './push'
+import { syncZones } from './zones'
+
+/** Each of these means that the section list is out of date, so a new one settles it. */
+const OUTDATED = ['unknown_cursor', 'stale_key', 'stale_access', 'forbidden', 'not_found', 'unknown_account'] as const
+const MAX_ATTEMPTS = 3
+
+async function exchange(replica: Replica, zone: Zone, listed: ListedSection, hasUnsent: boolean): Promise<void> {
+  const { cursor, witness } = zone.position
+  try {
+    if (listed.cursor !== cursor || witness !== null) await pull(replica, zone)
+    // Without the section's current key, edits wait for the owner's phone to hand it out.
+    if (hasUnsent && listed.keyId === zone.access.ring[0].id) await push(replica, zone)
+    if (zone.position.witness !== null) await pull(replica, zone)
+  } catch (error) {
+    if (isApiError(error, 'unknown_cursor')) await startReplay(replica, zone)
+    throw error
+  }
+}
+
+/** The server has lost history. Read all that it has, and then send whatever it turns out to lack. */
+function startReplay(replica: Replica, zone: Zone): Promise<void> {
+  return alterHeld(replica, zone, (changes) => {
+    changes.run(markForReplay(zone.id))
+    changes.moveTo(zone, { ...zone.position, cursor: null, witness: null })
+  })
+}
+
+async function attempt(replica: Replica): Promise<ListedSection[]> {
+  const sections = await syncZones(replica)
+  const unsent = await zonesWithUnsent(replica.services.database)
+  const failures: unknown[] = []
+  for (const listed of sections) {
+    const zone = replica.zones.get(listed.id)
+    try {
+      if (zone) await exchange(replica, zone, listed, unsent.has(zone.id))
+    } catch (error) {
+      if (isApiError(error, 'unreachable', 'rate_limited')) throw error
+      // One section's trouble must not hold up the others.
+      failures.push(error)
+    }
+  }
+  if (failures.length > 0) throw failures[0]
+  return sections
+}
+
+/** Exchanges the records of every section, and gives the sections as the server listed them. */
+export async function syncRecords(replica: Replica): Promise<ListedSection[]> {
+  for (let attempts = 1; ; attempts++) {
+    try {
+      return await attempt(replica)
+    } catch (error) {
+      if (attempts === MAX_ATTEMPTS || !isApiError(error, ...OUTDATED)) throw error
+    }
+  }
+}

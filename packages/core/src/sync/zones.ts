@@ -1,0 +1,116 @@
+import { isApiError, type EndedSection, type ListedSection, type SectionList } from '@tendfold/api'
+import { countQueued } from '../cache'
+import { sealRing } from '../crypto'
+import { alter, alterHeld, decryptZone, emptyZone, type Access, type OwnerAccess, type Replica } from '../replica'
+import { memberAccess, memberMark, ownerAccess } from './access'
+
+/** Enough to register a profile, replay its shares, delete it and see the result. */
+const MAX_ROUNDS = 5
+
+async function listSections({ api }: Replica): Promise<SectionList> {
+  try {
+    return await api.listSections()
+  } catch (error) {
+    if (!isApiError(error, 'unknown_account')) throw error
+    await api.register()
+    return api.listSections()
+  }
+}
+
+async function purge(replica: Replica, { sectionId, shareId, reason }: EndedSection): Promise<void> {
+  const zone = replica.zones.get(sectionId)
+  if (!zone) return
+  const { access } = zone
+  // The end of an earlier share says nothing of a later one that a restored server has yet to hear of.
+  if (reason === 'removed' && (access.role === 'owner' || access.shareId !== shareId)) return
+  await alterHeld(replica, zone, async (changes) => {
+    const unsentChanges = await countQueued(replica.services.database, zone.id)
+    if (access.role !== 'owner' || unsentChanges > 0)
+      changes.notify(zone, { type: 'sectionEnded', reason, unsentChanges })
+    await changes.dropZone(zone)
+  })
+}
+
+function accessFrom(replica: Replica, listed: ListedSection, ours?: Access): Promise<Access> {
+  return listed.role === 'owner'
+    ? ownerAccess(replica, listed, ours?.role === 'owner' ? ours : undefined)
+    : memberAccess(replica, listed, ours?.role === 'owner' ? undefined : ours)
+}
+
+/** Takes in a section's role, keys and shares, if they are news. */
+async function adopt(replica: Replica, listed: ListedSection): Promise<void> {
+  const known = replica.zones.get(listed.id)
+  if (known?.access.mark === (listed.role === 'owner' ? listed.accessMark : memberMark(listed))) return
+  const keysBefore = known?.access.ring.length
+  await alter(replica, async (changes) => {
+    // Keys that do not open must not keep the other sections from syncing.
+    const access = await accessFrom(replica, listed, known?.access).catch(() => null)
+    if (!access) return
+    await changes.putAccess(
+      known ?? emptyZone(listed.id, access, { cursor: null, witness: null, complete: false }),
+      access
+    )
+  })
+  if (
+    known &&
+    known.access.ring.length !== keysBefore &&
+    [...known.entries.values()].some(({ type }) => type === 'unreadable')
+  ) {
+    await replica.exclusive(async () => void (known.decryptedTo = ''))
+    await decryptZone(replica, known)
+  }
+}
+
+/** Tells the server what it lacks about the zones that this account owns. True if there was anything. */
+async function tellServer(replica: Replica, list: SectionList): Promise<boolean> {
+  const { api, identity } = replica
+  const listed = new Map(list.sections.map((section) => [section.id, section]))
+  const ended = new Set(list.ended.map(({ sectionId }) => sectionId))
+  const missing = new Map<string, (OwnerAccess & { id: string })[]>()
+  const deleted = new Set<string>()
+  let updated = false
+
+  for (const { id, access } of [...replica.zones.values()]) {
+    if (access.role !== 'owner' || ended.has(id)) continue
+    const section = listed.get(id)
+    if (section?.role !== 'owner') {
+      missing.set(access.profileId, [...(missing.get(access.profileId) ?? []), { ...access, id }])
+      continue
+    }
+    if (access.deleted) deleted.add(access.profileId)
+    if (access.mark !== null) continue
+    updated = true
+    const ringBox = await sealRing(identity.wrapper, id, access.ring)
+    await api.putAccess(id, {
+      accessMark: section.accessMark,
+      keyId: access.ring[0].id,
+      ringBox,
+      shares: access.shares,
+    })
+  }
+  for (const [profileId, accesses] of missing) {
+    if (!accesses.some(({ id }) => id === profileId)) continue
+    updated = true
+    const zones = await Promise.all(
+      accesses.map(async ({ id, zoneName, ring }) => ({
+        zoneName,
+        keyId: ring[0].id,
+        ringBox: await sealRing(identity.wrapper, id, ring),
+      }))
+    )
+    await api.putProfile(profileId, { zones })
+  }
+  for (const profileId of deleted) await api.deleteProfile(profileId)
+  return updated || deleted.size > 0
+}
+
+/** Brings this phone and the server to agree on which sections there are, and on their roles, keys and shares. */
+export async function syncZones(replica: Replica): Promise<ListedSection[]> {
+  for (let round = 1; ; round++) {
+    const list = await listSections(replica)
+    const live = new Set(list.sections.map(({ id }) => id))
+    for (const ended of list.ended) if (!live.has(ended.sectionId)) await purge(replica, ended)
+    for (const section of list.sections) await adopt(replica, section)
+    if (round === MAX_ROUNDS || !(await tellServer(replica, list))) return list.sections
+  }
+}

@@ -1,0 +1,66 @@
+import { MAX_FILE_BYTES } from '@tendfold/api'
+import { places, randomId, randomKey, Sealer } from '../crypto'
+import type { Item, ItemData } from '../items'
+import { alter, storing, type Changeset, type Replica, type Zone } from '../replica'
+import type { Draft } from './drafts'
+import { VaultError } from './errors'
+import type { Attach, NewFile } from './vault'
+
+/** Readers accept a PDF whose header comes anywhere in its first kilobyte. */
+export function isPdf(bytes: Uint8Array): boolean {
+  return String.fromCharCode(...bytes.subarray(0, 1024)).includes('%PDF-')
+}
+
+export function checkFileSize(sizeBytes: number): void {
+  if (sizeBytes > MAX_FILE_BYTES) throw new VaultError('fileTooLarge')
+}
+
+export function checkFile({ bytes, kind }: NewFile): void {
+  checkFileSize(bytes.length)
+  if ((kind === 'pdf' || kind === 'scan') && !isPdf(bytes)) throw new VaultError('notAPdf')
+}
+
+/** Encrypts a file onto the phone. If the save then fails, nothing refers to it and the sweep removes it. */
+export async function storeAttachment(replica: Replica, changes: Changeset, zone: Zone, edit: Attach): Promise<Draft> {
+  const { cipher, files, clock } = replica.services
+  const { kind, fileName, mimeType, bytes, thumbnail } = edit.file
+  const recordId = randomId(cipher)
+  const key = randomKey(cipher)
+  const sealer = new Sealer(cipher, key)
+
+  async function store(plain: Uint8Array): Promise<ItemData<'attachment'>['file']> {
+    const id = randomId(cipher)
+    await storing(files.write(id, await sealer.sealBlob(places.blob(id), plain)))
+    changes.holdBlob({ id, sectionId: zone.id, recordId, uploaded: false })
+    return { id, sizeBytes: plain.length }
+  }
+
+  const fields: ItemData<'attachment'> = {
+    kind,
+    fileName,
+    mimeType,
+    key,
+    file: await store(bytes),
+    thumbnail: thumbnail && (await store(thumbnail)),
+    addedAt: clock.now(),
+    occurrenceDate: edit.occurrenceDate,
+  }
+  return { id: recordId, parentId: edit.parentId, type: 'attachment', fields, seen: null }
+}
+
+export async function readFile(
+  replica: Replica,
+  { data }: Item<'attachment'>,
+  part: 'file' | 'thumbnail'
+): Promise<Uint8Array> {
+  const held = replica.blobs.get(data[part]?.id ?? '')
+  if (!held) throw new VaultError('fileNotHere')
+  try {
+    const blob = await replica.services.files.read(held.id)
+    return await new Sealer(replica.services.cipher, data.key).openBlob(places.blob(held.id), blob)
+  } catch (cause) {
+    // Forgetting a damaged copy makes the next sync fetch the server's.
+    if (held.uploaded) await alter(replica, (changes) => changes.dropBlob(held.id))
+    throw new VaultError('fileNotHere', { cause })
+  }
+}

@@ -1,0 +1,112 @@
+import { randomId } from '../crypto'
+import {
+  alter,
+  coverOf,
+  decryptStep,
+  decryptZone,
+  heldZones,
+  needsDecrypting,
+  openBox,
+  type Replica,
+  type Zone,
+} from '../replica'
+import { createSyncEngine, serially } from '../sync'
+import { readFile } from './attachments'
+import { createProfile, deleteProfile, updateProfile } from './profiles'
+import { forgetEverything } from './rootSecret'
+import { saveEdits } from './saving'
+import { settingsSchema } from './settings'
+import type { Vault } from './vault'
+
+const POLL_MS = 10_000
+
+/** Reminders and the home screen wait for these. */
+function isUrgent(zone: Zone): boolean {
+  const kind = coverOf(zone)?.data.kind
+  return kind === 'calendar' || kind === 'tasks'
+}
+
+function erase(replica: Replica): Promise<void> {
+  return replica.exclusive(async () => {
+    await forgetEverything(replica.services)
+    replica.zones.clear()
+    replica.blobs.clear()
+    replica.store.setState({ erased: true, relatives: [], sections: {}, contents: {}, blobs: {}, notices: [] })
+  })
+}
+
+export function createVault(replica: Replica): Vault {
+  const engine = createSyncEngine(replica, () => erase(replica))
+  let poll: ReturnType<typeof setInterval> | undefined
+  let requested: Promise<void> = Promise.resolve()
+
+  const decryptAll = serially(async () => {
+    try {
+      for (const zone of heldZones(replica).sort(
+        (first, second) => Number(isUrgent(second)) - Number(isUrgent(first))
+      )) {
+        while (poll !== undefined && needsDecrypting(replica, zone)) {
+          await Promise.allSettled([requested])
+          await decryptStep(replica, zone)
+        }
+      }
+    } catch {
+      replica.store.setState({ syncProblem: 'device' })
+    }
+  })
+
+  function thenSync<Result>(work: Promise<Result>): Promise<Result> {
+    return work.finally(() => {
+      void engine.sweep.run()
+      if (poll !== undefined) void engine.records.run()
+    })
+  }
+
+  async function filesSettled(): Promise<void> {
+    await engine.files.settled()
+    await engine.sweep.settled()
+  }
+
+  return {
+    accountId: replica.identity.accountId,
+    store: replica.store,
+    newId: () => randomId(replica.services.cipher),
+
+    createProfile: (fields) => thenSync(createProfile(replica, fields)),
+    updateProfile: (profileId, fields) => thenSync(updateProfile(replica, profileId, fields)),
+    deleteProfile: (profileId) => thenSync(deleteProfile(replica, profileId)),
+
+    async load(sectionId) {
+      const zone = replica.zones.get(sectionId)
+      if (zone && needsDecrypting(replica, zone)) await (requested = decryptZone(replica, zone))
+    },
+    save: (sectionId, edits) => thenSync(saveEdits(replica, sectionId, edits)),
+    readFile: (attachment, part) => readFile(replica, attachment, part),
+
+    updateSettings: (patch) =>
+      alter(replica, (changes) => {
+        const { settings } = replica.store.getState()
+        return changes.putSettings(
+          settingsSchema.parse({ ...settings, ...(typeof patch === 'function' ? patch(settings) : patch) })
+        )
+      }),
+    dismissNotice: (noticeId) =>
+      thenSync(alter(replica, (changes) => changes.dropNotices(({ id }) => id === noticeId))),
+    readLocal: (name) => openBox(replica, `feature/${name}`),
+    writeLocal: (name, value) => alter(replica, (changes) => changes.putBox(`feature/${name}`, value)),
+
+    sync: engine.records.run,
+    filesSettled,
+    resume() {
+      poll ??= setInterval(engine.records.run, POLL_MS)
+      void decryptAll.run()
+      void engine.records.run()
+    },
+    async pause() {
+      clearInterval(poll)
+      poll = undefined
+      await Promise.all([decryptAll.settled(), engine.records.settled()])
+      await filesSettled()
+    },
+  }
+}

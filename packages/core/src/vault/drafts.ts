@@ -1,0 +1,146 @@
+import { conflictCopyOf, MAX_BASES, mayWrite, type WireRecord } from '@tendfold/api'
+import { readDescendants, readRecords, type CachedRecord } from '../cache'
+import { randomId } from '../crypto'
+import type { ItemType } from '../items'
+import {
+  entryOf,
+  metaOf,
+  openEntry,
+  sealPayload,
+  type Changeset,
+  type Payload,
+  type Replica,
+  type Zone,
+} from '../replica'
+import { VaultError } from './errors'
+
+type Fields = Record<string, unknown>
+
+/** One record's part in a save, in the two shapes that every edit comes down to. */
+export type Draft =
+  | { id: string; deleted: true }
+  | {
+      id: string
+      deleted?: false
+      parentId: string | null
+      type: ItemType
+      fields: Fields
+      /** The fields as the user saw them, or null if they take the record for new. */
+      seen: Fields | null
+    }
+type LiveDraft = Exclude<Draft, { deleted: true }>
+
+function same(first: unknown, second: unknown): boolean {
+  return first === second || JSON.stringify(first) === JSON.stringify(second)
+}
+
+/** Lays the user's changes over the current fields, and tells whether that overwrites something they never saw. */
+function mergeFields(
+  { fields, seen }: LiveDraft,
+  current: Fields
+): { data: Fields; changes: boolean; overwrites: boolean } {
+  const names = Object.keys(fields).filter(
+    (name) => !same(fields[name], seen?.[name]) && !same(fields[name], current[name])
+  )
+  return {
+    data: { ...current, ...Object.fromEntries(names.map((name) => [name, fields[name]])) },
+    changes: names.length > 0,
+    overwrites: names.some((name) => !same(current[name], seen?.[name])),
+  }
+}
+
+/** However long a run of unsent edits grows, it goes on naming the server's version that it began from. */
+function basesAfter({ record, confirmed }: CachedRecord): string[] {
+  const lineage = [record.writeId, ...record.bases]
+  const bases = lineage.slice(0, MAX_BASES)
+  if (confirmed && lineage.indexOf(confirmed.writeId) >= MAX_BASES) bases[MAX_BASES - 1] = confirmed.writeId
+  return bases
+}
+
+function nextVersion(
+  { services }: Replica,
+  id: string,
+  parentId: string | null,
+  previous?: CachedRecord
+): Omit<WireRecord, 'kind'> {
+  return {
+    id,
+    parentId: previous ? previous.record.parentId : parentId,
+    writeId: randomId(services.cipher),
+    bases: previous ? basesAfter(previous) : [],
+    updatedAt: Math.max(0, Math.floor(services.clock.now())),
+  }
+}
+
+function queued(record: WireRecord, previous?: CachedRecord): CachedRecord {
+  const confirmed = previous?.state === 'queued' ? previous.confirmed : (previous?.record ?? null)
+  return { record, state: 'queued', confirmed }
+}
+
+async function queueItem(
+  replica: Replica,
+  changes: Changeset,
+  zone: Zone,
+  draft: LiveDraft,
+  previous?: CachedRecord
+): Promise<void> {
+  const current = previous && (await openEntry(replica, zone, previous))
+  const sameType = current?.type === draft.type
+  const merged = mergeFields(draft, sameType ? current.data : {})
+  if (sameType && !merged.changes) return
+  if (merged.overwrites && previous?.record.kind === 'item') {
+    const copy = queued(conflictCopyOf(previous.record))
+    changes.putRecord(zone, copy, await openEntry(replica, zone, copy))
+  }
+
+  const version = { ...nextVersion(replica, draft.id, draft.parentId, previous), kind: 'item' as const }
+  const payload: Payload = {
+    type: draft.type,
+    data: JSON.parse(JSON.stringify(merged.data)),
+    editedBy: { accountId: replica.identity.accountId, name: replica.store.getState().settings.ownName },
+    editedAt: version.updatedAt,
+  }
+  const cached = queued({ ...version, ...(await sealPayload(replica, zone, version, payload)) }, previous)
+  changes.putRecord(zone, cached, entryOf(metaOf(zone, cached), payload))
+}
+
+function combineById(drafts: Draft[]): Map<string, Draft> {
+  const byId = new Map<string, Draft>()
+  for (const draft of drafts) {
+    const earlier = byId.get(draft.id)
+    if (!earlier || draft.deleted) byId.set(draft.id, draft)
+    else if (!earlier.deleted) byId.set(draft.id, { ...earlier, fields: { ...earlier.fields, ...draft.fields } })
+  }
+  return byId
+}
+
+/** Encrypts drafts into queued records, or refuses them all. */
+export async function queueDrafts(replica: Replica, changes: Changeset, zone: Zone, drafts: Draft[]): Promise<void> {
+  const { database } = replica.services
+  const byId = combineById(drafts)
+  const parentIds = drafts.flatMap((draft) => (draft.deleted ? [] : (draft.parentId ?? [])))
+  const cached = await readRecords(database, zone.id, [...byId.keys(), ...parentIds])
+  const isLive = (id: string): boolean => (cached.get(id)?.record.kind ?? 'deleted') !== 'deleted'
+
+  async function queue(draft: Draft): Promise<void> {
+    const previous = cached.get(draft.id)
+    const parentId = draft.deleted ? null : draft.parentId
+    if (!mayWrite(zone.access.role, zone.id, { id: draft.id, parentId, kind: draft.deleted ? 'deleted' : 'item' })) {
+      throw new VaultError('viewOnly')
+    }
+    if (draft.deleted) {
+      const tombstone = { ...nextVersion(replica, draft.id, null, previous), kind: 'deleted' as const }
+      if (isLive(draft.id)) changes.putRecord(zone, queued(tombstone, previous), null)
+      return
+    }
+    const itemGone = (previous || draft.seen) && !isLive(draft.id)
+    const parentGone = parentId !== null && !isLive(parentId) && !byId.has(parentId)
+    if (itemGone || parentGone) throw new VaultError('gone')
+    await queueItem(replica, changes, zone, draft, previous)
+  }
+  await Promise.all([...byId.values()].map(queue))
+
+  const deletedIds = drafts.filter((draft) => draft.deleted).map((draft) => draft.id)
+  if (deletedIds.length === 0) return
+  for (const { record } of await readDescendants(database, zone.id, deletedIds)) changes.dropRecord(zone, record.id)
+}
