@@ -1,1 +1,91 @@
-export const calendarSchemas = {}
+import { z } from 'zod'
+import { daySchema, timeSchema } from '../time'
+
+export const EARLIEST_DAY = '1900-01-01'
+export const LATEST_DAY = '2999-12-31'
+export const MAX_EXTRA_DAYS = 366
+
+export const calendarDaySchema = daySchema.refine((day) => day >= EARLIEST_DAY && day <= LATEST_DAY)
+
+/** When something happens, on the clocks of its own zone. */
+const timingSchema = z.looseObject({
+  day: calendarDaySchema,
+  /** Absent when it lasts all day. */
+  time: timeSchema.optional(),
+  /** How many days after `day` it ends. 0 for one that starts and ends on the same day, all-day ones too. */
+  extraDays: z.int().min(0).max(MAX_EXTRA_DAYS),
+  /** Absent when it lasts all day, or when nobody gave an end. */
+  endTime: timeSchema.optional(),
+  timeZone: z.string(),
+})
+
+const detailsSchema = z.looseObject({
+  title: z.string(),
+  location: z.string(),
+  contactId: z.string().nullable(),
+  notes: z.string(),
+  reminderMinutes: z.array(z.int()),
+  needsRide: z.boolean(),
+})
+
+const repeatSchema = z.looseObject({
+  /** An RRULE that picks days, with no ending of its own, such as `FREQ=WEEKLY;BYDAY=MO,WE,FR`. */
+  rule: z.string(),
+  /** Absent when it never ends. `until` is included, and `count` counts this part alone, skipped days too. */
+  ending: z
+    .discriminatedUnion('type', [
+      z.looseObject({ type: z.literal('until'), day: calendarDaySchema }),
+      z.looseObject({ type: z.literal('count'), count: z.int().min(1) }),
+    ])
+    .optional(),
+})
+
+const partSchema = z.looseObject({
+  /** With a repeat, `day` is where the rule starts, and is an occurrence only if the rule picks it. */
+  timing: timingSchema,
+  repeat: repeatSchema.optional(),
+  /** For a part with no repeat whose day was edited: the day it first had, to which its ride and notes are tied. */
+  originalDate: calendarDaySchema.optional(),
+  details: detailsSchema,
+})
+
+/** An occurrence is named by its original date, wherever it moves to. */
+const ofOccurrence = z.looseObject({ originalDate: calendarDaySchema })
+
+/** All but `appointment` are its children, kept apart so that taking a ride offline cannot undo a move. */
+export const calendarSchemas = {
+  appointment: z.looseObject({
+    /** Random, and never changed. Children's ids derive from it, so that the server cannot guess their dates. */
+    salt: z.string().min(1),
+    /** A one-off is one part with no repeat. Each part has its own ending; where two give one day, the later wins. */
+    parts: z.tuple([partSchema], partSchema),
+    /** The UID of the calendar event that it was imported from. */
+    importUid: z.string().optional(),
+  }),
+  scheduleChange: ofOccurrence.extend({
+    status: z.enum(['scheduled', 'skipped', 'cancelled']),
+    /** Present when it was moved. */
+    timing: timingSchema.optional(),
+    /** Only what differs from the series, which goes on supplying the rest. */
+    details: detailsSchema.partial().optional(),
+  }),
+  ride: ofOccurrence.extend({
+    /** Null once they have stepped back. `accountId` is there when someone took it in their own name. */
+    driver: z.looseObject({ name: z.string(), accountId: z.string().optional() }).nullable(),
+  }),
+  visitNotes: ofOccurrence.extend({ text: z.string() }),
+  question: ofOccurrence.extend({
+    text: z.string(),
+    asked: z.boolean(),
+    addedAt: z.number(),
+    /** How an editor, who cannot delete, takes it off the list. */
+    removed: z.boolean().optional(),
+  }),
+}
+
+export type Timing = z.infer<typeof timingSchema>
+export type Details = z.infer<typeof detailsSchema>
+export type Repeat = z.infer<typeof repeatSchema>
+export type Part = z.infer<typeof partSchema>
+export type OccurrenceStatus = z.infer<typeof calendarSchemas.scheduleChange>['status']
+export type Driver = NonNullable<z.infer<typeof calendarSchemas.ride>['driver']>

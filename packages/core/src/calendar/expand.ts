@@ -1,0 +1,79 @@
+import { itemsOfType, memoize, type SectionContent } from '../items'
+import { addDays, type Day } from '../time'
+import type { Occurrence } from './occurrence'
+import type { Part } from './records'
+import type { Direction } from './rule'
+import { seriesOf, type Series, type Slot } from './series'
+
+/**
+ * Chooses occurrences by anything but when they happen: title, status, ride, notes. The untouched repeats of a series
+ * are judged by one of them, so that a search through an endless series ends.
+ */
+export type OccurrenceFilter = (occurrence: Occurrence) => boolean
+
+export interface Walk {
+  from: Day
+  /** The last starting day to take. Without it, a walk over an endless series must be stopped by its caller. */
+  to?: Day
+  direction: Direction
+  filter?: OccurrenceFilter
+}
+
+interface Stream {
+  slots: Iterator<Slot, void>
+  head: Slot | void
+  /** Its occurrences differ only in their date. */
+  uniform: boolean
+}
+
+const layoutOf = memoize((content: SectionContent) => {
+  const singles: Series['singles'] = []
+  const repeating: { series: Series; part: Part }[] = []
+  for (const appointment of itemsOfType(content, 'appointment')) {
+    const series = seriesOf(content, appointment)
+    for (const single of series.singles) singles.push(single)
+    for (const part of appointment.data.parts) if (part.repeat) repeating.push({ series, part })
+  }
+  return { singles, repeating }
+})
+
+const comesBefore = (first: Day, second: Day, direction: Direction): boolean =>
+  direction === 1 ? first < second : first > second
+
+function openStreams(content: SectionContent, { from, to, direction }: Walk): Stream[] {
+  const open = (slots: Stream['slots'], uniform: boolean): Stream => ({ slots, head: slots.next().value, uniform })
+  const { singles, repeating } = layoutOf(content)
+  const inReach = singles
+    .filter(({ day, lastDay }) => (direction === 1 ? lastDay >= from : day <= from))
+    .filter(({ day }) => !to || !comesBefore(to, day, direction))
+    .sort((first, second) => (first.day === second.day ? 0 : first.day < second.day ? -direction : direction))
+  return [
+    open(inReach.values(), false),
+    ...repeating.map(({ series, part }) => {
+      const start = direction === 1 ? addDays(from, -part.timing.extraDays) : from
+      return open(series.plainRepeats(part, start, direction), true)
+    }),
+  ]
+}
+
+/**
+ * The one place where appointments become occurrences. It gives them lazily, ordered by the day on which each starts
+ * in its own zone. Going forward, those under way on `from` come first.
+ */
+export function* expand(content: SectionContent, walk: Walk): Generator<Occurrence, void> {
+  const { to, direction, filter } = walk
+  const streams = openStreams(content, walk)
+  for (;;) {
+    let day: Day | undefined
+    for (const { head } of streams) if (head && (!day || comesBefore(head.day, day, direction))) day = head.day
+    if (!day || (to && comesBefore(to, day, direction))) return
+    for (const stream of streams) {
+      while (stream.head && stream.head.day === day) {
+        const occurrence = stream.head.series.occurrenceOn(stream.head.originalDate)
+        const isWanted = occurrence && (!filter || filter(occurrence))
+        if (isWanted) yield occurrence
+        stream.head = isWanted || !stream.uniform ? stream.slots.next().value : undefined
+      }
+    }
+  }
+}

@@ -1,0 +1,110 @@
+import { deriveId } from '@tendfold/api'
+import type { Item } from '../items'
+import { MINUTE_MS, addDays, instantOf, isTimeZone, minutesBetween, wallClockAt, type Day } from '../time'
+import type { Details, Driver, OccurrenceStatus, Part, Timing } from './records'
+import { ruleOf } from './rule'
+
+const ASSUMED_LENGTH_MS = 60 * MINUTE_MS
+
+export type OccurrenceRecord = Item<'scheduleChange' | 'ride' | 'visitNotes' | 'question' | 'attachment'>
+
+/** One visit: a one-off appointment, or one date of a series. The object lasts until its appointment is edited. */
+export interface Occurrence {
+  /** Unique, and unchanged by a move: a key for lists. */
+  key: string
+  appointment: Item<'appointment'>
+  /** With the appointment's id, names it in routes and records. It is not the day to show: see `daysCovered`. */
+  originalDate: Day
+  /** The part of the series that it comes from, with its repeat. */
+  part: Part
+  /** The series' details, with this occurrence's own laid over them. */
+  details: Details
+  /** As it was entered. Its zone is always one that this device knows. */
+  timing: Timing
+  allDay: boolean
+  /** Milliseconds since 1970. An all-day one runs from midnight to midnight in its zone. */
+  startAt: number
+  /** When it becomes past. With no `timing.endTime`, a timed one is taken to last an hour: do not show that. */
+  endAt: number
+  status: OccurrenceStatus
+  /** Moved apart from its series. */
+  moved: boolean
+  ride: { state: 'none' | 'needed' } | { state: 'taken'; driver: Driver }
+  /** The child records that belong to it: see `recordOf`. */
+  records: readonly OccurrenceRecord[]
+  /** The appointment, or one of `records`, is not on the server yet. */
+  pending: boolean
+  /** `rule`: its repeat is unusable, so only its first day shows. `zone`: unknown here, so the relative's is used. */
+  problem: 'rule' | 'zone' | null
+}
+
+function instantsOf({ day, time, extraDays, endTime, timeZone }: Timing): { startAt: number; endAt: number } {
+  const startAt = instantOf(day, time ?? '00:00', timeZone)
+  if (!time) return { startAt, endAt: instantOf(addDays(day, extraDays + 1), '00:00', timeZone) }
+  if (!endTime) return { startAt, endAt: startAt + ASSUMED_LENGTH_MS }
+  const end = { day: addDays(day, extraDays), time: endTime }
+  // A start that a clock change pushed forward takes its end along.
+  const wasPushed = wallClockAt(startAt, timeZone).time !== time
+  const endAt = wasPushed
+    ? startAt + minutesBetween({ day, time }, end) * MINUTE_MS
+    : instantOf(end.day, end.time, timeZone)
+  return { startAt, endAt: Math.max(startAt, endAt) }
+}
+
+/** An occurrence's one record of a type, if anyone has written it. */
+export function recordOf<Type extends 'scheduleChange' | 'ride' | 'visitNotes'>(
+  { records }: Pick<Occurrence, 'records'>,
+  type: Type
+): Item<Type> | undefined {
+  return records.find((record) => record.type === type) as Item<Type> | undefined
+}
+
+export function buildOccurrence(
+  source: Pick<Occurrence, 'appointment' | 'originalDate' | 'part' | 'records'>,
+  fallbackZone: string
+): Occurrence {
+  const { appointment, originalDate, part, records } = source
+  const change = recordOf(source, 'scheduleChange')?.data
+  const driver = recordOf(source, 'ride')?.data.driver
+  const rule = ruleOf(part)
+  const entered = change?.timing ?? (rule ? { ...part.timing, day: originalDate } : part.timing)
+  const timing = isTimeZone(entered.timeZone) ? entered : { ...entered, timeZone: fallbackZone }
+  const details = change?.details ? { ...part.details, ...change.details } : part.details
+  const zoneProblem = timing === entered ? null : 'zone'
+  const { startAt, endAt } = instantsOf(timing)
+  return {
+    key: occurrenceKey(appointment.id, originalDate),
+    appointment,
+    originalDate,
+    part,
+    details,
+    timing,
+    allDay: !timing.time,
+    startAt,
+    endAt,
+    status: change?.status ?? 'scheduled',
+    moved: change?.timing !== undefined,
+    ride: driver ? { state: 'taken', driver } : { state: details.needsRide ? 'needed' : 'none' },
+    records,
+    pending: appointment.pending || records.some((record) => record.pending),
+    problem: part.repeat && !rule ? 'rule' : zoneProblem,
+  }
+}
+
+export function occurrenceKey(appointmentId: string, originalDate: Day): string {
+  return `${appointmentId}/${originalDate}`
+}
+
+/** An id that every device with the appointment agrees on, and that tells nobody else its date. */
+export function occurrenceId(purpose: string, { appointment, key }: Occurrence): string {
+  return deriveId(purpose, appointment.data.salt, key)
+}
+
+/** The days under which someone in this zone would list it. An all-day one has the same days everywhere. */
+export function daysCovered(occurrence: Occurrence, timeZone: string): { firstDay: Day; lastDay: Day } {
+  const { allDay, timing, startAt, endAt } = occurrence
+  if (allDay) return { firstDay: timing.day, lastDay: addDays(timing.day, timing.extraDays) }
+  const firstDay = wallClockAt(startAt, timeZone).day
+  // One that ends at midnight does not reach into the next day.
+  return { firstDay, lastDay: timing.endTime && endAt > startAt ? wallClockAt(endAt - 1, timeZone).day : firstDay }
+}

@@ -1,0 +1,95 @@
+import { RRuleTemporal } from 'rrule-temporal'
+import { memoize } from '../items'
+import { DAY_MS, addDays, daysBetween, type Day } from '../time'
+import { LATEST_DAY, type Part, type Repeat } from './records'
+
+/** 1 goes forward in time, and -1 back. */
+export type Direction = 1 | -1
+
+/** The days that a repeat picks. Times and zones play no part in it. */
+export interface Rule {
+  includes(day: Day): boolean
+  /** Starts with `from` itself, if the rule picks it. */
+  walk(from: Day, direction: Direction): Generator<Day, void>
+}
+
+const DAY_CLAUSE = /^(FREQ|INTERVAL|WKST|BY(DAY|MONTHDAY|YEARDAY|WEEKNO|MONTH|SETPOS))=[A-Z0-9,+-]+$/
+
+/** How many days to ask the library for at a time. Nothing repeats more often than daily. */
+const PAGE_DAYS: Record<string, number> = {
+  'FREQ=DAILY': 32,
+  'FREQ=WEEKLY': 64,
+  'FREQ=MONTHLY': 366,
+  'FREQ=YEARLY': 3660,
+}
+
+const compact = (day: Day): string => `${day.replaceAll('-', '')}T000000Z`
+
+/** The library throws on a rule that it cannot read, and on one that it gives up searching. */
+function orNull<Result>(ask: () => Result): Result | null {
+  try {
+    return ask()
+  } catch {
+    return null
+  }
+}
+
+function pagedRule(source: RRuleTemporal, firstDay: Day, lastDay: Day, pageDays: number): Rule {
+  const origin = Date.parse(firstDay)
+  const pageMs = pageDays * DAY_MS
+  const pages = new Map<number, Day[]>()
+  const pageNumberOf = (day: Day): number => Math.floor(daysBetween(firstDay, day) / pageDays)
+
+  function page(number: number): Day[] {
+    let days = pages.get(number)
+    if (!days) {
+      const start = origin + number * pageMs
+      const dates = orNull(() => source.between(new Date(start), new Date(start + pageMs - DAY_MS), true)) ?? []
+      days = dates.map((date) => addDays(firstDay, (date.epochMilliseconds - origin) / DAY_MS))
+      pages.set(number, days)
+    }
+    return days
+  }
+
+  /** Leaps over a gap of any length, and finds where a counted series ends. */
+  function pageBeyond(number: number, direction: Direction): number | null {
+    if (page(number).length > 0) return number + direction
+    const start = new Date(origin + number * pageMs)
+    const date = orNull(() => (direction === 1 ? source.next(start) : source.previous(start)))
+    const found = date && Math.floor((date.epochMilliseconds - origin) / pageMs)
+    return found === number ? null : found
+  }
+
+  return {
+    includes: (day) => day >= firstDay && day <= lastDay && page(pageNumberOf(day)).includes(day),
+    *walk(from, direction) {
+      const lastPage = pageNumberOf(lastDay)
+      let number: number | null =
+        direction === 1 ? Math.max(pageNumberOf(from), 0) : Math.min(pageNumberOf(from), lastPage)
+      for (; number !== null && number >= 0 && number <= lastPage; number = pageBeyond(number, direction)) {
+        if (direction === 1) yield* page(number).filter((day) => day >= from && day <= lastDay)
+        else
+          yield* page(number)
+            .filter((day) => day <= from)
+            .reverse()
+      }
+    },
+  }
+}
+
+function readRule(firstDay: Day, { rule, ending }: Repeat): Rule | null {
+  const clauses = rule.split(';')
+  const pageDays = PAGE_DAYS[clauses.filter((clause) => clause.startsWith('FREQ=')).join()]
+  if (!pageDays || !clauses.every((clause) => DAY_CLAUSE.test(clause))) return null
+  const lastDay = ending?.type === 'until' ? ending.day : LATEST_DAY
+  const end = ending?.type === 'count' ? `COUNT=${ending.count}` : `UNTIL=${compact(lastDay)}`
+  return orNull(() => {
+    const source = new RRuleTemporal({ rruleString: `DTSTART:${compact(firstDay)}\nRRULE:${rule};${end}` })
+    return source.next(new Date(firstDay), true) && pagedRule(source, firstDay, lastDay, pageDays)
+  })
+}
+
+/** Null for a part with no repeat, and for one whose rule cannot be read or picks no day at all. */
+export const ruleOf = memoize((part: Part): Rule | null =>
+  part.repeat ? readRule(part.timing.day, part.repeat) : null
+)

@@ -1,0 +1,120 @@
+import { itemsOfType, memoize, type Item, type SectionContent } from '../items'
+import { addDays, isTimeZone, type Day } from '../time'
+import { buildOccurrence, recordOf, type Occurrence, type OccurrenceRecord } from './occurrence'
+import type { Part } from './records'
+import { ruleOf, type Direction } from './rule'
+
+/** Where an occurrence lies, known before the slower work of placing it in its time zone. */
+export interface Slot {
+  series: Series
+  originalDate: Day
+  day: Day
+}
+
+const RECORD_TYPES = ['scheduleChange', 'ride', 'visitNotes', 'question', 'attachment'] as const
+const NO_RECORDS: readonly OccurrenceRecord[] = []
+
+function groupRecords(
+  records: readonly OccurrenceRecord[],
+  keyOf: (record: OccurrenceRecord) => string | null | undefined
+): Map<string, OccurrenceRecord[]> {
+  const groups = new Map<string, OccurrenceRecord[]>()
+  for (const record of records) {
+    const key = keyOf(record)
+    if (key && !groups.get(key)?.push(record)) groups.set(key, [record])
+  }
+  return groups
+}
+
+/** The original date of a part that gives one occurrence. */
+export const soleDateOf = (part: Part): Day => part.originalDate ?? part.timing.day
+
+/** An appointment together with its children. It builds each occurrence once, when first asked. */
+export class Series {
+  /** Occurrences that are not plain repeats: one-offs, and those with a record of their own. */
+  readonly singles: (Slot & { lastDay: Day })[] = []
+  private readonly recordsByDate: Map<Day, OccurrenceRecord[]>
+  private readonly built = new Map<Day, Occurrence>()
+
+  constructor(
+    readonly appointment: Item<'appointment'>,
+    readonly records: readonly OccurrenceRecord[],
+    readonly fallbackZone: string
+  ) {
+    this.recordsByDate = groupRecords(records, (record) =>
+      record.type === 'attachment' ? record.data.occurrenceDate : record.data.originalDate
+    )
+    const oneOffDates = appointment.data.parts.filter((part) => !ruleOf(part)).map(soleDateOf)
+    for (const originalDate of new Set([...oneOffDates, ...this.recordsByDate.keys()])) {
+      const part = this.partOn(originalDate)
+      if (!part) continue
+      const moved = recordOf({ records: this.recordsOn(originalDate) }, 'scheduleChange')?.data.timing
+      const day = moved?.day ?? (ruleOf(part) ? originalDate : part.timing.day)
+      this.singles.push({ series: this, originalDate, day, lastDay: addDays(day, (moved ?? part.timing).extraDays) })
+    }
+  }
+
+  occurrenceOn(originalDate: Day): Occurrence | undefined {
+    const known = this.built.get(originalDate)
+    if (known) return known
+    const part = this.partOn(originalDate)
+    if (!part) return undefined
+    const source = { appointment: this.appointment, originalDate, part, records: this.recordsOn(originalDate) }
+    const occurrence = buildOccurrence(source, this.fallbackZone)
+    this.built.set(originalDate, occurrence)
+    return occurrence
+  }
+
+  /** The occurrences of a part that differ in nothing but their date. */
+  *plainRepeats(part: Part, from: Day, direction: Direction): Generator<Slot, void> {
+    for (const day of ruleOf(part)?.walk(from, direction) ?? []) {
+      if (!this.recordsByDate.has(day) && !this.partOn(day, part)) yield { series: this, originalDate: day, day }
+    }
+  }
+
+  private recordsOn(originalDate: Day): readonly OccurrenceRecord[] {
+    return this.recordsByDate.get(originalDate) ?? NO_RECORDS
+  }
+
+  /** The last part that gives this date, of all parts or of those that come after one. */
+  private partOn(originalDate: Day, after?: Part): Part | undefined {
+    const { parts } = this.appointment.data
+    for (let index = parts.length - 1; index >= 0; index--) {
+      const part = parts[index]
+      if (!part || part === after) break
+      if (ruleOf(part)?.includes(originalDate) ?? soleDateOf(part) === originalDate) return part
+    }
+    return undefined
+  }
+}
+
+const recordsByAppointment = memoize((content: SectionContent) =>
+  groupRecords(
+    RECORD_TYPES.flatMap((type) => itemsOfType(content, type)),
+    (record) => record.parentId
+  )
+)
+
+const fallbackZoneOf = memoize((content: SectionContent): string => {
+  const zone = itemsOfType(content, 'cover')[0]?.data.timeZone
+  return zone && isTimeZone(zone) ? zone : 'UTC'
+})
+
+const latestSeries = new WeakMap<Item<'appointment'>, Series>()
+
+/** The same object for as long as the appointment and its children are, so an edit expands only its own series. */
+export function seriesOf(content: SectionContent, appointment: Item<'appointment'>): Series {
+  const records = recordsByAppointment(content).get(appointment.id) ?? NO_RECORDS
+  const fallbackZone = fallbackZoneOf(content)
+  const known = latestSeries.get(appointment)
+  if (
+    known?.fallbackZone === fallbackZone &&
+    known.records.length === records.length &&
+    known.records.every((record, index) => record === records[index])
+  ) {
+    return known
+  }
+  const series = new Series(appointment, records, fallbackZone)
+  latestSeries.set(appointment, series)
+  return series
+}
