@@ -1,0 +1,28 @@
+import { accountIdOf, ApiError, DONE, type IssuedToken, loginSchema } from '@tendfold/api'
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod'
+import type { Deps } from '../deps'
+import { limitNewAccounts } from '../plugins/rateLimits'
+import { createAccount, isRegistered } from '../services/accounts'
+import type { Tokens } from '../services/tokens'
+
+const loginOptions = { schema: { body: loginSchema }, bodyLimit: 1024 }
+
+export const accountRoutes: FastifyPluginAsyncZod<Deps & { tokens: Tokens }> = async (
+  app,
+  { config, pool, tokens }
+) => {
+  const countNewAccount = limitNewAccounts(app, config)
+
+  app.post('/accounts', loginOptions, async (request) => {
+    if (await isRegistered(pool, request.body.loginToken)) return DONE
+    await countNewAccount(request)
+    await createAccount(pool, request.body.loginToken)
+    return DONE
+  })
+
+  app.post('/tokens', loginOptions, async ({ body: { loginToken } }): Promise<IssuedToken> => {
+    if (!(await isRegistered(pool, loginToken))) throw new ApiError('unknown_account', 'There is no such account')
+    const accountId = accountIdOf(loginToken)
+    return { accountId, token: await tokens.issue(accountId) }
+  })
+}

@@ -1,0 +1,28 @@
+import { ApiError, blobQuerySchema, DONE, idParamsSchema as params } from '@tendfold/api'
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod'
+import type { Deps } from '../deps'
+import { listBlobs, openBlob } from '../services/blobs'
+import { uploadBlob } from '../services/uploads'
+
+const BLOB_TYPE = 'application/octet-stream'
+
+export const attachmentRoutes: FastifyPluginAsyncZod<Deps> = async (app, deps) => {
+  app.removeAllContentTypeParsers()
+  app.addContentTypeParser(BLOB_TYPE, (_request, stream, done) => done(null, stream))
+
+  app.get('/sections/:id/attachments', { schema: { params } }, async (request) => ({
+    ids: await listBlobs(deps, request.accountId, request.params.id),
+  }))
+
+  app.put('/attachments/:id', { schema: { params, querystring: blobQuerySchema } }, async (request) => {
+    if (!request.body) throw new ApiError('bad_request', `Expected a body of type ${BLOB_TYPE}`)
+    const upload = { body: request.raw, declaredBytes: Number(request.headers['content-length'] ?? 0) }
+    await uploadBlob(deps, request.accountId, { ...request.query, ...request.params }, upload)
+    return DONE
+  })
+
+  app.get('/attachments/:id', { schema: { params, querystring: blobQuerySchema } }, async (request, reply) => {
+    const { size, stream } = await openBlob(deps, request.accountId, { ...request.query, ...request.params })
+    return reply.type(BLOB_TYPE).header('Content-Length', size).send(stream)
+  })
+}

@@ -1,0 +1,9 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod'
+import type { Deps } from '../deps'
+
+export const healthRoutes: FastifyPluginAsyncZod<Deps> = async (app, { pool, store }) => {
+  app.get('/health', async () => {
+    await Promise.all([pool.query('SELECT 1'), store.check()])
+    return { status: 'ok' }
+  })
+}

@@ -1,0 +1,11 @@
+import { readConfig } from './config'
+import { start } from './start'
+
+try {
+  const server = await start(readConfig(process.env))
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void server.stop())
+} catch (error) {
+  const { message, code } = error as NodeJS.ErrnoException
+  console.error(`The Tendfold server could not start. ${message || code}`)
+  process.exitCode = 1
+}

@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto'
+import { type Batch, type BatchDecision, type BatchResult, decideBatch, type WireRecord } from '@tendfold/api'
+import { inTransaction, type Transaction } from '../db'
+import type { Deps } from '../deps'
+import { type HeldSection, lockSection } from './access'
+import { dropBlobsOf } from './blobs'
+import { cursorOf } from './cursors'
+import { overQuota, roomLeft } from './quota'
+import { loadSnapshot, type StoredSnapshot } from './snapshots'
+
+/** Records may pass the owner's limit by this fraction, so that photos which fill it hold up no appointment. */
+const RECORD_HEADROOM = 0.1
+
+// JSON has no bare line break, so the bodies travel as lines, which saves escaping them into an array.
+const STORE = `
+  WITH changed AS (
+    SELECT id, parent_id, write_id, size, kind, body, $3 + place AS seq
+    FROM unnest($4::uuid[], $5::uuid[], $6::uuid[], $7::integer[], $8::text[], string_to_array($9, E'\\n'))
+      WITH ORDINALITY AS given (id, parent_id, write_id, size, kind, body, place)
+  ), versions AS (
+    INSERT INTO records (section_id, mark, id, parent_id, write_id, size, kind, body, seq)
+    SELECT $1::uuid, $2::uuid, * FROM changed
+    ON CONFLICT (section_id, id) DO UPDATE SET mark = excluded.mark, write_id = excluded.write_id,
+      size = excluded.size, kind = excluded.kind, body = excluded.body, seq = excluded.seq
+  ), history AS (
+    INSERT INTO writes (section_id, mark, id, seq)
+    SELECT $1, $2, write_id, seq FROM changed UNION ALL SELECT $1, $2, unnest($10::uuid[]), NULL
+  )
+  UPDATE sections SET seq = seq + cardinality($4), cursor = $11, stored_bytes = stored_bytes + $12 WHERE id = $1`
+
+export function writeBatch(
+  { pool, config }: Deps,
+  accountId: string,
+  sectionId: string,
+  batch: Batch
+): Promise<BatchResult> {
+  return inTransaction(pool, async (tx) => {
+    const section = await lockSection(tx, accountId, sectionId, 'editor')
+    const now = Date.now()
+    let snapshot = await loadSnapshot(tx, section, batch)
+    let decision = decideBatch(snapshot, batch, now)
+    if (decision.conflictCopyIds.length > 0) {
+      // Only now are the copies' ids known, and one of them may be stored already.
+      snapshot = await loadSnapshot(tx, section, batch, decision.conflictCopyIds)
+      decision = decideBatch(snapshot, batch, now)
+    }
+
+    const deletedIds = decision.changed.filter(({ kind }) => kind === 'deleted').map(({ id }) => id)
+    const growth = growthOf(snapshot, decision.changed) - (await dropBlobsOf(tx, sectionId, deletedIds))
+    const headroom = config.MAX_BYTES_PER_OWNER * RECORD_HEADROOM
+    if (growth > 0 && growth > (await roomLeft(tx, config, section.ownerId)) + headroom) throw overQuota(config)
+
+    const cursor = await store(tx, section, decision, growth)
+    return { results: decision.results, cursor, contiguous: decision.contiguous }
+  })
+}
+
+function sizeOf(record: WireRecord): number {
+  return record.kind === 'deleted' ? 0 : record.sealed.ct.length
+}
+
+function growthOf({ records, descendants }: StoredSnapshot, changed: WireRecord[]): number {
+  const before = new Map(descendants.map(({ id, size }) => [id, size]))
+  for (const record of records) before.set(record.id, sizeOf(record))
+  return changed.reduce((sum, record) => sum + sizeOf(record) - (before.get(record.id) ?? 0), 0)
+}
+
+/** Resolves with the section's newest cursor. */
+async function store(
+  tx: Transaction,
+  section: HeldSection,
+  { changed, learnedWriteIds }: BatchDecision,
+  growth: number
+): Promise<string | null> {
+  const last = changed.at(-1)
+  if (!last && learnedWriteIds.length === 0) return section.cursor
+  const mark = randomUUID()
+  const cursor = last ? cursorOf(last.writeId, mark) : section.cursor
+  const writeIds = changed.map(({ writeId }) => writeId)
+  const placed = new Set(writeIds)
+  await tx.query(STORE, [
+    section.id,
+    mark,
+    section.seq,
+    changed.map(({ id }) => id),
+    changed.map(({ parentId }) => parentId),
+    writeIds,
+    changed.map(sizeOf),
+    changed.map(({ kind }) => kind),
+    changed.map((record) => JSON.stringify(record)).join('\n'),
+    learnedWriteIds.filter((writeId) => !placed.has(writeId)),
+    cursor,
+    growth,
+  ])
+  return cursor
+}

@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto'
+import type { Readable } from 'node:stream'
+import {
+  ApiError,
+  type BlobAddress,
+  type LiveRecord,
+  MAX_BLOB_BYTES,
+  MAX_FILE_BYTES,
+  requireWritable,
+} from '@tendfold/api'
+import type { Config } from '../config'
+import { inTransaction, type Queryable } from '../db'
+import type { Deps } from '../deps'
+import { type HeldSection, lockSection, openSection } from './access'
+import { type BlobRow, findBlob } from './blobs'
+import { overQuota, roomLeft } from './quota'
+
+export interface Upload {
+  body: Readable
+  /** 0 if the sender did not say. */
+  declaredBytes: number
+}
+
+/** Checks, streams with no database connection held, then checks again under the section's lock. */
+export async function uploadBlob(deps: Deps, accountId: string, address: BlobAddress, upload: Upload): Promise<void> {
+  const { pool, store, config } = deps
+  const section = await openSection(pool, accountId, address.sectionId, 'editor')
+  const earlier = await findBlob(pool, address)
+  const { recordId } = earlier ?? address
+  await requireRecord(pool, section, recordId)
+  if (earlier && (await store.has(earlier))) return
+  const room = (await roomLeft(pool, config, section.ownerId)) + (earlier?.size ?? 0)
+  requireRoom(config, upload.declaredBytes, room)
+
+  const file = { sectionId: section.id, fileId: randomUUID() }
+  // Noted before its first byte, so that the sweep finds the file wherever this server might stop.
+  await pool.query(
+    `INSERT INTO loose_files (file_id, section_id, remove_at) VALUES ($1, $2, now() + interval '1 day')`,
+    [file.fileId, file.sectionId]
+  )
+  const size = await store.write(file, withinRoom(config, upload.body, room))
+  await adopt(deps, accountId, { ...file, id: address.id, recordId, size }, earlier)
+}
+
+async function requireRecord(db: Queryable, section: HeldSection, recordId: string): Promise<void> {
+  const { rows } = await db.query<Pick<LiveRecord, 'id' | 'parentId' | 'kind'>>(
+    `SELECT id, parent_id AS "parentId", kind FROM records WHERE section_id = $1 AND id = $2 AND kind <> 'deleted'`,
+    [section.id, recordId]
+  )
+  if (!rows[0]) throw new ApiError('not_found', "The attachment's record is missing or deleted")
+  requireWritable(section.role, section.id, rows[0])
+}
+
+function requireRoom(config: Config, size: number, room: number): void {
+  if (size > MAX_BLOB_BYTES) throw new ApiError('too_large', `A file can be at most ${MAX_FILE_BYTES / 1024 ** 2} MB`)
+  if (size > room) throw overQuota(config)
+}
+
+async function* withinRoom(config: Config, body: Readable, room: number): AsyncIterable<Uint8Array> {
+  let size = 0
+  // The connection has to outlive a refusal, to carry it.
+  for await (const chunk of body.iterator({ destroyOnReturn: false }) as AsyncIterable<Uint8Array>) {
+    size += chunk.length
+    requireRoom(config, size, room)
+    yield chunk
+  }
+  if (size === 0) throw new ApiError('bad_request', 'The attachment is empty')
+}
+
+/** Makes a written file the blob's, unless another upload got there first. `lost` is a row whose file is missing. */
+function adopt({ pool, config }: Deps, accountId: string, blob: BlobRow, lost: BlobRow | undefined): Promise<void> {
+  return inTransaction(pool, async (tx) => {
+    const section = await lockSection(tx, accountId, blob.sectionId, 'editor')
+    await requireRecord(tx, section, blob.recordId)
+    if ((await findBlob(tx, blob))?.fileId !== lost?.fileId) return
+    const growth = blob.size - (lost?.size ?? 0)
+    requireRoom(config, growth, await roomLeft(tx, config, section.ownerId))
+
+    const claim = await tx.query('DELETE FROM loose_files WHERE file_id = $1 AND remove_at > now()', [blob.fileId])
+    if (claim.rowCount === 0) throw new Error('The upload outlasted its file')
+    await tx.query(
+      `WITH stored AS (
+         INSERT INTO blobs (section_id, id, record_id, file_id, size) VALUES ($1, $2, $3, $4, $5)
+         ON CONFLICT (section_id, id) DO UPDATE SET file_id = excluded.file_id, size = excluded.size
+       )
+       UPDATE sections SET blob_mark = gen_random_uuid(), stored_bytes = stored_bytes + $6 WHERE id = $1`,
+      [section.id, blob.id, blob.recordId, blob.fileId, blob.size, growth]
+    )
+  })
+}

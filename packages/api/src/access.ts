@@ -1,0 +1,55 @@
+import { ApiError } from './errors'
+import { sectionIdOf } from './ids'
+import { mayWrite } from './permissions'
+import type { WireRecord } from './schemas/records'
+import type { NewProfile } from './schemas/sections'
+import type { AccessUpdate, Role } from './schemas/shares'
+
+const RANK: Record<Role, number> = { viewer: 0, editor: 1, owner: 2 }
+
+export function noSuchSection(): ApiError {
+  return new ApiError('not_found', 'There is no such section')
+}
+
+/** The strongest of the roles that the caller holds on a section. Refuses unless it is at least `needed`. */
+export function requireRole(held: Role[], needed: Role): Role {
+  const [role] = [...held].sort((a, b) => RANK[b] - RANK[a])
+  if (!role) throw noSuchSection()
+  if (RANK[role] >= RANK[needed]) return role
+  throw new ApiError('forbidden', needed === 'owner' ? 'Only the owner can do this' : 'You can only view this section')
+}
+
+export function requireWritable(
+  role: Role,
+  sectionId: string,
+  record: Pick<WireRecord, 'id' | 'parentId' | 'kind'>
+): void {
+  if (!mayWrite(role, sectionId, record)) throw new ApiError('forbidden', 'Only the owner can make this change')
+}
+
+/** A new profile's zones with their ids. */
+export function zonesOf(
+  ownerId: string,
+  profileId: string,
+  profile: NewProfile
+): (NewProfile['zones'][number] & { id: string })[] {
+  const zones = profile.zones.map((zone) => ({ ...zone, id: sectionIdOf(ownerId, zone.zoneName) }))
+  if (zones.some(({ id }) => id === profileId)) return zones
+  throw new ApiError('bad_request', "A profile's id must be the id of one of its zones")
+}
+
+export function checkAccessUpdate(
+  section: { id: string; profileId: string; accessMark: string },
+  { accessMark, shares }: AccessUpdate
+): void {
+  if (section.id === section.profileId && shares.length > 0) {
+    throw new ApiError('forbidden', "A profile's own zone cannot be shared")
+  }
+  if (new Set(shares.map(({ id }) => id)).size < shares.length) {
+    throw new ApiError('bad_request', 'A share is listed twice')
+  }
+  if (shares.some((share) => share.status === 'accepted' && !(share.memberId && share.memberBox))) {
+    throw new ApiError('bad_request', 'An accepted share needs a memberId and a memberBox')
+  }
+  if (accessMark !== section.accessMark) throw new ApiError('stale_access', 'The access list has changed')
+}

@@ -1,0 +1,139 @@
+import { requireWritable } from './access'
+import { resolveWrite } from './conflict'
+import { ApiError } from './errors'
+import { deriveId } from './ids'
+import type { Batch, Tombstone, WireRecord, WriteResult } from './schemas/records'
+import type { Role } from './schemas/shares'
+
+export type RecordLink = Pick<WireRecord, 'id' | 'parentId' | 'writeId'>
+
+/** As much of a section as one batch can touch. More does no harm. */
+export interface SectionSnapshot {
+  id: string
+  role: Role
+  keyId: string | null
+  cursor: string | null
+  knowsWitness: boolean
+  /** The records that the batch writes, their parents, and any that has the id of a conflict copy that it makes. */
+  records: Iterable<WireRecord>
+  /** Every live record below one that the batch deletes. */
+  descendants: Iterable<RecordLink>
+  /** Those of the batch's write ids and bases that the section has seen. */
+  knownWriteIds: Iterable<string>
+}
+
+export interface BatchDecision {
+  results: WriteResult[]
+  /** The last version of each record that changed, in the order in which readers get them. */
+  changed: WireRecord[]
+  /** The write ids that are no-ops from now on. */
+  learnedWriteIds: string[]
+  conflictCopyIds: string[]
+  contiguous: boolean
+}
+
+export function unknownCursor(): ApiError {
+  return new ApiError('unknown_cursor', "The cursor is not in this section's history")
+}
+
+/** Decides what a whole batch does to a section, or throws its refusal. Changes neither argument. */
+export function decideBatch(section: SectionSnapshot, batch: Batch, now: number): BatchDecision {
+  const draft = new Draft(section, now)
+  const results = batch.writes.map((write) => draft.apply(write))
+  if (batch.witness !== null && !section.knowsWitness) throw unknownCursor()
+  if (batch.keyId !== section.keyId) throw new ApiError('stale_key', 'The section has a newer key')
+  const changed = [...draft.changed.values()]
+  // A cursor names a write, so two places with one name could send a reader in circles.
+  if (new Set(changed.map(({ writeId }) => writeId)).size < changed.length) {
+    throw new ApiError('bad_request', 'Two records have the same write id')
+  }
+  return {
+    results,
+    changed,
+    learnedWriteIds: draft.learnedWriteIds,
+    conflictCopyIds: draft.conflictCopyIds,
+    contiguous: batch.witness === section.cursor && draft.conflictCopyIds.length === 0 && !draft.cascaded,
+  }
+}
+
+/** The section as it would be after the writes so far. */
+class Draft {
+  readonly changed = new Map<string, WireRecord>()
+  readonly learnedWriteIds: string[] = []
+  readonly conflictCopyIds: string[] = []
+  cascaded = false
+
+  private readonly section: SectionSnapshot
+  private readonly now: number
+  private readonly known: Set<string>
+  private readonly records = new Map<string, WireRecord>()
+  private readonly liveChildren = new Map<string, Map<string, RecordLink>>()
+
+  constructor(section: SectionSnapshot, now: number) {
+    this.section = section
+    this.now = now
+    this.known = new Set(section.knownWriteIds)
+    for (const record of section.records) this.records.set(record.id, record)
+    for (const descendant of section.descendants) this.link(descendant)
+  }
+
+  apply(write: WireRecord): WriteResult {
+    const current = this.records.get(write.id)
+    // The stored parent counts, or an editor could reach a child of the cover by naming another parent.
+    const { parentId } = current ?? write
+    requireWritable(this.section.role, this.section.id, { id: write.id, kind: write.kind, parentId })
+    if (current && this.known.has(write.writeId)) return resultOf(write, current)
+    if (write.kind !== 'deleted' && (this.isDeleted(write.id) || this.isDeleted(parentId))) return { outcome: 'gone' }
+
+    const { winner, conflictCopy } = resolveWrite(current, write, this.now)
+    for (const writeId of [write.writeId, ...write.bases]) this.learn(writeId)
+    if (winner !== current) this.store(winner)
+    if (winner.kind === 'deleted') this.deleteBelow(winner)
+    if (conflictCopy && !this.records.has(conflictCopy.id)) {
+      this.store(conflictCopy)
+      this.conflictCopyIds.push(conflictCopy.id)
+    }
+    return resultOf(write, winner)
+  }
+
+  private isDeleted(id: string | null): boolean {
+    return id !== null && this.records.get(id)?.kind === 'deleted'
+  }
+
+  private learn(writeId: string): void {
+    if (this.known.has(writeId)) return
+    this.known.add(writeId)
+    this.learnedWriteIds.push(writeId)
+  }
+
+  private link(child: RecordLink): void {
+    if (child.parentId === null) return
+    const siblings = this.liveChildren.get(child.parentId) ?? new Map<string, RecordLink>()
+    this.liveChildren.set(child.parentId, siblings.set(child.id, child))
+  }
+
+  private store(record: WireRecord): void {
+    this.records.set(record.id, record)
+    this.changed.delete(record.id)
+    this.changed.set(record.id, record)
+    this.learn(record.writeId)
+    if (record.kind !== 'deleted') this.link(record)
+    else if (record.parentId !== null) this.liveChildren.get(record.parentId)?.delete(record.id)
+  }
+
+  private deleteBelow(root: Tombstone): void {
+    const parents = [root.id]
+    for (let parentId = parents.pop(); parentId; parentId = parents.pop()) {
+      for (const { id, writeId: base } of [...(this.liveChildren.get(parentId)?.values() ?? [])]) {
+        const writeId = deriveId('cascade', root.writeId, id)
+        this.store({ kind: 'deleted', id, parentId, writeId, bases: [base], updatedAt: root.updatedAt })
+        this.cascaded = true
+        parents.push(id)
+      }
+    }
+  }
+}
+
+function resultOf(write: WireRecord, current: WireRecord): WriteResult {
+  return current.writeId === write.writeId ? { outcome: 'current' } : { outcome: 'superseded', current }
+}

@@ -1,0 +1,96 @@
+import axios, { type AxiosAdapter, type AxiosInstance, type AxiosRequestConfig, isAxiosError } from 'axios'
+import axiosRetry, { exponentialDelay } from 'axios-retry'
+import type { ZodType } from 'zod'
+import { readAnswer, throwUnreachable } from './answers'
+import type { Api, BlobAddress, BlobTransport } from './api'
+import { tokenSchema } from './schemas/accounts'
+import { batchResultSchema, pageSchema } from './schemas/records'
+import { doneSchema } from './schemas/requests'
+import { blobListSchema, sectionListSchema } from './schemas/sections'
+import { shareSignIn } from './signIn'
+
+const TIMEOUT_MS = 15_000
+/** A full batch or page is over a megabyte. */
+const RECORDS_TIMEOUT_MS = 60_000
+const RETRIES = 2
+const RETRY_STEP_MS = 50
+
+export interface ApiOptions {
+  baseUrl: string
+  loginToken: string
+  transport: BlobTransport
+  /** Replaces how axios sends a request. Blobs go through `transport` instead. */
+  adapter?: AxiosAdapter
+}
+
+export function createApi({ baseUrl, loginToken, transport, adapter }: ApiOptions): Api {
+  const http = createHttp(baseUrl, adapter)
+
+  async function send<Result>(schema: ZodType<Result>, request: AxiosRequestConfig): Promise<Result> {
+    const { status, data } = await http
+      .request<unknown>(request)
+      .catch((error: unknown) => (isAxiosError<unknown>(error) && error.response) || throwUnreachable())
+    return readAnswer({ status, body: data }, schema)
+  }
+
+  const signedIn = shareSignIn(async () => {
+    const { token } = await send(tokenSchema, { method: 'POST', url: '/tokens', data: { loginToken } })
+    return token
+  })
+
+  function call<Result>(schema: ZodType<Result>, request: AxiosRequestConfig): Promise<Result> {
+    return signedIn((headers) => send(schema, { ...request, headers }))
+  }
+
+  function blobUrl({ id, sectionId, recordId }: BlobAddress): string {
+    return http.getUri({ url: `/attachments/${id}`, params: { sectionId, recordId } })
+  }
+
+  return {
+    async register() {
+      await send(doneSchema, { method: 'POST', url: '/accounts', data: { loginToken } })
+    },
+    listSections: () => call(sectionListSchema, { url: '/sections' }),
+    async putProfile(profileId, data) {
+      await call(doneSchema, { method: 'PUT', url: `/profiles/${profileId}`, data })
+    },
+    async deleteProfile(profileId) {
+      await call(doneSchema, { method: 'DELETE', url: `/profiles/${profileId}` })
+    },
+    async putAccess(sectionId, data) {
+      await call(doneSchema, { method: 'PUT', url: `/sections/${sectionId}/access`, data })
+    },
+    readRecords: (sectionId, params) =>
+      call(pageSchema, { url: `/sections/${sectionId}/records`, params, timeout: RECORDS_TIMEOUT_MS }),
+    async writeRecords(sectionId, data) {
+      const url = `/sections/${sectionId}/records`
+      const answer = await call(batchResultSchema, { method: 'POST', url, data, timeout: RECORDS_TIMEOUT_MS })
+      return answer.results.length === data.writes.length ? answer : throwUnreachable()
+    },
+    async listBlobs(sectionId) {
+      const { ids } = await call(blobListSchema, { url: `/sections/${sectionId}/attachments` })
+      return ids
+    },
+    uploadBlob: (blob, onProgress) =>
+      signedIn(async (bearer) => {
+        const headers = { ...bearer, 'Content-Type': 'application/octet-stream' }
+        const request = { url: blobUrl(blob), headers, onProgress }
+        readAnswer(await transport.upload(blob.id, request).catch(throwUnreachable), doneSchema)
+      }),
+    downloadBlob: (blob, onProgress) =>
+      signedIn((headers) =>
+        transport.download(blob.id, { url: blobUrl(blob), headers, onProgress }).catch(throwUnreachable)
+      ),
+  }
+}
+
+function createHttp(baseURL: string, adapter: AxiosAdapter | undefined): AxiosInstance {
+  const http = axios.create({ baseURL, adapter, timeout: TIMEOUT_MS, maxRedirects: 0 })
+  // Every call is harmless to repeat. The tries share one timeout, and longer waits are left to the next sync.
+  axiosRetry(http, {
+    retries: RETRIES,
+    retryDelay: (attempt) => exponentialDelay(attempt, undefined, RETRY_STEP_MS),
+    retryCondition: ({ response }) => !response || response.status >= 500,
+  })
+  return http
+}
