@@ -47,6 +47,11 @@ export default defineConfig(
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
+  // Metro runs every import at launch, and only some phones need these.
+  {
+    files: ['mobile/src/device/timeZones.ts'],
+    rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['^@formatjs/'] }] },
+  },
   // Users' text must never reach a log.
   { files: ['packages/**', 'mobile/src/**'], rules: { 'no-console': 'error' } },
   forbidImports(['backend/**'], [...unshipped, ...workspace('mobile'), ...workspace('core')]),

@@ -1,0 +1,124 @@
+import type { Notifier, Permission, ScheduledReminder } from '@tendfold/core/device'
+import Constants from 'expo-constants'
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher'
+import * as Notifications from 'expo-notifications'
+import pLimit from 'p-limit'
+import { Platform } from 'react-native'
+import { toPermission } from './permission'
+
+const CHANNEL_ID = 'reminders'
+/** A nearer time may be past when the system sees it: iOS then fails, and Android drops it in silence. */
+const SOONEST_MS = 5000
+
+function isDue(at: number): boolean {
+  return at - Date.now() < SOONEST_MS
+}
+
+async function add({ id, at, title }: ScheduledReminder): Promise<void> {
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    // iOS lists waiting requests without their dates.
+    content: { title, sound: true, data: { at } },
+    trigger: isDue(at)
+      ? { channelId: CHANNEL_ID }
+      : { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL_ID },
+  })
+}
+
+async function replace(reminder: ScheduledReminder): Promise<void> {
+  // One that rings at once would leave Android's earlier alarm waiting.
+  await Notifications.cancelScheduledNotificationAsync(reminder.id)
+  await add(reminder)
+}
+
+async function listScheduled(): Promise<ScheduledReminder[]> {
+  const requests = await Notifications.getAllScheduledNotificationsAsync()
+  return requests.map(({ identifier, content }) => ({
+    id: identifier,
+    at: Number(content.data?.at),
+    title: content.title ?? '',
+  }))
+}
+
+/** Android drops an app's alarms when it is force-stopped, yet the module goes on listing them. */
+async function setAlarmsAgain(): Promise<void> {
+  for (const reminder of await listScheduled()) if (!isDue(reminder.at)) await add(reminder)
+}
+
+async function prepareAndroid(): Promise<void> {
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Appointment reminders',
+    importance: Notifications.AndroidImportance.HIGH,
+  })
+  await setAlarmsAgain()
+}
+
+async function effectivePermission(answer: Notifications.NotificationPermissionsStatus): Promise<Permission> {
+  const permission = toPermission(answer)
+  if (permission !== 'granted' || Platform.OS !== 'android') return permission
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID)
+  return channel?.importance === Notifications.AndroidImportance.NONE ? 'denied' : permission
+}
+
+function onOpen(listener: (id: string) => void): () => void {
+  const report = (tap: Notifications.NotificationResponse): void => {
+    // Or the next listener would hear of it again.
+    Notifications.clearLastNotificationResponse()
+    listener(tap.notification.request.identifier)
+  }
+  const subscription = Notifications.addNotificationResponseReceivedListener(report)
+  const launchingTap = Notifications.getLastNotificationResponse()
+  if (launchingTap) report(launchingTap)
+  return () => subscription.remove()
+}
+
+export function createNotifier(): Notifier {
+  const isAndroid = Platform.OS === 'android'
+  const queue = pLimit(1)
+  let prepared = !isAndroid
+
+  /** One call at a time, so that setting alarms again cannot bring back one that was just cancelled. */
+  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    return queue(async () => {
+      if (!prepared) await prepareAndroid()
+      prepared = true
+      return work()
+    })
+  }
+
+  async function openExactAlarmSettings(): Promise<void> {
+    await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
+      data: `package:${Constants.expoConfig?.android?.package}`,
+    })
+    // An alarm is exact only if that was allowed when it was set.
+    await inTurn(setAlarmsAgain)
+  }
+
+  // Without a handler nothing shows while the app is open.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  })
+
+  return {
+    schedule: (id, at, title) => inTurn(() => replace({ id, at, title })),
+    cancel: (id) => inTurn(() => Notifications.cancelScheduledNotificationAsync(id)),
+    scheduled: () => inTurn(listScheduled),
+    delivered: async () => (await Notifications.getPresentedNotificationsAsync()).map((one) => one.request.identifier),
+    dismiss: (id) => Notifications.dismissNotificationAsync(id),
+    permission: () => inTurn(Notifications.getPermissionsAsync).then(effectivePermission),
+    async requestPermission() {
+      // Android shows its prompt only once a channel exists. The prompt itself must not hold up the queue.
+      await inTurn(async () => undefined)
+      return effectivePermission(
+        await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })
+      )
+    },
+    onOpen,
+    ...(isAndroid && { openExactAlarmSettings }),
+  }
+}

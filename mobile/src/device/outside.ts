@@ -1,0 +1,76 @@
+import { MINUTE_MS } from '@tendfold/core/time'
+import { randomUUID } from 'expo-crypto'
+import { Directory, File, Paths } from 'expo-file-system'
+import { startActivityAsync } from 'expo-intent-launcher'
+import { printAsync } from 'expo-print'
+import { shareAsync } from 'expo-sharing'
+import { Linking, Platform } from 'react-native'
+import { hasErrorCode } from './nativeError'
+import type { Outside, PlainFile } from './services'
+import { VIEWER_FOLDER, discardTemporary } from './temporaryFiles'
+
+const GRANT_READ_URI_PERMISSION = 1
+/** At four bytes each, these fit the 255 bytes of a file name. */
+const MAX_NAME_CHARACTERS = 60
+const OPENABLE_ADDRESS = /^(tel|sms|mailto|https?):/i
+
+/** A name that cannot leave its folder or break a `file:` address. Its end is kept, for the extension. */
+function safeFileName(name: string): string {
+  const characters = [...name.replace(/[^\p{L}\p{M}\p{N} .()-]/gu, '_')]
+  return (
+    characters
+      .slice(-MAX_NAME_CHARACTERS)
+      .join('')
+      .replace(/^[. ]+/, '')
+      .trim() || 'file'
+  )
+}
+
+async function viewOnIos(file: File, mimeType: string): Promise<void> {
+  if (mimeType !== 'application/pdf') return shareAsync(file.uri)
+  try {
+    await printAsync({ uri: file.uri })
+  } catch (error) {
+    // Closing the preview without printing is reported as a failure.
+    if (!hasErrorCode(error, 'ERR_PRINT_INCOMPLETE')) throw error
+  }
+}
+
+async function viewOnAndroid(file: File, type: string): Promise<void> {
+  await startActivityAsync('android.intent.action.VIEW', {
+    data: file.contentUri,
+    type,
+    flags: GRANT_READ_URI_PERMISSION,
+  })
+}
+
+async function viewFile({ name, mimeType, bytes }: PlainFile): Promise<void> {
+  const folder = new Directory(Paths.cache, VIEWER_FOLDER, randomUUID())
+  const isAndroid = Platform.OS === 'android'
+  try {
+    folder.create({ intermediates: true })
+    const file = new File(folder, safeFileName(name))
+    file.write(bytes)
+    await (isAndroid ? viewOnAndroid : viewOnIos)(file, mimeType)
+  } finally {
+    // Android may answer before the other app has read the file.
+    if (isAndroid) setTimeout(() => discardTemporary(folder), MINUTE_MS)
+    else discardTemporary(folder)
+  }
+}
+
+export const outside: Outside = {
+  viewFile,
+
+  async openUrl(url) {
+    if (!OPENABLE_ADDRESS.test(url)) throw new Error('Only phone, message, mail and web addresses can be opened')
+    await Linking.openURL(url)
+  },
+
+  async openMaps(place) {
+    const search = Platform.OS === 'android' ? 'geo:0,0?q=' : 'https://maps.apple.com/?q='
+    await Linking.openURL(search + encodeURIComponent(place))
+  },
+
+  openSettings: () => Linking.openSettings(),
+}

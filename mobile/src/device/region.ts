@@ -1,0 +1,13 @@
+import { getCalendars, getLocales } from 'expo-localization'
+import type { Region } from './services'
+
+const SYSTEM_SUNDAY = 1
+
+export function region(): Region {
+  const [{ uses24hourClock, firstWeekday }] = getCalendars()
+  return {
+    locale: getLocales()[0].languageTag,
+    uses24HourClock: uses24hourClock ?? false,
+    firstWeekday: (firstWeekday ?? SYSTEM_SUNDAY) - SYSTEM_SUNDAY,
+  }
+}

@@ -1,0 +1,38 @@
+import { DAY_MS } from '@tendfold/core/time'
+import { Directory, File, Paths } from 'expo-file-system'
+import { Platform } from 'react-native'
+
+export const VIEWER_FOLDER = 'Viewer'
+/** Where the Expo modules leave plain copies, by the names in their native code. */
+const PHOTO_FOLDER = 'ImagePicker'
+const OTHER_FOLDERS = ['DocumentPicker', 'ImageManipulator', 'Print', VIEWER_FOLDER]
+
+export function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) entry.delete()
+}
+
+export function discardTemporary(entry: File | Directory): void {
+  try {
+    deleteIfPresent(entry)
+  } catch {
+    // The next launch sweeps it. Failing here would only spoil work that has succeeded.
+  }
+}
+
+/** Android may have closed the app behind the camera, in which case the newest photo is still wanted. */
+function staleAndroidPhotos(folder: Directory): File[] {
+  const changedAt = (file: File): number => file.lastModified ?? 0
+  const photos = folder.list().filter((entry) => entry instanceof File)
+  const keepFrom = Math.max(Date.now() - DAY_MS, ...photos.map(changedAt))
+  return photos.filter((photo) => changedAt(photo) < keepFrom)
+}
+
+/** Deletes the plain files that an earlier run left. Call it at launch, before anything makes new ones. */
+export function sweepTemporaryFiles(): void {
+  const photos = new Directory(Paths.cache, PHOTO_FOLDER)
+  const leftovers = [
+    ...OTHER_FOLDERS.map((name) => new Directory(Paths.cache, name)),
+    ...(Platform.OS === 'android' && photos.exists ? staleAndroidPhotos(photos) : [photos]),
+  ]
+  leftovers.forEach(discardTemporary)
+}
