@@ -1,0 +1,76 @@
+import 'tsx/cjs'
+import type { ExpoConfig } from 'expo/config'
+import { version } from './package.json'
+import { withoutPush } from './plugins/withoutPush'
+import { releaseServerUrl } from './src/device/serverUrl'
+
+const APP_ID = 'com.tendfold.app'
+const PRIMARY = '#14695F'
+
+const cameraPermission = 'Take photos of medicine labels and scan important papers. They are encrypted on this device.'
+const photosPermission = 'Choose photos to keep with your relative’s details. Tendfold sees only the ones you pick.'
+const calendarPermission =
+  'Tendfold can copy appointments to a calendar you choose. It reads that calendar only to keep those copies up to date.'
+const faceIDPermission = 'Unlock Tendfold with Face ID, so that only you can see your family’s details.'
+
+export const appConfig: ExpoConfig = {
+  name: 'Tendfold',
+  slug: 'tendfold',
+  scheme: 'tendfold',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  primaryColor: PRIMARY,
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    requireFullScreen: false,
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+  },
+  android: {
+    package: APP_ID,
+    // A backup would hold the data without its key, which never leaves the phone's keystore.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: PRIMARY,
+    },
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // Added by libraries for features that we do not use. WRITE_EXTERNAL_STORAGE stays for the camera before Android 10.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+    ],
+  },
+  plugins: [
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: PRIMARY }],
+    ['expo-calendar', { calendarPermission, remindersPermission: false }],
+    ['expo-image-picker', { cameraPermission, photosPermission, microphonePermission: false }],
+    ['expo-local-authentication', { faceIDPermission }],
+    ['expo-secure-store', { faceIDPermission }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 180,
+        backgroundColor: '#EFF6F4',
+        dark: { image: './assets/splash-dark.png', backgroundColor: '#10221F' },
+      },
+    ],
+    'expo-background-task',
+    'expo-localization',
+  ],
+}
+
+export default function releaseConfig(): ExpoConfig {
+  const { EXPO_PUBLIC_SERVER_URL: serverUrl, TENDFOLD_BUNDLES_ONLY: bundlesOnly } = process.env
+  // Prebuild, Xcode and Gradle all read this file, so none of them can make an app that has no server.
+  if (serverUrl || !bundlesOnly) releaseServerUrl(serverUrl)
+  return withoutPush(appConfig)
+}
