@@ -1,0 +1,5 @@
+export { makerOf } from './marker'
+export * from './plan'
+export * from './reconcile'
+export { isCopied, wantedCopies } from './wanted'
+export type { CopyFacts } from './wanted'

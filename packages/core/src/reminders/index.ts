@@ -1,0 +1,4 @@
+export type { ReminderTarget } from './ledger'
+export * from './plan'
+export * from './reconcile'
+export { offsetsFor } from './times'

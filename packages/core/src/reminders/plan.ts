@@ -1,0 +1,152 @@
+import { findOccurrence, isGoingAhead } from '../calendar/agenda'
+import type { CalendarWords, HeldCalendar } from '../calendar/held'
+import { occurrenceId, occurrenceKey, type Occurrence } from '../calendar/occurrence'
+import type { ScheduledReminder } from '../device'
+import { memoize, type SectionContent } from '../items'
+import { MINUTE_MS } from '../time'
+import type { Settings } from '../vault/settings'
+import type { Ledger, LedgerEntry } from './ledger'
+import { countedFrom, ringTimesAhead, type RingTimes } from './times'
+
+/** iOS keeps 64, and drops the rest in silence. */
+export const MAX_SCHEDULED = 60
+const OPEN_FOR_MORE_ID = 'open-for-more'
+/** The Notifier rings what is a few seconds away at once, so a reminder this near may already have rung. */
+const EARLY_RING_MS = 15_000
+
+export interface ReminderFacts {
+  now: number
+  calendars: HeldCalendar[]
+  settings: Pick<Settings, 'namesInReminders' | 'ownReminders'>
+  words: CalendarWords
+  ledger: Ledger
+  /** What the system is holding, by id. */
+  scheduled: ReadonlyMap<string, ScheduledReminder>
+  delivered: string[]
+}
+
+export interface PlannedReminder extends ScheduledReminder {
+  /** Absent for the notice that asks the user to open the app. */
+  entry?: LedgerEntry
+}
+
+export interface ReminderPlan {
+  /** Everything that has yet to ring, soonest first. A time that is not after `now` means at once. */
+  wanted: PlannedReminder[]
+  /** Delivered reminders to take off the screen. */
+  dismiss: string[]
+  /** Ledger entries to replace, by id. */
+  postponed: [string, LedgerEntry][]
+}
+
+/** Most candidates do not fit, so only those that do pay for an id. */
+interface Candidate {
+  at: number
+  /** Breaks ties, so that the same ones fit in every pass. */
+  key: string
+  build(): PlannedReminder
+}
+
+type Earlier = LedgerEntry & { hasRung: boolean; isWaiting: boolean }
+
+const idPrefixOf = memoize((occurrence: Occurrence) => occurrenceId('reminder', occurrence))
+const keyOf = (entry: LedgerEntry): string => occurrenceKey(entry.appointmentId, entry.originalDate)
+
+function earlierByOccurrence({ ledger, scheduled, now }: ReminderFacts): Map<string, Earlier[]> {
+  const groups = new Map<string, Earlier[]>()
+  for (const [id, entry] of ledger) {
+    const isWaiting = scheduled.has(id)
+    const hasRung = !isWaiting && entry.at <= now + EARLY_RING_MS
+    groups.set(keyOf(entry), [...(groups.get(keyOf(entry)) ?? []), { ...entry, isWaiting, hasRung }])
+  }
+  return groups
+}
+
+function timesToRing({ startAt, times }: RingTimes, earlier: Earlier[], now: number): number[] {
+  const rung = earlier.filter((entry) => entry.hasRung)
+  const ahead = times.filter((at) => at > now && !rung.some((entry) => entry.at === at))
+  // Android may fire late, and cancelling such a reminder would lose it.
+  const overdue = earlier.filter((entry) => entry.isWaiting && entry.at <= now && entry.startAt === startAt)
+  if (ahead.length + overdue.length > 0) return [...overdue.map((entry) => entry.at), ...ahead]
+  // Someone who expects it at this time, or sooner, will not miss it.
+  const hasBeenTold = rung.some((entry) => entry.startAt > now && entry.startAt <= startAt)
+  return startAt > now && !hasBeenTold ? [now] : []
+}
+
+function candidatesOf(calendar: HeldCalendar, facts: ReminderFacts, earlier: Map<string, Earlier[]>): Candidate[] {
+  const { profileId, sectionId, relativeName, content } = calendar
+  const { now, settings, words } = facts
+  const named = settings.namesInReminders
+
+  function build({ occurrence, startAt }: RingTimes, at: number): PlannedReminder {
+    const { appointment, originalDate, details } = occurrence
+    return {
+      id: `${idPrefixOf(occurrence)}-${at.toString(36)}`,
+      at,
+      title: named ? words.namedTitle(details.title, relativeName) : words.privateTitle,
+      entry: { profileId, sectionId, appointmentId: appointment.id, originalDate, startAt, at, named },
+    }
+  }
+
+  return ringTimesAhead(content, settings, now, MAX_SCHEDULED + 1).flatMap((ringTimes) => {
+    const { key } = ringTimes.occurrence
+    return timesToRing(ringTimes, earlier.get(key) ?? [], now).map((at) => ({
+      at,
+      key,
+      build: () => build(ringTimes, at),
+    }))
+  })
+}
+
+/** A section that cannot be read yet keeps what it has, though never a name that is no longer allowed. */
+function keptFor({ sectionId }: HeldCalendar, { scheduled, ledger, settings, words }: ReminderFacts): Candidate[] {
+  return [...scheduled.values()].flatMap(({ id, at, title }) => {
+    const entry = ledger.get(id)
+    if (entry?.sectionId !== sectionId) return []
+    const kept = settings.namesInReminders
+      ? { id, at, title, entry }
+      : { id, at, title: words.privateTitle, entry: { ...entry, named: false } }
+    return { at, key: keyOf(entry), build: () => kept }
+  })
+}
+
+function contentOf(entry: LedgerEntry, { calendars }: ReminderFacts): SectionContent | undefined {
+  return calendars.find(({ sectionId }) => sectionId === entry.sectionId)?.content
+}
+
+function mayStayOnScreen(entry: LedgerEntry | undefined, facts: ReminderFacts): boolean {
+  const content = entry && contentOf(entry, facts)
+  if (!content || (entry.named && !facts.settings.namesInReminders)) return false
+  if (!content.loaded) return true
+  const occurrence = findOccurrence(content, entry.appointmentId, entry.originalDate)
+  return occurrence !== undefined && isGoingAhead(occurrence)
+}
+
+/** Follows a move to a later time, so that a move back counts as one to an earlier time, and rings. */
+function postponedEntries(facts: ReminderFacts): ReminderPlan['postponed'] {
+  return [...facts.ledger].flatMap(([id, entry]): ReminderPlan['postponed'] => {
+    const content = entry.startAt > facts.now ? contentOf(entry, facts) : undefined
+    const occurrence = content?.loaded && findOccurrence(content, entry.appointmentId, entry.originalDate)
+    const startAt = occurrence ? countedFrom(occurrence) : entry.startAt
+    return startAt > entry.startAt ? [[id, { ...entry, startAt }]] : []
+  })
+}
+
+/** Says which reminders should exist now. */
+export function planReminders(facts: ReminderFacts): ReminderPlan {
+  const { now, calendars, words, ledger, delivered } = facts
+  const earlier = earlierByOccurrence(facts)
+  const candidates = calendars
+    .flatMap((calendar) =>
+      calendar.content.loaded ? candidatesOf(calendar, facts, earlier) : keptFor(calendar, facts)
+    )
+    .sort((first, second) => first.at - second.at || (first.key < second.key ? -1 : 1))
+  const room = candidates.filter(({ at }) => at <= now).length + MAX_SCHEDULED
+  const wanted = candidates.slice(0, room).map((candidate) => candidate.build())
+  const last = wanted[wanted.length - 1]
+  if (last && candidates.length > room) {
+    wanted.push({ id: OPEN_FOR_MORE_ID, at: last.at + MINUTE_MS, title: words.openForMore })
+  }
+  const dismiss = delivered.filter((id) => !mayStayOnScreen(ledger.get(id), facts))
+  return { wanted, dismiss, postponed: postponedEntries(facts) }
+}
