@@ -60,7 +60,7 @@ export const appConfig: ExpoConfig = {
         image: './assets/splash.png',
         imageWidth: 180,
         backgroundColor: '#EFF6F4',
-        dark: { image: './assets/splash-dark.png', backgroundColor: '#10221F' },
+        dark: { image: './assets/splash-dark.png', backgroundColor: '#0D1716' },
       },
     ],
     'expo-background-task',
@@ -69,8 +69,9 @@ export const appConfig: ExpoConfig = {
 }
 
 export default function releaseConfig(): ExpoConfig {
-  const { EXPO_PUBLIC_SERVER_URL: serverUrl, TENDFOLD_BUNDLES_ONLY: bundlesOnly } = process.env
+  const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL
   // Prebuild, Xcode and Gradle all read this file, so none of them can make an app that has no server.
-  if (serverUrl || !bundlesOnly) releaseServerUrl(serverUrl)
+  // Only `npm run build`, which makes nothing installable, may go without one.
+  if (serverUrl || !process.env.TENDFOLD_BUNDLES_ONLY) releaseServerUrl(serverUrl)
   return withoutPush(appConfig)
 }

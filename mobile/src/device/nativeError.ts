@@ -1,4 +1,4 @@
-/** Expo modules name a failure after its native class: `EventNotFoundException` is `ERR_EVENT_NOT_FOUND`. */
+/** Expo modules name most failures after their native class: `PrintIncompleteException` is `ERR_PRINT_INCOMPLETE`. */
 export function hasErrorCode(error: unknown, code: string): boolean {
   return typeof error === 'object' && error !== null && 'code' in error && error.code === code
 }

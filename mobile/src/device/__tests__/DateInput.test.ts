@@ -1,0 +1,63 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
+import { beforeEach, expect, it, vi } from 'vitest'
+import { DateInput } from '../DateInput'
+import { settings } from './fakes/localization'
+import { Platform } from './fakes/reactNative'
+
+vi.mock('react-native', async () => ({
+  ...(await import('./fakes/reactNative')),
+  ...{ View: 'View', Text: 'Text', Pressable: 'Pressable' },
+  Keyboard: { dismiss: vi.fn() },
+  StyleSheet: { create: (styles) => styles },
+  useColorScheme: () => 'light',
+}))
+vi.mock('react', () => ({ useState: () => [form.opened, (opened) => (form.opened = opened)] }))
+vi.mock('expo-localization', () => import('./fakes/localization'))
+vi.mock('@expo/vector-icons/Feather', () => ({ default: 'Feather' }))
+vi.mock('@react-native-community/datetimepicker', () => ({
+  default: 'Spinner',
+  DateTimePickerAndroid: { open: vi.fn() },
+}))
+
+const form = {}
+
+function draw(mode) {
+  const [button, spinner] = DateInput({ mode, value: form.value, onChange: (value) => (form.value = value) }).props
+    .children
+  return { press: button.props.onPress, spinner: spinner.props }
+}
+
+const shownBy = (picker) => picker.value.toLocaleString('sv-SE', { timeZone: picker.timeZoneName })
+
+beforeEach(() => void Object.assign(form, { value: '', opened: false }))
+
+it.each([
+  ['Pacific/Auckland', '1941-03-09T00:00Z'],
+  ['America/Los_Angeles', '1941-03-09T20:00Z'],
+])('picks a birth date before 1970 in %s', (zone, nextNoon) => {
+  Platform.OS = 'android'
+  settings.timeZone = zone
+  form.value = '1941-03-08'
+  draw('date').press()
+  const [dialog] = DateTimePickerAndroid.open.mock.lastCall
+  expect(shownBy(dialog)).toBe('1941-03-08 12:00:00')
+  expect(dialog.minimumDate.getTime()).toBeLessThan(dialog.value.getTime())
+  dialog.onValueChange({}, new Date(nextNoon))
+  expect(form.value).toBe('1941-03-09')
+})
+
+it('sets nothing until the Android dialog is confirmed', () => {
+  Platform.OS = 'android'
+  draw('date').press()
+  expect(form).toEqual({ value: '', opened: false })
+})
+
+it.each(['date', 'time'])('commits the %s that the iOS spinner first shows, and closes when cleared', (mode) => {
+  Platform.OS = 'ios'
+  settings.timeZone = 'Asia/Kathmandu'
+  draw(mode).press()
+  expect(form.value).toMatch(/^\d/)
+  expect(shownBy(draw(mode).spinner)).toContain(form.value)
+  form.value = ''
+  expect(draw(mode).spinner).toBeUndefined()
+})

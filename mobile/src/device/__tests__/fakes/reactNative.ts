@@ -1,0 +1,15 @@
+import { vi } from 'vitest'
+
+export const Platform = { OS: 'ios' }
+export const Linking = { openURL: vi.fn(), openSettings: vi.fn() }
+
+export const stateListeners = new Set()
+export const AppState = {
+  currentState: 'unknown',
+  addEventListener(_type, listener) {
+    stateListeners.add(listener)
+    return { remove: () => stateListeners.delete(listener) }
+  },
+}
+
+export const codedError = (code) => Object.assign(new Error(code), { code })
