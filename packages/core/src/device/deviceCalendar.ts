@@ -20,6 +20,7 @@ export interface EventDetails {
   span: EventSpan
 }
 
+/** iOS does not tell an event's zone, so `span.timeZone` may be the phone's instead: never compare it. */
 export interface DeviceEvent extends EventDetails {
   /** Good until the calendar next syncs: never store it. */
   id: string

@@ -1,0 +1,39 @@
+import { createApi } from '@tendfold/api'
+import { createBlobFiles } from './blobFiles'
+import { cipher } from './cipher'
+import { clipboard } from './clipboard'
+import { clock } from './clock'
+import { createDatabase } from './database'
+import { DateInput } from './DateInput'
+import { deviceCalendar } from './deviceCalendar'
+import { images } from './images'
+import { keyStore } from './keyStore'
+import { createLifecycle } from './lifecycle'
+import { createNotifier } from './notifier'
+import { outside } from './outside'
+import { pickers } from './pickers'
+import { region } from './region'
+import type { Services } from './services'
+import { sweepTemporaryFiles } from './temporaryFiles'
+
+/** The real phone. Call it once, as the bundle loads and after `polyfills`. */
+export function createDeviceServices(serverUrl: string): Services {
+  sweepTemporaryFiles()
+  return {
+    cipher,
+    keyStore,
+    database: createDatabase(),
+    files: createBlobFiles(),
+    clock,
+    connect: (loginToken, transport) => createApi({ baseUrl: serverUrl, loginToken, transport }),
+    notifier: createNotifier(),
+    deviceCalendar,
+    pickers,
+    images,
+    outside,
+    clipboard,
+    lifecycle: createLifecycle(),
+    region,
+    DateInput,
+  }
+}
