@@ -38,8 +38,13 @@ export async function uploadBlob(deps: Deps, accountId: string, address: BlobAdd
     `INSERT INTO loose_files (file_id, section_id, remove_at) VALUES ($1, $2, now() + interval '1 day')`,
     [file.fileId, file.sectionId]
   )
-  const size = await store.write(file, withinRoom(config, upload.body, room))
-  await adopt(deps, accountId, { ...file, id: address.id, recordId, size }, earlier)
+  try {
+    const size = await store.write(file, withinRoom(config, upload.body, room))
+    await adopt(deps, accountId, { ...file, id: address.id, recordId, size }, earlier)
+  } finally {
+    // A file that was not adopted counts against nobody's limit, so it must not wait for its day to pass.
+    await pool.query('UPDATE loose_files SET remove_at = now() WHERE file_id = $1', [file.fileId])
+  }
 }
 
 async function requireRecord(db: Queryable, section: HeldSection, recordId: string): Promise<void> {
