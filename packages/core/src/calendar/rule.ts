@@ -85,6 +85,9 @@ function readRule(firstDay: Day, { rule, ending }: Repeat): Rule | null {
   const end = ending?.type === 'count' ? `COUNT=${ending.count}` : `UNTIL=${compact(lastDay)}`
   return orNull(() => {
     const source = new RRuleTemporal({ rruleString: `DTSTART:${compact(firstDay)}\nRRULE:${rule};${end}` })
+    // It drops a clause whose numbers are all out of range, and would then pick other days.
+    const kept = source.toString()
+    if (clauses.some((clause) => clause.startsWith('BY') && !kept.includes(clause.replace(/=.*/, '=')))) return null
     return source.next(new Date(firstDay), true) && pagedRule(source, firstDay, lastDay, pageDays)
   })
 }
