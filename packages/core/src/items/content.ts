@@ -74,3 +74,10 @@ export function attachmentsOf(
     .filter(({ data }) => !data.removed && data.occurrenceDate === occurrenceDate)
     .sort((first, second) => first.data.addedAt - second.data.addedAt)
 }
+
+/** How many items people have added, not counting what belongs to them. */
+export const countItems = memoize((content: SectionContent): number => {
+  let count = 0
+  for (const { parentId, id, sectionId } of content.entries.values()) if (parentId === null && id !== sectionId) count++
+  return count
+})

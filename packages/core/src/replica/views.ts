@@ -1,5 +1,6 @@
 import type { HeldBlob } from '../cache'
 import type { SectionContent } from '../items'
+import { isTimeZone } from '../time'
 import type { BlobStatus, Participant, Relative, Section, VaultState } from '../vault/state'
 import { coverOf, heldZones, type Access, type Replica, type Zone } from './replica'
 
@@ -39,7 +40,8 @@ export function relativesOf(replica: Replica): Pick<VaultState, 'relatives' | 's
       id: profileId,
       owned: role === 'owner',
       displayName,
-      timeZone,
+      // A zone that this phone has never heard of must not break every screen.
+      timeZone: isTimeZone(timeZone) ? timeZone : replica.services.clock.timeZone(),
       photo,
       birthDate: birthDate ?? earlier?.birthDate,
       notes: notes ?? earlier?.notes,

@@ -1,6 +1,7 @@
 export { checkFile, checkFileSize, isPdf } from './attachments'
 export * from './errors'
 export * from './openVault'
+export * from './profileForm'
 export type { Settings } from './settings'
 export type * from './state'
 export * from './vault'

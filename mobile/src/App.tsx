@@ -1,0 +1,60 @@
+import { Nunito_400Regular } from '@expo-google-fonts/nunito/400Regular'
+import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold'
+import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold'
+import { Nunito_900Black } from '@expo-google-fonts/nunito/900Black'
+import Feather from '@expo/vector-icons/Feather'
+import { useFonts } from 'expo-font'
+import { StatusBar } from 'expo-status-bar'
+import { useEffect, type ReactElement } from 'react'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
+import { Measured } from './components/layout'
+import { OverlayHost } from './components/overlays/OverlayHost'
+import { themedStyles } from './constants/theme'
+import { useServices } from './hooks/useServices'
+import { SessionContext } from './hooks/useVault'
+import { RootNavigator } from './navigation/RootNavigator'
+import { CrashGuard, FailureScreen } from './screens/launch/FailureScreen'
+import { RecoveryScreen } from './screens/launch/RecoveryScreen'
+import { openSession, useSessionStore } from './stores/sessionStore'
+
+const FONTS = { Nunito_400Regular, Nunito_600SemiBold, Nunito_700Bold, Nunito_900Black, ...Feather.font }
+
+function Launched(): ReactElement | null {
+  const services = useServices()
+  const launch = useSessionStore()
+  const [fontsLoaded, fontError] = useFonts(FONTS)
+  const waiting = launch.phase === 'opening' || !(fontsLoaded || fontError)
+
+  useEffect(() => {
+    if (!waiting) services.lifecycle.ready()
+  }, [services, waiting])
+
+  if (waiting) return null
+  if (launch.phase === 'failed') return <FailureScreen error={launch.error} onRetry={() => openSession(services)} />
+  if (launch.phase === 'needsRecovery') return <RecoveryScreen recovery={launch.recovery} />
+  return (
+    <SessionContext value={launch.session}>
+      <RootNavigator />
+    </SessionContext>
+  )
+}
+
+export function App(): ReactElement {
+  return (
+    <GestureHandlerRootView style={useStyles().app}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="auto" />
+        <Measured>
+          <CrashGuard>
+            <OverlayHost>
+              <Launched />
+            </OverlayHost>
+          </CrashGuard>
+        </Measured>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({ app: { flex: 1, backgroundColor: colors.ground } }))

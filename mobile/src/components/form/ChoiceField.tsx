@@ -1,0 +1,81 @@
+import { Picker } from '@react-native-picker/picker'
+import { useState, type ReactElement } from 'react'
+import { Keyboard, Platform, View } from 'react-native'
+import { fonts, size, space, themedStyles, typography, useColors } from '../../constants/theme'
+import { Card, Icon, InputFrame, SwitchRow, Text, Touchable, type Option } from '../ui'
+import { Labelled } from './Labelled'
+import type { FieldProps } from './TextField'
+import { useFormField } from './useFormField'
+
+/** iOS draws its picker as a tall wheel, so there it folds out from a line. Elsewhere it is a menu. */
+const IS_WHEEL = Platform.OS === 'ios'
+
+export function ChoiceField({
+  name,
+  label,
+  hint,
+  options,
+}: FieldProps & { options: readonly Option<string>[] }): ReactElement {
+  const styles = useStyles()
+  const colors = useColors()
+  const { value, setValue, error, anchor } = useFormField<string>(name)
+  const [unfolded, setUnfolded] = useState(false)
+
+  const picker = (
+    <Picker
+      aria-label={label}
+      mode="dropdown"
+      selectedValue={value}
+      onValueChange={(chosen) => setValue(chosen)}
+      dropdownIconColor={colors.muted}
+      style={!IS_WHEEL && [styles.words, styles.menu]}
+      itemStyle={styles.words}
+    >
+      {options.map((option) => (
+        <Picker.Item key={option.value} {...option} />
+      ))}
+    </Picker>
+  )
+  const toggle = (): void => {
+    Keyboard.dismiss()
+    setUnfolded(!unfolded)
+  }
+  const chosen = options.find((option) => option.value === value)?.label
+  return (
+    <Labelled ref={anchor} label={label} hint={hint} error={error}>
+      <InputFrame invalid={!!error} focused={unfolded}>
+        {IS_WHEEL ? (
+          <Touchable
+            aria-label={label}
+            aria-valuetext={chosen}
+            aria-expanded={unfolded}
+            onPress={toggle}
+            style={styles.line}
+          >
+            <Text ink="title">{chosen}</Text>
+            <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} ink="muted" />
+          </Touchable>
+        ) : (
+          <View style={styles.menuPlace}>{picker}</View>
+        )}
+      </InputFrame>
+      {unfolded && picker}
+    </Labelled>
+  )
+}
+
+export function SwitchField({ name, label, hint }: FieldProps): ReactElement {
+  const { value, setValue } = useFormField<boolean>(name)
+  return (
+    <Card flush>
+      <SwitchRow title={label} subtitle={hint} value={value} onChange={setValue} />
+    </Card>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({
+  words: { color: colors.title, fontFamily: fonts.regular, fontSize: typography.body.fontSize },
+  menuPlace: { flex: 1, paddingHorizontal: space.sm },
+  menu: { minHeight: size.input - 6, borderWidth: 0, backgroundColor: colors.surface },
+  line: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', padding: space.md },
+}))

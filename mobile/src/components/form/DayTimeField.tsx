@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { space } from '../../constants/theme'
+import { useServices } from '../../hooks/useServices'
+import { t } from '../../i18n'
+import { formatDay, formatTime } from '../../i18n/format'
+import { IconButton } from '../ui'
+import { Labelled } from './Labelled'
+import type { FieldProps } from './TextField'
+import { useFormField } from './useFormField'
+
+interface DayTimeFieldProps extends FieldProps {
+  /** The value is `YYYY-MM-DD` or `HH:mm`, and empty when not set. */
+  mode: 'date' | 'time'
+  /** Leaves out the button that clears it. */
+  required?: boolean
+  /** In place of just storing the value, where other fields follow this one. */
+  onChange?: (value: string) => void
+}
+
+export function DayTimeField({ name, label, hint, mode, required, onChange }: DayTimeFieldProps): ReactElement {
+  const { DateInput } = useServices()
+  const { value, setValue, error, anchor } = useFormField<string>(name)
+  const change = onChange ?? setValue
+  const displayText =
+    value === '' ? t(`form.choose.${mode}`) : mode === 'date' ? formatDay(value, 'medium') : formatTime(value)
+  return (
+    <Labelled ref={anchor} label={label} hint={hint} error={error}>
+      <View style={styles.line}>
+        <View style={styles.input}>
+          <DateInput
+            mode={mode}
+            value={value}
+            displayText={displayText}
+            accessibilityLabel={label}
+            invalid={!!error}
+            onChange={change}
+          />
+        </View>
+        {!required && value !== '' && (
+          <IconButton icon="x" label={t('form.clear', { label })} onPress={() => change('')} style={styles.clear} />
+        )}
+      </View>
+    </Labelled>
+  )
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'flex-start' },
+  input: { flex: 1 },
+  clear: { marginTop: space.xs },
+})

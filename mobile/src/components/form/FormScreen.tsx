@@ -1,0 +1,103 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native'
+import { FormikProvider, useFormik, type FormikErrors, type FormikValues } from 'formik'
+import { useRef, useState, type ReactElement, type ReactNode } from 'react'
+import { AccessibilityInfo, StyleSheet, View, type ScrollView } from 'react-native'
+import { space } from '../../constants/theme'
+import { t } from '../../i18n'
+import { describeError } from '../../i18n/describeError'
+import { leaveWithoutAsking, mayLeaveWithoutAsking } from '../../navigation/leaving'
+import { Page, Screen } from '../layout'
+import { confirm } from '../overlays'
+import { Button, Callout } from '../ui'
+import { FieldViews } from './useFormField'
+
+/** What is wrong, in words, by field. */
+export type FormProblems<Values> = Partial<Record<keyof Values, string>>
+
+interface FormScreenProps<Values> {
+  title: string
+  saveLabel?: string
+  /** Read once, so that a sync never changes a form under the user's hands. */
+  initialValues: Values
+  validate?: (values: Values) => FormProblems<Values>
+  /** Saves, and gives the way to leave the form; or nothing, to stay on it. If it rejects, the form says why. */
+  onSave(values: Values): Promise<(() => void) | undefined>
+  children: ReactNode
+}
+
+function useAskBeforeLeaving(changed: boolean): void {
+  const navigation = useNavigation()
+  usePreventRemove(changed, async ({ data }) => {
+    const question = {
+      title: t('form.discardTitle'),
+      message: t('form.discardMessage'),
+      confirmLabel: t('form.discard'),
+      cancelLabel: t('form.keepEditing'),
+      destructive: true,
+    }
+    if (mayLeaveWithoutAsking() || (await confirm(question))) navigation.dispatch(data.action)
+  })
+}
+
+/** A form with Cancel and Save. It saves once however often Save is tapped, and never loses what was typed unasked. */
+export function FormScreen<Values extends FormikValues>(props: FormScreenProps<Values>): ReactElement {
+  const { title, saveLabel = t('common.save'), initialValues, validate, onSave, children } = props
+  const navigation = useNavigation()
+  const page = useRef<ScrollView>(null)
+  const body = useRef<View>(null)
+  const saving = useRef(false)
+  const [fieldViews] = useState(() => new Map<string, View>())
+  const [failure, setFailure] = useState<string>()
+
+  const problemsOf = (values: Values): [string, unknown][] =>
+    Object.entries(validate?.(values) ?? {}).filter(([, problem]) => problem)
+  const form = useFormik<Values>({
+    initialValues,
+    validate: (values) => Object.fromEntries(problemsOf(values)) as FormikErrors<Values>,
+    onSubmit: onSave,
+  })
+  useAskBeforeLeaving(form.dirty)
+
+  function showFirstProblem(): void {
+    const problems = new Map(problemsOf(form.values))
+    const [name, view] = [...fieldViews].find(([field]) => problems.has(field)) ?? []
+    if (!name || !body.current) return
+    AccessibilityInfo.announceForAccessibility(String(problems.get(name)))
+    view?.measureLayout(body.current, (_x, y) => page.current?.scrollTo({ y }))
+  }
+
+  async function save(): Promise<void> {
+    if (saving.current) return
+    saving.current = true
+    setFailure(undefined)
+    try {
+      const leave = (await form.submitForm()) as (() => void) | undefined
+      // `saving` stays set, since the form can still be tapped while it slides away.
+      if (leave) return leaveWithoutAsking(leave)
+      showFirstProblem()
+    } catch (error) {
+      setFailure(describeError(error))
+      page.current?.scrollTo({ y: 0 })
+    }
+    saving.current = false
+  }
+
+  return (
+    <Screen
+      title={title}
+      left={<Button look="plain" label={t('common.cancel')} onPress={navigation.goBack} />}
+      right={<Button look="plain" label={saveLabel} disabled={form.isSubmitting} onPress={save} />}
+    >
+      <Page ref={page}>
+        <View ref={body} collapsable={false} style={styles.body}>
+          {failure !== undefined && <Callout tone="danger" message={failure} />}
+          <FormikProvider value={form}>
+            <FieldViews value={fieldViews}>{children}</FieldViews>
+          </FormikProvider>
+        </View>
+      </Page>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({ body: { gap: space.md } })

@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode, Ref } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { space } from '../../constants/theme'
+import { Icon, Text } from '../ui'
+
+export interface LabelledProps {
+  label: string
+  hint?: string
+  error?: string
+  children: ReactNode
+  ref?: Ref<View>
+}
+
+/** A control with its label above, and its hint or error below. */
+export function Labelled({ label, hint, error, children, ref }: LabelledProps): ReactElement {
+  return (
+    <View ref={ref} collapsable={false} style={styles.field}>
+      <Text variant="label">{label}</Text>
+      {children}
+      {error ? (
+        <View role="alert" style={styles.error}>
+          <Icon name="alert-circle" size={16} ink="danger" />
+          <Text variant="caption" ink="danger">
+            {error}
+          </Text>
+        </View>
+      ) : (
+        !!hint && <Text variant="caption">{hint}</Text>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6, marginBottom: space.xs },
+  error: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+})

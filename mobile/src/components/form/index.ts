@@ -1,0 +1,6 @@
+export * from './ChoiceField'
+export * from './DayTimeField'
+export * from './FormScreen'
+export * from './Labelled'
+export * from './TextField'
+export { useFormField } from './useFormField'

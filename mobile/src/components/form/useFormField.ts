@@ -1,0 +1,27 @@
+import { useField, useFormikContext } from 'formik'
+import { createContext, use, useCallback, type RefCallback } from 'react'
+import type { View } from 'react-native'
+
+/** Where each field is, so that the form can scroll to the first problem. */
+export const FieldViews = createContext(new Map<string, View>())
+
+export interface FormField<Value> {
+  value: Value
+  setValue(value: Value): void
+  /** Shown only once the user has tried to save. */
+  error: string | undefined
+  /** Give it to the field's `Labelled` as its `ref`. */
+  anchor: RefCallback<View>
+}
+
+/** Connects a control to one value of the `FormScreen` around it. */
+export function useFormField<Value>(name: string): FormField<Value> {
+  const [{ value }, { error }, { setValue }] = useField<Value>(name)
+  const { submitCount } = useFormikContext()
+  const views = use(FieldViews)
+  const anchor = useCallback(
+    (view: View | null) => void (view ? views.set(name, view) : views.delete(name)),
+    [views, name]
+  )
+  return { value, setValue: (next) => void setValue(next), error: submitCount > 0 ? error : undefined, anchor }
+}

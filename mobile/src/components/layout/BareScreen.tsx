@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react'
+import { KeyboardAvoidingView, ScrollView } from 'react-native'
+import { SafeAreaView } from 'react-native-safe-area-context'
+import { themedStyles } from '../../constants/theme'
+
+/** A centred page with no header, for when no vault is open. */
+export function BareScreen({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles()
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <SafeAreaView style={styles.screen}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  content: { flexGrow: 1, justifyContent: 'center' },
+}))

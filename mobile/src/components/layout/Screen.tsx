@@ -1,0 +1,85 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
+import { use, type ReactElement, type ReactNode, type Ref } from 'react'
+import { KeyboardAvoidingView, Platform, ScrollView, View, type ViewStyle } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { size, space, themedStyles } from '../../constants/theme'
+import { useWidth } from '../../hooks/useWidth'
+import { SyncBanner } from '../sync/SyncBanner'
+import { useSyncRefresh } from '../sync/useSyncRefresh'
+import { IconButton } from '../ui'
+import { Header, type HeaderProps } from './Header'
+
+function useBottomInset(): number {
+  const { bottom } = useSafeAreaInsets()
+  return use(BottomTabBarHeightContext) === undefined ? bottom : 0
+}
+
+/** Centres scrolling content in a wide window, and lets its end clear the home bar and the add button. */
+export function usePagePadding(wide = false): ViewStyle {
+  const spare = useWidth() - (wide ? size.pageWidth : size.readingWidth)
+  return {
+    paddingTop: space.lg,
+    paddingHorizontal: Math.max(space.lg, spare / 2),
+    paddingBottom: useBottomInset() + size.addButton + space.xxl,
+  }
+}
+
+interface ScreenProps extends HeaderProps {
+  /** The screen's one floating add button. */
+  add?: { label: string; onPress(): void } | false
+  /** A `Page` or a `CardList`. */
+  children: ReactNode
+}
+
+export function Screen({ add, children, ...header }: ScreenProps): ReactElement {
+  const styles = useStyles()
+  const bottom = useBottomInset() + space.lg
+  return (
+    // On iOS the scroll view makes room for the keyboard itself.
+    <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={styles.screen}>
+      <Header {...header} />
+      <SyncBanner />
+      <View style={styles.body}>
+        {children}
+        {add && <IconButton look="filled" icon="plus" {...add} style={[styles.add, { bottom }]} />}
+      </View>
+    </KeyboardAvoidingView>
+  )
+}
+
+interface PageProps {
+  children: ReactNode
+  /** Uses a tablet's whole width, for content that is laid out in columns. */
+  wide?: boolean
+  pullToSync?: boolean
+  ref?: Ref<ScrollView>
+}
+
+/** A screen's scrolling body, with even gaps between its children. */
+export function Page({ children, wide, pullToSync, ref }: PageProps): ReactElement {
+  const refreshControl = useSyncRefresh()
+  return (
+    <ScrollView
+      ref={ref}
+      automaticallyAdjustKeyboardInsets
+      keyboardShouldPersistTaps="handled"
+      refreshControl={pullToSync ? refreshControl : undefined}
+      contentContainerStyle={[usePagePadding(wide), useStyles().page]}
+    >
+      {children}
+    </ScrollView>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  body: { flex: 1 },
+  page: { gap: space.md },
+  add: {
+    position: 'absolute',
+    end: space.lg,
+    width: size.addButton,
+    height: size.addButton,
+    boxShadow: colors.raisedShadow,
+  },
+}))

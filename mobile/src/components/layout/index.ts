@@ -1,0 +1,6 @@
+export * from './BareScreen'
+export * from './CardList'
+export * from './Screen'
+export * from './Grid'
+export * from './Measured'
+export * from './SectionScreen'

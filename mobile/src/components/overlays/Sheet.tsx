@@ -1,0 +1,76 @@
+import { useEffect, type ReactElement } from 'react'
+import { BackHandler, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { radius, space, themedStyles } from '../../constants/theme'
+import { useIsWide } from '../../hooks/useWidth'
+import { t } from '../../i18n'
+import type { OpenSheet } from '../../stores/overlayStore'
+import { IconButton, Text } from '../ui'
+
+/** Rises from the bottom on a phone, within a thumb's reach, and is centred on a tablet. */
+export function Sheet({ sheet, onTop }: { sheet: OpenSheet; onTop: boolean }): ReactElement {
+  const styles = useStyles()
+  const wide = useIsWide()
+  const { top, bottom } = useSafeAreaInsets()
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      sheet.cancel()
+      return true
+    })
+    return () => subscription.remove()
+  }, [sheet])
+
+  return (
+    <KeyboardAvoidingView
+      aria-hidden={!onTop}
+      behavior="padding"
+      style={[StyleSheet.absoluteFill, styles.scrim, wide && styles.centred]}
+    >
+      <Pressable aria-hidden tabIndex={-1} onPress={sheet.cancel} style={StyleSheet.absoluteFill} />
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={sheet.title}
+        onAccessibilityEscape={sheet.cancel}
+        style={[styles.sheet, { marginTop: top + space.xl }, wide && styles.floating]}
+      >
+        <View style={styles.titleBar}>
+          <Text role="heading" variant="heading" numberOfLines={4} maxFontSizeMultiplier={1.4} style={styles.title}>
+            {sheet.title}
+          </Text>
+          <IconButton icon="x" label={t('common.close')} onPress={sheet.cancel} />
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: (wide ? 0 : bottom) + space.lg }]}
+        >
+          {sheet.content}
+        </ScrollView>
+      </View>
+    </KeyboardAvoidingView>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  centred: { justifyContent: 'center' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 520,
+    backgroundColor: colors.ground,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+  },
+  floating: { marginBottom: space.xl, borderRadius: radius.lg },
+  titleBar: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingTop: space.md,
+    paddingStart: space.lg,
+    paddingEnd: space.sm,
+  },
+  title: { flex: 1, paddingTop: 7 },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.sm },
+}))

@@ -1,0 +1,97 @@
+import { useState, type ReactElement } from 'react'
+import { Keyboard } from 'react-native'
+import { t } from '../../i18n'
+import { describeError } from '../../i18n/describeError'
+import { showSheet, toast } from '../../stores/overlayStore'
+import { Labelled } from '../form/Labelled'
+import { Button, Group, Input, Row, Text, type InputProps, type RowProps } from '../ui'
+
+interface Question {
+  title: string
+  message?: string
+  confirmLabel: string
+  cancelLabel?: string
+  destructive?: boolean
+}
+
+export async function confirm({ title, message, confirmLabel, cancelLabel, destructive }: Question): Promise<boolean> {
+  const answer = await showSheet<true>(title, (close) => (
+    <>
+      {!!message && <Text>{message}</Text>}
+      <Button label={confirmLabel} look={destructive ? 'danger' : 'filled'} onPress={() => close(true)} />
+      <Button label={cancelLabel ?? t('common.cancel')} look="outlined" onPress={close} />
+    </>
+  ))
+  return answer === true
+}
+
+export interface Choice<Value> extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'tone' | 'selected'> {
+  value: Value
+}
+
+export function choose<Value>(
+  title: string,
+  choices: readonly Choice<Value>[],
+  message?: string
+): Promise<Value | undefined> {
+  return showSheet<Value>(title, (close) => (
+    <>
+      {!!message && <Text>{message}</Text>}
+      <Group>
+        {choices.map(({ value, ...row }, index) => (
+          <Row key={index} {...row} chevron={false} onPress={() => close(value)} />
+        ))}
+      </Group>
+    </>
+  ))
+}
+
+interface TextQuestion extends Question {
+  label: string
+  initialValue?: string
+  input?: Partial<InputProps>
+  /** What is wrong with the trimmed text, if anything. */
+  validate?: (text: string) => string | undefined
+}
+
+function TextPrompt({ question, onAnswer }: { question: TextQuestion; onAnswer(text: string): void }): ReactElement {
+  const { message, label, confirmLabel, destructive, initialValue = '', input, validate } = question
+  const [text, setText] = useState(initialValue)
+  const [tried, setTried] = useState(false)
+  const problem = validate?.(text.trim())
+  const submit = (): void => (problem ? setTried(true) : onAnswer(text.trim()))
+  return (
+    <>
+      {!!message && <Text>{message}</Text>}
+      <Labelled label={label} error={tried ? problem : undefined}>
+        <Input
+          aria-label={label}
+          autoFocus
+          {...input}
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={submit}
+          invalid={tried && !!problem}
+        />
+      </Labelled>
+      <Button label={confirmLabel} look={destructive ? 'danger' : 'filled'} onPress={submit} />
+    </>
+  )
+}
+
+/** Asks for one short line of text. Anything longer deserves a `FormScreen`, which guards against losing it. */
+export function askText(question: TextQuestion): Promise<string | undefined> {
+  return showSheet<string>(question.title, (close) => <TextPrompt question={question} onAnswer={close} />)
+}
+
+/** Waits for an action, and tells the user if it fails. True if it went through. */
+export async function attempt(action: Promise<unknown>): Promise<boolean> {
+  try {
+    await action
+    return true
+  } catch (error) {
+    Keyboard.dismiss()
+    toast(describeError(error))
+    return false
+  }
+}

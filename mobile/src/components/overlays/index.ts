@@ -1,0 +1,2 @@
+export { showSheet, toast } from '../../stores/overlayStore'
+export * from './dialogs'

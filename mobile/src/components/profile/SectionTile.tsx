@@ -1,0 +1,59 @@
+import { countItems } from '@tendfold/core/items'
+import type { Section } from '@tendfold/core/vault'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { SECTION_ICONS } from '../../constants/sections'
+import { space } from '../../constants/theme'
+import { useVaultState } from '../../hooks/useVault'
+import { t } from '../../i18n'
+import { useAppNavigation } from '../../navigation/routes'
+import { Card, Icon, IconDisc, Text, Touchable, type IconName } from '../ui'
+
+function sharingOf({ role, participants }: Section): { icon: IconName; label: string } {
+  if (role !== 'owner') return { icon: role === 'editor' ? 'edit-2' : 'eye', label: t(`roles.${role}`) }
+  if (participants.length === 0) return { icon: 'lock', label: t('hub.private') }
+  return { icon: 'users', label: t('hub.people', { count: participants.length }) }
+}
+
+export function SectionTile({ section }: { section: Section }): ReactElement {
+  const { id, kind, profileId } = section
+  const navigation = useAppNavigation()
+  const content = useVaultState((state) => state.contents[id])
+  const name = t(`sections.${kind}.name`)
+  const count = content?.loaded ? t('hub.items', { count: countItems(content) }) : t('common.opening')
+  const sharing = sharingOf(section)
+  return (
+    <Card flush style={styles.card}>
+      <Touchable
+        aria-label={`${name}, ${count}, ${sharing.label}`}
+        onPress={() => navigation.navigate('Sections', { profileId, screen: kind })}
+        style={styles.tile}
+      >
+        <View style={styles.top}>
+          <IconDisc name={SECTION_ICONS[kind]} tone={kind} />
+          <View style={styles.sharing}>
+            <Icon name={sharing.icon} size={13} ink="muted" />
+            <Text variant="caption">{sharing.label}</Text>
+          </View>
+        </View>
+        <View>
+          <Text variant="title">{name}</Text>
+          <Text variant="caption">{count}</Text>
+        </View>
+      </Touchable>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+  tile: { flexGrow: 1, justifyContent: 'space-between', gap: space.lg, minHeight: 128, padding: 14 },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: space.xs,
+  },
+  sharing: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+})

@@ -1,0 +1,47 @@
+import type { SyncProblem } from '@tendfold/core/vault'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { space, themedStyles } from '../../constants/theme'
+import { useVaultState } from '../../hooks/useVault'
+import { t } from '../../i18n'
+import { Icon, Text } from '../ui'
+
+function wordsFor(problem: SyncProblem): string {
+  switch (problem) {
+    case 'unreachable':
+    case 'device':
+    case 'forbidden':
+    case 'over_quota':
+    case 'storage_full':
+    case 'newer_format':
+      return t(`sync.problem.${problem}`)
+    default:
+      return t('sync.problem.server')
+  }
+}
+
+export function SyncBanner(): ReactElement | null {
+  const styles = useStyles()
+  const problem = useVaultState((state) => state.syncProblem)
+  if (!problem) return null
+  return (
+    <View role="status" style={styles.banner}>
+      <Icon name={problem === 'unreachable' ? 'cloud-off' : 'alert-triangle'} size={16} ink="attention" />
+      <Text variant="caption" ink="attention" maxFontSizeMultiplier={1.3}>
+        {wordsFor(problem)}
+      </Text>
+    </View>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    backgroundColor: colors.tones.attention.tint,
+  },
+}))

@@ -1,0 +1,133 @@
+import { Children, type ReactElement, type ReactNode } from 'react'
+import { StyleSheet, Switch, View } from 'react-native'
+import { space, useColors, type InkName, type ToneName } from '../../constants/theme'
+import { Wrap } from './Chip'
+import { Icon, IconDisc, type IconName } from './Icon'
+import { Text } from './Text'
+import { Touchable } from './Touchable'
+
+export interface RowProps {
+  title: string
+  titleInk?: InkName
+  /** A small label above the title, as over a field's value. */
+  overline?: string
+  subtitle?: ReactNode
+  icon?: IconName
+  tone?: ToneName
+  /** In place of the icon. Part of the row's own tap target. */
+  leading?: ReactNode
+  /** Controls of their own, outside the row's tap target. `after` takes the chevron's place. */
+  before?: ReactNode
+  after?: ReactNode
+  /** Badges, under the text. */
+  children?: ReactNode
+  /** Makes the row one choice of several, ticked or not. */
+  selected?: boolean
+  chevron?: boolean
+  onPress?: () => void
+}
+
+export function Row(props: RowProps): ReactElement {
+  const { title, titleInk, overline, subtitle, icon, tone, leading, before, after, children, selected, onPress } = props
+  const { chevron = onPress !== undefined && !after && selected === undefined } = props
+  const style = [styles.main, !!before && styles.afterControl, !!after && styles.beforeControl]
+  const content = (
+    <>
+      {leading ?? (icon && <IconDisc name={icon} tone={tone} />)}
+      <View style={styles.words}>
+        {!!overline && <Text variant="caption">{overline}</Text>}
+        <Text variant="title" ink={titleInk}>
+          {title}
+        </Text>
+        {!!subtitle && <Text variant="caption">{subtitle}</Text>}
+        {Children.toArray(children).length > 0 && <Wrap>{children}</Wrap>}
+      </View>
+      {selected && <Icon name="check" ink="primary" />}
+      {chevron && <Icon name="chevron-right" ink="muted" />}
+    </>
+  )
+  return (
+    <View style={styles.row}>
+      {!!before && <View style={styles.before}>{before}</View>}
+      {onPress ? (
+        <Touchable
+          role={selected === undefined ? 'button' : 'radio'}
+          aria-checked={selected}
+          onPress={() => onPress()}
+          style={style}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={style}>{content}</View>
+      )}
+      {!!after && <View style={styles.after}>{after}</View>}
+    </View>
+  )
+}
+
+interface SwitchRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
+  value: boolean
+  disabled?: boolean
+  onChange(value: boolean): void
+}
+
+export function SwitchRow({ value, disabled, onChange, ...row }: SwitchRowProps): ReactElement {
+  const colors = useColors()
+  const trackColor = { false: colors.outline, true: colors.primary }
+  // React Native for the web colours the thumb of a switch that is on through a prop of its own.
+  const thumb = { thumbColor: colors.thumb, activeThumbColor: colors.thumb }
+  const control = (
+    <Switch
+      aria-label={row.title}
+      value={value}
+      disabled={disabled}
+      onValueChange={onChange}
+      trackColor={trackColor}
+      hitSlop={space.md}
+      {...thumb}
+    />
+  )
+  return <Row {...row} after={control} />
+}
+
+interface CheckboxProps {
+  label: string
+  checked: boolean
+  disabled?: boolean
+  onChange(checked: boolean): void
+}
+
+export function Checkbox({ label, checked, disabled, onChange }: CheckboxProps): ReactElement {
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={checked}
+      disabled={disabled}
+      onPress={() => onChange(!checked)}
+      style={styles.checkbox}
+    >
+      <Icon name={checked ? 'check-square' : 'square'} size={24} ink={checked ? 'primary' : 'muted'} />
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 56,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  afterControl: { paddingStart: space.xs },
+  beforeControl: { paddingEnd: space.sm },
+  words: { flex: 1, gap: 2 },
+  before: { paddingStart: space.sm },
+  after: { flexDirection: 'row', alignItems: 'center', gap: space.sm, maxWidth: '50%', paddingEnd: space.md },
+  checkbox: { alignItems: 'center' },
+})

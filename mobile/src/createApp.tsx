@@ -1,0 +1,18 @@
+import type { ComponentType, ReactElement } from 'react'
+import { App } from './App'
+import type { Services } from './device/services'
+import { ServicesContext } from './hooks/useServices'
+import { catchUp, openSession } from './stores/sessionStore'
+
+/** Starts Tendfold on the given device services, and gives its root component. Call it once. */
+export function createApp(services: Services): ComponentType {
+  void openSession(services)
+  services.lifecycle.runInBackground(catchUp)
+  return function Tendfold(): ReactElement {
+    return (
+      <ServicesContext value={services}>
+        <App />
+      </ServicesContext>
+    )
+  }
+}

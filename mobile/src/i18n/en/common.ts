@@ -1,0 +1,58 @@
+export const common = {
+  appName: 'Tendfold',
+  back: 'Back',
+  cancel: 'Cancel',
+  clearSearch: 'Clear the search',
+  close: 'Close',
+  delete: 'Delete',
+  dismiss: 'Dismiss',
+  done: 'Done',
+  edit: 'Edit',
+  opening: 'Opening…',
+  openSettings: 'Open Settings',
+  remove: 'Remove',
+  save: 'Save',
+  tryAgain: 'Try again',
+  undo: 'Undo',
+  disclaimer:
+    'Tendfold is an organizer. It gives no medical, legal or financial advice. Check anything that matters with the right professional, and in an emergency call your emergency number.',
+} as const
+
+export const form = {
+  choose: { date: 'Choose a date', time: 'Choose a time' },
+  clear: 'Clear: {{label}}',
+  discard: 'Discard changes',
+  discardMessage: 'What you entered here has not been saved.',
+  discardTitle: 'Leave without saving?',
+  keepEditing: 'Keep editing',
+} as const
+
+export const errors = {
+  viewOnly: 'You can only view this section',
+  gone: 'This was deleted, or is no longer shared with you, so the change could not be saved.',
+  recordTooLarge: 'This is more text than one item can hold (64 KB). Shorten it, or attach it as a file.',
+  fileTooLarge: 'That file is larger than 25 MB, the most that can be attached. Choose a smaller one.',
+  tooManyAttachments: 'An item can hold 20 attachments. Remove one to make room.',
+  notAPdf: 'That file is named like a PDF but is not one. Save it as a PDF again, then attach it.',
+  fileNotHere: 'This file has not reached this phone yet. It will arrive once both phones have been online.',
+  storageFailed:
+    'This phone could not store that, and may be full. Nothing was changed. Free some space and try again.',
+  newerFormat: 'This was saved by a newer version of Tendfold. Update the app to open it. Nothing was changed.',
+  mistypedCode: 'That code has a mistake in it. It has nine groups of four letters and numbers.',
+  wrongCode: 'That code belongs to a different account than the information on this phone.',
+  unknown: 'That did not work. Please try again.',
+} as const
+
+export const sync = {
+  pending: 'Waiting to sync',
+  problem: {
+    unreachable: 'Offline. Changes are saved on this phone and sync later.',
+    server: 'The server is having trouble. Changes are saved on this phone and sync later.',
+    device: 'This phone could not store the latest changes. Free some space.',
+    forbidden: 'You can only view this section',
+    over_quota: 'The storage on the server is used up. Changes wait on this phone until some files are deleted.',
+    storage_full: 'The server is full. Changes are saved on this phone and sync later.',
+    newer_format:
+      'The app and the server are different versions. Changes wait on this phone until the older is updated.',
+  },
+} as const

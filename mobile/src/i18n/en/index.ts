@@ -1,0 +1,5 @@
+export * from './common'
+export * from './launch'
+export * from './profile'
+export * from './reminders'
+export * from './settings'

@@ -1,0 +1,14 @@
+export const launch = {
+  failedTitle: 'Tendfold could not open',
+  failedMessage:
+    'Your information has not been changed. Unlock your phone, check that it has free space, and try again.',
+  recoveryTitle: 'Enter your recovery code',
+  recoveryMessage:
+    'Your information is on this phone, but the key that opens it is not. This can happen after moving to a new phone. Nothing has been changed.',
+  code: 'Recovery code',
+  recover: 'Open my information',
+  startOver: 'Start over',
+  startOverTitle: 'Start over on this phone?',
+  startOverMessage: 'What is stored on this phone is erased. Without the recovery code, nobody can bring it back.',
+  startOverConfirm: 'Erase and start over',
+} as const

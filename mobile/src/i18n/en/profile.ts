@@ -1,0 +1,52 @@
+export const sections = {
+  directory: { name: 'Directory', tab: 'People' },
+  medical: { name: 'Medical Log', tab: 'Medical' },
+  financial: { name: 'Financial Vault', tab: 'Finance' },
+  calendar: { name: 'Calendar', tab: 'Calendar' },
+  tasks: { name: 'Care Tasks', tab: 'Tasks' },
+  documents: { name: 'Document Vault', tab: 'Papers' },
+  title: '{{name}}’s {{section}}',
+} as const
+
+export const home = {
+  add: 'Add a relative',
+  addFirst: 'Add the first relative',
+  emptyTitle: 'Care for someone, together',
+  emptyMessage:
+    'Keep a relative’s contacts, medications, appointments and papers in one private place. There is no sign-up, and it works with no signal.',
+  sharedWithYou: 'Shared with you',
+} as const
+
+export const hub = {
+  born: '{{age}} · born {{date}}',
+  edit: 'Edit profile',
+  items_one: '{{count, number}} item',
+  items_other: '{{count, number}} items',
+  notes: 'Notes · only you can see these',
+  people_one: '{{count}} person',
+  people_other: '{{count}} people',
+  private: 'Private',
+} as const
+
+export const profile = {
+  newTitle: 'New relative',
+  editTitle: 'Edit profile',
+  name: 'Name',
+  nameMissing: 'Enter the name that your family uses for them.',
+  birthDate: 'Birth date',
+  birthDateAhead: 'A birth date cannot be in the future.',
+  notes: 'Notes',
+  notesHint: 'Only you can see these, whatever you share.',
+  addPhoto: 'Add a photo',
+  changePhoto: 'Change photo',
+  removePhoto: 'Remove photo',
+  delete: 'Delete profile',
+  deleteTitle: 'Delete {{name}}’s profile?',
+  deleteMessage:
+    'All six sections and their files are deleted for you and for everyone you share with. This cannot be undone.',
+  deleteLabel: 'Type “{{name}}” to confirm',
+  deleteMismatch: 'That is not the name on this profile.',
+  deleted: '{{name}}’s profile was deleted.',
+} as const
+
+export const roles = { editor: 'Can edit', viewer: 'View only' } as const

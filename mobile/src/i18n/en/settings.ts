@@ -1,0 +1,4 @@
+export const settings = {
+  title: 'Settings',
+  about: 'About',
+} as const

@@ -1,0 +1,19 @@
+import { createInstance } from 'i18next'
+import * as translation from './en'
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof translation }
+  }
+}
+
+const i18n = createInstance()
+void i18n.init({
+  lng: 'en',
+  resources: { en: { translation: { ...translation } } },
+  initAsync: false,
+  // React Native draws text as text. Whatever builds HTML escapes for itself.
+  interpolation: { escapeValue: false },
+})
+
+export const t = i18n.t

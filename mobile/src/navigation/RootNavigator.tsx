@@ -1,0 +1,48 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { useMemo, type ReactElement } from 'react'
+import { useColors, type Colors } from '../constants/theme'
+import { AppointmentEditScreen } from '../screens/calendar/AppointmentEditScreen'
+import { AppointmentScreen } from '../screens/calendar/AppointmentScreen'
+import { ProfilesScreen } from '../screens/home/ProfilesScreen'
+import { ItemDetailScreen } from '../screens/items/ItemDetailScreen'
+import { ItemEditScreen } from '../screens/items/ItemEditScreen'
+import { ProfileEditScreen } from '../screens/profile/ProfileEditScreen'
+import { ProfileHubScreen } from '../screens/profile/ProfileHubScreen'
+import { SettingsScreen } from '../screens/settings/SettingsScreen'
+import { navigationRef, type Routes } from './routes'
+import { SectionTabs } from './SectionTabs'
+import { useCloseGoneScreens } from './useCloseGoneScreens'
+
+const Stack = createNativeStackNavigator<Routes>()
+
+function themeOf({ primary, ground, surface, title, border, danger }: Colors): Theme {
+  return {
+    ...DefaultTheme,
+    colors: { primary, background: ground, card: surface, text: title, border, notification: danger },
+  }
+}
+
+export function RootNavigator(): ReactElement {
+  const colors = useColors()
+  const theme = useMemo(() => themeOf(colors), [colors])
+  useCloseGoneScreens()
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Profiles" component={ProfilesScreen} />
+        <Stack.Screen name="ProfileHub" component={ProfileHubScreen} />
+        <Stack.Screen name="Sections" component={SectionTabs} />
+        <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+        <Stack.Screen name="Appointment" component={AppointmentScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        {/* Forms rise like modals but stay in the stack: iOS would draw a true modal over our own sheets. */}
+        <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
+          <Stack.Screen name="ProfileEdit" component={ProfileEditScreen} />
+          <Stack.Screen name="ItemEdit" component={ItemEditScreen} />
+          <Stack.Screen name="AppointmentEdit" component={AppointmentEditScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}

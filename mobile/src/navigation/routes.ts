@@ -1,0 +1,28 @@
+import { createNavigationContainerRef, useNavigation } from '@react-navigation/native'
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack'
+import type { ItemType, SectionKind } from '@tendfold/core/items'
+import type { Day } from '@tendfold/core/time'
+
+/** A screen whose `profileId` or `sectionId` is no longer held closes by itself. */
+export type Routes = {
+  Profiles: undefined
+  ProfileEdit: { profileId?: string }
+  ProfileHub: { profileId: string }
+  Sections: { profileId: string; screen: SectionKind }
+
+  ItemDetail: { sectionId: string; itemId: string }
+  ItemEdit: { sectionId: string; type: ItemType; itemId?: string }
+
+  Appointment: { sectionId: string; appointmentId: string; originalDate: Day }
+  AppointmentEdit: { sectionId: string; appointmentId?: string; originalDate?: Day }
+
+  Settings: undefined
+}
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>
+
+export const navigationRef = createNavigationContainerRef<Routes>()
+
+export function useAppNavigation(): NativeStackNavigationProp<Routes> {
+  return useNavigation<NativeStackNavigationProp<Routes>>()
+}

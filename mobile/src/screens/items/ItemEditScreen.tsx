@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react'
+import { Screen } from '../../components/layout'
+
+export function ItemEditScreen(): ReactElement {
+  return <Screen>{null}</Screen>
+}

@@ -1,0 +1,67 @@
+import { wallClockAt } from '@tendfold/core/time'
+import { checkProfile, profileDraftOf, profileOf, type ProfileDraft, type Relative } from '@tendfold/core/vault'
+import { useState, type ReactElement } from 'react'
+import { DayTimeField, FormScreen, TextField, type FormProblems } from '../../components/form'
+import { askText, attempt, toast } from '../../components/overlays'
+import { Button } from '../../components/ui'
+import { useServices } from '../../hooks/useServices'
+import { useRelative, useVault } from '../../hooks/useVault'
+import { t } from '../../i18n'
+import type { ScreenProps } from '../../navigation/routes'
+
+export function ProfileEditScreen({ route, navigation }: ScreenProps<'ProfileEdit'>): ReactElement {
+  const { profileId } = route.params
+  const vault = useVault()
+  const { clock } = useServices()
+  const relative = useRelative(profileId)
+  const current = profileDraftOf(relative ?? { displayName: '', timeZone: clock.timeZone() })
+  const [opened] = useState(current)
+
+  function validate(draft: ProfileDraft): FormProblems<ProfileDraft> {
+    const { displayName, birthDate } = checkProfile(draft, wallClockAt(clock.now(), clock.timeZone()).day)
+    return {
+      displayName: displayName && t(`profile.${displayName}`),
+      birthDate: birthDate && t(`profile.${birthDate}`),
+    }
+  }
+
+  async function save(draft: ProfileDraft): Promise<() => void> {
+    const profile = profileOf(draft, opened, current)
+    if (profileId) {
+      await vault.updateProfile(profileId, profile)
+      return navigation.goBack
+    }
+    const created = await vault.createProfile(profile)
+    return () => navigation.replace('ProfileHub', { profileId: created })
+  }
+
+  async function deleteProfile({ id, displayName: name }: Relative): Promise<void> {
+    const typed = await askText({
+      title: t('profile.deleteTitle', { name }),
+      message: t('profile.deleteMessage'),
+      label: t('profile.deleteLabel', { name }),
+      confirmLabel: t('profile.delete'),
+      destructive: true,
+      input: { autoCorrect: false },
+      validate: (text) =>
+        text.localeCompare(name, undefined, { sensitivity: 'base' }) === 0 ? undefined : t('profile.deleteMismatch'),
+    })
+    if (typed !== undefined && (await attempt(vault.deleteProfile(id)))) toast(t('profile.deleted', { name }))
+  }
+
+  return (
+    <FormScreen
+      title={t(profileId ? 'profile.editTitle' : 'profile.newTitle')}
+      initialValues={opened}
+      validate={validate}
+      onSave={save}
+    >
+      <TextField name="displayName" label={t('profile.name')} autoCapitalize="words" autoFocus={!profileId} />
+      <DayTimeField name="birthDate" mode="date" label={t('profile.birthDate')} />
+      <TextField name="notes" label={t('profile.notes')} hint={t('profile.notesHint')} multiline />
+      {relative && (
+        <Button look="danger" icon="trash-2" label={t('profile.delete')} onPress={() => deleteProfile(relative)} />
+      )}
+    </FormScreen>
+  )
+}

@@ -1,0 +1,39 @@
+import { SECTION_KINDS } from '@tendfold/core/items'
+import type { ReactElement } from 'react'
+import { Grid, Page, Screen } from '../../components/layout'
+import { RelativeHeading } from '../../components/profile/RelativeHeading'
+import { SectionTile } from '../../components/profile/SectionTile'
+import { Card, GroupHeading, IconButton, Text } from '../../components/ui'
+import { useRelative } from '../../hooks/useVault'
+import { useIsWide } from '../../hooks/useWidth'
+import { t } from '../../i18n'
+import type { ScreenProps } from '../../navigation/routes'
+
+export function ProfileHubScreen({ route, navigation }: ScreenProps<'ProfileHub'>): ReactElement | null {
+  const { profileId } = route.params
+  const relative = useRelative(profileId)
+  const wide = useIsWide()
+  if (!relative) return null
+
+  const edit = (): void => navigation.navigate('ProfileEdit', { profileId })
+  return (
+    <Screen right={relative.owned && <IconButton icon="edit-2" label={t('hub.edit')} onPress={edit} />}>
+      <Page wide pullToSync>
+        <RelativeHeading relative={relative} />
+        <Grid columns={wide ? 3 : 2}>
+          {SECTION_KINDS.flatMap((kind) => relative.sections[kind] ?? []).map((section) => (
+            <SectionTile key={section.id} section={section} />
+          ))}
+        </Grid>
+        {!!relative.notes && (
+          <>
+            <GroupHeading>{t('hub.notes')}</GroupHeading>
+            <Card>
+              <Text selectable>{relative.notes}</Text>
+            </Card>
+          </>
+        )}
+      </Page>
+    </Screen>
+  )
+}

@@ -1,0 +1,93 @@
+import { watchCalendar, type CalendarWatch } from '@tendfold/core/calendar'
+import { openVault, type Vault } from '@tendfold/core/vault'
+import { create } from 'zustand'
+import type { Services } from '../device/services'
+import { calendarWords } from '../i18n/calendarWords'
+import { setRegion } from '../i18n/format'
+
+/** An open vault, and what runs for as long as it is open. */
+export interface Session {
+  vault: Vault
+  calendar: CalendarWatch
+}
+
+export interface Recovery {
+  recover(code: string): Promise<void>
+  startOver(): Promise<void>
+}
+
+type Launch =
+  | { phase: 'opening' }
+  | { phase: 'failed'; error: unknown }
+  | { phase: 'needsRecovery'; recovery: Recovery }
+  | { phase: 'ready'; session: Session }
+
+export const useSessionStore = create<Launch>(() => ({ phase: 'opening' }))
+
+function enter(launch: Launch): void {
+  useSessionStore.setState(launch, true)
+}
+
+function startSession(services: Services, vault: Vault): void {
+  const calendar = watchCalendar({ ...services, vault, words: calendarWords })
+
+  const stopFollowing = services.lifecycle.onChange((activity) => {
+    if (activity === 'inactive') return
+    if (activity === 'background') void vault.pause()
+    else vault.resume()
+    setRegion(services.region())
+    void calendar.reconcile()
+  })
+  const stopWatching = vault.store.subscribe(async ({ erased }) => {
+    if (!erased) return
+    stopWatching()
+    stopFollowing()
+    enter({ phase: 'opening' })
+    await Promise.all([calendar.stop(), vault.pause()])
+    await openSession(services)
+  })
+
+  if (services.lifecycle.current() !== 'background') vault.resume()
+  enter({ phase: 'ready', session: { vault, calendar } })
+}
+
+export async function openSession(services: Services): Promise<void> {
+  enter({ phase: 'opening' })
+  setRegion(services.region())
+  try {
+    const opening = await openVault(services)
+    if (opening.status === 'ready') return startSession(services, opening.vault)
+    const recovery: Recovery = {
+      recover: async (code) => startSession(services, await opening.recover(code)),
+      startOver: async () => startSession(services, await opening.startOver()),
+    }
+    enter({ phase: 'needsRecovery', recovery })
+  } catch (error) {
+    enter({ phase: 'failed', error })
+  }
+}
+
+/** Waits for the launch to end, and rejects if it ends without an open vault. */
+async function currentSession(): Promise<Session> {
+  while (useSessionStore.getState().phase === 'opening') {
+    await new Promise<void>((resolve) => {
+      const unsubscribe = useSessionStore.subscribe(() => resolve(unsubscribe()))
+    })
+  }
+  const launch = useSessionStore.getState()
+  if (launch.phase !== 'ready') throw new Error('The vault is not open')
+  return launch.session
+}
+
+export async function currentVault(): Promise<Vault> {
+  return (await currentSession()).vault
+}
+
+/** For the background task. Reminders come first, since the system may stop the task at any moment. */
+export async function catchUp(): Promise<void> {
+  const { vault, calendar } = await currentSession()
+  await calendar.reconcile()
+  await vault.sync()
+  await calendar.reconcile()
+  await vault.filesSettled()
+}
