@@ -52,6 +52,8 @@ export default defineConfig(
     files: ['mobile/src/device/timeZones.ts'],
     rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['^@formatjs/'] }] },
   },
+  // The dev entry point loads only the half that fits the platform.
+  { files: ['dev/index.ts'], rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['Entry$'] }] } },
   // Users' text must never reach a log.
   { files: ['packages/**', 'mobile/src/**'], rules: { 'no-console': 'error' } },
   forbidImports(['backend/**'], [...unshipped, ...workspace('mobile'), ...workspace('core')]),

@@ -4,7 +4,7 @@ import type { Database as SqlJsDatabase } from 'sql.js'
 /** Stores a transaction before it commits. If it rejects, the transaction is rolled back. */
 export type Persist = (statements: Statement[]) => Promise<void>
 
-export function runStatements(db: SqlJsDatabase, statements: Statement[]): void {
+function runStatements(db: SqlJsDatabase, statements: Statement[]): void {
   for (const { sql, rows } of statements) {
     const prepared = db.prepare(sql)
     try {

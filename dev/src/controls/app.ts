@@ -1,0 +1,24 @@
+import type { AppActivity } from '@tendfold/mobile/src/device/services'
+import { lifecycleState, runBackgroundTask } from '../standIns/lifecycle'
+import { networkState } from '../standIns/network'
+
+function setActivity(chosen: AppActivity): void {
+  lifecycleState.setState({ chosen })
+}
+
+/** A phone's clock and permissions change only while its user is away from the app, which then becomes active again. */
+export function whileAway(change: () => void): void {
+  const { chosen } = lifecycleState.getState()
+  if (chosen === 'active') setActivity('inactive')
+  change()
+  setActivity(chosen)
+}
+
+export const appControls = {
+  setOffline: (offline: boolean): void => networkState.setState({ offline }),
+  setActivity,
+  sendToBackground: (): void => setActivity('background'),
+  bringToForeground: (): void => setActivity('active'),
+  runBackgroundTask,
+  isReady: (): boolean => lifecycleState.getState().splashGone,
+}

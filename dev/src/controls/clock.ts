@@ -1,0 +1,15 @@
+import { clock, clockState } from '../standIns/clock'
+import { whileAway } from './app'
+
+/** Takes milliseconds since 1970, or an ISO time, which is in the phone's zone unless it names another. */
+function setClock(time: number | string): void {
+  const instant = new Date(time).getTime()
+  if (Number.isNaN(instant)) throw new RangeError(`Not a time: ${time}`)
+  whileAway(() => clockState.setState({ offset: instant - Date.now() }))
+}
+
+export const clockControls = {
+  now: clock.now,
+  setClock,
+  advanceClock: (milliseconds: number): void => setClock(clock.now() + milliseconds),
+}

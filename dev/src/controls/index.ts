@@ -1,0 +1,31 @@
+import type { Services } from '@tendfold/mobile/src/device/services'
+import { appControls } from './app'
+import { calendarControls } from './calendar'
+import { clockControls } from './clock'
+import { outsideControls } from './outside'
+import { permissionControls } from './permissions'
+import { reminderControls } from './reminders'
+import { storageControls } from './storage'
+
+const controls = {
+  ...appControls,
+  ...clockControls,
+  ...permissionControls,
+  ...reminderControls,
+  ...calendarControls,
+  ...outsideControls,
+  ...storageControls,
+}
+
+/** Arguments and results are plain data, so that a test can call each control from outside the page. */
+export type PhoneControls = typeof controls
+
+declare global {
+  interface Window {
+    simulatedPhone: PhoneControls & { services: Services }
+  }
+}
+
+export function exposeControls(services: Services): void {
+  window.simulatedPhone = { ...controls, services }
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react'
+import { useStore } from 'zustand'
+import { networkState } from '../standIns/network'
+import { formatMoment, usePhoneMinute } from './phoneTime'
+
+interface Props {
+  panelUnfolded: boolean
+  onTogglePanel(): void
+}
+
+/** The phone's status bar. It lies above the app, so the panel's handle in it covers nothing. */
+export function StatusStrip({ panelUnfolded, onTogglePanel }: Props): ReactElement {
+  const minute = usePhoneMinute()
+  const { offline } = useStore(networkState)
+
+  return (
+    <div className="phone-status">
+      <span>{formatMoment(minute)}</span>
+      {offline && <span className="phone-offline">No signal</span>}
+      <button className="phone-handle" aria-expanded={panelUnfolded} onClick={onTogglePanel}>
+        {panelUnfolded ? 'Back to the app' : 'Dev panel'}
+      </button>
+    </div>
+  )
+}

@@ -1,0 +1,12 @@
+import { useSyncExternalStore } from 'react'
+import { clock, onClockChange } from '../standIns/clock'
+
+const MINUTE_MS = 60_000
+const DAY = { weekday: 'short', month: 'short', day: 'numeric' } as const
+
+export const formatDay = new Intl.DateTimeFormat(undefined, DAY).format
+export const formatMoment = new Intl.DateTimeFormat(undefined, { ...DAY, hour: 'numeric', minute: '2-digit' }).format
+
+export function usePhoneMinute(): number {
+  return useSyncExternalStore(onClockChange, () => Math.floor(clock.now() / MINUTE_MS) * MINUTE_MS)
+}

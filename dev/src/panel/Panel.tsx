@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react'
+import { AppGroup } from './AppGroup'
+import { CalendarGroup } from './CalendarGroup'
+import { ClockGroup } from './ClockGroup'
+import { OutsideGroup } from './OutsideGroup'
+import { PermissionsGroup } from './PermissionsGroup'
+import { PhoneGroup } from './PhoneGroup'
+import { RemindersGroup } from './RemindersGroup'
+import './panel.css'
+
+export function Panel(): ReactElement {
+  return (
+    <aside className="panel" aria-label="Dev panel">
+      <div className="panel-columns">
+        <AppGroup />
+        <ClockGroup />
+        <RemindersGroup />
+        <PermissionsGroup />
+        <CalendarGroup />
+        <OutsideGroup />
+        <PhoneGroup />
+      </div>
+    </aside>
+  )
+}

@@ -1,0 +1,2 @@
+export const DEFAULT_APP_PORT = 8081
+export const DEFAULT_SERVER_PORT = 8082

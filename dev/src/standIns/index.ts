@@ -1,0 +1,43 @@
+import { createApi } from '@tendfold/api'
+import type { Services } from '@tendfold/mobile/src/device/services'
+import { blobFiles } from './blobFiles'
+import { loadEvents } from './calendarStorage'
+import { clipboard } from './clipboard'
+import { clock, onClockChange } from './clock'
+import { DateInput } from './DateInput'
+import { deviceCalendar } from './deviceCalendar'
+import { images } from './images'
+import { openJournaledDatabase } from './journaledDatabase'
+import { keyStore } from './keyStore'
+import { lifecycle } from './lifecycle'
+import { phoneNetwork } from './network'
+import { notifier, ringDueReminders } from './notifier'
+import { outside } from './outside'
+import { pickers } from './pickers'
+import { region } from './region'
+import { webCipher } from './webCipher'
+
+export async function createBrowserServices(serverUrl: string): Promise<Services> {
+  const [database] = await Promise.all([openJournaledDatabase(), loadEvents()])
+  // A phone rings while the app is closed, so what came due has rung before the app looks.
+  ringDueReminders()
+  onClockChange(ringDueReminders)
+
+  return {
+    cipher: webCipher,
+    keyStore,
+    database,
+    files: blobFiles,
+    clock,
+    connect: (loginToken, transport) => createApi({ baseUrl: serverUrl, loginToken, transport, adapter: phoneNetwork }),
+    notifier,
+    deviceCalendar,
+    pickers,
+    images,
+    outside,
+    clipboard,
+    lifecycle,
+    region,
+    DateInput,
+  }
+}

@@ -1,0 +1,44 @@
+import type { Outside, PlainFile } from '@tendfold/mobile/src/device/services'
+import { phoneState } from './phoneStorage'
+
+export interface Opened {
+  kind: 'file' | 'url' | 'maps' | 'settings'
+  /** The file's name, the address or the place. Empty for settings. */
+  target: string
+}
+
+const OPENED_KEPT = 50
+const FILE_ADDRESS_LIFE_MS = 60_000
+
+/** Types that cannot run a script in the app's origin, as HTML and SVG would. */
+const SHOWN_IN_A_TAB = ['application/pdf', 'image/jpeg', 'image/png', 'image/gif', 'image/webp']
+
+/** Oldest first. */
+export const outsideState = phoneState<{ opened: Opened[] }>('outside', { opened: [] })
+
+function record(kind: Opened['kind'], target: string): void {
+  outsideState.setState(({ opened }) => ({ opened: [...opened, { kind, target }].slice(-OPENED_KEPT) }))
+}
+
+function showFile({ name, mimeType, bytes }: PlainFile): void {
+  const inTab = SHOWN_IN_A_TAB.includes(mimeType)
+  const href = URL.createObjectURL(new Blob([bytes.slice()], { type: inTab ? mimeType : 'application/octet-stream' }))
+  const link = Object.assign(document.createElement('a'), { href })
+  if (inTab) link.target = '_blank'
+  else link.download = name
+  link.click()
+  setTimeout(() => URL.revokeObjectURL(href), FILE_ADDRESS_LIFE_MS)
+}
+
+export const outside: Outside = {
+  async viewFile(file) {
+    showFile(file)
+    record('file', file.name)
+  },
+  async openUrl(url) {
+    if (!/^(tel|sms|mailto|https?):/.test(url)) throw new Error('No app opens this address')
+    record('url', url)
+  },
+  openMaps: async (place) => record('maps', place),
+  openSettings: async () => record('settings', ''),
+}

@@ -1,0 +1,49 @@
+import type { PickedFile, Pickers, PickResult } from '@tendfold/mobile/src/device/services'
+import { askPermission } from './permissions'
+
+/** Picked files that the app has not discarded, by address. On a phone these lie unencrypted in its cache. */
+export const temporaryFiles = new Map<string, File>()
+
+function toPickedFile(file: File): PickedFile {
+  const uri = URL.createObjectURL(file)
+  temporaryFiles.set(uri, file)
+  return {
+    uri,
+    name: file.name,
+    mimeType: file.type || 'application/octet-stream',
+    sizeBytes: file.size,
+    async read() {
+      if (!temporaryFiles.has(uri)) throw new Error('The picked file was already discarded')
+      return new Uint8Array(await file.arrayBuffer())
+    },
+    async discard() {
+      temporaryFiles.delete(uri)
+      URL.revokeObjectURL(uri)
+    },
+  }
+}
+
+function chooseFiles(options: { accept: string; multiple: boolean }): Promise<PickedFile[]> {
+  const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true, ...options })
+  document.body.append(input)
+  return new Promise((resolve) => {
+    input.onchange = input.oncancel = () => {
+      input.remove()
+      resolve(Array.from(input.files ?? [], toPickedFile))
+    }
+    input.click()
+  })
+}
+
+async function choosePictures(source: 'camera' | 'photos'): Promise<PickResult> {
+  if (askPermission(source) !== 'granted') return 'denied'
+  return chooseFiles({ accept: 'image/*', multiple: source === 'photos' })
+}
+
+export const pickers: Pickers = {
+  camera: () => choosePictures('camera'),
+  photoLibrary: () => choosePictures('photos'),
+  files: () => chooseFiles({ accept: '', multiple: true }),
+  // A browser never closes the page behind its file dialog.
+  interruptedPhotos: async () => [],
+}
