@@ -1,0 +1,65 @@
+import concurrently, { type ConcurrentlyCommandInput } from 'concurrently'
+import path from 'node:path'
+import { ensureDatabase } from './database'
+import { requireFreePort, untilAnswering } from './network'
+import { DEV_JWT_SECRET, LOOPBACK, readSettings, ROOT, SetupProblem, type Settings } from './settings'
+
+const addressOf = (port: number): string => `http://${LOOPBACK}:${port}`
+const appAddress = ({ appPort }: Settings): string => `http://localhost:${appPort}`
+
+function serverCommand(settings: Settings): ConcurrentlyCommandInput {
+  return {
+    name: 'server',
+    command: 'node --import tsx src/server.ts',
+    cwd: path.join(ROOT, 'backend'),
+    env: {
+      DATABASE_URL: settings.databaseUrl.href,
+      JWT_SECRET: DEV_JWT_SECRET,
+      BLOB_DIR: path.join(ROOT, '.data/blobs'),
+      HOST: LOOPBACK,
+      PORT: settings.serverPort,
+      CORS_ORIGINS: [appAddress(settings), addressOf(settings.appPort)].join(','),
+      LOG_LEVEL: process.env.LOG_LEVEL || 'warn',
+    },
+  }
+}
+
+function appCommand({ appPort, serverPort }: Settings): ConcurrentlyCommandInput {
+  return {
+    name: 'app',
+    command: `expo start --localhost --port ${appPort}`,
+    cwd: path.join(ROOT, 'dev'),
+    env: {
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+      EXPO_PUBLIC_SERVER_URL: addressOf(serverPort),
+    },
+  }
+}
+
+async function announce(settings: Settings): Promise<void> {
+  await untilAnswering(`${addressOf(settings.serverPort)}/health`)
+  await untilAnswering(appAddress(settings))
+  console.log(`\nTendfold is running at ${appAddress(settings)} (Ctrl-C stops it)\n`)
+}
+
+async function main(): Promise<void> {
+  const settings = readSettings()
+  await requireFreePort(settings.appPort, 'APP_PORT')
+  await requireFreePort(settings.serverPort, 'SERVER_PORT')
+  await ensureDatabase(settings.databaseUrl)
+
+  const { result } = concurrently([serverCommand(settings), appCommand(settings)], {
+    killOthersOn: ['success', 'failure'],
+    prefixColors: ['cyan', 'green'],
+  })
+  void announce(settings)
+  // The half that failed has already said why.
+  await result.catch(() => (process.exitCode = 1))
+}
+
+main().catch((error: unknown) => {
+  console.error(error instanceof SetupProblem ? error.message : error)
+  process.exitCode = 1
+})

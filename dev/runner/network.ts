@@ -1,0 +1,18 @@
+import { once } from 'node:events'
+import { createServer } from 'node:net'
+import { setTimeout as sleep } from 'node:timers/promises'
+import { LOOPBACK, SetupProblem } from './settings'
+
+export async function requireFreePort(port: number, setting: string): Promise<void> {
+  const probe = createServer().listen(port, LOOPBACK)
+  await once(probe, 'listening').catch(({ code }: NodeJS.ErrnoException) => {
+    const problem = code === 'EADDRINUSE' ? 'is taken' : `cannot be used (${code})`
+    throw new SetupProblem(`Port ${port} ${problem}. Set ${setting} to another.`)
+  })
+  await once(probe.close(), 'close')
+}
+
+/** Does not keep the process alive, so the runner still ends if what it waits for has stopped. */
+export async function untilAnswering(url: string): Promise<void> {
+  while (!(await fetch(url).catch(() => undefined))?.ok) await sleep(250, undefined, { ref: false })
+}
