@@ -1,0 +1,26 @@
+import { existsSync } from 'node:fs'
+import path from 'node:path'
+
+const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome']
+
+function findChromium() {
+  const chosen = process.env.CHROMIUM_PATH
+  const folders = process.env.PATH?.split(path.delimiter) ?? []
+  const onPath = COMMANDS.flatMap((command) => folders.map((folder) => path.join(folder, command)))
+  const found = (chosen ? [chosen] : onPath).find((file) => existsSync(file))
+  if (!found) throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH to its program file.')
+  return found
+}
+
+export function chromiumOptions() {
+  return {
+    executablePath: findChromium(),
+    args: [
+      '--disable-background-networking',
+      '--disable-component-update',
+      '--disable-sync',
+      '--disable-quic',
+      '--disable-gpu',
+    ],
+  }
+}
