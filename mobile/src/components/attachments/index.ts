@@ -1,0 +1,3 @@
+export * from './AttachmentsField'
+export * from './AttachmentStrip'
+export { attachmentEdits, NO_ATTACHMENT_CHANGES, type AttachmentChanges } from './changes'
