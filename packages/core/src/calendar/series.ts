@@ -1,4 +1,5 @@
 import { itemsOfType, memoize, type Item, type SectionContent } from '../items'
+import { groupBy } from '../items/groupBy'
 import { addDays, isTimeZone, type Day } from '../time'
 import { buildOccurrence, recordOf, type Occurrence, type OccurrenceRecord } from './occurrence'
 import type { Part } from './records'
@@ -13,18 +14,6 @@ export interface Slot {
 
 const RECORD_TYPES = ['scheduleChange', 'ride', 'visitNotes', 'question', 'attachment'] as const
 const NO_RECORDS: readonly OccurrenceRecord[] = []
-
-function groupRecords(
-  records: readonly OccurrenceRecord[],
-  keyOf: (record: OccurrenceRecord) => string | null | undefined
-): Map<string, OccurrenceRecord[]> {
-  const groups = new Map<string, OccurrenceRecord[]>()
-  for (const record of records) {
-    const key = keyOf(record)
-    if (key && !groups.get(key)?.push(record)) groups.set(key, [record])
-  }
-  return groups
-}
 
 /** The original date of a part that gives one occurrence. */
 export const soleDateOf = (part: Part): Day => part.originalDate ?? part.timing.day
@@ -41,7 +30,7 @@ export class Series {
     readonly records: readonly OccurrenceRecord[],
     readonly fallbackZone: string
   ) {
-    this.recordsByDate = groupRecords(records, (record) =>
+    this.recordsByDate = groupBy(records, (record) =>
       record.type === 'attachment' ? record.data.occurrenceDate : record.data.originalDate
     )
     const oneOffDates = appointment.data.parts.filter((part) => !ruleOf(part)).map(soleDateOf)
@@ -89,7 +78,7 @@ export class Series {
 }
 
 const recordsByAppointment = memoize((content: SectionContent) =>
-  groupRecords(
+  groupBy(
     RECORD_TYPES.flatMap((type) => itemsOfType(content, type)),
     (record) => record.parentId
   )

@@ -1,3 +1,4 @@
+import { groupBy } from './groupBy'
 import type { Entry, Item, ItemType, UnreadableItem } from './item'
 
 /** A section's decrypted records. It never changes: an edit makes a new object, so it can key a WeakMap. */
@@ -19,17 +20,7 @@ export function memoize<Key extends object, Value>(compute: (key: Key) => Value)
 }
 
 function groupEntries(keyOf: (entry: Entry) => string | null): (content: SectionContent) => Map<string, Entry[]> {
-  return memoize((content) => {
-    const groups = new Map<string, Entry[]>()
-    for (const entry of content.entries.values()) {
-      const key = keyOf(entry)
-      if (key === null) continue
-      const group = groups.get(key)
-      if (group) group.push(entry)
-      else groups.set(key, [entry])
-    }
-    return groups
-  })
+  return memoize((content) => groupBy(content.entries.values(), keyOf))
 }
 
 const byType = groupEntries((entry) => (entry.isConflictCopy ? null : entry.type))

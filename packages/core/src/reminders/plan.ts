@@ -3,6 +3,7 @@ import type { CalendarWords, HeldCalendar } from '../calendar/held'
 import { occurrenceId, occurrenceKey, type Occurrence } from '../calendar/occurrence'
 import type { ScheduledReminder } from '../device'
 import { memoize, type SectionContent } from '../items'
+import { groupBy } from '../items/groupBy'
 import { MINUTE_MS } from '../time'
 import type { Settings } from '../vault/settings'
 import type { Ledger, LedgerEntry } from './ledger'
@@ -53,13 +54,11 @@ const idPrefixOf = memoize((occurrence: Occurrence) => occurrenceId('reminder', 
 const keyOf = (entry: LedgerEntry): string => occurrenceKey(entry.appointmentId, entry.originalDate)
 
 function earlierByOccurrence({ ledger, scheduled, now }: ReminderFacts): Map<string, Earlier[]> {
-  const groups = new Map<string, Earlier[]>()
-  for (const [id, entry] of ledger) {
+  const earlier = [...ledger].map(([id, entry]) => {
     const isWaiting = scheduled.has(id)
-    const hasRung = !isWaiting && entry.at <= now + EARLY_RING_MS
-    groups.set(keyOf(entry), [...(groups.get(keyOf(entry)) ?? []), { ...entry, isWaiting, hasRung }])
-  }
-  return groups
+    return { ...entry, isWaiting, hasRung: !isWaiting && entry.at <= now + EARLY_RING_MS }
+  })
+  return groupBy(earlier, keyOf)
 }
 
 function timesToRing({ startAt, times }: RingTimes, earlier: Earlier[], now: number): number[] {
@@ -144,7 +143,8 @@ export function planReminders(facts: ReminderFacts): ReminderPlan {
   const room = candidates.filter(({ at }) => at <= now).length + MAX_SCHEDULED
   const wanted = candidates.slice(0, room).map((candidate) => candidate.build())
   const last = wanted[wanted.length - 1]
-  if (last && candidates.length > room) {
+  const unreadMayHoldMore = facts.scheduled.has(OPEN_FOR_MORE_ID) && calendars.some(({ content }) => !content.loaded)
+  if (last && (candidates.length > room || unreadMayHoldMore)) {
     wanted.push({ id: OPEN_FOR_MORE_ID, at: last.at + MINUTE_MS, title: words.openForMore })
   }
   const dismiss = delivered.filter((id) => !mayStayOnScreen(ledger.get(id), facts))
