@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useMemo, type ReactElement } from 'react'
 import { useColors, type Colors } from '../constants/theme'
+import { PhotoScreen } from '../screens/attachments/PhotoScreen'
 import { AppointmentEditScreen } from '../screens/calendar/AppointmentEditScreen'
 import { AppointmentScreen } from '../screens/calendar/AppointmentScreen'
 import { ProfilesScreen } from '../screens/home/ProfilesScreen'
@@ -35,6 +36,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Sections" component={SectionTabs} />
         <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
         <Stack.Screen name="Appointment" component={AppointmentScreen} />
+        <Stack.Screen name="Photo" component={PhotoScreen} options={{ animation: 'fade' }} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         {/* Forms rise like modals but stay in the stack: iOS would draw a true modal over our own sheets. */}
         <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>

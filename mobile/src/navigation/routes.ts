@@ -16,6 +16,8 @@ export type Routes = {
   Appointment: { sectionId: string; appointmentId: string; originalDate: Day }
   AppointmentEdit: { sectionId: string; appointmentId?: string; originalDate?: Day }
 
+  Photo: { sectionId: string; attachmentId: string }
+
   Settings: undefined
 }
 

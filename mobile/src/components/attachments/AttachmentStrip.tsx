@@ -1,21 +1,51 @@
-import { attachmentsOf } from '@tendfold/core/items'
+import { attachmentsOf, MAX_ATTACHMENTS } from '@tendfold/core/items'
 import type { ReactElement } from 'react'
-import { useContent } from '../../hooks/useVault'
+import { StyleSheet, View } from 'react-native'
+import { space } from '../../constants/theme'
+import { useSection, useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
-import { Group, Row } from '../ui'
+import { attempt } from '../overlays'
+import { GroupHeading } from '../ui'
+import { AttachButton } from './AttachButton'
+import { AttachmentTile } from './AttachmentTile'
+import { FileTiles } from './FileTile'
 
 interface AttachmentStripProps {
   sectionId: string
   parentId: string
+  /** For the files of one occurrence of an appointment. */
   occurrenceDate?: string
 }
 
+/** An item's attachments on its detail screen. What is attached or removed here is saved at once. */
 export function AttachmentStrip({ sectionId, parentId, occurrenceDate }: AttachmentStripProps): ReactElement | null {
+  const vault = useVault()
+  const open = useSection(sectionId)
+  const attachments = open ? attachmentsOf(open.content, parentId, occurrenceDate) : []
+  if (!open || (!open.canEdit && attachments.length === 0)) return null
+
+  const attachButton = open.canEdit && (
+    <AttachButton
+      room={MAX_ATTACHMENTS - attachments.length}
+      add={(file) => vault.save(sectionId, [{ op: 'attach', parentId, occurrenceDate, file }])}
+    />
+  )
   return (
-    <Group heading={t('attachments.heading')}>
-      {attachmentsOf(useContent(sectionId), parentId, occurrenceDate).map(({ id, data }) => (
-        <Row key={id} icon="paperclip" title={data.fileName} />
-      ))}
-    </Group>
+    <View style={styles.strip}>
+      <GroupHeading>{t('attachments.heading')}</GroupHeading>
+      <FileTiles footer={attachButton}>
+        {attachments.map((attachment) => {
+          const removal = {
+            warning: t('attachments.removeNow'),
+            remove: () => attempt(vault.save(sectionId, [{ op: 'detach', attachment }])),
+          }
+          return (
+            <AttachmentTile key={attachment.id} attachment={attachment} removal={open.canEdit ? removal : undefined} />
+          )
+        })}
+      </FileTiles>
+    </View>
   )
 }
+
+const styles = StyleSheet.create({ strip: { gap: space.sm } })

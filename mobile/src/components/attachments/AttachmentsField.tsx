@@ -1,12 +1,77 @@
-import type { ReactElement } from 'react'
-import { AttachmentStrip } from './AttachmentStrip'
+import { attachmentsOf, MAX_ATTACHMENTS } from '@tendfold/core/items'
+import { useRef, type ReactElement } from 'react'
+import { useContent, useVault } from '../../hooks/useVault'
+import { t } from '../../i18n'
+import { Labelled, useFormField } from '../form'
+import { AttachButton } from './AttachButton'
+import { AttachmentTile } from './AttachmentTile'
+import type { AttachmentChanges, UnsavedFile } from './changes'
+import { FileTile, FileTiles } from './FileTile'
+import { jpegUri } from './pictureUris'
+
+function UnsavedTile({ unsaved, onRemove }: { unsaved: UnsavedFile; onRemove(): void }): ReactElement {
+  const { kind, fileName, bytes, thumbnail } = unsaved.file()
+  return (
+    <FileTile
+      kind={kind}
+      fileName={fileName}
+      sizeBytes={bytes.length}
+      thumbnailUri={thumbnail && jpegUri(thumbnail)}
+      status={t('attachments.state.unsaved')}
+      onRemove={onRemove}
+    />
+  )
+}
 
 interface AttachmentsFieldProps {
+  /** Of a form value that starts as `NO_ATTACHMENT_CHANGES`. */
   name: string
   sectionId: string
   parentId: string
 }
 
-export function AttachmentsField({ sectionId, parentId }: AttachmentsFieldProps): ReactElement {
-  return <AttachmentStrip sectionId={sectionId} parentId={parentId} />
+/** An item's attachments in its form. Nothing is stored or removed until the form saves its `attachmentEdits`. */
+export function AttachmentsField({ name, sectionId, parentId }: AttachmentsFieldProps): ReactElement {
+  const vault = useVault()
+  const { value, setValue, error, anchor } = useFormField<AttachmentChanges>(name)
+  const removedIds = new Set(value.removed.map(({ id }) => id))
+  const kept = attachmentsOf(useContent(sectionId), parentId).filter(({ id }) => !removedIds.has(id))
+
+  // Files arrive one by one, long after the render whose button asked for them.
+  const latest = useRef(value)
+  function update(patch: (current: AttachmentChanges) => Partial<AttachmentChanges>): void {
+    latest.current = { ...latest.current, ...patch(latest.current) }
+    setValue(latest.current)
+  }
+
+  const attachButton = (
+    <AttachButton
+      room={MAX_ATTACHMENTS - kept.length - value.added.length}
+      add={(file) => update(({ added }) => ({ added: [...added, { id: vault.newId(), file: () => file }] }))}
+      onBusyChange={(preparing) => update(() => ({ preparing }))}
+    />
+  )
+  return (
+    <Labelled ref={anchor} label={t('attachments.heading')} hint={t('attachments.hint')} error={error}>
+      <FileTiles footer={attachButton}>
+        {kept.map((attachment) => (
+          <AttachmentTile
+            key={attachment.id}
+            attachment={attachment}
+            removal={{
+              warning: t('attachments.removeOnSave'),
+              remove: () => update(({ removed }) => ({ removed: [...removed, attachment] })),
+            }}
+          />
+        ))}
+        {value.added.map((unsaved) => (
+          <UnsavedTile
+            key={unsaved.id}
+            unsaved={unsaved}
+            onRemove={() => update(({ added }) => ({ added: added.filter(({ id }) => id !== unsaved.id) }))}
+          />
+        ))}
+      </FileTiles>
+    </Labelled>
+  )
 }

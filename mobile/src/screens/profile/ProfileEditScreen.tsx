@@ -3,6 +3,7 @@ import { checkProfile, profileDraftOf, profileOf, type ProfileDraft, type Relati
 import { useState, type ReactElement } from 'react'
 import { DayTimeField, FormScreen, TextField, type FormProblems } from '../../components/form'
 import { askText, attempt, toast } from '../../components/overlays'
+import { PhotoField } from '../../components/profile/PhotoField'
 import { Button } from '../../components/ui'
 import { useServices } from '../../hooks/useServices'
 import { useRelative, useVault } from '../../hooks/useVault'
@@ -56,6 +57,7 @@ export function ProfileEditScreen({ route, navigation }: ScreenProps<'ProfileEdi
       validate={validate}
       onSave={save}
     >
+      <PhotoField />
       <TextField name="displayName" label={t('profile.name')} autoCapitalize="words" autoFocus={!profileId} />
       <DayTimeField name="birthDate" mode="date" label={t('profile.birthDate')} />
       <TextField name="notes" label={t('profile.notes')} hint={t('profile.notesHint')} multiline />

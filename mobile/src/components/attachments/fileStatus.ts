@@ -1,0 +1,27 @@
+import type { ItemData } from '@tendfold/core/items'
+import type { BlobStatus } from '@tendfold/core/vault'
+import { t } from '../../i18n'
+import { joinParts } from '../../i18n/format'
+
+const KILOBYTE = 1024
+
+export function isOnPhone(status: BlobStatus | undefined): boolean {
+  return status !== undefined && status.state !== 'downloading'
+}
+
+/** Nothing for a file that is both here and on the server. */
+export function describeStatus(status: BlobStatus | undefined): string | undefined {
+  if (!status) return t('attachments.state.missing')
+  if ('progress' in status)
+    return t(`attachments.state.${status.state}`, { percent: Math.floor(status.progress * 100) })
+  return status.state === 'stored' ? undefined : t('attachments.state.waitingToUpload')
+}
+
+export function describeFile(kind: ItemData<'attachment'>['kind'], sizeBytes: number): string {
+  const kilobytes = Math.ceil(sizeBytes / KILOBYTE)
+  const size =
+    kilobytes < 1000
+      ? t('attachments.kilobytes', { size: kilobytes })
+      : t('attachments.megabytes', { size: Math.round((kilobytes / KILOBYTE) * 10) / 10 })
+  return joinParts(t(`attachments.kind.${kind}`), size)
+}

@@ -1,0 +1,53 @@
+import type { PickedFile, Services } from '../../../device/services'
+import { t } from '../../../i18n'
+import { choose, type Choice } from '../../overlays'
+import { attachPicked, deliver, discardAll, type Destination, type Problem } from './preparing'
+import { scanDocument } from './scanning'
+import { namedPhoto, offerFilePicker, pickFrom, sourceChoice, type Source } from './sources'
+
+type MenuAnswer = Source | 'useInterrupted' | 'discardInterrupted'
+
+const SOURCES: Source[] = ['camera', 'photoLibrary', 'scan', 'files']
+
+/** Android hands these over only once, so they wait here until the user takes or discards them. */
+const interrupted: PickedFile[] = []
+
+function interruptedChoices(): Choice<MenuAnswer>[] {
+  if (interrupted.length === 0) return []
+  const subtitle = t('attachments.interrupted.hint')
+  return [
+    {
+      value: 'useInterrupted',
+      icon: 'rotate-ccw',
+      tone: 'attention',
+      title: t('attachments.interrupted.use'),
+      subtitle,
+    },
+    { value: 'discardInterrupted', icon: 'trash-2', tone: 'attention', title: t('attachments.interrupted.discard') },
+  ]
+}
+
+export async function showAttachMenu(services: Services): Promise<MenuAnswer | undefined> {
+  const photos = await services.pickers.interruptedPhotos()
+  interrupted.push(...photos.map((photo) => namedPhoto(services, photo)))
+  return choose<MenuAnswer>(t('attachments.attach'), [...interruptedChoices(), ...SOURCES.map(sourceChoice)])
+}
+
+export async function attachFrom(services: Services, answer: MenuAnswer, destination: Destination): Promise<Problem[]> {
+  const attach = (files: PickedFile[]): Promise<Problem[]> => attachPicked(services.images, files, destination)
+  switch (answer) {
+    case 'useInterrupted':
+      return attach(interrupted.splice(0))
+    case 'discardInterrupted':
+      await discardAll(interrupted.splice(0))
+      return []
+    case 'scan': {
+      const firstShot = await services.pickers.camera()
+      if (firstShot === 'denied') return attach(await offerFilePicker(services, 'camera'))
+      const scan = await scanDocument(services, firstShot)
+      return scan ? deliver(scan, destination) : []
+    }
+    default:
+      return attach(await pickFrom(services, answer))
+  }
+}

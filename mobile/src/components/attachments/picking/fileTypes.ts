@@ -1,0 +1,32 @@
+import type { PickedFile } from '../../../device/services'
+
+type Described = Pick<PickedFile, 'name' | 'mimeType'>
+
+/** Formats of one still picture. TIFF, GIF and SVG stay files: a JPEG would lose their other pages or their detail. */
+const PICTURE_FORMAT = /^(image\/)?(jpe?g|jfif|png|hei[cf]|webp|avif|bmp)$/i
+/** It has a letter, so that the end of "Visit 3.14" is none. */
+const EXTENSION = /\.(?=\d*[a-z])([a-z\d]{1,8})$/i
+/** Control characters, and the marks that can make a name read backwards. */
+const INVISIBLE = /[\p{Cc}\u202a-\u202e\u2066-\u2069]/gu
+const MAX_STEM_CHARACTERS = 120
+
+export const PDF_TYPE = 'application/pdf'
+
+export function extensionOf(name: string): string {
+  return EXTENSION.exec(name.trim())?.[1]?.toLowerCase() ?? ''
+}
+
+export function claimsPdf({ name, mimeType }: Described): boolean {
+  return extensionOf(name) === 'pdf' || mimeType === PDF_TYPE
+}
+
+export function claimsPicture({ name, mimeType }: Described): boolean {
+  return PICTURE_FORMAT.test(mimeType) || PICTURE_FORMAT.test(extensionOf(name))
+}
+
+/** The picked name, fit to show, with the extension of what is really stored. */
+export function storedName(pickedName: string, extension = extensionOf(pickedName)): string {
+  const letters = [...pickedName.trim().replace(EXTENSION, '').replace(INVISIBLE, '')]
+  const stem = letters.slice(0, MAX_STEM_CHARACTERS).join('').trim() || 'file'
+  return extension ? `${stem}.${extension}` : stem
+}

@@ -1,0 +1,27 @@
+import { MAX_FILE_BYTES } from '@tendfold/api'
+
+/** Eleven inches, so that a page prints at about the size of the paper. */
+const LONG_SIDE_POINTS = 792
+/** Upper bounds on what the format adds around the pictures. */
+const DOCUMENT_OVERHEAD_BYTES = 2048
+const PAGE_OVERHEAD_BYTES = 1024
+
+/** Whether these JPEGs make a PDF that is small enough to attach, known without building it. */
+export function scanFits(pages: readonly Uint8Array[]): boolean {
+  const size = pages.reduce((sum, page) => sum + page.length + PAGE_OVERHEAD_BYTES, DOCUMENT_OVERHEAD_BYTES)
+  return size <= MAX_FILE_BYTES
+}
+
+/** One PDF with a page for each JPEG, in the picture's own shape. The pictures go in as they are. */
+export async function scanToPdf(pages: readonly Uint8Array[]): Promise<Uint8Array> {
+  // The library is large, and most launches never need it.
+  const { PDF } = await import('@libpdf/core')
+  const pdf = PDF.create()
+  for (const jpeg of pages) {
+    const picture = pdf.embedJpeg(jpeg)
+    const scale = LONG_SIDE_POINTS / Math.max(picture.width, picture.height)
+    const size = { width: picture.width * scale, height: picture.height * scale }
+    pdf.addPage(size).drawImage(picture, { x: 0, y: 0, ...size })
+  }
+  return pdf.save()
+}
