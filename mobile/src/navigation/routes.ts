@@ -1,6 +1,6 @@
 import { createNavigationContainerRef, useNavigation } from '@react-navigation/native'
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack'
-import type { ItemType, SectionKind } from '@tendfold/core/items'
+import type { KindName, SectionKind } from '@tendfold/core/items'
 import type { Day } from '@tendfold/core/time'
 
 /** A screen whose `profileId` or `sectionId` is no longer held closes by itself. */
@@ -11,7 +11,7 @@ export type Routes = {
   Sections: { profileId: string; screen: SectionKind }
 
   ItemDetail: { sectionId: string; itemId: string }
-  ItemEdit: { sectionId: string; type: ItemType; itemId?: string }
+  ItemEdit: { sectionId: string; type: KindName; itemId?: string }
 
   Appointment: { sectionId: string; appointmentId: string; originalDate: Day }
   AppointmentEdit: { sectionId: string; appointmentId?: string; originalDate?: Day }

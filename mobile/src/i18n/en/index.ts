@@ -1,5 +1,7 @@
 export * from './attachments'
 export * from './common'
+export * from './itemKinds'
+export * from './items'
 export * from './launch'
 export * from './profile'
 export * from './reminders'

@@ -1,6 +1,92 @@
-import type { ReactElement } from 'react'
-import { Screen } from '../../components/layout'
+import {
+  checkItem,
+  fieldsOf,
+  findKindItem,
+  itemDataOf,
+  itemDraftOf,
+  type ItemDraft,
+  type KindItem,
+  type KindName,
+} from '@tendfold/core/items'
+import { change, type Put } from '@tendfold/core/vault'
+import { useState, type ReactElement } from 'react'
+import { attachmentEdits, AttachmentsField, NO_ATTACHMENT_CHANGES } from '../../components/attachments'
+import { FormScreen, type FormProblems } from '../../components/form'
+import { problemWords } from '../../components/items/fieldWords'
+import { ItemField } from '../../components/items/ItemField'
+import { Callout } from '../../components/ui'
+import { useSection, useVault, type OpenSection } from '../../hooks/useVault'
+import { t } from '../../i18n'
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes'
+import { MissingItemScreen } from './MissingItemScreen'
 
-export function ItemEditScreen(): ReactElement {
-  return <Screen>{null}</Screen>
+/** The draft's fields, and the attachments beside them. */
+type Values = Record<string, unknown> & { attachments: typeof NO_ATTACHMENT_CHANGES }
+
+function draftIn({ attachments, ...draft }: Values): ItemDraft {
+  return draft as ItemDraft
+}
+
+interface ItemFormProps {
+  open: OpenSection
+  kind: KindName
+  /** The version that the form opened on. Absent for a new item. */
+  seen: KindItem | undefined
+}
+
+function ItemForm({ open: { section, relative, content }, kind, seen }: ItemFormProps): ReactElement {
+  const navigation = useAppNavigation()
+  const vault = useVault()
+  const [newId] = useState(() => vault.newId())
+  const [initialValues] = useState<Values>({ ...itemDraftOf(kind, seen?.data), attachments: NO_ATTACHMENT_CHANGES })
+  const edited = seen && content.entries.has(seen.id) ? seen : undefined
+  const id = edited?.id ?? newId
+
+  function validate(values: Values): FormProblems<Values> {
+    const problems = checkItem(kind, draftIn(values))
+    const worded = fieldsOf(kind).map((field) => {
+      const problem = problems[field.name]
+      return [field.name, problem && problemWords(field, problem)]
+    })
+    return Object.fromEntries(worded) as FormProblems<Values>
+  }
+
+  async function save(values: Values): Promise<() => void> {
+    const data = itemDataOf(kind, draftIn(values))
+    const files = await attachmentEdits(values.attachments, id)
+    if (edited) {
+      await vault.save(section.id, [change(edited, data), ...files])
+      return navigation.goBack
+    }
+    const put = { op: 'put', id, type: kind, data: { ...seen?.data, ...data } } as Put
+    await vault.save(section.id, [put, ...files.filter(({ op }) => op === 'attach')])
+    const detail = { sectionId: section.id, itemId: id }
+    return () => (seen ? navigation.popTo('ItemDetail', detail) : navigation.replace('ItemDetail', detail))
+  }
+
+  return (
+    <FormScreen
+      title={t(`kinds.${kind}.${seen ? 'edit' : 'new'}`)}
+      initialValues={initialValues}
+      validate={validate}
+      onSave={save}
+    >
+      {seen && !edited && <Callout title={t('items.goneTitle')} message={t('items.goneWhileEditing')} />}
+      {fieldsOf(kind).map((field, index) => (
+        <ItemField key={field.name} field={field} relative={relative} autoFocus={!seen && index === 0} />
+      ))}
+      <AttachmentsField name="attachments" sectionId={section.id} parentId={id} />
+    </FormScreen>
+  )
+}
+
+export function ItemEditScreen({ route }: ScreenProps<'ItemEdit'>): ReactElement | null {
+  const { sectionId, type, itemId } = route.params
+  const open = useSection(sectionId)
+  const current = open && findKindItem(open.content, itemId)
+  const [seen, setSeen] = useState(current)
+  if (current && !seen) setSeen(current)
+  if (!open) return null
+  if (itemId && !seen) return <MissingItemScreen content={open.content} itemId={itemId} />
+  return <ItemForm open={open} kind={type} seen={seen} />
 }

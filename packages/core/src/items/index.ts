@@ -1,3 +1,8 @@
 export * from './content'
+export * from './draft'
+export type { Due, DueDraft, FieldProblem, FieldType, TextType } from './fields'
 export * from './item'
+export * from './kinds'
+export * from './lists'
+export * from './search'
 export * from './structure'

@@ -1,0 +1,48 @@
+import { fieldsOf, findItem, KINDS, type FieldType, type KindItem, type NamedField } from '@tendfold/core/items'
+import type { Relative } from '@tendfold/core/vault'
+import type { ReactElement } from 'react'
+import { Group, IconDisc, type IconName } from '../ui'
+import { lineOf } from './describe'
+import { lookOf } from './ItemIcon'
+import { ItemLineRow } from './ItemLineRow'
+import { LinkedContactRow } from './LinkedContactRow'
+import { useDirectory } from './useDirectory'
+
+const FIELD_ICONS: Record<FieldType, IconName> = {
+  line: 'info',
+  name: 'user',
+  notes: 'align-left',
+  address: 'map-pin',
+  phone: 'phone',
+  email: 'mail',
+  website: 'globe',
+  secret: 'lock',
+  day: 'calendar',
+  due: 'calendar',
+  instant: 'clock',
+  contact: 'user',
+  choice: 'tag',
+  flag: 'check-circle',
+}
+
+/** The fields that are set, but for those that the heading has told already. */
+export function ItemDetails({ item, relative }: { item: KindItem; relative: Relative }): ReactElement {
+  const directory = useDirectory(relative.id)
+  const { title, summary, statusField } = KINDS[item.type]
+  const inHeading = [...title, ...summary, statusField]
+
+  function rowOf(field: NamedField): ReactElement | null {
+    const line = lineOf(item, field, { timeZone: relative.timeZone, directory })
+    if (line.value === '' || inHeading.includes(field.name)) return null
+    if (field.type === 'contact') {
+      if (!directory?.loaded) return null
+      const contact = findItem(directory, 'contact', String(item.data[field.name]))
+      if (contact) {
+        return <LinkedContactRow key={field.name} profileId={relative.id} contactId={contact.id} label={line.label} />
+      }
+    }
+    const icon = <IconDisc name={FIELD_ICONS[field.type]} tone={lookOf(item.type).tone} />
+    return <ItemLineRow key={field.name} line={line} leading={icon} />
+  }
+  return <Group>{fieldsOf(item.type).map(rowOf)}</Group>
+}

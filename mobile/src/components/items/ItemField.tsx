@@ -1,0 +1,87 @@
+import type { DueDraft, NamedField, TextType } from '@tendfold/core/items'
+import type { Relative } from '@tendfold/core/vault'
+import { useField } from 'formik'
+import type { ReactElement } from 'react'
+import { t } from '../../i18n'
+import { ChoiceField, DayTimeField, SwitchField, TextField, useFormField, type FieldProps } from '../form'
+import { Callout, type InputProps } from '../ui'
+import { ContactField } from './ContactField'
+import { choiceWords, fieldWords } from './fieldWords'
+import { SecretButtons } from './SecretButtons'
+import { useSecret } from './useSecret'
+
+const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const
+
+const KEYBOARDS: Record<TextType, Partial<InputProps>> = {
+  line: {},
+  // Autocorrect would turn a drug or a surname into some other word.
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  notes: { multiline: true },
+  address: { multiline: true, autoCapitalize: 'words' },
+  phone: { inputMode: 'tel' },
+  email: { ...AS_TYPED, inputMode: 'email' },
+  website: { ...AS_TYPED, inputMode: 'url' },
+}
+
+function SecretField(props: FieldProps): ReactElement {
+  const { value } = useFormField<string>(props.name)
+  const secret = useSecret(value)
+  return (
+    <TextField
+      {...props}
+      {...AS_TYPED}
+      secureTextEntry={!secret.revealed}
+      importantForAutofill="no"
+      after={<SecretButtons label={props.label} secret={secret} empty={value === ''} />}
+    />
+  )
+}
+
+function DueField({ name, label, relativeName }: FieldProps & { relativeName: string }): ReactElement {
+  const { value, error } = useFormField<DueDraft>(name)
+  const timeHint = t('items.dueTimeHint', { name: relativeName })
+  return (
+    <>
+      <DayTimeField name={`${name}.day`} mode="date" label={label} />
+      {value.day !== '' && (
+        <DayTimeField name={`${name}.time`} mode="time" label={t('items.dueTime')} hint={timeHint} />
+      )}
+      {!!error && <Callout tone="danger" message={error} />}
+    </>
+  )
+}
+
+function KindChoiceField({ field, ...props }: FieldProps & { field: NamedField }): ReactElement {
+  const [, { initialValue = '' }] = useField<string>(field.name)
+  // A choice that a newer version made stays on offer, so that the edit keeps it.
+  const values = [...new Set([...(field.choices ?? []), initialValue])]
+  return <ChoiceField {...props} options={values.map((value) => ({ value, label: choiceWords(field, value) }))} />
+}
+
+interface ItemFieldProps {
+  field: NamedField
+  relative: Relative
+  autoFocus: boolean
+}
+
+/** The control for one declared field. */
+export function ItemField({ field, relative, autoFocus }: ItemFieldProps): ReactElement | null {
+  if (field.setByAction || field.type === 'instant') return null
+  const props = { name: field.name, label: fieldWords(field, 'label'), hint: fieldWords(field, 'hint') }
+  switch (field.type) {
+    case 'secret':
+      return <SecretField {...props} />
+    case 'choice':
+      return <KindChoiceField {...props} field={field} />
+    case 'flag':
+      return <SwitchField {...props} />
+    case 'day':
+      return <DayTimeField {...props} mode="date" required={field.required} />
+    case 'due':
+      return <DueField {...props} relativeName={relative.displayName} />
+    case 'contact':
+      return <ContactField {...props} profileId={relative.id} />
+    default:
+      return <TextField {...props} {...KEYBOARDS[field.type]} autoFocus={autoFocus} />
+  }
+}

@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { fonts, space } from '../../constants/theme'
+import { t } from '../../i18n'
+import { Text } from '../ui'
+import type { ItemLine } from './describe'
+import { SecretButtons } from './SecretButtons'
+import { useSecret } from './useSecret'
+
+/** Always as long, so that it tells nothing. */
+const MASK = '••••••••'
+
+interface ItemLineRowProps {
+  line: ItemLine
+  /** An icon. */
+  leading?: ReactNode
+}
+
+function SecretRow({ line: { label, value }, leading }: ItemLineRowProps): ReactElement {
+  const secret = useSecret(value)
+  return (
+    <View style={[styles.row, styles.beforeButtons]}>
+      {leading}
+      <View style={styles.words}>
+        <Text variant="caption">{label}</Text>
+        {/* Not selectable: the system's own Copy would never clear the clipboard. */}
+        <Text variant="title" aria-label={secret.revealed ? undefined : t('items.secret.hidden')}>
+          {secret.revealed ? value : MASK}
+        </Text>
+      </View>
+      <SecretButtons label={label} secret={secret} />
+    </View>
+  )
+}
+
+/** A label over its value. A secret is masked, with buttons to reveal and copy it. */
+export function ItemLineRow({ line, leading }: ItemLineRowProps): ReactElement {
+  if (line.secret && line.value !== '') return <SecretRow line={line} leading={leading} />
+  return (
+    <View style={styles.row}>
+      {leading}
+      <View style={styles.words}>
+        <Text variant="caption">{line.label}</Text>
+        <Text selectable ink={line.value ? 'title' : 'muted'} style={styles.value}>
+          {line.value || t('items.notSet')}
+        </Text>
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  beforeButtons: { paddingEnd: space.xs },
+  words: { flex: 1 },
+  value: { fontFamily: fonts.semibold },
+})

@@ -1,0 +1,22 @@
+import { createItemSearch, type FieldProblem, type NamedField } from '@tendfold/core/items'
+import { t } from '../../i18n'
+
+/** The words' own file checks that each field has its label and each choice its name. */
+export function fieldWords({ kind, name }: NamedField, part: 'label' | 'hint' | 'missing'): string {
+  return t(`kinds.${kind}.fields.${name}.${part}`, { defaultValue: '' })
+}
+
+export function briefWords({ kind, name }: NamedField, value: string): string {
+  return t(`kinds.${kind}.fields.${name}.brief`, { defaultValue: '{{value}}', value })
+}
+
+export function choiceWords({ kind, name, choices }: NamedField, value: string): string {
+  if (!choices?.includes(value)) return t('items.newerChoice')
+  return t(`kinds.${kind}.fields.${name}.choices.${value}`, { defaultValue: '' })
+}
+
+export function problemWords(field: NamedField, problem: FieldProblem): string {
+  return (problem === 'missing' && fieldWords(field, 'missing')) || t(`items.problems.${problem}`)
+}
+
+export const searchFor = createItemSearch(choiceWords)

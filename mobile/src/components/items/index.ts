@@ -1,0 +1,5 @@
+export * from './ContactField'
+export { describeItem, summaryOf, type ItemLine } from './describe'
+export * from './ItemLineRow'
+export * from './ItemRow'
+export * from './LinkedContactRow'

@@ -1,0 +1,17 @@
+import { titleOf, type KindItem, type UnreadableItem } from '@tendfold/core/items'
+import { useVault } from '../../hooks/useVault'
+import { t } from '../../i18n'
+import { attempt, confirm, toast } from '../overlays'
+
+/** Asks, and then deletes. `onConfirmed` runs in between, so that a screen can close before its item goes. */
+export function useDeleteItem(): (item: KindItem | UnreadableItem, onConfirmed?: () => void) => Promise<void> {
+  const vault = useVault()
+  return async (item, onConfirmed) => {
+    const title =
+      item.type === 'unreadable' ? t('items.unreadable.deleteTitle') : t('items.deleteTitle', { title: titleOf(item) })
+    const question = { title, message: t('items.deleteMessage'), confirmLabel: t('common.delete'), destructive: true }
+    if (!(await confirm(question))) return
+    onConfirmed?.()
+    if (await attempt(vault.save(item.sectionId, [{ op: 'delete', item }]))) toast(t('items.deleted'))
+  }
+}

@@ -1,0 +1,43 @@
+import type { DraftValue, FieldProblem } from './fields'
+import type { ItemData } from './item'
+import { fieldsOf, KINDS, type KindItem, type KindName, type NamedField } from './kinds'
+
+/** An item as its form holds it, by field name. */
+export type ItemDraft = Record<string, DraftValue>
+
+/** Without data, the draft of a new item. */
+export function itemDraftOf(kind: KindName, data: Record<string, unknown> = {}): ItemDraft {
+  return Object.fromEntries(fieldsOf(kind).map((field) => [field.name, field.toDraft(data[field.name])]))
+}
+
+function valueIn(draft: ItemDraft, field: NamedField): DraftValue {
+  return draft[field.name] ?? field.toDraft(undefined)
+}
+
+/** For a draft with no problems. An empty field is there as `undefined`, so that a change clears it. */
+export function itemDataOf<Name extends KindName>(kind: Name, draft: ItemDraft): ItemData<Name> {
+  const values = fieldsOf(kind).map((field) => [field.name, field.fromDraft(valueIn(draft, field))])
+  return Object.fromEntries(values) as ItemData<Name>
+}
+
+/** What is wrong, by field name. Empty when the draft can be saved. */
+export function checkItem(kind: KindName, draft: ItemDraft): Record<string, FieldProblem> {
+  const acrossFields = KINDS[kind].check?.(itemDataOf(kind, draft))
+  const problems: Record<string, FieldProblem> = {}
+  for (const field of fieldsOf(kind)) {
+    const problem = field.check?.(valueIn(draft, field)) ?? acrossFields?.[field.name]
+    if (problem) problems[field.name] = problem
+  }
+  return problems
+}
+
+/** The fields in which a conflict copy differs from the item. */
+export function differingFields(item: KindItem, copy: KindItem): NamedField[] {
+  const shown = ({ data }: KindItem, field: NamedField): string => JSON.stringify(field.toDraft(data[field.name]))
+  return fieldsOf(item.type).filter((field) => shown(item, field) !== shown(copy, field))
+}
+
+/** The change that makes an item read as its conflict copy does. Fields that this version cannot show stay. */
+export function patchFromCopy(item: KindItem, copy: KindItem): Record<string, unknown> {
+  return Object.fromEntries(differingFields(item, copy).map(({ name }) => [name, copy.data[name]]))
+}

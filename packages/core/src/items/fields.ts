@@ -1,0 +1,108 @@
+import { z } from 'zod'
+import { daySchema, isDay, isTime, timeSchema } from '../time'
+import { looksLikeEmail, looksLikePhone, looksLikeWebsite } from './formats'
+
+/** What people type freely, and can search for. */
+export const TEXT_TYPES = ['line', 'name', 'notes', 'address', 'phone', 'email', 'website'] as const
+export type TextType = (typeof TEXT_TYPES)[number]
+type StringType = TextType | 'secret' | 'day' | 'contact'
+export type FieldType = StringType | 'choice' | 'flag' | 'due' | 'instant'
+
+export type FieldProblem = 'missing' | 'badPhone' | 'badEmail' | 'badWebsite' | 'badDate' | 'stopBeforeStart'
+
+export interface DueDraft {
+  day: string
+  time: string
+}
+/** A value as a form holds it. Empty text means "not set". */
+export type DraftValue = string | boolean | DueDraft
+
+export interface Field<Schema extends z.ZodType = z.ZodType, Draft extends DraftValue = DraftValue> {
+  type: FieldType
+  /** What may be stored. It is laxer than `check`, so that nothing another version saved becomes unreadable. */
+  schema: Schema
+  required?: boolean
+  /** Changed by a button, such as "Mark as done", and not in the form. */
+  setByAction?: boolean
+  choices?: readonly string[]
+  toDraft(stored: z.infer<Schema> | undefined): Draft
+  fromDraft(draft: Draft): z.infer<Schema> | undefined
+  check?(draft: Draft): FieldProblem | undefined
+}
+
+type OptionalString = Field<z.ZodOptional<z.ZodType<string>>, string>
+
+const FORMATS: Partial<Record<StringType, [(text: string) => boolean, FieldProblem]>> = {
+  phone: [looksLikePhone, 'badPhone'],
+  email: [looksLikeEmail, 'badEmail'],
+  website: [looksLikeWebsite, 'badWebsite'],
+  day: [isDay, 'badDate'],
+}
+
+export function optional(type: StringType): OptionalString {
+  const [accepts, problem] = FORMATS[type] ?? []
+  return {
+    type,
+    schema: z.optional<z.ZodType<string>>(type === 'day' ? daySchema : z.string()),
+    toDraft: (stored = '') => stored,
+    // A space may be part of a password.
+    fromDraft: (draft) => (type === 'secret' ? draft : draft.trim()) || undefined,
+    check: (draft) => (draft.trim() !== '' && accepts?.(draft.trim()) === false ? problem : undefined),
+  }
+}
+
+export function required(type: StringType): Field<z.ZodType<string>, string> {
+  const field = optional(type)
+  return {
+    ...field,
+    schema: field.schema.unwrap(),
+    required: true,
+    check: (draft) => (draft.trim() === '' ? 'missing' : field.check?.(draft)),
+  }
+}
+
+/** Any text may be stored, since a newer version may have more choices. */
+export function choice<const Choice extends string>(
+  choices: readonly Choice[],
+  initial: NoInfer<Choice>
+): Omit<Field<z.ZodString, string>, 'choices'> & { choices: readonly Choice[] } {
+  return {
+    type: 'choice',
+    schema: z.string(),
+    choices,
+    toDraft: (stored = initial) => stored,
+    fromDraft: (draft) => draft,
+  }
+}
+
+export function flag(initial: boolean): Field<z.ZodOptional<z.ZodBoolean>, boolean> {
+  return {
+    type: 'flag',
+    schema: z.boolean().optional(),
+    toDraft: (stored = initial) => stored,
+    fromDraft: (draft) => draft,
+  }
+}
+
+const dueSchema = z.looseObject({ day: daySchema, time: timeSchema.optional() })
+/** A day, and perhaps a time, on the relative's clocks. */
+export type Due = z.infer<typeof dueSchema>
+
+export const due: Field<z.ZodOptional<typeof dueSchema>, DueDraft> = {
+  type: 'due',
+  schema: dueSchema.optional(),
+  toDraft: (stored) => ({ ...stored, day: stored?.day ?? '', time: stored?.time ?? '' }),
+  fromDraft: (draft) => (draft.day === '' ? undefined : { ...draft, time: draft.time || undefined }),
+  check: ({ day, time }) => (day === '' || (isDay(day) && (time === '' || isTime(time))) ? undefined : 'badDate'),
+}
+
+const LATEST_INSTANT = Date.UTC(9999, 0)
+
+/** When something was done, in milliseconds since 1970. */
+export const instant: Field<z.ZodOptional<z.ZodNumber>, string> = {
+  type: 'instant',
+  schema: z.number().min(0).max(LATEST_INSTANT).optional(),
+  setByAction: true,
+  toDraft: (stored) => stored?.toString() ?? '',
+  fromDraft: (draft) => (draft === '' ? undefined : Number(draft)),
+}

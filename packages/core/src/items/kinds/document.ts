@@ -1,0 +1,12 @@
+import { choice, optional, required } from '../fields'
+import { declareKind } from './declare'
+
+export const document = declareKind(
+  {
+    title: required('line'),
+    docType: choice(['will', 'insurance', 'power_of_attorney', 'medical_directive', 'other'], 'other'),
+    issuedDate: optional('day'),
+    notes: optional('notes'),
+  },
+  { section: 'documents', title: ['title'], summary: ['docType', 'issuedDate'] }
+)

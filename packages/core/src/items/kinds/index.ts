@@ -1,0 +1,46 @@
+import type { Field } from '../fields'
+import type { Entry, Item } from '../item'
+import type { SectionKind } from '../structure'
+import { account } from './account'
+import { contact } from './contact'
+import { document } from './document'
+import { emergencyFact } from './emergencyFact'
+import { medication } from './medication'
+import { task } from './task'
+
+export { ITEM_FILTERS, type ItemFilter } from './declare'
+export { taskProgress } from './task'
+
+/** Every kind of item outside the Calendar. A section lists its kinds in this order. */
+export const KINDS = { contact, emergencyFact, medication, account, task, document }
+
+export type KindName = keyof typeof KINDS
+export type KindFields<Name extends KindName> = (typeof KINDS)[Name]['fields']
+export type KindItem = Item<KindName>
+
+export const KIND_NAMES = Object.keys(KINDS) as KindName[]
+
+export const kindSchemas = Object.fromEntries(KIND_NAMES.map((name) => [name, KINDS[name].schema])) as {
+  [Name in KindName]: (typeof KINDS)[Name]['schema']
+}
+
+export function isKindItem(entry: Entry): entry is KindItem {
+  return entry.type in KINDS
+}
+
+export function kindsIn(section: SectionKind): KindName[] {
+  return KIND_NAMES.filter((name) => KINDS[name].section === section)
+}
+
+export type NamedField = Field & { kind: KindName; name: string }
+
+const namedFields = new Map(
+  KIND_NAMES.map((kind) => {
+    const fields: Record<string, Field> = KINDS[kind].fields
+    return [kind, Object.entries(fields).map(([name, field]): NamedField => ({ ...field, kind, name }))]
+  })
+)
+
+export function fieldsOf(kind: KindName): readonly NamedField[] {
+  return namedFields.get(kind) ?? []
+}

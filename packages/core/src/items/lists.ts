@@ -1,0 +1,55 @@
+import type { WallClock } from '../time'
+import { itemsOfType, memoize, type SectionContent } from './content'
+import type { Item } from './item'
+import { isKindItem, ITEM_FILTERS, KINDS, kindsIn, type ItemFilter, type KindItem, type KindName } from './kinds'
+import { foldText } from './search'
+import type { SectionKind } from './structure'
+
+export function titleOf({ type, data }: KindItem): string {
+  return KINDS[type].title.map((name) => data[name]).join(' ')
+}
+
+export function findKindItem(content: SectionContent, id: string | undefined): KindItem | undefined {
+  const entry = content.entries.get(id ?? '')
+  return entry && isKindItem(entry) && !entry.isConflictCopy ? entry : undefined
+}
+
+// Folded text, since comparing through Intl is slow on a phone.
+const sortKeyOf = memoize((item: KindItem) => [
+  ...(KINDS[item.type].order?.(item.data) ?? []),
+  foldText(titleOf(item)),
+  item.id,
+])
+
+function compareKeys(first: (string | number)[], second: (string | number)[]): number {
+  let index = 0
+  while (index < first.length - 1 && first[index] === second[index]) index++
+  return (first[index] ?? '') < (second[index] ?? '') ? -1 : 1
+}
+
+const sorted = memoize((items: readonly KindItem[]) =>
+  items
+    .map((item) => ({ item, key: sortKeyOf(item) }))
+    .sort((first, second) => compareKeys(first.key, second.key))
+    .map(({ item }) => item)
+)
+
+export function sortedItems<Name extends KindName>(content: SectionContent, kind: Name): readonly Item<Name>[] {
+  return sorted(itemsOfType<KindName>(content, kind)) as Item<Name>[]
+}
+
+/** The filters that a section's list offers. It opens on the first. */
+export function filtersIn(section: SectionKind): ItemFilter[] {
+  return ITEM_FILTERS.filter((filter) => kindsIn(section).some((kind) => KINDS[kind].filters?.[filter]))
+}
+
+/** `now` is what the relative's clocks show. */
+export function passesFilter(item: KindItem, filter: ItemFilter | undefined, now: WallClock): boolean {
+  return filter === undefined || (KINDS[item.type].filters?.[filter]?.(item.data, now) ?? false)
+}
+
+/** The narrowest filter that lists an item, for a kind that has more than one. */
+export function statusOf(item: KindItem, now: WallClock): ItemFilter | undefined {
+  if (Object.keys(KINDS[item.type].filters ?? {}).length < 2) return undefined
+  return ITEM_FILTERS.filter((filter) => passesFilter(item, filter, now)).pop()
+}
