@@ -52,17 +52,19 @@ CREATE TABLE records (
   parent_id uuid,
   write_id uuid NOT NULL,
   mark uuid NOT NULL,
-  seq integer NOT NULL,
+  seq integer NOT NULL CHECK (seq > 0),
   -- Characters of ciphertext.
   size integer NOT NULL,
   kind text NOT NULL,
   -- The version as readers get it, in JSON, so that a page is sent without being parsed.
   body text NOT NULL,
-  PRIMARY KEY (section_id, id)
+  PRIMARY KEY (id, section_id)
 );
 -- Ciphertext does not compress.
 ALTER TABLE records ALTER body SET STORAGE EXTERNAL;
-CREATE INDEX records_in_order ON records (section_id, seq);
+-- The planner takes a section that its statistics have not seen for one row, and would read it whole for each lookup
+-- by id or parent. So only this index starts with the section, and only a statement that says `seq > 0` can use it.
+CREATE INDEX records_in_order ON records (section_id, seq) WHERE seq > 0;
 CREATE INDEX records_by_parent ON records (parent_id, section_id) WHERE parent_id IS NOT NULL AND kind <> 'deleted';
 
 -- Every write id that a section has seen. seq is null for one that readers never got as a current version.
@@ -83,7 +85,7 @@ CREATE TABLE blobs (
   size integer NOT NULL,
   PRIMARY KEY (section_id, id)
 );
-CREATE INDEX blobs_by_record ON blobs (section_id, record_id);
+CREATE INDEX blobs_by_record ON blobs (record_id);
 
 -- Files for the sweep to remove: those of deleted blobs, and those of uploads that have not finished.
 CREATE TABLE loose_files (

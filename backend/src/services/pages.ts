@@ -1,5 +1,5 @@
 import { MAX_BATCH_CHARS, MAX_PAGE_RECORDS, noSuchSection, type PageQuery, unknownCursor } from '@tendfold/api'
-import type { Pool } from '../db'
+import type { Queryable } from '../db'
 import { openSection } from './access'
 import { cursorOf, cursorParts } from './cursors'
 
@@ -12,37 +12,40 @@ interface PageRow {
   cut: { writeId: string; mark: string } | null
 }
 
-// One statement, so the records and the cursor come from one snapshot.
+// One statement, so the records and the cursor come from one snapshot. It steps along the index until the page is
+// full: given a plain LIMIT, the planner sorts the rest of the section for every page.
 const PAGE = `
-  WITH since AS (
+  WITH RECURSIVE since AS (
     SELECT max(seq) AS seq FROM writes WHERE section_id = $1 AND id = $2 AND mark = $3
-  ), upcoming AS (
-    SELECT seq, size, body FROM records
-    WHERE section_id = $1 AND seq > (SELECT coalesce(seq, 0) FROM since) ORDER BY seq LIMIT ${MAX_PAGE_RECORDS}
+  ), taken (seq, body, count, chars) AS (
+    SELECT coalesce(seq, 0), NULL::text, 0, 0 FROM since
+    UNION ALL
+    SELECT next.seq, next.body, count + 1, chars + next.size FROM taken, LATERAL (
+      SELECT seq, size, body FROM records WHERE section_id = $1 AND seq > 0 AND seq > taken.seq ORDER BY seq LIMIT 1
+    ) next
+    WHERE count < ${MAX_PAGE_RECORDS} AND chars <= ${MAX_BATCH_CHARS}
   ), page AS (
-    SELECT string_agg(body, ',' ORDER BY seq) AS bodies, max(seq) AS seq
-    FROM (SELECT seq, body, sum(size) OVER (ORDER BY seq ROWS UNBOUNDED PRECEDING) - size AS before FROM upcoming) sized
-    WHERE before <= ${MAX_BATCH_CHARS}
+    SELECT string_agg(body, ',' ORDER BY seq) AS bodies, max(seq) AS seq FROM taken
   )
   SELECT since.seq IS NOT NULL AS "sinceKnown",
     EXISTS (SELECT FROM writes WHERE section_id = $1 AND id = $4 AND mark = $5) AS "witnessKnown",
     s.cursor AS "newestCursor", coalesce(page.bodies, '') AS bodies,
     (
       SELECT json_build_object('writeId', write_id, 'mark', mark) FROM records
-      WHERE section_id = $1 AND seq = page.seq AND page.seq < s.seq
+      WHERE section_id = $1 AND seq > 0 AND seq = page.seq AND page.seq < s.seq
     ) AS cut
   FROM sections s, since, page WHERE s.id = $1 AND s.deleted_at IS NULL`
 
 /** A `Page`, as JSON text. */
 export async function readPageJson(
-  pool: Pool,
+  db: Queryable,
   accountId: string,
   sectionId: string,
   query: PageQuery
 ): Promise<string> {
-  await openSection(pool, accountId, sectionId, 'viewer')
+  await openSection(db, accountId, sectionId, 'viewer')
   const { since, witness } = query
-  const [page] = (await pool.query<PageRow>(PAGE, [sectionId, ...cursorParts(since), ...cursorParts(witness)])).rows
+  const [page] = (await db.query<PageRow>(PAGE, [sectionId, ...cursorParts(since), ...cursorParts(witness)])).rows
   if (!page) throw noSuchSection()
   if ((since && !page.sinceKnown) || (witness && !page.witnessKnown)) throw unknownCursor()
   const cursor = page.cut ? cursorOf(page.cut.writeId, page.cut.mark) : page.newestCursor

@@ -41,7 +41,7 @@ export function deleteProfile(pool: Pool, ownerId: string, profileId: string): P
     )
     if (!ids) throw noSuchSection()
     await tx.query(
-      `WITH no_records AS (DELETE FROM records WHERE section_id = ANY($1)),
+      `WITH no_records AS (DELETE FROM records WHERE section_id = ANY($1) AND seq > 0),
          no_writes AS (DELETE FROM writes WHERE section_id = ANY($1)),
          no_keys AS (
            UPDATE shares SET owner_box = NULL, ring_box = NULL, invite_box = NULL, member_box = NULL
