@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useMemo, type ReactElement } from 'react'
+import { useOpenTappedReminder } from '../components/reminders/useOpenTappedReminder'
 import { useColors, type Colors } from '../constants/theme'
 import { PhotoScreen } from '../screens/attachments/PhotoScreen'
 import { AppointmentEditScreen } from '../screens/calendar/AppointmentEditScreen'
@@ -28,6 +29,7 @@ export function RootNavigator(): ReactElement {
   const colors = useColors()
   const theme = useMemo(() => themeOf(colors), [colors])
   useCloseGoneScreens()
+  useOpenTappedReminder()
   return (
     <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

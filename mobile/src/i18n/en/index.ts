@@ -1,5 +1,7 @@
 export * from './attachments'
+export * from './calendar'
 export * from './common'
+export * from './deviceCopy'
 export * from './itemKinds'
 export * from './items'
 export * from './launch'

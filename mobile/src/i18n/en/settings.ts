@@ -1,4 +1,20 @@
 export const settings = {
   title: 'Settings',
   about: 'About',
+  reminders: {
+    heading: 'Reminders',
+    names: 'Show names in reminders',
+    namesOff: 'They say only “Upcoming appointment”.',
+    namesOn: 'The lock screen shows the title and the relative’s name. Calendar copies show the name too.',
+    usual: 'Default reminder',
+    exact: 'Ring on time',
+    exactHint: 'Allow “Alarms & reminders”, or this phone may ring late.',
+  },
+  copy: {
+    heading: 'Your phone’s calendar',
+    calendar: 'Calendar to copy to',
+    noneChosen: 'None chosen',
+    relative: 'Copy {{name}}’s appointments',
+    footnote: 'Copies are outside Tendfold’s encryption. Turning a relative off removes their copies.',
+  },
 } as const

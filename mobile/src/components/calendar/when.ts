@@ -1,0 +1,65 @@
+import { daysCovered, type Occurrence } from '@tendfold/core/calendar'
+import { daysBetween, wallClockAt, type Day, type WallClock } from '@tendfold/core/time'
+import { t } from '../../i18n'
+import { formatDay, formatTime, joinParts } from '../../i18n/format'
+
+/** Whose appointments are being read, from where, and when. */
+export interface Viewpoint {
+  now: number
+  relativeName: string
+  relativeZone: string
+  phoneZone: string
+}
+
+/** An occurrence's day and time in words. All but `yours` are on the relative's clock. */
+export interface WhenWords {
+  /** "Tomorrow · Tuesday, January 12" */
+  day: string
+  /** "10:00 AM", or "All day" */
+  start: string
+  /** "10:00 AM – 10:45 AM", followed by "for Ruth" when the reader's clock differs. */
+  time: string
+  /** "7:00 AM your time", when the reader's clock differs. */
+  yours?: string
+}
+
+const NEAR_DAYS: Record<number, 'yesterday' | 'today' | 'tomorrow'> = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' }
+
+export function describeDay(day: Day, { now, relativeZone, phoneZone }: Viewpoint): string {
+  const today = wallClockAt(now, relativeZone).day
+  // While the reader and the relative are on different dates, "Today" could mean either.
+  const near = today === wallClockAt(now, phoneZone).day && NEAR_DAYS[daysBetween(today, day)]
+  const isThisYear = day.slice(0, 4) === today.slice(0, 4)
+  return joinParts(near && t(`when.${near}`), formatDay(day, isThisYear ? 'weekdayMonthDay' : 'full'))
+}
+
+function describeTime({ day, time }: WallClock, impliedDay: Day): string {
+  if (day === impliedDay) return formatTime(time)
+  const style = Math.abs(daysBetween(impliedDay, day)) < 7 ? 'weekday' : 'medium'
+  return t('when.onDay', { day: formatDay(day, style), time: formatTime(time) })
+}
+
+const range = (from: string, to: string): string => (from === to ? from : t('when.range', { from, to }))
+
+export function describeWhen(occurrence: Occurrence, viewpoint: Viewpoint): WhenWords {
+  const { allDay, timing, startAt, endAt } = occurrence
+  const { relativeName, relativeZone, phoneZone } = viewpoint
+  if (allDay) {
+    const { firstDay, lastDay } = daysCovered(occurrence, relativeZone)
+    const day = range(describeDay(firstDay, viewpoint), describeDay(lastDay, viewpoint))
+    return { day, start: t('when.allDay'), time: t('when.allDay') }
+  }
+
+  const theirs = wallClockAt(startAt, relativeZone)
+  const mine = wallClockAt(startAt, phoneZone)
+  const day = describeDay(theirs.day, viewpoint)
+  const start = formatTime(theirs.time)
+  const time = timing.endTime ? range(start, describeTime(wallClockAt(endAt, relativeZone), theirs.day)) : start
+  if (mine.day === theirs.day && mine.time === theirs.time) return { day, start, time }
+  return {
+    day,
+    start,
+    time: t('when.forRelative', { time, name: relativeName }),
+    yours: t('when.yours', { time: describeTime(mine, theirs.day) }),
+  }
+}

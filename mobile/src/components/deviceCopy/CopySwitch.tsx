@@ -1,0 +1,58 @@
+import type { Relative } from '@tendfold/core/vault'
+import type { ReactElement } from 'react'
+import { t } from '../../i18n'
+import { attempt, choose } from '../overlays'
+import { SwitchRow } from '../ui'
+import type { CopyChoice } from './copyChoices'
+import { useChooseCalendar } from './useChooseCalendar'
+import { useChosenCalendar, useCopyStatus } from './useCopyState'
+
+interface CopySwitchProps {
+  relative: Relative
+  copied: boolean
+  /** In a form, where nothing is copied until Save. */
+  unsaved?: boolean
+  onChoice(choice: CopyChoice): Promise<void> | void
+}
+
+function askHowMuch(name: string): Promise<CopyChoice | undefined> {
+  return choose<CopyChoice>(
+    t('deviceCopy.askTitle'),
+    [
+      { value: 'appointment', icon: 'calendar', title: t('deviceCopy.onlyThis') },
+      {
+        value: 'relative',
+        icon: 'layers',
+        title: t('deviceCopy.allOf', { name }),
+        subtitle: t('deviceCopy.allOfHint'),
+      },
+    ],
+    t('deviceCopy.warning')
+  )
+}
+
+/** One appointment's switch. A refused permission still turns it on, so that allowing it later is all it takes. */
+export function CopySwitch({ relative, copied, unsaved, onChoice }: CopySwitchProps): ReactElement {
+  const chooseCalendar = useChooseCalendar()
+  const calendar = useChosenCalendar()?.title
+  const isWorking = useCopyStatus() === 'fine' && calendar !== undefined
+  const outcome = isWorking
+    ? t(unsaved ? 'deviceCopy.willCopyTo' : 'deviceCopy.copiedTo', { calendar })
+    : t('deviceCopy.notCopied')
+
+  async function turn(on: boolean): Promise<void> {
+    if (!on) return onChoice('off')
+    const choice = await askHowMuch(relative.displayName)
+    if (choice && (await chooseCalendar('ifMissing')) !== 'backedOut') await onChoice(choice)
+  }
+
+  return (
+    <SwitchRow
+      icon="calendar"
+      title={t('deviceCopy.switch')}
+      subtitle={copied && outcome}
+      value={copied}
+      onChange={(on) => attempt(turn(on))}
+    />
+  )
+}

@@ -1,0 +1,33 @@
+import { isOffset } from '@tendfold/core/calendar'
+import { t } from '../../i18n'
+
+const MINUTES_IN = { minutes: 1, hours: 60, days: 1440, weeks: 10_080 }
+export type OffsetUnit = keyof typeof MINUTES_IN
+
+function describeLength(minutes: number): string {
+  const unit = (['weeks', 'days', 'hours'] as const).find((each) => minutes % MINUTES_IN[each] === 0) ?? 'minutes'
+  return t(`reminders.length.${unit}`, { count: minutes / MINUTES_IN[unit] })
+}
+
+export function earliestFirst(offsets: readonly number[]): number[] {
+  return [...new Set(offsets)].sort((first, second) => second - first)
+}
+
+/** "1 day and 1 hour before" */
+export function describeOffsets(offsets: readonly number[]): string {
+  if (offsets.length === 0) return t('reminders.none')
+  const earlier = earliestFirst(offsets)
+    .filter((minutes) => minutes > 0)
+    .map(describeLength)
+  const last = earlier.pop()
+  if (last === undefined) return t('reminders.atStart')
+  const lengths = earlier.length > 0 ? t('reminders.and', { first: earlier.join(', '), last }) : last
+  return t(offsets.includes(0) ? 'reminders.beforeAndAtStart' : 'reminders.before', { lengths })
+}
+
+/** A typed amount in minutes. "1.5" and "1,5" are one and a half; "1,440" could be read two ways, so it is refused. */
+export function readOffset(amount: string, unit: OffsetUnit): number | 'notANumber' | 'offsetOutOfRange' {
+  if (!/^(\d+|\d*[.,]\d{1,2})$/.test(amount.trim())) return 'notANumber'
+  const minutes = Math.round(Number(amount.replace(',', '.')) * MINUTES_IN[unit])
+  return isOffset(minutes) ? minutes : 'offsetOutOfRange'
+}

@@ -1,0 +1,67 @@
+import type { Section } from '@tendfold/core/vault'
+import type { ReactElement } from 'react'
+import { saveRelativeCopy } from '../../components/deviceCopy/copyChoices'
+import { CopyNotice } from '../../components/deviceCopy/CopyNotice'
+import { useChooseCalendar } from '../../components/deviceCopy/useChooseCalendar'
+import { useChosenCalendar } from '../../components/deviceCopy/useCopyState'
+import { attempt, confirm } from '../../components/overlays'
+import { Group, Row, SwitchRow } from '../../components/ui'
+import { useServices } from '../../hooks/useServices'
+import { useVault, useVaultState } from '../../hooks/useVault'
+import { t } from '../../i18n'
+import { joinParts } from '../../i18n/format'
+
+export function CopySettings(): ReactElement {
+  const vault = useVault()
+  const { outside } = useServices()
+  const relatives = useVaultState((state) => state.relatives)
+  const copyRelatives = useVaultState((state) => state.settings.copyRelatives)
+  const chosen = useChosenCalendar()
+  const chooseCalendar = useChooseCalendar()
+
+  async function changeCalendar(): Promise<void> {
+    if ((await chooseCalendar('always')) !== 'denied') return
+    const offer = {
+      title: t('settings.copy.calendar'),
+      message: t('deviceCopy.notice.denied'),
+      confirmLabel: t('common.openSettings'),
+    }
+    if (await confirm(offer)) await outside.openSettings()
+  }
+
+  async function turn(section: Section, on: boolean): Promise<void> {
+    const warning = {
+      title: t('deviceCopy.askTitle'),
+      message: t('deviceCopy.warning'),
+      confirmLabel: t('deviceCopy.confirm'),
+    }
+    if (on && (!(await confirm(warning)) || (await chooseCalendar('ifMissing')) === 'backedOut')) return
+    await saveRelativeCopy(vault, section, on)
+  }
+
+  return (
+    <>
+      <Group heading={t('settings.copy.heading')} footnote={t('settings.copy.footnote')}>
+        <Row
+          icon="calendar"
+          title={t('settings.copy.calendar')}
+          subtitle={chosen ? joinParts(chosen.title, chosen.source) : t('settings.copy.noneChosen')}
+          onPress={() => attempt(changeCalendar())}
+        />
+        {relatives.map(
+          ({ id, displayName, sections: { calendar } }) =>
+            calendar && (
+              <SwitchRow
+                key={id}
+                icon="user"
+                title={t('settings.copy.relative', { name: displayName })}
+                value={copyRelatives[id] ?? false}
+                onChange={(on) => attempt(turn(calendar, on))}
+              />
+            )
+        )}
+      </Group>
+      <CopyNotice />
+    </>
+  )
+}

@@ -1,0 +1,63 @@
+import { expect, test } from './support'
+import {
+  addAppointment,
+  button,
+  fillAppointment,
+  goBack,
+  newYork,
+  saveAppointment,
+  shown,
+  startRuthsCalendar,
+} from './support/appointments'
+
+test.beforeEach(({ phone }) => startRuthsCalendar(phone.page))
+
+test('the Calendar lists appointments by day, finds them, and moves them to Past', async ({ phone }) => {
+  const { page } = phone
+  await expect(shown(page, 'Nothing coming up')).toBeVisible()
+  for (const fields of [
+    { Title: 'Physical therapy', Date: '2027-01-12', Starts: '10:00', Place: 'Clínica del Lago' },
+    { Title: 'Cardiology', Date: '2027-01-08', Starts: '14:30', Place: '' },
+    { Title: 'Flu shot', Date: '2026-10-02', Starts: '09:00', Place: '' },
+  ]) {
+    await addAppointment(page, fields)
+    await goBack(page)
+  }
+  const days = page.getByRole('heading', { name: /day, / })
+  await expect(days).toHaveText(['Today · Friday, January 8', 'Tuesday, January 12'])
+
+  await page.getByRole('searchbox').fill('clinica THERAPY')
+  await expect(days).toHaveText(['Tuesday, January 12'])
+  await page.getByRole('searchbox').fill('flu')
+  await expect(shown(page, 'look under Past')).toBeVisible()
+  await page.getByRole('radio', { name: 'Past' }).click()
+  await expect(days).toHaveText(['Friday, October 2, 2026'])
+
+  await button(page, 'Clear the search').click()
+  await phone.setClock(newYork('2027-01-08T16:00'))
+  await expect(button(page, /Cardiology/)).toBeVisible()
+})
+
+test('the form says what is wrong, keeps what was typed, and saves once', async ({ phone: { page } }) => {
+  await button(page, 'Add an appointment').click()
+  await fillAppointment(page, { Date: '2027-01-12', Starts: '21:00', Ends: '06:00', Place: 'Sleep center' })
+  await button(page, 'Save').click()
+  await expect(page.getByRole('alert')).toHaveText([/Say what the appointment is for/, /cannot end before it starts/])
+
+  await fillAppointment(page, { Title: 'Sleep study', 'End date': '2027-01-13' })
+  await button(page, 'Save').evaluate((save: HTMLElement) => [save.click(), save.click()])
+  await expect(shown(page, /9:00\sPM – Wednesday 6:00\sAM/)).toBeVisible()
+  await goBack(page)
+  await expect(button(page, /Sleep study.*Sleep center/)).toHaveCount(1)
+})
+
+test('an appointment saved offline waits to sync', async ({ phone }) => {
+  await phone.setOffline(true)
+  await addAppointment(phone.page, { Title: 'Eye exam', Date: '2027-01-14' })
+  await goBack(phone.page)
+  await expect(button(phone.page, /Eye exam/)).toContainText('Waiting to sync')
+  await phone.setOffline(false)
+  await phone.sendToBackground()
+  await phone.bringToForeground()
+  await expect(button(phone.page, /Eye exam/)).not.toContainText('Waiting to sync')
+})

@@ -1,0 +1,90 @@
+import { expect, test } from './support'
+import {
+  addAppointment,
+  button,
+  goBack,
+  newYork,
+  openCalendar,
+  saveAppointment,
+  shown,
+  startRuthsCalendar,
+} from './support/appointments'
+
+const THERAPY = { Title: 'Physical therapy', Date: '2027-01-12', Starts: '10:00' }
+
+test.beforeEach(({ phone }) => startRuthsCalendar(phone.page))
+
+test('acceptance 8: an appointment 5 minutes away rings as "Upcoming appointment", with no name', async ({ phone }) => {
+  await phone.setClock(newYork('2027-01-08T09:00'))
+  expect(await phone.permission('notifications')).toBe('undetermined')
+  await addAppointment(phone.page, { Title: 'Cardiology', Date: '2027-01-08', Starts: '09:05' })
+
+  await expect(phone.reminderBanner).toContainText('Upcoming appointment')
+  const rung = await phone.deliveredReminders()
+  expect(rung).toMatchObject([{ title: 'Upcoming appointment' }])
+  expect(JSON.stringify(rung)).not.toMatch(/Ruth|Cardiology/)
+})
+
+test('an appointment takes up to three reminders, from presets or typed in', async ({ phone }) => {
+  const { page } = phone
+  await button(page, 'Add an appointment').click()
+  await button(page, 'Add a reminder').click()
+  await button(page, '1 day before').click()
+  await button(page, 'Add a reminder').click()
+  await button(page, 'Another time…').click()
+  await page.getByLabel('How long before').fill('8')
+  await page.getByRole('radio', { name: 'Days' }).click()
+  await button(page, 'Done').click()
+  await expect(page.getByRole('alert')).toContainText('up to 7 days before')
+  await page.getByRole('radio', { name: 'Minutes' }).click()
+  await button(page, 'Done').click()
+  await expect(shown(page, 'Three reminders is the most')).toBeVisible()
+  await expect(button(page, 'Add a reminder')).toBeHidden()
+  await saveAppointment(page, THERAPY)
+
+  await expect(shown(page, '1 day, 1 hour and 8 minutes before')).toBeVisible()
+  await expect
+    .poll(async () => (await phone.scheduledReminders()).map(({ at }) => at))
+    .toEqual(['2027-01-11T10:00', '2027-01-12T09:00', '2027-01-12T09:52'].map(newYork))
+})
+
+test('the Calendar says when reminders cannot ring, until that is put right', async ({ phone }) => {
+  const { page } = phone
+  await phone.setPermission('notifications', 'denyOnAsk')
+  await addAppointment(page, THERAPY)
+  await goBack(page)
+  await expect(shown(page, 'Reminders cannot ring')).toBeVisible()
+  await button(page, 'Open Settings').click()
+  await expect.poll(phone.opened).toMatchObject([{ kind: 'settings' }])
+
+  await phone.setPermission('notifications', 'allowOnAsk')
+  await button(page, 'Allow reminders').click()
+  await expect(shown(page, 'Reminders cannot ring')).toBeHidden()
+  expect(await phone.scheduledReminders()).toHaveLength(1)
+})
+
+test('a reminder tapped while the app is closed opens its appointment', async ({ phone }) => {
+  await addAppointment(phone.page, { Title: 'Cardiology', Date: '2027-01-08', Starts: '09:45' })
+  await expect.poll(phone.deliveredReminders).toHaveLength(1)
+  await goBack(phone.page, 3)
+  await phone.launchFromReminder((await phone.deliveredReminders())[0]!.id)
+  await expect(phone.page.getByRole('heading', { name: 'Cardiology' })).toBeVisible()
+})
+
+test('Settings name the reminders already set, and give new appointments their reminder', async ({ phone }) => {
+  const { page } = phone
+  await addAppointment(page, THERAPY)
+  await goBack(page, 3)
+  await button(page, 'Settings').click()
+  await page.getByRole('switch', { name: 'Show names in reminders' }).click()
+  await expect.poll(phone.scheduledReminders).toMatchObject([{ title: 'Physical therapy – Ruth' }])
+
+  await button(page, /Default reminder/).click()
+  await page.getByRole('radio', { name: '2 hours before' }).click()
+  await expect(button(page, /Default reminder/)).toContainText('2 hours before')
+  await goBack(page)
+  await button(page, /^Ruth/).click()
+  await openCalendar(page)
+  await addAppointment(page, { Title: 'Eye exam', Date: '2027-01-14' })
+  await expect(shown(page, '2 hours before')).toBeVisible()
+})
