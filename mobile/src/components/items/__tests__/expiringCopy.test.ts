@@ -1,0 +1,67 @@
+import { afterEach, beforeEach, expect, it, vi } from 'vitest'
+import type { AppActivity, Lifecycle } from '../../../device/services'
+import { copyForAMinute } from '../expiringCopy'
+
+/** Its clipboard ignores an app that is not in front. */
+function createPhone() {
+  const listeners = new Set<(activity: AppActivity) => void>()
+  const state = { text: '', now: 0, activity: 'active' as AppActivity }
+  const write = async (text: string) => void (state.activity === 'active' && (state.text = text))
+  const lifecycle: Lifecycle = {
+    current: () => state.activity,
+    onChange(listener) {
+      listeners.add(listener)
+      return () => void listeners.delete(listener)
+    },
+    runInBackground: vi.fn(),
+    ready: vi.fn(),
+  }
+  const clock = { now: () => state.now, timeZone: () => 'UTC' }
+  return Object.assign(state, {
+    copy: (text: string) => copyForAMinute({ clipboard: { write, clear: () => write('') }, clock, lifecycle }, text),
+    async become(activity: AppActivity) {
+      state.activity = activity
+      listeners.forEach((listener) => listener(activity))
+      await vi.advanceTimersByTimeAsync(0)
+    },
+  })
+}
+
+beforeEach(() => void vi.useFakeTimers())
+afterEach(() => void vi.useRealTimers())
+
+it('clears a minute after the last copy, and leaves later text alone', async () => {
+  const phone = createPhone()
+  await phone.copy('first')
+  await vi.advanceTimersByTimeAsync(30_000)
+  await phone.copy('second')
+  await vi.advanceTimersByTimeAsync(59_999)
+  expect(phone.text).toBe('second')
+  await vi.advanceTimersByTimeAsync(1)
+  expect(phone.text).toBe('')
+
+  phone.text = 'from another app'
+  await phone.become('active')
+  expect(phone.text).toBe('from another app')
+})
+
+it.each([
+  [59_000, 'secret'],
+  [60_000, ''],
+])('after %i ms asleep, the clipboard holds %j', async (away, text) => {
+  const phone = createPhone()
+  await phone.copy('secret')
+  await phone.become('background')
+  phone.now += away
+  await phone.become('active')
+  expect(phone.text).toBe(text)
+})
+
+it('clears again on return when the minute ended in the background', async () => {
+  const phone = createPhone()
+  await phone.copy('secret')
+  await phone.become('background')
+  await vi.advanceTimersByTimeAsync(60_000)
+  await phone.become('active')
+  expect(phone.text).toBe('')
+})
