@@ -1,7 +1,7 @@
 // Draws the mark, a folded leaf that shelters a small sun, into mobile/assets. Run `npx tsx dev/scripts/drawIcons.ts`.
 import { chromium } from '@playwright/test'
-import { execFileSync } from 'node:child_process'
 import { join } from 'node:path'
+import { chromiumOptions } from '../../test/e2e/support/chromium'
 
 interface Inks {
   upper: string
@@ -46,7 +46,7 @@ function draw({ size, inks, scale, ground = 'none' }: Picture): string {
 }
 
 async function drawIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: execFileSync('which', ['chromium']).toString().trim() })
+  const browser = await chromium.launch(chromiumOptions())
   try {
     for (const [name, picture] of Object.entries(PICTURES)) {
       const page = await browser.newPage({ viewport: { width: picture.size, height: picture.size } })

@@ -1,8 +1,8 @@
-import Feather from '@expo/vector-icons/Feather'
 import DateTimePicker, { DateTimePickerAndroid, type AndroidNativeProps } from '@react-native-community/datetimepicker'
 import { useState, type ReactElement } from 'react'
-import { Keyboard, Platform, Pressable, Text, View } from 'react-native'
-import { radius, size, space, themedStyles, typography, useColors } from '../constants/theme'
+import { Keyboard, Platform, StyleSheet, View } from 'react-native'
+import { Icon, InputFrame, Text, Touchable } from '../components/ui'
+import { space, useColors } from '../constants/theme'
 import { clock } from './clock'
 import { fromPickerDate, toPickerDate } from './pickerDates'
 import { region } from './region'
@@ -19,7 +19,6 @@ export function DateInput({
   invalid,
   onChange,
 }: DateInputProps): ReactElement {
-  const styles = useStyles()
   const colors = useColors()
   const [opened, setOpened] = useState(false)
   const showsSpinner = opened && value !== ''
@@ -48,17 +47,18 @@ export function DateInput({
 
   return (
     <View>
-      <Pressable
-        accessibilityRole="button"
-        accessibilityLabel={accessibilityLabel}
-        accessibilityValue={{ text: displayText }}
-        accessibilityState={Platform.OS === 'ios' ? { expanded: showsSpinner } : undefined}
-        onPress={press}
-        style={({ pressed }) => [styles.field, (pressed || showsSpinner) && styles.active, invalid && styles.invalid]}
-      >
-        <Text style={[styles.text, !value && styles.prompt]}>{displayText}</Text>
-        <Feather name={mode === 'date' ? 'calendar' : 'clock'} size={20} color={colors.muted} />
-      </Pressable>
+      <InputFrame invalid={invalid} focused={showsSpinner}>
+        <Touchable
+          aria-label={accessibilityLabel}
+          aria-valuetext={displayText}
+          aria-expanded={Platform.OS === 'ios' ? showsSpinner : undefined}
+          onPress={press}
+          style={styles.line}
+        >
+          <Text ink={value ? 'title' : 'muted'}>{displayText}</Text>
+          <Icon name={mode === 'date' ? 'calendar' : 'clock'} ink="muted" />
+        </Touchable>
+      </InputFrame>
       {showsSpinner && (
         <DateTimePicker {...toPickerProps(value)} display="spinner" textColor={colors.title} style={styles.spinner} />
       )}
@@ -66,22 +66,7 @@ export function DateInput({
   )
 }
 
-const useStyles = themedStyles((colors) => ({
-  field: {
-    minHeight: size.input,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderRadius: radius.md,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.surface,
-  },
-  active: { borderColor: colors.primary, backgroundColor: colors.tones.primary.tint },
-  invalid: { borderColor: colors.danger },
-  text: { ...typography.body, flex: 1, color: colors.title },
-  prompt: { color: colors.muted },
+const styles = StyleSheet.create({
+  line: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', padding: space.md },
   spinner: { alignSelf: 'center' },
-}))
+})

@@ -6,14 +6,14 @@ import { Platform } from './fakes/reactNative'
 
 vi.mock('react-native', async () => ({
   ...(await import('./fakes/reactNative')),
-  ...{ View: 'View', Text: 'Text', Pressable: 'Pressable' },
+  View: 'View',
   Keyboard: { dismiss: vi.fn() },
   StyleSheet: { create: (styles) => styles },
   useColorScheme: () => 'light',
 }))
 vi.mock('react', () => ({ useState: () => [form.opened, (opened) => (form.opened = opened)] }))
 vi.mock('expo-localization', () => import('./fakes/localization'))
-vi.mock('@expo/vector-icons/Feather', () => ({ default: 'Feather' }))
+vi.mock('../../components/ui', () => ({ Icon: 'Icon', InputFrame: 'Frame', Text: 'Text', Touchable: 'Touchable' }))
 vi.mock('@react-native-community/datetimepicker', () => ({
   default: 'Spinner',
   DateTimePickerAndroid: { open: vi.fn() },
@@ -22,9 +22,9 @@ vi.mock('@react-native-community/datetimepicker', () => ({
 const form = {}
 
 function draw(mode) {
-  const [button, spinner] = DateInput({ mode, value: form.value, onChange: (value) => (form.value = value) }).props
+  const [frame, spinner] = DateInput({ mode, value: form.value, onChange: (value) => (form.value = value) }).props
     .children
-  return { press: button.props.onPress, spinner: spinner.props }
+  return { press: frame.props.children.props.onPress, spinner: spinner.props }
 }
 
 const shownBy = (picker) => picker.value.toLocaleString('sv-SE', { timeZone: picker.timeZoneName })
