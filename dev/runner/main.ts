@@ -1,7 +1,7 @@
 import concurrently, { type ConcurrentlyCommandInput } from 'concurrently'
 import path from 'node:path'
 import { ensureDatabase } from './database'
-import { requireFreePort, untilAnswering } from './network'
+import { buildAhead, requireFreePort, untilAnswering } from './network'
 import { DEV_JWT_SECRET, LOOPBACK, readSettings, ROOT, SetupProblem, type Settings } from './settings'
 
 const addressOf = (port: number): string => `http://${LOOPBACK}:${port}`
@@ -41,6 +41,8 @@ function appCommand({ appPort, serverPort }: Settings): ConcurrentlyCommandInput
 async function announce(settings: Settings): Promise<void> {
   await untilAnswering(`${addressOf(settings.serverPort)}/health`)
   await untilAnswering(appAddress(settings))
+  console.log('Building the app. The first time takes about a minute.')
+  await buildAhead(appAddress(settings))
   console.log(`\nTendfold is running at ${appAddress(settings)} (Ctrl-C stops it)\n`)
 }
 

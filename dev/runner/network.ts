@@ -16,3 +16,13 @@ export async function requireFreePort(port: number, setting: string): Promise<vo
 export async function untilAnswering(url: string): Promise<void> {
   while (!(await fetch(url).catch(() => undefined))?.ok) await sleep(250, undefined, { ref: false })
 }
+
+/** Metro builds on the first request, while the page stays blank. It prints any fault itself. */
+export async function buildAhead(pageUrl: string): Promise<void> {
+  const read = (url: URL): Promise<string> =>
+    fetch(url)
+      .then((response) => response.text())
+      .catch(() => '')
+  const script = /<script src="([^"]+)"/.exec(await read(new URL(pageUrl)))?.[1]
+  if (script) await read(new URL(script, pageUrl))
+}

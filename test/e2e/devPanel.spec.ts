@@ -77,8 +77,7 @@ test('the app hears when it is sent to the background and back', async ({ openPh
 test('the panel shows the device calendar, the clipboard and what was opened', async ({ openPhone }) => {
   const phone = await openPhone('anna', DESKTOP)
   const panel = panelOf(phone)
-  await phone.page.evaluate(async () => {
-    const { clipboard, outside } = window.simulatedPhone.services
+  await phone.withServices(async ({ clipboard, outside }) => {
     await clipboard.write('4417 1234')
     await outside.openUrl('tel:5550100142')
   })

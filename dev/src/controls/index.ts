@@ -1,4 +1,5 @@
 import type { Services } from '@tendfold/mobile/src/device/services'
+import { currentVault } from '@tendfold/mobile/src/stores/sessionStore'
 import { appControls } from './app'
 import { calendarControls } from './calendar'
 import { clockControls } from './clock'
@@ -22,10 +23,10 @@ export type PhoneControls = typeof controls
 
 declare global {
   interface Window {
-    simulatedPhone: PhoneControls & { services: Services }
+    simulatedPhone: PhoneControls & { services: Services; currentVault: typeof currentVault }
   }
 }
 
 export function exposeControls(services: Services): void {
-  window.simulatedPhone = { ...controls, services }
+  window.simulatedPhone = { ...controls, services, currentVault }
 }

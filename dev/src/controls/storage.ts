@@ -1,4 +1,4 @@
-import { keyStoreState } from '../standIns/keyStore'
+import { KEY_STORE_PART, keyStoreState } from '../standIns/keyStore'
 import { resetPhone } from '../standIns/phoneStorage'
 import { temporaryFiles } from '../standIns/pickers'
 
@@ -6,7 +6,13 @@ export const storageControls = {
   /** The names of picked files that the app has not discarded. */
   temporaryFiles: (): string[] => Array.from(temporaryFiles.values(), ({ name }) => name),
   /** Makes it a new phone. Reloads the page. */
-  reset: resetPhone,
+  reset: (): void => resetPhone(),
+  secureStore: keyStoreState.getState,
+  /** Makes it a new phone whose secure store holds these entries, as iOS's does after a reinstall. Reloads the page. */
+  resetWithSecureStore(entries: Record<string, string>): void {
+    keyStoreState.setState(entries, true)
+    resetPhone(KEY_STORE_PART)
+  },
   /** Keeps the app's data and drops its key, as a move to a new phone can. Reloads the page. */
   loseSecureStore(): void {
     keyStoreState.setState({}, true)

@@ -1,3 +1,4 @@
+import { useColors } from '@tendfold/mobile/src/constants/theme'
 import type { ReactElement } from 'react'
 import { useStore } from 'zustand'
 import { networkState } from '../standIns/network'
@@ -10,13 +11,14 @@ interface Props {
 
 /** The phone's status bar. It lies above the app, so the panel's handle in it covers nothing. */
 export function StatusStrip({ panelUnfolded, onTogglePanel }: Props): ReactElement {
+  const colors = useColors()
   const minute = usePhoneMinute()
   const { offline } = useStore(networkState)
 
   return (
-    <div className="phone-status">
+    <div className="phone-status" style={{ background: colors.surface, color: colors.title }}>
       <span>{formatMoment(minute)}</span>
-      {offline && <span className="phone-offline">No signal</span>}
+      {offline && <span style={{ color: colors.attention }}>No signal</span>}
       <button className="phone-handle" aria-expanded={panelUnfolded} onClick={onTogglePanel}>
         {panelUnfolded ? 'Back to the app' : 'Dev panel'}
       </button>

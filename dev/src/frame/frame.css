@@ -54,7 +54,6 @@
   gap: 10px;
   height: var(--status-height);
   padding: 0 18px;
-  color: var(--desk-ink);
   font: var(--desk-font);
   font-size: 12px;
   font-weight: 600;
@@ -65,10 +64,6 @@
   flex: 1;
   overflow: hidden;
   text-overflow: ellipsis;
-}
-
-.phone-offline {
-  color: #7a4e08;
 }
 
 .phone-handle,

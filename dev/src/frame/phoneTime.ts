@@ -1,7 +1,7 @@
+import { MINUTE_MS } from '@tendfold/core/time'
 import { useSyncExternalStore } from 'react'
 import { clock, onClockChange } from '../standIns/clock'
 
-const MINUTE_MS = 60_000
 const DAY = { weekday: 'short', month: 'short', day: 'numeric' } as const
 
 export const formatDay = new Intl.DateTimeFormat(undefined, DAY).format

@@ -3,7 +3,8 @@ import { phoneState } from './phoneStorage'
 
 const MAX_VALUE_BYTES = 2048
 
-export const keyStoreState = phoneState<Record<string, string>>('keyStore', {})
+export const KEY_STORE_PART = 'keyStore'
+export const keyStoreState = phoneState<Record<string, string>>(KEY_STORE_PART, {})
 
 function checkName(name: string): void {
   if (!/^[\w.-]+$/.test(name)) throw new Error('A secure store name holds only letters, digits, ".", "-" and "_"')

@@ -5,7 +5,7 @@ import { askPermission, currentPermission } from './permissions'
 import { phoneState } from './phoneStorage'
 
 /** iOS keeps the soonest, and drops the rest without a word. */
-export const MAX_PENDING = 64
+const MAX_PENDING = 64
 const RINGS_AT_ONCE_MS = 5000
 
 interface ReminderState {
@@ -70,7 +70,11 @@ export const notifier: Notifier = {
     }))
   },
   cancel: async (id) => cancel(id),
-  scheduled: async () => structuredClone(reminderState.getState().pending),
+  async scheduled() {
+    // The browser's timer can be late, and the app would cancel a reminder that a phone had already rung.
+    ringDueReminders()
+    return structuredClone(reminderState.getState().pending)
+  },
   delivered: async () => reminderState.getState().delivered.map(({ id }) => id),
   dismiss: async (id) => dismiss(id),
   permission: async () => currentPermission('notifications'),

@@ -9,18 +9,20 @@ const storageName = (part: string): string => `tendfold/${encodeURIComponent(pho
 
 // A reset is carried out as the page next loads, when the app cannot be in the middle of a write.
 const RESET_REQUEST = storageName('reset')
-const resetting = sessionStorage.getItem(RESET_REQUEST) !== null
+const sparedByReset = sessionStorage.getItem(RESET_REQUEST)
 sessionStorage.removeItem(RESET_REQUEST)
 
-export function resetPhone(): void {
-  sessionStorage.setItem(RESET_REQUEST, 'yes')
+const isBeingReset = (part: string): boolean => sparedByReset !== null && part !== sparedByReset
+
+export function resetPhone(sparedPart = ''): void {
+  sessionStorage.setItem(RESET_REQUEST, sparedPart)
   location.reload()
 }
 
 /** A small piece of this phone's state that survives a reload. */
 export function phoneState<State extends object>(part: string, initial: State): StoreApi<State> {
   const name = storageName(part)
-  if (resetting) localStorage.removeItem(name)
+  if (isBeingReset(part)) localStorage.removeItem(name)
   const store = createStore<State>()(persist(() => initial, { name }))
   // Stores the first values too, since some come from the moment of the first launch.
   store.setState({})
@@ -30,7 +32,7 @@ export function phoneState<State extends object>(part: string, initial: State): 
 /** A table in IndexedDB, for what is too large to rewrite on every change. */
 export function phoneTable(part: string): UseStore {
   const name = storageName(part)
-  if (resetting) indexedDB.deleteDatabase(name)
+  if (isBeingReset(part)) indexedDB.deleteDatabase(name)
   return createTable(name, 'entries')
 }
 

@@ -1,4 +1,6 @@
 import type { Browser, BrowserContextOptions, Page } from '@playwright/test'
+import type { Vault } from '@tendfold/core/vault'
+import type { Services } from '@tendfold/mobile/src/device/services'
 import type { PhoneControls } from '../../../dev/src/controls'
 import type { SampleFile } from './sampleFiles'
 import { storedBytes } from './storedBytes'
@@ -12,6 +14,8 @@ export interface PhoneOptions extends Omit<BrowserContextOptions, 'timezoneId'> 
   now?: number | string
   /** Shows the frame and the dev panel. Without them, all that a locator can find belongs to the app. */
   panel?: boolean
+  /** Makes it a second device of the person who owns that phone. */
+  sameAccountAs?: Pick<RemoteControls, 'secureStore'>
 }
 
 export interface Site {
@@ -28,10 +32,18 @@ type RemoteControls = {
 }
 
 async function remoteControls(page: Page) {
-  const names = await page.evaluate(() => Object.keys(window.simulatedPhone).filter((name) => name !== 'services'))
+  const names = await page.evaluate(() => Object.keys(window.simulatedPhone))
   const call = (name: string, ...args: unknown[]) =>
     page.evaluate(({ name, args }) => Reflect.get(window.simulatedPhone, name)(...args), { name, args })
   return Object.fromEntries(names.map((name) => [name, call.bind(null, name)])) as RemoteControls
+}
+
+/** `work` runs inside the page, so it sees none of the test's variables: hand them in as `input`. */
+function inPage<Subject>(page: Page, find: () => Subject | Promise<Subject>) {
+  return async <Result, Input>(work: (subject: Subject, input: Input) => Result, input?: Input) => {
+    const subject = await page.evaluateHandle(find)
+    return (await subject.evaluate(work as never, input)) as Awaited<Result>
+  }
 }
 
 /** Waits for the app's first screen after `navigate`, and fails at once if the app crashes on the way. */
@@ -46,7 +58,7 @@ async function launch(page: Page, navigate: () => Promise<unknown>) {
 
 /** A simulated phone in a browser context of its own, with every control of `dev/src/controls` as a method. */
 export async function launchPhone(site: Site, name: string, options: PhoneOptions = {}) {
-  const { timeZone, now = START, panel = false, ...contextOptions } = options
+  const { timeZone, now = START, panel = false, sameAccountAs, ...contextOptions } = options
   const context = await site.browser.newContext({ ...contextOptions, ...(timeZone && { timezoneId: timeZone }) })
   context.on('weberror', (webError) => site.onPageError(webError.error()))
   await context.addInitScript((setup) => (window.simulatedPhoneSetup = setup), {
@@ -57,6 +69,8 @@ export async function launchPhone(site: Site, name: string, options: PhoneOption
   const query = new URLSearchParams({ device: name, panel: panel ? 'on' : 'off' })
   await launch(page, () => page.goto(`${site.appUrl}/?${query}`))
   const controls = await remoteControls(page)
+  const secureStore = await sameAccountAs?.secureStore()
+  if (secureStore) await launch(page, () => controls.resetWithSecureStore(secureStore))
 
   return {
     ...controls,
@@ -65,8 +79,14 @@ export async function launchPhone(site: Site, name: string, options: PhoneOption
     /** Closes the app and starts it again. */
     reload: () => launch(page, () => page.reload()),
     reset: () => launch(page, controls.reset),
+    resetWithSecureStore: (entries: Record<string, string>) =>
+      launch(page, () => controls.resetWithSecureStore(entries)),
     loseSecureStore: () => launch(page, controls.loseSecureStore),
     launchFromReminder: (id: string) => launch(page, () => controls.launchFromReminder(id)),
+    /** Resolves once records, files, reminders and the calendar copy are up to date, as far as the network allows. */
+    sync: controls.runBackgroundTask,
+    withVault: inPage<Vault>(page, () => window.simulatedPhone.currentVault()),
+    withServices: inPage<Services>(page, () => window.simulatedPhone.services),
     storedBytes: () => storedBytes(page),
     /** Runs `open`, and answers the camera, photo or file picker that it brings up. No files means Cancel. */
     async answerPicker(files: SampleFile | SampleFile[], open: () => Promise<unknown>) {
