@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react'
+import { useFormikContext } from 'formik'
+import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space } from '../../constants/theme'
 import { useServices } from '../../hooks/useServices'
@@ -19,7 +20,7 @@ export function PhotoField(): ReactElement {
   const services = useServices()
   const { value: photo, setValue } = useFormField<string>('photo')
   const displayName = useFormField<string>('displayName').value.trim()
-  const [busy, setBusy] = useState(false)
+  const { isSubmitting, setSubmitting } = useFormikContext()
   const label = t(photo ? 'profile.changePhoto' : 'profile.addPhoto')
 
   async function takeFrom(source: PhotoSource): Promise<void> {
@@ -40,9 +41,10 @@ export function PhotoField(): ReactElement {
     const choice = await choose(label, choices)
     if (!choice) return
     if (choice === 'remove') return setValue('')
-    setBusy(true)
+    // Holds Save back, which would otherwise leave without the photo.
+    setSubmitting(true)
     await attempt(takeFrom(choice))
-    setBusy(false)
+    setSubmitting(false)
   }
 
   return (
@@ -52,7 +54,7 @@ export function PhotoField(): ReactElement {
       ) : (
         <IconDisc name="user" size={AVATAR_SIZE} />
       )}
-      <Button look="plain" icon="camera" label={label} busy={busy} onPress={showMenu} />
+      <Button look="plain" icon="camera" label={label} disabled={isSubmitting} onPress={showMenu} />
     </View>
   )
 }
