@@ -40,6 +40,11 @@ function checkAttachments(zone: Zone, edits: Edit[], added: Attach[]): void {
   }
 }
 
+/** Someone else deleted the file first, which must not hold up the rest of a form. */
+function isAlreadyDetached(zone: Zone, edit: Edit): boolean {
+  return edit.op === 'detach' && !zone.entries.has(edit.attachment.id) && contentOf(zone).loaded
+}
+
 export async function saveEdits(replica: Replica, sectionId: string, edits: Edit[]): Promise<void> {
   const zone = replica.zones.get(sectionId)
   if (!zone) throw new VaultError('gone')
@@ -51,6 +56,7 @@ export async function saveEdits(replica: Replica, sectionId: string, edits: Edit
     if (added.length > 0) checkAttachments(zone, edits, added)
     const drafts: Draft[] = []
     for (const edit of edits) {
+      if (isAlreadyDetached(zone, edit)) continue
       drafts.push(edit.op === 'attach' ? await storeAttachment(replica, changes, zone, edit) : draftOf(zone, edit))
     }
     await queueDrafts(replica, changes, zone, drafts)
