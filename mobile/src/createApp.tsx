@@ -1,5 +1,6 @@
 import type { ComponentType, ReactElement } from 'react'
 import { App } from './App'
+import { resumeClipboardExpiry } from './components/items/expiringCopy'
 import type { Services } from './device/services'
 import { ServicesContext } from './hooks/useServices'
 import { catchUp, openSession } from './stores/sessionStore'
@@ -7,6 +8,7 @@ import { catchUp, openSession } from './stores/sessionStore'
 /** Starts Tendfold on the given device services, and gives its root component. Call it once. */
 export function createApp(services: Services): ComponentType {
   void openSession(services)
+  void resumeClipboardExpiry(services)
   services.lifecycle.runInBackground(catchUp)
   return function Tendfold(): ReactElement {
     return (

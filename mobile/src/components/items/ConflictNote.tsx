@@ -23,7 +23,7 @@ export function ConflictNote({ item, copy, open: { relative, canEdit } }: Confli
   const styles = useStyles()
   const vault = useVault()
   const { clock } = useServices()
-  const surroundings = { timeZone: relative.timeZone, directory: useDirectory(relative.id) }
+  const surroundings = { timeZone: clock.timeZone(), directory: useDirectory(relative.id) }
   const fields = differingFields(item, copy)
   const origin = { name: copy.editedBy.name, when: wordInstant(copy.editedAt, clock.timeZone()) }
   const settle = (...edits: Edit[]): Promise<boolean> =>

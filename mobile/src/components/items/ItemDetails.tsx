@@ -1,8 +1,11 @@
 import { fieldsOf, findItem, KINDS, type FieldType, type KindItem, type NamedField } from '@tendfold/core/items'
 import type { Relative } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
+import { useServices } from '../../hooks/useServices'
+import { t } from '../../i18n'
 import { Group, IconDisc, type IconName } from '../ui'
 import { lineOf } from './describe'
+import { subtitleFields } from './ItemHeading'
 import { lookOf } from './ItemIcon'
 import { ItemLineRow } from './ItemLineRow'
 import { LinkedContactRow } from './LinkedContactRow'
@@ -28,11 +31,12 @@ const FIELD_ICONS: Record<FieldType, IconName> = {
 /** The fields that are set, but for those that the heading has told already. */
 export function ItemDetails({ item, relative }: { item: KindItem; relative: Relative }): ReactElement {
   const directory = useDirectory(relative.id)
-  const { title, summary, statusField } = KINDS[item.type]
-  const inHeading = [...title, ...summary, statusField]
+  const timeZone = useServices().clock.timeZone()
+  const { title, statusField } = KINDS[item.type]
+  const inHeading = [...title, ...subtitleFields(item), statusField]
 
   function rowOf(field: NamedField): ReactElement | null {
-    const line = lineOf(item, field, { timeZone: relative.timeZone, directory })
+    const line = lineOf(item, field, { timeZone, directory })
     if (line.value === '' || inHeading.includes(field.name)) return null
     if (field.type === 'contact') {
       if (!directory?.loaded) return null
@@ -41,6 +45,8 @@ export function ItemDetails({ item, relative }: { item: KindItem; relative: Rela
         return <LinkedContactRow key={field.name} profileId={relative.id} contactId={contact.id} label={line.label} />
       }
     }
+    if (field.type === 'due' && timeZone !== relative.timeZone)
+      line.value = t('items.forRelative', { when: line.value, name: relative.displayName })
     const icon = <IconDisc name={FIELD_ICONS[field.type]} tone={lookOf(item.type).tone} />
     return <ItemLineRow key={field.name} line={line} leading={icon} />
   }

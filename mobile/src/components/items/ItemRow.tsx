@@ -1,10 +1,13 @@
 import { statusOf, titleOf, type KindItem, type UnreadableItem } from '@tendfold/core/items'
 import type { WallClock } from '@tendfold/core/time'
 import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { space } from '../../constants/theme'
 import { t } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
-import { Badge, IconButton, PendingBadge, Row } from '../ui'
+import { Badge, Icon, IconButton, PendingBadge, Row, Touchable, Wrap } from '../ui'
 import { summaryOf } from './describe'
+import { FactWords } from './FactWords'
 import { ItemIcon } from './ItemIcon'
 import { StatusBadge } from './StatusBadge'
 import { useDeleteItem } from './useDeleteItem'
@@ -19,20 +22,28 @@ interface ItemRowProps {
 export function ItemRow({ item, now, hasConflictCopy }: ItemRowProps): ReactElement {
   const navigation = useAppNavigation()
   const status = statusOf(item, now)
-  // In an emergency it is "Penicillin" that must catch the eye, not "Allergy".
-  const words =
-    item.type === 'emergencyFact'
-      ? { overline: titleOf(item), title: summaryOf(item) }
-      : { title: titleOf(item), subtitle: summaryOf(item) }
+  const open = (): void => navigation.navigate('ItemDetail', { sectionId: item.sectionId, itemId: item.id })
+  const badges = [
+    (status === 'overdue' || status === 'stopped') && <StatusBadge key="status" status={status} />,
+    hasConflictCopy && <Badge key="conflict" label={t('items.conflict.title')} tone="attention" icon="copy" />,
+    item.pending && <PendingBadge key="pending" />,
+  ].filter(Boolean)
+
+  if (item.type === 'emergencyFact') {
+    return (
+      <Touchable onPress={open} style={styles.fact}>
+        <View style={styles.line}>
+          <ItemIcon item={item} />
+          <FactWords fact={item} />
+          <Icon name="chevron-right" ink="muted" />
+        </View>
+        {badges.length > 0 && <Wrap>{badges}</Wrap>}
+      </Touchable>
+    )
+  }
   return (
-    <Row
-      {...words}
-      leading={<ItemIcon item={item} />}
-      onPress={() => navigation.navigate('ItemDetail', { sectionId: item.sectionId, itemId: item.id })}
-    >
-      {(status === 'overdue' || status === 'stopped') && <StatusBadge status={status} />}
-      {hasConflictCopy && <Badge label={t('items.conflict.title')} tone="attention" icon="copy" />}
-      {item.pending && <PendingBadge />}
+    <Row leading={<ItemIcon item={item} />} title={titleOf(item)} subtitle={summaryOf(item)} onPress={open}>
+      {badges}
     </Row>
   )
 }
@@ -51,3 +62,8 @@ export function UnreadableRow({ item, canDelete }: { item: UnreadableItem; canDe
     />
   )
 }
+
+const styles = StyleSheet.create({
+  fact: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+})

@@ -1,10 +1,8 @@
 import {
   fieldsOf,
   findItem,
-  isKindItem,
   KINDS,
   type Due,
-  type Item,
   type KindItem,
   type NamedField,
   type SectionContent,
@@ -21,19 +19,19 @@ export interface ItemLine {
 }
 
 export interface Surroundings {
-  /** The relative's. Without it, the phone's. */
+  /** For when something was done. Without it, the system's. */
   timeZone?: string
   /** Without it, a linked contact goes unnamed. */
   directory?: SectionContent
 }
 
-function wordDue({ day, time }: Pick<Due, 'day' | 'time'>): string {
+export function wordDayAndTime({ day, time }: Pick<Due, 'day' | 'time'>): string {
   const date = formatDay(day, 'medium')
   return time ? t('items.dayAndTime', { day: date, time: formatTime(time) }) : date
 }
 
 export function wordInstant(instant: number, timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone): string {
-  return wordDue(wallClockAt(instant, timeZone))
+  return wordDayAndTime(wallClockAt(instant, timeZone))
 }
 
 /** A field's value in the user's words, or '' when it is not set. A secret comes as it is: mask it. */
@@ -48,7 +46,7 @@ export function wordValue(item: KindItem, field: NamedField, { timeZone, directo
     case 'day':
       return formatDay(String(value), 'medium')
     case 'due':
-      return wordDue(value as Due)
+      return wordDayAndTime(value as Due)
     case 'instant':
       return wordInstant(Number(value), timeZone)
     case 'contact':
@@ -67,18 +65,12 @@ export function lineOf(item: KindItem, field: NamedField, surroundings?: Surroun
   }
 }
 
-/** A line for each field that is set. Records that are no declared kind, such as the Calendar's, have none. */
-export function describeItem(item: Item, surroundings?: Surroundings): ItemLine[] {
-  if (!isKindItem(item)) return []
-  return fieldsOf(item.type)
-    .map((field) => lineOf(item, field, surroundings))
-    .filter(({ value }) => value !== '')
-}
-
-export function summaryOf(item: KindItem): string {
-  const parts = KINDS[item.type].summary.map((name) => {
+/** An item in one line. "Other" says nothing, so it is left out. */
+export function summaryOf(item: KindItem, names = KINDS[item.type].summary): string {
+  const parts = names.map((name) => {
     const field = fieldsOf(item.type).find((each) => each.name === name)
-    const value = field && wordValue(item, field)
+    if (!field || (field.type === 'choice' && item.data[name] === 'other')) return ''
+    const value = wordValue(item, field)
     return value && briefWords(field, value)
   })
   return joinParts(...parts)

@@ -1,35 +1,51 @@
 import { MINUTE_MS } from '@tendfold/core/time'
 import type { Services } from '../../device/services'
 
+type ClipboardServices = Pick<Services, 'clipboard' | 'clock' | 'keyStore' | 'lifecycle'>
+
+/** Stored, since the system may close the app before the minute is up. */
+const COPIED_AT = 'tendfold.copied-at'
+
 /** There is one clipboard, so a new copy takes over from the last. */
 let stopWaiting: (() => void) | undefined
 
-/** Copies text, and clears the clipboard a minute later or, if the app is asleep by then, when it returns. */
-export async function copyForAMinute(
-  { clipboard, clock, lifecycle }: Pick<Services, 'clipboard' | 'clock' | 'lifecycle'>,
-  text: string
-): Promise<void> {
-  await clipboard.write(text)
-  stopWaiting?.()
-  const copiedAt = clock.now()
+function clearAMinuteAfter(copiedAt: number, { clipboard, clock, keyStore, lifecycle }: ClipboardServices): void {
+  const timeLeft = (): number => Math.max(0, MINUTE_MS - Math.abs(clock.now() - copiedAt))
   let expired = false
 
-  function clear(): void {
+  async function clear(): Promise<void> {
     expired = true
-    // A phone may ignore an app that is not in front, so then, and after a failure, it is cleared again on return.
     const inFront = lifecycle.current() === 'active'
-    clipboard.clear().then(
-      () => inFront && stop(),
-      () => undefined
-    )
+    await clipboard.clear()
+    if (!inFront) return
+    stop()
+    await keyStore.remove(COPIED_AT)
   }
   function stop(): void {
     clearTimeout(timer)
     stopListening()
   }
-  const timer = setTimeout(clear, MINUTE_MS)
+  // A phone may ignore an app that is not in front, so then, and after a failure, it is cleared again on return.
+  const tryToClear = (): void => void clear().catch(() => undefined)
+  const timer = setTimeout(tryToClear, timeLeft())
   const stopListening = lifecycle.onChange((activity) => {
-    if (activity === 'active' && (expired || Math.abs(clock.now() - copiedAt) >= MINUTE_MS)) clear()
+    if (activity === 'active' && (expired || timeLeft() === 0)) tryToClear()
   })
+  stopWaiting?.()
   stopWaiting = stop
+}
+
+/** Copies text, and clears the clipboard a minute later or, if the app is asleep by then, when it returns. */
+export async function copyForAMinute(services: ClipboardServices, text: string): Promise<void> {
+  const now = services.clock.now()
+  await services.keyStore.set(COPIED_AT, String(now))
+  clearAMinuteAfter(now, services)
+  await services.clipboard.write(text)
+}
+
+/** For launch: goes on with a copy whose minute the app did not live to see out. */
+export async function resumeClipboardExpiry(services: ClipboardServices): Promise<void> {
+  // If the key store cannot be read, opening the vault says so.
+  const copiedAt = await services.keyStore.get(COPIED_AT).catch(() => null)
+  if (copiedAt !== null) clearAMinuteAfter(Number(copiedAt), services)
 }

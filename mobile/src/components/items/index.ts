@@ -1,5 +1,6 @@
 export * from './ContactField'
-export { describeItem, summaryOf, type ItemLine } from './describe'
+export { summaryOf, type ItemLine } from './describe'
+export * from './describeItem'
 export * from './ItemLineRow'
 export * from './ItemRow'
 export * from './LinkedContactRow'

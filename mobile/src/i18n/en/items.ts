@@ -4,6 +4,7 @@ export const items = {
   notSet: 'Left empty',
   newerChoice: 'Set in a newer version',
   dayAndTime: '{{day}} at {{time}}',
+  forRelative: '{{when}} for {{name}}',
   dueTime: 'Time',
   dueTimeHint: 'Optional. It is the time where {{name}} lives.',
   markDone: 'Mark as done',
@@ -43,6 +44,7 @@ export const items = {
     copy: 'Copy: {{label}}',
     copied: 'Copied. The clipboard clears in 60 seconds.',
   },
+  other: { ride: 'Driver', visitNotes: 'Visit notes', question: 'Question', attachment: 'File' },
   link: {
     none: 'No one',
     choose: 'Choose from the Directory',

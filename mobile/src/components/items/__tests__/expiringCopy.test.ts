@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest'
 import type { AppActivity, Lifecycle } from '../../../device/services'
-import { copyForAMinute } from '../expiringCopy'
+import { copyForAMinute, resumeClipboardExpiry } from '../expiringCopy'
 
 /** Its clipboard ignores an app that is not in front. */
 function createPhone() {
@@ -17,8 +17,21 @@ function createPhone() {
     ready: vi.fn(),
   }
   const clock = { now: () => state.now, timeZone: () => 'UTC' }
+  const stored = new Map<string, string>()
+  const keyStore = {
+    get: async (name: string) => stored.get(name) ?? null,
+    set: async (name: string, value: string) => void stored.set(name, value),
+    remove: async (name: string) => void stored.delete(name),
+  }
+  const services = { clipboard: { write, clear: () => write('') }, clock, lifecycle, keyStore }
   return Object.assign(state, {
-    copy: (text: string) => copyForAMinute({ clipboard: { write, clear: () => write('') }, clock, lifecycle }, text),
+    copy: (text: string) => copyForAMinute(services, text),
+    async relaunch() {
+      vi.clearAllTimers()
+      listeners.clear()
+      await resumeClipboardExpiry(services)
+      await vi.advanceTimersByTimeAsync(0)
+    },
     async become(activity: AppActivity) {
       state.activity = activity
       listeners.forEach((listener) => listener(activity))
@@ -64,4 +77,16 @@ it('clears again on return when the minute ended in the background', async () =>
   await vi.advanceTimersByTimeAsync(60_000)
   await phone.become('active')
   expect(phone.text).toBe('')
+})
+
+it('clears at the next launch, once, if the app was closed first', async () => {
+  const phone = createPhone()
+  await phone.copy('secret')
+  phone.now += 90_000
+  await phone.relaunch()
+  expect(phone.text).toBe('')
+
+  phone.text = 'from another app'
+  await phone.relaunch()
+  expect(phone.text).toBe('from another app')
 })

@@ -1,0 +1,24 @@
+import type { Item } from '@tendfold/core/items'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Text } from '../ui'
+
+/** Beyond this, large type is harder to take in, not easier. */
+const LONGEST_HEADLINE = 60
+
+/** In an emergency it is "Penicillin" that must catch the eye, not "Allergy". */
+export function FactWords({ fact: { data } }: { fact: Item<'emergencyFact'> }): ReactElement {
+  return (
+    <View style={styles.words}>
+      <Text role="heading" variant="label" ink="danger" style={styles.label}>
+        {data.label}
+      </Text>
+      <Text variant={data.value.length > LONGEST_HEADLINE ? 'title' : 'heading'}>{data.value}</Text>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  words: { flex: 1 },
+  label: { letterSpacing: 0.6, textTransform: 'uppercase' },
+})
