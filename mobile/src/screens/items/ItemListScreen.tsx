@@ -12,7 +12,7 @@ import {
   type UnreadableItem,
 } from '@tendfold/core/items'
 import { wallClockAt } from '@tendfold/core/time'
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react'
+import { useMemo, useState, type ReactElement } from 'react'
 import { ItemRow, UnreadableRow } from '../../components/items'
 import { searchFor } from '../../components/items/fieldWords'
 import { lookOf } from '../../components/items/ItemIcon'
@@ -38,7 +38,8 @@ function ItemList({ open, section }: { open: OpenSection; section: ListedSection
   const filters = filtersIn(section)
   const [filter, setFilter] = useState(filters[0])
   const [typed, setTyped] = useState('')
-  const query = useDeferredValue(typed.trim())
+  // Not deferred: FlashList changes its layout while it renders, so a render must not be interrupted.
+  const query = typed.trim()
   const minute = useNow()
   const now = useMemo(() => wallClockAt(minute, relative.timeZone), [minute, relative.timeZone])
 
