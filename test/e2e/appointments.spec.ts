@@ -1,4 +1,4 @@
-import { expect, test } from './support'
+import { expect, test, type Phone } from './support'
 import {
   addAppointment,
   button,
@@ -60,4 +60,40 @@ test('an appointment saved offline waits to sync', async ({ phone }) => {
   await phone.sendToBackground()
   await phone.bringToForeground()
   await expect(button(phone.page, /Eye exam/)).not.toContainText('Waiting to sync')
+})
+
+/** Leaves a half-filled form behind the same appointment, opened from its reminder. */
+async function interruptAnEdit(phone: Phone) {
+  await addAppointment(phone.page, { Title: 'Cardiology', Date: '2027-01-08', Starts: '09:45' })
+  await expect.poll(phone.deliveredReminders).toHaveLength(1)
+  await button(phone.page, 'Edit').click()
+  await fillAppointment(phone.page, { Place: 'Harbor Heart' })
+  await phone.tapReminder((await phone.deliveredReminders())[0]!.id)
+}
+
+test('a change made while the form was open is kept as a conflict copy', async ({ phone }) => {
+  const { page } = phone
+  await interruptAnEdit(phone)
+  await button(page, 'Edit').click()
+  await saveAppointment(page, { Date: '2027-01-12' })
+  await goBack(page)
+  await saveAppointment(page)
+
+  const note = page.getByRole('group', { name: 'Conflict copy' })
+  await expect(shown(page, 'Harbor Heart')).toBeVisible()
+  await expect(note).toContainText(/When.*Tuesday, January 12.*Place.*Left empty/)
+  await button(page, 'Use this version').click()
+  await expect(note).toBeHidden()
+  await expect(shown(page, 'Tuesday, January 12')).toBeVisible()
+})
+
+test('a form whose appointment was deleted meanwhile saves it as new', async ({ phone }) => {
+  const { page } = phone
+  await interruptAnEdit(phone)
+  await button(page, 'Delete appointment').click()
+  await button(page, 'Delete').click()
+  await expect(shown(page, 'This was deleted')).toBeVisible()
+  await saveAppointment(page)
+  await goBack(page)
+  await expect(button(page, /Cardiology/)).toHaveText([/Harbor Heart/])
 })

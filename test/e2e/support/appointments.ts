@@ -20,7 +20,8 @@ export async function startRuthsCalendar(page: Page) {
 
 /** Fills fields by their labels. */
 export async function fillAppointment(page: Page, fields: Record<string, string>) {
-  for (const [label, value] of Object.entries(fields)) await page.getByLabel(label, { exact: true }).fill(value)
+  for (const [label, value] of Object.entries(fields))
+    await page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(value)
 }
 
 export async function saveAppointment(page: Page, fields: Record<string, string> = {}) {

@@ -43,8 +43,6 @@ export const appointment = {
     notes: 'Notes',
     reminderMinutes: 'Reminders',
   },
-  goneTitle: 'This appointment is gone',
-  goneMessage: 'It was deleted from the Calendar, and its reminders went with it.',
   delete: 'Delete appointment',
   deleteTitle: 'Delete “{{title}}”?',
   deleteMessage:

@@ -1,6 +1,7 @@
 import { findOccurrence, type Occurrence } from '@tendfold/core/calendar'
 import type { ReactElement } from 'react'
 import { AttachmentStrip } from '../../components/attachments'
+import { AppointmentConflicts } from '../../components/calendar/detail/AppointmentConflicts'
 import { AppointmentFacts } from '../../components/calendar/detail/AppointmentFacts'
 import { AppointmentHeading } from '../../components/calendar/detail/AppointmentHeading'
 import { DeleteAppointment } from '../../components/calendar/detail/DeleteAppointment'
@@ -13,7 +14,7 @@ import { Button } from '../../components/ui'
 import { useSection, type OpenSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import type { ScreenProps } from '../../navigation/routes'
-import { MissingAppointment } from './MissingAppointment'
+import { MissingItemScreen } from '../items/MissingItemScreen'
 
 function AppointmentPage({ open, occurrence }: { open: OpenSection; occurrence: Occurrence }): ReactElement {
   const { section, relative, isOwner } = open
@@ -24,6 +25,7 @@ function AppointmentPage({ open, occurrence }: { open: OpenSection; occurrence: 
   return (
     <Page pullToSync>
       <AppointmentHeading occurrence={occurrence} viewpoint={viewpoint} />
+      <AppointmentConflicts open={open} appointment={appointment} />
       {!isOver && <ReminderNotice />}
       {!isOver && isCopied && <CopyNotice />}
       <AppointmentFacts occurrence={occurrence} relative={relative} isOver={isOver} />
@@ -38,7 +40,7 @@ export function AppointmentScreen({ route, navigation }: ScreenProps<'Appointmen
   const open = useSection(sectionId)
   if (!open) return null
   const occurrence = findOccurrence(open.content, appointmentId, originalDate)
-  if (!occurrence) return <MissingAppointment loaded={open.content.loaded} />
+  if (!occurrence) return <MissingItemScreen content={open.content} itemId={appointmentId} />
   const edit = (): void => navigation.navigate('AppointmentEdit', route.params)
   return (
     <Screen

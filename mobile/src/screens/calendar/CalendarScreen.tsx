@@ -1,19 +1,20 @@
-import { countItems } from '@tendfold/core/items'
+import { countItems, unreadableItems } from '@tendfold/core/items'
 import { useDeferredValue, useState, type ReactElement } from 'react'
 import { EmptyAgenda } from '../../components/calendar/agenda/EmptyAgenda'
 import { OccurrenceRow } from '../../components/calendar/agenda/OccurrenceRow'
 import { AGENDA_VIEWS, useAgenda, type AgendaView } from '../../components/calendar/agenda/useAgenda'
 import { useViewpoint } from '../../components/calendar/useViewpoint'
 import { CopyNotice } from '../../components/deviceCopy/CopyNotice'
+import { UnreadableRow } from '../../components/items'
 import { CardList, SectionScreen } from '../../components/layout'
 import { ReminderNotice } from '../../components/reminders/ReminderNotice'
-import { ChipChoice, SearchBox } from '../../components/ui'
+import { ChipChoice, Group, SearchBox } from '../../components/ui'
 import { useSection, type OpenSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
 
 function OpenCalendar({ open }: { open: OpenSection }): ReactElement {
-  const { section, relative, content } = open
+  const { section, relative, content, isOwner } = open
   const navigation = useAppNavigation()
   const viewpoint = useViewpoint(relative)
   const [view, setView] = useState<AgendaView>('upcoming')
@@ -21,7 +22,13 @@ function OpenCalendar({ open }: { open: OpenSection }): ReactElement {
   const query = useDeferredValue(typed.trim())
   const { groups, showMore } = useAgenda(content, view, query, viewpoint)
   const views = AGENDA_VIEWS.map((value) => ({ value, label: t(`agenda.${value}.name`) }))
-  const add = (): void => navigation.navigate('AppointmentEdit', { sectionId: section.id })
+
+  function add(): void {
+    navigation.navigate('AppointmentEdit', { sectionId: section.id })
+    // A search left in place would hide the new appointment.
+    setTyped('')
+    setView('upcoming')
+  }
 
   return (
     <SectionScreen open={open} add={{ label: t('agenda.add'), onPress: add }}>
@@ -39,6 +46,13 @@ function OpenCalendar({ open }: { open: OpenSection }): ReactElement {
             )}
             <ChipChoice label={t('agenda.show')} options={views} value={view} onChange={setView} />
           </>
+        }
+        footer={
+          <Group>
+            {unreadableItems(content).map((item) => (
+              <UnreadableRow key={item.id} item={item} canDelete={isOwner} />
+            ))}
+          </Group>
         }
         empty={<EmptyAgenda open={open} view={view} searching={query !== ''} onAdd={add} />}
       />

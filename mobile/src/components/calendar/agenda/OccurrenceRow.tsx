@@ -1,10 +1,13 @@
 import type { Occurrence } from '@tendfold/core/calendar'
+import { conflictCopiesOf } from '@tendfold/core/items'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { fonts } from '../../../constants/theme'
+import { useContent } from '../../../hooks/useVault'
+import { t } from '../../../i18n'
 import { joinParts } from '../../../i18n/format'
 import { useAppNavigation } from '../../../navigation/routes'
-import { PendingBadge, Row, Text } from '../../ui'
+import { Badge, PendingBadge, Row, Text } from '../../ui'
 import { describeWhen, type Viewpoint } from '../when'
 
 /** Stacks "10:00" over "AM", and "All" over "day". */
@@ -34,6 +37,7 @@ export function OccurrenceRow({
   const navigation = useAppNavigation()
   const { appointment, originalDate, details, pending } = occurrence
   const { start, yours } = describeWhen(occurrence, viewpoint)
+  const conflicts = conflictCopiesOf<'appointment'>(useContent(appointment.sectionId), appointment)
   const target = { sectionId: appointment.sectionId, appointmentId: appointment.id, originalDate }
   return (
     <Row
@@ -42,6 +46,7 @@ export function OccurrenceRow({
       subtitle={joinParts(yours, details.location)}
       onPress={() => navigation.navigate('Appointment', target)}
     >
+      {conflicts.length > 0 && <Badge label={t('items.conflict.title')} tone="attention" icon="copy" />}
       {pending && <PendingBadge />}
     </Row>
   )

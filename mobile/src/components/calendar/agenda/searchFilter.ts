@@ -1,16 +1,11 @@
-import type { OccurrenceFilter } from '@tendfold/core/calendar'
+import type { Details, OccurrenceFilter } from '@tendfold/core/calendar'
+import { foldText, memoize } from '@tendfold/core/items'
 
-const fold = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
+const textOf = memoize(({ title, location, notes }: Details) => foldText([title, location, notes].join('\n')))
 
+/** Finds the occurrences that hold every word of a query. */
 export function searchFilter(query: string): OccurrenceFilter | undefined {
   if (query === '') return undefined
-  const words = fold(query).split(/\s+/)
-  return ({ details: { title, location, notes } }) => {
-    const text = fold([title, location, notes].join('\n'))
-    return words.every((word) => text.includes(word))
-  }
+  const words = foldText(query).split(/\s+/)
+  return ({ details }) => words.every((word) => textOf(details).includes(word))
 }

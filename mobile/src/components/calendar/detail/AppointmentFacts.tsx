@@ -3,6 +3,7 @@ import type { Relative } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { t } from '../../../i18n'
 import { CopyRow } from '../../deviceCopy/AppointmentCopy'
+import { LinkedContactRow, useLinkedContact } from '../../items'
 import { RemindersRow } from '../../reminders/RemindersRow'
 import { Card, Group, GroupHeading, Row, Text } from '../../ui'
 
@@ -14,11 +15,13 @@ interface AppointmentFactsProps {
 }
 
 export function AppointmentFacts({ occurrence, relative, isOver }: AppointmentFactsProps): ReactElement {
-  const { location, notes } = occurrence.details
+  const { location, contactId, notes } = occurrence.details
+  const contact = useLinkedContact(relative.id, contactId)
   return (
     <>
       <Group>
         {location !== '' && <Row icon="map-pin" title={location} />}
+        {contact && <LinkedContactRow profileId={relative.id} contactId={contact.id} />}
         {!isOver && <RemindersRow occurrence={occurrence} />}
         {!isOver && <CopyRow relative={relative} appointmentId={occurrence.appointment.id} />}
       </Group>

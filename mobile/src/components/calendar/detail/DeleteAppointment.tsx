@@ -19,9 +19,10 @@ export function DeleteAppointment({ occurrence }: { occurrence: Occurrence }): R
       confirmLabel: t('common.delete'),
       destructive: true,
     })
-    if (!isSure || !(await attempt(vault.save(appointment.sectionId, [{ op: 'delete', item: appointment }])))) return
+    if (!isSure) return
     navigation.goBack()
-    toast(t('appointment.deleted', { title }))
+    const isDeleted = await attempt(vault.save(appointment.sectionId, [{ op: 'delete', item: appointment }]))
+    if (isDeleted) toast(t('appointment.deleted', { title }))
   }
 
   return <Button look="danger" icon="trash-2" label={t('appointment.delete')} onPress={remove} />
