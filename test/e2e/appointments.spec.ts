@@ -1,4 +1,4 @@
-import { expect, test, type Phone } from './support'
+import { expect, samplePdf, test, type Phone } from './support'
 import {
   addAppointment,
   button,
@@ -96,4 +96,24 @@ test('a form whose appointment was deleted meanwhile saves it as new', async ({ 
   await saveAppointment(page)
   await goBack(page)
   await expect(button(page, /Cardiology/)).toHaveText([/Harbor Heart/])
+})
+
+test('an appointment keeps its contact and its attachment', async ({ phone }) => {
+  const { page } = phone
+  await page.getByRole('tab', { name: /People|Directory/ }).click()
+  await button(page, 'Add a contact').click()
+  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Dana Okafor')
+  await button(page, 'Save').click()
+  await goBack(page)
+  await page.getByRole('tab', { name: 'Calendar' }).click()
+
+  await button(page, 'Add an appointment').click()
+  await button(page, /^Contact:/).click()
+  await page.getByRole('radio', { name: 'Dana Okafor' }).click()
+  await button(page, 'Attach').click()
+  await phone.answerPicker({ ...(await samplePdf()), name: 'Referral.pdf' }, () => button(page, /PDF/).last().click())
+  await expect(shown(page, /Referral/)).toBeVisible()
+  await saveAppointment(page, { Title: 'Physical therapy' })
+  await expect(button(page, /Dana Okafor/).first()).toBeVisible()
+  await expect(shown(page, /Referral/)).toBeVisible()
 })

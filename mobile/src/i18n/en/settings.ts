@@ -14,6 +14,7 @@ export const settings = {
     heading: 'Your phone’s calendar',
     calendar: 'Calendar to copy to',
     noneChosen: 'None chosen',
+    unavailable: 'Not available right now',
     relative: 'Copy {{name}}’s appointments',
     footnote: 'Copies are outside Tendfold’s encryption. Turning a relative off removes their copies.',
   },

@@ -15,9 +15,10 @@ export function CopySettings(): ReactElement {
   const vault = useVault()
   const { outside } = useServices()
   const relatives = useVaultState((state) => state.relatives)
-  const copyRelatives = useVaultState((state) => state.settings.copyRelatives)
+  const { copyRelatives, calendarId } = useVaultState((state) => state.settings)
   const chosen = useChosenCalendar()
   const chooseCalendar = useChooseCalendar()
+  const unnamed = t(calendarId === null ? 'settings.copy.noneChosen' : 'settings.copy.unavailable')
 
   async function changeCalendar(): Promise<void> {
     if ((await chooseCalendar('always')) !== 'denied') return
@@ -45,7 +46,7 @@ export function CopySettings(): ReactElement {
         <Row
           icon="calendar"
           title={t('settings.copy.calendar')}
-          subtitle={chosen ? joinParts(chosen.title, chosen.source) : t('settings.copy.noneChosen')}
+          subtitle={chosen ? joinParts(chosen.title, chosen.source) : unnamed}
           onPress={() => attempt(changeCalendar())}
         />
         {relatives.map(
