@@ -23,15 +23,23 @@ test('the Calendar lists appointments by day, finds them, and moves them to Past
     await addAppointment(page, fields)
     await goBack(page)
   }
-  const days = page.getByRole('heading', { name: /day, / })
-  await expect(days).toHaveText(['Today · Friday, January 8', 'Tuesday, January 12'])
+  // The list recycles its rows, so their order in the document is not their order on the screen.
+  const days = () =>
+    page
+      .getByRole('heading', { name: /day, / })
+      .evaluateAll((headings) =>
+        headings
+          .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
+          .map((heading) => heading.textContent)
+      )
+  await expect.poll(days).toEqual(['Today · Friday, January 8', 'Tuesday, January 12'])
 
   await page.getByRole('searchbox').fill('clinica THERAPY')
-  await expect(days).toHaveText(['Tuesday, January 12'])
+  await expect.poll(days).toEqual(['Tuesday, January 12'])
   await page.getByRole('searchbox').fill('flu')
   await expect(shown(page, 'look under Past')).toBeVisible()
   await page.getByRole('radio', { name: 'Past' }).click()
-  await expect(days).toHaveText(['Friday, October 2, 2026'])
+  await expect.poll(days).toEqual(['Friday, October 2, 2026'])
 
   await button(page, 'Clear the search').click()
   await phone.setClock(newYork('2027-01-08T16:00'))
@@ -111,7 +119,7 @@ test('an appointment keeps its contact and its attachment', async ({ phone }) =>
   await button(page, /^Contact:/).click()
   await page.getByRole('radio', { name: 'Dana Okafor' }).click()
   await button(page, 'Attach').click()
-  await phone.answerPicker({ ...(await samplePdf()), name: 'Referral.pdf' }, () => button(page, /PDF/).last().click())
+  await phone.answerPicker(await samplePdf({ name: 'Referral.pdf' }), () => button(page, /PDF/).last().click())
   await expect(shown(page, /Referral/)).toBeVisible()
   await saveAppointment(page, { Title: 'Physical therapy' })
   await expect(button(page, /Dana Okafor/).first()).toBeVisible()
