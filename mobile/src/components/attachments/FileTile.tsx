@@ -7,8 +7,9 @@ import { useIsWide } from '../../hooks/useWidth'
 import { t } from '../../i18n'
 import { joinParts } from '../../i18n/format'
 import { Grid } from '../layout'
-import { Card, Icon, Text, Touchable } from '../ui'
+import { Card, Icon, IconDisc, Text, Touchable } from '../ui'
 import { describeFile } from './fileStatus'
+import { stemOf } from './picking/fileTypes'
 
 const ICONS = { photo: 'image', scan: 'file-text', pdf: 'file-text', file: 'file' } as const
 
@@ -45,7 +46,7 @@ export function FileTile(props: FileTileProps): ReactElement {
       </View>
       <View style={styles.words}>
         <Text variant="label" numberOfLines={3}>
-          {name}
+          {kind === 'file' ? name : stemOf(name)}
         </Text>
         <Text variant="caption">{details}</Text>
         {status !== undefined && (
@@ -72,9 +73,7 @@ export function FileTile(props: FileTileProps): ReactElement {
       )}
       {onRemove && (
         <Touchable aria-label={t('attachments.remove', { name })} onPress={onRemove} style={styles.remove}>
-          <View style={styles.disc}>
-            <Icon name="x" size={18} />
-          </View>
+          <IconDisc name="x" tone="neutral" size={32} />
         </Touchable>
       )}
     </Card>
@@ -107,5 +106,4 @@ const useStyles = themedStyles((colors) => ({
   veil: { backgroundColor: colors.scrim },
   words: { gap: 2, padding: space.md },
   remove: { position: 'absolute', top: 0, end: 0, alignItems: 'center' },
-  disc: { padding: 5, borderRadius: radius.pill, backgroundColor: colors.surface, boxShadow: colors.shadow },
 }))

@@ -1,7 +1,7 @@
 export const attachments = {
   heading: 'Attachments',
   attach: 'Attach',
-  hint: 'Photos, scans, PDFs and other files, up to 25 MB each.',
+  hint: 'Photos, scans and files, up to 25 MB each.',
   stillPreparing: 'A file was still being attached. Tap Save again once you can see it.',
   open: 'Open {{name}}',
   thumbnail: 'Thumbnail of {{name}}',
@@ -15,7 +15,7 @@ export const attachments = {
   megabytes: '{{size, number}} MB',
   state: {
     unsaved: 'Added when you save',
-    waitingToUpload: 'Only on this phone so far',
+    waitingToUpload: 'Only on this phone',
     uploading: 'Sending… {{percent}}%',
     downloading: 'Arriving… {{percent}}%',
     missing: 'Not on this phone yet',
@@ -33,8 +33,8 @@ export const attachments = {
     discard: 'Discard the photo you took',
   },
   denied: {
-    camera: 'Tendfold may not use the camera',
-    photoLibrary: 'Tendfold may not see your photos',
+    camera: 'Access to the camera is off',
+    photoLibrary: 'Access to your photos is off',
     message: 'You can choose a file instead, or allow it in this phone’s settings.',
     chooseFile: 'Choose a file',
   },

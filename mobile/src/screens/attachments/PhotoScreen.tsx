@@ -29,6 +29,7 @@ function Photo({ attachment }: { attachment: Item<'attachment'> }): ReactElement
     <Image
       accessible
       accessibilityLabel={uri ? name : t('common.opening')}
+      // Never as `placeholder`, which iOS writes to its disk cache whatever the policy.
       source={uri ?? thumbnail.uri}
       contentFit="contain"
       cachePolicy="none"
@@ -43,7 +44,7 @@ export function PhotoScreen({ route }: ScreenProps<'Photo'>): ReactElement {
   const attachment = findItem(content, 'attachment', route.params.attachmentId)
   return (
     <View style={styles.screen}>
-      <Header title={attachment?.data.fileName} />
+      <Header title={t('attachments.kind.photo')} />
       {attachment && !attachment.data.removed ? (
         <Photo attachment={attachment} />
       ) : content.loaded ? (

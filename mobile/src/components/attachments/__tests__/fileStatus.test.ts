@@ -4,7 +4,7 @@ import { describeFile, describeStatus, isOnPhone } from '../fileStatus'
 it.each([
   [undefined, false, 'Not on this phone yet'],
   [{ state: 'downloading', progress: 0.999 }, false, 'Arriving… 99%'],
-  [{ state: 'waitingToUpload' }, true, 'Only on this phone so far'],
+  [{ state: 'waitingToUpload' }, true, 'Only on this phone'],
   [{ state: 'uploading', progress: 0.25 }, true, 'Sending… 25%'],
   [{ state: 'stored' }, true, undefined],
 ])('words the state %j', (status, here, words) => {

@@ -16,6 +16,10 @@ export function extensionOf(name: string): string {
   return EXTENSION.exec(name.trim())?.[1]?.toLowerCase() ?? ''
 }
 
+export function stemOf(name: string): string {
+  return name.trim().replace(EXTENSION, '')
+}
+
 export function claimsPdf({ name, mimeType }: Described): boolean {
   return extensionOf(name) === 'pdf' || mimeType === PDF_TYPE
 }
@@ -26,7 +30,7 @@ export function claimsPicture({ name, mimeType }: Described): boolean {
 
 /** The picked name, fit to show, with the extension of what is really stored. */
 export function storedName(pickedName: string, extension = extensionOf(pickedName)): string {
-  const letters = [...pickedName.trim().replace(EXTENSION, '').replace(INVISIBLE, '')]
+  const letters = [...stemOf(pickedName).replace(INVISIBLE, '')]
   const stem = letters.slice(0, MAX_STEM_CHARACTERS).join('').trim() || 'file'
   return extension ? `${stem}.${extension}` : stem
 }
