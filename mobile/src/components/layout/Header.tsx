@@ -48,7 +48,7 @@ const useStyles = themedStyles((colors) => ({
     minHeight: 56,
     paddingHorizontal: space.xs,
   },
-  side: { flexDirection: 'row', alignItems: 'center', minWidth: 2 * size.target },
+  side: { flexDirection: 'row', alignItems: 'center', minWidth: size.target + space.xxl },
   right: { justifyContent: 'flex-end' },
   title: { flex: 1 },
 }))
