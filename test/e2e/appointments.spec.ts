@@ -1,20 +1,12 @@
 import { expect, samplePdf, test, type Phone } from './support'
-import {
-  addAppointment,
-  button,
-  fillAppointment,
-  goBack,
-  newYork,
-  saveAppointment,
-  shown,
-  startRuthsCalendar,
-} from './support/appointments'
+import { addAppointment, goBack, newYork, saveAppointment, mentioning } from './support/appointments'
+import { button, fillFields, startInSection } from './support/items'
 
-test.beforeEach(({ phone }) => startRuthsCalendar(phone.page))
+test.beforeEach(({ phone }) => startInSection(phone.page, 'Calendar'))
 
 test('the Calendar lists appointments by day, finds them, and moves them to Past', async ({ phone }) => {
   const { page } = phone
-  await expect(shown(page, 'Nothing coming up')).toBeVisible()
+  await expect(mentioning(page, 'Nothing coming up')).toBeVisible()
   for (const fields of [
     { Title: 'Physical therapy', Date: '2027-01-12', Starts: '10:00', Place: 'Clínica del Lago' },
     { Title: 'Cardiology', Date: '2027-01-08', Starts: '14:30', Place: '' },
@@ -37,7 +29,7 @@ test('the Calendar lists appointments by day, finds them, and moves them to Past
   await page.getByRole('searchbox').fill('clinica THERAPY')
   await expect.poll(days).toEqual(['Tuesday, January 12'])
   await page.getByRole('searchbox').fill('flu')
-  await expect(shown(page, 'look under Past')).toBeVisible()
+  await expect(mentioning(page, 'look under Past')).toBeVisible()
   await page.getByRole('radio', { name: 'Past' }).click()
   await expect.poll(days).toEqual(['Friday, October 2, 2026'])
 
@@ -48,13 +40,13 @@ test('the Calendar lists appointments by day, finds them, and moves them to Past
 
 test('the form says what is wrong, keeps what was typed, and saves once', async ({ phone: { page } }) => {
   await button(page, 'Add an appointment').click()
-  await fillAppointment(page, { Date: '2027-01-12', Starts: '21:00', Ends: '06:00', Place: 'Sleep center' })
+  await fillFields(page, { Date: '2027-01-12', Starts: '21:00', Ends: '06:00', Place: 'Sleep center' })
   await button(page, 'Save').click()
   await expect(page.getByRole('alert')).toHaveText([/Say what the appointment is for/, /cannot end before it starts/])
 
-  await fillAppointment(page, { Title: 'Sleep study', 'End date': '2027-01-13' })
+  await fillFields(page, { Title: 'Sleep study', 'End date': '2027-01-13' })
   await button(page, 'Save').evaluate((save: HTMLElement) => [save.click(), save.click()])
-  await expect(shown(page, /9:00\sPM – Wednesday 6:00\sAM/)).toBeVisible()
+  await expect(mentioning(page, /9:00\sPM – Wednesday 6:00\sAM/)).toBeVisible()
   await goBack(page)
   await expect(button(page, /Sleep study.*Sleep center/)).toHaveCount(1)
 })
@@ -75,7 +67,7 @@ async function interruptAnEdit(phone: Phone) {
   await addAppointment(phone.page, { Title: 'Cardiology', Date: '2027-01-08', Starts: '09:45' })
   await expect.poll(phone.deliveredReminders).toHaveLength(1)
   await button(phone.page, 'Edit').click()
-  await fillAppointment(phone.page, { Place: 'Harbor Heart' })
+  await fillFields(phone.page, { Place: 'Harbor Heart' })
   await phone.tapReminder((await phone.deliveredReminders())[0]!.id)
 }
 
@@ -88,11 +80,11 @@ test('a change made while the form was open is kept as a conflict copy', async (
   await saveAppointment(page)
 
   const note = page.getByRole('group', { name: 'Conflict copy' })
-  await expect(shown(page, 'Harbor Heart')).toBeVisible()
+  await expect(mentioning(page, 'Harbor Heart')).toBeVisible()
   await expect(note).toContainText(/When.*Tuesday, January 12.*Place.*Left empty/)
   await button(page, 'Use this version').click()
   await expect(note).toBeHidden()
-  await expect(shown(page, 'Tuesday, January 12')).toBeVisible()
+  await expect(mentioning(page, 'Tuesday, January 12')).toBeVisible()
 })
 
 test('a form whose appointment was deleted meanwhile saves it as new', async ({ phone }) => {
@@ -100,7 +92,7 @@ test('a form whose appointment was deleted meanwhile saves it as new', async ({ 
   await interruptAnEdit(phone)
   await button(page, 'Delete appointment').click()
   await button(page, 'Delete').click()
-  await expect(shown(page, 'This was deleted')).toBeVisible()
+  await expect(mentioning(page, 'This was deleted')).toBeVisible()
   await saveAppointment(page)
   await goBack(page)
   await expect(button(page, /Cardiology/)).toHaveText([/Harbor Heart/])
@@ -120,8 +112,8 @@ test('an appointment keeps its contact and its attachment', async ({ phone }) =>
   await page.getByRole('radio', { name: 'Dana Okafor' }).click()
   await button(page, 'Attach').click()
   await phone.answerPicker(await samplePdf({ name: 'Referral.pdf' }), () => button(page, /PDF/).last().click())
-  await expect(shown(page, /Referral/)).toBeVisible()
+  await expect(mentioning(page, /Referral/)).toBeVisible()
   await saveAppointment(page, { Title: 'Physical therapy' })
   await expect(button(page, /Dana Okafor/).first()).toBeVisible()
-  await expect(shown(page, /Referral/)).toBeVisible()
+  await expect(mentioning(page, /Referral/)).toBeVisible()
 })

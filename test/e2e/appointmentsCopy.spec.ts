@@ -2,20 +2,18 @@ import { expect, test } from './support'
 import {
   COPY_SWITCH,
   addAppointment,
-  button,
   copiesOn,
   goBack,
   newYork,
-  openCalendar,
   saveAppointment,
-  shown,
-  startRuthsCalendar,
+  mentioning,
 } from './support/appointments'
+import { button, startInSection } from './support/items'
 
 const CARDIOLOGY = { Title: 'Cardiology', Date: '2027-01-12', Starts: '10:00', Ends: '10:45', Place: 'Harbor Heart' }
 const NOTICE = 'Not copied to your phone’s calendar'
 
-test.beforeEach(({ phone }) => startRuthsCalendar(phone.page))
+test.beforeEach(({ phone }) => startInSection(phone.page, 'Calendar'))
 
 test('acceptance 12: with calendar permission denied, an appointment saves and shows the notice', async ({ phone }) => {
   const { page } = phone
@@ -26,19 +24,19 @@ test('acceptance 12: with calendar permission denied, an appointment saves and s
   await expect(page.getByRole('switch', { name: COPY_SWITCH })).toBeChecked()
   await saveAppointment(page, CARDIOLOGY)
 
-  await expect(shown(page, 'does not have permission')).toBeInViewport()
+  await expect(mentioning(page, 'does not have permission')).toBeInViewport()
   await button(page, 'Open Settings').click()
   await expect.poll(phone.opened).toMatchObject([{ kind: 'settings' }])
   await goBack(page)
   await expect(button(page, /Cardiology/)).toBeVisible()
-  await expect(shown(page, NOTICE)).toBeVisible()
+  await expect(mentioning(page, NOTICE)).toBeVisible()
   expect(await copiesOn(phone)).toEqual([])
 
   await phone.setPermission('calendar', 'granted')
   await button(page, 'Choose a calendar').click()
   await page.getByRole('radio', { name: 'Personal' }).click()
   await expect.poll(() => copiesOn(phone)).toMatchObject([{ title: 'Cardiology', calendarId: 'personal' }])
-  await expect(shown(page, NOTICE)).toBeHidden()
+  await expect(mentioning(page, NOTICE)).toBeHidden()
 })
 
 test('an appointment rings, is copied, follows an edit and a deletion, and survives a reload', async ({ phone }) => {
@@ -52,7 +50,7 @@ test('an appointment rings, is copied, follows an edit and a deletion, and survi
   await expect(page.getByRole('dialog')).toContainText('outside Tendfold’s encryption')
   await button(page, /All of Ruth’s appointments/).click()
   await page.getByRole('radio', { name: 'Family' }).click()
-  await expect(shown(page, 'Copied to “Family”')).toBeVisible()
+  await expect(mentioning(page, 'Copied to “Family”')).toBeVisible()
   const span = {
     startAt: newYork('2027-01-12T10:00'),
     endAt: newYork('2027-01-12T10:45'),
@@ -70,8 +68,8 @@ test('an appointment rings, is copied, follows an edit and a deletion, and survi
   await phone.reload()
   await phone.setClock(newYork('2027-01-13T13:00'))
   await phone.reminderBanner.click()
-  await expect(shown(page, 'Today · Wednesday, January 13')).toBeVisible()
-  await expect(shown(page, 'Bring the pill list')).toBeVisible()
+  await expect(mentioning(page, 'Today · Wednesday, January 13')).toBeVisible()
+  await expect(mentioning(page, 'Bring the pill list')).toBeVisible()
   expect(await copiesOn(phone)).toHaveLength(1)
 
   await button(page, 'Delete appointment').click()
@@ -96,7 +94,7 @@ test('Settings copy a relative, recover from a calendar that is gone, and take t
   await phone.sendToBackground()
   await phone.removeCalendar('work')
   await phone.bringToForeground()
-  await expect(shown(page, NOTICE)).toBeVisible()
+  await expect(mentioning(page, NOTICE)).toBeVisible()
   await button(page, 'Choose a calendar').click()
   await page.getByRole('radio', { name: 'Family' }).click()
   await expect.poll(() => copiesOn(phone)).toMatchObject([{ calendarId: 'family' }])
@@ -112,7 +110,7 @@ test('a form that is discarded turns no copying on', async ({ phone }) => {
   await page.getByRole('switch', { name: COPY_SWITCH }).click()
   await button(page, /All of Ruth’s appointments/).click()
   await page.getByRole('radio', { name: 'Family' }).click()
-  await expect(shown(page, 'Goes to “Family” when you save')).toBeVisible()
+  await expect(mentioning(page, 'Goes to “Family” when you save')).toBeVisible()
   await button(page, 'Cancel').click()
   await button(page, 'Discard changes').click()
   await expect(page.getByRole('switch', { name: COPY_SWITCH })).not.toBeChecked()

@@ -1,18 +1,10 @@
 import { expect, test } from './support'
-import {
-  addAppointment,
-  button,
-  goBack,
-  newYork,
-  openCalendar,
-  saveAppointment,
-  shown,
-  startRuthsCalendar,
-} from './support/appointments'
+import { addAppointment, goBack, newYork, openCalendar, saveAppointment, mentioning } from './support/appointments'
+import { button, startInSection } from './support/items'
 
 const THERAPY = { Title: 'Physical therapy', Date: '2027-01-12', Starts: '10:00' }
 
-test.beforeEach(({ phone }) => startRuthsCalendar(phone.page))
+test.beforeEach(({ phone }) => startInSection(phone.page, 'Calendar'))
 
 test('acceptance 8: an appointment 5 minutes away rings as "Upcoming appointment", with no name', async ({ phone }) => {
   await phone.setClock(newYork('2027-01-08T09:00'))
@@ -38,11 +30,11 @@ test('an appointment takes up to three reminders, from presets or typed in', asy
   await expect(page.getByRole('alert')).toContainText('up to 7 days before')
   await page.getByRole('radio', { name: 'Minutes' }).click()
   await button(page, 'Done').click()
-  await expect(shown(page, 'Three reminders is the most')).toBeVisible()
+  await expect(mentioning(page, 'Three reminders is the most')).toBeVisible()
   await expect(button(page, 'Add a reminder')).toBeHidden()
   await saveAppointment(page, THERAPY)
 
-  await expect(shown(page, '1 day, 1 hour and 8 minutes before')).toBeVisible()
+  await expect(mentioning(page, '1 day, 1 hour and 8 minutes before')).toBeVisible()
   await expect
     .poll(async () => (await phone.scheduledReminders()).map(({ at }) => at))
     .toEqual(['2027-01-11T10:00', '2027-01-12T09:00', '2027-01-12T09:52'].map(newYork))
@@ -53,13 +45,13 @@ test('the Calendar says when reminders cannot ring, until that is put right', as
   await phone.setPermission('notifications', 'denyOnAsk')
   await addAppointment(page, THERAPY)
   await goBack(page)
-  await expect(shown(page, 'Reminders cannot ring')).toBeVisible()
+  await expect(mentioning(page, 'Reminders cannot ring')).toBeVisible()
   await button(page, 'Open Settings').click()
   await expect.poll(phone.opened).toMatchObject([{ kind: 'settings' }])
 
   await phone.setPermission('notifications', 'allowOnAsk')
   await button(page, 'Allow reminders').click()
-  await expect(shown(page, 'Reminders cannot ring')).toBeHidden()
+  await expect(mentioning(page, 'Reminders cannot ring')).toBeHidden()
   expect(await phone.scheduledReminders()).toHaveLength(1)
 })
 
@@ -86,5 +78,5 @@ test('Settings name the reminders already set, and give new appointments their r
   await button(page, /^Ruth/).click()
   await openCalendar(page)
   await addAppointment(page, { Title: 'Eye exam', Date: '2027-01-14' })
-  await expect(shown(page, '2 hours before')).toBeVisible()
+  await expect(mentioning(page, '2 hours before')).toBeVisible()
 })

@@ -1,31 +1,17 @@
 import type { Page } from '@playwright/test'
 import { expect, type Phone } from '.'
+import { button, fillFields } from './items'
 
 export const COPY_SWITCH = 'Copy to your phone’s calendar'
 
-export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true })
-export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true })
+export const mentioning = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true })
 export const newYork = (dayAndTime: string) => Date.parse(`${dayAndTime}:00-05:00`)
 
 /** From the hub. */
 export const openCalendar = (page: Page) => button(page, /^Calendar,/).click()
 
-/** From a phone with no relatives. */
-export async function startRuthsCalendar(page: Page) {
-  await button(page, 'Add the first relative').click()
-  await page.getByRole('textbox', { name: 'Name' }).fill('Ruth')
-  await button(page, 'Save').click()
-  await openCalendar(page)
-}
-
-/** Fills fields by their labels. */
-export async function fillAppointment(page: Page, fields: Record<string, string>) {
-  for (const [label, value] of Object.entries(fields))
-    await page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(value)
-}
-
 export async function saveAppointment(page: Page, fields: Record<string, string> = {}) {
-  await fillAppointment(page, fields)
+  await fillFields(page, fields)
   await button(page, 'Save').click()
   await expect(page.getByRole('heading', { name: 'Appointment', exact: true })).toBeVisible()
 }

@@ -4,8 +4,12 @@ import { useFormikContext } from 'formik'
 import type { ReactElement } from 'react'
 import { useServices } from '../../../hooks/useServices'
 import { t } from '../../../i18n'
-import { DayTimeField } from '../../form'
+import { DayTimeField, type FieldProps } from '../../form'
 import { Callout } from '../../ui'
+
+function field(name: 'day' | 'time' | 'endDay' | 'endTime'): FieldProps {
+  return { name, label: t(`appointment.fields.${name}`) }
+}
 
 function OtherZoneNote({ day, timeZone }: Pick<AppointmentDraft, 'day' | 'timeZone'>): ReactElement | null {
   const phoneZone = useServices().clock.timeZone()
@@ -22,29 +26,11 @@ export function WhenFields(): ReactElement {
   const mayRunOvernight = values.endDay !== '' || (values.endTime !== '' && values.endTime < values.time)
   return (
     <>
-      <DayTimeField
-        name="day"
-        mode="date"
-        label={t('appointment.fields.day')}
-        required
-        onChange={(day) => move({ day })}
-      />
-      <DayTimeField
-        name="time"
-        mode="time"
-        label={t('appointment.fields.time')}
-        required
-        onChange={(time) => move({ time })}
-      />
+      <DayTimeField {...field('day')} mode="date" required onChange={(day) => move({ day })} />
+      <DayTimeField {...field('time')} mode="time" required onChange={(time) => move({ time })} />
       <OtherZoneNote day={values.day} timeZone={values.timeZone} />
-      <DayTimeField
-        name="endTime"
-        mode="time"
-        label={t('appointment.fields.endTime')}
-        hint={t('appointmentForm.optional')}
-        onChange={setEnd}
-      />
-      {mayRunOvernight && <DayTimeField name="endDay" mode="date" label={t('appointment.fields.endDay')} />}
+      <DayTimeField {...field('endTime')} mode="time" hint={t('appointmentForm.optional')} onChange={setEnd} />
+      {mayRunOvernight && <DayTimeField {...field('endDay')} mode="date" />}
     </>
   )
 }
