@@ -6,6 +6,7 @@ import { clockControls } from './clock'
 import { outsideControls } from './outside'
 import { permissionControls } from './permissions'
 import { reminderControls } from './reminders'
+import { sampleControls } from './sample'
 import { storageControls } from './storage'
 
 const controls = {
@@ -16,6 +17,7 @@ const controls = {
   ...calendarControls,
   ...outsideControls,
   ...storageControls,
+  ...sampleControls,
 }
 
 /** Arguments and results are plain data, so that a test can call each control from outside the page. */
