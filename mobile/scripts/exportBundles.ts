@@ -9,8 +9,6 @@ const { status } = spawnSync(
   [
     require.resolve('expo/bin/cli'),
     ...['export', '--platform', 'ios', '--platform', 'android', '--source-maps'],
-    // Metro's cache could hold the server address of an earlier build.
-    '--clear',
     ...(canCompileBytecode ? [] : ['--no-bytecode']),
     ...process.argv.slice(2),
   ],

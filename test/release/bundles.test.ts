@@ -14,8 +14,7 @@ afterAll(() => rmSync(scratch, { recursive: true, force: true }))
 
 async function run(command, args, serverUrl = SERVER_URL) {
   const settings = { EXPO_PUBLIC_SERVER_URL: serverUrl, EXPO_NO_DOTENV: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }
-  // Metro keeps its cache in TMPDIR, and a running dev server's must not be cleared.
-  const env = { ...process.env, ...settings, NODE_ENV: 'production', TMPDIR: scratch }
+  const env = { ...process.env, ...settings, NODE_ENV: 'production' }
   const { stdout } = await promisify(execFile)(command, args, { cwd: MOBILE, env, maxBuffer: Infinity })
   return stdout
 }
