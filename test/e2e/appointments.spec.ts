@@ -1,6 +1,6 @@
 import { expect, samplePdf, test, type Phone } from './support'
-import { addAppointment, goBack, newYork, saveAppointment, mentioning } from './support/appointments'
-import { button, fillFields, startInSection } from './support/items'
+import { addAppointment, newYork, saveAppointment } from './support/appointments'
+import { button, fillFields, goBack, mentioning, startInSection } from './support/screen'
 
 test.beforeEach(({ phone }) => startInSection(phone.page, 'Calendar'))
 

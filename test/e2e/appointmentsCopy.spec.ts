@@ -1,14 +1,6 @@
 import { expect, test } from './support'
-import {
-  COPY_SWITCH,
-  addAppointment,
-  copiesOn,
-  goBack,
-  newYork,
-  saveAppointment,
-  mentioning,
-} from './support/appointments'
-import { button, startInSection } from './support/items'
+import { COPY_SWITCH, addAppointment, copiesOn, newYork, saveAppointment } from './support/appointments'
+import { button, goBack, mentioning, startInSection } from './support/screen'
 
 const CARDIOLOGY = { Title: 'Cardiology', Date: '2027-01-12', Starts: '10:00', Ends: '10:45', Place: 'Harbor Heart' }
 const NOTICE = 'Not copied to your phone’s calendar'

@@ -1,6 +1,6 @@
 import { expect, test } from './support'
-import { addAppointment, goBack, newYork, openCalendar, saveAppointment, mentioning } from './support/appointments'
-import { button, startInSection } from './support/items'
+import { addAppointment, newYork, openCalendar, saveAppointment } from './support/appointments'
+import { button, goBack, mentioning, startInSection } from './support/screen'
 
 const THERAPY = { Title: 'Physical therapy', Date: '2027-01-12', Starts: '10:00' }
 

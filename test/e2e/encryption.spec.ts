@@ -1,7 +1,8 @@
 import { expect, sampleJpeg, test } from './support'
-import { addAppointment, goBack } from './support/appointments'
+import { addAppointment } from './support/appointments'
 import { attach, savedFiles, textFile } from './support/attachments'
-import { addItem, button, fillFields, row, shown } from './support/items'
+import { addItem } from './support/items'
+import { button, fillFields, goBack, row, shown } from './support/screen'
 
 const PROFILE = { Name: 'Ruthanne Weissberg', 'Birth date': '1938-03-01', Notes: 'Hears best on the left' }
 const APPOINTMENT = {

@@ -1,5 +1,6 @@
 import { expect, test } from './support'
-import { addItem, button, editItem, heading, row, shown, startInSection } from './support/items'
+import { addItem, editItem } from './support/items'
+import { button, heading, row, shown, startInSection } from './support/screen'
 
 interface Case {
   name: string

@@ -1,16 +1,6 @@
 import { expect, test } from './support'
-import {
-  addItem,
-  button,
-  field,
-  fillFields,
-  heading,
-  openNewItem,
-  row,
-  saveItem,
-  shown,
-  startInSection,
-} from './support/items'
+import { addItem, openNewItem, saveItem } from './support/items'
+import { button, field, fillFields, heading, row, shown, startInSection } from './support/screen'
 
 test('bad input is named beside its field, and nothing typed is lost', async ({ phone: { page } }) => {
   await startInSection(page, 'Directory')

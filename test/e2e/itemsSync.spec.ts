@@ -2,18 +2,8 @@ import { itemsOfType, type KindName, KINDS } from '@tendfold/core/items'
 import { change } from '@tendfold/core/vault'
 import type { Device } from '../support/device'
 import { expect, test, type Phone } from './support'
-import {
-  addItem,
-  button,
-  editItem,
-  fillFields,
-  heading,
-  openTablet,
-  row,
-  saveItem,
-  shown,
-  startInSection,
-} from './support/items'
+import { addItem, editItem, openTablet, saveItem } from './support/items'
+import { button, fillFields, heading, row, shown, startInSection } from './support/screen'
 
 /** Syncs the tablet until it has an item of the kind. */
 async function receive<Name extends KindName>({ vault }: Device, kind: Name) {

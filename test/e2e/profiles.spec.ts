@@ -1,5 +1,5 @@
 import { expect, test } from './support'
-import { button, field, heading, row, shown } from './support/items'
+import { button, field, heading, row, shown } from './support/screen'
 
 const SECTIONS = ['Directory', 'Medical Log', 'Financial Vault', 'Calendar', 'Care Tasks', 'Document Vault']
 

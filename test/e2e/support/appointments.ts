@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test'
 import { expect, type Phone } from '.'
+import { button, fillFields, startInSection } from './screen'
 import { button, fillFields } from './items'
 
 export const COPY_SWITCH = 'Copy to your phone’s calendar'
@@ -20,10 +21,6 @@ export async function saveAppointment(page: Page, fields: Record<string, string>
 export async function addAppointment(page: Page, fields: Record<string, string>) {
   await button(page, 'Add an appointment').click()
   await saveAppointment(page, fields)
-}
-
-export async function goBack(page: Page, screens = 1) {
-  for (let left = screens; left > 0; left--) await button(page, 'Back').click()
 }
 
 /** The events in the phone's calendars that the app made. */

@@ -1,10 +1,11 @@
 import { expect, type Locator } from '@playwright/test'
+import { openNewItem } from './items'
 import type { Phone } from './phone'
 import type { SampleFile } from './sampleFiles'
+import { button, fillFields, startInSection } from './screen'
 
-export const button = ({ page }: Phone, name: string | RegExp) => page.getByRole('button', { name, exact: true })
 export const thumbnails = ({ page }: Phone) => page.getByRole('img', { name: /^Thumbnail of / })
-export const savedFiles = (phone: Phone) => button(phone, /^Open .* · /)
+export const savedFiles = (phone: Phone) => button(phone.page, /^Open .* · /)
 
 export const textFile = (name: string, text = 'Some words'): SampleFile => ({
   name,
@@ -18,23 +19,16 @@ export function expectPixels(picture: Locator, size: [number, number]) {
 }
 
 /** From a new phone to a filled medication form that is not yet saved. */
-export async function startMedication(phone: Phone) {
-  const field = (name: string) => phone.page.getByRole('textbox', { name, exact: true })
-  await button(phone, 'Add the first relative').click()
-  await field('Name').fill('Ruth')
-  await button(phone, 'Save').click()
-  await button(phone, /Medical Log/).click()
-  await button(phone, 'Add the first entry').click()
-  await button(phone, 'Medication').click()
-  await field('Name').fill('Lisinopril')
-  await field('Dose').fill('10 mg')
-  await field('Schedule').fill('daily')
+export async function startMedication({ page }: Phone) {
+  await startInSection(page, 'Medical Log')
+  await openNewItem(page, 'Medication')
+  await fillFields(page, { Name: 'Lisinopril', Dose: '10 mg', Schedule: 'daily' })
 }
 
 export async function saveForm(phone: Phone) {
-  await expect(button(phone, 'Attach')).toBeEnabled()
-  await button(phone, 'Save').click()
-  await expect(button(phone, 'Edit')).toBeVisible()
+  await expect(button(phone.page, 'Attach')).toBeEnabled()
+  await button(phone.page, 'Save').click()
+  await expect(button(phone.page, 'Edit')).toBeVisible()
 }
 
 export function pick(phone: Phone, choice: string, files: SampleFile | SampleFile[]) {
@@ -42,7 +36,7 @@ export function pick(phone: Phone, choice: string, files: SampleFile | SampleFil
 }
 
 export async function attach(phone: Phone, source: string, files: SampleFile | SampleFile[]) {
-  await button(phone, 'Attach').click()
+  await button(phone.page, 'Attach').click()
   await pick(phone, source, files)
 }
 
