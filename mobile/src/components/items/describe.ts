@@ -30,7 +30,7 @@ export function wordDayAndTime({ day, time }: Pick<Due, 'day' | 'time'>): string
   return time ? t('items.dayAndTime', { day: date, time: formatTime(time) }) : date
 }
 
-export function wordInstant(instant: number, timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone): string {
+export function wordInstant(instant: number, timeZone: string): string {
   return wordDayAndTime(wallClockAt(instant, timeZone))
 }
 
@@ -48,7 +48,7 @@ export function wordValue(item: KindItem, field: NamedField, { timeZone, directo
     case 'due':
       return wordDayAndTime(value as Due)
     case 'instant':
-      return wordInstant(Number(value), timeZone)
+      return timeZone ? wordInstant(Number(value), timeZone) : ''
     case 'contact':
       if (!directory?.loaded) return t('items.link.unnamed')
       return findItem(directory, 'contact', String(value))?.data.name ?? t('items.link.deleted')

@@ -2,9 +2,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import { shallow } from 'zustand/vanilla/shallow'
 import { createDeviceCopy, type CopyServices, type CopyStatus } from '../deviceCopy'
 import { createReminders, type ReminderServices, type ReminderStatus, type ReminderTarget } from '../reminders'
+import { serially } from '../sync/serially'
 import type { VaultState } from '../vault/state'
 import { heldCalendars } from './held'
-import { oneAtATime } from './passes'
 
 /** Long enough for the screen to draw a save before a pass takes the thread. */
 const PASS_DELAY_MS = 50
@@ -41,13 +41,13 @@ export function watchCalendar(services: ReminderServices & CopyServices): Calend
     name: Name,
     pass: () => Promise<CalendarStatus[Name]>
   ): () => Promise<void> {
-    return oneAtATime(async () => {
+    return serially(async () => {
       const unloaded = heldCalendars(vault.store.getState()).filter(({ content }) => !content.loaded)
       const loads = await Promise.allSettled(unloaded.map(({ sectionId }) => vault.load(sectionId)))
       const outcome = await pass().catch(() => 'failed')
       const result = loads.some((load) => load.status === 'rejected') ? 'failed' : outcome
       if (status.getState()[name] !== result) status.setState({ [name]: result })
-    })
+    }).run
   }
 
   // Queued apart, so that copying hundreds of events never holds up a reminder.
