@@ -25,6 +25,11 @@ import { t } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
 import { NothingListed, type ListedSection } from './NothingListed'
 
+type Listed = KindItem | UnreadableItem | { type: 'nothing'; id: string }
+
+/** A row, and not the list's `empty`: a FlashList that was hidden and then emptied can stay blank when rows return. */
+const NOTHING: ListGroup<Listed>[] = [{ key: 'nothing', rows: [{ type: 'nothing', id: 'nothing' }] }]
+
 async function askWhichKind(kinds: KindName[]): Promise<KindName | undefined> {
   if (kinds.length === 1) return kinds[0]
   const choices = kinds.map((kind) => ({ value: kind, title: t(`kinds.${kind}.name`), ...lookOf(kind) }))
@@ -38,7 +43,6 @@ function ItemList({ open, section }: { open: OpenSection; section: ListedSection
   const filters = filtersIn(section)
   const [filter, setFilter] = useState(filters[0])
   const [typed, setTyped] = useState('')
-  // Not deferred: FlashList changes its layout while it renders, so a render must not be interrupted.
   const query = typed.trim()
   const minute = useNow()
   const now = useMemo(() => wallClockAt(minute, relative.timeZone), [minute, relative.timeZone])
@@ -47,7 +51,7 @@ function ItemList({ open, section }: { open: OpenSection; section: ListedSection
     () => kindsIn(section).map((kind) => ({ kind, items: sortedItems(content, kind).filter(searchFor(query)) })),
     [content, section, query]
   )
-  const groups = useMemo((): ListGroup<KindItem | UnreadableItem>[] => {
+  const groups = useMemo((): ListGroup<Listed>[] => {
     const byKind = found.map(({ kind, items }) => ({
       key: kind,
       heading: found.length > 1 ? t(`kinds.${kind}.plural`) : undefined,
@@ -75,7 +79,7 @@ function ItemList({ open, section }: { open: OpenSection; section: ListedSection
       {filter && <ChipChoice label={t('itemLists.show')} options={options} value={filter} onChange={setFilter} />}
     </>
   )
-  const nothing = groups.some(({ rows }) => rows.length > 0) ? undefined : (
+  const sayWhyEmpty = (): ReactElement => (
     <NothingListed
       open={open}
       section={section}
@@ -89,17 +93,18 @@ function ItemList({ open, section }: { open: OpenSection; section: ListedSection
   return (
     <SectionScreen open={open} add={{ label: t(`itemLists.${section}.add`), onPress: add }}>
       <CardList
-        groups={groups}
+        groups={groups.some(({ rows }) => rows.length > 0) ? groups : NOTHING}
         keyOf={({ id }) => id}
         renderRow={(item) =>
-          item.type === 'unreadable' ? (
+          item.type === 'nothing' ? (
+            sayWhyEmpty()
+          ) : item.type === 'unreadable' ? (
             <UnreadableRow item={item} canDelete={isOwner} />
           ) : (
             <ItemRow item={item} now={now} hasConflictCopy={conflictCopiesOf<KindName>(content, item).length > 0} />
           )
         }
         header={header}
-        empty={nothing}
       />
     </SectionScreen>
   )
