@@ -1,11 +1,9 @@
 import type { Page } from '@playwright/test'
 import { expect, type Phone } from '.'
-import { button, fillFields, startInSection } from './screen'
-import { button, fillFields } from './items'
+import { button, fillFields } from './screen'
 
 export const COPY_SWITCH = 'Copy to your phone’s calendar'
 
-export const mentioning = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true })
 export const newYork = (dayAndTime: string) => Date.parse(`${dayAndTime}:00-05:00`)
 
 /** From the hub. */

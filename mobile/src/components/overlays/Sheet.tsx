@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react'
-import { BackHandler, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { BackHandler, KeyboardAvoidingView, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { radius, space, themedStyles } from '../../constants/theme'
 import { useIsWide } from '../../hooks/useWidth'
@@ -14,6 +14,7 @@ export function Sheet({ sheet, onTop }: { sheet: OpenSheet; onTop: boolean }): R
   const { top, bottom } = useSafeAreaInsets()
 
   useEffect(() => {
+    if (Platform.OS !== 'android') return
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       sheet.cancel()
       return true
