@@ -14,7 +14,14 @@ export type Routes = {
   ItemEdit: { sectionId: string; type: KindName; itemId?: string }
 
   Appointment: { sectionId: string; appointmentId: string; originalDate: Day }
-  AppointmentEdit: { sectionId: string; appointmentId?: string; originalDate?: Day }
+  /** `day` starts a new one on that day. `move` changes only when one occurrence is; `followUp` starts a new one from it. */
+  AppointmentEdit: {
+    sectionId: string
+    appointmentId?: string
+    originalDate?: Day
+    day?: Day
+    mode?: 'move' | 'followUp'
+  }
 
   Photo: { sectionId: string; attachmentId: string }
 

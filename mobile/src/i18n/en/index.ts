@@ -1,3 +1,4 @@
+export * from './appointmentForm'
 export * from './attachments'
 export * from './calendar'
 export * from './common'
