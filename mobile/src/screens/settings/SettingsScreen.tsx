@@ -3,12 +3,14 @@ import { Page, Screen } from '../../components/layout'
 import { t } from '../../i18n'
 import { AboutSettings } from './AboutSettings'
 import { CopySettings } from './CopySettings'
+import { NameSettings } from './NameSettings'
 import { ReminderSettings } from './ReminderSettings'
 
 export function SettingsScreen(): ReactElement {
   return (
     <Screen title={t('settings.title')}>
       <Page>
+        <NameSettings />
         <ReminderSettings />
         <CopySettings />
         <AboutSettings />

@@ -90,5 +90,15 @@ export function findOccurrence(
   return seriesOf(content, appointment).occurrenceOn(date)
 }
 
-/** A filter that leaves out what is skipped or cancelled. */
+/** For a date that someone still has open, or reaches by an old reminder, after the series has lost it. */
+export function findOccurrenceOrDropped(
+  content: SectionContent,
+  appointmentId: string,
+  originalDate: Day
+): Occurrence | undefined {
+  const appointment = findItem(content, 'appointment', appointmentId)
+  return appointment && seriesOf(content, appointment).occurrenceOrDropped(originalDate)
+}
+
+/** A filter that leaves out what is skipped, cancelled or dropped. */
 export const isGoingAhead: OccurrenceFilter = (occurrence) => occurrence.status === 'scheduled'

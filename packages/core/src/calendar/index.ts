@@ -1,4 +1,12 @@
-export { byStart, findOccurrence, isGoingAhead, nextOccurrences, occurrencesIn, pastOccurrences } from './agenda'
+export {
+  byStart,
+  findOccurrence,
+  findOccurrenceOrDropped,
+  isGoingAhead,
+  nextOccurrences,
+  occurrencesIn,
+  pastOccurrences,
+} from './agenda'
 export type { Period } from './agenda'
 export * from './draft'
 export type { OccurrenceFilter } from './expand'

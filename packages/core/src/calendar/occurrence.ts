@@ -26,7 +26,8 @@ export interface Occurrence {
   startAt: number
   /** When it becomes past. With no `timing.endTime`, a timed one is taken to last an hour: do not show that. */
   endAt: number
-  status: OccurrenceStatus
+  /** `dropped` is never stored: the series no longer has this date, which is listed for its notes, questions or files. */
+  status: OccurrenceStatus | 'dropped'
   /** Moved apart from its series. */
   moved: boolean
   ride: { state: 'none' | 'needed' } | { state: 'taken'; driver: Driver }
@@ -60,14 +61,14 @@ export function recordOf<Type extends 'scheduleChange' | 'ride' | 'visitNotes'>(
 }
 
 export function buildOccurrence(
-  source: Pick<Occurrence, 'appointment' | 'originalDate' | 'part' | 'records'>,
+  source: Pick<Occurrence, 'appointment' | 'originalDate' | 'part' | 'records'> & { dropped?: boolean },
   fallbackZone: string
 ): Occurrence {
-  const { appointment, originalDate, part, records } = source
+  const { appointment, originalDate, part, records, dropped } = source
   const change = recordOf(source, 'scheduleChange')?.data
   const driver = recordOf(source, 'ride')?.data.driver
   const rule = ruleOf(part)
-  const entered = change?.timing ?? (rule ? { ...part.timing, day: originalDate } : part.timing)
+  const entered = change?.timing ?? (rule || dropped ? { ...part.timing, day: originalDate } : part.timing)
   const timing = isTimeZone(entered.timeZone) ? entered : { ...entered, timeZone: fallbackZone }
   const details = change?.details ? { ...part.details, ...change.details } : part.details
   const zoneProblem = timing === entered ? null : 'zone'
@@ -82,7 +83,7 @@ export function buildOccurrence(
     allDay: !timing.time,
     startAt,
     endAt,
-    status: change?.status ?? 'scheduled',
+    status: dropped ? 'dropped' : (change?.status ?? 'scheduled'),
     moved: change?.timing !== undefined,
     ride: driver ? { state: 'taken', driver } : { state: details.needsRide ? 'needed' : 'none' },
     records,

@@ -18,6 +18,12 @@ const NO_RECORDS: readonly OccurrenceRecord[] = []
 /** The original date of a part that gives one occurrence. */
 export const soleDateOf = (part: Part): Day => part.originalDate ?? part.timing.day
 
+/** Someone's words or file, as opposed to arrangements, which mean nothing without the visit. */
+function outlivesItsDate({ type, data }: OccurrenceRecord): boolean {
+  if (type === 'visitNotes') return data.text !== ''
+  return (type === 'question' || type === 'attachment') && !data.removed
+}
+
 /** An appointment together with its children. It builds each occurrence once, when first asked. */
 export class Series {
   /** Occurrences that are not plain repeats: one-offs, and those with a record of their own. */
@@ -35,21 +41,28 @@ export class Series {
     )
     const oneOffDates = appointment.data.parts.filter((part) => !ruleOf(part)).map(soleDateOf)
     for (const originalDate of new Set([...oneOffDates, ...this.recordsByDate.keys()])) {
-      const part = this.partOn(originalDate)
-      if (!part) continue
+      const ownPart = this.partOn(originalDate)
+      if (!ownPart && !this.recordsOn(originalDate).some(outlivesItsDate)) continue
+      const part = ownPart ?? this.partNearest(originalDate)
       const moved = recordOf({ records: this.recordsOn(originalDate) }, 'scheduleChange')?.data.timing
-      const day = moved?.day ?? (ruleOf(part) ? originalDate : part.timing.day)
+      const day = moved?.day ?? (ownPart && !ruleOf(ownPart) ? ownPart.timing.day : originalDate)
       this.singles.push({ series: this, originalDate, day, lastDay: addDays(day, (moved ?? part.timing).extraDays) })
     }
   }
 
   occurrenceOn(originalDate: Day): Occurrence | undefined {
+    const occurrence = this.occurrenceOrDropped(originalDate)
+    return occurrence.status !== 'dropped' || occurrence.records.some(outlivesItsDate) ? occurrence : undefined
+  }
+
+  /** Any date that the series does not have comes back as dropped, whether or not it is listed. */
+  occurrenceOrDropped(originalDate: Day): Occurrence {
     const known = this.built.get(originalDate)
     if (known) return known
-    const part = this.partOn(originalDate)
-    if (!part) return undefined
+    const ownPart = this.partOn(originalDate)
+    const part = ownPart ?? this.partNearest(originalDate)
     const source = { appointment: this.appointment, originalDate, part, records: this.recordsOn(originalDate) }
-    const occurrence = buildOccurrence(source, this.fallbackZone)
+    const occurrence = buildOccurrence({ ...source, dropped: !ownPart }, this.fallbackZone)
     this.built.set(originalDate, occurrence)
     return occurrence
   }
@@ -63,6 +76,12 @@ export class Series {
 
   private recordsOn(originalDate: Day): readonly OccurrenceRecord[] {
     return this.recordsByDate.get(originalDate) ?? NO_RECORDS
+  }
+
+  /** The part that lends a dropped date its title and time: the last to have begun by then. */
+  private partNearest(originalDate: Day): Part {
+    const { parts } = this.appointment.data
+    return parts.filter((part) => part.timing.day <= originalDate).pop() ?? parts[0]
   }
 
   /** The last part that gives this date, of all parts or of those that come after one. */

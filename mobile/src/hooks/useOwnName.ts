@@ -1,0 +1,24 @@
+import type { Vault } from '@tendfold/core/vault'
+import { askText, attempt } from '../components/overlays'
+import { t } from '../i18n'
+import { useVault } from './useVault'
+
+/** Asks for the user's name and stores it. Undefined if they back out, or it cannot be stored. */
+export async function askOwnName(vault: Vault): Promise<string | undefined> {
+  const ownName = await askText({
+    title: t('ownName.title'),
+    message: t('ownName.why'),
+    label: t('ownName.label'),
+    confirmLabel: t('common.save'),
+    initialValue: vault.store.getState().settings.ownName,
+    input: { autoCapitalize: 'words', autoComplete: 'given-name', autoCorrect: false },
+    validate: (name) => (name === '' ? t('ownName.required') : undefined),
+  })
+  return ownName !== undefined && (await attempt(vault.updateSettings({ ownName }))) ? ownName : undefined
+}
+
+/** Gives the user's own name, asking for it the first time. Undefined if they back out. */
+export function useOwnName(): () => Promise<string | undefined> {
+  const vault = useVault()
+  return async () => vault.store.getState().settings.ownName || askOwnName(vault)
+}
