@@ -23,6 +23,8 @@ export type Routes = {
     mode?: 'move' | 'followUp'
   }
 
+  CalendarImport: { sectionId: string }
+
   Photo: { sectionId: string; attachmentId: string }
 
   Settings: undefined

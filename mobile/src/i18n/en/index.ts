@@ -1,6 +1,7 @@
 export * from './appointmentForm'
 export * from './attachments'
 export * from './calendar'
+export * from './calendarImport'
 export * from './common'
 export * from './deviceCopy'
 export * from './itemKinds'

@@ -49,6 +49,9 @@ const partSchema = z.looseObject({
   details: detailsSchema,
 })
 
+/** A mark of each field as a calendar file last gave it, which tells the file's changes from the family's. */
+const importedSchema = z.record(z.string(), z.string()).optional()
+
 /** An occurrence is named by its original date, wherever it moves to. */
 const ofOccurrence = z.looseObject({ originalDate: calendarDaySchema })
 
@@ -61,6 +64,7 @@ export const calendarSchemas = {
     parts: z.tuple([partSchema], partSchema),
     /** The UID of the calendar event that it was imported from. */
     importUid: z.string().optional(),
+    imported: importedSchema,
   }),
   scheduleChange: ofOccurrence.extend({
     status: z.enum(['scheduled', 'skipped', 'cancelled']),
@@ -68,6 +72,7 @@ export const calendarSchemas = {
     timing: timingSchema.optional(),
     /** Only what differs from the series, which goes on supplying the rest. */
     details: detailsSchema.partial().optional(),
+    imported: importedSchema,
   }),
   ride: ofOccurrence.extend({
     /** Null once they have stepped back. `accountId` is there when someone took it in their own name. */

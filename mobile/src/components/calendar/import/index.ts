@@ -1,0 +1,2 @@
+export * from './ImportButton'
+export * from './useImportCalendar'
