@@ -1,5 +1,6 @@
 import { draftEdits, draftOf } from '@tendfold/core/calendar'
 import { describe, expect, it, vi } from 'vitest'
+import { createFakeRoutes } from '../fakes/routes'
 import { NEW_YORK, part } from './content'
 import { clockText, instant, openPhone, type Phone } from './phone'
 
@@ -28,7 +29,7 @@ describe('a copy', () => {
   })
 
   it.each(['America/Los_Angeles', 'Pacific/Auckland'])(
-    'of one whole day is one day after five saves in %s',
+    'of a one-day all-day appointment is still one day after it is opened and saved five times in %s',
     async (timeZone) => {
       const { phone, id } = await openCopying(part('2027-03-09', { timeZone }), { timeZone })
       for (let round = 1; round <= 5; round++) {
@@ -52,7 +53,28 @@ describe('a copy', () => {
     expect(starts(phone)).toEqual(['03-15', '04-15', '05-15', '06-15', '07-15', '08-15', '09-15'])
   })
 
-  it('follows a skip and a move with one write each, and a deletion', async () => {
+  it('of the third occurrence goes when that is skipped, and no other is touched', async () => {
+    const { phone, id } = await openCopying(part('2027-03-02 10:00', FOUR_WEEKS))
+    const [first, second, , fourth] = phone.calendar.eventsIn('home')
+    await phone.changeOne(id, '2027-03-16', { status: 'skipped' })
+    expect(phone.calendar.eventsIn('home')).toEqual([first, second, fourth])
+  })
+
+  it('that the user edited is put right, and keeps the notes that they added', async () => {
+    const { phone } = await openCopying()
+    const [copy] = phone.calendar.eventsIn('home')
+    const notes = `Park in lot B\n${copy.notes}`
+    await phone.calendar.update(copy.id, {
+      ...copy,
+      title: 'Mum',
+      notes,
+      span: { ...copy.span, endAt: copy.span.startAt },
+    })
+    await phone.watch.reconcile()
+    expect(phone.calendar.eventsIn('home')).toEqual([{ ...copy, notes }])
+  })
+
+  it('follows a skip and a move with one write each, and goes when the appointment is deleted here', async () => {
     const { phone, id } = await openCopying(part('2027-03-02 10:00', FOUR_WEEKS))
     await phone.changeOne(id, '2027-03-16', { status: 'skipped' })
     await phone.changeOne(id, '2027-03-09', { timing: part('2027-03-10 14:00').timing })
@@ -62,7 +84,7 @@ describe('a copy', () => {
     expect(starts(phone)).toEqual([])
   })
 
-  it('is neither doubled by new ids nor lost when the user deletes it', async () => {
+  it("is not doubled when the phone's calendar gives all events new ids, nor lost when the user deletes it", async () => {
     const { phone } = await openCopying(part('2027-03-02', FOUR_WEEKS))
     const [first, second] = phone.calendar.eventsIn('home')
     await phone.calendar.remove(first!.id)
@@ -72,15 +94,20 @@ describe('a copy', () => {
     expect(starts(phone)).toEqual(['03-02', '03-09', '03-16', '03-23'])
   })
 
-  it('stays for years once past, through a new rule, until copying is turned off', async () => {
+  it('stays for years once past, until copying is turned off', async () => {
+    const { phone } = await openCopying(part('2027-03-02', FOUR_WEEKS))
+    await phone.waitUntil('2033-01-01 08:00')
+    await phone.relaunch()
+    expect(starts(phone)).toEqual(['03-02', '03-09', '03-16', '03-23'])
+    await phone.set({ copyRelatives: {} })
+    expect(starts(phone)).toEqual([])
+  })
+
+  it('of a date that the series has lost goes, even if that date is past', async () => {
     const { phone, id } = await openCopying(part('2027-03-02', FOUR_WEEKS))
     await phone.waitUntil('2027-03-12 08:00')
     await phone.edit(id, part('2027-03-04', FOUR_WEEKS))
-    await phone.waitUntil('2033-01-01 08:00')
-    await phone.relaunch()
-    expect(starts(phone)).toEqual(['03-02', '03-09', '03-18', '03-25'])
-    await phone.set({ copyRelatives: {} })
-    expect(starts(phone)).toEqual([])
+    expect(starts(phone)).toEqual(['03-18', '03-25'])
   })
 })
 
@@ -113,6 +140,56 @@ describe('the choice', () => {
     phone.calendar.writable = removed
     await phone.watch.reconcile()
     expect([phone.status().copy, ...starts(phone)]).toEqual(['fine', '03-02 10:00', '03-05'])
+  })
+})
+
+describe('two devices of one account that copy into one calendar', () => {
+  async function openPair() {
+    const connect = createFakeRoutes(() => instant('2027-03-01 08:00'))
+    const { phone, id } = await openCopying(undefined, { connect })
+    await phone.sync()
+    const tablet = await openPhone({ connect, sameAccountAs: phone.device, calendar: phone.calendar })
+    await tablet.sync()
+    const startTablet = () => tablet.set({ calendarId: 'home', copyRelatives: { [phone.relative().id]: true } })
+    return { phone, tablet, id, startTablet }
+  }
+
+  it("do not undo each other's choices of names and relatives", async () => {
+    const { phone, tablet, startTablet } = await openPair()
+    await startTablet()
+    const walters = await phone.add(part('2027-03-05'), 'Walter')
+    await phone.set({ namesInReminders: true, copyAppointments: { [walters]: true } })
+    for (const device of [phone, tablet, phone, tablet]) await device.sync()
+    expect(starts(phone)).toEqual(['03-02 10:00', '03-05'])
+    expect(phone.calendar.writes).toBe(3)
+  })
+
+  it('do not put back an old time from the one that has not synced', async () => {
+    const { phone, tablet, id, startTablet } = await openPair()
+    await startTablet()
+    await phone.changeOne(id, '2027-03-02', { timing: part('2027-03-04 15:00').timing })
+    await phone.sync()
+    await tablet.watch.reconcile()
+    expect(starts(phone)).toEqual(['03-04 15:00'])
+    expect(phone.calendar.writes).toBe(2)
+  })
+
+  it('keep the copies of a device that is no longer used true', async () => {
+    const { phone, tablet, id, startTablet } = await openPair()
+    await phone.watch.stop()
+    await startTablet()
+    await tablet.changeOne(id, '2027-03-02', { timing: part('2027-03-04 15:00').timing })
+    expect(starts(tablet)).toEqual(['03-04 15:00'])
+    await tablet.remove(id)
+    expect(starts(tablet)).toEqual([])
+  })
+
+  it('settle on one event when both made it before their calendars synced', async () => {
+    const { phone, tablet, startTablet } = await openPair()
+    vi.spyOn(phone.calendar, 'events').mockResolvedValueOnce([])
+    await startTablet()
+    await Promise.all([phone.watch.reconcile(), tablet.watch.reconcile()])
+    expect(starts(phone)).toEqual(['03-02 10:00'])
   })
 })
 

@@ -21,12 +21,12 @@ describe('a pass', () => {
     await Promise.all([copyRuth(phone), copyRuth(phone), copyRuth(phone)])
     expect(writes(phone)).toEqual([62, 185])
     await phone.relaunch(() => vi.spyOn(phone.device.vault, 'writeLocal'))
-    await phone.waitUntil('2027-03-01 12:00')
+    await phone.waitUntil('2027-03-01 10:00')
     expect(writes(phone)).toEqual([62, 185])
     expect(phone.device.vault.writeLocal).not.toHaveBeenCalled()
   })
 
-  it('follows a move and a deletion made on another device, after one sync', async () => {
+  it('after one sync has only the new time of an appointment moved on another device, and no copy of one deleted there', async () => {
     const connect = createFakeRoutes(() => instant('2027-03-01 08:00'))
     const tablet = await openPhone({ connect })
     const id = await tablet.add(part('2027-03-02 10:00'))
@@ -51,6 +51,24 @@ describe('a pass', () => {
     await phone.relaunch(() => vi.spyOn(phone.device.vault, 'load').mockRejectedValue(new Error('Cannot read')))
     expect(writes(phone)).toEqual(before)
     expect(phone.status().reminders).toBe('failed')
+  })
+
+  it('keeps one Calendar true while another cannot be loaded', async () => {
+    const phone = await openPhone()
+    const walters = await phone.add(part('2027-03-02 10:00'), 'Walter')
+    const ruths = await phone.add(part('2027-03-03 10:00'))
+    await phone.set({ copyAppointments: { [walters]: true } })
+    await copyRuth(phone)
+    const broken = phone.appointment(walters).sectionId
+    await phone.relaunch(() => {
+      const { load } = phone.device.vault
+      phone.device.vault.load = (id) => (id === broken ? Promise.reject(new Error('Cannot read')) : load(id))
+    })
+    await phone.remove(ruths)
+    await phone.add(part('2027-03-04 10:00'))
+    const days = (times: number[]) => times.map((at) => clockText(at).slice(5, 10))
+    expect(days(phone.notifier.waiting.map(({ at }) => at))).toEqual(['03-02', '03-04'])
+    expect(days(phone.calendar.eventsIn('home').map(({ span }) => span.startAt))).toEqual(['03-02', '03-04'])
   })
 
   it('never prompts, and rings what it owes once permission is given', async () => {

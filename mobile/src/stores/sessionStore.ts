@@ -33,7 +33,8 @@ function startSession(services: Services, vault: Vault): void {
 
   const stopFollowing = services.lifecycle.onChange((activity) => {
     if (activity === 'inactive') return
-    if (activity === 'background') void vault.pause()
+    // Timers stop in the background, so a sync that ends there needs a pass of its own.
+    if (activity === 'background') void vault.pause().then(calendar.reconcile)
     else vault.resume()
     setRegion(services.region())
     void calendar.reconcile()
@@ -83,11 +84,10 @@ export async function currentVault(): Promise<Vault> {
   return (await currentSession()).vault
 }
 
-/** For the background task. Reminders come first, since the system may stop the task at any moment. */
+/** For the background task. The system may stop it at any moment, so reminders do not wait for the network. */
 export async function catchUp(): Promise<void> {
   const { vault, calendar } = await currentSession()
-  await calendar.reconcile()
-  await vault.sync()
+  await Promise.all([calendar.reconcile(), vault.sync()])
   await calendar.reconcile()
   await vault.filesSettled()
 }

@@ -4,3 +4,17 @@ export async function runEvery(steps: (() => Promise<void>)[]): Promise<void> {
   for (const step of steps) await step().catch((error: unknown) => errors.push(error))
   if (errors.length > 0) throw errors[0]
 }
+
+/** Half a frame. */
+const SLICE_MS = 8
+
+/** Visits each item, and lets the screen draw and answer taps between slices of the work. */
+export async function inSlices<Item>(items: Iterable<Item>, visit: (item: Item) => void): Promise<void> {
+  let sliceStart = performance.now()
+  for (const item of items) {
+    visit(item)
+    if (performance.now() - sliceStart < SLICE_MS) continue
+    await new Promise<void>((resolve) => setTimeout(resolve, 0))
+    sliceStart = performance.now()
+  }
+}

@@ -2,12 +2,17 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import { shallow } from 'zustand/vanilla/shallow'
 import { createDeviceCopy, type CopyServices, type CopyStatus } from '../deviceCopy'
 import { createReminders, type ReminderServices, type ReminderStatus, type ReminderTarget } from '../reminders'
-import { serially } from '../sync/serially'
+import { serially, type SerialTask } from '../sync/serially'
+import { MINUTE_MS } from '../time'
 import type { VaultState } from '../vault/state'
 import { heldCalendars } from './held'
+import { dropSpentChoices } from './spentChoices'
 
 /** Long enough for the screen to draw a save before a pass takes the thread. */
 const PASS_DELAY_MS = 50
+/** Time alone makes room for more reminders and copies, and a pass that failed needs another try. */
+const REMINDER_REPEAT_MS = MINUTE_MS
+const COPY_REPEAT_MS = 15 * MINUTE_MS
 
 export interface CalendarStatus {
   reminders: ReminderStatus
@@ -40,20 +45,24 @@ export function watchCalendar(services: ReminderServices & CopyServices): Calend
   function reporting<Name extends keyof CalendarStatus>(
     name: Name,
     pass: () => Promise<CalendarStatus[Name]>
-  ): () => Promise<void> {
+  ): SerialTask {
     return serially(async () => {
       const unloaded = heldCalendars(vault.store.getState()).filter(({ content }) => !content.loaded)
       const loads = await Promise.allSettled(unloaded.map(({ sectionId }) => vault.load(sectionId)))
       const outcome = await pass().catch(() => 'failed')
-      const result = loads.some((load) => load.status === 'rejected') ? 'failed' : outcome
+      const result = name === 'reminders' && loads.some((load) => load.status === 'rejected') ? 'failed' : outcome
       if (status.getState()[name] !== result) status.setState({ [name]: result })
-    }).run
+    })
   }
 
   // Queued apart, so that copying hundreds of events never holds up a reminder.
-  const passes = [reporting('reminders', reminders.reconcile), reporting('copy', createDeviceCopy(services))]
+  const remind = reporting('reminders', reminders.reconcile)
+  const copy = reporting('copy', createDeviceCopy(services))
+  const passes = [remind, copy]
+  const repeats = [setInterval(remind.run, REMINDER_REPEAT_MS), setInterval(copy.run, COPY_REPEAT_MS)]
+  const settingsAtLaunch = vault.store.getState().settings
+  let tidied: Promise<void> | undefined
   let reconciled: unknown[] = []
-  let latest: Promise<unknown> = Promise.resolve()
   let timer: ReturnType<typeof setTimeout> | undefined
   let isStopped = false
 
@@ -63,8 +72,9 @@ export function watchCalendar(services: ReminderServices & CopyServices): Calend
     clearTimeout(timer)
     timer = undefined
     reconciled = inputsOf(vault.store.getState())
-    if (!isStopped) latest = Promise.all(passes.map((pass) => pass()))
-    await latest
+    if (isStopped) return
+    await Promise.all(passes.map((pass) => pass.run()))
+    await (tidied ??= dropSpentChoices(vault, settingsAtLaunch).catch(() => undefined))
   }
 
   function reconcileSoon(): void {
@@ -80,7 +90,8 @@ export function watchCalendar(services: ReminderServices & CopyServices): Calend
     targetOf: (reminderId) => reminders.targetOf(reminderId).catch(() => undefined),
     async stop() {
       unsubscribe()
-      const last = isBehind() ? reconcile() : latest
+      for (const repeat of repeats) clearInterval(repeat)
+      const last = isBehind() ? reconcile() : Promise.all(passes.map((pass) => pass.settled()))
       isStopped = true
       await last
     },

@@ -1,12 +1,12 @@
 import { z } from 'zod'
 import { heldCalendars, type CalendarWords } from '../calendar/held'
 import { localMemory } from '../calendar/localMemory'
-import { runEvery } from '../calendar/passes'
+import { inSlices, runEvery } from '../calendar/passes'
 import type { Clock, DeviceCalendar, EventDetails } from '../device'
 import { DAY_MS } from '../time'
 import type { Vault } from '../vault/vault'
-import { makerOf, readMarker } from './marker'
-import { planCopies } from './plan'
+import { makerOf, readMarker, tagOf } from './marker'
+import { planCopies, type CopyPlan } from './plan'
 import { boundsOf, isAnythingCopied, wantedCopies, type CopyFacts } from './wanted'
 
 /** `denied` and `calendarMissing` (none chosen, or the chosen one is gone) come only while some copying is on. */
@@ -19,23 +19,28 @@ export interface CopyServices {
   words: CalendarWords
 }
 
-/** The stretch of a calendar in which copies may lie. */
-const reachSchema = z.object({ from: z.number(), to: z.number() })
+/** The stretch of a calendar in which copies may lie, and the tag that this device puts on them. */
+const reachSchema = z.object({ from: z.number(), to: z.number(), device: z.string() })
 type Reach = z.infer<typeof reachSchema>
 
 /** A reach grows in steps of this size, so that it is seldom stored again, and has a step to spare at each end. */
 const REACH_STEP_MS = 90 * DAY_MS
 
-function widen(known: Reach | undefined, now: number, copies: Iterable<EventDetails>): Reach {
+async function widen(
+  known: Reach | undefined,
+  { now, device }: CopyFacts,
+  copies: Iterable<EventDetails>
+): Promise<Reach> {
   let [first, last] = [now, now]
-  for (const { span } of copies) {
+  await inSlices(copies, ({ span }) => {
     const { from, to } = boundsOf(span)
     first = Math.min(first, from)
     last = Math.max(last, to)
-  }
+  })
   return {
     from: Math.min(known?.from ?? Infinity, (Math.floor(first / REACH_STEP_MS) - 1) * REACH_STEP_MS),
     to: Math.max(known?.to ?? -Infinity, (Math.ceil(last / REACH_STEP_MS) + 1) * REACH_STEP_MS),
+    device,
   }
 }
 
@@ -43,20 +48,37 @@ function widen(known: Reach | undefined, now: number, copies: Iterable<EventDeta
 export function createDeviceCopy({ vault, deviceCalendar, clock, words }: CopyServices): () => Promise<CopyStatus> {
   const memory = localMemory(vault, 'deviceCopy', reachSchema)
   const maker = makerOf(vault.accountId)
+  // Read at once: if the first sync finds the account erased, this is all that tells where its copies are.
+  memory.open().catch(() => undefined)
 
-  async function fill(calendarId: string, facts: CopyFacts): Promise<void> {
-    const reaches = await memory.open()
-    const wanted = wantedCopies(facts)
-    const reach = widen(reaches.get(calendarId), facts.now, wanted.values())
-    // Stored first, so that no copy is ever made where the app would not look for it again.
-    reaches.set(calendarId, reach)
-    await memory.save()
-    const plan = planCopies(facts, wanted, await deviceCalendar.events(calendarId, reach.from, reach.to))
-    await runEvery([
+  function factsNow(device: string, hasJustSynced: boolean): CopyFacts {
+    const state = vault.store.getState()
+    const { settings } = state
+    return { now: clock.now(), maker, device, hasJustSynced, calendars: heldCalendars(state), settings, words }
+  }
+
+  function carryOut(calendarId: string, plan: CopyPlan): Promise<void> {
+    return runEvery([
       ...plan.remove.map((id) => () => deviceCalendar.remove(id)),
       ...plan.update.map((event) => () => deviceCalendar.update(event.id, event)),
       ...plan.create.map((details) => () => deviceCalendar.create(calendarId, details)),
     ])
+  }
+
+  async function fill(calendarId: string, hasJustSynced = false): Promise<void> {
+    const reaches = await memory.open()
+    const known = reaches.get(calendarId)
+    const facts = factsNow(known?.device ?? tagOf(vault.newId()), hasJustSynced)
+    const wanted = await wantedCopies(facts)
+    const reach = await widen(known, facts, wanted.values())
+    // Stored first, so that no copy is ever made where the app would not look for it again.
+    reaches.set(calendarId, reach)
+    await memory.save()
+    const plan = await planCopies(facts, wanted, await deviceCalendar.events(calendarId, reach.from, reach.to))
+    await carryOut(calendarId, plan)
+    if (!plan.needsSync) return
+    await vault.sync()
+    if (vault.store.getState().syncProblem === null) await fill(calendarId, true)
   }
 
   async function leave([calendarId, { from, to }]: [string, Reach]): Promise<void> {
@@ -71,8 +93,7 @@ export function createDeviceCopy({ vault, deviceCalendar, clock, words }: CopySe
   return async () => {
     const reaches = await memory.open()
     const state = vault.store.getState()
-    const facts = { now: clock.now(), maker, calendars: heldCalendars(state), settings: state.settings, words }
-    const isOn = isAnythingCopied(facts)
+    const isOn = isAnythingCopied(heldCalendars(state), state.settings)
     if (!isOn && reaches.size === 0) return 'fine'
     if ((await deviceCalendar.permission()) !== 'granted') return isOn ? 'denied' : 'fine'
 
@@ -80,7 +101,7 @@ export function createDeviceCopy({ vault, deviceCalendar, clock, words }: CopySe
     const chosen = writable.filter((id) => isOn && id === state.settings.calendarId)
     // A calendar that is missing stays remembered: it may come back with its account, copies and all.
     const former = [...reaches].filter(([id]) => writable.includes(id) && !chosen.includes(id))
-    await runEvery([...former.map((entry) => () => leave(entry)), ...chosen.map((id) => () => fill(id, facts))])
+    await runEvery([...former.map((entry) => () => leave(entry)), ...chosen.map((id) => () => fill(id))])
     return isOn && chosen.length === 0 ? 'calendarMissing' : 'fine'
   }
 }

@@ -2,10 +2,11 @@ import { isGoingAhead } from '../calendar/agenda'
 import { expand } from '../calendar/expand'
 import type { CalendarWords, HeldCalendar } from '../calendar/held'
 import { daysCovered, type Occurrence } from '../calendar/occurrence'
+import { inSlices } from '../calendar/passes'
 import type { EventDetails, EventSpan } from '../device'
 import { DAY_MS, addDays, wallClockAt } from '../time'
 import type { Settings } from '../vault/settings'
-import { writeMarker } from './marker'
+import { tagOf, writeMarker } from './marker'
 
 /** The longest that six months can be. */
 export const COPIED_DAYS = 184
@@ -16,6 +17,10 @@ export interface CopyFacts {
   now: number
   /** From `makerOf`. */
   maker: string
+  /** This device's tag in the calendar that it copies to. */
+  device: string
+  /** Only then may it overrule the account's other devices. */
+  hasJustSynced: boolean
   calendars: HeldCalendar[]
   settings: CopyChoices & Pick<Settings, 'namesInReminders'>
   words: CalendarWords
@@ -26,7 +31,7 @@ export function isCopied(choices: CopyChoices, profileId: string, appointmentId:
   return choices.copyAppointments[appointmentId] ?? choices.copyRelatives[profileId] ?? false
 }
 
-export function isAnythingCopied({ calendars, settings }: CopyFacts): boolean {
+export function isAnythingCopied(calendars: HeldCalendar[], settings: CopyChoices): boolean {
   const chosenIds = Object.keys(settings.copyAppointments).filter((id) => settings.copyAppointments[id])
   return calendars.some(
     ({ profileId, content }) =>
@@ -34,13 +39,18 @@ export function isAnythingCopied({ calendars, settings }: CopyFacts): boolean {
   )
 }
 
-export function copyOf(occurrence: Occurrence, relativeName: string, facts: CopyFacts): EventDetails {
+export function copyOf(
+  occurrence: Occurrence,
+  { sectionId, relativeName }: HeldCalendar,
+  { maker, device, words, settings }: CopyFacts,
+  named = settings.namesInReminders
+): EventDetails {
   const { appointment, originalDate, details, allDay, startAt, endAt } = occurrence
   const { timeZone } = occurrence.timing
   return {
-    title: facts.settings.namesInReminders ? facts.words.namedTitle(details.title, relativeName) : details.title,
+    title: named ? words.namedTitle(details.title, relativeName) : details.title,
     location: details.location,
-    notes: writeMarker({ appointmentId: appointment.id, originalDate, maker: facts.maker }),
+    notes: writeMarker({ appointmentId: appointment.id, originalDate, maker, device, section: tagOf(sectionId) }),
     span: allDay ? { allDay, ...daysCovered(occurrence, timeZone) } : { allDay, startAt, endAt, timeZone },
   }
 }
@@ -53,25 +63,25 @@ export function boundsOf(span: EventSpan): { from: number; to: number } {
 }
 
 /** The copies that must exist, by occurrence key: every one-off that is not over, and six months of each series. */
-export function wantedCopies(facts: CopyFacts): Map<string, EventDetails> {
+export async function wantedCopies(facts: CopyFacts): Promise<Map<string, EventDetails>> {
   const { now, calendars, settings } = facts
   const today = wallClockAt(now, 'UTC').day
   const wanted = new Map<string, EventDetails>()
 
-  function add({ profileId, relativeName, content }: HeldCalendar, repeats: boolean): void {
+  function add(calendar: HeldCalendar, repeats: boolean): Promise<void> {
     const filter = (occurrence: Occurrence): boolean =>
       Boolean(occurrence.part.repeat) === repeats &&
       isGoingAhead(occurrence) &&
-      isCopied(settings, profileId, occurrence.appointment.id)
+      isCopied(settings, calendar.profileId, occurrence.appointment.id)
     const to = repeats ? addDays(today, COPIED_DAYS) : undefined
-    for (const occurrence of expand(content, { from: addDays(today, -1), to, direction: 1, filter })) {
-      if (occurrence.endAt > now) wanted.set(occurrence.key, copyOf(occurrence, relativeName, facts))
-    }
+    return inSlices(expand(calendar.content, { from: addDays(today, -1), to, direction: 1, filter }), (occurrence) => {
+      if (occurrence.endAt > now) wanted.set(occurrence.key, copyOf(occurrence, calendar, facts))
+    })
   }
 
   for (const calendar of calendars.filter(({ content }) => content.loaded)) {
-    add(calendar, false)
-    add(calendar, true)
+    await add(calendar, false)
+    await add(calendar, true)
   }
   return wanted
 }

@@ -11,6 +11,8 @@ export const ledgerEntrySchema = z.object({
   at: z.number(),
   /** Its title names the appointment and the relative. */
   named: z.boolean(),
+  /** The system may not hold it, or may not be allowed to show it. So its time passing is no proof that it rang. */
+  inDoubt: z.boolean().optional(),
 })
 
 export type LedgerEntry = z.infer<typeof ledgerEntrySchema>
@@ -24,10 +26,27 @@ export type ReminderTarget = Pick<LedgerEntry, 'profileId' | 'sectionId' | 'appo
 /** A tap takes a reminder off the screen before the app starts, so the latest spent entries are kept for it. */
 const SPENT_ENTRIES_KEPT = 100
 
-export function spentEntries(ledger: Ledger, now: number, onDevice: ReadonlySet<string>): string[] {
-  return [...ledger]
-    .filter(([id, { startAt }]) => startAt < now && !onDevice.has(id))
+/** The Notifier rings what is a few seconds away at once, so a reminder this near may already have rung. */
+const EARLY_RING_MS = 15_000
+
+export function setDoubt(ledger: Map<string, LedgerEntry>, id: string, inDoubt: boolean): void {
+  const entry = ledger.get(id)
+  if (entry) ledger.set(id, { ...entry, inDoubt: inDoubt || undefined })
+}
+
+/** Brings the ledger up to date with the system. After it, an entry that is neither waiting nor in doubt has rung. */
+export function reviewLedger(
+  ledger: Map<string, LedgerEntry>,
+  now: number,
+  waiting: Pick<ReadonlySet<string>, 'has'>,
+  delivered: string[]
+): void {
+  for (const id of delivered) setDoubt(ledger, id, false)
+  const gone = [...ledger].filter(([id]) => !waiting.has(id))
+  // The system lost it, or it rang by a clock that has since been set back.
+  for (const [id, { at }] of gone) if (at > now + EARLY_RING_MS) ledger.delete(id)
+  const spent = gone
+    .filter(([id, { startAt }]) => startAt < now && !delivered.includes(id))
     .sort(([, first], [, second]) => second.at - first.at)
-    .slice(SPENT_ENTRIES_KEPT)
-    .map(([id]) => id)
+  for (const [id] of spent.slice(SPENT_ENTRIES_KEPT)) ledger.delete(id)
 }

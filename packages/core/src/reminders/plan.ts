@@ -11,9 +11,11 @@ import { countedFrom, ringTimesAhead, type RingTimes } from './times'
 
 /** iOS keeps 64, and drops the rest in silence. */
 export const MAX_SCHEDULED = 60
+/** How long a delivered reminder outlasts its appointment, which may have no length at all. */
+const LINGER_MS = 60 * MINUTE_MS
 const OPEN_FOR_MORE_ID = 'open-for-more'
-/** The Notifier rings what is a few seconds away at once, so a reminder this near may already have rung. */
-const EARLY_RING_MS = 15_000
+/** More rings in one moment tell the user nothing new, and Android shows only so many for one app. */
+export const MAX_AT_ONCE = 20
 
 export interface ReminderFacts {
   now: number
@@ -36,14 +38,15 @@ export interface ReminderPlan {
   wanted: PlannedReminder[]
   /** Delivered reminders to take off the screen. */
   dismiss: string[]
-  /** Ledger entries to replace, by id. */
-  postponed: [string, LedgerEntry][]
+  /** Ledger entries to add or replace, by id, that need nothing of the system. */
+  noted: [string, LedgerEntry][]
 }
 
 /** Most candidates do not fit, so only those that do pay for an id. */
 interface Candidate {
   at: number
-  /** Breaks ties, so that the same ones fit in every pass. */
+  /** These two break ties, so that the same ones fit in every pass. */
+  startAt: number
   key: string
   build(): PlannedReminder
 }
@@ -53,10 +56,10 @@ type Earlier = LedgerEntry & { hasRung: boolean; isWaiting: boolean }
 const idPrefixOf = memoize((occurrence: Occurrence) => occurrenceId('reminder', occurrence))
 const keyOf = (entry: LedgerEntry): string => occurrenceKey(entry.appointmentId, entry.originalDate)
 
-function earlierByOccurrence({ ledger, scheduled, now }: ReminderFacts): Map<string, Earlier[]> {
+function earlierByOccurrence({ ledger, scheduled }: ReminderFacts): Map<string, Earlier[]> {
   const earlier = [...ledger].map(([id, entry]) => {
     const isWaiting = scheduled.has(id)
-    return { ...entry, isWaiting, hasRung: !isWaiting && entry.at <= now + EARLY_RING_MS }
+    return { ...entry, isWaiting, hasRung: !isWaiting && !entry.inDoubt }
   })
   return groupBy(earlier, keyOf)
 }
@@ -91,6 +94,7 @@ function candidatesOf(calendar: HeldCalendar, facts: ReminderFacts, earlier: Map
     const { key } = ringTimes.occurrence
     return timesToRing(ringTimes, earlier.get(key) ?? [], now).map((at) => ({
       at,
+      startAt: ringTimes.startAt,
       key,
       build: () => build(ringTimes, at),
     }))
@@ -105,7 +109,7 @@ function keptFor({ sectionId }: HeldCalendar, { scheduled, ledger, settings, wor
     const kept = settings.namesInReminders
       ? { id, at, title, entry }
       : { id, at, title: words.privateTitle, entry: { ...entry, named: false } }
-    return { at, key: keyOf(entry), build: () => kept }
+    return { at, startAt: entry.startAt, key: keyOf(entry), build: () => kept }
   })
 }
 
@@ -118,12 +122,12 @@ function mayStayOnScreen(entry: LedgerEntry | undefined, facts: ReminderFacts): 
   if (!content || (entry.named && !facts.settings.namesInReminders)) return false
   if (!content.loaded) return true
   const occurrence = findOccurrence(content, entry.appointmentId, entry.originalDate)
-  return occurrence !== undefined && isGoingAhead(occurrence)
+  return occurrence !== undefined && isGoingAhead(occurrence) && occurrence.endAt + LINGER_MS > facts.now
 }
 
 /** Follows a move to a later time, so that a move back counts as one to an earlier time, and rings. */
-function postponedEntries(facts: ReminderFacts): ReminderPlan['postponed'] {
-  return [...facts.ledger].flatMap(([id, entry]): ReminderPlan['postponed'] => {
+function postponedEntries(facts: ReminderFacts): ReminderPlan['noted'] {
+  return [...facts.ledger].flatMap(([id, entry]): ReminderPlan['noted'] => {
     const content = entry.startAt > facts.now ? contentOf(entry, facts) : undefined
     const occurrence = content?.loaded && findOccurrence(content, entry.appointmentId, entry.originalDate)
     const startAt = occurrence ? countedFrom(occurrence) : entry.startAt
@@ -139,14 +143,20 @@ export function planReminders(facts: ReminderFacts): ReminderPlan {
     .flatMap((calendar) =>
       calendar.content.loaded ? candidatesOf(calendar, facts, earlier) : keptFor(calendar, facts)
     )
-    .sort((first, second) => first.at - second.at || (first.key < second.key ? -1 : 1))
-  const room = candidates.filter(({ at }) => at <= now).length + MAX_SCHEDULED
-  const wanted = candidates.slice(0, room).map((candidate) => candidate.build())
+    .sort(
+      (first, second) => first.at - second.at || first.startAt - second.startAt || (first.key < second.key ? -1 : 1)
+    )
+  const due = candidates.filter(({ at }) => at <= now).map((candidate) => candidate.build())
+  const room = due.length + MAX_SCHEDULED
+  const ahead = candidates.slice(due.length, room).map((candidate) => candidate.build())
+  const wanted = [...due.slice(0, MAX_AT_ONCE), ...ahead]
   const last = wanted[wanted.length - 1]
   const unreadMayHoldMore = facts.scheduled.has(OPEN_FOR_MORE_ID) && calendars.some(({ content }) => !content.loaded)
   if (last && (candidates.length > room || unreadMayHoldMore)) {
     wanted.push({ id: OPEN_FOR_MORE_ID, at: last.at + MINUTE_MS, title: words.openForMore })
   }
   const dismiss = delivered.filter((id) => !mayStayOnScreen(ledger.get(id), facts))
-  return { wanted, dismiss, postponed: postponedEntries(facts) }
+  const noted = postponedEntries(facts)
+  for (const { id, entry } of due.slice(MAX_AT_ONCE)) if (entry) noted.push([id, entry])
+  return { wanted, dismiss, noted }
 }

@@ -4,7 +4,7 @@ import { runEvery } from '../calendar/passes'
 import type { Clock, Notifier } from '../device'
 import { MINUTE_MS } from '../time'
 import type { Vault } from '../vault/vault'
-import { ledgerEntrySchema, spentEntries, type ReminderTarget } from './ledger'
+import { ledgerEntrySchema, reviewLedger, setDoubt, type ReminderTarget } from './ledger'
 import { planReminders, type PlannedReminder } from './plan'
 
 /** `notAsked` and `denied` come only when there is something to ring. */
@@ -39,6 +39,7 @@ export function createReminders({ vault, notifier, clock, words }: ReminderServi
     const now = clock.now()
     const state = vault.store.getState()
     const scheduled = new Map(waiting.map((reminder) => [reminder.id, reminder]))
+    reviewLedger(ledger, now, scheduled, delivered)
     const facts = {
       now,
       calendars: heldCalendars(state),
@@ -48,14 +49,16 @@ export function createReminders({ vault, notifier, clock, words }: ReminderServi
       scheduled,
       delivered,
     }
-    const { wanted, dismiss, postponed } = planReminders(facts)
+    const { wanted, dismiss, noted } = planReminders(facts)
 
     const isInPlace = ({ id, at, title }: PlannedReminder): boolean => {
       const held = scheduled.get(id)
       return held?.at === at && held.title === title && now - at < PATIENCE_MS
     }
-    const toKeep = permission === 'granted' ? wanted : wanted.filter(isInPlace)
+    const mayRing = permission === 'granted'
+    const toKeep = mayRing ? wanted : wanted.filter(isInPlace)
     const keptIds = new Set(toKeep.map(({ id }) => id))
+    const toCancel = [...scheduled.keys()].filter((id) => !keptIds.has(id))
 
     async function cancel(id: string): Promise<void> {
       await notifier.cancel(id)
@@ -64,21 +67,36 @@ export function createReminders({ vault, notifier, clock, words }: ReminderServi
 
     async function keep(reminder: PlannedReminder): Promise<void> {
       if (!isInPlace(reminder)) await notifier.schedule(reminder.id, reminder.at, reminder.title)
-      if (reminder.entry) ledger.set(reminder.id, reminder.entry)
+      if (reminder.entry && mayRing) ledger.set(reminder.id, reminder.entry)
     }
 
-    for (const [id, entry] of postponed) ledger.set(id, entry)
-    for (const id of spentEntries(ledger, now, new Set([...scheduled.keys(), ...delivered]))) ledger.delete(id)
+    for (const [id, entry] of noted) ledger.set(id, entry)
+    for (const id of toCancel) setDoubt(ledger, id, true)
+    for (const reminder of toKeep) {
+      // Until the system takes the new title, it holds the old one.
+      const named = !isInPlace(reminder) && ledger.get(reminder.id)?.named
+      if (reminder.entry) ledger.set(reminder.id, named ? { ...reminder.entry, named } : reminder.entry)
+      setDoubt(ledger, reminder.id, !mayRing || !isInPlace(reminder))
+    }
     await runEvery([
+      // Stored before and after, since the app can be stopped between any two of these steps.
+      memory.save,
       ...dismiss.map((id) => () => notifier.dismiss(id)),
       // Cancelling comes first, to stay under the system's limit.
-      ...waiting.filter(({ id }) => !keptIds.has(id)).map((reminder) => () => cancel(reminder.id)),
+      ...toCancel.map((id) => () => cancel(id)),
       ...toKeep.map((reminder) => () => keep(reminder)),
       memory.save,
     ])
-    if (permission === 'granted' || wanted.length === 0) return 'fine'
+    if (mayRing || wanted.length === 0) return 'fine'
     return permission === 'denied' ? 'denied' : 'notAsked'
   }
 
-  return { reconcile, targetOf: async (reminderId) => (await memory.open()).get(reminderId) }
+  async function targetOf(reminderId: string): Promise<ReminderTarget | undefined> {
+    const ledger = await memory.open()
+    // It was tapped, so it rang.
+    setDoubt(ledger, reminderId, false)
+    return ledger.get(reminderId)
+  }
+
+  return { reconcile, targetOf }
 }
