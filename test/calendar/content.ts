@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import type { Details, Part, Repeat, Timing } from '@tendfold/core/calendar'
+import { findOccurrence, type Details, type Part, type Repeat, type Timing } from '@tendfold/core/calendar'
 import { dataSchemas, type Item, type ItemData, type ItemType, type SectionContent } from '@tendfold/core/items'
 
 export const NEW_YORK = 'America/New_York'
@@ -51,6 +51,8 @@ export function item<Type extends ItemType>(type: Type, data: ItemData<Type>, pa
 export function appointment(first: Part, ...rest: Part[]) {
   return item('appointment', { salt: randomUUID(), parts: [first, ...rest] })
 }
+
+export const firstOf = (series: Item<'appointment'>) => findOccurrence(contentOf(series), series.id)!
 
 export function contentOf(...items: Item[]): SectionContent {
   return { loaded: true, entries: new Map(items.map((each) => [each.id, each])) }

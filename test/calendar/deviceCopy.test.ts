@@ -1,7 +1,7 @@
-import { draftEdits, draftOf } from '@tendfold/core/calendar'
+import { draftOf, seriesEdits } from '@tendfold/core/calendar'
 import { describe, expect, it, vi } from 'vitest'
 import { createFakeRoutes } from '../fakes/routes'
-import { NEW_YORK, part } from './content'
+import { NEW_YORK, contentOf, firstOf, part } from './content'
 import { clockText, instant, openPhone, type Phone } from './phone'
 
 const FOUR_WEEKS = { rule: 'FREQ=WEEKLY', ending: { type: 'count', count: 4 } } as const
@@ -34,9 +34,10 @@ describe('a copy', () => {
       const { phone, id } = await openCopying(part('2027-03-09', { timeZone }), { timeZone })
       for (let round = 1; round <= 5; round++) {
         const seen = phone.appointment(id)
-        await phone.save(seen.sectionId, draftEdits({ ...draftOf(seen), title: `Scan ${round}` }, seen))
+        const draft = { ...draftOf(firstOf(seen)), title: `Scan ${round}` }
+        await phone.save(seen.sectionId, seriesEdits(draft, firstOf(seen), 'all', contentOf(seen)))
       }
-      expect(draftOf(phone.appointment(id))).toMatchObject({ allDay: true, day: '2027-03-09', endDay: '' })
+      expect(draftOf(firstOf(phone.appointment(id)))).toMatchObject({ allDay: true, day: '2027-03-09', endDay: '' })
       expect(phone.calendar.eventsIn('home')).toMatchObject([
         { title: 'Scan 5', span: { firstDay: '2027-03-09', lastDay: '2027-03-09' } },
       ])

@@ -5,18 +5,20 @@ import {
   findOccurrence,
   moveStart,
   newDraft,
+  seriesEdits,
   validateDraft,
   type AppointmentDraft,
 } from '@tendfold/core/calendar'
 import type { Item, ItemData } from '@tendfold/core/items'
 import { describe, expect, it } from 'vitest'
-import { NEW_YORK, appointment, contentOf, item, part } from './content'
+import { NEW_YORK, appointment, contentOf, firstOf, item, part } from './content'
 
 const defaults = { newId: randomUUID, now: Date.parse('2027-03-01T14:20Z'), timeZone: NEW_YORK, defaultReminderMin: 30 }
 const draft = (fields: Partial<AppointmentDraft> = {}) => ({ ...newDraft(defaults), title: 'Cardiology', ...fields })
+const opened = (seen: Item<'appointment'>) => draftOf(firstOf(seen))
 
 function saved(values: AppointmentDraft, seen?: Item<'appointment'>) {
-  const [edit] = draftEdits(values, seen)
+  const [edit] = seen ? seriesEdits(values, firstOf(seen), 'all', contentOf(seen)) : draftEdits(values)
   const data = edit?.op === 'change' ? { ...seen?.data, ...edit.patch } : edit?.op === 'put' && edit.data
   return { ...item('appointment', data as ItemData<'appointment'>), id: values.id }
 }
@@ -75,12 +77,12 @@ describe('saving', () => {
       notes: 'Fast',
       needsRide: true,
     })
-    expect(draftOf(saved({ ...entered, title: ' Cardiology\n' }))).toEqual(entered)
+    expect(opened(saved({ ...entered, title: ' Cardiology\n' }))).toEqual(entered)
   })
 
   it('drops the times of one that becomes all-day', () => {
     const seen = saved(draft({ endTime: '11:00' }))
-    const { timing } = saved({ ...draftOf(seen), allDay: true }, seen).data.parts[0]
+    const { timing } = saved({ ...opened(seen), allDay: true }, seen).data.parts[0]
     expect(timing).toStrictEqual({ day: '2027-03-01', extraDays: 0, timeZone: NEW_YORK })
   })
 
@@ -88,7 +90,7 @@ describe('saving', () => {
     let seen = saved(draft())
     const ride = item('ride', { originalDate: '2027-03-01', driver: { name: 'Dan' } }, seen)
     for (const day of ['2027-03-09', '2027-02-02', '2027-03-01']) {
-      seen = saved({ ...draftOf(seen), day }, seen)
+      seen = saved({ ...opened(seen), day }, seen)
       expect(findOccurrence(contentOf(seen, ride), seen.id, '2027-03-01')).toMatchObject({
         timing: { day },
         ride: { state: 'taken' },
@@ -99,7 +101,7 @@ describe('saving', () => {
   it('keeps the repeat, and fields that this version does not know', () => {
     const base = part('2027-03-01 09:00', { rule: 'FREQ=DAILY', colour: 'red' })
     const seen = appointment({ ...base, room: 4, timing: { ...base.timing, travel: 20 } })
-    expect(saved({ ...draftOf(seen), title: 'Dialysis' }, seen).data.parts).toMatchObject([
+    expect(saved({ ...opened(seen), title: 'Dialysis' }, seen).data.parts).toMatchObject([
       {
         room: 4,
         repeat: { rule: 'FREQ=DAILY' },

@@ -1,6 +1,6 @@
-import { draftEdits, draftOf, moveStart } from '@tendfold/core/calendar'
+import { draftOf, moveStart, seriesEdits } from '@tendfold/core/calendar'
 import { describe, expect, it } from 'vitest'
-import { part, words } from './content'
+import { contentOf, firstOf, part, words } from './content'
 import { clockText, instant, openPhone, type Phone } from './phone'
 
 const DAY_BEFORE = { reminderMinutes: [1440] }
@@ -99,7 +99,8 @@ describe('an appointment whose offsets have all passed', () => {
     for (const start of ['03-01 15:00', '03-01 16:00', '03-01 14:00', '03-05 10:00', '03-01 14:00']) {
       const seen = phone.appointment(id)
       const [day, time] = `2027-${start}`.split(' ')
-      await phone.save(seen.sectionId, draftEdits(moveStart(draftOf(seen), { day, time }), seen))
+      const draft = moveStart(draftOf(firstOf(seen)), { day, time })
+      await phone.save(seen.sectionId, seriesEdits(draft, firstOf(seen), 'all', contentOf(seen)))
       await phone.watch.reconcile()
       rings.push(phone.notifier.rung.length)
     }

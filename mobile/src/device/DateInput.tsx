@@ -1,8 +1,10 @@
 import DateTimePicker, { DateTimePickerAndroid, type AndroidNativeProps } from '@react-native-community/datetimepicker'
 import { useState, type ReactElement } from 'react'
-import { Keyboard, Platform, StyleSheet, View } from 'react-native'
-import { Icon, InputFrame, Text, Touchable } from '../components/ui'
+import { Keyboard, Platform, StyleSheet } from 'react-native'
+import { Button, Icon, InputFrame, Text, Touchable } from '../components/ui'
 import { space, useColors } from '../constants/theme'
+import { t } from '../i18n'
+import { showSheet } from '../stores/overlayStore'
 import { clock } from './clock'
 import { fromPickerDate, toPickerDate } from './pickerDates'
 import { region } from './region'
@@ -10,6 +12,26 @@ import type { DateInputProps } from './services'
 
 /** Without a minimum, Android's dialog stops at 1970. */
 const EARLIEST_DAY = '1900-01-01'
+
+type PickerProps = Pick<AndroidNativeProps, 'value' | 'timeZoneName' | 'minimumDate'> & Pick<DateInputProps, 'mode'>
+
+/** The spinner reports only changes, so a button takes whatever it shows. */
+function Spinner({ picker, onDone }: { picker: PickerProps; onDone(date: Date): void }): ReactElement {
+  const [date, setDate] = useState(picker.value)
+  return (
+    <>
+      <DateTimePicker
+        {...picker}
+        value={date}
+        onValueChange={(_event, turnedTo) => setDate(turnedTo)}
+        display="spinner"
+        textColor={useColors().title}
+        style={styles.spinner}
+      />
+      <Button label={t('common.done')} onPress={() => onDone(date)} />
+    </>
+  )
+}
 
 export function DateInput({
   mode,
@@ -19,50 +41,36 @@ export function DateInput({
   invalid,
   onChange,
 }: DateInputProps): ReactElement {
-  const colors = useColors()
-  const [opened, setOpened] = useState(false)
-  const showsSpinner = opened && value !== ''
-
-  const zone = clock.timeZone()
-  const toPickerProps = (shown: string): AndroidNativeProps & { mode: typeof mode; display?: undefined } => ({
-    mode,
-    value: toPickerDate(mode, shown, zone),
-    timeZoneName: zone,
-    minimumDate: mode === 'date' ? toPickerDate(mode, EARLIEST_DAY, zone) : undefined,
-    onValueChange: (_event, date) => onChange(fromPickerDate(mode, date, zone)),
-  })
-
-  function press(): void {
+  async function press(): Promise<void> {
     Keyboard.dismiss()
-    const shown = value || fromPickerDate(mode, new Date(clock.now()), zone)
+    const zone = clock.timeZone()
+    const take = (date: Date): void => onChange(fromPickerDate(mode, date, zone))
+    const picker: PickerProps = {
+      mode,
+      value: toPickerDate(mode, value || fromPickerDate(mode, new Date(clock.now()), zone), zone),
+      timeZoneName: zone,
+      minimumDate: mode === 'date' ? toPickerDate(mode, EARLIEST_DAY, zone) : undefined,
+    }
     if (Platform.OS === 'android') {
       const { uses24HourClock, firstWeekday } = region()
-      const firstDayOfWeek = firstWeekday as AndroidNativeProps['firstDayOfWeek']
-      return DateTimePickerAndroid.open({ ...toPickerProps(shown), is24Hour: uses24HourClock, firstDayOfWeek })
+      return DateTimePickerAndroid.open({
+        ...picker,
+        is24Hour: uses24HourClock,
+        firstDayOfWeek: firstWeekday as AndroidNativeProps['firstDayOfWeek'],
+        onValueChange: (_event, date) => take(date),
+      })
     }
-    // The spinner reports only changes, so what it shows first could otherwise never be chosen.
-    if (!value) onChange(shown)
-    setOpened(!showsSpinner)
+    const date = await showSheet<Date>(accessibilityLabel, (close) => <Spinner picker={picker} onDone={close} />)
+    if (date) take(date)
   }
 
   return (
-    <View>
-      <InputFrame invalid={invalid} focused={showsSpinner}>
-        <Touchable
-          aria-label={accessibilityLabel}
-          aria-valuetext={displayText}
-          aria-expanded={Platform.OS === 'ios' ? showsSpinner : undefined}
-          onPress={press}
-          style={styles.line}
-        >
-          <Text ink={value ? 'title' : 'muted'}>{displayText}</Text>
-          <Icon name={mode === 'date' ? 'calendar' : 'clock'} ink="muted" />
-        </Touchable>
-      </InputFrame>
-      {showsSpinner && (
-        <DateTimePicker {...toPickerProps(value)} display="spinner" textColor={colors.title} style={styles.spinner} />
-      )}
-    </View>
+    <InputFrame invalid={invalid}>
+      <Touchable aria-label={accessibilityLabel} aria-valuetext={displayText} onPress={press} style={styles.line}>
+        <Text ink={value ? 'title' : 'muted'}>{displayText}</Text>
+        {(mode === 'date' || !value) && <Icon name={mode === 'date' ? 'calendar' : 'clock'} ink="muted" />}
+      </Touchable>
+    </InputFrame>
   )
 }
 

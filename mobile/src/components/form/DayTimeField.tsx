@@ -14,16 +14,30 @@ interface DayTimeFieldProps extends FieldProps {
   mode: 'date' | 'time'
   /** Leaves out the button that clears it. */
   required?: boolean
+  /** Shown while it is empty. */
+  placeholder?: string
   /** In place of just storing the value, where other fields follow this one. */
   onChange?: (value: string) => void
 }
 
-export function DayTimeField({ name, label, hint, mode, required, onChange }: DayTimeFieldProps): ReactElement {
+export function DayTimeField({
+  name,
+  label,
+  hint,
+  mode,
+  required,
+  placeholder,
+  onChange,
+}: DayTimeFieldProps): ReactElement {
   const { DateInput } = useServices()
   const { value, setValue, error, anchor } = useFormField<string>(name)
   const change = onChange ?? setValue
   const displayText =
-    value === '' ? t(`form.choose.${mode}`) : mode === 'date' ? formatDay(value, 'medium') : formatTime(value)
+    value === ''
+      ? (placeholder ?? t(`form.choose.${mode}`))
+      : mode === 'date'
+        ? formatDay(value, 'medium')
+        : formatTime(value)
   return (
     <Labelled ref={anchor} label={label} hint={hint} error={error}>
       <View style={styles.line}>

@@ -1,16 +1,18 @@
-import { findItem, sortedItems, type Item } from '@tendfold/core/items'
-import { useState, type ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
-import { space } from '../../constants/theme'
+import { findItem, itemDraftOf, sortedItems, type Item, type ItemDraft } from '@tendfold/core/items'
+import { useRef, useState, type ReactElement } from 'react'
+import { useRelative, useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
-import { Labelled, useFormField, type FieldProps } from '../form'
+import { SheetField, useFormField, type FieldProps } from '../form'
 import { showSheet } from '../overlays'
-import { Avatar, Group, Icon, InputFrame, Row, SearchBox, Text, Touchable } from '../ui'
+import { Avatar, Group, Row, SearchBox, Text } from '../ui'
 import { summaryOf } from './describe'
 import { searchFor } from './fieldWords'
+import { NewContact } from './NewContact'
 import { useDirectory } from './useDirectory'
 
 type Contact = Item<'contact'>
+/** Someone, no one, or a wish to add someone. */
+type Answer = Contact | null | { newName: string }
 
 const SEARCH_FROM = 7
 /** A sheet draws all of its rows at once. */
@@ -19,10 +21,11 @@ const MOST_SHOWN = 30
 interface ContactChoicesProps {
   contacts: readonly Contact[]
   chosenId: string
-  onChoose(contact: Contact | null): void
+  canAdd: boolean
+  onChoose(answer: Answer): void
 }
 
-function ContactChoices({ contacts, chosenId, onChoose }: ContactChoicesProps): ReactElement {
+function ContactChoices({ contacts, chosenId, canAdd, onChoose }: ContactChoicesProps): ReactElement {
   const [query, setQuery] = useState('')
   const found = contacts.filter(searchFor(query))
   return (
@@ -32,6 +35,9 @@ function ContactChoices({ contacts, chosenId, onChoose }: ContactChoicesProps): 
       )}
       {found.length === 0 && <Text>{t(query ? 'itemLists.directory.noMatch' : 'items.link.empty')}</Text>}
       <Group footnote={found.length > MOST_SHOWN ? t('items.link.more') : undefined}>
+        {canAdd && (
+          <Row icon="user-plus" title={t('items.link.add')} onPress={() => onChoose({ newName: query.trim() })} />
+        )}
         {query === '' && (
           <Row
             icon="user-x"
@@ -58,38 +64,64 @@ function ContactChoices({ contacts, chosenId, onChoose }: ContactChoicesProps): 
 
 interface ContactFieldProps extends FieldProps {
   profileId: string
-  onChosen?: (contact: Contact) => void
+  onChosen?: (contact: Contact['data']) => void
 }
 
 /** Links to a contact by id, with '' for none. Someone without the Directory sees no field, and keeps the id. */
 export function ContactField({ name, label, hint, profileId, onChosen }: ContactFieldProps): ReactElement | null {
   const { value, setValue, error, anchor } = useFormField<string>(name)
+  const vault = useVault()
   const directory = useDirectory(profileId)
-  if (!directory) return null
+  const section = useRelative(profileId)?.sections.directory
+  const unsaved = useRef<ItemDraft>(undefined)
+  if (!directory || !section) return null
 
-  const pick = async (): Promise<void> => {
-    const contact = await showSheet<Contact | null>(label, (close) => (
-      <ContactChoices contacts={sortedItems(directory, 'contact')} chosenId={value} onChoose={close} />
+  const link = (id: string, contact: Contact['data']): void => {
+    setValue(id)
+    onChosen?.(contact)
+  }
+  const add = async (typedName: string): Promise<void> => {
+    const id = vault.newId()
+    const initialValues = { ...(unsaved.current ?? itemDraftOf('contact')), ...(typedName && { name: typedName }) }
+    await showSheet(t('kinds.contact.new'), (close) => (
+      <NewContact
+        initialValues={initialValues}
+        onChange={(draft) => void (unsaved.current = draft)}
+        onAdd={async (data) => {
+          await vault.save(section.id, [{ op: 'put', id, type: 'contact', data }])
+          unsaved.current = undefined
+          link(id, data)
+          close()
+        }}
+      />
     ))
-    if (contact === undefined) return
-    setValue(contact?.id ?? '')
-    if (contact) onChosen?.(contact)
+  }
+  const pick = async (): Promise<void> => {
+    const answer = await showSheet<Answer>(label, (close) => (
+      <ContactChoices
+        contacts={sortedItems(directory, 'contact')}
+        chosenId={value}
+        canAdd={section.role !== 'viewer'}
+        onChoose={close}
+      />
+    ))
+    if (answer === null) setValue('')
+    else if (answer && 'newName' in answer) await add(answer.newName)
+    else if (answer) link(answer.id, answer.data)
   }
   const chosen = findItem(directory, 'contact', value)?.data.name
   const unchosen = value === '' ? 'items.link.choose' : 'items.link.deleted'
   const words = chosen ?? t(directory.loaded ? unchosen : 'common.opening')
   return (
-    <Labelled ref={anchor} label={label} hint={hint} error={error}>
-      <InputFrame invalid={!!error}>
-        <Touchable aria-label={`${label}: ${words}`} disabled={!directory.loaded} onPress={pick} style={styles.line}>
-          <Text ink={chosen ? 'title' : 'muted'}>{words}</Text>
-          <Icon name="chevron-down" ink="muted" />
-        </Touchable>
-      </InputFrame>
-    </Labelled>
+    <SheetField
+      ref={anchor}
+      label={label}
+      hint={hint}
+      error={error}
+      words={words}
+      empty={!chosen}
+      disabled={!directory.loaded}
+      onPress={pick}
+    />
   )
 }
-
-const styles = StyleSheet.create({
-  line: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', padding: space.md },
-})

@@ -1,27 +1,15 @@
-import type { DueDraft, NamedField, TextType } from '@tendfold/core/items'
+import type { DueDraft, NamedField } from '@tendfold/core/items'
 import type { Relative } from '@tendfold/core/vault'
 import { useField } from 'formik'
 import type { ReactElement } from 'react'
 import { t } from '../../i18n'
 import { ChoiceField, DayTimeField, SwitchField, TextField, useFormField, type FieldProps } from '../form'
-import { Callout, type InputProps } from '../ui'
+import { Callout } from '../ui'
 import { ContactField } from './ContactField'
 import { choiceWords, fieldWords } from './fieldWords'
+import { AS_TYPED, KEYBOARDS } from './keyboards'
 import { SecretButtons } from './SecretButtons'
 import { useSecret } from './useSecret'
-
-const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const
-
-const KEYBOARDS: Record<TextType, Partial<InputProps>> = {
-  line: {},
-  // Autocorrect would turn a drug or a surname into some other word.
-  name: { autoCapitalize: 'words', autoCorrect: false },
-  notes: { multiline: true },
-  address: { multiline: true, autoCapitalize: 'words' },
-  phone: { inputMode: 'tel' },
-  email: { ...AS_TYPED, inputMode: 'email' },
-  website: { ...AS_TYPED, inputMode: 'url' },
-}
 
 function SecretField(props: FieldProps): ReactElement {
   const { value } = useFormField<string>(props.name)

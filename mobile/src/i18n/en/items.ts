@@ -50,7 +50,9 @@ export const items = {
     choose: 'Choose from the Directory',
     deleted: 'No longer in the Directory',
     unnamed: 'Someone in the Directory',
-    empty: 'The Directory is empty. Add people there, and you can choose them here.',
+    empty: 'No one is in the Directory yet.',
+    add: 'Add someone new',
+    addToDirectory: 'Add to the Directory',
     more: 'Search to find the others.',
   },
 } as const

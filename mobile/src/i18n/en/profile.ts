@@ -50,3 +50,15 @@ export const profile = {
 } as const
 
 export const roles = { editor: 'Can edit', viewer: 'View only' } as const
+
+export const timeZone = {
+  label: 'Time zone',
+  hint: 'Where they live. Appointments are entered and shown on their clock.',
+  changed:
+    'New appointments will use this time zone. Those already in the Calendar stay at the same moment and are shown on the new clock, so their times may read differently. Edit one to change that.',
+  search: 'Search by city or country',
+  noMatch: 'No such place is listed. Try the country, or the nearest large city.',
+  more: 'Search to find other places.',
+  now: '{{time}} now',
+  yours: 'Same as this phone',
+} as const

@@ -1,12 +1,19 @@
-import { findItem, type Item } from '@tendfold/core/items'
+import { findOccurrence, type Occurrence } from '@tendfold/core/calendar'
 import { useState, type ReactElement } from 'react'
 import { AttachmentsField } from '../../components/attachments'
+import { ClashWarning } from '../../components/calendar/form/ClashWarning'
 import { describeProblems } from '../../components/calendar/form/describeProblems'
-import { useAppointmentForm, type AppointmentValues } from '../../components/calendar/form/useAppointmentForm'
+import { RepeatFields } from '../../components/calendar/form/RepeatFields'
+import {
+  useAppointmentForm,
+  type AppointmentValues,
+  type FormOpening,
+} from '../../components/calendar/form/useAppointmentForm'
 import { WhenFields } from '../../components/calendar/form/WhenFields'
+import { WhereFields } from '../../components/calendar/form/WhereFields'
+import { useViewpoint } from '../../components/calendar/useViewpoint'
 import { CopyField } from '../../components/deviceCopy/AppointmentCopy'
-import { FormScreen, TextField } from '../../components/form'
-import { ContactField } from '../../components/items'
+import { FormScreen, SwitchField, TextField } from '../../components/form'
 import { RemindersField } from '../../components/reminders/RemindersField'
 import { Callout } from '../../components/ui'
 import { useSection, type OpenSection } from '../../hooks/useVault'
@@ -14,40 +21,60 @@ import { t } from '../../i18n'
 import type { ScreenProps } from '../../navigation/routes'
 import { MissingItemScreen } from '../items/MissingItemScreen'
 
-function AppointmentForm({ open, seen }: { open: OpenSection; seen?: Item<'appointment'> }): ReactElement {
-  const { section, relative } = open
-  const { opened, id, isGone, save } = useAppointmentForm(open, seen)
+function AppointmentForm({ open, opening }: { open: OpenSection; opening: FormOpening }): ReactElement {
+  const { section, relative, content } = open
+  const { opened, id, edited, isGone, save } = useAppointmentForm(open, opening)
+  const viewpoint = useViewpoint(relative)
+  const kind = opening.source ? (opening.mode ?? 'edit') : 'new'
+  const isMove = kind === 'move'
   return (
     <FormScreen<AppointmentValues>
-      title={t(seen ? 'appointmentForm.editTitle' : 'appointmentForm.newTitle')}
+      title={t(`appointmentForm.${kind}Title`)}
       initialValues={opened}
-      validate={describeProblems}
+      validate={(values) => describeProblems(values, opened)}
       onSave={save}
     >
       {isGone && <Callout title={t('items.goneTitle')} message={t('items.goneWhileEditing')} />}
-      <TextField
-        name="title"
-        label={t('appointment.fields.title')}
-        placeholder={t('appointmentForm.titleExample')}
-        autoFocus={!seen}
-      />
-      <WhenFields />
-      <ContactField name="contactId" label={t('appointment.fields.contactId')} profileId={relative.id} />
-      <TextField name="location" label={t('appointment.fields.location')} autoCapitalize="words" />
-      <RemindersField name="reminderMinutes" label={t('appointment.fields.reminderMinutes')} />
-      <CopyField name="copy" relative={relative} appointmentId={id} />
-      <TextField name="notes" label={t('appointment.fields.notes')} multiline />
-      <AttachmentsField name="attachments" sectionId={section.id} parentId={id} />
+      {isMove ? (
+        <Callout
+          tone="primary"
+          icon="calendar"
+          title={opened.title}
+          message={t(opened.rule ? 'appointmentForm.moveOne' : 'appointmentForm.moveOnly')}
+        />
+      ) : (
+        <TextField
+          name="title"
+          label={t('appointment.fields.title')}
+          placeholder={t('appointmentForm.titleExample')}
+          autoFocus={kind === 'new'}
+        />
+      )}
+      <WhenFields viewpoint={viewpoint} />
+      <ClashWarning content={content} viewpoint={viewpoint} edited={edited} alone={isMove} />
+      {!isMove && (
+        <>
+          <RepeatFields />
+          <WhereFields profileId={relative.id} />
+          <SwitchField name="needsRide" label={t('appointmentForm.needsRide')} />
+          <RemindersField name="reminderMinutes" label={t('appointment.fields.reminderMinutes')} />
+          <CopyField name="copy" relative={relative} appointmentId={id} />
+          <TextField name="notes" label={t('appointment.fields.notes')} multiline />
+          <AttachmentsField name="attachments" sectionId={section.id} parentId={id} />
+        </>
+      )}
     </FormScreen>
   )
 }
 
 export function AppointmentEditScreen({ route }: ScreenProps<'AppointmentEdit'>): ReactElement | null {
-  const { sectionId, appointmentId } = route.params
+  const { sectionId, appointmentId, originalDate, day, mode } = route.params
   const open = useSection(sectionId)
-  // The version that the form opened on, so that a change made elsewhere meanwhile becomes a conflict copy.
-  const [seen] = useState(() => open && findItem(open.content, 'appointment', appointmentId ?? ''))
+  // The version that the form opened on, against which the user's changes are told from those that a sync brings.
+  const [source, setSource] = useState<Occurrence>()
+  const found = source ?? (open && findOccurrence(open.content, appointmentId ?? '', originalDate))
+  if (found !== source) setSource(found)
   if (!open) return null
-  if (appointmentId && !seen) return <MissingItemScreen content={open.content} itemId={appointmentId} />
-  return <AppointmentForm open={open} seen={seen} />
+  if (appointmentId && !found) return <MissingItemScreen content={open.content} itemId={appointmentId} />
+  return <AppointmentForm open={open} opening={{ source: found, day, mode }} />
 }

@@ -1,5 +1,4 @@
 import {
-  checkItem,
   fieldsOf,
   findKindItem,
   itemDataOf,
@@ -11,9 +10,9 @@ import {
 import { change, type Put } from '@tendfold/core/vault'
 import { useState, type ReactElement } from 'react'
 import { attachmentEdits, AttachmentsField, NO_ATTACHMENT_CHANGES } from '../../components/attachments'
-import { FormScreen, type FormProblems } from '../../components/form'
-import { problemWords } from '../../components/items/fieldWords'
+import { FormScreen } from '../../components/form'
 import { ItemField } from '../../components/items/ItemField'
+import { itemProblems } from '../../components/items/itemProblems'
 import { Callout } from '../../components/ui'
 import { useSection, useVault, type OpenSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
@@ -42,15 +41,6 @@ function ItemForm({ open: { section, relative, content }, kind, seen }: ItemForm
   const edited = seen && content.entries.has(seen.id) ? seen : undefined
   const id = edited?.id ?? newId
 
-  function validate(values: Values): FormProblems<Values> {
-    const problems = checkItem(kind, draftIn(values))
-    const worded = fieldsOf(kind).map((field) => {
-      const problem = problems[field.name]
-      return [field.name, problem && problemWords(field, problem)]
-    })
-    return Object.fromEntries(worded) as FormProblems<Values>
-  }
-
   async function save(values: Values): Promise<() => void> {
     const data = itemDataOf(kind, draftIn(values))
     const files = await attachmentEdits(values.attachments, id)
@@ -68,7 +58,7 @@ function ItemForm({ open: { section, relative, content }, kind, seen }: ItemForm
     <FormScreen
       title={t(`kinds.${kind}.${seen ? 'edit' : 'new'}`)}
       initialValues={initialValues}
-      validate={validate}
+      validate={(values) => itemProblems(kind, draftIn(values))}
       onSave={save}
     >
       {seen && !edited && <Callout title={t('items.goneTitle')} message={t('items.goneWhileEditing')} />}

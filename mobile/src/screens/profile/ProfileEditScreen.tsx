@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react'
 import { DayTimeField, FormScreen, TextField, type FormProblems } from '../../components/form'
 import { askText, attempt, toast } from '../../components/overlays'
 import { PhotoField } from '../../components/profile/PhotoField'
+import { TimeZoneField } from '../../components/profile/TimeZoneField'
 import { Button } from '../../components/ui'
 import { useServices } from '../../hooks/useServices'
 import { useRelative, useVault } from '../../hooks/useVault'
@@ -60,6 +61,7 @@ export function ProfileEditScreen({ route, navigation }: ScreenProps<'ProfileEdi
       <PhotoField />
       <TextField name="displayName" label={t('profile.name')} autoCapitalize="words" autoFocus={!profileId} />
       <DayTimeField name="birthDate" mode="date" label={t('profile.birthDate')} />
+      <TimeZoneField name="timeZone" savedZone={relative?.timeZone} />
       <TextField name="notes" label={t('profile.notes')} hint={t('profile.notesHint')} multiline />
       {relative && (
         <Button look="danger" icon="trash-2" label={t('profile.delete')} onPress={() => deleteProfile(relative)} />

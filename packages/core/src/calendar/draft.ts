@@ -1,13 +1,21 @@
-import type { Item } from '../items'
 import { MINUTE_MS, addDays, addMinutes, daysBetween, isTime, minutesBetween, wallClockAt } from '../time'
 import type { Day, Time, WallClock } from '../time'
-import { change, type Edit } from '../vault/vault'
+import type { Edit } from '../vault/vault'
+import type { Occurrence } from './occurrence'
 import { offsetsProblem } from './offsets'
-import { MAX_EXTRA_DAYS, calendarDaySchema, type Part } from './records'
-import { soleDateOf } from './series'
+import { ruleMovedTo } from './pattern'
+import { MAX_EXTRA_DAYS, isCalendarDay, type Part } from './records'
+import {
+  NO_REPEAT,
+  repeatDraftOf,
+  repeatOf,
+  repeatProblems,
+  type RepeatDraft,
+  type RepeatProblems,
+} from './repeatDraft'
 
 /** The values of the appointment form. Days and times are on the clocks of `timeZone`. */
-export interface AppointmentDraft {
+export interface AppointmentDraft extends RepeatDraft {
   /** Fixed when the form opens, so that a double tap on Save makes one appointment. */
   id: string
   salt: string
@@ -29,7 +37,7 @@ export interface AppointmentDraft {
 }
 
 /** What is wrong, by the field to show it beside. Empty when the draft can be saved. */
-export interface DraftProblems {
+export interface DraftProblems extends RepeatProblems {
   title?: 'required'
   day?: 'required' | 'invalid'
   time?: 'required' | 'invalid'
@@ -50,9 +58,6 @@ export interface DraftDefaults {
   day?: Day
 }
 
-const isCalendarDay = (text: string): boolean => calendarDaySchema.safeParse(text).success
-const currentPart = ({ data }: Item<'appointment'>): Part => data.parts[data.parts.length - 1] ?? data.parts[0]
-
 /** Starts at the next full hour, or at 9:00 on another day that the user chose. */
 export function newDraft({ newId, now, timeZone, defaultReminderMin, day }: DraftDefaults): AppointmentDraft {
   const soon = wallClockAt(now + 60 * MINUTE_MS, timeZone)
@@ -71,12 +76,12 @@ export function newDraft({ newId, now, timeZone, defaultReminderMin, day }: Draf
     notes: '',
     reminderMinutes: [defaultReminderMin],
     needsRide: false,
+    ...NO_REPEAT,
   }
 }
 
-/** The form for an appointment, or the fields of a conflict copy. Of a series, it takes the last part. */
-export function draftOf(appointment: Item<'appointment'>): AppointmentDraft {
-  const { timing, details } = currentPart(appointment)
+/** The form for one occurrence, with the repeat of its series. */
+export function draftOf({ appointment, part, timing, details }: Occurrence): AppointmentDraft {
   const { title, location, contactId, notes, reminderMinutes, needsRide } = details
   return {
     id: appointment.id,
@@ -93,12 +98,28 @@ export function draftOf(appointment: Item<'appointment'>): AppointmentDraft {
     notes,
     reminderMinutes,
     needsRide,
+    ...repeatDraftOf(part, appointment.data.parts),
   }
 }
 
-/** Sets the start's day or time, and moves the end along so that the length stays. */
+/** A new one-off with the same people, place and time of day. It starts on the next such weekday still ahead. */
+export function followUpDraft(occurrence: Occurrence, blank: AppointmentDraft): AppointmentDraft {
+  const like = {
+    ...draftOf(occurrence),
+    ...NO_REPEAT,
+    id: blank.id,
+    salt: blank.salt,
+    timeZone: blank.timeZone,
+    notes: '',
+  }
+  const weeksAhead = Math.max(1, Math.floor(daysBetween(like.day, blank.day) / 7) + 1)
+  return moveStart(like, { day: addDays(like.day, 7 * weeksAhead) })
+}
+
+/** Sets the start's day or time, and takes the end and the repeat's day along. */
 export function moveStart(draft: AppointmentDraft, start: Partial<WallClock>): AppointmentDraft {
   const moved = { ...draft, day: start.day ?? draft.day, time: start.time ?? draft.time }
+  if (moved.day !== draft.day && isCalendarDay(moved.day)) moved.rule = ruleMovedTo(draft.rule, moved.day)
   const endDay = draft.endDay || draft.day
   if (![draft.day, moved.day, endDay].every(isCalendarDay)) return moved
   if (draft.allDay || ![draft.time, moved.time, draft.endTime].every(isTime)) {
@@ -119,24 +140,32 @@ function endProblems({ allDay, day, time, endDay, endTime }: AppointmentDraft): 
   return extraDays === 0 && endTime < time ? { endTime: 'endBeforeStart' } : {}
 }
 
-export function validateDraft(draft: AppointmentDraft): DraftProblems {
+/** Whether the user left the repeat alone. One that merely followed a new date counts as left alone. */
+export function keepsRepeat(draft: AppointmentDraft, opened: AppointmentDraft): boolean {
+  const stated = (each: AppointmentDraft): string => {
+    const rule = draft.day === opened.day ? each.rule : ruleMovedTo(each.rule, draft.day)
+    return rule && [rule, Number(each.every), each.ends, each.ends !== 'never' && each[each.ends]].join()
+  }
+  return stated(draft) === stated(opened)
+}
+
+/** With `opened`, the draft that an edit began as, one visit may be moved past the end of its series. */
+export function validateDraft(draft: AppointmentDraft, opened?: AppointmentDraft): DraftProblems {
   const problems: DraftProblems = {}
   if (!draft.title.trim()) problems.title = 'required'
   if (!isCalendarDay(draft.day)) problems.day = draft.day ? 'invalid' : 'required'
   if (!draft.allDay && !isTime(draft.time)) problems.time = draft.time ? 'invalid' : 'required'
   const reminderProblem = offsetsProblem(draft.reminderMinutes)
   if (reminderProblem) problems.reminderMinutes = reminderProblem
+  if (!problems.day && !(opened && keepsRepeat(draft, opened))) Object.assign(problems, repeatProblems(draft))
   return problems.day || problems.time ? problems : { ...problems, ...endProblems(draft) }
 }
 
-/** Lays the draft over what was there, so that the repeat and the fields of newer versions survive. */
-function partOf(draft: AppointmentDraft, before?: Part): Part {
-  const { time, endTime, ...keptTiming } = { ...before?.timing }
+export function partOf(draft: AppointmentDraft): Part {
+  const repeat = repeatOf(draft)
   return {
-    ...before,
-    ...(before && !before.repeat && before.timing.day !== draft.day && { originalDate: soleDateOf(before) }),
+    ...(repeat && { repeat }),
     timing: {
-      ...keptTiming,
       day: draft.day,
       ...(!draft.allDay && { time: draft.time }),
       extraDays: daysBetween(draft.day, draft.endDay || draft.day),
@@ -144,7 +173,6 @@ function partOf(draft: AppointmentDraft, before?: Part): Part {
       timeZone: draft.timeZone,
     },
     details: {
-      ...before?.details,
       title: draft.title.trim(),
       location: draft.location.trim(),
       contactId: draft.contactId,
@@ -155,14 +183,7 @@ function partOf(draft: AppointmentDraft, before?: Part): Part {
   }
 }
 
-/**
- * What to hand to `vault.save` for a draft with no problems. `seen` is the appointment that the form was opened on, if
- * any. A one-off keeps its `originalDate` when its day changes, so routes, rides and notes still find it.
- */
-export function draftEdits(draft: AppointmentDraft, seen?: Item<'appointment'>): Edit[] {
-  if (!seen)
-    return [{ op: 'put', id: draft.id, type: 'appointment', data: { salt: draft.salt, parts: [partOf(draft)] } }]
-  const parts: typeof seen.data.parts = [...seen.data.parts]
-  parts[parts.length - 1] = partOf(draft, currentPart(seen))
-  return [change(seen, { parts })]
+/** What to hand to `vault.save` for a new appointment with no problems. For a change, see `seriesEdits`. */
+export function draftEdits(draft: AppointmentDraft): Edit[] {
+  return [{ op: 'put', id: draft.id, type: 'appointment', data: { salt: draft.salt, parts: [partOf(draft)] } }]
 }

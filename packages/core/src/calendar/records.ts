@@ -6,6 +6,7 @@ export const LATEST_DAY = '2999-12-31'
 export const MAX_EXTRA_DAYS = 366
 
 export const calendarDaySchema = daySchema.refine((day) => day >= EARLIEST_DAY && day <= LATEST_DAY)
+export const isCalendarDay = (text: string): boolean => calendarDaySchema.safeParse(text).success
 
 /** When something happens, on the clocks of its own zone. */
 const timingSchema = z.looseObject({
@@ -91,6 +92,7 @@ export const calendarSchemas = {
 export type Timing = z.infer<typeof timingSchema>
 export type Details = z.infer<typeof detailsSchema>
 export type Repeat = z.infer<typeof repeatSchema>
+export type Ending = NonNullable<Repeat['ending']>
 export type Part = z.infer<typeof partSchema>
 export type OccurrenceStatus = z.infer<typeof calendarSchemas.scheduleChange>['status']
 export type Driver = NonNullable<z.infer<typeof calendarSchemas.ride>['driver']>

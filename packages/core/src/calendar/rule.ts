@@ -77,7 +77,8 @@ function pagedRule(source: RRuleTemporal, firstDay: Day, lastDay: Day, pageDays:
   }
 }
 
-function readRule(firstDay: Day, { rule, ending }: Repeat): Rule | null {
+/** Null for a rule that cannot be read, or that picks no day from `firstDay` on. */
+export function readRule(firstDay: Day, { rule, ending }: Repeat): Rule | null {
   const clauses = rule.split(';')
   const pageDays = PAGE_DAYS[clauses.filter((clause) => clause.startsWith('FREQ=')).join()]
   if (!pageDays || !clauses.every((clause) => DAY_CLAUSE.test(clause))) return null

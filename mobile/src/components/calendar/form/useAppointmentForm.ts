@@ -1,12 +1,24 @@
-import { draftEdits, draftOf, newDraft, type AppointmentDraft } from '@tendfold/core/calendar'
-import type { Item } from '@tendfold/core/items'
+import {
+  draftEdits,
+  draftOf,
+  firstDayOf,
+  followUpDraft,
+  newDraft,
+  planRevision,
+  scopesFor,
+  type AppointmentDraft,
+  type Occurrence,
+  type Revision,
+} from '@tendfold/core/calendar'
+import type { SectionContent } from '@tendfold/core/items'
 import { useState } from 'react'
 import { useVault, type OpenSection } from '../../../hooks/useVault'
-import { useAppNavigation } from '../../../navigation/routes'
+import { useAppNavigation, type Routes } from '../../../navigation/routes'
 import { attachmentEdits, NO_ATTACHMENT_CHANGES, type AttachmentChanges } from '../../attachments'
 import { saveCopyChoice, type CopyChoice } from '../../deviceCopy/copyChoices'
 import { useAllowReminders } from '../../reminders/useAllowReminders'
 import { useViewpoint } from '../useViewpoint'
+import { chooseScope } from './chooseScope'
 
 export interface AppointmentValues extends AppointmentDraft {
   /** Empty for none. */
@@ -15,47 +27,65 @@ export interface AppointmentValues extends AppointmentDraft {
   copy: CopyChoice | null
 }
 
+export interface FormOpening extends Pick<Routes['AppointmentEdit'], 'day' | 'mode'> {
+  /** The version that the form opened on. Absent for a blank form. */
+  source?: Occurrence
+}
+
 interface AppointmentForm {
   opened: AppointmentValues
   /** What it will be saved under. */
   id: string
+  /** Absent when saving adds an appointment. */
+  edited?: Occurrence
   /** Deleted elsewhere since the form opened, so that saving adds it anew. */
   isGone: boolean
-  save(values: AppointmentValues): Promise<() => void>
+  save(values: AppointmentValues): Promise<(() => void) | undefined>
 }
 
-/** `seen` is the version that the form opened on, and is absent for a new appointment. */
 export function useAppointmentForm(
   { section, relative, content }: OpenSection,
-  seen?: Item<'appointment'>
+  { source, day, mode }: FormOpening
 ): AppointmentForm {
   const navigation = useAppNavigation()
   const vault = useVault()
   const allowReminders = useAllowReminders()
   const { now, relativeZone } = useViewpoint(relative)
+  const seen = mode === 'followUp' ? undefined : source
   const [{ opened, newId }] = useState(() => {
     const { defaultReminderMin } = vault.store.getState().settings
-    const blank = newDraft({ newId: vault.newId, now, timeZone: relativeZone, defaultReminderMin })
-    const draft = seen ? draftOf(seen) : blank
+    const blank = newDraft({ newId: vault.newId, now, timeZone: relativeZone, defaultReminderMin, day })
+    const draft = seen ? draftOf(seen) : source ? followUpDraft(source, blank) : blank
     return {
       newId: blank.id,
       opened: { ...draft, contactId: draft.contactId ?? '', attachments: NO_ATTACHMENT_CHANGES, copy: null },
     }
   })
-  const edited = seen && content.entries.has(seen.id) ? seen : undefined
-  const id = edited?.id ?? newId
+  const edited = seen && content.entries.has(seen.appointment.id) ? seen : undefined
+  const id = edited?.appointment.id ?? newId
+  // A sync can arrive while the question of scope is open.
+  const latestContent = (): SectionContent => vault.store.getState().contents[section.id] ?? content
 
-  async function save({ attachments, copy, ...values }: AppointmentValues): Promise<() => void> {
-    const draft = { ...values, id, contactId: values.contactId || null }
+  async function plan(draft: AppointmentDraft): Promise<Revision | undefined> {
+    if (!edited) {
+      const first = mode === 'move' ? undefined : firstDayOf(draft)
+      return { edits: draftEdits(first ? draft : { ...draft, rule: '' }), originalDate: first ?? draft.day }
+    }
+    const scope = mode === 'move' ? 'one' : await chooseScope(scopesFor(draft, edited, latestContent()), draft, opened)
+    return scope && planRevision(draft, edited, scope, latestContent())
+  }
+
+  async function save({ attachments, copy, ...values }: AppointmentValues): Promise<(() => void) | undefined> {
     const files = attachmentEdits(attachments, id).filter(({ op }) => edited || op === 'attach')
+    const revision = await plan({ ...values, id, contactId: values.contactId || null })
+    if (!revision) return undefined
     // Stored first, so that an appointment kept out of the phone's calendar is never there, even for a moment.
     if (copy) await saveCopyChoice(vault, relative.id, id, copy)
-    await vault.save(section.id, [...draftEdits(draft, edited), ...files])
-    if (draft.reminderMinutes.length > 0) allowReminders()
-    if (edited) return navigation.goBack
-    const target = { sectionId: section.id, appointmentId: id, originalDate: draft.day }
+    await vault.save(section.id, [...revision.edits, ...files])
+    if (values.reminderMinutes.length > 0) allowReminders()
+    const target = { sectionId: section.id, appointmentId: id, originalDate: revision.originalDate }
     return () => (seen ? navigation.popTo('Appointment', target) : navigation.replace('Appointment', target))
   }
 
-  return { opened, id, isGone: seen !== edited, save }
+  return { opened, id, edited, isGone: seen !== edited, save }
 }

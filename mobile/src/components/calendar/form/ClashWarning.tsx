@@ -1,0 +1,40 @@
+import { findClashes, validateDraft, type AppointmentDraft, type Occurrence } from '@tendfold/core/calendar'
+import type { SectionContent } from '@tendfold/core/items'
+import { useFormikContext } from 'formik'
+import { useDeferredValue, useMemo, type ReactElement } from 'react'
+import { useShallow } from 'zustand/react/shallow'
+import { t } from '../../../i18n'
+import { joinParts } from '../../../i18n/format'
+import { Callout } from '../../ui'
+import { describeWhen, type Viewpoint } from '../when'
+
+interface ClashWarningProps {
+  content: SectionContent
+  viewpoint: Viewpoint
+  edited?: Occurrence
+  /** Only this occurrence can change, so its repeats are not looked at. */
+  alone: boolean
+}
+
+export function ClashWarning({ content, viewpoint, edited, alone }: ClashWarningProps): ReactElement | null {
+  const { values, initialValues } = useFormikContext<AppointmentDraft>()
+  // Without its texts the draft stays the same object, so that typing them searches nothing.
+  const withoutTexts = useShallow((draft: AppointmentDraft) => ({ ...draft, title: '', location: '', notes: '' }))
+  const when = useDeferredValue(withoutTexts(values))
+  const { now } = viewpoint
+  const [first, ...others] = useMemo(() => {
+    const { title, reminderMinutes, ...problems } = validateDraft(when, edited && initialValues)
+    if (Object.keys(problems).length > 0) return []
+    return findClashes(alone ? { ...when, rule: '' } : when, { content, now, edited })
+  }, [when, initialValues, alone, content, now, edited])
+  if (!first) return null
+  const { day, time } = describeWhen(first, viewpoint)
+  const words = { when: joinParts(day, time), count: others.length }
+  return (
+    <Callout
+      icon="alert-triangle"
+      title={t('appointmentForm.clash.title', { title: first.details.title })}
+      message={t(others.length > 0 ? 'appointmentForm.clash.several' : 'appointmentForm.clash.single', words)}
+    />
+  )
+}

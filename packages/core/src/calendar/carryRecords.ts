@@ -1,0 +1,68 @@
+import { addDays, weekdayOf, type Day } from '../time'
+import { change, type Edit } from '../vault/vault'
+import { recordOf, type Occurrence } from './occurrence'
+import { rideEdit, scheduleEdit, visitNotesEdit } from './occurrenceEdits'
+import { hasDate } from './parts'
+import type { Series } from './series'
+
+const NEAREST_FIRST = [1, -1, 2, -2, 3, -3, 4, -4, 5, -5, 6, -6]
+
+export const writtenNotes = (occurrence: Occurrence): string => recordOf(occurrence, 'visitNotes')?.data.text ?? ''
+
+/** Hands a visit's driver, notes, questions and files to the date that replaces it, and overwrites nothing there. */
+export function handOver(from: Occurrence, to: Occurrence): Edit[] {
+  return from.records.flatMap((record): Edit[] => {
+    switch (record.type) {
+      case 'question':
+        return [change(record, { originalDate: to.originalDate })]
+      case 'attachment':
+        return [change(record, { occurrenceDate: to.originalDate })]
+      case 'ride':
+        return record.data.driver && to.ride.state !== 'taken'
+          ? [rideEdit(to, record.data.driver), rideEdit(from, null)]
+          : []
+      case 'visitNotes':
+        return record.data.text && !writtenNotes(to)
+          ? [visitNotesEdit(to, record.data.text), visitNotesEdit(from, '')]
+          : []
+      case 'scheduleChange':
+        return [scheduleEdit(from, { status: 'scheduled', timing: undefined, details: undefined })]
+    }
+  })
+}
+
+function sameWeekAs(day: Day): Day[] {
+  const sinceMonday = (weekdayOf(day) + 6) % 7
+  return NEAREST_FIRST.filter((step) => sinceMonday + step >= 0 && sinceMonday + step < 7).map((step) =>
+    addDays(day, step)
+  )
+}
+
+function carrySchedule(from: Occurrence, to: Occurrence): Edit[] {
+  const own = recordOf(from, 'scheduleChange')?.data
+  if (!own) return []
+  // One that only had another time goes to the new day; one that was moved to a day of its own stays there.
+  const timing = own.timing?.day === from.originalDate ? { ...own.timing, day: to.originalDate } : own.timing
+  return [scheduleEdit(to, { status: own.status, timing, details: own.details })]
+}
+
+/**
+ * When Tuesdays become Wednesdays, a skipped week stays skipped and each week keeps its driver and questions. A visit
+ * with notes has taken place, so it stays on its day. `settled` are dates that the caller has dealt with.
+ */
+export function carryToNewDays(before: Series, after: Series, settled: Day[]): Edit[] {
+  const was = (day: Day): boolean => hasDate(before.appointment.data.parts, day)
+  const is = (day: Day): boolean => hasDate(after.appointment.data.parts, day)
+  const taken = new Set(settled)
+  const lost = before.singles
+    .map(({ originalDate }) => originalDate)
+    .filter((day) => was(day) && !is(day) && !taken.has(day))
+  return lost.sort().flatMap((day) => {
+    const from = before.occurrenceOn(day)
+    const heir = sameWeekAs(day).find((each) => is(each) && !was(each) && !taken.has(each))
+    const to = heir && after.occurrenceOn(heir)
+    if (!from || !to || writtenNotes(from)) return []
+    taken.add(to.originalDate)
+    return [...handOver(from, to), ...carrySchedule(from, to)]
+  })
+}

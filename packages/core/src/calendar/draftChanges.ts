@@ -1,0 +1,68 @@
+import { shallow } from 'zustand/vanilla/shallow'
+import { addDays, addMinutes, daysBetween, minutesBetween, type Day } from '../time'
+import { partOf, type AppointmentDraft } from './draft'
+import type { Details, Ending, Timing } from './records'
+
+/** What a user changed in the form. Whatever is absent stays as each occurrence has it. */
+export interface DraftChanges {
+  details: Partial<Details>
+  day?: Day
+  /** The timing whose start time to take. */
+  start?: Timing
+  /** The timing whose length to take. */
+  length?: Timing
+  /** Empty when it no longer repeats. */
+  rule?: string
+  /** Null when it no longer ends. */
+  ending?: Ending | null
+}
+
+function minutesOf({ day, time, extraDays, endTime }: Timing): number | undefined {
+  return time && endTime ? minutesBetween({ day, time }, { day: addDays(day, extraDays), time: endTime }) : undefined
+}
+
+/** The fields of `details` that `base` does not have just so. */
+export function detailsBeyond(details: Partial<Details>, base: Partial<Details>): Partial<Details> {
+  return Object.fromEntries(Object.entries(details).filter(([name, value]) => !shallow(value, base[name])))
+}
+
+const lengthKey = (timing: Timing): unknown => (timing.time ? minutesOf(timing) : `${timing.extraDays} days`)
+
+export function isSameTiming(first: Timing, second: Timing): boolean {
+  return (['day', 'time', 'extraDays', 'endTime', 'timeZone'] as const).every((name) => first[name] === second[name])
+}
+
+export function changesBetween(opened: AppointmentDraft, draft: AppointmentDraft): DraftChanges {
+  const before = partOf(opened)
+  const { details, timing, repeat } = partOf(draft)
+  return {
+    details: detailsBeyond(details, before.details),
+    ...(timing.day !== before.timing.day && { day: timing.day }),
+    ...((timing.time !== before.timing.time || timing.timeZone !== before.timing.timeZone) && { start: timing }),
+    ...(lengthKey(timing) !== lengthKey(before.timing) && { length: timing }),
+    ...(repeat?.rule !== before.repeat?.rule && { rule: repeat?.rule ?? '' }),
+    ...(repeat && !shallow(repeat.ending, before.repeat?.ending) && { ending: repeat.ending ?? null }),
+  }
+}
+
+/** Whether two people changed the same thing, so that one's change would replace the other's. */
+export function collide({ details, ...mine }: DraftChanges, theirs: DraftChanges): boolean {
+  return (
+    Object.keys(detailsBeyond(details, theirs.details)).some((name) => name in theirs.details) ||
+    Object.keys(mine).some((name) => name in theirs)
+  )
+}
+
+/** A new start keeps the timing's own length, and a new length its own start. Its day stays. */
+export function retimed(timing: Timing, changes: DraftChanges): Timing {
+  if (!changes.start && !changes.length) return timing
+  const { time, timeZone } = changes.start ?? timing
+  const { time: formerTime, endTime: formerEnd, ...kept } = timing
+  // A length in minutes means nothing to an all-day one, nor a length in days to a timed one.
+  const length = [changes.length, timing, changes.start].find((each) => each && !each.time === !time) ?? timing
+  if (!time) return { ...kept, timeZone, extraDays: length.extraDays }
+  const minutes = minutesOf(length)
+  if (minutes === undefined) return { ...kept, timeZone, time, extraDays: 0 }
+  const end = addMinutes({ day: timing.day, time }, minutes)
+  return { ...kept, timeZone, time, extraDays: daysBetween(timing.day, end.day), endTime: end.time }
+}

@@ -1,0 +1,74 @@
+import type { Day } from '../time'
+import { endingOf } from './parts'
+import { readPattern, writeRule } from './pattern'
+import { isCalendarDay, type Ending, type Part, type Repeat } from './records'
+import { readRule, ruleOf } from './rule'
+
+export const MAX_REPEAT_NUMBER = 999
+
+/** The repeat as the form holds it. */
+export interface RepeatDraft {
+  /** Which days, as an RRULE, or empty for no repeat. If it reads as a `Pattern`, `every` gives its interval. */
+  rule: string
+  every: string
+  ends: 'never' | Ending['type']
+  until: Day
+  /** Of the whole series, whichever occurrence the form was opened on. */
+  count: string
+}
+
+export interface RepeatProblems {
+  rule?: 'noWeekday' | 'noOccurrence'
+  every?: 'invalid'
+  until?: 'required' | 'invalid' | 'noOccurrence'
+  count?: 'invalid'
+}
+
+export const NO_REPEAT: RepeatDraft = { rule: '', every: '1', ends: 'never', until: '', count: '10' }
+
+export function repeatDraftOf(part: Part, parts: readonly Part[]): RepeatDraft {
+  if (!part.repeat) return NO_REPEAT
+  const pattern = ruleOf(part) && readPattern(part.repeat.rule, part.timing.day)
+  const ending = endingOf(parts)
+  return {
+    rule: pattern ? writeRule({ ...pattern, interval: 1 }) : part.repeat.rule,
+    every: String(pattern?.interval ?? 1),
+    ends: ending?.type ?? 'never',
+    until: ending?.type === 'until' ? ending.day : '',
+    count: ending?.type === 'count' ? String(ending.count) : NO_REPEAT.count,
+  }
+}
+
+type DatedRepeat = RepeatDraft & { day: Day }
+
+export function repeatOf({ rule, every, ends, until, count, day }: DatedRepeat): Repeat | undefined {
+  if (!rule) return undefined
+  const pattern = readPattern(rule, day)
+  return {
+    rule: pattern && Number(every) > 1 ? writeRule({ ...pattern, interval: Number(every) }) : rule,
+    ...(ends === 'until' && { ending: { type: ends, day: until } }),
+    ...(ends === 'count' && { ending: { type: ends, count: Number(count) } }),
+  }
+}
+
+/** The first day that the repeat picks from the draft's own on, which need not be one of the chosen weekdays. */
+export function firstDayOf(draft: DatedRepeat): Day | undefined {
+  const repeat = repeatOf(draft)
+  return repeat ? (readRule(draft.day, repeat)?.walk(draft.day, 1).next().value ?? undefined) : draft.day
+}
+
+const isRepeatNumber = (text: string): boolean =>
+  /^\d+$/.test(text.trim()) && Number(text) >= 1 && Number(text) <= MAX_REPEAT_NUMBER
+
+export function repeatProblems(draft: DatedRepeat): RepeatProblems {
+  const { rule, every, ends, until, count, day } = draft
+  const problems: RepeatProblems = {}
+  if (!rule) return problems
+  const pattern = readPattern(rule, day)
+  if (pattern?.unit === 'week' && pattern.weekdays.length === 0) problems.rule = 'noWeekday'
+  if (pattern && !isRepeatNumber(every)) problems.every = 'invalid'
+  if (ends === 'count' && !isRepeatNumber(count)) problems.count = 'invalid'
+  if (ends === 'until' && !isCalendarDay(until)) problems.until = until ? 'invalid' : 'required'
+  if (Object.keys(problems).length > 0 || firstDayOf(draft)) return problems
+  return ends === 'until' ? { until: 'noOccurrence' } : { rule: 'noOccurrence' }
+}

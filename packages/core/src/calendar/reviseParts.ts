@@ -1,0 +1,74 @@
+import { addDays, daysBetween, isTimeZone, type Day } from '../time'
+import { retimed, type DraftChanges } from './draftChanges'
+import type { Occurrence } from './occurrence'
+import { endingOf, firstDates, hasDate, singlePart, splitAt, withEnding } from './parts'
+import { ruleMovedTo } from './pattern'
+import type { Part } from './records'
+import { ruleOf } from './rule'
+
+function revised(part: Part, changes: DraftChanges): Part {
+  return { ...part, timing: retimed(part.timing, changes), details: { ...part.details, ...changes.details } }
+}
+
+/** The occurrence with the changes made, as a part of its own. */
+export function standalone({ part, timing, details, originalDate }: Occurrence, changes: DraftChanges): Part {
+  // The occurrence's own zone is a stand-in when this device does not know the stored one.
+  const timeZone = isTimeZone(part.timing.timeZone) ? timing.timeZone : part.timing.timeZone
+  const placed = { ...part, details, timing: { ...timing, timeZone, day: changes.day ?? timing.day } }
+  return singlePart(revised(placed, changes), originalDate)
+}
+
+/** Lays a new rule over the parts from the occurrence on. Each keeps its own time, details and stretch of the year. */
+function onNewDays(after: Part[], occurrence: Occurrence, rule: string, changes: DraftChanges): Part[] {
+  const { originalDate } = occurrence
+  const from = ({ originalDate: former, ...part }: Part, day: Day): Part => ({
+    ...part,
+    timing: { ...part.timing, day },
+    repeat: { ...part.repeat, rule, ending: undefined },
+  })
+  const own = occurrence.part.repeat ? revised(occurrence.part, changes) : standalone(occurrence, changes)
+  const staysInStep = occurrence.part.repeat && hasDate([from(own, originalDate)], originalDate)
+  const start = changes.day ?? (staysInStep ? originalDate : occurrence.timing.day)
+  const later = after.filter((part) => !hasDate([part], originalDate))
+  let parts = [from(own, start)]
+  for (const part of later.filter((each) => ruleOf(each))) {
+    const takesOver = addDays(part.timing.day, daysBetween(originalDate, start))
+    const [day] = firstDates(parts, 1, takesOver)
+    if (day) parts = [...splitAt(parts, day).before, from(part, day)]
+  }
+  return [...parts, ...later.filter((part) => !ruleOf(part))]
+}
+
+export interface RevisedParts {
+  parts: Part[]
+  /** The original date that the edited occurrence now has, or that of the first one to follow it. */
+  date: Day
+}
+
+/** New days apply from the occurrence on under either scope, since earlier visits took place when they did. */
+export function reviseParts(occurrence: Occurrence, changes: DraftChanges, scope: 'following' | 'all'): RevisedParts {
+  const { appointment, originalDate, part } = occurrence
+  const stored = appointment.data.parts
+  const revise = (parts: Part[]): Part[] => parts.map((each) => revised(each, changes))
+  const ending = changes.ending === undefined ? endingOf(stored) : (changes.ending ?? undefined)
+  const halves = splitAt(stored, originalDate)
+  const before = scope === 'all' ? revise(halves.before) : halves.before
+  const after = revise(halves.after)
+
+  const rule = changes.rule ?? (changes.day && ruleMovedTo(part.repeat?.rule ?? '', changes.day))
+  if (rule === undefined) {
+    const parts = scope === 'all' ? revise(stored) : [...before, ...after]
+    return { parts: changes.ending === undefined ? parts : withEnding(parts, ending), date: originalDate }
+  }
+  if (rule) {
+    const parts = onNewDays(after, occurrence, rule, changes)
+    return {
+      parts: withEnding([...before, ...parts], ending),
+      date: firstDates(parts.slice(0, 1), 1)[0] ?? originalDate,
+    }
+  }
+  const alone = standalone(occurrence, changes)
+  if (changes.rule === '') return { parts: scope === 'all' ? [alone] : [...before, alone], date: originalDate }
+  const others = after.filter((each) => each.repeat || !hasDate([each], originalDate))
+  return { parts: [...before, ...others, alone], date: originalDate }
+}

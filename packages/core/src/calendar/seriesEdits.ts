@@ -1,0 +1,128 @@
+import { findItem, type SectionContent } from '../items'
+import type { Day } from '../time'
+import { change, type Edit } from '../vault/vault'
+import { carryToNewDays, handOver, writtenNotes } from './carryRecords'
+import { draftOf, keepsRepeat, type AppointmentDraft } from './draft'
+import { changesBetween, collide, detailsBeyond, isSameTiming } from './draftChanges'
+import { recordOf, type Occurrence } from './occurrence'
+import { scheduleEdit } from './occurrenceEdits'
+import { firstDates, hasDate, splitAt } from './parts'
+import type { OccurrenceStatus, Part } from './records'
+import { firstDayOf } from './repeatDraft'
+import { reviseParts, standalone } from './reviseParts'
+import { seriesOf } from './series'
+
+export type EditScope = 'one' | 'following' | 'all'
+
+export interface Revision {
+  edits: Edit[]
+  /** Names the occurrence to show afterwards. */
+  originalDate: Day
+}
+
+/** The occurrence as it is now, after whatever was synced since the user saw it. */
+function latest(seen: Occurrence, content: SectionContent): Occurrence {
+  const appointment = findItem(content, 'appointment', seen.appointment.id) ?? seen.appointment
+  return seriesOf(content, appointment).occurrenceOrDropped(seen.originalDate)
+}
+
+function isOneOff({ appointment, originalDate }: Occurrence): boolean {
+  const { parts } = appointment.data
+  return parts.length === 1 && !parts[0].repeat && hasDate(parts, originalDate)
+}
+
+/** The scopes that make sense for these changes, never none. With only one, there is nothing to ask. */
+export function scopesFor(draft: AppointmentDraft, seen: Occurrence, content: SectionContent): EditScope[] {
+  const occurrence = latest(seen, content)
+  const { parts } = occurrence.appointment.data
+  const opened = draftOf(seen)
+  const { details, day, start, length, rule } = changesBetween(opened, draft)
+  const { before, after } = splitAt(parts, occurrence.originalDate)
+  const isFirst = before.length === 0
+  const reachesEarlier = Object.keys(details).length > 0 || !!start || !!length
+  if (isOneOff(occurrence)) return ['all']
+  if (!keepsRepeat(draft, opened)) {
+    if (isFirst || (rule === undefined && !day && !reachesEarlier)) return ['all']
+    return reachesEarlier || rule === '' ? ['following', 'all'] : ['following']
+  }
+  const canLeadSeries = day ? firstDayOf(draft) === day && firstDates(before, 1, day).length === 0 : reachesEarlier
+  if (!canLeadSeries) return ['one']
+  const scopes: EditScope[] = ['one']
+  if (!isFirst && firstDates(after, 2).length > 1) scopes.push('following')
+  if (isFirst || reachesEarlier) scopes.push('all')
+  return scopes
+}
+
+/** Stores only how an occurrence differs from its series, which goes on supplying the rest. */
+function ownEdits(occurrence: Occurrence, wanted: Part, status: OccurrenceStatus, seen = occurrence): Edit[] {
+  const { part, originalDate } = occurrence
+  const usual = part.repeat ? { ...part.timing, day: originalDate } : part.timing
+  const timing = isSameTiming(wanted.timing, usual) ? undefined : wanted.timing
+  const own = detailsBeyond(wanted.details, part.details)
+  const details = Object.keys(own).length > 0 ? own : undefined
+  const isPlain = !timing && !details && status === 'scheduled' && !recordOf(occurrence, 'scheduleChange')
+  return isPlain ? [] : [scheduleEdit(seen, { status, timing, details })]
+}
+
+/**
+ * Works what the user changed since `draftOf(seen)` onto the version in `content`. Where someone else has changed the
+ * same thing meanwhile, the vault keeps their version as a conflict copy.
+ */
+export function planRevision(
+  draft: AppointmentDraft,
+  seen: Occurrence,
+  scope: EditScope,
+  content: SectionContent
+): Revision {
+  const occurrence = latest(seen, content)
+  const { appointment, originalDate } = occurrence
+  const status = recordOf(occurrence, 'scheduleChange')?.data.status ?? 'scheduled'
+  const opened = draftOf(seen)
+  const changes = changesBetween(opened, draft)
+  const basis = collide(changes, changesBetween(opened, draftOf(occurrence))) ? seen : occurrence
+  const wanted = standalone(occurrence, changes)
+  const stored = appointment.data.parts
+  const isAlone = scope === 'one' && !isOneOff(occurrence)
+  if (isAlone && hasDate(stored, originalDate))
+    return { edits: ownEdits(occurrence, wanted, status, basis), originalDate }
+
+  // A sync took this date out of the series, and the user's work needs somewhere to go.
+  const comesBack = isAlone || (scope === 'following' && firstDates(stored, 1, originalDate).length === 0)
+  const result = comesBack
+    ? { parts: [...stored, wanted], date: originalDate }
+    : reviseParts(occurrence, changes, scope === 'following' ? scope : 'all')
+  const [first = wanted, ...rest] = result.parts
+  const parts: typeof stored = [first, ...rest]
+  const series = seriesOf(content, { ...appointment, data: { ...appointment.data, parts } })
+  const edits: Edit[] = [change(basis.appointment, { parts })]
+  const heir = hasDate(parts, result.date) ? series.occurrenceOn(result.date) : undefined
+  const isOnFormDay = result.date === originalDate || result.date === draft.day
+  const isSameVisit = heir && (isOnFormDay || (!hasDate(stored, result.date) && !writtenNotes(occurrence)))
+  if (isSameVisit) {
+    const keepsOwnDay = result.date === originalDate || (occurrence.moved && occurrence.timing.day !== originalDate)
+    const timing = keepsOwnDay ? wanted.timing : { ...wanted.timing, day: result.date }
+    if (result.date !== originalDate) edits.push(...handOver(occurrence, heir))
+    edits.push(...ownEdits(heir, { ...wanted, timing }, status))
+  }
+  edits.push(...carryToNewDays(seriesOf(content, appointment), series, isSameVisit ? [originalDate, result.date] : []))
+  return { edits, originalDate: firstDates(parts, 1, result.date)[0] ?? firstDates(parts, 1)[0] ?? originalDate }
+}
+
+/** What to hand to `vault.save` for a draft with no problems, begun as `draftOf(seen)`. */
+export function seriesEdits(
+  draft: AppointmentDraft,
+  seen: Occurrence,
+  scope: EditScope,
+  content: SectionContent
+): Edit[] {
+  return planRevision(draft, seen, scope, content).edits
+}
+
+/** Stops a series from this occurrence on. Stopped at its very first, it is left as one cancelled appointment. */
+export function endSeriesBefore(occurrence: Occurrence): Edit[] {
+  const { appointment, originalDate } = occurrence
+  const [first, ...rest] = splitAt(appointment.data.parts, originalDate).before
+  if (first) return [change(appointment, { parts: [first, ...rest] })]
+  const alone = standalone(occurrence, { details: {} })
+  return [change(appointment, { parts: [alone] }), scheduleEdit(occurrence, { status: 'cancelled' })]
+}
