@@ -6,6 +6,7 @@ import { useColors, type Colors } from '../constants/theme'
 import { PhotoScreen } from '../screens/attachments/PhotoScreen'
 import { AppointmentEditScreen } from '../screens/calendar/AppointmentEditScreen'
 import { AppointmentScreen } from '../screens/calendar/AppointmentScreen'
+import { ImportScreen } from '../screens/calendar/ImportScreen'
 import { ProfilesScreen } from '../screens/home/ProfilesScreen'
 import { ItemDetailScreen } from '../screens/items/ItemDetailScreen'
 import { ItemEditScreen } from '../screens/items/ItemEditScreen'
@@ -38,6 +39,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Sections" component={SectionTabs} />
         <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
         <Stack.Screen name="Appointment" component={AppointmentScreen} />
+        <Stack.Screen name="CalendarImport" component={ImportScreen} />
         <Stack.Screen name="Photo" component={PhotoScreen} options={{ animation: 'fade' }} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         {/* Forms rise like modals but stay in the stack: iOS would draw a true modal over our own sheets. */}

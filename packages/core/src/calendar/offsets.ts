@@ -1,5 +1,7 @@
 export const MAX_REMINDERS = 3
 export const MAX_REMINDER_MINUTES = 10_080
+/** The reminders of an all-day appointment count back from this time. */
+export const ALL_DAY_TIME = '09:00'
 
 export function isOffset(minutes: number): boolean {
   return Number.isInteger(minutes) && minutes >= 0 && minutes <= MAX_REMINDER_MINUTES

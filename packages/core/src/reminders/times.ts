@@ -1,6 +1,6 @@
 import { ZONE_SPREAD_DAYS, isGoingAhead, occurrencesFrom } from '../calendar/agenda'
 import type { Occurrence } from '../calendar/occurrence'
-import { MAX_REMINDERS, MAX_REMINDER_MINUTES, isOffset } from '../calendar/offsets'
+import { ALL_DAY_TIME, MAX_REMINDERS, MAX_REMINDER_MINUTES, isOffset } from '../calendar/offsets'
 import type { SectionContent } from '../items'
 import { DAY_MS, MINUTE_MS, instantOf } from '../time'
 import type { Settings } from '../vault/settings'
@@ -19,7 +19,7 @@ export interface RingTimes {
 
 /** The instant that offsets count back from: the start, or 9:00 for an all-day one. */
 export function countedFrom({ allDay, timing, startAt }: Occurrence): number {
-  return allDay ? instantOf(timing.day, '09:00', timing.timeZone) : startAt
+  return allDay ? instantOf(timing.day, ALL_DAY_TIME, timing.timeZone) : startAt
 }
 
 /** The offsets that ring on this phone: the person's own if they set any, and none if they muted it. */

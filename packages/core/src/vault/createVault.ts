@@ -11,6 +11,7 @@ import {
   type Zone,
 } from '../replica'
 import { createSyncEngine, serially } from '../sync'
+import { agreedIds } from './agreedIds'
 import { readFile } from './attachments'
 import { createProfile, deleteProfile, updateProfile } from './profiles'
 import { forgetEverything } from './rootSecret'
@@ -71,6 +72,7 @@ export function createVault(replica: Replica): Vault {
     accountId: replica.identity.accountId,
     store: replica.store,
     newId: () => randomId(replica.services.cipher),
+    agreedIds: (sectionId, names) => agreedIds(replica, sectionId, names),
 
     createProfile: (fields) => thenSync(createProfile(replica, fields)),
     updateProfile: (profileId, fields) => thenSync(updateProfile(replica, profileId, fields)),

@@ -63,11 +63,22 @@ export function change<Seen extends Item>(seen: Seen, patch: Partial<Seen['data'
   return { op: 'change', seen, patch }
 }
 
+export interface AgreedId {
+  id: string
+  /** Agreed on in the same way, for use inside the encrypted item. */
+  secret: string
+}
+
 /** Everything one person holds on one phone. Only `sync` waits for the network. Calls reject with `VaultError`. */
 export interface Vault {
   readonly accountId: string
   readonly store: Pick<StoreApi<VaultState>, 'getState' | 'getInitialState' | 'subscribe'>
   newId(): string
+  /**
+   * For each name, an id that every device with the section works out alike and that tells the server nothing. Once
+   * the item with that id is deleted, the name gives another.
+   */
+  agreedIds(sectionId: string, names: string[]): Promise<Map<string, AgreedId>>
 
   /** Makes a profile with six empty, private sections, and gives its id. */
   createProfile(fields: ProfileFields): Promise<string>

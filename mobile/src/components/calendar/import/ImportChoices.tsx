@@ -1,0 +1,133 @@
+import { saveImport, type ImportPreview, type Offer, type Refused } from '@tendfold/core/ics'
+import { useMemo, useState, type ReactElement } from 'react'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { size, space, themedStyles } from '../../../constants/theme'
+import { useVault } from '../../../hooks/useVault'
+import { t } from '../../../i18n'
+import { useAppNavigation } from '../../../navigation/routes'
+import { CardList, type ListGroup } from '../../layout'
+import { attempt, toast } from '../../overlays'
+import { useAllowReminders } from '../../reminders/useAllowReminders'
+import { Button, Callout, Icon, Row, Text } from '../../ui'
+import type { Viewpoint } from '../when'
+import { OfferRow } from './OfferRow'
+
+interface ImportChoicesProps {
+  sectionId: string
+  fileName: string
+  preview: ImportPreview
+  viewpoint: Viewpoint
+}
+
+function groupsOf({ offers, refused }: ImportPreview): ListGroup<Offer | Refused>[] {
+  const rowsByKey = {
+    changed: offers.filter(({ state }) => state === 'changed'),
+    new: offers.filter(({ state, isOver }) => state === 'new' && !isOver),
+    refused,
+    past: offers.filter(({ state, isOver }) => state === 'new' && isOver).reverse(),
+    same: offers.filter(({ state }) => state === 'same'),
+  }
+  return (Object.keys(rowsByKey) as (keyof typeof rowsByKey)[]).map((key) => {
+    const rows = rowsByKey[key]
+    return { key, rows, heading: t(`calendarImport.groups.${key}`, { count: rows.length }) }
+  })
+}
+
+export function ImportChoices({ sectionId, fileName, preview, viewpoint }: ImportChoicesProps): ReactElement {
+  const styles = useStyles()
+  const vault = useVault()
+  const navigation = useAppNavigation()
+  const allowReminders = useAllowReminders()
+  const paddingBottom = useSafeAreaInsets().bottom + space.md
+  const groups = useMemo(() => groupsOf(preview), [preview])
+  const choosable = useMemo(() => preview.offers.filter(({ state }) => state !== 'same'), [preview])
+  const [chosen, setChosen] = useState(() => new Set(choosable.filter(({ isSuggested }) => isSuggested)))
+  const [saving, setSaving] = useState(false)
+  const allChosen = chosen.size === choosable.length
+  const refusedCount = preview.refused.length
+
+  function toggle(offer: Offer): void {
+    setChosen((current) => {
+      const next = new Set(current)
+      return next.delete(offer) ? next : next.add(offer)
+    })
+  }
+
+  async function save(): Promise<void> {
+    setSaving(true)
+    if (!(await attempt(saveImport(vault, sectionId, [...chosen])))) return setSaving(false)
+    toast(t('calendarImport.saved', { count: chosen.size }))
+    if (navigation.isFocused()) navigation.goBack()
+    if ([...chosen].some(({ state, isOver }) => state === 'new' && !isOver)) allowReminders()
+  }
+
+  return (
+    <>
+      <CardList
+        groups={groups}
+        keyOf={({ key }) => key}
+        renderRow={(row) =>
+          row.state === 'refused' ? (
+            <Row
+              leading={<Icon name="slash" size={24} tone="attention" />}
+              title={row.title}
+              subtitle={t(`calendarImport.reasons.${row.reason}`)}
+            />
+          ) : (
+            <OfferRow offer={row} viewpoint={viewpoint} chosen={chosen.has(row)} onToggle={() => toggle(row)} />
+          )
+        }
+        header={
+          <>
+            <View style={styles.summary}>
+              <View style={styles.file}>
+                <Text variant="title" numberOfLines={2}>
+                  {fileName}
+                </Text>
+                <Text variant="caption">{t(choosable.length > 0 ? 'calendarImport.notSaved' : 'calendarImport.nothingNew')}</Text>
+              </View>
+              {choosable.length > 1 && (
+                <Button
+                  look="plain"
+                  label={t(allChosen ? 'calendarImport.tickNone' : 'calendarImport.tickAll')}
+                  onPress={() => setChosen(new Set(allChosen ? [] : choosable))}
+                />
+              )}
+            </View>
+            {refusedCount > 0 && choosable.length > 0 && (
+              <Callout message={t('calendarImport.someRefused', { count: refusedCount })} />
+            )}
+          </>
+        }
+      />
+      <View style={[styles.bar, { paddingBottom }]}>
+        {choosable.length > 0 ? (
+          <Button
+            label={t('calendarImport.save', { count: chosen.size })}
+            disabled={chosen.size === 0}
+            busy={saving}
+            onPress={save}
+            style={styles.action}
+          />
+        ) : (
+          <Button label={t('calendarImport.done')} onPress={navigation.goBack} style={styles.action} />
+        )}
+      </View>
+    </>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  file: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  bar: {
+    alignItems: 'center',
+    paddingTop: space.md,
+    paddingHorizontal: space.lg,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  action: { width: '100%', maxWidth: size.readingWidth },
+}))

@@ -1,0 +1,79 @@
+import type { Occurrence } from '@tendfold/core/calendar'
+import type { Offer } from '@tendfold/core/ics'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { space, useColors } from '../../../constants/theme'
+import { t } from '../../../i18n'
+import { joinParts } from '../../../i18n/format'
+import { Badge, Icon, Text, Touchable, Wrap } from '../../ui'
+import { describeRepeat } from '../repeatWords'
+import { describeWhen, type Viewpoint } from '../when'
+
+interface OfferRowProps {
+  offer: Offer
+  viewpoint: Viewpoint
+  chosen: boolean
+  onToggle(): void
+}
+
+function whenLines({ occurrence, before, isOver }: Offer, viewpoint: Viewpoint): string[] {
+  function inWords(each: Occurrence): string {
+    const { day, time } = describeWhen(each, viewpoint)
+    return joinParts(day, time)
+  }
+  const { part, appointment } = occurrence
+  const { day, time } = describeWhen(occurrence, viewpoint)
+  const severalDates = appointment.data.parts.length > 1 && t('calendarImport.severalDates')
+  const repeat = part.repeat ? describeRepeat(part, 'full') : severalDates
+  const was = before && inWords(before) !== inWords(occurrence) && t('calendarImport.was', { when: inWords(before) })
+  const date = repeat && !isOver ? t('calendarImport.next', { when: day }) : day
+  return [date, time, repeat, was, occurrence.details.location].flatMap((line) => line || [])
+}
+
+export function OfferRow({ offer, viewpoint, chosen, onToggle }: OfferRowProps): ReactElement {
+  const { occurrence, state, changes, caveats } = offer
+  const color = useColors().tones.attention.ink
+  const words = (
+    <View style={styles.words}>
+      <View>
+        <Text variant="title" numberOfLines={4}>
+          {occurrence.details.title}
+        </Text>
+        {whenLines(offer, viewpoint).map((line, index) => (
+          <Text key={index} variant="caption" numberOfLines={4}>
+            {line}
+          </Text>
+        ))}
+      </View>
+      {changes.length > 0 && (
+        <Wrap>
+          {changes.map((name) => (
+            <Badge key={name} label={t(`calendarImport.changes.${name}`)} tone={name === 'cancelled' ? 'danger' : 'primary'} />
+          ))}
+        </Wrap>
+      )}
+      {state !== 'same' &&
+        caveats.map((caveat) => (
+          <Text key={caveat} variant="caption" style={{ color }}>
+            {t(`calendarImport.caveats.${caveat}`)}
+          </Text>
+        ))}
+    </View>
+  )
+  return state === 'same' ? (
+    <View style={styles.row}>
+      <Icon name="check" size={24} ink="muted" />
+      {words}
+    </View>
+  ) : (
+    <Touchable role="checkbox" aria-checked={chosen} onPress={onToggle} style={styles.row}>
+      <Icon name={chosen ? 'check-square' : 'square'} size={24} ink={chosen ? 'primary' : 'muted'} />
+      {words}
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+  words: { flex: 1, gap: space.xs },
+})

@@ -1,0 +1,71 @@
+import { recordOf, type Occurrence } from '../../calendar/occurrence'
+import { scheduleEdit } from '../../calendar/occurrenceEdits'
+import type { OccurrenceStatus, Part, Timing } from '../../calendar/records'
+import type { Day } from '../../time'
+import type { Edit } from '../../vault/vault'
+import { markOf, timingText, type Marks } from '../marks'
+import { timingOn } from '../parts'
+import type { Caveat } from '../problems'
+import { TEXT_FIELDS, type Texts } from '../read/details'
+import type { FileDate } from '../read/event'
+import { joinNotes } from './parts'
+
+/** How one date differs from its series. */
+export interface Departure extends Texts {
+  status: OccurrenceStatus
+  timing?: Timing
+}
+
+export const NO_DEPARTURE: Departure = { status: 'scheduled' }
+
+const isUsual = (timing: Timing, part: Part, date: Day): boolean => timingText(timing) === timingText(timingOn(part, date))
+
+function marksOf({ status, timing, ...texts }: Departure): Marks {
+  const marks: Marks = { status, ...(timing && { timing: timingText(timing) }) }
+  for (const field of TEXT_FIELDS) if (texts[field] !== undefined) marks[field] = markOf(texts[field])
+  return marks
+}
+
+/** Where the file lacks the date's series, `seriesMarks` tell what an earlier file called it. */
+export function departureOf(given: FileDate, date: Day, series: Part | undefined, seriesMarks: Marks): Departure {
+  const departure: Departure = { status: given.status }
+  const timing = given.alone?.timing
+  if (timing && !(series && isUsual(timing, series, date))) departure.timing = timing
+  for (const field of TEXT_FIELDS) {
+    const text = given.texts?.[field]
+    if (series ? text !== series.details[field] : markOf([text]) !== seriesMarks[field]) departure[field] = text
+  }
+  return departure
+}
+
+/** Nothing, if the file says of this date what it said before. A skip or move of the family's own stays. */
+export function mergeDate(occurrence: Occurrence, theirs: Departure, caveats: Set<Caveat>): Edit | undefined {
+  const ours = recordOf(occurrence, 'scheduleChange')?.data
+  const before = ours?.imported ?? marksOf(NO_DEPARTURE)
+  const imported = marksOf(theirs)
+  const hasChanged = (field: keyof Departure): boolean => before[field] !== imported[field]
+  const changedTexts = TEXT_FIELDS.filter(hasChanged)
+  const isRescheduled = hasChanged('status') || hasChanged('timing')
+  if (!isRescheduled && changedTexts.length === 0) return undefined
+
+  const patch: Parameters<typeof scheduleEdit>[1] & { imported: Marks } = { imported }
+  for (const field of changedTexts) {
+    const own = ours?.details?.[field]
+    const isContested = own !== undefined && own !== theirs[field] && markOf(own) !== before[field]
+    if (isContested) caveats.add(field === 'notes' ? 'notesJoined' : 'replacesOwn')
+    const text = isContested && field === 'notes' ? joinNotes(own, theirs.notes) : theirs[field]
+    patch.details = { ...ours?.details, ...patch.details, [field]: text }
+  }
+  const weMoved = ours?.timing && timingText(ours.timing) !== before.timing && timingText(ours.timing) !== imported.timing
+  const weCalledOff = ours && ours.status !== 'scheduled' && ours.status !== before.status
+  if ((weMoved && theirs.status !== 'cancelled') || (weCalledOff && theirs.status === 'scheduled')) {
+    if (isRescheduled) caveats.add('keptOwn')
+  } else {
+    const { timing } = theirs
+    if (hasChanged('status')) patch.status = theirs.status
+    if (hasChanged('timing')) {
+      patch.timing = timing && isUsual(timing, occurrence.part, occurrence.originalDate) ? undefined : timing
+    }
+  }
+  return scheduleEdit(occurrence, patch)
+}

@@ -1,0 +1,97 @@
+import { findOccurrence } from '../../calendar/agenda'
+import { soleDateOf } from '../../calendar/series'
+import { childrenOf, type Item, type SectionContent } from '../../items'
+import type { Day } from '../../time'
+import { change, type AgreedId, type Edit } from '../../vault/vault'
+import { partGiving } from '../parts'
+import type { Caveat } from '../problems'
+import type { FileEvent } from '../read/event'
+import type { EventGroup } from '../read/grouping'
+import { NO_DEPARTURE, departureOf, mergeDate, type Departure } from './dates'
+import { isOneOff } from './parts'
+import { mergeSeries, type Change, type MergedSeries } from './series'
+import { importUidOf, versionMarks } from './versions'
+
+/** One appointment of a file, read and ready to be applied to a calendar. */
+export interface Incoming {
+  group: EventGroup
+  event: FileEvent
+  today: Day
+}
+
+export interface Target {
+  /** What an earlier import made of it. */
+  stored?: Item<'appointment'>
+  /** See `scheduleOf`. */
+  schedule: SectionContent
+  /** For an appointment that is new. */
+  fresh: AgreedId
+}
+
+/** A calendar that holds only one appointment, with its skips and moves. */
+export function scheduleOf(content: SectionContent, stored: Item<'appointment'> | undefined): SectionContent {
+  const items: Item[] = stored ? [stored, ...childrenOf(content, stored.id, 'scheduleChange')] : []
+  return { loaded: true, entries: new Map(items.map((item) => [item.id, item])) }
+}
+
+const UNSAVED = { sectionId: '', writeId: '', pending: false, isConflictCopy: false, editedAt: 0 }
+const NOBODY = { accountId: '', name: '' }
+
+/** What the content would be once an import's edits were saved. */
+export function tryEdits(content: SectionContent, edits: readonly Edit[]): SectionContent {
+  if (edits.length === 0) return content
+  const entries = new Map(content.entries)
+  for (const edit of edits) {
+    if (edit.op === 'put') {
+      const { id, type, data, parentId = null } = edit
+      entries.set(id, { ...UNSAVED, editedBy: NOBODY, id, parentId, type, data } as Item)
+    } else if (edit.op === 'change') {
+      entries.set(edit.seen.id, { ...edit.seen, data: JSON.parse(JSON.stringify({ ...edit.seen.data, ...edit.patch })) })
+    }
+  }
+  return { loaded: true, entries }
+}
+
+function departuresOf({ parts, dates }: FileEvent, merged: MergedSeries, { entries }: SectionContent): Map<Day, Departure> {
+  const departures = new Map<Day, Departure>()
+  // A file with the whole series takes back whatever it no longer says about a date.
+  for (const entry of parts.length > 0 ? entries.values() : []) {
+    if (entry.type === 'scheduleChange' && entry.data.imported) departures.set(entry.data.originalDate, NO_DEPARTURE)
+  }
+  const [sole] = isOneOff(parts) && isOneOff(merged.parts) ? merged.parts : []
+  for (const [date, given] of dates) {
+    const series = partGiving(parts, date)
+    departures.set(sole && series ? soleDateOf(sole) : date, departureOf(given, date, series, merged.marks))
+  }
+  for (const date of merged.calledOff ?? []) departures.set(date, { status: 'cancelled' })
+  return departures
+}
+
+/** No edits, if the file says nothing that it has not said before. */
+export function editsFor(
+  { group, event, today }: Incoming,
+  { stored, schedule, fresh }: Target,
+  caveats = new Set<Caveat>()
+): { edits: Edit[]; changes: Change[] } {
+  const merged = mergeSeries(stored?.data, event, today, caveats)
+  const [first, ...rest] = merged.parts
+  if (!first) return { edits: [], changes: [] }
+  const fields: Pick<Item<'appointment'>['data'], 'parts' | 'imported'> = {
+    parts: [first, ...rest],
+    imported: { ...merged.marks, ...versionMarks(group) },
+  }
+  const { id } = stored ?? fresh
+  const main: Edit = stored
+    ? change(stored, fields)
+    : { op: 'put', id, type: 'appointment', data: { salt: fresh.secret, importUid: importUidOf(group), ...fields } }
+
+  const departures = [...departuresOf(event, merged, schedule)]
+  const withParts = tryEdits(schedule, departures.length > 0 ? [main] : [])
+  const dateEdits = departures.flatMap(([date, departure]) => {
+    const occurrence = findOccurrence(withParts, id, date)
+    return (occurrence && mergeDate(occurrence, departure, caveats)) ?? []
+  })
+  const changes = new Set(merged.changes)
+  if (dateEdits.length > 0 && !merged.calledOff) changes.add('dates')
+  return { edits: stored && changes.size === 0 ? [] : [main, ...dateEdits], changes: stored ? [...changes] : [] }
+}

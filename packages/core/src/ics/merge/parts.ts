@@ -1,0 +1,82 @@
+import type { Details, Part } from '../../calendar/records'
+import { ruleOf } from '../../calendar/rule'
+import { soleDateOf } from '../../calendar/series'
+import { markOf, timingText, type Marks } from '../marks'
+import { cutPart, lastOf } from '../parts'
+import { TEXT_FIELDS } from '../read/details'
+
+const SCHEDULE_FIELDS = ['timing', 'rule', 'ending'] as const
+export const PART_FIELDS = [...SCHEDULE_FIELDS, ...TEXT_FIELDS] as const
+export type PartField = (typeof PART_FIELDS)[number]
+
+interface FileChanges {
+  changed: readonly PartField[]
+  /** The family changed the notes too, and their words are never thrown away. */
+  joinsNotes: boolean
+}
+
+export const joinNotes = (ours: string, theirs = ''): string => (ours.includes(theirs) ? ours : `${ours}\n\n${theirs}`.trim())
+
+export const isOneOff = (parts: readonly Part[]): boolean => parts.length === 1 && !parts[0]?.repeat
+
+export function marksOfParts(parts: readonly Part[]): Marks {
+  const repeats = parts.flatMap(({ repeat }) => repeat ?? [])
+  const marks: Marks = {
+    timing: markOf(parts.map(({ timing }) => timingText(timing))),
+    rule: markOf(repeats.map(({ rule }) => rule)),
+    ending: markOf(repeats.map(({ ending }) => (ending?.type === 'count' ? ending.count : ending?.day))),
+    own: markOf(parts.map(({ details }) => [details.reminderMinutes, details.contactId, details.needsRide])),
+  }
+  for (const field of TEXT_FIELDS) marks[field] = markOf([...new Set(parts.map(({ details }) => details[field]))])
+  return marks
+}
+
+/** The part of another version of the appointment that holds sway where this one starts. */
+export function counterpartOf(part: Part, others: readonly Part[]): Part {
+  const repeating = others.filter(({ repeat }) => repeat)
+  const sameDate = others.find((other) => !part.repeat && !other.repeat && soleDateOf(other) === soleDateOf(part))
+  const begun = lastOf(repeating.filter(({ timing }) => timing.day <= part.timing.day))
+  return sameDate ?? begun ?? repeating[0] ?? others[0] ?? part
+}
+
+function mergeDetails(ours: Details, theirs: Details, { changed, joinsNotes }: FileChanges): Details {
+  const details = { ...ours }
+  for (const field of TEXT_FIELDS) if (changed.includes(field)) details[field] = theirs[field]
+  if (joinsNotes) details.notes = joinNotes(ours.notes, theirs.notes)
+  return details
+}
+
+function mergeSchedule(ours: Part, theirs: Part, changed: readonly PartField[]): Part {
+  const from = (field: PartField): Part => (changed.includes(field) ? theirs : ours)
+  const { timing } = from('timing')
+  const { repeat } = from('rule')
+  const merged = {
+    ...ours,
+    timing: changed.includes('rule') ? { ...timing, day: theirs.timing.day } : timing,
+    repeat: repeat && { ...repeat, ending: from('ending').repeat?.ending },
+  }
+  return merged.repeat && !ruleOf(merged) ? theirs : merged
+}
+
+/** Cuts the file's series where the family changed "this and following", so that each stretch keeps its own edits. */
+function cutLike(theirs: readonly Part[], ours: readonly Part[]): readonly Part[] {
+  const [, ...later] = ours.filter(({ repeat }) => repeat)
+  return later.reduce((parts, { timing }) => parts.flatMap((part) => Object.values(cutPart(part, timing.day))), theirs)
+}
+
+/** Takes the fields that the file `changed` from its parts, and all else from the family's. */
+export function mergeParts(ours: readonly Part[], theirs: readonly Part[], changes: FileChanges): Part[] {
+  const { changed } = changes
+  if (!SCHEDULE_FIELDS.some((field) => changed.includes(field))) {
+    return ours.map((own) => ({ ...own, details: mergeDetails(own.details, counterpartOf(own, theirs).details, changes) }))
+  }
+  const areSingle = ours.length === 1 && theirs.length === 1
+  return cutLike(theirs, ours).map((part) => {
+    const own = counterpartOf(part, ours)
+    const isSamePart = areSingle || (own.repeat && part.repeat)
+    const { originalDate, ...merged } = isSamePart ? mergeSchedule(own, part, changed) : part
+    const keepsDate = areSingle && !own.repeat && !merged.repeat && soleDateOf(own) !== merged.timing.day
+    const details = mergeDetails(own.details, part.details, changes)
+    return { ...merged, ...(keepsDate && { originalDate: soleDateOf(own) }), details }
+  })
+}

@@ -1,0 +1,70 @@
+import type { Part } from '../../calendar/records'
+import { soleDateOf } from '../../calendar/series'
+import type { ItemData } from '../../items'
+import type { Day } from '../../time'
+import type { Marks } from '../marks'
+import { nextDateOf, partGiving } from '../parts'
+import type { Caveat } from '../problems'
+import type { FileEvent } from '../read/event'
+import { PART_FIELDS, counterpartOf, isOneOff, marksOfParts, mergeParts, type PartField } from './parts'
+
+/** What a file changes in an appointment that is already here. */
+export type Change = PartField | 'cancelled' | 'dates'
+
+export interface MergedSeries {
+  parts: Part[]
+  marks: Marks
+  changes: Change[]
+  /** Dates to show as cancelled, because the whole appointment is. */
+  calledOff?: Day[]
+}
+
+type Stored = ItemData<'appointment'>
+
+/** A series ends on its next date, which stays in view as cancelled. What has already happened is left alone. */
+function cancel({ parts, imported = {} }: Stored, from: Day | undefined, today: Day): MergedSeries {
+  const cancelled = from ?? 'all'
+  if (imported.cancelled === cancelled) return { parts, marks: imported, changes: [] }
+  const calledOff: Day[] = []
+  const ended = parts.map((part): Part => {
+    if (!part.repeat && (isOneOff(parts) || part.timing.day >= (from ?? today))) calledOff.push(soleDateOf(part))
+    const day = nextDateOf(part, from ?? today)
+    if (!day || !part.repeat) return part
+    calledOff.push(day)
+    return { ...part, repeat: { ...part.repeat, ending: { type: 'until', day } } }
+  })
+  // With its ending marked as changed, a file that books it again brings the later dates back.
+  const { ending = '' } = marksOfParts(ended)
+  return { parts: ended, marks: { ...imported, ending, cancelled }, changes: ['cancelled'], calledOff }
+}
+
+function update({ parts, imported = {} }: Stored, theirs: Part[], caveats: Set<Caveat>): MergedSeries {
+  const marks = marksOfParts(theirs)
+  const changes = PART_FIELDS.filter((field) => marks[field] !== imported[field])
+  if (changes.length === 0) return { parts, marks, changes }
+  const ours = marksOfParts(parts)
+  const contested = changes.filter((field) => ours[field] !== imported[field] && ours[field] !== marks[field])
+  for (const field of contested) caveats.add(field === 'notes' ? 'notesJoined' : 'replacesOwn')
+  const joinsNotes = contested.includes('notes')
+  return { parts: mergeParts(parts, theirs, { changed: changes, joinsNotes }), marks, changes }
+}
+
+/** A date that the file describes, but that no part gives, becomes a part of its own. */
+function partsOutside(parts: readonly Part[], { dates }: FileEvent): Part[] {
+  return [...dates].flatMap(([originalDate, { status, alone }]) => {
+    if (!alone || status !== 'scheduled' || partGiving(parts, originalDate)) return []
+    const { contactId, needsRide } = counterpartOf(alone, parts).details
+    return [{ ...alone, originalDate, details: { ...alone.details, contactId, needsRide } }]
+  })
+}
+
+/** The parts that an appointment has once a file is applied. None, if it is new and the file only cancels it. */
+export function mergeSeries(stored: Stored | undefined, event: FileEvent, today: Day, caveats: Set<Caveat>): MergedSeries {
+  if (!stored || event.parts.length > 0) {
+    const theirs = [...partsOutside(event.parts, event), ...event.parts]
+    return stored ? update(stored, theirs, caveats) : { parts: theirs, marks: marksOfParts(theirs), changes: [] }
+  }
+  if (event.cancels) return cancel(stored, event.cancels.from, today)
+  const added = partsOutside(stored.parts, event)
+  return { parts: [...added, ...stored.parts], marks: stored.imported ?? {}, changes: added.length > 0 ? ['dates'] : [] }
+}

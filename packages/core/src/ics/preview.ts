@@ -1,0 +1,119 @@
+import { MAX_RECORD_BYTES } from '@tendfold/api'
+import { isGoingAhead, nextOccurrences, pastOccurrences } from '../calendar/agenda'
+import type { Occurrence } from '../calendar/occurrence'
+import type { Part } from '../calendar/records'
+import { jsonBytes } from '../crypto'
+import { itemsOfType, memoize, type Entry, type SectionContent } from '../items'
+import { wallClockAt } from '../time'
+import { editsFor, scheduleOf, tryEdits, type Incoming } from './merge/edits'
+import type { Change } from './merge/series'
+import { findImported, importUidOf, isOlder, versionMarks } from './merge/versions'
+import { eachPaced } from './pacing'
+import { Refusal, type Caveat, type Reason } from './problems'
+import { readComponents, type Component } from './read/components'
+import { titleOf } from './read/details'
+import { readEvent } from './read/event'
+import { groupEvents, type EventGroup } from './read/grouping'
+import { instantAt, type ImportOptions, type Reading } from './read/moments'
+import { zonesOfFile } from './read/zones'
+
+/** An appointment that a file offers. */
+export interface Offer {
+  key: string
+  state: 'new' | 'changed' | 'same'
+  /** As it would be once imported: its next date or, if none is left, its last. */
+  occurrence: Occurrence
+  /** The same, as the calendar has it now. */
+  before?: Occurrence
+  isOver: boolean
+  changes: Change[]
+  caveats: Caveat[]
+  /** Whether it is chosen until the user says otherwise. */
+  isSuggested: boolean
+  incoming: Incoming
+  /** A calendar that holds only this appointment, as it would be once imported. */
+  result: SectionContent
+}
+
+export interface Refused {
+  key: string
+  state: 'refused'
+  title: string
+  reason: Reason
+}
+
+export interface ImportPreview {
+  /** Earliest first. */
+  offers: Offer[]
+  refused: Refused[]
+}
+
+/** For what a record holds beside its data: its type, its salt and its author. */
+const ENVELOPE_BYTES = 1024
+const MAX_BYTES_A_CHARACTER = 3
+
+function isTooLarge(entry: Entry): boolean {
+  const room = MAX_RECORD_BYTES - ENVELOPE_BYTES
+  if (entry.type === 'unreadable' || JSON.stringify(entry.data).length * MAX_BYTES_A_CHARACTER <= room) return false
+  return jsonBytes(entry.data).length > room
+}
+
+const lookOf = ({ timing, details }: Part): string => `${instantAt(timing)} ${details.title.toLowerCase()}`
+
+const looksIn = memoize(
+  (content: SectionContent) => new Set(itemsOfType(content, 'appointment').flatMap(({ data }) => data.parts.map(lookOf)))
+)
+
+function nearestOccurrence(schedule: SectionContent, now: number): Occurrence | undefined {
+  return (
+    nextOccurrences(schedule, now, 1, isGoingAhead)[0] ??
+    nextOccurrences(schedule, now, 1)[0] ??
+    pastOccurrences(schedule, now, 1)[0]
+  )
+}
+
+function offerOf(group: EventGroup, content: SectionContent, today: string, reading: Reading): Offer {
+  const { caveats, now } = reading
+  const key = importUidOf(group)
+  const stored = findImported(content, group)
+  const incoming = { group, today, event: readEvent(group, stored?.data.parts[0].timing, reading) }
+  const schedule = scheduleOf(content, stored)
+  const { edits, changes } = editsFor(incoming, { stored, schedule, fresh: { id: key, secret: '' } }, caveats)
+  const result = tryEdits(schedule, edits)
+  if (edits.length > 0 && [...result.entries.values()].some(isTooLarge)) throw new Refusal('tooLarge')
+  const occurrence = nearestOccurrence(result, now)
+  if (!occurrence) throw new Refusal('cancelled')
+
+  const state = !stored ? 'new' : edits.length > 0 ? 'changed' : 'same'
+  if (state === 'new' && looksIn(content).has(lookOf(occurrence.part))) caveats.add('lookalike')
+  if (state === 'changed' && isOlder(versionMarks(group), stored?.data.imported)) caveats.add('older')
+  const isOver = occurrence.endAt <= now
+  const isSuggested = state === 'new' ? !isOver && !caveats.has('lookalike') : state === 'changed' && !caveats.has('older')
+  const before = state === 'changed' ? nearestOccurrence(schedule, now) : undefined
+  return { key, state, occurrence, before, isOver, changes, caveats: [...caveats], isSuggested, incoming, result }
+}
+
+/** What a calendar file would do to a loaded calendar. It saves nothing. Rejects with `IcsError`. */
+export async function previewImport(bytes: Uint8Array, content: SectionContent, options: ImportOptions): Promise<ImportPreview> {
+  const { entries, zoneBlocks } = await readComponents(bytes)
+  const { groups, leftOut } = await groupEvents(entries)
+  const placeInZone = zonesOfFile(zoneBlocks, options.timeZone)
+  const today = wallClockAt(options.now, options.timeZone).day
+  const { offers, refused }: ImportPreview = { offers: [], refused: [] }
+
+  function refuse(entry: Component | undefined, reason: Reason): void {
+    const title = (entry && titleOf(entry)) || options.untitled
+    refused.push({ key: `refused ${refused.length}`, state: 'refused', title, reason })
+  }
+
+  await eachPaced(groups, (group) => {
+    try {
+      offers.push(offerOf(group, content, today, { ...options, placeInZone, caveats: new Set() }))
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error
+      refuse(group.main ?? group.exceptions[0], error.reason)
+    }
+  })
+  for (const { entry, reason } of leftOut) refuse(entry, reason)
+  return { offers: offers.sort((first, second) => first.occurrence.startAt - second.occurrence.startAt), refused }
+}

@@ -1,0 +1,65 @@
+import { ALL_DAY_TIME, MAX_REMINDERS, isOffset } from '../../calendar/offsets'
+import type { Details, Part, Timing } from '../../calendar/records'
+import { addDays, addMinutes, minutesBetween, wallClockAt, type WallClock } from '../../time'
+import { keywordOf, propertyOf, valueOf, type Component } from './components'
+import { instantAt, readMoment, type Reading } from './moments'
+import { readTiming } from './timing'
+import { parseDuration } from './values'
+
+/** The details that a file goes on supplying. The others are the family's from the first import on. */
+export const TEXT_FIELDS = ['title', 'location', 'notes'] as const
+export type TextField = (typeof TEXT_FIELDS)[number]
+export type Texts = Partial<Pick<Details, TextField>>
+
+export const titleOf = (entry: Component): string => valueOf(entry, 'SUMMARY').replace(/\n+/g, ' ')
+
+/** Only those that the event gives. */
+export function readTexts(event: Component): Texts {
+  const description = propertyOf(event, 'DESCRIPTION')?.value
+  const link = valueOf(event, 'URL')
+  const addsLink = /^https?:/i.test(link) && !description?.includes(link)
+  return {
+    title: titleOf(event) || undefined,
+    location: propertyOf(event, 'LOCATION')?.value.replace(/,? ?\n+/g, ', '),
+    notes: addsLink ? `${description ?? ''}\n\n${link}`.trim() : description,
+  }
+}
+
+function alarmTime(alarm: Component, timing: Timing, reading: Reading): WallClock | undefined {
+  const trigger = propertyOf(alarm, 'TRIGGER')
+  if (!trigger) return undefined
+  const offset = parseDuration(trigger.value.toUpperCase())
+  if (offset) {
+    const { day, time = '00:00', endTime = time, extraDays } = timing
+    const end = { day: addDays(day, timing.time ? extraDays : extraDays + 1), time: endTime }
+    const from = trigger.parameters.related?.toUpperCase() === 'END' ? end : { day, time }
+    return addMinutes({ ...from, day: addDays(from.day, offset.days) }, offset.minutes)
+  }
+  try {
+    return wallClockAt(instantAt(readMoment(trigger, reading)), timing.timeZone)
+  } catch {
+    return undefined
+  }
+}
+
+function readReminders(event: Component, timing: Timing, reading: Reading): number[] {
+  const start = { day: timing.day, time: timing.time ?? ALL_DAY_TIME }
+  const offsets = event.children
+    .filter((child) => child.name === 'VALARM' && keywordOf(child, 'ACTION') !== 'NONE')
+    .map((alarm) => alarmTime(alarm, timing, reading))
+    .map((time) => (time ? minutesBetween(time, start) : NaN))
+  const asked = [...new Set(offsets)]
+  const kept = asked.filter(isOffset).slice(0, MAX_REMINDERS)
+  if (kept.length < asked.length) reading.caveats.add('alarmsLeftOut')
+  return kept.length > 0 ? kept.sort((first, second) => second - first) : [reading.defaultReminderMin]
+}
+
+/** An event by itself, without its repeat. */
+export function readOneOff(event: Component, reading: Reading): Part {
+  const timing = readTiming(event, reading)
+  const { title = reading.untitled, location = '', notes = '' } = readTexts(event)
+  const reminderMinutes = readReminders(event, timing, reading)
+  if (event.doubtfulText) reading.caveats.add('doubtfulText')
+  if (keywordOf(event, 'STATUS') === 'TENTATIVE') reading.caveats.add('tentative')
+  return { timing, details: { title, location, contactId: null, notes, reminderMinutes, needsRide: false } }
+}

@@ -1,0 +1,44 @@
+import type { Part } from '../../calendar/records'
+import { addDays, daysBetween, type Day } from '../../time'
+import { cutPart, partGiving } from '../parts'
+import { Refusal } from '../problems'
+import { checkDay } from './moments'
+import { dayRule, parseClauses } from './values'
+
+const WEEKDAYS = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA']
+
+/** The rule that picks each day of another, some days later. Months differ too much for most such rules to exist. */
+function shiftRule(rule: string, from: Day, to: Day): string {
+  const clauses = parseClauses(rule)
+  const filters = [...clauses.keys()].filter((name) => name.startsWith('BY')).join()
+  const isByWeek = /DAILY|WEEKLY/.test(rule)
+  const staysInEveryMonth = from.slice(0, 7) === to.slice(0, 7) && [from, to].every((day) => day.slice(8) <= '28')
+  if (!filters && (isByWeek || staysInEveryMonth)) return rule
+  if (!isByWeek || filters !== 'BYDAY') throw new Refusal('unusualRepeat')
+  const steps = (daysBetween(from, to) % 7) + 7
+  const shift = (weekdays = 'MO'): string =>
+    weekdays.replace(/[A-Z]{2}/g, (weekday) => WEEKDAYS[(WEEKDAYS.indexOf(weekday) + steps) % 7] ?? weekday)
+  clauses.set('BYDAY', shift(clauses.get('BYDAY')))
+  if (clauses.has('INTERVAL')) clauses.set('WKST', shift(clauses.get('WKST')))
+  return dayRule(clauses)
+}
+
+/** Applies a RANGE=THISANDFUTURE change: from `date` on, every date moves as that one does, or goes if none is given. */
+export function changeFollowing(parts: Part[], date: Day, changed?: Part): Part[] {
+  const cuts = parts.map((part) => cutPart(part, date))
+  const earlier = cuts.flatMap(({ before }) => before ?? [])
+  if (!changed) return earlier
+  if (partGiving(earlier, changed.timing.day)) throw new Refusal('tooOften')
+  const shift = daysBetween(date, changed.timing.day)
+  const later = cuts.flatMap(({ after }): Part[] => {
+    if (!after) return []
+    const day = checkDay(addDays(after.timing.day, shift))
+    const moved = { ...changed, timing: { ...changed.timing, day } }
+    if (!after.repeat) return [moved]
+    const rule = shift === 0 ? after.repeat.rule : shiftRule(after.repeat.rule, after.timing.day, day)
+    const { ending } = after.repeat
+    const lastDay = ending?.type === 'until' && { ...ending, day: checkDay(addDays(ending.day, shift)) }
+    return [{ ...moved, repeat: { rule, ending: lastDay || ending } }]
+  })
+  return [...earlier, ...later]
+}

@@ -1,0 +1,53 @@
+import { eachPaced, runStarts } from '../pacing'
+import { IcsError, checkIcsSize } from '../problems'
+
+const [TAB, LF, CR, SPACE] = [9, 10, 13, 32]
+const HEAD_BYTES = 4096
+const RUN_BYTES = 16 * 1024
+
+/** Done on the bytes, because some programs fold a line in the middle of a character. */
+function unfold(bytes: Uint8Array, lineEnd: number): Uint8Array {
+  const joined = new Uint8Array(bytes)
+  let length = 0
+  let from = 0
+  for (let at = bytes.indexOf(lineEnd); at >= 0; at = bytes.indexOf(lineEnd, at + 1)) {
+    if (bytes[at + 1] !== SPACE && bytes[at + 1] !== TAB) continue
+    let to = at
+    while (to > from && bytes[to - 1] === CR) to--
+    joined.copyWithin(length, from, to)
+    length += to - from
+    from = at + 2
+  }
+  return joined.copyWithin(length, from).subarray(0, length + bytes.length - from)
+}
+
+/** So that a PDF or a photo is refused as what it is, and not for its encoding. */
+function checkIsCalendar(bytes: Uint8Array): void {
+  const head = String.fromCharCode(...bytes.subarray(0, HEAD_BYTES).filter((byte) => byte > SPACE && byte < 127))
+  if (!/BEGIN:VCALENDAR/i.test(head)) throw new IcsError(head || bytes.length > HEAD_BYTES ? 'notACalendar' : 'empty')
+}
+
+/** Visits the unfolded lines of a calendar file, whatever their line ends. */
+export async function eachLine(file: Uint8Array, visit: (line: string) => void): Promise<void> {
+  checkIcsSize(file.length)
+  checkIsCalendar(file)
+  const bytes = unfold(unfold(file, LF), CR)
+  const decoder = new TextDecoder('utf-8', { fatal: true })
+
+  function textFrom(start: number): string {
+    try {
+      return decoder.decode(bytes.subarray(start, start + RUN_BYTES), { stream: start + RUN_BYTES < bytes.length })
+    } catch {
+      throw new IcsError('notUtf8')
+    }
+  }
+
+  let unfinished = ''
+  await eachPaced(runStarts(bytes.length, RUN_BYTES), (start) => {
+    const lines = textFrom(start).split(/[\r\n]+/)
+    lines[0] = unfinished + lines[0]
+    unfinished = lines.pop() ?? ''
+    lines.forEach(visit)
+  })
+  visit(unfinished)
+}

@@ -1,0 +1,62 @@
+import { EARLIEST_DAY, LATEST_DAY, type Timing } from '../../calendar/records'
+import { addDays, instantOf, wallClockAt, type Day, type Time } from '../../time'
+import { Refusal, type Caveat } from '../problems'
+import type { Property } from './components'
+import { parseDate } from './values'
+import type { PlaceInZone, Placed } from './zones'
+
+export interface ImportOptions {
+  /** The relative's. */
+  timeZone: string
+  now: number
+  defaultReminderMin: number
+  /** The title for an event that has none. */
+  untitled: string
+}
+
+/** What reading one event needs, and where it leaves its caveats. */
+export interface Reading extends ImportOptions {
+  placeInZone: PlaceInZone
+  caveats: Set<Caveat>
+}
+
+/** A date, or a time in a zone that this device knows. */
+export interface Moment extends Omit<Placed, 'time'> {
+  time?: Time
+}
+
+export function checkDay(day: Day): Day {
+  if (day < EARLIEST_DAY || day > LATEST_DAY) throw new Refusal('badDate')
+  return day
+}
+
+/** A time that names no zone is in `usualZone`. A zone on a date alone means nothing. */
+export function readMoment({ value, parameters }: Property, reading: Reading, usualZone = reading.timeZone): Moment {
+  const { day, time, isUtc } = parseDate(value)
+  checkDay(day)
+  const tzid = parameters.tzid?.trim()
+  if (!time) return { day, timeZone: usualZone }
+  if (isUtc) return { day, time, timeZone: 'UTC' }
+  return tzid ? reading.placeInZone({ day, time }, tzid) : { day, time, timeZone: usualZone }
+}
+
+export const instantAt = ({ day, time = '00:00', timeZone }: Moment): number => instantOf(day, time, timeZone)
+
+export function inZone(moment: Moment, timeZone: string): Moment {
+  if (!moment.time || moment.timeZone === timeZone) return moment
+  return { ...wallClockAt(instantAt(moment), timeZone), timeZone }
+}
+
+/** Where a moment that names one date of a series falls on that series' own clock. */
+function onClockOf(series: Timing, moment: Moment): Moment {
+  const local = inZone(moment, series.timeZone)
+  if (series.time || !moment.time) return local
+  // Exchange names an all-day date by the instant of its author's midnight.
+  const nearestDay = moment.timeZone === 'UTC' && moment.time > '12:00' ? addDays(moment.day, 1) : moment.day
+  return { day: local.time === '00:00' ? local.day : nearestDay, timeZone: series.timeZone }
+}
+
+/** Reads a property that names one date of a series. */
+export function readSeriesDate(property: Property, series: Timing, reading: Reading): Moment {
+  return onClockOf(series, readMoment(property, reading, series.timeZone))
+}

@@ -1,0 +1,91 @@
+import { LATEST_DAY, type Part, type Repeat, type Timing } from '../../calendar/records'
+import { ruleOf } from '../../calendar/rule'
+import { addDays, addMinutes, minutesBetween, type Day } from '../../time'
+import { nextDateOf, partGiving } from '../parts'
+import { Refusal } from '../problems'
+import { listOf, valueOf, type Component, type Property } from './components'
+import { readOneOff } from './details'
+import { readSeriesDate, type Reading } from './moments'
+import { timingOf } from './timing'
+import { dayRule, parseClauses, parseDate } from './values'
+
+/** More than one record could ever hold. */
+const MAX_LISTED_DATES = 400
+
+function checkOnceADay(clauses: Map<string, string>, { time }: Timing): void {
+  const [hours, minutes, seconds] = ['BYHOUR', 'BYMINUTE', 'BYSECOND'].map((name) => clauses.get(name))
+  const hasSeveralTimes = [hours, minutes, seconds].some((values) => values?.includes(','))
+  if (hasSeveralTimes || /^(HOUR|MINUTE|SECOND)LY$/.test(clauses.get('FREQ') ?? '')) throw new Refusal('tooOften')
+  const isOtherTime = [hours, minutes].some((value, at) => time && value && Number(value) !== Number(time.split(':')[at]))
+  if (isOtherTime) throw new Refusal('unusualRepeat')
+}
+
+function readLastDay(until: string | undefined, timing: Timing, reading: Reading): Day | undefined {
+  if (until === undefined) return undefined
+  const written = parseDate(until)
+  if (written.day >= LATEST_DAY) return undefined
+  if (!timing.time && written.time && until.endsWith('59Z')) {
+    // The last second of its author's day.
+    const midnight = addMinutes({ day: written.day, time: written.time }, 1)
+    const value = `${midnight.day}T${midnight.time}Z`
+    return addDays(readSeriesDate({ value, parameters: {} }, timing, reading).day, -1)
+  }
+  const { day, time } = readSeriesDate({ value: until, parameters: {} }, timing, reading)
+  return time && timing.time && time < timing.time ? addDays(day, -1) : day
+}
+
+function readCount(text: string | undefined): number | undefined {
+  if (text === undefined) return undefined
+  if (!/^0*[1-9]\d{0,9}$/.test(text)) throw new Refusal('unusualRepeat')
+  return Number(text)
+}
+
+/** A start that the rule does not pick is still the first date, and counts as one (RFC 5545, 3.3.10). */
+function repeatedParts(first: Part, ruleText: string, reading: Reading): Part[] {
+  const clauses = parseClauses(ruleText)
+  checkOnceADay(clauses, first.timing)
+  const rule = dayRule(clauses)
+  const endless: Part = { ...first, repeat: { rule } }
+  const endingWith = (ending: Repeat['ending']): Part => ({ ...first, repeat: { rule, ending } })
+  const firstPicked = nextDateOf(endless, first.timing.day)
+  if (!firstPicked) throw new Refusal('unusualRepeat')
+
+  const unpicked = firstPicked === first.timing.day ? [] : [first]
+  const lastDay = readLastDay(clauses.get('UNTIL'), first.timing, reading)
+  const count = readCount(clauses.get('COUNT'))
+  if (count === unpicked.length || (lastDay && lastDay < firstPicked)) return [first]
+  if (unpicked.length > 0) reading.caveats.add('outsideRepeat')
+  const counted = count ? endingWith({ type: 'count', count: count - unpicked.length }) : endless
+  if (!ruleOf(counted)) throw new Refusal('unusualRepeat')
+  const endsByDate = lastDay && (!count || nextDateOf(counted, addDays(lastDay, 1)))
+  return [...unpicked, endsByDate ? endingWith({ type: 'until', day: lastDay }) : counted]
+}
+
+function listedTiming({ value, parameters }: Property, usual: Timing, reading: Reading): Timing {
+  const [startText = '', endText] = value.split('/')
+  const start = readSeriesDate({ value: startText, parameters }, usual, reading)
+  const { day, time, extraDays, endTime } = usual
+  if (!start.time || !time) return { ...usual, day: start.day }
+  const usualLength = endTime && `PT${minutesBetween({ day, time }, { day: addDays(day, extraDays), time: endTime })}M`
+  const end = endText ?? usualLength
+  return timingOf(start, end ? { value: end, parameters } : undefined, reading)
+}
+
+/** Every date that an event gives: its start, its RRULE and its RDATEs. The repeating part comes last. */
+export function readParts(event: Component, reading: Reading): Part[] {
+  const first = readOneOff(event, reading)
+  const ruleText = valueOf(event, 'RRULE')
+  const hasOtherRules = event.properties.EXRULE || event.properties.RRULE?.some(({ value }) => value !== ruleText)
+  if (hasOtherRules) throw new Refusal('unusualRepeat')
+  const parts = ruleText ? repeatedParts(first, ruleText, reading) : [first]
+
+  const listed = listOf(event, 'RDATE')
+  if (listed.length > MAX_LISTED_DATES) throw new Refusal('tooLarge')
+  for (const date of listed) {
+    const timing = listedTiming(date, first.timing, reading)
+    const sameDay = partGiving(parts, timing.day)
+    if (!sameDay) parts.push({ ...first, timing })
+    else if (sameDay.timing.time !== timing.time) throw new Refusal('tooOften')
+  }
+  return [...parts.filter((part) => !part.repeat), ...parts.filter((part) => part.repeat)]
+}

@@ -1,0 +1,71 @@
+import { MAX_EXTRA_DAYS, type Timing } from '../../calendar/records'
+import { MINUTE_MS, addDays, addMinutes, daysBetween, wallClockAt } from '../../time'
+import { Refusal } from '../problems'
+import { keywordOf, propertyOf, type Component, type Property } from './components'
+import { checkDay, inZone, instantAt, readMoment, type Moment, type Reading } from './moments'
+import { parseDuration } from './values'
+
+function readEnd(start: Moment, end: Property, reading: Reading): Moment | undefined {
+  const length = parseDuration(end.value.toUpperCase())
+  const { timeZone } = start
+  if (length) {
+    const day = addDays(start.day, length.days)
+    if (!start.time) return { ...addMinutes({ day, time: '00:00' }, length.minutes), timeZone }
+    return { ...wallClockAt(instantAt({ ...start, day }) + length.minutes * MINUTE_MS, timeZone), timeZone }
+  }
+  try {
+    return readMoment(end, reading, timeZone)
+  } catch {
+    return undefined
+  }
+}
+
+function spanOf(start: Moment, end: Moment): Pick<Timing, 'extraDays' | 'endTime'> | undefined {
+  if (!start.time) {
+    const days = daysBetween(start.day, end.day)
+    const endsAtMidnight = (end.time ?? '00:00') === '00:00'
+    return { extraDays: days > 0 && endsAtMidnight ? days - 1 : days }
+  }
+  const { day, time } = inZone(end, start.timeZone)
+  if (!time || (day === start.day && time < start.time)) return undefined
+  if (day === start.day && time === start.time) return { extraDays: 0 }
+  return { extraDays: daysBetween(start.day, day), endTime: time }
+}
+
+/** `end` holds a date or a duration. `shownAs` is the same start, on the clock that it is to be kept on. */
+export function timingOf(start: Moment, end: Property | undefined, reading: Reading, shownAs = start): Timing {
+  const { day, time, timeZone } = shownAs
+  const timing = { day: checkDay(day), ...(time && { time }), extraDays: 0, timeZone }
+  if (!end) return timing
+  const endMoment = readEnd(start, end, reading)
+  const span = endMoment && spanOf(shownAs, endMoment)
+  if (span && span.extraDays >= 0 && span.extraDays <= MAX_EXTRA_DAYS) return { ...timing, ...span }
+  reading.caveats.add('endLeftOut')
+  return timing
+}
+
+/** Nobody wants to edit a visit in UTC. It stays there only in the hour that the relative's clocks show twice. */
+function onRelativeClock(start: Moment, { timeZone }: Reading): Moment {
+  if (start.timeZone !== 'UTC') return start
+  const local = inZone(start, timeZone)
+  return instantAt(local) === instantAt(start) ? local : start
+}
+
+/** `seriesZone` is for an event that carries on a series, whose clock it must keep. */
+export function readTiming(event: Component, reading: Reading, seriesZone?: string): Timing {
+  const written = propertyOf(event, 'DTSTART') ?? propertyOf(event, 'RECURRENCE-ID')
+  if (!written) throw new Refusal('noStart')
+  if (event.properties.DTSTART?.some(({ value }) => value !== written.value)) throw new Refusal('damaged')
+  const start = readMoment(written, reading)
+  const end = propertyOf(event, 'DTEND') ?? propertyOf(event, 'DURATION')
+  if (start.time === '00:00' && keywordOf(event, 'X-MICROSOFT-CDO-ALLDAYEVENT') === 'TRUE') {
+    return timingOf({ day: start.day, timeZone: reading.timeZone }, end, reading)
+  }
+  if (seriesZone) return timingOf(start, end, reading, inZone(start, seriesZone))
+  if (!event.properties.RRULE) return timingOf(start, end, reading, onRelativeClock(start, reading))
+
+  if (start.fit === 'unlike') throw new Refusal('unknownZone')
+  if (start.fit === 'close') reading.caveats.add('closestZone')
+  if (start.timeZone === 'UTC' && reading.timeZone !== 'UTC') reading.caveats.add('worldTime')
+  return timingOf(start, end, reading)
+}

@@ -1,0 +1,50 @@
+import ICAL from 'ical.js'
+import { isDay, type Day, type Time } from '../../time'
+import { Refusal } from '../problems'
+
+export interface WrittenDate {
+  day: Day
+  /** Absent for a date alone. Seconds are dropped. */
+  time?: Time
+  isUtc: boolean
+}
+
+const DATE = /^(\d{4})-?(\d\d)-?(\d\d)(?:T([01]\d|2[0-3]):?([0-5]\d)(?::?[0-6]\d(?:\.\d+)?)?)?(Z)?$/i
+const DURATION = /^[+-]?P(?=.*\d)(\d{1,5}W)?(\d{1,5}D)?(T(\d{1,6}H)?(\d{1,8}M)?(\d{1,9}S)?)?$/
+
+export function parseDate(text: string): WrittenDate {
+  const match = DATE.exec(text)
+  const day = match && `${match[1]}-${match[2]}-${match[3]}`
+  if (!day || !isDay(day)) throw new Refusal('badDate')
+  return { day, time: match[4] && `${match[4]}:${match[5]}`, isUtc: !!match[6] }
+}
+
+/** Days count on the calendar and minutes on a stopwatch, which differ when clocks change. */
+export function parseDuration(text: string): { days: number; minutes: number } | undefined {
+  if (!DURATION.test(text)) return undefined
+  const { weeks, days, hours, minutes, seconds, isNegative } = ICAL.Duration.fromString(text)
+  const sign = isNegative ? -1 : 1
+  return { days: sign * (weeks * 7 + days), minutes: sign * (hours * 60 + minutes + Math.round(seconds / 60)) }
+}
+
+/** The clauses of an RRULE, by name. */
+export function parseClauses(text: string): Map<string, string> {
+  const clauses = new Map<string, string>()
+  for (const clause of text.toUpperCase().replace(/[\s+]/g, '').split(';')) {
+    const [name = '', value = ''] = clause.split('=')
+    if (clauses.has(name)) throw new Refusal('unusualRepeat')
+    if (name && !name.startsWith('X-')) clauses.set(name, value)
+  }
+  return clauses
+}
+
+const NOT_ABOUT_DAYS = ['COUNT', 'UNTIL', 'BYHOUR', 'BYMINUTE', 'BYSECOND']
+
+/** The clauses that pick days, as a stored rule has them. */
+export function dayRule(clauses: Map<string, string>): string {
+  const rest = [...clauses]
+    .filter(([name]) => name !== 'FREQ' && !NOT_ABOUT_DAYS.includes(name))
+    .map((clause) => clause.join('='))
+    .filter((clause) => clause !== 'INTERVAL=1')
+  return [`FREQ=${clauses.get('FREQ')}`, ...rest].join(';')
+}

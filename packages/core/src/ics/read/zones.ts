@@ -1,0 +1,51 @@
+import { findIana } from 'windows-iana'
+import { instantOf, isTimeZone, type WallClock } from '../../time'
+import { fromWallMs, toWallMs } from '../../time/days'
+import { Refusal } from '../problems'
+import { valueOf, type Component } from './components'
+import { readZoneBlock, type BlockReading } from './zoneBlocks'
+
+export interface Placed extends WallClock {
+  timeZone: string
+  /** The instant is always right. On other days, the file's zone is only `close` to this one, or `unlike` it. */
+  fit?: 'close' | 'unlike'
+}
+
+/** Puts a wall time in the IANA zone that a file's TZID stands for. Throws a `Refusal` if there is no telling. */
+export type PlaceInZone = (wall: WallClock, tzid: string) => Placed
+
+/** Engines take "BST" for Bangladesh, and "EST" for a zone with no summer time. */
+const AMBIGUOUS_NAME = /^(?!UTC|GMT|[CEW]ET)[A-Z]{3}$/i
+
+function zoneNamed(tzid: string): string | undefined {
+  if (/^(Etc\/)?(UTC|GMT|Z)$|^tzone:\/\/Microsoft\/Utc$/i.test(tzid)) return 'UTC'
+  // Thunderbird and others put a path of their own before the name.
+  const steps = tzid.split('/')
+  const names = [...findIana(tzid, '001'), steps.slice(-3).join('/'), steps.slice(-2).join('/')]
+  return names.find((name) => !AMBIGUOUS_NAME.test(name) && isTimeZone(name))
+}
+
+export function zonesOfFile(zoneBlocks: Component[], relativeZone: string): PlaceInZone {
+  const blocks = new Map(zoneBlocks.map((block) => [valueOf(block, 'TZID'), block]))
+  const named = new Map<string, string | undefined>()
+  const readings = new Map<string, BlockReading>()
+
+  function placeByBlock(wall: WallClock, tzid: string): Placed {
+    const block = blocks.get(tzid)
+    if (!block) throw new Refusal('unknownZone')
+    const year = wall.day.slice(0, 4)
+    const reading = readings.get(year + tzid) ?? readZoneBlock(block, Number(year), relativeZone)
+    readings.set(year + tzid, reading)
+    const { match } = reading
+    const instant = reading.instantOf(toWallMs(wall))
+    return match && instantOf(wall.day, wall.time, match.zone) === instant
+      ? { ...wall, timeZone: match.zone, ...(!match.isExact && { fit: 'close' }) }
+      : { ...fromWallMs(instant), timeZone: 'UTC', fit: 'unlike' }
+  }
+
+  return (wall, tzid) => {
+    if (!named.has(tzid)) named.set(tzid, zoneNamed(tzid))
+    const timeZone = named.get(tzid)
+    return timeZone ? { ...wall, timeZone } : placeByBlock(wall, tzid)
+  }
+}
