@@ -1,6 +1,6 @@
 import { readFile, stat } from 'node:fs/promises'
 import { resolve } from 'node:path'
-import { byStart, isGoingAhead, occurrencesIn, type Occurrence } from '@tendfold/core/calendar'
+import { isGoingAhead, occurrencesIn, type Occurrence } from '@tendfold/core/calendar'
 import { IcsError, checkIcsSize, previewImport } from '@tendfold/core/ics'
 import { instantOf, isDay, isTimeZone, wallClockAt } from '@tendfold/core/time'
 import { calendarImport as words } from '@tendfold/mobile/src/i18n/en/calendarImport'
@@ -38,7 +38,7 @@ async function main([file, from = '', to = '', timeZone = '']: string[]): Promis
   const lines = offers
     .flatMap(({ result }) => occurrencesIn(result, period, isGoingAhead))
     .filter(({ startAt }) => startAt >= start && startAt < end)
-    .sort(byStart)
+    .sort((first, second) => first.startAt - second.startAt || first.details.title.localeCompare(second.details.title))
     .map(lineOf)
   console.log(`{${fieldsText({ from, to, timeZone })}, "occurrences": [${lines.join(',')}\n]}`)
 }

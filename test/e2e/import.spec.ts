@@ -25,13 +25,13 @@ test('a file is previewed, only what is chosen is saved, and a newer file update
   await expect(tick(phone, 'Flu shot')).not.toBeChecked()
   await expect(mentioning(page, 'more than once a day')).toBeVisible()
   await expect(button(page, 'Import 2 appointments')).toBeVisible()
-  expect(await phone.reminders()).toEqual([])
+  expect(await phone.scheduledReminders()).toEqual([])
 
   await tick(phone, 'Dentist').click()
   await button(page, 'Import 1 appointment').click()
   await expect(row(page, 'Cardiology')).toContainText('10:00')
   await expect(row(page, 'Dentist')).toHaveCount(0)
-  await expect.poll(() => phone.reminders()).toHaveLength(1)
+  await expect.poll(() => phone.scheduledReminders()).toHaveLength(1)
 
   await openFile(phone, calendar(cardiology('20270113T1430')))
   await expect(heading(page, 'Changed (1)')).toBeVisible()

@@ -1,4 +1,12 @@
-import { findOccurrence, isGoingAhead, recordOf, rideEdit, scheduleEdit, visitNotesEdit, type Part } from '@tendfold/core/calendar'
+import {
+  findOccurrence,
+  isGoingAhead,
+  recordOf,
+  rideEdit,
+  scheduleEdit,
+  visitNotesEdit,
+  type Part,
+} from '@tendfold/core/calendar'
 import { isRepeatedImport, previewImport, saveImport } from '@tendfold/core/ics'
 import { conflictCopiesOf, itemsOfType } from '@tendfold/core/items'
 import { change, type Edit } from '@tendfold/core/vault'
@@ -13,7 +21,8 @@ import { in2027, options, startOf } from './reading'
 const START = local('DTSTART', '20270301T0900')
 const LATER = local('DTSTART', '20270304T1100')
 const weekly = (count: number) => `RRULE:FREQ=WEEKLY;COUNT=${count}`
-const moved = (from: string, to: string, ...lines: string[]) => event(local('RECURRENCE-ID', from), local('DTSTART', to), ...lines)
+const moved = (from: string, to: string, ...lines: string[]) =>
+  event(local('RECURRENCE-ID', from), local('DTSTART', to), ...lines)
 
 function calendarOn({ vault }: Device) {
   const sectionId = vault.store.getState().relatives[0]!.sections.calendar!.id
@@ -24,10 +33,17 @@ function calendarOn({ vault }: Device) {
   const preview = async (...lines: string[]) =>
     (await previewImport(bytesOf(calendar(...lines)), content(), { ...options, ...clock })).offers
   return {
-    vault, sectionId, content, all, save, preview, clock,
+    vault,
+    sectionId,
+    content,
+    all,
+    save,
+    preview,
+    clock,
     starts: () => in2027(content()).filter(isGoingAhead).map(startOf),
     on: (day: string) => findOccurrence(content(), all()[0]!.id, `2027-${day}`)!,
-    edit: (revise: (part: Part) => [Part, ...Part[]]) => save(change(all()[0]!, { parts: revise(all()[0]!.data.parts[0]) })),
+    edit: (revise: (part: Part) => [Part, ...Part[]]) =>
+      save(change(all()[0]!, { parts: revise(all()[0]!.data.parts[0]) })),
     /** Imports a file, and checks that importing it once more writes nothing. */
     async take(...lines: string[]) {
       const offers = await preview(...lines)
@@ -67,7 +83,9 @@ test('notes that the family rewrote stay, with the file’s new ones after them'
   const ruth = await openCalendar()
   await ruth.take(event(START, 'DESCRIPTION:Fast'))
   await ruth.take(event(START, 'DESCRIPTION:Fast for 8 hours'))
-  await ruth.edit((part) => [{ ...part, details: { ...part.details, notes: `${part.details.notes}. Bring the walker` } }])
+  await ruth.edit((part) => [
+    { ...part, details: { ...part.details, notes: `${part.details.notes}. Bring the walker` } },
+  ])
   expect((await ruth.take(event(START, 'DESCRIPTION:Use door B'))).caveats).toEqual(['notesJoined'])
   expect(ruth.on('03-01').details.notes).toBe('Fast for 8 hours. Bring the walker\n\nUse door B')
 })
@@ -82,6 +100,14 @@ test('the file’s skips and moves come and go, and the family’s stay', async 
   const offer = await ruth.take(event(START, weekly(4)), moved('20270322T0900', '20270323T0900'))
   expect(offer).toMatchObject({ changes: ['dates'], caveats: ['keptOwn'] })
   expect(ruth.starts()).toEqual(['03-01 09:00', '03-08 09:00', '03-22 16:00'])
+})
+
+test('when Mondays become Thursdays, each week keeps its driver and the family’s skip', async () => {
+  const ruth = await openCalendar()
+  await ruth.take(event(START, weekly(2)))
+  await ruth.save(scheduleEdit(ruth.on('03-01'), { status: 'skipped' }), rideEdit(ruth.on('03-08'), { name: 'Dana' }))
+  await ruth.take(event(LATER, weekly(2)))
+  expect([ruth.starts(), ruth.on('03-11').ride.state]).toEqual([['03-11 11:00'], 'taken'])
 })
 
 test('a longer series keeps the family’s change to “this and following”', async () => {
@@ -130,8 +156,16 @@ test.each(['UID:', 'UID:shared'])('events with "%s" are told apart by their star
 test('what is over, older or already there under another UID is offered but not chosen', async () => {
   const ruth = await openCalendar()
   await ruth.take(event(LATER, 'SEQUENCE:2'))
-  const offers = await ruth.preview(event('UID:past', 'DTSTART:20270105'), event(START, 'SEQUENCE:1'), event('UID:twin', LATER))
-  expect(offers.map(({ isSuggested, caveats }) => [isSuggested, ...caveats])).toEqual([[false], [false, 'older'], [false, 'lookalike']])
+  const offers = await ruth.preview(
+    event('UID:past', 'DTSTART:20270105'),
+    event(START, 'SEQUENCE:1'),
+    event('UID:twin', LATER)
+  )
+  expect(offers.map(({ isSuggested, caveats }) => [isSuggested, ...caveats])).toEqual([
+    [false],
+    [false, 'older'],
+    [false, 'lookalike'],
+  ])
 })
 
 test('the preview saves nothing, and an edit made while it is open is kept', async () => {
@@ -155,7 +189,9 @@ test('two devices that import one file offline end with one appointment, which c
   await syncFully(phone, tablet, phone)
   const kept = here.all()[0]!
   expect([here.starts(), here.on('03-08').ride.state]).toEqual([['03-08 09:00'], 'taken'])
-  expect(conflictCopiesOf<'appointment'>(here.content(), kept).filter((copy) => !isRepeatedImport(copy, kept))).toEqual([])
+  expect(conflictCopiesOf<'appointment'>(here.content(), kept).filter((copy) => !isRepeatedImport(copy, kept))).toEqual(
+    []
+  )
   expect(stranger.all()[0]!.id).not.toBe(kept.id)
 
   await here.save({ op: 'delete', item: kept })

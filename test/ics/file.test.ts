@@ -79,7 +79,11 @@ test('the latest version of an event is used, but different events that share a 
 })
 
 test('text is unescaped, and a link joins the notes', async () => {
-  const texts = ['LOCATION:Suite 4\\n12 Elm St\\, Dayton', 'DESCRIPTION:Fast\\; bring:\\nC:\\\\notes', 'URL:https://a.example/1']
+  const texts = [
+    'LOCATION:Suite 4\\n12 Elm St\\, Dayton',
+    'DESCRIPTION:Fast\\; bring:\\nC:\\\\notes',
+    'URL:https://a.example/1',
+  ]
   expect((await read(event(START, 'SUMMARY:', ...texts))).first.details).toMatchObject({
     title: 'No title',
     location: 'Suite 4, 12 Elm St, Dayton',

@@ -39,7 +39,9 @@ test('a series comes back as written, however its file is folded and its lines a
       `DESCRIPTION:${escaped(notes)}`,
       ...daysWith('skipped').map((day) => local('EXDATE', stamp(day, hour))),
     ])
-    const moves = daysWith('moved').map((day) => event(local('RECURRENCE-ID', stamp(day, hour)), local('DTSTART', stamp(day + 1, 10))))
+    const moves = daysWith('moved').map((day) =>
+      event(local('RECURRENCE-ID', stamp(day, hour)), local('DTSTART', stamp(day + 1, 10)))
+    )
     const text = form.mark + calendar(...ordered([event(...series), ...moves]))
 
     const file = await readBytes(fold(text, form.width, form.lineEnd))

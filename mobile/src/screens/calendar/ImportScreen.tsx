@@ -22,7 +22,11 @@ function OpenImport({ open: { section, relative } }: { open: OpenSection }): Rea
       ) : (
         <Page>
           {state.step === 'choosing' && (
-            <Blank icon="download" title={t('calendarImport.introTitle')} message={t('calendarImport.intro', { name: relative.displayName })}>
+            <Blank
+              icon="download"
+              title={t('calendarImport.introTitle')}
+              message={t('calendarImport.intro', { name: relative.displayName })}
+            >
               <Button icon="folder" label={t('calendarImport.choose')} onPress={pick} />
             </Blank>
           )}

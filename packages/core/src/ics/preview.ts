@@ -61,7 +61,8 @@ function isTooLarge(entry: Entry): boolean {
 const lookOf = ({ timing, details }: Part): string => `${instantAt(timing)} ${details.title.toLowerCase()}`
 
 const looksIn = memoize(
-  (content: SectionContent) => new Set(itemsOfType(content, 'appointment').flatMap(({ data }) => data.parts.map(lookOf)))
+  (content: SectionContent) =>
+    new Set(itemsOfType(content, 'appointment').flatMap(({ data }) => data.parts.map(lookOf)))
 )
 
 function nearestOccurrence(schedule: SectionContent, now: number): Occurrence | undefined {
@@ -78,7 +79,7 @@ function offerOf(group: EventGroup, content: SectionContent, today: string, read
   const stored = findImported(content, group)
   const incoming = { group, today, event: readEvent(group, stored?.data.parts[0].timing, reading) }
   const schedule = scheduleOf(content, stored)
-  const { edits, changes } = editsFor(incoming, { stored, schedule, fresh: { id: key, secret: '' } }, caveats)
+  const { edits, changes } = editsFor(incoming, { stored, content, fresh: { id: key, secret: key } }, caveats)
   const result = tryEdits(schedule, edits)
   if (edits.length > 0 && [...result.entries.values()].some(isTooLarge)) throw new Refusal('tooLarge')
   const occurrence = nearestOccurrence(result, now)
@@ -88,13 +89,18 @@ function offerOf(group: EventGroup, content: SectionContent, today: string, read
   if (state === 'new' && looksIn(content).has(lookOf(occurrence.part))) caveats.add('lookalike')
   if (state === 'changed' && isOlder(versionMarks(group), stored?.data.imported)) caveats.add('older')
   const isOver = occurrence.endAt <= now
-  const isSuggested = state === 'new' ? !isOver && !caveats.has('lookalike') : state === 'changed' && !caveats.has('older')
+  const isSuggested =
+    state === 'new' ? !isOver && !caveats.has('lookalike') : state === 'changed' && !caveats.has('older')
   const before = state === 'changed' ? nearestOccurrence(schedule, now) : undefined
   return { key, state, occurrence, before, isOver, changes, caveats: [...caveats], isSuggested, incoming, result }
 }
 
 /** What a calendar file would do to a loaded calendar. It saves nothing. Rejects with `IcsError`. */
-export async function previewImport(bytes: Uint8Array, content: SectionContent, options: ImportOptions): Promise<ImportPreview> {
+export async function previewImport(
+  bytes: Uint8Array,
+  content: SectionContent,
+  options: ImportOptions
+): Promise<ImportPreview> {
   const { entries, zoneBlocks } = await readComponents(bytes)
   const { groups, leftOut } = await groupEvents(entries)
   const placeInZone = zonesOfFile(zoneBlocks, options.timeZone)

@@ -1,6 +1,6 @@
 import { VaultError } from '../vault/errors'
 import type { Edit, Vault } from '../vault/vault'
-import { editsFor, scheduleOf } from './merge/edits'
+import { editsFor } from './merge/edits'
 import { findImported } from './merge/versions'
 import { eachPaced, runStarts } from './pacing'
 import type { Offer } from './preview'
@@ -14,11 +14,14 @@ export async function saveImport(vault: Vault, sectionId: string, offers: readon
   const edits: Edit[] = []
   for (const start of runStarts(offers.length, RUN_LENGTH)) {
     const run = offers.slice(start, start + RUN_LENGTH)
-    const ids = await vault.agreedIds(sectionId, run.map(({ key }) => key))
+    const ids = await vault.agreedIds(
+      sectionId,
+      run.map(({ key }) => key)
+    )
     await eachPaced(run, ({ key, incoming }) => {
       const stored = findImported(content, incoming.group)
       const fresh = ids.get(key) ?? { id: vault.newId(), secret: vault.newId() }
-      edits.push(...editsFor(incoming, { stored, schedule: scheduleOf(content, stored), fresh }).edits)
+      edits.push(...editsFor(incoming, { stored, content, fresh }).edits)
     })
   }
   if (edits.length > 0) await vault.save(sectionId, edits)

@@ -85,7 +85,9 @@ export function ImportChoices({ sectionId, fileName, preview, viewpoint }: Impor
                 <Text variant="title" numberOfLines={2}>
                   {fileName}
                 </Text>
-                <Text variant="caption">{t(choosable.length > 0 ? 'calendarImport.notSaved' : 'calendarImport.nothingNew')}</Text>
+                <Text variant="caption">
+                  {t(choosable.length > 0 ? 'calendarImport.notSaved' : 'calendarImport.nothingNew')}
+                </Text>
               </View>
               {choosable.length > 1 && (
                 <Button

@@ -48,7 +48,11 @@ export function OfferRow({ offer, viewpoint, chosen, onToggle }: OfferRowProps):
       {changes.length > 0 && (
         <Wrap>
           {changes.map((name) => (
-            <Badge key={name} label={t(`calendarImport.changes.${name}`)} tone={name === 'cancelled' ? 'danger' : 'primary'} />
+            <Badge
+              key={name}
+              label={t(`calendarImport.changes.${name}`)}
+              tone={name === 'cancelled' ? 'danger' : 'primary'}
+            />
           ))}
         </Wrap>
       )}
@@ -74,6 +78,12 @@ export function OfferRow({ offer, viewpoint, chosen, onToggle }: OfferRowProps):
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
   words: { flex: 1, gap: space.xs },
 })

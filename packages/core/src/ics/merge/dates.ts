@@ -18,7 +18,8 @@ export interface Departure extends Texts {
 
 export const NO_DEPARTURE: Departure = { status: 'scheduled' }
 
-const isUsual = (timing: Timing, part: Part, date: Day): boolean => timingText(timing) === timingText(timingOn(part, date))
+const isUsual = (timing: Timing, part: Part, date: Day): boolean =>
+  timingText(timing) === timingText(timingOn(part, date))
 
 function marksOf({ status, timing, ...texts }: Departure): Marks {
   const marks: Marks = { status, ...(timing && { timing: timingText(timing) }) }
@@ -39,13 +40,20 @@ export function departureOf(given: FileDate, date: Day, series: Part | undefined
 }
 
 /** Nothing, if the file says of this date what it said before. A skip or move of the family's own stays. */
-export function mergeDate(occurrence: Occurrence, theirs: Departure, caveats: Set<Caveat>): Edit | undefined {
+export function mergeDate(
+  occurrence: Occurrence,
+  theirs: Departure,
+  seriesMoved: boolean,
+  caveats: Set<Caveat>
+): Edit | undefined {
   const ours = recordOf(occurrence, 'scheduleChange')?.data
   const before = ours?.imported ?? marksOf(NO_DEPARTURE)
   const imported = marksOf(theirs)
   const hasChanged = (field: keyof Departure): boolean => before[field] !== imported[field]
   const changedTexts = TEXT_FIELDS.filter(hasChanged)
-  const isRescheduled = hasChanged('status') || hasChanged('timing')
+  // A date with a time of its own stays put when its series moves.
+  const isPlaced = hasChanged('timing') || (seriesMoved && !!theirs.timing)
+  const isRescheduled = hasChanged('status') || isPlaced
   if (!isRescheduled && changedTexts.length === 0) return undefined
 
   const patch: Parameters<typeof scheduleEdit>[1] & { imported: Marks } = { imported }
@@ -56,14 +64,15 @@ export function mergeDate(occurrence: Occurrence, theirs: Departure, caveats: Se
     const text = isContested && field === 'notes' ? joinNotes(own, theirs.notes) : theirs[field]
     patch.details = { ...ours?.details, ...patch.details, [field]: text }
   }
-  const weMoved = ours?.timing && timingText(ours.timing) !== before.timing && timingText(ours.timing) !== imported.timing
+  const weMoved =
+    ours?.timing && timingText(ours.timing) !== before.timing && timingText(ours.timing) !== imported.timing
   const weCalledOff = ours && ours.status !== 'scheduled' && ours.status !== before.status
   if ((weMoved && theirs.status !== 'cancelled') || (weCalledOff && theirs.status === 'scheduled')) {
     if (isRescheduled) caveats.add('keptOwn')
   } else {
     const { timing } = theirs
     if (hasChanged('status')) patch.status = theirs.status
-    if (hasChanged('timing')) {
+    if (isPlaced) {
       patch.timing = timing && isUsual(timing, occurrence.part, occurrence.originalDate) ? undefined : timing
     }
   }

@@ -1,5 +1,6 @@
 import { findOccurrence } from '../../calendar/agenda'
-import { soleDateOf } from '../../calendar/series'
+import { carryToNewDays } from '../../calendar/carryRecords'
+import { seriesOf, soleDateOf } from '../../calendar/series'
 import { childrenOf, type Item, type SectionContent } from '../../items'
 import type { Day } from '../../time'
 import { change, type AgreedId, type Edit } from '../../vault/vault'
@@ -22,8 +23,7 @@ export interface Incoming {
 export interface Target {
   /** What an earlier import made of it. */
   stored?: Item<'appointment'>
-  /** See `scheduleOf`. */
-  schedule: SectionContent
+  content: SectionContent
   /** For an appointment that is new. */
   fresh: AgreedId
 }
@@ -46,13 +46,20 @@ export function tryEdits(content: SectionContent, edits: readonly Edit[]): Secti
       const { id, type, data, parentId = null } = edit
       entries.set(id, { ...UNSAVED, editedBy: NOBODY, id, parentId, type, data } as Item)
     } else if (edit.op === 'change') {
-      entries.set(edit.seen.id, { ...edit.seen, data: JSON.parse(JSON.stringify({ ...edit.seen.data, ...edit.patch })) })
+      entries.set(edit.seen.id, {
+        ...edit.seen,
+        data: JSON.parse(JSON.stringify({ ...edit.seen.data, ...edit.patch })),
+      })
     }
   }
   return { loaded: true, entries }
 }
 
-function departuresOf({ parts, dates }: FileEvent, merged: MergedSeries, { entries }: SectionContent): Map<Day, Departure> {
+function departuresOf(
+  { parts, dates }: FileEvent,
+  merged: MergedSeries,
+  { entries }: SectionContent
+): Map<Day, Departure> {
   const departures = new Map<Day, Departure>()
   // A file with the whole series takes back whatever it no longer says about a date.
   for (const entry of parts.length > 0 ? entries.values() : []) {
@@ -70,7 +77,7 @@ function departuresOf({ parts, dates }: FileEvent, merged: MergedSeries, { entri
 /** No edits, if the file says nothing that it has not said before. */
 export function editsFor(
   { group, event, today }: Incoming,
-  { stored, schedule, fresh }: Target,
+  { stored, content, fresh }: Target,
   caveats = new Set<Caveat>()
 ): { edits: Edit[]; changes: Change[] } {
   const merged = mergeSeries(stored?.data, event, today, caveats)
@@ -85,13 +92,20 @@ export function editsFor(
     ? change(stored, fields)
     : { op: 'put', id, type: 'appointment', data: { salt: fresh.secret, importUid: importUidOf(group), ...fields } }
 
+  const schedule = scheduleOf(content, stored)
   const departures = [...departuresOf(event, merged, schedule)]
   const withParts = tryEdits(schedule, departures.length > 0 ? [main] : [])
   const dateEdits = departures.flatMap(([date, departure]) => {
     const occurrence = findOccurrence(withParts, id, date)
-    return (occurrence && mergeDate(occurrence, departure, caveats)) ?? []
+    return (occurrence && mergeDate(occurrence, departure, merged.changes.includes('timing'), caveats)) ?? []
   })
+  if (!stored) return { edits: [main, ...dateEdits], changes: [] }
+
   const changes = new Set(merged.changes)
   if (dateEdits.length > 0 && !merged.calledOff) changes.add('dates')
-  return { edits: stored && changes.size === 0 ? [] : [main, ...dateEdits], changes: stored ? [...changes] : [] }
+  if (changes.size === 0) return { edits: [], changes: [] }
+  const revised = seriesOf(content, { ...stored, data: { ...stored.data, ...fields } })
+  const settled = departures.map(([date]) => date)
+  const carried = carryToNewDays(seriesOf(content, stored), revised, settled)
+  return { edits: [main, ...dateEdits, ...carried], changes: [...changes] }
 }

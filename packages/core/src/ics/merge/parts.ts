@@ -1,8 +1,9 @@
+import { splitAt } from '../../calendar/parts'
 import type { Details, Part } from '../../calendar/records'
 import { ruleOf } from '../../calendar/rule'
 import { soleDateOf } from '../../calendar/series'
 import { markOf, timingText, type Marks } from '../marks'
-import { cutPart, lastOf } from '../parts'
+import { lastOf } from '../parts'
 import { TEXT_FIELDS } from '../read/details'
 
 const SCHEDULE_FIELDS = ['timing', 'rule', 'ending'] as const
@@ -15,7 +16,8 @@ interface FileChanges {
   joinsNotes: boolean
 }
 
-export const joinNotes = (ours: string, theirs = ''): string => (ours.includes(theirs) ? ours : `${ours}\n\n${theirs}`.trim())
+export const joinNotes = (ours: string, theirs = ''): string =>
+  ours.includes(theirs) ? ours : `${ours}\n\n${theirs}`.trim()
 
 export const isOneOff = (parts: readonly Part[]): boolean => parts.length === 1 && !parts[0]?.repeat
 
@@ -61,20 +63,29 @@ function mergeSchedule(ours: Part, theirs: Part, changed: readonly PartField[]):
 /** Cuts the file's series where the family changed "this and following", so that each stretch keeps its own edits. */
 function cutLike(theirs: readonly Part[], ours: readonly Part[]): readonly Part[] {
   const [, ...later] = ours.filter(({ repeat }) => repeat)
-  return later.reduce((parts, { timing }) => parts.flatMap((part) => Object.values(cutPart(part, timing.day))), theirs)
+  return later.reduce((parts, { timing }) => {
+    const { before, after } = splitAt(parts, timing.day)
+    return [...before, ...after]
+  }, theirs)
 }
 
 /** Takes the fields that the file `changed` from its parts, and all else from the family's. */
 export function mergeParts(ours: readonly Part[], theirs: readonly Part[], changes: FileChanges): Part[] {
   const { changed } = changes
   if (!SCHEDULE_FIELDS.some((field) => changed.includes(field))) {
-    return ours.map((own) => ({ ...own, details: mergeDetails(own.details, counterpartOf(own, theirs).details, changes) }))
+    return ours.map((own) => ({
+      ...own,
+      details: mergeDetails(own.details, counterpartOf(own, theirs).details, changes),
+    }))
   }
   const areSingle = ours.length === 1 && theirs.length === 1
   return cutLike(theirs, ours).map((part) => {
     const own = counterpartOf(part, ours)
     const isSamePart = areSingle || (own.repeat && part.repeat)
-    const { originalDate, ...merged } = isSamePart ? mergeSchedule(own, part, changed) : part
+    // One stretch's share of a count means nothing once the series has other dates.
+    const isShare = !areSingle && own.repeat?.ending?.type === 'count'
+    const taken = isShare ? changed.concat('ending') : changed
+    const { originalDate, ...merged } = isSamePart ? mergeSchedule(own, part, taken) : part
     const keepsDate = areSingle && !own.repeat && !merged.repeat && soleDateOf(own) !== merged.timing.day
     const details = mergeDetails(own.details, part.details, changes)
     return { ...merged, ...(keepsDate && { originalDate: soleDateOf(own) }), details }

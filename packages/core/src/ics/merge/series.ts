@@ -59,12 +59,21 @@ function partsOutside(parts: readonly Part[], { dates }: FileEvent): Part[] {
 }
 
 /** The parts that an appointment has once a file is applied. None, if it is new and the file only cancels it. */
-export function mergeSeries(stored: Stored | undefined, event: FileEvent, today: Day, caveats: Set<Caveat>): MergedSeries {
+export function mergeSeries(
+  stored: Stored | undefined,
+  event: FileEvent,
+  today: Day,
+  caveats: Set<Caveat>
+): MergedSeries {
   if (!stored || event.parts.length > 0) {
     const theirs = [...partsOutside(event.parts, event), ...event.parts]
     return stored ? update(stored, theirs, caveats) : { parts: theirs, marks: marksOfParts(theirs), changes: [] }
   }
   if (event.cancels) return cancel(stored, event.cancels.from, today)
   const added = partsOutside(stored.parts, event)
-  return { parts: [...added, ...stored.parts], marks: stored.imported ?? {}, changes: added.length > 0 ? ['dates'] : [] }
+  return {
+    parts: [...added, ...stored.parts],
+    marks: stored.imported ?? {},
+    changes: added.length > 0 ? ['dates'] : [],
+  }
 }

@@ -53,7 +53,8 @@ export function listOf(component: Component, name: string): Property[] {
 }
 
 /** Outlook may leave the quotes off a zone whose name has a colon, such as "(UTC-05:00) Eastern Time". */
-const quoteZone = (line: string): string => line.replace(/^([^:]*;TZID=)(\(?(?:UTC|GMT)[+-]\d+:\d\d[^:;]*)(?=:)/, '$1"$2"')
+const quoteZone = (line: string): string =>
+  line.replace(/^([^:]*;TZID=)(\(?(?:UTC|GMT)[+-]\d+:\d\d[^:;]*)(?=:)/, '$1"$2"')
 
 function addProperty(component: Component, name: string, line: string): void {
   try {

@@ -1,11 +1,11 @@
+import { splitAt } from '../../calendar/parts'
+import { WEEKDAYS } from '../../calendar/pattern'
 import type { Part } from '../../calendar/records'
 import { addDays, daysBetween, type Day } from '../../time'
-import { cutPart, partGiving } from '../parts'
+import { partGiving } from '../parts'
 import { Refusal } from '../problems'
 import { checkDay } from './moments'
 import { dayRule, parseClauses } from './values'
-
-const WEEKDAYS = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA']
 
 /** The rule that picks each day of another, some days later. Months differ too much for most such rules to exist. */
 function shiftRule(rule: string, from: Day, to: Day): string {
@@ -25,20 +25,18 @@ function shiftRule(rule: string, from: Day, to: Day): string {
 
 /** Applies a RANGE=THISANDFUTURE change: from `date` on, every date moves as that one does, or goes if none is given. */
 export function changeFollowing(parts: Part[], date: Day, changed?: Part): Part[] {
-  const cuts = parts.map((part) => cutPart(part, date))
-  const earlier = cuts.flatMap(({ before }) => before ?? [])
+  const { before: earlier, after: following } = splitAt(parts, date)
   if (!changed) return earlier
   if (partGiving(earlier, changed.timing.day)) throw new Refusal('tooOften')
   const shift = daysBetween(date, changed.timing.day)
-  const later = cuts.flatMap(({ after }): Part[] => {
-    if (!after) return []
+  const later = following.map((after): Part => {
     const day = checkDay(addDays(after.timing.day, shift))
     const moved = { ...changed, timing: { ...changed.timing, day } }
-    if (!after.repeat) return [moved]
+    if (!after.repeat) return moved
     const rule = shift === 0 ? after.repeat.rule : shiftRule(after.repeat.rule, after.timing.day, day)
     const { ending } = after.repeat
     const lastDay = ending?.type === 'until' && { ...ending, day: checkDay(addDays(ending.day, shift)) }
-    return [{ ...moved, repeat: { rule, ending: lastDay || ending } }]
+    return { ...moved, repeat: { rule, ending: lastDay || ending } }
   })
   return [...earlier, ...later]
 }

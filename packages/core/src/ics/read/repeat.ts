@@ -16,7 +16,9 @@ function checkOnceADay(clauses: Map<string, string>, { time }: Timing): void {
   const [hours, minutes, seconds] = ['BYHOUR', 'BYMINUTE', 'BYSECOND'].map((name) => clauses.get(name))
   const hasSeveralTimes = [hours, minutes, seconds].some((values) => values?.includes(','))
   if (hasSeveralTimes || /^(HOUR|MINUTE|SECOND)LY$/.test(clauses.get('FREQ') ?? '')) throw new Refusal('tooOften')
-  const isOtherTime = [hours, minutes].some((value, at) => time && value && Number(value) !== Number(time.split(':')[at]))
+  const isOtherTime = [hours, minutes].some(
+    (value, at) => time && value && Number(value) !== Number(time.split(':')[at])
+  )
   if (isOtherTime) throw new Refusal('unusualRepeat')
 }
 

@@ -60,14 +60,17 @@ function changesOf(observance: Component, year: number): ClockChange[] {
 }
 
 export function readZoneBlock(block: Component, year: number, preferredZone: string): BlockReading {
-  const changes = block.children.flatMap((child) => changesOf(child, year)).sort((first, second) => second.at - first.at)
+  const changes = block.children
+    .flatMap((child) => changesOf(child, year))
+    .sort((first, second) => second.at - first.at)
   const earliest = changes[changes.length - 1]
   if (!earliest) throw new Refusal('unknownZone')
   const offsetAfter = (hasPassed: (change: ClockChange) => boolean): number =>
     changes.find(hasPassed)?.to ?? earliest.from
   const misses = (zone: string, instants: number[]): number =>
-    instants.filter((instant) => toWallMs(wallClockAt(instant, zone)) !== instant + offsetAfter(({ at }) => at <= instant))
-      .length
+    instants.filter(
+      (instant) => toWallMs(wallClockAt(instant, zone)) !== instant + offsetAfter(({ at }) => at <= instant)
+    ).length
 
   const aroundChanges = changes
     .filter(({ at }) => at >= Date.UTC(year, 0) && at < Date.UTC(year + YEARS_COMPARED, 0))
