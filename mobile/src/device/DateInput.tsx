@@ -36,6 +36,7 @@ function Spinner({ picker, onDone }: { picker: PickerProps; onDone(date: Date): 
 export function DateInput({
   mode,
   value,
+  opensAt,
   displayText,
   accessibilityLabel,
   invalid,
@@ -47,7 +48,7 @@ export function DateInput({
     const take = (date: Date): void => onChange(fromPickerDate(mode, date, zone))
     const picker: PickerProps = {
       mode,
-      value: toPickerDate(mode, value || fromPickerDate(mode, new Date(clock.now()), zone), zone),
+      value: toPickerDate(mode, value || opensAt || fromPickerDate(mode, new Date(clock.now()), zone), zone),
       timeZoneName: zone,
       minimumDate: mode === 'date' ? toPickerDate(mode, EARLIEST_DAY, zone) : undefined,
     }

@@ -91,6 +91,8 @@ export interface DateInputProps {
   mode: 'date' | 'time'
   /** `YYYY-MM-DD` or `HH:mm`, in no time zone. Empty when not set. */
   value: string
+  /** What the picker first shows while there is no value. Without it, the present. */
+  opensAt?: string
   /** The value as the app words it, or a prompt when it is empty. */
   displayText: string
   accessibilityLabel: string

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space } from '../../constants/theme'
+import type { DateInputProps } from '../../device/services'
 import { useServices } from '../../hooks/useServices'
 import { t } from '../../i18n'
 import { formatDay, formatTime } from '../../i18n/format'
@@ -9,7 +10,7 @@ import { Labelled } from './Labelled'
 import type { FieldProps } from './TextField'
 import { useFormField } from './useFormField'
 
-interface DayTimeFieldProps extends FieldProps {
+interface DayTimeFieldProps extends FieldProps, Pick<DateInputProps, 'opensAt'> {
   /** The value is `YYYY-MM-DD` or `HH:mm`, and empty when not set. */
   mode: 'date' | 'time'
   /** Leaves out the button that clears it. */
@@ -27,6 +28,7 @@ export function DayTimeField({
   mode,
   required,
   placeholder,
+  opensAt,
   onChange,
 }: DayTimeFieldProps): ReactElement {
   const { DateInput } = useServices()
@@ -45,6 +47,7 @@ export function DayTimeField({
           <DateInput
             mode={mode}
             value={value}
+            opensAt={opensAt}
             displayText={displayText}
             accessibilityLabel={label}
             invalid={!!error}

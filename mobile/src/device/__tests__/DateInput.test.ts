@@ -1,5 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { beforeEach, expect, it, vi } from 'vitest'
+import { showSheet } from '../../stores/overlayStore'
 import { DateInput } from '../DateInput'
 import { settings } from './fakes/localization'
 import { Platform } from './fakes/reactNative'
@@ -11,9 +12,16 @@ vi.mock('react-native', async () => ({
   StyleSheet: { create: (styles) => styles },
   useColorScheme: () => 'light',
 }))
-vi.mock('react', () => ({ useState: () => [form.opened, (opened) => (form.opened = opened)] }))
+vi.mock('react', () => ({ useState: (first) => [first, vi.fn()] }))
+vi.mock('../../stores/overlayStore', () => ({ showSheet: vi.fn() }))
 vi.mock('expo-localization', () => import('./fakes/localization'))
-vi.mock('../../components/ui', () => ({ Icon: 'Icon', InputFrame: 'Frame', Text: 'Text', Touchable: 'Touchable' }))
+vi.mock('../../components/ui', () => ({
+  Button: 'Button',
+  Icon: 'Icon',
+  InputFrame: 'Frame',
+  Text: 'Text',
+  Touchable: 'Touchable',
+}))
 vi.mock('@react-native-community/datetimepicker', () => ({
   default: 'Spinner',
   DateTimePickerAndroid: { open: vi.fn() },
@@ -22,14 +30,13 @@ vi.mock('@react-native-community/datetimepicker', () => ({
 const form = {}
 
 function draw(mode) {
-  const [frame, spinner] = DateInput({ mode, value: form.value, onChange: (value) => (form.value = value) }).props
-    .children
-  return { press: frame.props.children.props.onPress, spinner: spinner.props }
+  const frame = DateInput({ mode, value: form.value, onChange: (value) => (form.value = value) })
+  return { press: frame.props.children.props.onPress }
 }
 
 const shownBy = (picker) => picker.value.toLocaleString('sv-SE', { timeZone: picker.timeZoneName })
 
-beforeEach(() => void Object.assign(form, { value: '', opened: false }))
+beforeEach(() => void Object.assign(form, { value: '' }))
 
 it.each([
   ['Pacific/Auckland', '1941-03-09T00:00Z'],
@@ -49,15 +56,29 @@ it.each([
 it('sets nothing until the Android dialog is confirmed', () => {
   Platform.OS = 'android'
   draw('date').press()
-  expect(form).toEqual({ value: '', opened: false })
+  expect(form).toEqual({ value: '' })
 })
 
-it.each(['date', 'time'])('commits the %s that the iOS spinner first shows, and closes when cleared', (mode) => {
-  Platform.OS = 'ios'
-  settings.timeZone = 'Asia/Kathmandu'
-  draw(mode).press()
-  expect(form.value).toMatch(/^\d/)
-  expect(shownBy(draw(mode).spinner)).toContain(form.value)
-  form.value = ''
-  expect(draw(mode).spinner).toBeUndefined()
-})
+it.each(['date', 'time'])(
+  'takes the %s that the iOS spinner shows on Done, and none if its sheet is closed',
+  async (mode) => {
+    Platform.OS = 'ios'
+    settings.timeZone = 'Asia/Kathmandu'
+    await draw(mode).press()
+    expect(form.value).toBe('')
+
+    let shown
+    showSheet.mockImplementationOnce(
+      (_title, render) =>
+        new Promise((close) => {
+          const { type: Spinner, props } = render(close)
+          const [picker, done] = Spinner(props).props.children
+          shown = shownBy(picker.props)
+          done.props.onPress()
+        })
+    )
+    await draw(mode).press()
+    expect(form.value).toMatch(/^\d/)
+    expect(shown).toContain(form.value)
+  }
+)

@@ -112,14 +112,17 @@ export function followUpDraft(occurrence: Occurrence, blank: AppointmentDraft): 
     timeZone: blank.timeZone,
     notes: '',
   }
-  const weeksAhead = Math.max(1, Math.floor(daysBetween(like.day, blank.day) / 7) + 1)
-  return moveStart(like, { day: addDays(like.day, 7 * weeksAhead) })
+  const { day, time } = occurrence.allDay ? like : wallClockAt(occurrence.startAt, blank.timeZone)
+  const weeksAhead = Math.max(1, Math.floor(daysBetween(day, blank.day) / 7) + 1)
+  return moveStart(like, { day: addDays(day, 7 * weeksAhead), time })
 }
 
 /** Sets the start's day or time, and takes the end and the repeat's day along. */
-export function moveStart(draft: AppointmentDraft, start: Partial<WallClock>): AppointmentDraft {
+export function moveStart(draft: AppointmentDraft, start: Partial<WallClock>, opened = draft): AppointmentDraft {
   const moved = { ...draft, day: start.day ?? draft.day, time: start.time ?? draft.time }
-  if (moved.day !== draft.day && isCalendarDay(moved.day)) moved.rule = ruleMovedTo(draft.rule, moved.day)
+  // Going by the draft that the form opened with, a date that is changed and put back leaves the repeat as it was.
+  const { day, rule } = keepsRepeat(draft, opened) ? opened : draft
+  if (isCalendarDay(moved.day)) moved.rule = moved.day === day ? rule : ruleMovedTo(rule, moved.day)
   const endDay = draft.endDay || draft.day
   if (![draft.day, moved.day, endDay].every(isCalendarDay)) return moved
   if (draft.allDay || ![draft.time, moved.time, draft.endTime].every(isTime)) {
@@ -142,11 +145,10 @@ function endProblems({ allDay, day, time, endDay, endTime }: AppointmentDraft): 
 
 /** Whether the user left the repeat alone. One that merely followed a new date counts as left alone. */
 export function keepsRepeat(draft: AppointmentDraft, opened: AppointmentDraft): boolean {
-  const stated = (each: AppointmentDraft): string => {
-    const rule = draft.day === opened.day ? each.rule : ruleMovedTo(each.rule, draft.day)
-    return rule && [rule, Number(each.every), each.ends, each.ends !== 'never' && each[each.ends]].join()
-  }
-  return stated(draft) === stated(opened)
+  const followed = draft.day !== opened.day && isCalendarDay(draft.day) && ruleMovedTo(opened.rule, draft.day)
+  const numbers = (each: AppointmentDraft): string =>
+    [Number(each.every), each.ends, each.ends !== 'never' && each[each.ends]].join()
+  return [opened.rule, followed].includes(draft.rule) && (draft.rule === '' || numbers(draft) === numbers(opened))
 }
 
 /** With `opened`, the draft that an edit began as, one visit may be moved past the end of its series. */

@@ -1,6 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow'
 import { addDays, addMinutes, daysBetween, minutesBetween, type Day } from '../time'
 import { partOf, type AppointmentDraft } from './draft'
+import { ruleMovedTo } from './pattern'
 import type { Details, Ending, Timing } from './records'
 
 /** What a user changed in the form. Whatever is absent stays as each occurrence has it. */
@@ -35,12 +36,13 @@ export function isSameTiming(first: Timing, second: Timing): boolean {
 export function changesBetween(opened: AppointmentDraft, draft: AppointmentDraft): DraftChanges {
   const before = partOf(opened)
   const { details, timing, repeat } = partOf(draft)
+  const leftRuleBehind = draft.day !== opened.day && draft.rule !== ruleMovedTo(draft.rule, draft.day)
   return {
     details: detailsBeyond(details, before.details),
     ...(timing.day !== before.timing.day && { day: timing.day }),
     ...((timing.time !== before.timing.time || timing.timeZone !== before.timing.timeZone) && { start: timing }),
     ...(lengthKey(timing) !== lengthKey(before.timing) && { length: timing }),
-    ...(repeat?.rule !== before.repeat?.rule && { rule: repeat?.rule ?? '' }),
+    ...((repeat?.rule !== before.repeat?.rule || leftRuleBehind) && { rule: repeat?.rule ?? '' }),
     ...(repeat && !shallow(repeat.ending, before.repeat?.ending) && { ending: repeat.ending ?? null }),
   }
 }

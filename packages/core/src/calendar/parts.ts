@@ -76,8 +76,7 @@ export function withEnding(parts: readonly Part[], ending: Ending | undefined): 
   if (!last || !lastDay) return endless
   const kept = splitAt(endless, addDays(lastDay, 1)).before
   if (ending?.type !== 'count') return kept
-  const counted = lastRepeating(kept)
-  return kept.map((part) => (part === counted ? endedBy(part, { ...ending, count: sizeOf([part]) }) : part))
+  return kept.map((part) => (ruleOf(part) ? endedBy(part, { ...ending, count: sizeOf([part]) }) : part))
 }
 
 /** A part that gives one occurrence, named by `originalDate` wherever its timing puts it. */

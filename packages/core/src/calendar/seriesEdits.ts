@@ -3,7 +3,7 @@ import type { Day } from '../time'
 import { change, type Edit } from '../vault/vault'
 import { carryToNewDays, handOver, writtenNotes } from './carryRecords'
 import { draftOf, keepsRepeat, type AppointmentDraft } from './draft'
-import { changesBetween, collide, detailsBeyond, isSameTiming } from './draftChanges'
+import { changesBetween, collide, detailsBeyond, isSameTiming, type DraftChanges } from './draftChanges'
 import { recordOf, type Occurrence } from './occurrence'
 import { scheduleEdit } from './occurrenceEdits'
 import { firstDates, hasDate, splitAt } from './parts'
@@ -24,6 +24,19 @@ export interface Revision {
 function latest(seen: Occurrence, content: SectionContent): Occurrence {
   const appointment = findItem(content, 'appointment', seen.appointment.id) ?? seen.appointment
   return seriesOf(content, appointment).occurrenceOrDropped(seen.originalDate)
+}
+
+/** What others changed meanwhile, in the occurrence and, where the scope reaches further, in each part. */
+function syncedChanges(seen: Occurrence, current: Occurrence, scope: EditScope): DraftChanges[] {
+  const draftOn = (day: Day, of: Occurrence, part: Part): AppointmentDraft =>
+    draftOf({ ...of, part, details: part.details, timing: { ...part.timing, day } })
+  const parts = scope === 'one' || seen.appointment === current.appointment ? [] : current.appointment.data.parts
+  const inParts = parts.map((part) => {
+    const [day = part.timing.day] = firstDates([part], 1)
+    const former = seen.appointment.data.parts.find((each) => hasDate([each], day)) ?? seen.part
+    return changesBetween(draftOn(day, seen, former), draftOn(day, current, part))
+  })
+  return [changesBetween(draftOf(seen), draftOf(current)), ...inParts]
 }
 
 function isOneOff({ appointment, originalDate }: Occurrence): boolean {
@@ -77,9 +90,8 @@ export function planRevision(
   const occurrence = latest(seen, content)
   const { appointment, originalDate } = occurrence
   const status = recordOf(occurrence, 'scheduleChange')?.data.status ?? 'scheduled'
-  const opened = draftOf(seen)
-  const changes = changesBetween(opened, draft)
-  const basis = collide(changes, changesBetween(opened, draftOf(occurrence))) ? seen : occurrence
+  const changes = changesBetween(draftOf(seen), draft)
+  const basis = syncedChanges(seen, occurrence, scope).some((theirs) => collide(changes, theirs)) ? seen : occurrence
   const wanted = standalone(occurrence, changes)
   const stored = appointment.data.parts
   const isAlone = scope === 'one' && !isOneOff(occurrence)

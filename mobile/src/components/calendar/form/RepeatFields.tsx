@@ -37,7 +37,13 @@ function EndingFields(): ReactElement {
         />
       </Labelled>
       {values.ends === 'until' && (
-        <DayTimeField name="until" mode="date" label={t('appointmentForm.repeat.until')} required />
+        <DayTimeField
+          name="until"
+          opensAt={values.day}
+          mode="date"
+          label={t('appointmentForm.repeat.until')}
+          required
+        />
       )}
       {values.ends === 'count' && (
         <TextField
@@ -57,8 +63,8 @@ export function RepeatFields(): ReactElement {
   const { values, initialValues, setValues } = useFormikContext<AppointmentDraft>()
   const { region } = useServices()
   const [unfolded, setUnfolded] = useState(false)
-  const problems = validateDraft(values, initialValues)
-  const draft = problems.day ? { ...values, day: initialValues.day } : values
+  const draft = validateDraft(values, initialValues).day ? { ...values, day: initialValues.day } : values
+  const problems = validateDraft(draft, initialValues)
   const { rule, day } = draft
   const pattern = readPattern(rule, day)
   const isSound = !(problems.rule ?? problems.every ?? problems.until ?? problems.count)
@@ -88,7 +94,7 @@ export function RepeatFields(): ReactElement {
     if (chosen !== rule) void setValues((current) => ({ ...current, rule: chosen, every: '1' }))
   }
 
-  const isFolded = rule !== '' && !unfolded
+  const isFolded = rule !== '' && !unfolded && isSound
   return (
     <>
       <SheetField
@@ -96,7 +102,7 @@ export function RepeatFields(): ReactElement {
         words={(isFolded && summary) || kind}
         onPress={isFolded ? () => setUnfolded(true) : pick}
       />
-      {rule !== '' && unfolded && (
+      {rule !== '' && !isFolded && (
         <Card>
           <PatternFields pattern={pattern} day={day} />
           <EndingFields />

@@ -1,5 +1,5 @@
 import { moveStart, type AppointmentDraft } from '@tendfold/core/calendar'
-import { addDays, instantOf, isDay, isTimeZone, type WallClock } from '@tendfold/core/time'
+import { addDays, addMinutes, instantOf, isDay, isTime, isTimeZone, type WallClock } from '@tendfold/core/time'
 import { useFormikContext } from 'formik'
 import type { ReactElement } from 'react'
 import { useWidth } from '../../../hooks/useWidth'
@@ -38,11 +38,11 @@ function OtherZoneNote({ viewpoint: { phoneZone, relativeZone } }: { viewpoint: 
 }
 
 export function WhenFields({ viewpoint }: { viewpoint: Viewpoint }): ReactElement {
-  const { values, setValues } = useFormikContext<AppointmentDraft>()
+  const { values, initialValues, setValues } = useFormikContext<AppointmentDraft>()
   const { allDay, day, time, endDay, endTime } = values
   const columns = useWidth() >= SIDE_BY_SIDE_FROM ? 2 : 1
   const set = (patch: Partial<AppointmentDraft>): void => void setValues({ ...values, ...patch })
-  const move = (start: Partial<WallClock>): void => set(moveStart(values, start))
+  const move = (start: Partial<WallClock>): void => set(moveStart(values, start, initialValues))
   const setEnd = (end: string): void => set({ endTime: end, endDay: end && endDay })
   const toggle = (name: 'allDay' | 'severalDays', isOn: boolean, patch: Partial<AppointmentDraft>): ReactElement => (
     <Chip
@@ -64,6 +64,7 @@ export function WhenFields({ viewpoint }: { viewpoint: Viewpoint }): ReactElemen
             {...field('endTime')}
             mode="time"
             placeholder={t('appointmentForm.optional')}
+            opensAt={isDay(day) && isTime(time) ? addMinutes(values, 60).time : undefined}
             onChange={setEnd}
           />
         </Grid>
