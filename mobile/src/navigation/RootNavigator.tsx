@@ -1,12 +1,16 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useMemo, type ReactElement } from 'react'
+import { useContestedRideAlert } from '../components/calendar/detail/useContestedRideAlert'
+import { useOfferReminders } from '../components/reminders/useOfferReminders'
 import { useOpenTappedReminder } from '../components/reminders/useOpenTappedReminder'
 import { useColors, type Colors } from '../constants/theme'
 import { PhotoScreen } from '../screens/attachments/PhotoScreen'
 import { AppointmentEditScreen } from '../screens/calendar/AppointmentEditScreen'
 import { AppointmentScreen } from '../screens/calendar/AppointmentScreen'
 import { ImportScreen } from '../screens/calendar/ImportScreen'
+import { QuestionEditScreen } from '../screens/calendar/QuestionEditScreen'
+import { VisitNotesEditScreen } from '../screens/calendar/VisitNotesEditScreen'
 import { ProfilesScreen } from '../screens/home/ProfilesScreen'
 import { ItemDetailScreen } from '../screens/items/ItemDetailScreen'
 import { ItemEditScreen } from '../screens/items/ItemEditScreen'
@@ -31,6 +35,8 @@ export function RootNavigator(): ReactElement {
   const theme = useMemo(() => themeOf(colors), [colors])
   useCloseGoneScreens()
   useOpenTappedReminder()
+  useOfferReminders()
+  useContestedRideAlert()
   return (
     <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -47,6 +53,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="ProfileEdit" component={ProfileEditScreen} />
           <Stack.Screen name="ItemEdit" component={ItemEditScreen} />
           <Stack.Screen name="AppointmentEdit" component={AppointmentEditScreen} />
+          <Stack.Screen name="VisitNotesEdit" component={VisitNotesEditScreen} />
+          <Stack.Screen name="QuestionEdit" component={QuestionEditScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -24,6 +24,8 @@ export type Routes = {
   }
 
   CalendarImport: { sectionId: string }
+  VisitNotesEdit: Routes['Appointment']
+  QuestionEdit: { sectionId: string; questionId: string }
 
   Photo: { sectionId: string; attachmentId: string }
 

@@ -15,10 +15,16 @@ interface AttachmentStripProps {
   parentId: string
   /** For the files of one occurrence of an appointment. */
   occurrenceDate?: string
+  heading?: string
 }
 
 /** An item's attachments on its detail screen. What is attached or removed here is saved at once. */
-export function AttachmentStrip({ sectionId, parentId, occurrenceDate }: AttachmentStripProps): ReactElement | null {
+export function AttachmentStrip({
+  sectionId,
+  parentId,
+  occurrenceDate,
+  heading,
+}: AttachmentStripProps): ReactElement | null {
   const vault = useVault()
   const open = useSection(sectionId)
   const attachments = open ? attachmentsOf(open.content, parentId, occurrenceDate) : []
@@ -32,7 +38,7 @@ export function AttachmentStrip({ sectionId, parentId, occurrenceDate }: Attachm
   )
   return (
     <View style={styles.strip}>
-      <GroupHeading>{t('attachments.heading')}</GroupHeading>
+      <GroupHeading>{heading ?? t('attachments.heading')}</GroupHeading>
       <FileTiles footer={attachButton}>
         {attachments.map((attachment) => {
           const removal = {

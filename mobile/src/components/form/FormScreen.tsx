@@ -1,14 +1,14 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native'
+import { useNavigation } from '@react-navigation/native'
 import { FormikProvider, useFormik, type FormikErrors, type FormikValues } from 'formik'
 import { useRef, useState, type ReactElement, type ReactNode } from 'react'
 import { AccessibilityInfo, StyleSheet, View, type ScrollView } from 'react-native'
 import { space } from '../../constants/theme'
 import { t } from '../../i18n'
 import { describeError } from '../../i18n/describeError'
-import { leaveWithoutAsking, mayLeaveWithoutAsking } from '../../navigation/leaving'
+import { leaveWithoutAsking } from '../../navigation/leaving'
 import { Page, Screen } from '../layout'
-import { confirm } from '../overlays'
 import { Button, Callout } from '../ui'
+import { useAskBeforeLeaving } from './useAskBeforeLeaving'
 import { FieldViews } from './useFormField'
 
 /** What is wrong, in words, by field. */
@@ -23,20 +23,6 @@ interface FormScreenProps<Values> {
   /** Saves, and gives the way to leave the form; or nothing, to stay on it. If it rejects, the form says why. */
   onSave(values: Values): Promise<(() => void) | undefined>
   children: ReactNode
-}
-
-function useAskBeforeLeaving(changed: boolean): void {
-  const navigation = useNavigation()
-  usePreventRemove(changed, async ({ data }) => {
-    const question = {
-      title: t('form.discardTitle'),
-      message: t('form.discardMessage'),
-      confirmLabel: t('form.discard'),
-      cancelLabel: t('form.keepEditing'),
-      destructive: true,
-    }
-    if (mayLeaveWithoutAsking() || (await confirm(question))) navigation.dispatch(data.action)
-  })
 }
 
 /** A form with Cancel and Save. It saves once however often Save is tapped, and never loses what was typed unasked. */

@@ -1,7 +1,10 @@
-import { findItem, type Item } from '@tendfold/core/items'
+import { dialAddress, findItem, type Item } from '@tendfold/core/items'
 import type { ReactElement } from 'react'
+import { useServices } from '../../hooks/useServices'
+import { t } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
-import { Avatar, Row } from '../ui'
+import { toast } from '../overlays'
+import { Avatar, IconButton, Row } from '../ui'
 import { summaryOf } from './describe'
 import { useDirectory } from './useDirectory'
 
@@ -17,16 +20,28 @@ interface LinkedContactRowProps {
   label?: string
 }
 
-/** Opens the contact. It draws nothing without one, so in a `Group` ask `useLinkedContact` first. */
+/** Opens or calls the contact. It draws nothing without one, so in a `Group` ask `useLinkedContact` first. */
 export function LinkedContactRow({ profileId, contactId, label }: LinkedContactRowProps): ReactElement | null {
   const navigation = useAppNavigation()
+  const { outside } = useServices()
   const contact = useLinkedContact(profileId, contactId)
   if (!contact) return null
+  const { name, phone = '' } = contact.data
+  const address = dialAddress(phone)
+  const callButton = address !== undefined && (
+    <IconButton
+      look="filled"
+      icon="phone"
+      label={t('calling.call', { name })}
+      onPress={() => outside.openUrl(address).catch(() => toast(t('calling.cannot', { phone })))}
+    />
+  )
   return (
     <Row
-      leading={<Avatar name={contact.data.name} />}
+      leading={<Avatar name={name} />}
       overline={label}
-      title={contact.data.name}
+      title={name}
+      after={callButton}
       subtitle={summaryOf(contact)}
       onPress={() => navigation.push('ItemDetail', { sectionId: contact.sectionId, itemId: contact.id })}
     />

@@ -4,7 +4,7 @@ import { t } from '../../i18n'
 import { describeError } from '../../i18n/describeError'
 import { showSheet, toast } from '../../stores/overlayStore'
 import { Labelled } from '../form/Labelled'
-import { Button, Group, Input, Row, Text, type InputProps, type RowProps } from '../ui'
+import { Button, Chip, Group, Input, Row, Text, Wrap, type InputProps, type RowProps } from '../ui'
 
 interface Question {
   title: string
@@ -49,13 +49,15 @@ export function choose<Value>(
 interface TextQuestion extends Question {
   label: string
   initialValue?: string
+  /** Answers that take one tap. */
+  suggestions?: readonly string[]
   input?: Partial<InputProps>
   /** What is wrong with the trimmed text, if anything. */
   validate?: (text: string) => string | undefined
 }
 
 function TextPrompt({ question, onAnswer }: { question: TextQuestion; onAnswer(text: string): void }): ReactElement {
-  const { message, label, confirmLabel, destructive, initialValue = '', input, validate } = question
+  const { message, label, confirmLabel, destructive, initialValue = '', suggestions = [], input, validate } = question
   const [text, setText] = useState(initialValue)
   const [tried, setTried] = useState(false)
   const problem = validate?.(text.trim())
@@ -74,6 +76,13 @@ function TextPrompt({ question, onAnswer }: { question: TextQuestion; onAnswer(t
           invalid={tried && !!problem}
         />
       </Labelled>
+      {suggestions.length > 0 && (
+        <Wrap>
+          {suggestions.map((suggestion) => (
+            <Chip key={suggestion} label={suggestion} onPress={() => onAnswer(suggestion)} />
+          ))}
+        </Wrap>
+      )}
       <Button label={confirmLabel} look={destructive ? 'danger' : 'filled'} onPress={submit} />
     </>
   )

@@ -3,6 +3,7 @@ import { useServices } from '../../hooks/useServices'
 import { useSession } from '../../hooks/useVault'
 import { navigationRef } from '../../navigation/routes'
 import { closeSheets } from '../../stores/overlayStore'
+import { showAppointment } from '../calendar/detail/showAppointment'
 
 /** Opens a tapped reminder's appointment over whatever is showing, so that a half-filled form is still there after. */
 export function useOpenTappedReminder(): void {
@@ -15,7 +16,7 @@ export function useOpenTappedReminder(): void {
         if (!target || !vault.store.getState().sections[target.sectionId] || !navigationRef.isReady()) return
         const { sectionId, appointmentId, originalDate } = target
         closeSheets()
-        navigationRef.navigate('Appointment', { sectionId, appointmentId, originalDate })
+        showAppointment({ sectionId, appointmentId, originalDate })
       }),
     [notifier, vault, calendar]
   )

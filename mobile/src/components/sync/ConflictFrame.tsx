@@ -12,15 +12,25 @@ import { Button, Group, Text, Wrap } from '../ui'
 
 interface ConflictFrameProps {
   copy: Item
+  /** Names what was changed twice, on a screen that shows more than one record. */
+  title?: string
   /** Makes the item say what the copy does. */
   restore: Edit
+  restoreLabel?: string
   canEdit: boolean
   /** A row for each field that differs. */
   children: ReactElement[]
 }
 
 /** The note on any type of item that has a conflict copy: who wrote it, and the buttons that settle it. */
-export function ConflictFrame({ copy, restore, canEdit, children }: ConflictFrameProps): ReactElement {
+export function ConflictFrame({
+  copy,
+  title = t('items.conflict.title'),
+  restore,
+  restoreLabel = t('items.conflict.use'),
+  canEdit,
+  children,
+}: ConflictFrameProps): ReactElement {
   const styles = useStyles()
   const vault = useVault()
   const { name } = copy.editedBy
@@ -30,10 +40,10 @@ export function ConflictFrame({ copy, restore, canEdit, children }: ConflictFram
     attempt(vault.save(copy.sectionId, [...edits, { op: 'dismiss', conflictCopy: copy }]))
 
   return (
-    <View role="group" aria-label={t('items.conflict.title')} style={styles.note}>
+    <View role="group" aria-label={title} style={styles.note}>
       <View>
         <Text role="heading" variant="title" ink="attention">
-          {t('items.conflict.title')}
+          {title}
         </Text>
         <Text variant="caption" ink="attention">
           {differs
@@ -44,7 +54,7 @@ export function ConflictFrame({ copy, restore, canEdit, children }: ConflictFram
       <Group>{children}</Group>
       {canEdit && (
         <Wrap>
-          {differs && <Button label={t('items.conflict.use')} onPress={() => settle(restore)} />}
+          {differs && <Button label={restoreLabel} onPress={() => settle(restore)} />}
           <Button look="outlined" label={t('common.dismiss')} onPress={settle} />
         </Wrap>
       )}

@@ -20,12 +20,14 @@ export function InputFrame({ invalid, focused, children }: InputFrameProps): Rea
 export interface InputProps extends Omit<TextInputProps, 'style'> {
   'aria-label': string
   invalid?: boolean
+  /** Room for a page of writing, with `multiline`. */
+  tall?: boolean
   icon?: IconName
   after?: ReactNode
   ref?: Ref<TextInput>
 }
 
-export function Input({ invalid, icon, after, onFocus, onBlur, ...props }: InputProps): ReactElement {
+export function Input({ invalid, tall, icon, after, onFocus, onBlur, ...props }: InputProps): ReactElement {
   const styles = useStyles()
   const [focused, setFocused] = useState(false)
   return (
@@ -48,7 +50,7 @@ export function Input({ invalid, icon, after, onFocus, onBlur, ...props }: Input
           setFocused(false)
           onBlur?.(event)
         }}
-        style={[styles.input, props.multiline && styles.multiline]}
+        style={[styles.input, props.multiline && styles.multiline, tall && styles.tall]}
       />
       {after}
     </InputFrame>
@@ -105,4 +107,5 @@ const useStyles = themedStyles((colors) => ({
     outlineWidth: 0,
   },
   multiline: { minHeight: 112, textAlignVertical: 'top' },
+  tall: { minHeight: 220 },
 }))

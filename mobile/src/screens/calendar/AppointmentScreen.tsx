@@ -1,36 +1,50 @@
-import { findOccurrence, type Occurrence } from '@tendfold/core/calendar'
-import type { ReactElement } from 'react'
-import { AttachmentStrip } from '../../components/attachments'
+import { findOccurrenceOrDropped, isGoingAhead, type Occurrence } from '@tendfold/core/calendar'
+import { useEffect, useRef, type ReactElement } from 'react'
+import type { ScrollView } from 'react-native'
 import { AppointmentConflicts } from '../../components/calendar/detail/AppointmentConflicts'
 import { AppointmentFacts } from '../../components/calendar/detail/AppointmentFacts'
 import { AppointmentHeading } from '../../components/calendar/detail/AppointmentHeading'
 import { DeleteAppointment } from '../../components/calendar/detail/DeleteAppointment'
+import { Questions } from '../../components/calendar/detail/Questions'
+import { VisitFiles } from '../../components/calendar/detail/VisitFiles'
+import { VisitNotes } from '../../components/calendar/detail/VisitNotes'
+import { VisitPlans } from '../../components/calendar/detail/VisitPlans'
 import { useViewpoint } from '../../components/calendar/useViewpoint'
 import { CopyNotice } from '../../components/deviceCopy/CopyNotice'
 import { useIsCopied } from '../../components/deviceCopy/useCopyState'
 import { Page, Screen } from '../../components/layout'
 import { ReminderNotice } from '../../components/reminders/ReminderNotice'
-import { Button } from '../../components/ui'
+import { Button, Callout } from '../../components/ui'
 import { useSection, type OpenSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import type { ScreenProps } from '../../navigation/routes'
 import { MissingItemScreen } from '../items/MissingItemScreen'
 
 function AppointmentPage({ open, occurrence }: { open: OpenSection; occurrence: Occurrence }): ReactElement {
-  const { section, relative, isOwner } = open
-  const { appointment } = occurrence
+  const { relative } = open
+  const { appointment, status, startAt, problem } = occurrence
+  const page = useRef<ScrollView>(null)
   const viewpoint = useViewpoint(relative)
   const isCopied = useIsCopied(relative.id, appointment.id)
-  const isOver = occurrence.endAt <= viewpoint.now
+  const visit = { open, occurrence, viewpoint, isOver: occurrence.endAt <= viewpoint.now }
+  const isAhead = !visit.isOver && isGoingAhead(occurrence)
+
+  // Plans are changed at the foot of the page, and the outcome shows at its head.
+  useEffect(() => void page.current?.scrollTo({ y: 0 }), [status, startAt])
+
   return (
-    <Page pullToSync>
-      <AppointmentHeading occurrence={occurrence} viewpoint={viewpoint} />
-      <AppointmentConflicts open={open} appointment={appointment} />
-      {!isOver && <ReminderNotice />}
-      {!isOver && isCopied && <CopyNotice />}
-      <AppointmentFacts occurrence={occurrence} relative={relative} isOver={isOver} />
-      <AttachmentStrip sectionId={section.id} parentId={appointment.id} />
-      {isOwner && <DeleteAppointment occurrence={occurrence} />}
+    <Page ref={page} pullToSync>
+      <AppointmentHeading {...visit} />
+      {problem && <Callout message={t(`visit.problem.${problem}`, { name: relative.displayName })} />}
+      <AppointmentConflicts {...visit} />
+      {isAhead && <ReminderNotice />}
+      {isAhead && isCopied && <CopyNotice />}
+      <AppointmentFacts {...visit} />
+      <Questions {...visit} />
+      <VisitNotes {...visit} />
+      <VisitFiles {...visit} />
+      {open.canEdit && <VisitPlans {...visit} />}
+      {open.isOwner && <DeleteAppointment {...visit} />}
     </Page>
   )
 }
@@ -39,13 +53,15 @@ export function AppointmentScreen({ route, navigation }: ScreenProps<'Appointmen
   const { sectionId, appointmentId, originalDate } = route.params
   const open = useSection(sectionId)
   if (!open) return null
-  const occurrence = findOccurrence(open.content, appointmentId, originalDate)
-  if (!occurrence) return <MissingItemScreen content={open.content} itemId={appointmentId} />
+  const occurrence = findOccurrenceOrDropped(open.content, appointmentId, originalDate)
+  // Until the section is whole, a move or a cancellation may be among the records still to come.
+  if (!occurrence || !open.content.loaded) return <MissingItemScreen content={open.content} itemId={appointmentId} />
   const edit = (): void => navigation.navigate('AppointmentEdit', route.params)
+  const canEdit = open.canEdit && occurrence.status !== 'dropped'
   return (
     <Screen
       title={t('appointment.title')}
-      right={open.canEdit && <Button look="plain" label={t('common.edit')} onPress={edit} />}
+      right={canEdit && <Button look="plain" label={t('common.edit')} onPress={edit} />}
     >
       <AppointmentPage open={open} occurrence={occurrence} />
     </Screen>

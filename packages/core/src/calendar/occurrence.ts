@@ -92,6 +92,17 @@ export function buildOccurrence(
   }
 }
 
+/** How it would be with other records: with none, as its series planned it. */
+export function occurrenceWith(occurrence: Occurrence, records: readonly OccurrenceRecord[]): Occurrence {
+  const source = { ...occurrence, records, dropped: occurrence.status === 'dropped' }
+  return buildOccurrence(source, occurrence.timing.timeZone)
+}
+
+export function isInSeries({ appointment }: Occurrence): boolean {
+  const { parts } = appointment.data
+  return parts.length > 1 || parts[0].repeat !== undefined
+}
+
 export function occurrenceKey(appointmentId: string, originalDate: Day): string {
   return `${appointmentId}/${originalDate}`
 }

@@ -1,6 +1,6 @@
-import type { ItemData } from '../items'
-import { change, type Edit } from '../vault/vault'
-import { occurrenceId, recordOf, type Occurrence } from './occurrence'
+import type { ItemData, ItemType, SectionContent } from '../items'
+import { change, type Change, type Edit } from '../vault/vault'
+import { isInSeries, occurrenceId, recordOf, type Occurrence } from './occurrence'
 import type { Driver } from './records'
 
 type SchedulePatch = Partial<Pick<ItemData<'scheduleChange'>, 'status' | 'timing' | 'details'>>
@@ -31,4 +31,34 @@ export function visitNotesEdit(occurrence: Occurrence, text: string): Edit {
   const seen = recordOf(occurrence, 'visitNotes')
   if (seen) return change(seen, { text })
   return { ...firstRecord(occurrence, 'visitNotes'), data: { originalDate: occurrence.originalDate, text } }
+}
+
+/** Says whether this visit needs a ride, in the same place as its form would. */
+export function needsRideEdit(occurrence: Occurrence, needsRide: boolean): Edit {
+  const { appointment, part } = occurrence
+  const { needsRide: ownNeed, ...others } = { ...recordOf(occurrence, 'scheduleChange')?.data.details }
+  if (!isInSeries(occurrence) && ownNeed === undefined) {
+    return change(appointment, { parts: [{ ...part, details: { ...part.details, needsRide } }] })
+  }
+  const details = needsRide === part.details.needsRide ? others : { ...others, needsRide }
+  return scheduleEdit(occurrence, { details: Object.keys(details).length > 0 ? details : undefined })
+}
+
+/** An editor cannot delete a record, so taking back its first version leaves it saying nothing. */
+const SAYING_NOTHING: Partial<Record<ItemType, Change['patch']>> = {
+  scheduleChange: { status: 'scheduled', timing: undefined, details: undefined },
+  ride: { driver: null },
+}
+
+/** What takes back edits to a schedule, ride or question. `content` is the section just after they were saved. */
+export function undoEdits(content: SectionContent, edits: readonly Edit[]): Edit[] {
+  function revert(id: string, patch: Change['patch'] | undefined): Change[] {
+    const seen = content.entries.get(id)
+    return patch && seen && seen.type !== 'unreadable' ? [{ op: 'change', seen, patch }] : []
+  }
+  return edits.flatMap((edit) => {
+    if (edit.op === 'put') return revert(edit.id, SAYING_NOTHING[edit.type])
+    if (edit.op !== 'change') return []
+    return revert(edit.seen.id, Object.fromEntries(Object.keys(edit.patch).map((name) => [name, edit.seen.data[name]])))
+  })
 }

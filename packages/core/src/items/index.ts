@@ -1,4 +1,5 @@
 export * from './content'
+export * from './dialling'
 export * from './draft'
 export type { Due, DueDraft, FieldProblem, FieldType, TextType } from './fields'
 export * from './item'

@@ -7,6 +7,9 @@ export const settingsSchema = z.looseObject({
   defaultReminderMin: z.int().default(60),
   /** This person's own offsets by appointment id, in place of the appointment's. An empty list mutes it. */
   ownReminders: z.record(z.string(), z.array(z.int())).default({}),
+  /** Each is offered once, unprompted. After that, the Calendar's notice and Settings lead to them. */
+  remindersOffered: z.boolean().default(false),
+  exactAlarmsOffered: z.boolean().default(false),
   /** The device calendar to copy to. */
   calendarId: z.string().nullable().default(null),
   /** Whether to copy, by profile id. */

@@ -1,29 +1,40 @@
-import type { Occurrence } from '@tendfold/core/calendar'
-import type { Relative } from '@tendfold/core/vault'
+import { isGoingAhead } from '@tendfold/core/calendar'
 import type { ReactElement } from 'react'
+import { useServices } from '../../../hooks/useServices'
 import { t } from '../../../i18n'
 import { CopyRow } from '../../deviceCopy/AppointmentCopy'
 import { LinkedContactRow, useLinkedContact } from '../../items'
+import { toast } from '../../overlays'
 import { RemindersRow } from '../../reminders/RemindersRow'
 import { Card, Group, GroupHeading, Row, Text } from '../../ui'
+import type { Visit } from './visit'
 
-interface AppointmentFactsProps {
-  occurrence: Occurrence
-  relative: Relative
-  /** One that is over neither rings nor gets a new copy. */
-  isOver: boolean
+/** The place of a video visit is its link. */
+function PlaceRow({ place }: { place: string }): ReactElement {
+  const { outside } = useServices()
+  const isLink = /^https?:\/\/\S+$/i.test(place)
+  const open = (): Promise<void> => (isLink ? outside.openUrl(place) : outside.openMaps(place))
+  return (
+    <Row
+      icon={isLink ? 'video' : 'map-pin'}
+      title={place}
+      subtitle={t(isLink ? 'visit.openLink' : 'visit.openMaps')}
+      onPress={() => open().catch(() => toast(t('visit.cannotOpen')))}
+    />
+  )
 }
 
-export function AppointmentFacts({ occurrence, relative, isOver }: AppointmentFactsProps): ReactElement {
+export function AppointmentFacts({ open: { relative }, occurrence, isOver }: Visit): ReactElement {
   const { location, contactId, notes } = occurrence.details
   const contact = useLinkedContact(relative.id, contactId)
+  const isAhead = !isOver && isGoingAhead(occurrence)
   return (
     <>
       <Group>
-        {location !== '' && <Row icon="map-pin" title={location} />}
+        {location !== '' && <PlaceRow place={location} />}
         {contact && <LinkedContactRow profileId={relative.id} contactId={contact.id} />}
-        {!isOver && <RemindersRow occurrence={occurrence} />}
-        {!isOver && <CopyRow relative={relative} appointmentId={occurrence.appointment.id} />}
+        {isAhead && <RemindersRow occurrence={occurrence} />}
+        {isAhead && <CopyRow relative={relative} appointmentId={occurrence.appointment.id} />}
       </Group>
       {notes !== '' && (
         <>

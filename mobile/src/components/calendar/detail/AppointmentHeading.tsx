@@ -1,27 +1,43 @@
-import type { Occurrence } from '@tendfold/core/calendar'
+import { isGoingAhead } from '@tendfold/core/calendar'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
+import { useVaultState } from '../../../hooks/useVault'
 import { Card, PendingBadge, Text } from '../../ui'
-import { describeWhen, type Viewpoint } from '../when'
+import { describeRepeat } from '../repeatWords'
+import { describeWhen } from '../when'
+import { RideBand } from './RideBand'
+import type { Visit } from './visit'
+import { VisitState } from './VisitState'
 
-interface AppointmentHeadingProps {
-  occurrence: Occurrence
-  viewpoint: Viewpoint
-}
-
-export function AppointmentHeading({ occurrence, viewpoint }: AppointmentHeadingProps): ReactElement {
+export function AppointmentHeading(visit: Visit): ReactElement {
+  const { occurrence, viewpoint } = visit
   const { day, time, yours } = describeWhen(occurrence, viewpoint)
+  const repeats = occurrence.part.repeat !== undefined && occurrence.problem !== 'rule'
+  // A badge that came and went with every tick would move the questions under the user's thumb.
+  const isStalled = useVaultState((state) => state.syncProblem !== null)
+  const struck = !isGoingAhead(occurrence) && styles.struck
   return (
     <Card>
       <Text role="heading" variant="heading" selectable>
         {occurrence.details.title}
       </Text>
-      <View>
-        <Text variant="title">{day}</Text>
-        <Text>{time}</Text>
-        {yours !== undefined && <Text variant="caption">{yours}</Text>}
+      <View style={styles.when}>
+        <Text variant="title" style={struck}>
+          {day}
+        </Text>
+        <Text style={struck}>{time}</Text>
+        {yours !== undefined && (
+          <Text variant="caption" style={struck}>
+            {yours}
+          </Text>
+        )}
+        {repeats && <Text variant="caption">{describeRepeat(occurrence.part, 'full')}</Text>}
       </View>
-      {occurrence.pending && <PendingBadge />}
+      <VisitState {...visit} />
+      {isGoingAhead(occurrence) && <RideBand {...visit} />}
+      {occurrence.pending && isStalled && <PendingBadge />}
     </Card>
   )
 }
+
+const styles = StyleSheet.create({ when: { gap: 2 }, struck: { textDecorationLine: 'line-through' } })

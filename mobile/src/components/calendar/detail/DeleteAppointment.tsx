@@ -1,29 +1,44 @@
-import type { Occurrence } from '@tendfold/core/calendar'
+import { endSeriesBefore, isInSeries, nextOccurrences, type Occurrence } from '@tendfold/core/calendar'
 import type { ReactElement } from 'react'
-import { useVault } from '../../../hooks/useVault'
 import { t } from '../../../i18n'
+import { formatDay } from '../../../i18n/format'
+import { leaveWithoutAsking } from '../../../navigation/leaving'
 import { useAppNavigation } from '../../../navigation/routes'
-import { attempt, confirm, toast } from '../../overlays'
-import { Button } from '../../ui'
+import { showSheet, toast } from '../../overlays'
+import { Button, Text } from '../../ui'
+import { useSaveEdits } from './useSaveEdits'
+import type { Visit } from './visit'
 
-export function DeleteAppointment({ occurrence }: { occurrence: Occurrence }): ReactElement {
-  const vault = useVault()
+/** `next` is the series' next visit, from which it could be stopped instead. */
+function askHowToEnd(occurrence: Occurrence, next?: Occurrence): Promise<'stop' | 'delete' | undefined> {
+  return showSheet<'stop' | 'delete'>(t('appointment.deleteTitle', { title: occurrence.details.title }), (close) => (
+    <>
+      <Text>{t(isInSeries(occurrence) ? 'visit.deletion.seriesMessage' : 'visit.deletion.message')}</Text>
+      {next && <Text>{t('visit.deletion.stopHint', { day: formatDay(next.originalDate) })}</Text>}
+      {next && <Button label={t('visit.deletion.stopInstead')} onPress={() => close('stop')} />}
+      <Button look="danger" label={t('common.delete')} onPress={() => close('delete')} />
+      <Button look="outlined" label={t('common.cancel')} onPress={close} />
+    </>
+  ))
+}
+
+export function DeleteAppointment({ open, occurrence, viewpoint }: Visit): ReactElement {
   const navigation = useAppNavigation()
-  const { appointment } = occurrence
-  const { title } = occurrence.details
+  const save = useSaveEdits(open.section.id)
+  const { appointment, details } = occurrence
+  const repeats = isInSeries(occurrence)
 
   async function remove(): Promise<void> {
-    const isSure = await confirm({
-      title: t('appointment.deleteTitle', { title }),
-      message: t('appointment.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    })
-    if (!isSure) return
-    navigation.goBack()
-    const isDeleted = await attempt(vault.save(appointment.sectionId, [{ op: 'delete', item: appointment }]))
-    if (isDeleted) toast(t('appointment.deleted', { title }))
+    const isOfSeries = (each: Occurrence): boolean =>
+      each.appointment.id === appointment.id && each.status !== 'dropped'
+    const [next] = repeats ? nextOccurrences(open.content, viewpoint.now, 1, isOfSeries) : []
+    const answer = await askHowToEnd(occurrence, next)
+    if (answer === 'stop' && next) await save(endSeriesBefore(next), t('visit.plans.stopped'))
+    if (answer !== 'delete') return
+    leaveWithoutAsking(navigation.goBack)
+    if (await save([{ op: 'delete', item: appointment }])) toast(t('appointment.deleted', { title: details.title }))
   }
 
-  return <Button look="danger" icon="trash-2" label={t('appointment.delete')} onPress={remove} />
+  const label = t(repeats ? 'visit.deletion.series' : 'appointment.delete')
+  return <Button look="danger" icon="trash-2" label={label} onPress={remove} />
 }

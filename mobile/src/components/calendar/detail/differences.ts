@@ -1,46 +1,95 @@
-import { findOccurrence } from '@tendfold/core/calendar'
+import { findOccurrence, findOccurrenceOrDropped, isSameDriver, occurrenceWith } from '@tendfold/core/calendar'
+import type { Occurrence, Part } from '@tendfold/core/calendar'
 import { findItem, type Item, type SectionContent } from '@tendfold/core/items'
 import { t } from '../../../i18n'
-import { joinParts } from '../../../i18n/format'
+import { formatDay } from '../../../i18n/format'
 import { describeOffsets } from '../../reminders/offsetWords'
-import { describeWhen, type Viewpoint } from '../when'
+import { describeRepeat } from '../repeatWords'
+import type { Viewpoint } from '../when'
+import { whenOnOneLine } from './visit'
 
-const FIELDS = ['title', 'when', 'location', 'contactId', 'reminderMinutes', 'notes'] as const
-type Wording = Partial<Record<(typeof FIELDS)[number], string>>
+/** One thing that a conflict copy says differently from the version that was kept. */
+export interface Difference {
+  label: string
+  words: string
+  advice?: string
+}
 
-interface Reader {
+export interface Reader {
   viewpoint: Viewpoint
   /** Someone without it sees no contact. */
   directory: SectionContent | undefined
 }
 
-function wordVersion(version: Item<'appointment'>, { viewpoint, directory }: Reader): Wording {
-  // Expansion passes over conflict copies, so a version is read as the only appointment of a section.
-  const entries = new Map([[version.id, { ...version, isConflictCopy: false }]])
-  const occurrence = findOccurrence({ loaded: true, entries }, version.id)
-  if (!occurrence) return {}
-  const { title, location, contactId, reminderMinutes, notes } = occurrence.details
-  const { day, time } = describeWhen(occurrence, viewpoint)
-  return {
-    title,
-    when: joinParts(day, time),
-    location,
-    contactId: directory && findItem(directory, 'contact', contactId ?? '')?.data.name,
-    reminderMinutes: describeOffsets(reminderMinutes),
-    notes,
-  }
+function wordOccurrence(occurrence: Occurrence, { viewpoint, directory }: Reader): Difference[] {
+  const { details, part, status } = occurrence
+  const contact = directory && findItem(directory, 'contact', details.contactId ?? '')
+  return [
+    { label: t('appointment.fields.title'), words: details.title },
+    { label: t('visit.conflict.status'), words: t(`visit.status.${status}`) },
+    { label: t('appointment.fields.when'), words: whenOnOneLine(occurrence, viewpoint) },
+    { label: t('visit.conflict.repeat'), words: part.repeat && describeRepeat(part, 'full') },
+    { label: t('appointment.fields.location'), words: details.location },
+    { label: t('appointment.fields.contactId'), words: contact?.data.name },
+    { label: t('ride.label'), words: t(details.needsRide ? 'ride.needed' : 'ride.notNeeded') },
+    { label: t('appointment.fields.reminderMinutes'), words: describeOffsets(details.reminderMinutes) },
+    { label: t('appointment.fields.notes'), words: details.notes },
+  ].map(({ label, words }) => ({ label, words: words || t('items.notSet') }))
 }
 
-/** What a conflict copy says, wherever it differs from the appointment. */
-export function differences(
-  appointment: Item<'appointment'>,
-  copy: Item<'appointment'>,
+const differing = (kept: Difference[], lost: Difference[]): Difference[] =>
+  lost.filter(({ words }, index) => words !== kept[index]?.words)
+
+function wordPart(appointment: Item<'appointment'>, part: Part, reader: Reader): Difference[] {
+  const { id, data } = appointment
+  const alone: Item<'appointment'> = { ...appointment, data: { ...data, parts: [part] } }
+  const content = { loaded: true, entries: new Map([[id, alone]]) }
+  const first = findOccurrence(content, id) ?? findOccurrenceOrDropped(content, id, part.timing.day)
+  return first ? wordOccurrence(first, reader) : []
+}
+
+/** Each part of the copy is held against the kept part for the same date, so that a change to later visits shows too. */
+export function appointmentDifferences(
+  kept: Item<'appointment'>,
+  lost: Item<'appointment'>,
   reader: Reader
-): { label: string; words: string }[] {
-  const kept = wordVersion(appointment, reader)
-  const lost = wordVersion(copy, reader)
-  return FIELDS.filter((field) => kept[field] !== lost[field]).map((field) => ({
-    label: t(`appointment.fields.${field}`),
-    words: lost[field] || t('items.notSet'),
-  }))
+): Difference[] {
+  const { parts } = kept.data
+  return lost.data.parts.flatMap((part, index) => {
+    const { day } = part.timing
+    const counterpart = parts.filter(({ timing }) => timing.day <= day).pop() ?? parts[0]
+    const found = differing(wordPart(kept, counterpart, reader), wordPart(kept, part, reader))
+    if (index === 0) return found
+    return found.map(({ label, words }) => ({
+      label: t('visit.conflict.fromDay', { label, day: formatDay(day) }),
+      words,
+    }))
+  })
+}
+
+export function scheduleDifferences(
+  occurrence: Occurrence,
+  lost: Item<'scheduleChange'>,
+  reader: Reader
+): Difference[] {
+  return differing(wordOccurrence(occurrence, reader), wordOccurrence(occurrenceWith(occurrence, [lost]), reader))
+}
+
+export function rideDifferences(kept: Item<'ride'>, { data: { driver } }: Item<'ride'>): Difference[] {
+  if (isSameDriver(kept.data.driver, driver)) return []
+  const words = driver ? t('ride.going', { name: driver.name }) : t('ride.nobody')
+  return [{ label: t('ride.label'), words, advice: t('visit.conflict.agree') }]
+}
+
+export function notesDifferences(kept: Item<'visitNotes'>, { data: { text } }: Item<'visitNotes'>): Difference[] {
+  return kept.data.text === text ? [] : [{ label: t('visitNotes.heading'), words: text || t('items.notSet') }]
+}
+
+function wordQuestion({ data: { text, asked, removed } }: Item<'question'>): Difference {
+  return { label: t(`questions.state.${removed ? 'removed' : asked ? 'asked' : 'open'}`), words: text }
+}
+
+export function questionDifferences(kept: Item<'question'>, lost: Item<'question'>): Difference[] {
+  const [ours, theirs] = [wordQuestion(kept), wordQuestion(lost)]
+  return ours.label === theirs.label && ours.words === theirs.words ? [] : [theirs]
 }

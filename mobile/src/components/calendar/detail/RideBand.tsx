@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { radius, space, themedStyles } from '../../../constants/theme'
+import { t } from '../../../i18n'
+import { Button, Chip, Icon, Text, Wrap } from '../../ui'
+import { useRide } from './useRide'
+import type { Visit } from './visit'
+
+export function RideBand(visit: Visit): ReactElement | null {
+  const { open, occurrence, isOver } = visit
+  const styles = useStyles()
+  const { isMine, take, nameSomeone, markNotNeeded, showChoices } = useRide(visit)
+  const { ride } = occurrence
+
+  if (ride.state === 'taken') {
+    const mine = t(isOver ? 'ride.youWent' : 'ride.youAreGoing')
+    const theirs = t(isOver ? 'ride.went' : 'ride.going', { name: ride.driver.name })
+    return (
+      <View style={[styles.band, styles.taken]}>
+        <Icon name="user-check" tone="primary" />
+        <Text role="status" variant="title" style={styles.driver}>
+          {isMine ? mine : theirs}
+        </Text>
+        {open.canEdit && (
+          <Button look="plain" label={t('ride.change')} spokenLabel={t('ride.changeSpoken')} onPress={showChoices} />
+        )}
+      </View>
+    )
+  }
+  if (isOver) return null
+  if (ride.state === 'none') {
+    return open.canEdit ? <Button look="outlined" icon="user-plus" label={t('ride.who')} onPress={showChoices} /> : null
+  }
+  return (
+    <>
+      <View style={[styles.band, styles.needed]}>
+        <Text role="status" variant="title" ink="attention">
+          {t('ride.needed')}
+        </Text>
+        {open.canEdit && <Button label={t('ride.take', { name: open.relative.displayName })} onPress={take} />}
+      </View>
+      {open.canEdit && (
+        <Wrap>
+          <Chip label={t('ride.someoneElse')} onPress={nameSomeone} />
+          <Chip label={t('ride.notNeeded')} onPress={markNotNeeded} />
+        </Wrap>
+      )}
+    </>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({
+  band: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: 56,
+    paddingVertical: space.sm,
+    paddingStart: space.md,
+    paddingEnd: space.sm,
+    borderRadius: radius.md,
+  },
+  taken: { backgroundColor: colors.tones.primary.tint },
+  needed: { flexWrap: 'wrap', justifyContent: 'space-between', backgroundColor: colors.tones.attention.tint },
+  driver: { flex: 1 },
+}))

@@ -1,0 +1,68 @@
+import { endSeriesBefore, isGoingAhead, isInSeries, scheduleEdit } from '@tendfold/core/calendar'
+import type { ReactElement } from 'react'
+import { t } from '../../../i18n'
+import { formatDay } from '../../../i18n/format'
+import { useAppNavigation } from '../../../navigation/routes'
+import { confirm } from '../../overlays'
+import { Group, Row } from '../../ui'
+import { useSaveEdits } from './useSaveEdits'
+import { routeTo, type Visit } from './visit'
+
+export function VisitPlans({ open, occurrence }: Visit): ReactElement {
+  const navigation = useAppNavigation()
+  const save = useSaveEdits(open.section.id)
+  const isOn = isGoingAhead(occurrence)
+  const repeats = isInSeries(occurrence) && occurrence.status !== 'dropped'
+
+  const openForm = (mode: 'move' | 'followUp'): void =>
+    navigation.navigate('AppointmentEdit', { ...routeTo(occurrence), mode })
+  const callOff = (status: 'skipped' | 'cancelled'): Promise<boolean> =>
+    save([scheduleEdit(occurrence, { status })], t(`visit.plans.${status}`))
+
+  async function stop(): Promise<void> {
+    const isSure = await confirm({
+      title: t('visit.plans.stopTitle', { title: occurrence.details.title }),
+      message: t('visit.plans.stopMessage', { day: formatDay(occurrence.originalDate) }),
+      confirmLabel: t('visit.plans.stopConfirm'),
+      destructive: true,
+    })
+    if (isSure) await save(endSeriesBefore(occurrence), t('visit.plans.stopped'))
+  }
+
+  return (
+    <Group heading={t('visit.plans.heading')}>
+      <Row icon="plus-circle" title={t('visit.plans.followUp')} onPress={() => openForm('followUp')} />
+      {isOn && <Row icon="corner-up-right" title={t('visit.plans.move')} onPress={() => openForm('move')} />}
+      {isOn && repeats && (
+        <Row
+          icon="skip-forward"
+          tone="neutral"
+          title={t('visit.plans.skip')}
+          subtitle={t('visit.plans.skipHint')}
+          chevron={false}
+          onPress={() => callOff('skipped')}
+        />
+      )}
+      {isOn && (
+        <Row
+          icon="x-circle"
+          tone="danger"
+          title={t('visit.plans.cancel')}
+          subtitle={t('visit.plans.cancelHint')}
+          chevron={false}
+          onPress={() => callOff('cancelled')}
+        />
+      )}
+      {repeats && (
+        <Row
+          icon="stop-circle"
+          tone="danger"
+          title={t('visit.plans.stop')}
+          subtitle={t('visit.plans.stopHint')}
+          chevron={false}
+          onPress={stop}
+        />
+      )}
+    </Group>
+  )
+}

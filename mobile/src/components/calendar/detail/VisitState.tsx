@@ -1,0 +1,49 @@
+import { isInSeries, occurrenceWith, scheduleEdit } from '@tendfold/core/calendar'
+import type { ReactElement } from 'react'
+import { t } from '../../../i18n'
+import { Button, Callout } from '../../ui'
+import { useSaveEdits } from './useSaveEdits'
+import { whenOnOneLine, type Visit } from './visit'
+
+/** Says how a visit departs from what was planned, with the way back. */
+export function VisitState({ open, occurrence, viewpoint }: Visit): ReactElement | null {
+  const save = useSaveEdits(open.section.id)
+  const { status, moved, ride } = occurrence
+
+  if (status === 'dropped') {
+    return (
+      <Callout tone="neutral" icon="archive" title={t('visit.status.dropped')} message={t('visit.state.dropped')} />
+    )
+  }
+
+  if (status !== 'scheduled') {
+    const sentences: string[] = [t(isInSeries(occurrence) ? 'visit.state.offInSeries' : 'visit.state.off')]
+    if (ride.state === 'taken') sentences.push(t('visit.state.wasGoing', { name: ride.driver.name }))
+    const restore = (): void =>
+      void save([scheduleEdit(occurrence, { status: 'scheduled' })], t('visit.state.restored'))
+    return (
+      <Callout
+        tone={status === 'cancelled' ? 'danger' : 'neutral'}
+        icon={status === 'cancelled' ? 'x-circle' : 'skip-forward'}
+        title={t(`visit.status.${status}`)}
+        message={sentences.join(' ')}
+      >
+        {open.canEdit && <Button look="outlined" label={t('visit.state.restore')} onPress={restore} />}
+      </Callout>
+    )
+  }
+
+  const planned = moved && whenOnOneLine(occurrenceWith(occurrence, []), viewpoint)
+  if (!planned || planned === whenOnOneLine(occurrence, viewpoint)) return null
+  const moveBack = (): void => void save([scheduleEdit(occurrence, { timing: undefined })], t('visit.state.movedBack'))
+  return (
+    <Callout
+      tone="neutral"
+      icon="corner-up-right"
+      title={t('visit.state.moved')}
+      message={t('visit.state.movedFrom', { when: planned })}
+    >
+      {open.canEdit && <Button look="outlined" label={t('visit.state.moveBack')} onPress={moveBack} />}
+    </Callout>
+  )
+}

@@ -1,0 +1,117 @@
+export const visit = {
+  openMaps: 'Open in maps',
+  openLink: 'Open the link',
+  cannotOpen: 'No app on this phone could open that.',
+  ownFiles: 'Attachments for this visit',
+  seriesFiles: 'Attachments for every visit',
+  status: {
+    scheduled: 'Going ahead',
+    skipped: 'Skipped',
+    cancelled: 'Cancelled',
+    dropped: 'No longer in the series',
+  },
+  state: {
+    off: 'Nobody is reminded of it.',
+    offInSeries: 'Nobody is reminded of this visit. The others are unchanged.',
+    dropped: 'The series was changed or stopped, so nobody is reminded. Any notes, questions and files stay here.',
+    wasGoing: '{{name}} was going.',
+    restore: 'Put it back',
+    restored: 'It is back on the calendar.',
+    moved: 'Moved',
+    movedFrom: 'From {{when}}',
+    moveBack: 'Move it back',
+    movedBack: 'It is back at its usual time.',
+  },
+  problem: {
+    rule: 'Its repeat could not be read, so only this date is listed and rings. Someone who can edit should set the repeat again.',
+    zone: 'This phone does not know its time zone, so it is shown in {{name}}’s. Check the time before you go.',
+  },
+  plans: {
+    heading: 'Plans',
+    followUp: 'Book a follow-up',
+    move: 'Move to another time',
+    skip: 'Skip this visit',
+    skipHint: 'Not needed this time',
+    skipped: 'This visit is skipped.',
+    cancel: 'Cancel this visit',
+    cancelHint: 'Called off. Remember to tell the office.',
+    cancelled: 'This visit is cancelled.',
+    stop: 'Stop the series from here',
+    stopHint: 'Ends this visit and all later ones',
+    stopTitle: 'Stop “{{title}}”?',
+    stopMessage: 'The visit on {{day}} and all later ones come off the calendar. Earlier visits and all notes stay.',
+    stopConfirm: 'Stop the series',
+    stopped: 'The series is stopped.',
+  },
+  deletion: {
+    series: 'Delete the whole series',
+    message:
+      'It is deleted for everyone, with its visit notes, questions, attachments, reminders and calendar copies. This cannot be undone.',
+    seriesMessage:
+      'Every visit, past ones too, is deleted for everyone, with all visit notes, questions and attachments. This cannot be undone.',
+    stopHint: 'Stopping it from {{day}} keeps the earlier visits and all notes.',
+    stopInstead: 'Stop the series instead',
+  },
+  conflict: {
+    ride: 'Two answers to who is going',
+    scheduleChange: 'Two changes to this visit',
+    visitNotes: 'Another version of the visit notes',
+    question: 'Another version of a question',
+    status: 'Status',
+    repeat: 'Repeats',
+    fromDay: '{{label}}, from {{day}}',
+    keepBoth: 'Keep both',
+    agree: 'Agree on who goes, then keep one version.',
+  },
+} as const
+
+export const ride = {
+  label: 'Ride',
+  needed: 'Needs a ride',
+  notNeeded: 'No ride needed',
+  take: 'I’ll take {{name}}',
+  someoneElse: 'Someone else',
+  who: 'Who is going?',
+  going: '{{name}} is going',
+  youAreGoing: 'You are going',
+  went: '{{name}} went',
+  youWent: 'You went',
+  nobody: 'Nobody is going',
+  change: 'Change',
+  changeSpoken: 'Change who is going',
+  stepBack: 'I can’t go after all',
+  takeOff: '{{name}} can’t go',
+  name: 'Their name',
+  nameRequired: 'Enter the name of the person who is going.',
+  contested: 'The ride to “{{title}}” on {{day}} was arranged on two phones at once. Check who is going.',
+  openVisit: 'Open the appointment',
+  takenOff: 'Nobody is going now.',
+  markedNotNeeded: 'Marked as needing no ride.',
+} as const
+
+export const questions = {
+  heading: 'Questions to ask',
+  add: 'Add a question',
+  addTyped: 'Add this question',
+  progress: '{{asked}} of {{total}} asked',
+  correct: 'Correct or remove: {{text}}',
+  editTitle: 'Edit question',
+  label: 'Question',
+  required: 'Write the question, or remove it.',
+  remove: 'Remove this question',
+  removed: 'The question was removed.',
+  state: { asked: 'Asked', open: 'Not asked yet', removed: 'Removed' },
+} as const
+
+export const visitNotes = {
+  heading: 'Visit notes',
+  write: 'Write visit notes',
+  writeHint: 'What was said, and what happens next',
+  edit: 'Edit visit notes',
+  hint: 'Everyone who has {{name}}’s Calendar can read these.',
+} as const
+
+export const calling = {
+  call: 'Call {{name}}',
+  cannot: 'The call was not started. The number is {{phone}}.',
+} as const

@@ -1,0 +1,49 @@
+import { findOccurrenceOrDropped, questionsOf, recordOf, visitNotesEdit } from '@tendfold/core/calendar'
+import { useState, type ReactElement } from 'react'
+import { ReadOnlyQuestion } from '../../components/calendar/detail/Questions'
+import { FormScreen, TextField } from '../../components/form'
+import { Group, Text } from '../../components/ui'
+import { useSection, useVault } from '../../hooks/useVault'
+import { t } from '../../i18n'
+import { formatDay, joinParts } from '../../i18n/format'
+import type { ScreenProps } from '../../navigation/routes'
+import { MissingItemScreen } from '../items/MissingItemScreen'
+
+export function VisitNotesEditScreen({ route, navigation }: ScreenProps<'VisitNotesEdit'>): ReactElement | null {
+  const { sectionId, appointmentId, originalDate } = route.params
+  const vault = useVault()
+  const open = useSection(sectionId)
+  // Notes that arrive while the form is open are kept as a conflict copy, since they are not what was seen here.
+  const [seen] = useState(() => open && findOccurrenceOrDropped(open.content, appointmentId, originalDate))
+  if (!open) return null
+  if (!seen) return <MissingItemScreen content={open.content} itemId={appointmentId} />
+
+  const save = async ({ text }: { text: string }): Promise<() => void> => {
+    if (text.trim() !== '' || recordOf(seen, 'visitNotes'))
+      await vault.save(sectionId, [visitNotesEdit(seen, text.trim())])
+    return navigation.goBack
+  }
+
+  return (
+    <FormScreen
+      title={t('visitNotes.heading')}
+      initialValues={{ text: recordOf(seen, 'visitNotes')?.data.text ?? '' }}
+      onSave={save}
+    >
+      <Text variant="title">{joinParts(seen.details.title, formatDay(seen.timing.day))}</Text>
+      <TextField
+        name="text"
+        label={t('visitNotes.writeHint')}
+        hint={t('visitNotes.hint', { name: open.relative.displayName })}
+        multiline
+        tall
+        autoFocus
+      />
+      <Group heading={t('questions.heading')}>
+        {questionsOf(seen).map((question) => (
+          <ReadOnlyQuestion key={question.id} question={question} />
+        ))}
+      </Group>
+    </FormScreen>
+  )
+}
