@@ -179,3 +179,15 @@ test('a phone that needs leave to ring on time is led to that setting, once', as
   await phone.sync()
   await expect(page.getByRole('dialog')).toBeHidden()
 })
+
+test('a follow-up keeps the place, and moving it can be undone', async ({ phone: { page } }) => {
+  await row(page, 'Book a follow-up').click()
+  await saveAppointment(page, { Date: '2027-02-09' })
+  await expect(row(page, 'Lakeside Rehab')).toBeVisible()
+  await expect(row(page, 'Skip this visit')).toBeHidden()
+  await row(page, 'Move to another time').click()
+  await saveAppointment(page, { Date: '2027-02-11' })
+  await expect(mentioning(page, 'Moved from February 9')).toBeVisible()
+  await button(page, 'Undo').click()
+  await expect(shown(page, 'Tuesday, February 9')).toBeVisible()
+})

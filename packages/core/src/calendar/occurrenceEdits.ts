@@ -62,3 +62,10 @@ export function undoEdits(content: SectionContent, edits: readonly Edit[]): Edit
     return revert(edit.seen.id, Object.fromEntries(Object.keys(edit.patch).map((name) => [name, edit.seen.data[name]])))
   })
 }
+
+/** Puts a visit back at the time that it had in `before`. A one-off is moved in the appointment itself. */
+export function moveBackEdit(occurrence: Occurrence, before: Occurrence): Edit {
+  if (isInSeries(occurrence)) return scheduleEdit(occurrence, { timing: before.moved ? before.timing : undefined })
+  const { appointment, part, originalDate } = occurrence
+  return change(appointment, { parts: [{ ...part, originalDate, timing: before.timing }] })
+}

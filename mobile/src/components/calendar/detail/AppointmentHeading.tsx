@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useVaultState } from '../../../hooks/useVault'
 import { Card, PendingBadge, Text } from '../../ui'
-import { describeRepeat } from '../repeatWords'
+import { describeSeries } from '../repeatWords'
 import { describeWhen } from '../when'
 import { RideBand } from './RideBand'
 import type { Visit } from './visit'
@@ -31,7 +31,7 @@ export function AppointmentHeading(visit: Visit): ReactElement {
             {yours}
           </Text>
         )}
-        {repeats && <Text variant="caption">{describeRepeat(occurrence.part, 'full')}</Text>}
+        {repeats && <Text variant="caption">{describeSeries(occurrence)}</Text>}
       </View>
       <VisitState {...visit} />
       {isGoingAhead(occurrence) && <RideBand {...visit} />}

@@ -14,7 +14,7 @@ function askHowToEnd(occurrence: Occurrence, next?: Occurrence): Promise<'stop' 
   return showSheet<'stop' | 'delete'>(t('appointment.deleteTitle', { title: occurrence.details.title }), (close) => (
     <>
       <Text>{t(isInSeries(occurrence) ? 'visit.deletion.seriesMessage' : 'visit.deletion.message')}</Text>
-      {next && <Text>{t('visit.deletion.stopHint', { day: formatDay(next.originalDate) })}</Text>}
+      {next && <Text>{t('visit.deletion.stopHint', { day: formatDay(next.timing.day) })}</Text>}
       {next && <Button label={t('visit.deletion.stopInstead')} onPress={() => close('stop')} />}
       <Button look="danger" label={t('common.delete')} onPress={() => close('delete')} />
       <Button look="outlined" label={t('common.cancel')} onPress={close} />

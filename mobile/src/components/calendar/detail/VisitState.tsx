@@ -1,7 +1,8 @@
 import { isInSeries, occurrenceWith, scheduleEdit } from '@tendfold/core/calendar'
 import type { ReactElement } from 'react'
 import { t } from '../../../i18n'
-import { Button, Callout } from '../../ui'
+import { formatDay } from '../../../i18n/format'
+import { Badge, Button, Callout } from '../../ui'
 import { useSaveEdits } from './useSaveEdits'
 import { whenOnOneLine, type Visit } from './visit'
 
@@ -30,6 +31,16 @@ export function VisitState({ open, occurrence, viewpoint }: Visit): ReactElement
       >
         {open.canEdit && <Button look="outlined" label={t('visit.state.restore')} onPress={restore} />}
       </Callout>
+    )
+  }
+
+  if (!moved && occurrence.timing.day !== occurrence.originalDate) {
+    return (
+      <Badge
+        tone="neutral"
+        icon="corner-up-right"
+        label={t('visit.state.firstBooked', { day: formatDay(occurrence.originalDate) })}
+      />
     )
   }
 
