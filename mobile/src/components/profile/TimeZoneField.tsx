@@ -25,7 +25,7 @@ function ZoneChoices({ chosen, phoneZone, now, onChoose }: ZoneChoicesProps): Re
     <>
       <SearchBox label={t('timeZone.search')} value={query} onChange={setQuery} />
       {zones.length === 0 && <Text>{t('timeZone.noMatch')}</Text>}
-      <Group footnote={zones.length === MOST_SHOWN ? t('timeZone.more') : undefined}>
+      <Group footnote={!query || zones.length === MOST_SHOWN ? t('timeZone.more') : undefined}>
         {zones.map((zone) => {
           const { name, country } = describeZone(zone)
           const time = t('timeZone.now', { time: formatTime(wallClockAt(now, zone).time) })

@@ -46,7 +46,7 @@ export function findZones(query: string, near: string[], most: number): string[]
   const others = matches.filter((place) => !nearPlaces.includes(place))
   const ordered = new Set([
     ...near.filter((_, index) => words.length === 0 || matches.some((place) => place === nearPlaces[index])),
-    ...[...others.filter(isNear).reverse(), ...others].map(({ name }) => name),
+    ...[...others.filter(isNear).reverse(), ...(words.length > 0 ? others : [])].map(({ name }) => name),
   ])
   const found: string[] = []
   // Asking the phone about a zone is slow, so only those that will be shown are checked.

@@ -1,7 +1,7 @@
 import { addDays, daysBetween, isTimeZone, type Day } from '../time'
 import { retimed, type DraftChanges } from './draftChanges'
 import type { Occurrence } from './occurrence'
-import { endingOf, firstDates, hasDate, singlePart, splitAt, withEnding } from './parts'
+import { datesOf, endingOf, firstDates, hasDate, singlePart, splitAt, withEnding } from './parts'
 import { ruleMovedTo } from './pattern'
 import type { Part } from './records'
 import { ruleOf } from './rule'
@@ -31,9 +31,13 @@ function onNewDays(after: Part[], occurrence: Occurrence, rule: string, changes:
   const start = changes.day ?? (staysInStep ? originalDate : occurrence.timing.day)
   const later = after.filter((part) => !hasDate([part], originalDate))
   let parts = [from(own, start)]
+  const isSamePace = ruleMovedTo(own.repeat?.rule ?? '', firstDates(parts, 1)[0] ?? start) === rule
   for (const part of later.filter((each) => ruleOf(each))) {
-    const takesOver = addDays(part.timing.day, daysBetween(originalDate, start))
-    const [day] = firstDates(parts, 1, takesOver)
+    // At the same pace a part takes over after as many visits as before; at another, around the same date.
+    const earlier = [...datesOf(splitAt(after, part.timing.day).before)].length
+    const day = isSamePace
+      ? firstDates(parts, earlier + 1).pop()
+      : firstDates(parts, 1, addDays(part.timing.day, daysBetween(originalDate, start)))[0]
     if (day) parts = [...splitAt(parts, day).before, from(part, day)]
   }
   return [...parts, ...later.filter((part) => !ruleOf(part))]

@@ -2,16 +2,16 @@ import { moveStart, type AppointmentDraft } from '@tendfold/core/calendar'
 import { addDays, addMinutes, instantOf, isDay, isTime, isTimeZone, type WallClock } from '@tendfold/core/time'
 import { useFormikContext } from 'formik'
 import type { ReactElement } from 'react'
-import { useWidth } from '../../../hooks/useWidth'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { space } from '../../../constants/theme'
 import { t } from '../../../i18n'
 import { DayTimeField, type FieldProps } from '../../form'
-import { Grid } from '../../layout'
 import { cityOf } from '../../profile/places'
 import { Button, Callout, Chip, Wrap } from '../../ui'
 import type { Viewpoint } from '../when'
 
-/** Below this, a time and the button that clears it do not fit in half of the screen. */
-const SIDE_BY_SIDE_FROM = 375
+/** The end is wider by the button that clears it. Where both do not fit, it goes under the start. */
+const TIME_WIDTHS = { start: 140, end: 184 }
 
 function field(name: 'day' | 'time' | 'endDay' | 'endTime'): FieldProps {
   return { name, label: t(`appointment.fields.${name}`) }
@@ -40,7 +40,7 @@ function OtherZoneNote({ viewpoint: { phoneZone, relativeZone } }: { viewpoint: 
 export function WhenFields({ viewpoint }: { viewpoint: Viewpoint }): ReactElement {
   const { values, initialValues, setValues } = useFormikContext<AppointmentDraft>()
   const { allDay, day, time, endDay, endTime } = values
-  const columns = useWidth() >= SIDE_BY_SIDE_FROM ? 2 : 1
+  const { fontScale } = useWindowDimensions()
   const set = (patch: Partial<AppointmentDraft>): void => void setValues({ ...values, ...patch })
   const move = (start: Partial<WallClock>): void => set(moveStart(values, start, initialValues))
   const setEnd = (end: string): void => set({ endTime: end, endDay: end && endDay })
@@ -58,16 +58,20 @@ export function WhenFields({ viewpoint }: { viewpoint: Viewpoint }): ReactElemen
     <>
       <DayTimeField {...field('day')} mode="date" required onChange={(chosen) => move({ day: chosen })} />
       {!allDay && (
-        <Grid columns={columns}>
-          <DayTimeField {...field('time')} mode="time" required onChange={(chosen) => move({ time: chosen })} />
-          <DayTimeField
-            {...field('endTime')}
-            mode="time"
-            placeholder={t('appointmentForm.optional')}
-            opensAt={isDay(day) && isTime(time) ? addMinutes(values, 60).time : undefined}
-            onChange={setEnd}
-          />
-        </Grid>
+        <View style={styles.times}>
+          <View style={[styles.time, { flexBasis: TIME_WIDTHS.start * fontScale }]}>
+            <DayTimeField {...field('time')} mode="time" required onChange={(chosen) => move({ time: chosen })} />
+          </View>
+          <View style={[styles.time, { flexBasis: TIME_WIDTHS.end * fontScale }]}>
+            <DayTimeField
+              {...field('endTime')}
+              mode="time"
+              placeholder={t('appointmentForm.optional')}
+              opensAt={isDay(day) && isTime(time) ? addMinutes(values, 60).time : undefined}
+              onChange={setEnd}
+            />
+          </View>
+        </View>
       )}
       <Wrap>
         {toggle('allDay', allDay, { allDay: !allDay })}
@@ -78,3 +82,8 @@ export function WhenFields({ viewpoint }: { viewpoint: Viewpoint }): ReactElemen
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  times: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  time: { flexGrow: 1, flexShrink: 1 },
+})
