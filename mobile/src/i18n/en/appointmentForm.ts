@@ -16,7 +16,7 @@ export const appointmentForm = {
   clash: {
     title: 'Overlaps with “{{title}}”',
     single: '{{when}}. You can still save.',
-    several_one: '{{when}}. There is one more overlap. You can still save.',
+    several_one: '{{when}}. There is at least one more overlap. You can still save.',
     several_other: '{{when}}. There are at least {{count}} more overlaps. You can still save.',
   },
   repeat: {

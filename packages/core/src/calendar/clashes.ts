@@ -1,12 +1,14 @@
 import type { SectionContent } from '../items'
-import { MINUTE_MS, addDays, instantOf, wallClockAt } from '../time'
+import { MINUTE_MS, addDays, daysBetween, instantOf, wallClockAt, type Day } from '../time'
 import { isGoingAhead, occurrencesIn } from './agenda'
 import { partOf, type AppointmentDraft } from './draft'
 import type { Occurrence } from './occurrence'
-import { firstDates } from './parts'
+import { datesOf, firstDates } from './parts'
 
-/** Half a year of a series that meets three times a week. */
-const DATES_CHECKED = 80
+/** A series is checked this far ahead, and a rare one for a few dates however far off they are. */
+const DAYS_CHECKED = 120
+const FEWEST_DATES = 3
+const OPEN_ENDED_MS = 60 * MINUTE_MS
 
 interface ClashContext {
   content: SectionContent
@@ -15,13 +17,22 @@ interface ClashContext {
   edited?: Occurrence
 }
 
-function datesToCheck(draft: AppointmentDraft, { now, edited }: ClashContext): string[] {
+function comingDates(draft: AppointmentDraft, today: Day): Day[] {
+  const days: Day[] = []
+  for (const day of datesOf([partOf(draft)], today)) {
+    if (days.length >= FEWEST_DATES && daysBetween(days[0] ?? day, day) > DAYS_CHECKED) break
+    days.push(day)
+  }
+  return days
+}
+
+function datesToCheck(draft: AppointmentDraft, { now, edited }: ClashContext): Day[] {
   if (!draft.rule) return [draft.day]
   const today = wallClockAt(now, draft.timeZone).day
-  if (!edited) return firstDates([partOf(draft)], DATES_CHECKED, today)
+  if (!edited) return comingDates(draft, today)
   const counted = draft.ends === 'count' ? firstDates(edited.appointment.data.parts, Number(draft.count)) : []
   const left = Number(draft.count) - counted.filter((day) => day < edited.originalDate).length
-  const coming = firstDates([partOf({ ...draft, count: String(Math.max(left, 1)) })], DATES_CHECKED, today)
+  const coming = comingDates({ ...draft, count: String(Math.max(left, 1)) }, today)
   return [...new Set([draft.day, ...coming])]
 }
 
@@ -37,10 +48,10 @@ export function findClashes(draft: AppointmentDraft, context: ClashContext): Occ
     const startAt = instantOf(day, draft.time, timing.timeZone)
     const endAt = timing.endTime
       ? instantOf(addDays(day, timing.extraDays), timing.endTime, timing.timeZone)
-      : startAt + 60 * MINUTE_MS
+      : startAt + OPEN_ENDED_MS
     const period = {
-      firstDay: addDays(day, -1),
-      lastDay: addDays(day, timing.extraDays + 1),
+      firstDay: wallClockAt(startAt - OPEN_ENDED_MS, timing.timeZone).day,
+      lastDay: addDays(day, timing.extraDays),
       timeZone: timing.timeZone,
     }
     // One visit can be moved onto another of its own series; the later ones would move along with it.

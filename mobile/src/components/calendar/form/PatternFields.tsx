@@ -2,7 +2,6 @@ import { monthWeeksOf, patternOn, writeRule, type Pattern } from '@tendfold/core
 import { weekdayOf, type Day } from '@tendfold/core/time'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { space } from '../../../constants/theme'
 import { useServices } from '../../../hooks/useServices'
 import { t } from '../../../i18n'
 import { Labelled, TextField, useFormField } from '../../form'
