@@ -38,7 +38,7 @@ async function main([file, from = '', to = '', timeZone = '']: string[]): Promis
   const lines = offers
     .flatMap(({ result }) => occurrencesIn(result, period, isGoingAhead))
     .filter(({ startAt }) => startAt >= start && startAt < end)
-    .sort((first, second) => first.startAt - second.startAt || first.details.title.localeCompare(second.details.title))
+    .sort((first, second) => first.startAt - second.startAt || (first.details.title < second.details.title ? -1 : 1))
     .map(lineOf)
   console.log(`{${fieldsText({ from, to, timeZone })}, "occurrences": [${lines.join(',')}\n]}`)
 }

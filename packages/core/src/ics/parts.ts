@@ -3,6 +3,15 @@ import type { Part, Timing } from '../calendar/records'
 import { ruleOf } from '../calendar/rule'
 import { soleDateOf } from '../calendar/series'
 import type { Day } from '../time'
+import { Refusal } from './problems'
+
+/** More than a record could ever hold. */
+const MAX_PARTS = 400
+
+/** Refuses before the work that grows with the square of the number of parts. */
+export function checkPartCount(count: number): void {
+  if (count > MAX_PARTS) throw new Refusal('tooLarge')
+}
 
 export const lastOf = <Value>(values: readonly Value[]): Value | undefined => values[values.length - 1]
 

@@ -6,7 +6,7 @@ import { space, useColors } from '../../../constants/theme'
 import { t } from '../../../i18n'
 import { joinParts } from '../../../i18n/format'
 import { Badge, Icon, Text, Touchable, Wrap } from '../../ui'
-import { describeRepeat } from '../repeatWords'
+import { describeSeries } from '../repeatWords'
 import { describeWhen, type Viewpoint } from '../when'
 
 interface OfferRowProps {
@@ -24,7 +24,7 @@ function whenLines({ occurrence, before, isOver }: Offer, viewpoint: Viewpoint):
   const { part, appointment } = occurrence
   const { day, time } = describeWhen(occurrence, viewpoint)
   const severalDates = appointment.data.parts.length > 1 && t('calendarImport.severalDates')
-  const repeat = part.repeat ? describeRepeat(part, 'full') : severalDates
+  const repeat = part.repeat ? describeSeries(occurrence) : severalDates
   const was = before && inWords(before) !== inWords(occurrence) && t('calendarImport.was', { when: inWords(before) })
   const date = repeat && !isOver ? t('calendarImport.next', { when: day }) : day
   return [date, time, repeat, was, occurrence.details.location].flatMap((line) => line || [])

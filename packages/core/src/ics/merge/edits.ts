@@ -4,7 +4,7 @@ import { seriesOf, soleDateOf } from '../../calendar/series'
 import { childrenOf, type Item, type SectionContent } from '../../items'
 import type { Day } from '../../time'
 import { change, type AgreedId, type Edit } from '../../vault/vault'
-import { partGiving } from '../parts'
+import { checkPartCount, partGiving } from '../parts'
 import type { Caveat } from '../problems'
 import type { FileEvent } from '../read/event'
 import type { EventGroup } from '../read/grouping'
@@ -81,6 +81,7 @@ export function editsFor(
   caveats = new Set<Caveat>()
 ): { edits: Edit[]; changes: Change[] } {
   const merged = mergeSeries(stored?.data, event, today, caveats)
+  checkPartCount(merged.parts.length)
   const [first, ...rest] = merged.parts
   if (!first) return { edits: [], changes: [] }
   const fields: Pick<Item<'appointment'>['data'], 'parts' | 'imported'> = {

@@ -1,6 +1,6 @@
 import type { OccurrenceStatus, Part, Timing } from '../../calendar/records'
 import { addDays, daysBetween, type Day } from '../../time'
-import { lastOf, partGiving } from '../parts'
+import { checkPartCount, lastOf, partGiving } from '../parts'
 import { MAX_ICS_EVENTS, Refusal } from '../problems'
 import { keywordOf, listOf, propertyOf, type Component } from './components'
 import { readOneOff, readTexts, type Texts } from './details'
@@ -95,6 +95,7 @@ function readSeries(main: Component, others: Component[], reading: Reading): Fil
   for (const { event, date } of exceptions.filter(reachesOn)) {
     const changed = isCancelled(event) ? undefined : readFollowing(event, first, reading)
     parts = changeFollowing(parts, shifted(date), changed)
+    checkPartCount(parts.length)
     if (changed) shifts.push({ from: date, days: daysBetween(date, changed.timing.day) })
   }
 

@@ -1,16 +1,13 @@
 import { LATEST_DAY, type Part, type Repeat, type Timing } from '../../calendar/records'
 import { ruleOf } from '../../calendar/rule'
 import { addDays, addMinutes, minutesBetween, type Day } from '../../time'
-import { nextDateOf, partGiving } from '../parts'
+import { checkPartCount, nextDateOf, partGiving } from '../parts'
 import { Refusal } from '../problems'
 import { listOf, valueOf, type Component, type Property } from './components'
 import { readOneOff } from './details'
 import { readSeriesDate, type Reading } from './moments'
 import { timingOf } from './timing'
 import { dayRule, parseClauses, parseDate } from './values'
-
-/** More than one record could ever hold. */
-const MAX_LISTED_DATES = 400
 
 function checkOnceADay(clauses: Map<string, string>, { time }: Timing): void {
   const [hours, minutes, seconds] = ['BYHOUR', 'BYMINUTE', 'BYSECOND'].map((name) => clauses.get(name))
@@ -82,7 +79,7 @@ export function readParts(event: Component, reading: Reading): Part[] {
   const parts = ruleText ? repeatedParts(first, ruleText, reading) : [first]
 
   const listed = listOf(event, 'RDATE')
-  if (listed.length > MAX_LISTED_DATES) throw new Refusal('tooLarge')
+  checkPartCount(listed.length)
   for (const date of listed) {
     const timing = listedTiming(date, first.timing, reading)
     const sameDay = partGiving(parts, timing.day)
