@@ -80,7 +80,6 @@ export function OfferRow({ offer, viewpoint, chosen, onToggle }: OfferRowProps):
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    alignItems: 'flex-start',
     gap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
