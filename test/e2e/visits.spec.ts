@@ -30,8 +30,8 @@ test('a ride is taken, handed over and given up, and the name is asked for once'
   await expect(shown(page, 'Sam is going')).toBeVisible()
 
   await goBack(page)
-  await row(page, 'Physical therapy').filter({ hasText: 'Needs a ride' }).first().click()
-  await button(page, 'No ride needed').click()
+  await row(page, 'Physical therapy').last().click()
+  await button(page, 'Ride not needed').click()
   await button(page, 'Who is going?').click()
   await button(page, 'Needs a ride').click()
   await button(page, 'Someone else').click()
@@ -190,4 +190,14 @@ test('a follow-up keeps the place, and moving it can be undone', async ({ phone:
   await expect(mentioning(page, 'Moved from February 9')).toBeVisible()
   await button(page, 'Undo').click()
   await expect(shown(page, 'Tuesday, February 9')).toBeVisible()
+})
+
+test('a half-typed question is handed back when its appointment is deleted elsewhere', async ({ phone }) => {
+  await field(phone.page, 'Add a question').fill('Can she drive')
+  await phone.withVault((vault) => {
+    const entries = Object.values(vault.store.getState().contents).flatMap((content) => [...content.entries.values()])
+    const item = entries.find(({ type }) => type === 'appointment')!
+    return vault.save(item.sectionId, [{ op: 'delete', item }])
+  })
+  await expect(phone.page.getByRole('dialog')).toContainText('Can she drive')
 })

@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native'
 import { findOccurrenceOrDropped, isGoingAhead, type Occurrence } from '@tendfold/core/calendar'
-import { useEffect, useRef, type ReactElement } from 'react'
+import { useEffect, useRef, type ReactElement, type RefObject } from 'react'
 import type { ScrollView } from 'react-native'
 import { AppointmentConflicts } from '../../components/calendar/detail/AppointmentConflicts'
 import { AppointmentFacts } from '../../components/calendar/detail/AppointmentFacts'
@@ -20,17 +21,27 @@ import { t } from '../../i18n'
 import type { ScreenProps } from '../../navigation/routes'
 import { MissingItemScreen } from '../items/MissingItemScreen'
 
+/** Plans are changed at the foot of the page, or in a form over it, and the outcome shows at its head. */
+function useTopAfterChange(plan: string): RefObject<ScrollView | null> {
+  const page = useRef<ScrollView>(null)
+  const shown = useRef(plan)
+  const isFocused = useIsFocused()
+  useEffect(() => {
+    if (!isFocused || shown.current === plan) return
+    shown.current = plan
+    page.current?.scrollTo({ y: 0 })
+  }, [isFocused, plan])
+  return page
+}
+
 function AppointmentPage({ open, occurrence }: { open: OpenSection; occurrence: Occurrence }): ReactElement {
   const { relative } = open
   const { appointment, status, startAt, problem } = occurrence
-  const page = useRef<ScrollView>(null)
+  const page = useTopAfterChange(`${status}/${startAt}`)
   const viewpoint = useViewpoint(relative)
   const isCopied = useIsCopied(relative.id, appointment.id)
   const visit = { open, occurrence, viewpoint, isOver: occurrence.endAt <= viewpoint.now }
   const isAhead = !visit.isOver && isGoingAhead(occurrence)
-
-  // Plans are changed at the foot of the page, and the outcome shows at its head.
-  useEffect(() => void page.current?.scrollTo({ y: 0 }), [status, startAt])
 
   return (
     <Page ref={page} pullToSync>

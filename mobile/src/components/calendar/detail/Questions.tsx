@@ -1,7 +1,7 @@
 import { questionEdit, questionsOf, type Occurrence } from '@tendfold/core/calendar'
 import type { Item } from '@tendfold/core/items'
 import { change } from '@tendfold/core/vault'
-import { useRef, useState, type ReactElement } from 'react'
+import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { StyleSheet, View, type TextInput } from 'react-native'
 import { space } from '../../../constants/theme'
 import { useServices } from '../../../hooks/useServices'
@@ -9,6 +9,7 @@ import { useVault } from '../../../hooks/useVault'
 import { t } from '../../../i18n'
 import { useAppNavigation } from '../../../navigation/routes'
 import { useAskBeforeLeaving } from '../../form'
+import { showSheet } from '../../overlays'
 import { Group, Icon, IconButton, Input, Text, Touchable } from '../../ui'
 import { useSaveEdits } from './useSaveEdits'
 import type { Visit } from './visit'
@@ -52,6 +53,18 @@ function QuestionRow({ question }: { question: Item<'question'> }): ReactElement
   )
 }
 
+/** A deletion from another phone takes the field away, so what was being typed is handed back to be copied. */
+function useShownIfDeleted({ id, sectionId }: Item<'appointment'>, text: string): void {
+  const { store } = useVault()
+  useEffect(() => {
+    if (text === '') return
+    return store.subscribe(({ contents }, before) => {
+      const wasDeleted = contents[sectionId]?.entries.has(id) === false && before.contents[sectionId]?.entries.has(id)
+      if (wasDeleted) void showSheet(t('questions.stranded'), () => <Text selectable>{text}</Text>)
+    })
+  }, [store, id, sectionId, text])
+}
+
 function NewQuestion({ occurrence }: { occurrence: Occurrence }): ReactElement {
   const vault = useVault()
   const { clock } = useServices()
@@ -60,6 +73,7 @@ function NewQuestion({ occurrence }: { occurrence: Occurrence }): ReactElement {
   const [typed, setTyped] = useState('')
   const text = typed.trim()
   useAskBeforeLeaving(text !== '')
+  useShownIfDeleted(occurrence.appointment, text)
 
   async function add(): Promise<void> {
     if (text === '') return input.current?.blur()

@@ -34,15 +34,17 @@ export function RideBand(visit: Visit): ReactElement | null {
   return (
     <>
       <View style={[styles.band, styles.needed]}>
-        <Text role="status" variant="title" ink="attention">
+        <Text role="status" variant="title" ink="attention" style={styles.need}>
           {t('ride.needed')}
         </Text>
-        {open.canEdit && <Button label={t('ride.take', { name: open.relative.displayName })} onPress={take} />}
+        {open.canEdit && (
+          <Button label={t('ride.take', { name: open.relative.displayName })} onPress={take} style={styles.take} />
+        )}
       </View>
       {open.canEdit && (
         <Wrap>
           <Chip label={t('ride.someoneElse')} onPress={nameSomeone} />
-          <Chip label={t('ride.notNeeded')} onPress={markNotNeeded} />
+          <Chip label={t('ride.decline')} spokenLabel={t('ride.declineSpoken')} onPress={markNotNeeded} />
         </Wrap>
       )}
     </>
@@ -62,5 +64,8 @@ const useStyles = themedStyles((colors) => ({
   },
   taken: { backgroundColor: colors.tones.primary.tint },
   needed: { flexWrap: 'wrap', justifyContent: 'space-between', backgroundColor: colors.tones.attention.tint },
+  // The words take the spare room, unless the button has a line to itself.
+  need: { flexGrow: 1000 },
+  take: { flexGrow: 1 },
   driver: { flex: 1 },
 }))
