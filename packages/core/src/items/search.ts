@@ -14,6 +14,10 @@ export function foldText(text: string): string {
     .replace(/[\u0300-\u036f'‘’ʼßæœøłđıς]/g, (character) => PLAIN_LETTERS[character] ?? '')
 }
 
+export function queryWords(query: string): string[] {
+  return foldText(query).split(/\s+/).filter(Boolean)
+}
+
 export type ItemTest = (item: KindItem) => boolean
 
 /**
@@ -33,7 +37,7 @@ export function createItemSearch(
     return foldText(texts.join('\n'))
   })
   return (query) => {
-    const words = foldText(query).split(/\s+/).filter(Boolean)
+    const words = queryWords(query)
     return (item) => words.every((word) => searchableText(item).includes(word))
   }
 }

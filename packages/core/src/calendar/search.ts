@@ -1,0 +1,61 @@
+import { findItem, foldText, memoize, queryWords, type Item, type SectionContent } from '../items'
+import { byStart, occurrencesFrom } from './agenda'
+import { fewOfEach } from './fewOfEach'
+import type { Occurrence, OccurrenceRecord } from './occurrence'
+import type { Details } from './records'
+import type { Direction } from './rule'
+
+/** How many dates stand for a series that matches as a whole, on each side of now. */
+const DATES_PER_SERIES = 3
+
+export interface CalendarMatches {
+  /** Earliest first. */
+  upcoming: Occurrence[]
+  /** Latest first. */
+  past: Occurrence[]
+}
+
+function writtenIn(record: OccurrenceRecord): string {
+  if (record.type === 'visitNotes') return record.data.text
+  if (record.type === 'question') return record.data.removed ? '' : record.data.text
+  return record.type === 'ride' ? (record.data.driver?.name ?? '') : ''
+}
+
+const recordsText = memoize((records: Occurrence['records']) => foldText(records.map(writtenIn).join('\n')))
+const detailsText = memoize(({ title, location, notes }: Details) => foldText([title, location, notes].join('\n')))
+const contactText = memoize((contact: Item<'contact'>) => foldText(contact.data.name))
+
+/**
+ * Finds the occurrences that hold every word of a query in their title, place, notes, contact, visit notes, questions
+ * or driver. A series that matches as a whole gives only its nearest dates; a date that has one of the words written
+ * on it alone is always given. `directory` is absent for someone who does not hold it.
+ */
+export function searchCalendar(
+  content: SectionContent,
+  query: string,
+  now: number,
+  directory?: SectionContent
+): CalendarMatches {
+  const words = queryWords(query)
+  if (words.length === 0) return { upcoming: [], past: [] }
+
+  const wordsIn = memoize((details: Details) => {
+    const contact = directory && findItem(directory, 'contact', details.contactId ?? '')
+    return words.filter(
+      (word) => detailsText(details).includes(word) || (contact && contactText(contact).includes(word))
+    )
+  })
+
+  function matchesGoing(direction: Direction): Occurrence[] {
+    const isNear = fewOfEach(DATES_PER_SERIES, now, direction)
+    const found = occurrencesFrom(content, now, direction, (occurrence) => {
+      const { details, part, records } = occurrence
+      const isWritten = (word: string): boolean => recordsText(records).includes(word)
+      if (!words.every((word) => wordsIn(details).includes(word) || isWritten(word))) return false
+      return words.some(isWritten) || wordsIn(part.details).length < words.length || isNear(occurrence)
+    })
+    return [...found].sort((first, second) => direction * byStart(first, second))
+  }
+
+  return { upcoming: matchesGoing(1), past: matchesGoing(-1) }
+}
