@@ -1,6 +1,7 @@
+import { NavigationContext } from '@react-navigation/native'
 import { UNLOADED_CONTENT, type SectionContent } from '@tendfold/core/items'
 import type { Relative, Section, Vault, VaultState } from '@tendfold/core/vault'
-import { createContext, use, useEffect } from 'react'
+import { createContext, use, useCallback, useEffect, useSyncExternalStore } from 'react'
 import { useStore } from 'zustand'
 import { attempt } from '../components/overlays'
 import type { Session } from '../stores/sessionStore'
@@ -22,6 +23,21 @@ export function useVaultState<Part>(select: (state: VaultState) => Part): Part {
   return useStore(useVault().store, select)
 }
 
+/** Like `useVaultState`, but a screen that is out of view sits changes out, and catches up when it comes back. */
+export function useVaultStateInView<Part>(select: (state: VaultState) => Part): Part {
+  const { store } = useVault()
+  const navigation = use(NavigationContext)
+  const subscribe = useCallback(
+    (notify: () => void) => {
+      if (!navigation) return store.subscribe(notify)
+      const stops = [store.subscribe(() => navigation.isFocused() && notify()), navigation.addListener('focus', notify)]
+      return () => stops.forEach((stop) => stop())
+    },
+    [store, navigation]
+  )
+  return useSyncExternalStore(subscribe, () => select(store.getState()))
+}
+
 /** Undefined for a moment after the relative has gone, until their screens close. */
 export function useRelative(profileId: string | undefined): Relative | undefined {
   return useVaultState((state) => state.relatives.find(({ id }) => id === profileId))
@@ -33,7 +49,7 @@ export function useContent(sectionId: string | undefined): SectionContent {
   useEffect(() => {
     if (sectionId) void attempt(vault.load(sectionId))
   }, [vault, sectionId])
-  return useVaultState((state) => state.contents[sectionId ?? ''] ?? UNLOADED_CONTENT)
+  return useVaultStateInView((state) => state.contents[sectionId ?? ''] ?? UNLOADED_CONTENT)
 }
 
 export interface OpenSection {

@@ -1,10 +1,11 @@
 import { FlashList } from '@shopify/flash-list'
-import { useMemo, type ReactElement, type ReactNode } from 'react'
+import { Activity, useMemo, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { radius, space, themedStyles } from '../../constants/theme'
 import { useSyncRefresh } from '../sync/useSyncRefresh'
 import { GroupHeading } from '../ui'
 import { usePagePadding } from './Screen'
+import { useCoveredList } from './useCoveredList'
 
 export interface ListGroup<Value> {
   key: string
@@ -50,32 +51,36 @@ export function CardList<Value>({
 }: CardListProps<Value>): ReactElement {
   const styles = useStyles()
   const lines = useMemo(() => linesOf(groups), [groups])
+  const { mode, ...keepingPlace } = useCoveredList<Line<Value>>()
   return (
-    <FlashList
-      data={lines}
-      keyExtractor={(line) => (line.type === 'row' ? keyOf(line.row) : `heading/${line.key}`)}
-      getItemType={(line) => line.type}
-      renderItem={({ item: line }) =>
-        line.type === 'row' ? (
-          <View style={[styles.row, line.first ? styles.first : styles.divided, line.last && styles.last]}>
-            {renderRow(line.row)}
-          </View>
-        ) : (
-          <View style={line.heading ? styles.heading : styles.gap}>
-            {!!line.heading && <GroupHeading>{line.heading}</GroupHeading>}
-          </View>
-        )
-      }
-      ListHeaderComponent={<View style={styles.stack}>{header}</View>}
-      ListFooterComponent={<View style={[styles.stack, styles.gap]}>{footer}</View>}
-      ListEmptyComponent={empty}
-      onEndReached={onEndReached}
-      maintainVisibleContentPosition={KEEP_TOP_IN_VIEW}
-      automaticallyAdjustKeyboardInsets
-      keyboardShouldPersistTaps="handled"
-      refreshControl={useSyncRefresh()}
-      contentContainerStyle={usePagePadding()}
-    />
+    <Activity mode={mode}>
+      <FlashList
+        {...keepingPlace}
+        data={lines}
+        keyExtractor={(line) => (line.type === 'row' ? keyOf(line.row) : `heading/${line.key}`)}
+        getItemType={(line) => line.type}
+        renderItem={({ item: line }) =>
+          line.type === 'row' ? (
+            <View style={[styles.row, line.first ? styles.first : styles.divided, line.last && styles.last]}>
+              {renderRow(line.row)}
+            </View>
+          ) : (
+            <View style={line.heading ? styles.heading : styles.gap}>
+              {!!line.heading && <GroupHeading>{line.heading}</GroupHeading>}
+            </View>
+          )
+        }
+        ListHeaderComponent={<View style={styles.stack}>{header}</View>}
+        ListFooterComponent={<View style={[styles.stack, styles.gap]}>{footer}</View>}
+        ListEmptyComponent={empty}
+        onEndReached={onEndReached}
+        maintainVisibleContentPosition={KEEP_TOP_IN_VIEW}
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+        refreshControl={useSyncRefresh()}
+        contentContainerStyle={usePagePadding()}
+      />
+    </Activity>
   )
 }
 

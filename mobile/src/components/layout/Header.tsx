@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native'
-import { use, type ReactElement, type ReactNode } from 'react'
+import { use, useState, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { size, space, themedStyles } from '../../constants/theme'
@@ -13,19 +13,37 @@ export interface HeaderProps {
   right?: ReactNode
 }
 
+function Controls({ onWidth, children }: { onWidth(width: number): void; children: ReactNode }): ReactElement {
+  return (
+    // A hidden screen measures zero, and should keep its layout for when it comes back.
+    <View
+      style={useStyles().side}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && onWidth(layout.width)}
+    >
+      {children}
+    </View>
+  )
+}
+
 export function Header({ title, left, right }: HeaderProps): ReactElement {
   const styles = useStyles()
   const navigation = use(NavigationContext)
   const back = navigation && <IconButton icon="chevron-left" label={t('common.back')} onPress={navigation.goBack} />
+  const [leftWidth, setLeftWidth] = useState(size.target)
+  const [rightWidth, setRightWidth] = useState(size.target)
+  // Each side takes as much room as the wider one, which keeps the title in the middle.
+  const side = [styles.side, !!title && { minWidth: Math.max(leftWidth, rightWidth) }]
   return (
     <View style={[styles.header, { paddingTop: useSafeAreaInsets().top }]}>
       <View style={styles.bar}>
-        <View style={styles.side}>{left ?? back}</View>
+        <View style={side}>
+          <Controls onWidth={setLeftWidth}>{left ?? back}</Controls>
+        </View>
         {!!title && (
           <Text
             role="heading"
             variant="title"
-            numberOfLines={1}
+            numberOfLines={2}
             maxFontSizeMultiplier={1.4}
             center
             style={styles.title}
@@ -33,7 +51,9 @@ export function Header({ title, left, right }: HeaderProps): ReactElement {
             {title}
           </Text>
         )}
-        <View style={[styles.side, styles.right]}>{right}</View>
+        <View style={[side, styles.right]}>
+          <Controls onWidth={setRightWidth}>{right}</Controls>
+        </View>
       </View>
     </View>
   )
@@ -48,7 +68,7 @@ const useStyles = themedStyles((colors) => ({
     minHeight: 56,
     paddingHorizontal: space.xs,
   },
-  side: { flexDirection: 'row', alignItems: 'center', minWidth: size.target + space.xxl },
+  side: { flexDirection: 'row', alignItems: 'center' },
   right: { justifyContent: 'flex-end' },
   title: { flex: 1 },
 }))

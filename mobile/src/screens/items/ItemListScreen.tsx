@@ -25,10 +25,7 @@ import { t } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
 import { NothingListed, type ListedSection } from './NothingListed'
 
-type Listed = KindItem | UnreadableItem | { type: 'nothing'; id: string }
-
-/** A row, and not the list's `empty`: a FlashList that was hidden and then emptied can stay blank when rows return. */
-const NOTHING: ListGroup<Listed>[] = [{ key: 'nothing', rows: [{ type: 'nothing', id: 'nothing' }] }]
+type Listed = KindItem | UnreadableItem
 
 async function askWhichKind(kinds: KindName[]): Promise<KindName | undefined> {
   if (kinds.length === 1) return kinds[0]
@@ -93,18 +90,17 @@ function ItemList({ open, section }: { open: OpenSection; section: ListedSection
   return (
     <SectionScreen open={open} add={{ label: t(`itemLists.${section}.add`), onPress: add }}>
       <CardList
-        groups={groups.some(({ rows }) => rows.length > 0) ? groups : NOTHING}
+        groups={groups}
         keyOf={({ id }) => id}
         renderRow={(item) =>
-          item.type === 'nothing' ? (
-            sayWhyEmpty()
-          ) : item.type === 'unreadable' ? (
+          item.type === 'unreadable' ? (
             <UnreadableRow item={item} canDelete={isOwner} />
           ) : (
             <ItemRow item={item} now={now} hasConflictCopy={conflictCopiesOf<KindName>(content, item).length > 0} />
           )
         }
         header={header}
+        empty={groups.some(({ rows }) => rows.length > 0) ? undefined : sayWhyEmpty()}
       />
     </SectionScreen>
   )
