@@ -38,7 +38,7 @@ test('a photo and a PDF open offline after a reload, and are stored only as ciph
   await saveForm(phone)
 
   await phone.reload()
-  for (const name of [/Ruth/, /Medical Log/, /Lisinopril/]) await button(phone.page, name).click()
+  for (const name of [/^Ruth/, /Medical Log/, /Lisinopril/]) await button(phone.page, name).click()
   await expect(page.getByText('Only on this phone')).toHaveCount(2)
   expect(await viewedFile(phone, button(phone.page, /^Open directive.pdf/))).toEqual(pdf)
   await button(phone.page, /^Open label.jpg/).click()
@@ -166,7 +166,7 @@ test('a relative’s photo is added with the camera denied, survives a reload an
   await phone.reload()
   await expectPixels(portrait, [300, 400])
 
-  for (const name of [/Ruth/, 'Edit profile', 'Change photo', 'Remove photo', 'Save'])
+  for (const name of [/^Ruth/, 'Edit profile', 'Change photo', 'Remove photo', 'Save'])
     await button(phone.page, name).click()
   await expect(button(phone.page, 'Edit profile')).toBeVisible()
   await expect(portrait).toHaveCount(0)

@@ -99,7 +99,7 @@ for (const { name, section, kind, empty, values, title, details, other, edit, qu
     await expect(shown(page, edit[1])).toBeVisible()
 
     await phone.reload()
-    await row(page, 'Ruth').click()
+    await button(page, /^Ruth/).click()
     await row(page, section).click()
     await expect(row(page, 'Another')).toBeVisible()
     await page.getByRole('searchbox').fill('zebra')

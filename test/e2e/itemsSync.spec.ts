@@ -38,7 +38,7 @@ test('acceptance 11: an offline edit of a contact shows a pending badge, and syn
   await expect(shown(page, '555 010 0177')).toBeVisible()
   await expect(shown(page, 'Waiting to sync')).toBeVisible()
   await phone.reload()
-  await row(page, 'Ruth').click()
+  await button(page, /^Ruth/).click()
   await row(page, 'Directory').click()
   await expect(row(page, 'Dr. Mehta')).toContainText('Waiting to sync')
   expect((await receive(tablet, 'contact')).data.phone).toBe('555 010 0100')

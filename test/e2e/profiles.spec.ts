@@ -1,5 +1,5 @@
 import { expect, test } from './support'
-import { button, field, heading, row, shown } from './support/screen'
+import { button, field, heading, shown } from './support/screen'
 
 const SECTIONS = ['Directory', 'Medical Log', 'Financial Vault', 'Calendar', 'Care Tasks', 'Document Vault']
 
@@ -31,7 +31,7 @@ test('a birth date entered in Los Angeles reads the same in Auckland', async ({ 
   await west.sync()
 
   const east = await openPhone('east', { timeZone: 'Pacific/Auckland', sameAccountAs: west })
-  await row(east.page, 'Ruth').click()
+  await button(east.page, /^Ruth/).click()
   await expect(shown(east.page, '88 · born March 1, 1938')).toBeVisible()
 })
 

@@ -1,5 +1,5 @@
 import { daysCovered, type Occurrence } from '@tendfold/core/calendar'
-import { daysBetween, wallClockAt, type Day, type WallClock } from '@tendfold/core/time'
+import { daysBetween, wallClockAt, type Day, type Time, type WallClock } from '@tendfold/core/time'
 import { t } from '../../i18n'
 import { formatDay, formatTime, joinParts } from '../../i18n/format'
 
@@ -23,14 +23,36 @@ export interface WhenWords {
   yours?: string
 }
 
+const NO_BREAK_SPACE = '\u00a0'
 const NEAR_DAYS: Record<number, 'yesterday' | 'today' | 'tomorrow'> = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' }
 
-export function describeDay(day: Day, { now, relativeZone, phoneZone }: Viewpoint): string {
-  const today = wallClockAt(now, relativeZone).day
+/** On the relative's clock. */
+export const todayOf = ({ now, relativeZone }: Viewpoint): Day => wallClockAt(now, relativeZone).day
+
+const isThisYear = (day: Day, viewpoint: Viewpoint): boolean => day.slice(0, 4) === todayOf(viewpoint).slice(0, 4)
+
+function nearName(day: Day, viewpoint: Viewpoint): (typeof NEAR_DAYS)[number] | undefined {
+  const today = todayOf(viewpoint)
   // While the reader and the relative are on different dates, "Today" could mean either.
-  const near = today === wallClockAt(now, phoneZone).day && NEAR_DAYS[daysBetween(today, day)]
-  const isThisYear = day.slice(0, 4) === today.slice(0, 4)
-  return joinParts(near && t(`when.${near}`), formatDay(day, isThisYear ? 'weekdayMonthDay' : 'full'))
+  return today === wallClockAt(viewpoint.now, viewpoint.phoneZone).day ? NEAR_DAYS[daysBetween(today, day)] : undefined
+}
+
+export function describeDay(day: Day, viewpoint: Viewpoint): string {
+  const near = nearName(day, viewpoint)
+  return joinParts(near && t(`when.${near}`), formatDay(day, isThisYear(day, viewpoint) ? 'weekdayMonthDay' : 'full'))
+}
+
+function briefDay(day: Day, viewpoint: Viewpoint): string {
+  const near = nearName(day, viewpoint)
+  if (near) return t(`when.inSentence.${near}`)
+  if (Math.abs(daysBetween(todayOf(viewpoint), day)) < 7) return formatDay(day, 'weekday')
+  return formatDay(day, isThisYear(day, viewpoint) ? 'monthDay' : 'medium')
+}
+
+/** For the middle of a sentence: "today 2:30 PM", "Tuesday" or "March 30". */
+export function describeBriefly({ day, time }: { day: Day; time?: Time }, viewpoint: Viewpoint): string {
+  const words = briefDay(day, viewpoint)
+  return time ? t('when.onDay', { day: words, time: formatTime(time).replaceAll(' ', NO_BREAK_SPACE) }) : words
 }
 
 function describeTime({ day, time }: WallClock, impliedDay: Day): string {

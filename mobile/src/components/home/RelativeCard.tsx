@@ -1,19 +1,40 @@
+import type { Occurrence } from '@tendfold/core/calendar'
+import { wallClockAt } from '@tendfold/core/time'
 import type { Relative } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space } from '../../constants/theme'
 import { t } from '../../i18n'
+import { joinParts } from '../../i18n/format'
 import { useAppNavigation } from '../../navigation/routes'
-import { Avatar, Badge, Card, Icon, Text, Touchable } from '../ui'
+import { useViewpoint } from '../calendar/useViewpoint'
+import { describeBriefly, describeWhen, type Viewpoint } from '../calendar/when'
+import { RelativeAvatar } from '../profile/RelativeAvatar'
+import { Badge, Card, Icon, Text, Touchable } from '../ui'
 
-export function RelativeCard({ relative }: { relative: Relative }): ReactElement {
+function describeNext(next: Occurrence, viewpoint: Viewpoint): string {
+  const { title } = next.details
+  if (next.startAt <= viewpoint.now) return t('home.now', { title })
+  const start = next.allDay ? next.timing : wallClockAt(next.startAt, viewpoint.relativeZone)
+  return joinParts(
+    t('home.next', { title, when: describeBriefly(start, viewpoint) }),
+    describeWhen(next, viewpoint).yours
+  )
+}
+
+/** `coming` is the relative's next appointments, earliest first. */
+export function RelativeCard({ relative, coming }: { relative: Relative; coming: Occurrence[] }): ReactElement {
+  const viewpoint = useViewpoint(relative)
+  // A long stay must not hide the visits that fall within it.
+  const next = coming.find(({ startAt }) => startAt > viewpoint.now) ?? coming[0]
   const navigation = useAppNavigation()
   return (
     <Card flush>
       <Touchable onPress={() => navigation.navigate('ProfileHub', { profileId: relative.id })} style={styles.card}>
-        <Avatar name={relative.displayName} photo={relative.photo} size={56} />
+        <RelativeAvatar profileId={relative.id} name={relative.displayName} photo={relative.photo} size={56} />
         <View style={styles.words}>
           <Text variant="heading">{relative.displayName}</Text>
+          {next && <Text variant="caption">{describeNext(next, viewpoint)}</Text>}
           {!relative.owned && <Badge label={t('home.sharedWithYou')} />}
         </View>
         <Icon name="chevron-right" ink="muted" />

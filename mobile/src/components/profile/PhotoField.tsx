@@ -9,14 +9,15 @@ import { checkSize, discardAll, refuse } from '../attachments/picking/preparing'
 import { pickFrom, sourceChoice } from '../attachments/picking/sources'
 import { useFormField } from '../form'
 import { attempt, choose, type Choice } from '../overlays'
-import { Avatar, Button, IconDisc } from '../ui'
+import { Button, IconDisc } from '../ui'
+import { RelativeAvatar } from './RelativeAvatar'
 
 const AVATAR_SIZE = 96
 
 type PhotoSource = 'camera' | 'photoLibrary'
 
 /** The profile form's `photo`. Without one, it shows the initial of the form's `displayName`. */
-export function PhotoField(): ReactElement {
+export function PhotoField({ profileId }: { profileId?: string }): ReactElement {
   const services = useServices()
   const { value: photo, setValue } = useFormField<string>('photo')
   const displayName = useFormField<string>('displayName').value.trim()
@@ -50,7 +51,7 @@ export function PhotoField(): ReactElement {
   return (
     <View style={styles.field}>
       {photo || displayName ? (
-        <Avatar name={displayName} photo={photo} size={AVATAR_SIZE} />
+        <RelativeAvatar profileId={profileId} name={displayName} photo={photo} size={AVATAR_SIZE} />
       ) : (
         <IconDisc name="user" size={AVATAR_SIZE} />
       )}

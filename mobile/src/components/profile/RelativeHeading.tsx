@@ -6,7 +6,8 @@ import { space } from '../../constants/theme'
 import { useNow } from '../../hooks/useNow'
 import { t } from '../../i18n'
 import { formatDay } from '../../i18n/format'
-import { Avatar, Text } from '../ui'
+import { Text } from '../ui'
+import { RelativeAvatar } from './RelativeAvatar'
 
 const LONG_NAME = 18
 
@@ -15,7 +16,7 @@ export function RelativeHeading({ relative }: { relative: Relative }): ReactElem
   const today = wallClockAt(useNow(), timeZone).day
   return (
     <View style={styles.heading}>
-      <Avatar name={displayName} photo={photo} size={64} />
+      <RelativeAvatar profileId={relative.id} name={displayName} photo={photo} size={64} />
       <View style={styles.words}>
         <Text role="heading" variant={displayName.length > LONG_NAME ? 'heading' : 'display'}>
           {displayName}

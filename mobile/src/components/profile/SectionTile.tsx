@@ -1,11 +1,14 @@
-import { countItems } from '@tendfold/core/items'
-import type { Section } from '@tendfold/core/vault'
+import { countOverdue, countToday } from '@tendfold/core/calendar'
+import { countItems, type SectionContent } from '@tendfold/core/items'
+import type { Relative, Section } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { SECTION_ICONS } from '../../constants/sections'
 import { space } from '../../constants/theme'
-import { useVaultState } from '../../hooks/useVault'
+import { useNow } from '../../hooks/useNow'
+import { useVaultStateInView } from '../../hooks/useVault'
 import { t } from '../../i18n'
+import { joinParts } from '../../i18n/format'
 import { useAppNavigation } from '../../navigation/routes'
 import { Card, Icon, IconDisc, Text, Touchable, type IconName } from '../ui'
 
@@ -15,12 +18,23 @@ function sharingOf({ role, participants }: Section): { icon: IconName; label: st
   return { icon: 'users', label: t('hub.people', { count: participants.length }) }
 }
 
-export function SectionTile({ section }: { section: Section }): ReactElement {
+function countsOf({ kind }: Section, relative: Relative, content: SectionContent, now: number): string {
+  const today = kind === 'calendar' ? countToday(relative, content, now) : 0
+  const overdue = kind === 'tasks' ? countOverdue(relative, content, now) : 0
+  return joinParts(
+    t('hub.items', { count: countItems(content) }),
+    today > 0 && t('hub.today', { count: today }),
+    overdue > 0 && t('hub.overdue', { count: overdue })
+  )
+}
+
+export function SectionTile({ section, relative }: { section: Section; relative: Relative }): ReactElement {
   const { id, kind, profileId } = section
   const navigation = useAppNavigation()
-  const content = useVaultState((state) => state.contents[id])
+  const now = useNow()
+  const content = useVaultStateInView((state) => state.contents[id])
   const name = t(`sections.${kind}.name`)
-  const count = content?.loaded ? t('hub.items', { count: countItems(content) }) : t('common.opening')
+  const count = content?.loaded ? countsOf(section, relative, content, now) : t('common.opening')
   const sharing = sharingOf(section)
   return (
     <Card flush style={styles.card}>

@@ -2,21 +2,18 @@ import { Image } from 'expo-image'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { radius, useColors, type ToneName } from '../../constants/theme'
+import { initialOf, toneOf } from './avatarLook'
 import { Text } from './Text'
-
-const TONES: ToneName[] = ['primary', 'directory', 'medical', 'documents', 'tasks', 'financial']
-const COURTESY_TITLE = /^(dr|mr|mrs|ms|rev|prof)\.?\s+/i
 
 interface AvatarProps {
   name: string
   /** A JPEG in base64. */
   photo?: string
   size?: number
+  tone?: ToneName
 }
 
-export function Avatar({ name, photo, size = 40 }: AvatarProps): ReactElement {
-  const letters = [...name.trim().replace(COURTESY_TITLE, '')]
-  const tone = TONES[letters.reduce((sum, letter) => sum + letter.charCodeAt(0), 1) % TONES.length] ?? 'primary'
+export function Avatar({ name, photo, size = 40, tone = toneOf(name) }: AvatarProps): ReactElement {
   const backgroundColor = useColors().tones[tone].ink
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor }]}>
@@ -35,7 +32,7 @@ export function Avatar({ name, photo, size = 40 }: AvatarProps): ReactElement {
           allowFontScaling={false}
           style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}
         >
-          {letters[0]?.toUpperCase()}
+          {initialOf(name)}
         </Text>
       )}
     </View>

@@ -15,6 +15,13 @@ export const home = {
   emptyMessage:
     'Keep a relative’s contacts, medications, appointments and papers in one private place. There is no sign-up, and it works with no signal.',
   sharedWithYou: 'Shared with you',
+  comingUp: 'Coming up',
+  next: 'Next: {{title}}, {{when}}',
+  now: 'Now: {{title}}',
+  due: 'Due {{when}}',
+  overdue: 'Overdue since {{when}}',
+  moreTasks_one: '{{count}} more task for {{name}}',
+  moreTasks_other: '{{count, number}} more tasks for {{name}}',
 } as const
 
 export const hub = {
@@ -23,9 +30,11 @@ export const hub = {
   items_one: '{{count, number}} item',
   items_other: '{{count, number}} items',
   notes: 'Notes · only you can see these',
+  overdue: '{{count, number}} overdue',
   people_one: '{{count}} person',
   people_other: '{{count}} people',
   private: 'Private',
+  today: '{{count, number}} today',
 } as const
 
 export const profile = {

@@ -1,61 +1,64 @@
-import { countItems, unreadableItems } from '@tendfold/core/items'
-import { useDeferredValue, useState, type ReactElement } from 'react'
-import { EmptyAgenda } from '../../components/calendar/agenda/EmptyAgenda'
-import { OccurrenceRow } from '../../components/calendar/agenda/OccurrenceRow'
-import { AGENDA_VIEWS, useAgenda, type AgendaView } from '../../components/calendar/agenda/useAgenda'
+import type { Day } from '@tendfold/core/time'
+import { useState, type ReactElement } from 'react'
+import { AgendaView } from '../../components/calendar/agenda/AgendaView'
+import { SearchView } from '../../components/calendar/agenda/SearchView'
+import { ImportButton } from '../../components/calendar/import'
+import { MonthView } from '../../components/calendar/month/MonthView'
 import { useViewpoint } from '../../components/calendar/useViewpoint'
+import { todayOf } from '../../components/calendar/when'
 import { CopyNotice } from '../../components/deviceCopy/CopyNotice'
-import { UnreadableRow } from '../../components/items'
-import { CardList, SectionScreen } from '../../components/layout'
+import { SectionScreen } from '../../components/layout'
 import { ReminderNotice } from '../../components/reminders/ReminderNotice'
-import { ChipChoice, Group, SearchBox } from '../../components/ui'
+import { ChipChoice, IconButton } from '../../components/ui'
 import { useSection, type OpenSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
 
+const VIEWS = ['upcoming', 'past', 'month'] as const
+
 function OpenCalendar({ open }: { open: OpenSection }): ReactElement {
-  const { section, relative, content, isOwner } = open
   const navigation = useAppNavigation()
-  const viewpoint = useViewpoint(relative)
-  const [view, setView] = useState<AgendaView>('upcoming')
-  const [typed, setTyped] = useState('')
-  const query = useDeferredValue(typed.trim())
-  const { groups, showMore } = useAgenda(content, view, query, viewpoint)
-  const views = AGENDA_VIEWS.map((value) => ({ value, label: t(`agenda.${value}.name`) }))
+  const viewpoint = useViewpoint(open.relative)
+  const [view, setView] = useState<(typeof VIEWS)[number]>('upcoming')
+  const [searching, setSearching] = useState(false)
+  const [chosenDay = todayOf(viewpoint), chooseDay] = useState<Day>()
+  const options = VIEWS.map((value) => ({ value, label: t(`agenda.${value}.name`) }))
 
   function add(): void {
-    navigation.navigate('AppointmentEdit', { sectionId: section.id })
-    // A search left in place would hide the new appointment.
-    setTyped('')
-    setView('upcoming')
+    const day = view === 'month' && !searching ? chosenDay : undefined
+    navigation.navigate('AppointmentEdit', { sectionId: open.section.id, day })
+    // Either would hide the new appointment on the way back.
+    setSearching(false)
+    if (view === 'past') setView('upcoming')
   }
 
-  return (
-    <SectionScreen open={open} add={{ label: t('agenda.add'), onPress: add }}>
-      <CardList
-        groups={groups}
-        keyOf={({ key }) => key}
-        renderRow={(occurrence) => <OccurrenceRow occurrence={occurrence} viewpoint={viewpoint} />}
-        onEndReached={showMore}
-        header={
-          <>
-            <ReminderNotice />
-            <CopyNotice />
-            {(countItems(content) > 0 || typed !== '') && (
-              <SearchBox label={t('agenda.search')} value={typed} onChange={setTyped} />
-            )}
-            <ChipChoice label={t('agenda.show')} options={views} value={view} onChange={setView} />
-          </>
-        }
-        footer={
-          <Group>
-            {unreadableItems(content).map((item) => (
-              <UnreadableRow key={item.id} item={item} canDelete={isOwner} />
-            ))}
-          </Group>
-        }
-        empty={<EmptyAgenda open={open} view={view} searching={query !== ''} onAdd={add} />}
+  const header = (
+    <>
+      <ReminderNotice />
+      <CopyNotice />
+      <ChipChoice label={t('agenda.show')} options={options} value={view} onChange={setView} />
+    </>
+  )
+  const shared = { open, viewpoint, header }
+  const controls = (
+    <>
+      <IconButton
+        icon={searching ? 'x' : 'search'}
+        label={t(searching ? 'agenda.closeSearch' : 'agenda.search')}
+        onPress={() => setSearching(!searching)}
       />
+      <ImportButton open={open} />
+    </>
+  )
+  return (
+    <SectionScreen open={open} right={controls} add={{ label: t('agenda.add'), onPress: add }}>
+      {searching ? (
+        <SearchView open={open} viewpoint={viewpoint} />
+      ) : view === 'month' ? (
+        <MonthView {...shared} chosen={chosenDay} onChoose={chooseDay} />
+      ) : (
+        <AgendaView key={view} {...shared} view={view} onAdd={add} />
+      )}
     </SectionScreen>
   )
 }

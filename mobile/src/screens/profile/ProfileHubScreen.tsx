@@ -22,7 +22,7 @@ export function ProfileHubScreen({ route, navigation }: ScreenProps<'ProfileHub'
         <RelativeHeading relative={relative} />
         <Grid columns={wide ? 3 : 2}>
           {SECTION_KINDS.flatMap((kind) => relative.sections[kind] ?? []).map((section) => (
-            <SectionTile key={section.id} section={section} />
+            <SectionTile key={section.id} section={section} relative={relative} />
           ))}
         </Grid>
         {!!relative.notes && (

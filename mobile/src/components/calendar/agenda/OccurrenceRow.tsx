@@ -1,58 +1,64 @@
-import type { Occurrence } from '@tendfold/core/calendar'
-import { conflictCopiesOf } from '@tendfold/core/items'
+import { isGoingAhead, recordOf } from '@tendfold/core/calendar'
+import { conflictCopiesOf, type ItemType, type SectionContent } from '@tendfold/core/items'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { fonts } from '../../../constants/theme'
-import { useContent } from '../../../hooks/useVault'
 import { t } from '../../../i18n'
 import { joinParts } from '../../../i18n/format'
-import { useAppNavigation } from '../../../navigation/routes'
 import { Badge, PendingBadge, Row, Text } from '../../ui'
-import { describeWhen, type Viewpoint } from '../when'
+import { describeRepeat } from '../repeatWords'
+import type { Viewpoint } from '../when'
+import type { AgendaRow } from './dayGroups'
+import { describeRow } from './rowWords'
+import { useOpenOccurrence } from './useOpenOccurrence'
 
-/** Stacks "10:00" over "AM", and "All" over "day". */
-function StartTime({ words }: { words: string }): ReactElement {
-  const [first, ...rest] = words.split(/\s+/)
-  return (
-    <View style={styles.start}>
-      <Text variant="title" style={styles.digits}>
-        {first}
-      </Text>
-      {rest.length > 0 && (
-        <Text variant="caption" ink="primary">
-          {rest.join(' ')}
-        </Text>
-      )}
-    </View>
-  )
+interface OccurrenceRowProps extends AgendaRow {
+  content: SectionContent
+  viewpoint: Viewpoint
 }
 
-export function OccurrenceRow({
-  occurrence,
-  viewpoint,
-}: {
-  occurrence: Occurrence
-  viewpoint: Viewpoint
-}): ReactElement {
-  const navigation = useAppNavigation()
-  const { appointment, originalDate, details, pending } = occurrence
-  const { start, yours } = describeWhen(occurrence, viewpoint)
-  const conflicts = conflictCopiesOf<'appointment'>(useContent(appointment.sectionId), appointment)
-  const target = { sectionId: appointment.sectionId, appointmentId: appointment.id, originalDate }
+export function OccurrenceRow({ occurrence, day, content, viewpoint }: OccurrenceRowProps): ReactElement {
+  const { appointment, records, part, details, status, moved, pending } = occurrence
+  const { lead, yours, until, driver, needsRide } = describeRow(occurrence, day, viewpoint)
+  const isOn = isGoingAhead(occurrence)
+  const repeat = part.repeat && status !== 'dropped' && describeRepeat(part, 'short')
+  const [placeName] = details.location.split(/[,\n]/)
+  const hasNotes = !!recordOf(occurrence, 'visitNotes')?.data.text.trim()
+  const hasConflict = [appointment, ...records].some((item) => conflictCopiesOf<ItemType>(content, item).length > 0)
   return (
     <Row
-      leading={<StartTime words={start} />}
+      leading={
+        <View style={styles.lead}>
+          <Text variant="title" ink={isOn ? 'title' : 'muted'} style={[styles.digits, !isOn && styles.struck]}>
+            {lead[0]}
+          </Text>
+          {lead[1] !== '' && (
+            <Text variant="caption" ink={isOn ? 'primary' : 'muted'}>
+              {lead[1]}
+            </Text>
+          )}
+        </View>
+      }
       title={details.title}
-      subtitle={joinParts(yours, details.location)}
-      onPress={() => navigation.navigate('Appointment', target)}
+      titleInk={isOn ? 'title' : 'muted'}
+      subtitle={[joinParts(yours, until, repeat, driver), isOn && placeName].filter(Boolean).join('\n')}
+      chevron={false}
+      onPress={useOpenOccurrence(occurrence)}
     >
-      {conflicts.length > 0 && <Badge label={t('items.conflict.title')} tone="attention" icon="copy" />}
+      {status !== 'scheduled' && (
+        <Badge label={t(`agenda.status.${status}`)} tone={status === 'cancelled' ? 'danger' : 'neutral'} />
+      )}
+      {needsRide && <Badge label={t('agenda.needsRide')} tone="attention" />}
+      {moved && isOn && <Badge label={t('agenda.moved')} tone="neutral" icon="corner-up-right" />}
+      {hasNotes && <Badge label={t('agenda.visitNotes')} icon="file-text" />}
+      {hasConflict && <Badge label={t('items.conflict.title')} tone="attention" icon="copy" />}
       {pending && <PendingBadge />}
     </Row>
   )
 }
 
 const styles = StyleSheet.create({
-  start: { alignItems: 'center', minWidth: 48 },
+  lead: { alignItems: 'center', minWidth: 48 },
   digits: { fontFamily: fonts.black },
+  struck: { textDecorationLine: 'line-through' },
 })

@@ -1,33 +1,47 @@
-import { nextOccurrences, pastOccurrences, type Occurrence } from '@tendfold/core/calendar'
-import type { SectionContent } from '@tendfold/core/items'
+import { nextOccurrences, pastOccurrences, searchCalendar } from '@tendfold/core/calendar'
 import { useMemo, useState } from 'react'
+import type { OpenSection } from '../../../hooks/useVault'
+import { t } from '../../../i18n'
+import { useDirectory } from '../../items/useDirectory'
 import type { ListGroup } from '../../layout'
 import type { Viewpoint } from '../when'
-import { dayGroups } from './dayGroups'
-import { searchFilter } from './searchFilter'
-
-export const AGENDA_VIEWS = ['upcoming', 'past'] as const
-export type AgendaView = (typeof AGENDA_VIEWS)[number]
+import { dayGroups, type AgendaRow } from './dayGroups'
 
 const PAGE_SIZE = 50
 
+/** Occurrences by day. It holds one page at first, and grows as the list is scrolled. */
 interface Agenda {
-  groups: ListGroup<Occurrence>[]
-  showMore(): void
+  groups: ListGroup<AgendaRow>[]
+  onEndReached(): void
 }
 
-/** The occurrences nearest to now, by day. It holds one page at first, and grows as the list is scrolled. */
-export function useAgenda(content: SectionContent, view: AgendaView, query: string, viewpoint: Viewpoint): Agenda {
-  const [grown, setGrown] = useState({ view, query, count: PAGE_SIZE })
-  const count = grown.view === view && grown.query === query ? grown.count : PAGE_SIZE
+export function useAgenda({ content }: OpenSection, view: 'upcoming' | 'past', viewpoint: Viewpoint): Agenda {
+  const [count, setCount] = useState(PAGE_SIZE)
   return useMemo(() => {
     const nearest = view === 'upcoming' ? nextOccurrences : pastOccurrences
-    const found = content.loaded ? nearest(content, viewpoint.now, count, searchFilter(query)) : []
+    const found = content.loaded ? nearest(content, viewpoint.now, count) : []
+    return { groups: dayGroups(found, viewpoint), onEndReached: () => found.length === count && setCount(count * 2) }
+  }, [content, view, viewpoint, count])
+}
+
+/** What a search finds ahead, and then what it finds in the past. */
+export function useMatches({ content, relative }: OpenSection, query: string, viewpoint: Viewpoint): Agenda {
+  const directory = useDirectory(relative.id)
+  const [count, setCount] = useState(PAGE_SIZE)
+  const { upcoming, past } = useMemo(
+    () => searchCalendar(content, content.loaded ? query : '', viewpoint.now, directory),
+    [content, query, viewpoint.now, directory]
+  )
+  return useMemo(() => {
+    const ahead = upcoming.slice(0, count)
+    const behind = dayGroups(past.slice(0, count - ahead.length), viewpoint).map(({ key, heading = '', rows }) => ({
+      key: `past/${key}`,
+      heading: t('agenda.foundInPast', { day: heading }),
+      rows,
+    }))
     return {
-      groups: dayGroups(found, viewpoint),
-      showMore() {
-        if (found.length === count) setGrown({ view, query, count: count * 2 })
-      },
+      groups: [...dayGroups(ahead, viewpoint), ...behind],
+      onEndReached: () => upcoming.length + past.length > count && setCount(count * 2),
     }
-  }, [content, view, query, viewpoint, count])
+  }, [upcoming, past, viewpoint, count])
 }

@@ -1,0 +1,49 @@
+import { unreadableItems } from '@tendfold/core/items'
+import type { ReactElement, ReactNode } from 'react'
+import type { OpenSection } from '../../../hooks/useVault'
+import { UnreadableRow } from '../../items'
+import { CardList, type ListGroup } from '../../layout'
+import { Group, Loading, Text } from '../../ui'
+import type { Viewpoint } from '../when'
+import type { AgendaRow } from './dayGroups'
+import { OccurrenceRow } from './OccurrenceRow'
+
+/** What each of the Calendar's views is given. */
+export interface CalendarViewProps {
+  open: OpenSection
+  viewpoint: Viewpoint
+  header: ReactNode
+}
+
+interface OccurrenceListProps extends CalendarViewProps {
+  groups: ListGroup<AgendaRow>[]
+  empty: ReactElement
+  footnote?: string | false
+  onEndReached?: () => void
+}
+
+export function OccurrenceList({ open, viewpoint, empty, footnote, ...list }: OccurrenceListProps): ReactElement {
+  const { content, isOwner } = open
+  return (
+    <CardList
+      {...list}
+      keyOf={({ occurrence }) => occurrence.key}
+      renderRow={(row) => <OccurrenceRow {...row} content={content} viewpoint={viewpoint} />}
+      footer={
+        <>
+          {!!footnote && (
+            <Text variant="caption" center>
+              {footnote}
+            </Text>
+          )}
+          <Group>
+            {unreadableItems(content).map((item) => (
+              <UnreadableRow key={item.id} item={item} canDelete={isOwner} />
+            ))}
+          </Group>
+        </>
+      }
+      empty={content.loaded ? empty : <Loading />}
+    />
+  )
+}

@@ -1,0 +1,80 @@
+import { isGoingAhead, type Occurrence } from '@tendfold/core/calendar'
+import type { Day } from '@tendfold/core/time'
+import { memo, type ReactElement } from 'react'
+import { View } from 'react-native'
+import { fonts, radius, size, themedStyles, useColors } from '../../../constants/theme'
+import { t } from '../../../i18n'
+import { formatDay } from '../../../i18n/format'
+import { Text, Touchable } from '../../ui'
+
+const MOST_DOTS = 3
+
+interface DayCellProps {
+  day: Day
+  occurrences: readonly Occurrence[]
+  isToday: boolean
+  isChosen: boolean
+  onChoose(day: Day): void
+}
+
+/** A full dot for each appointment that goes ahead, and a hollow one for each that was called off. */
+export const DayCell = memo(function DayCell({
+  day,
+  occurrences,
+  isToday,
+  isChosen,
+  onChoose,
+}: DayCellProps): ReactElement {
+  const styles = useStyles()
+  const color = useColors()[isChosen ? 'onPrimary' : 'primary']
+  const count = occurrences.filter(isGoingAhead).length
+  const calledOff = occurrences.length - count
+  const spoken = [
+    isToday && t('when.today'),
+    formatDay(day, 'weekdayMonthDay'),
+    t('agenda.month.count', { count }),
+    calledOff > 0 && t('agenda.month.calledOff', { count: calledOff }),
+  ]
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isChosen}
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => onChoose(day)}
+      style={styles.cell}
+    >
+      <View style={[styles.disc, isToday && styles.today, isChosen && styles.chosen]}>
+        <Text
+          ink={isChosen ? 'onPrimary' : isToday ? 'primary' : 'title'}
+          maxFontSizeMultiplier={1.4}
+          style={(isToday || isChosen) && styles.marked}
+        >
+          {Number(day.slice(8))}
+        </Text>
+        <View style={styles.dots}>
+          {occurrences.slice(0, MOST_DOTS).map(({ key }, index) => (
+            <View key={key} style={[styles.dot, { borderColor: color }, index < count && { backgroundColor: color }]} />
+          ))}
+        </View>
+      </View>
+    </Touchable>
+  )
+})
+
+const useStyles = themedStyles((colors) => ({
+  cell: { alignItems: 'center' },
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: size.target,
+    height: size.target,
+    paddingBottom: 4,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
+  },
+  today: { backgroundColor: colors.tones.primary.tint },
+  chosen: { backgroundColor: colors.primary },
+  marked: { fontFamily: fonts.black },
+  dots: { position: 'absolute', bottom: 6, flexDirection: 'row', gap: 2 },
+  dot: { width: 5, height: 5, borderWidth: 1, borderRadius: radius.pill },
+}))

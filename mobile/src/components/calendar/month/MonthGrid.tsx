@@ -1,0 +1,81 @@
+import { monthStart, monthWeeks, type Occurrence } from '@tendfold/core/calendar'
+import type { Day } from '@tendfold/core/time'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { fonts, size, space } from '../../../constants/theme'
+import { useWidth } from '../../../hooks/useWidth'
+import { t } from '../../../i18n'
+import { firstWeekday, formatDay } from '../../../i18n/format'
+import { Card, IconButton, Text, Touchable } from '../../ui'
+import { DayCell } from './DayCell'
+
+interface MonthGridProps {
+  /** Has every day of the chosen day's month, and no other. */
+  byDay: ReadonlyMap<Day, Occurrence[]>
+  today: Day
+  chosen: Day
+  onChoose(day: Day): void
+}
+
+export function MonthGrid({ byDay, today, chosen, onChoose }: MonthGridProps): ReactElement {
+  const weeks = monthWeeks(chosen, firstWeekday())
+  // On a narrow phone the card reaches into the page's margins, so that each day stays large enough for a thumb.
+  const marginHorizontal = Math.max(-space.lg, Math.min(0, (useWidth() - 7 * size.target) / 2 - space.lg))
+
+  function turn(months: number): void {
+    const first = monthStart(chosen, months)
+    onChoose(first === monthStart(today) ? today : first)
+  }
+
+  return (
+    <Card flush style={[styles.card, { marginHorizontal }]}>
+      <View style={styles.bar}>
+        <Text role="heading" aria-live="polite" variant="title" maxFontSizeMultiplier={1.4} style={styles.month}>
+          {formatDay(chosen, 'monthYear')}
+        </Text>
+        <IconButton icon="chevron-left" label={t('agenda.month.previous')} onPress={() => turn(-1)} />
+        <Touchable onPress={() => onChoose(today)}>
+          <Text variant="label" ink="primary" center maxFontSizeMultiplier={1.4}>
+            {t('when.today')}
+          </Text>
+        </Touchable>
+        <IconButton icon="chevron-right" label={t('agenda.month.next')} onPress={() => turn(1)} />
+      </View>
+      <View aria-hidden style={styles.week}>
+        {weeks[0]?.map((day) => (
+          <Text key={day} variant="caption" center maxFontSizeMultiplier={1.4} style={styles.column}>
+            {formatDay(day, 'weekdayNarrow')}
+          </Text>
+        ))}
+      </View>
+      {weeks.map((week) => (
+        <View key={week[0]} style={styles.week}>
+          {week.map((day) => {
+            const occurrences = byDay.get(day)
+            return (
+              <View key={day} style={styles.column}>
+                {occurrences && (
+                  <DayCell
+                    day={day}
+                    occurrences={occurrences}
+                    isToday={day === today}
+                    isChosen={day === chosen}
+                    onChoose={onChoose}
+                  />
+                )}
+              </View>
+            )
+          })}
+        </View>
+      ))}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: space.xs, paddingBottom: space.sm },
+  bar: { flexDirection: 'row', alignItems: 'center', paddingStart: space.lg, paddingEnd: space.xs },
+  month: { flex: 1, fontFamily: fonts.black },
+  week: { flexDirection: 'row' },
+  column: { flex: 1 },
+})

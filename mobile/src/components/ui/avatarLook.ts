@@ -1,0 +1,21 @@
+import type { ToneName } from '../../constants/theme'
+
+const TONES: ToneName[] = ['primary', 'directory', 'medical', 'documents', 'tasks', 'financial']
+const COURTESY_TITLE = /^(dr|mr|mrs|ms|rev|prof)\.?\s+/i
+
+const lettersOf = (name: string): string[] => [...name.trim().replace(COURTESY_TITLE, '')]
+
+export const initialOf = (name: string): string | undefined => lettersOf(name)[0]?.toUpperCase()
+
+/** A name's own colour or, if that is taken, the next free one. */
+export function toneOf(name: string, taken: readonly ToneName[] = []): ToneName {
+  const own = lettersOf(name).reduce((sum, letter) => sum + letter.charCodeAt(0), 1) % TONES.length
+  return [...TONES.slice(own), ...TONES].find((tone) => !taken.includes(tone)) ?? 'primary'
+}
+
+/** Colours for people listed together. One comes again only when all have been used. */
+export function distinctTones(names: readonly string[]): ToneName[] {
+  const tones: ToneName[] = []
+  for (const name of names) tones.push(toneOf(name, tones.slice(1 - TONES.length)))
+  return tones
+}
