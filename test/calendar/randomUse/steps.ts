@@ -1,6 +1,7 @@
 import fc from 'fast-check'
 
-const which = fc.nat(999)
+// Half the steps go to the first appointment, since faults hide in long runs of changes to one.
+const which = fc.oneof(fc.constant(0), fc.nat(999))
 const relative = fc.constantFrom('Ruth', 'Walter')
 // The small hours are the ones that clock changes skip or repeat.
 const time = fc.constantFrom('01:30', '02:30', '08:30', '10:00', '15:00', '23:30', null)
@@ -39,6 +40,7 @@ const anyStep = fc.oneof(
   step(1, 'renumber'),
   step(1, 'travel', { zone: fc.constantFrom('Asia/Kolkata', 'America/Los_Angeles') }),
   step(7, 'clock', { minutes: fc.constantFrom(-2000, -90, 1, 30, 60, 400, 1440, 4000, 15_000) }),
+  step(2, 'clock', { minutes: fc.constantFrom(1440, 4000), byMistake: fc.constant(true) }),
   step(2, 'names', { value: fc.boolean() }),
   step(2, 'ownOffsets', { which, offsets }),
   step(3, 'copyRelative', { relative, value: fc.constantFrom(true, true, false) }),
@@ -46,4 +48,25 @@ const anyStep = fc.oneof(
   step(1, 'chooseCalendar', { calendarId: fc.constantFrom('home', 'family') })
 )
 
-export const stories = fc.array(anyStep, { maxLength: 80, size: 'max' })
+/** Its first visits are nearer than their reminder, which is where the rules are finest. */
+const soonSeries = {
+  relative: 'Ruth',
+  time: '15:00',
+  title: 'Scan',
+  offsets: [10_080],
+  inDays: 2,
+  everyDays: 2,
+  count: 20,
+}
+const opening = [
+  { type: 'add', on: 0, ...soonSeries },
+  { type: 'sync', on: 0 },
+  { type: 'sync', on: 1 },
+]
+
+export const stories = fc
+  .array(anyStep, { maxLength: 70, size: 'max' })
+  .map((steps) => [
+    ...opening,
+    ...steps.flatMap((each) => (each.byMistake ? [each, { ...each, minutes: -each.minutes }] : each)),
+  ])
