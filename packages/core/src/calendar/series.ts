@@ -26,7 +26,7 @@ function outlivesItsDate({ type, data }: OccurrenceRecord): boolean {
 
 /** An appointment together with its children. It builds each occurrence once, when first asked. */
 export class Series {
-  /** Occurrences that are not plain repeats: one-offs, and those with a record of their own. */
+  /** One-offs, and dates with a record of their own. `occurrenceOn` tells whether such a date is still listed. */
   readonly singles: (Slot & { lastDay: Day })[] = []
   private readonly recordsByDate: Map<Day, OccurrenceRecord[]>
   private readonly built = new Map<Day, Occurrence>()
@@ -39,13 +39,16 @@ export class Series {
     this.recordsByDate = groupBy(records, (record) =>
       record.type === 'attachment' ? record.data.occurrenceDate : record.data.originalDate
     )
-    const oneOffDates = appointment.data.parts.filter((part) => !ruleOf(part)).map(soleDateOf)
+    const { parts } = appointment.data
+    const oneOffDates = new Set(parts.filter((part) => !ruleOf(part)).map(soleDateOf))
+    const lengthsDiffer = parts.some(({ timing }) => timing.extraDays !== parts[0].timing.extraDays)
     for (const originalDate of new Set([...oneOffDates, ...this.recordsByDate.keys()])) {
-      const ownPart = this.partOn(originalDate)
-      if (!ownPart && !this.recordsOn(originalDate).some(outlivesItsDate)) continue
+      // Asking the rules about years of history is slow, so ask only where the answer decides the days.
+      const ownPart = lengthsDiffer || oneOffDates.has(originalDate) ? this.partOn(originalDate) : parts[0]
       const part = ownPart ?? this.partNearest(originalDate)
+      const isOneOff = ownPart && oneOffDates.has(originalDate) && !ruleOf(ownPart)
       const moved = recordOf({ records: this.recordsOn(originalDate) }, 'scheduleChange')?.data.timing
-      const day = moved?.day ?? (ownPart && !ruleOf(ownPart) ? ownPart.timing.day : originalDate)
+      const day = moved?.day ?? (isOneOff ? part.timing.day : originalDate)
       this.singles.push({ series: this, originalDate, day, lastDay: addDays(day, (moved ?? part.timing).extraDays) })
     }
   }
