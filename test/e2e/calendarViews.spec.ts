@@ -163,4 +163,6 @@ test('Home lists what is coming up for every relative, and follows what changed 
   await expect(button(page, /^Calendar,/)).toContainText('7 items · 2 today')
   await goBack(page)
   await expect(button(page, /^Ruth/)).toContainText('Next: Blood test')
+  await phone.setClock(newYork('2027-01-08T12:45'))
+  await expect(button(page, /^Ruth/)).toContainText('Now: Cardiac rehab')
 })

@@ -28,11 +28,6 @@ export function setRegion(next: Region): void {
   formatters.clear()
 }
 
-/** The day on which the phone's weeks begin. 0 is Sunday. */
-export function firstWeekday(): number {
-  return region.firstWeekday
-}
-
 /** Days and times belong to no zone, so they are both read and written as UTC. */
 function format(name: string, options: Intl.DateTimeFormatOptions, day: string, time: string): string {
   const formatter = formatters.get(name) ?? new Intl.DateTimeFormat(region.locale, { ...options, timeZone: 'UTC' })

@@ -37,7 +37,7 @@ function AppointmentRow({ entry: { relative, occurrence } }: { entry: ComingAppo
       subtitle={joinParts(relative.displayName, start, yours, until, driver)}
       onPress={useOpenOccurrence(occurrence)}
     >
-      {needsRide && <Badge label={t('agenda.needsRide')} tone="attention" />}
+      {needsRide && <Badge label={t('ride.needed')} tone="attention" />}
     </Row>
   )
 }

@@ -25,8 +25,10 @@ function describeNext(next: Occurrence, viewpoint: Viewpoint): string {
 /** `coming` is the relative's next appointments, earliest first. */
 export function RelativeCard({ relative, coming }: { relative: Relative; coming: Occurrence[] }): ReactElement {
   const viewpoint = useViewpoint(relative)
-  // A long stay must not hide the visits that fall within it.
-  const next = coming.find(({ startAt }) => startAt > viewpoint.now) ?? coming[0]
+  // A stay or an all-day entry must not hide the visits that fall within it.
+  const next =
+    coming.find(({ startAt, allDay, timing }) => startAt > viewpoint.now || (!allDay && timing.extraDays === 0)) ??
+    coming[0]
   const navigation = useAppNavigation()
   return (
     <Card flush>

@@ -26,12 +26,7 @@ export const agenda = {
   noMatchMessage: 'No appointment, past or upcoming, has all of those words. Try fewer or other words.',
   nearestOnly: 'A repeating appointment shows its nearest dates, and any date with those words written on it.',
   foundInPast: 'Past · {{day}}',
-  going: '{{name}} is going',
-  went: '{{name}} went',
-  needsRide: 'Needs a ride',
-  moved: 'Moved',
   visitNotes: 'Visit notes',
-  status: { skipped: 'Skipped', cancelled: 'Cancelled', dropped: 'No longer in the series' },
   upcoming: {
     name: 'Upcoming',
     emptyTitle: 'Nothing coming up',

@@ -46,10 +46,10 @@ export function OccurrenceRow({ occurrence, day, content, viewpoint }: Occurrenc
       onPress={useOpenOccurrence(occurrence)}
     >
       {status !== 'scheduled' && (
-        <Badge label={t(`agenda.status.${status}`)} tone={status === 'cancelled' ? 'danger' : 'neutral'} />
+        <Badge label={t(`visit.status.${status}`)} tone={status === 'cancelled' ? 'danger' : 'neutral'} />
       )}
-      {needsRide && <Badge label={t('agenda.needsRide')} tone="attention" />}
-      {moved && isOn && <Badge label={t('agenda.moved')} tone="neutral" icon="corner-up-right" />}
+      {needsRide && <Badge label={t('ride.needed')} tone="attention" />}
+      {moved && isOn && <Badge label={t('visit.state.moved')} tone="neutral" icon="corner-up-right" />}
       {hasNotes && <Badge label={t('agenda.visitNotes')} icon="file-text" />}
       {hasConflict && <Badge label={t('items.conflict.title')} tone="attention" icon="copy" />}
       {pending && <PendingBadge />}

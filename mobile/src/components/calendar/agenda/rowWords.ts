@@ -21,7 +21,7 @@ function rideWords(occurrence: Occurrence, now: number): Pick<RowWords, 'driver'
   const { ride, endAt } = occurrence
   if (!isGoingAhead(occurrence)) return { needsRide: false }
   if (ride.state !== 'taken') return { needsRide: ride.state === 'needed' && endAt > now }
-  return { needsRide: false, driver: t(endAt > now ? 'agenda.going' : 'agenda.went', { name: ride.driver.name }) }
+  return { needsRide: false, driver: t(endAt > now ? 'ride.going' : 'ride.went', { name: ride.driver.name }) }
 }
 
 export function describeRow(occurrence: Occurrence, day: Day, viewpoint: Viewpoint): RowWords {

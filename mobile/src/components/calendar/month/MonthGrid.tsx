@@ -3,9 +3,10 @@ import type { Day } from '@tendfold/core/time'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { fonts, size, space } from '../../../constants/theme'
+import { useServices } from '../../../hooks/useServices'
 import { useWidth } from '../../../hooks/useWidth'
 import { t } from '../../../i18n'
-import { firstWeekday, formatDay } from '../../../i18n/format'
+import { formatDay } from '../../../i18n/format'
 import { Card, IconButton, Text, Touchable } from '../../ui'
 import { DayCell } from './DayCell'
 
@@ -18,7 +19,7 @@ interface MonthGridProps {
 }
 
 export function MonthGrid({ byDay, today, chosen, onChoose }: MonthGridProps): ReactElement {
-  const weeks = monthWeeks(chosen, firstWeekday())
+  const weeks = monthWeeks(chosen, useServices().region().firstWeekday)
   // On a narrow phone the card reaches into the page's margins, so that each day stays large enough for a thumb.
   const marginHorizontal = Math.max(-space.lg, Math.min(0, (useWidth() - 7 * size.target) / 2 - space.lg))
 
