@@ -2,7 +2,7 @@ import { configDefaults, defineConfig } from 'vitest/config'
 
 const ZONES = ['America/Los_Angeles', 'Europe/London', 'Asia/Kolkata', 'Pacific/Auckland']
 const CALENDAR_TESTS = [
-  'test/calendar/**/*.test.ts',
+  'test/{calendar,ics}/**/*.test.ts',
   'packages/core/src/{time,calendar,ics,reminders,deviceCopy}/**/*.test.ts',
 ]
 

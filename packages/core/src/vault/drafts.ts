@@ -1,7 +1,7 @@
 import { conflictCopyOf, MAX_BASES, mayWrite, type WireRecord } from '@tendfold/api'
 import { readDescendants, readRecords, type CachedRecord } from '../cache'
 import { randomId } from '../crypto'
-import type { ItemType } from '../items'
+import { sameValue, type ItemType } from '../items'
 import {
   entryOf,
   metaOf,
@@ -30,22 +30,18 @@ export type Draft =
     }
 type LiveDraft = Exclude<Draft, { deleted: true }>
 
-function same(first: unknown, second: unknown): boolean {
-  return first === second || JSON.stringify(first) === JSON.stringify(second)
-}
-
 /** Lays the user's changes over the current fields, and tells whether that overwrites something they never saw. */
 function mergeFields(
   { fields, seen }: LiveDraft,
   current: Fields
 ): { data: Fields; changes: boolean; overwrites: boolean } {
   const names = Object.keys(fields).filter(
-    (name) => !same(fields[name], seen?.[name]) && !same(fields[name], current[name])
+    (name) => !sameValue(fields[name], seen?.[name]) && !sameValue(fields[name], current[name])
   )
   return {
     data: { ...current, ...Object.fromEntries(names.map((name) => [name, fields[name]])) },
     changes: names.length > 0,
-    overwrites: names.some((name) => !same(current[name], seen?.[name])),
+    overwrites: names.some((name) => !sameValue(current[name], seen?.[name])),
   }
 }
 

@@ -6,6 +6,7 @@ import { fonts } from '../../../constants/theme'
 import { t } from '../../../i18n'
 import { joinParts } from '../../../i18n/format'
 import { Badge, PendingBadge, Row, Text } from '../../ui'
+import { unsettledCopiesOf } from '../unsettledCopies'
 import { describeRepeat } from '../repeatWords'
 import type { Viewpoint } from '../when'
 import type { AgendaRow } from './dayGroups'
@@ -24,7 +25,9 @@ export function OccurrenceRow({ occurrence, day, content, viewpoint }: Occurrenc
   const repeat = part.repeat && status !== 'dropped' && describeRepeat(part, 'short')
   const [placeName] = details.location.split(/[,\n]/)
   const hasNotes = !!recordOf(occurrence, 'visitNotes')?.data.text.trim()
-  const hasConflict = [appointment, ...records].some((item) => conflictCopiesOf<ItemType>(content, item).length > 0)
+  const hasConflict =
+    unsettledCopiesOf(content, appointment).length > 0 ||
+    records.some((item) => conflictCopiesOf<ItemType>(content, item).length > 0)
   return (
     <Row
       leading={

@@ -6,6 +6,7 @@ import { t } from '../../../i18n'
 import { useDirectory } from '../../items/useDirectory'
 import { ConflictFrame } from '../../sync/ConflictFrame'
 import { Row } from '../../ui'
+import { unsettledCopiesOf } from '../unsettledCopies'
 import {
   appointmentDifferences,
   notesDifferences,
@@ -32,7 +33,7 @@ function conflictsOf(
 ): Conflict[] {
   switch (kept.type) {
     case 'appointment':
-      return conflictCopiesOf<'appointment'>(content, kept).map((copy) => ({
+      return unsettledCopiesOf(content, kept).map((copy) => ({
         copy,
         restore: change(kept, { parts: copy.data.parts }),
         differences: appointmentDifferences(kept, copy, reader),
