@@ -1,5 +1,6 @@
 export * from './BareScreen'
 export * from './CardList'
+export * from './Columns'
 export * from './Screen'
 export * from './Grid'
 export * from './Measured'
