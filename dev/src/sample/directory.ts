@@ -5,6 +5,7 @@ const CONTACTS = {
   cardiologist: {
     name: 'Dr. Priya Mehta',
     category: 'doctor',
+    relationship: 'Cardiologist',
     organization: 'Harbor Cardiology',
     phone: '(555) 010-0177',
     address: '200 Harbor Avenue, Suite 4',
@@ -13,6 +14,7 @@ const CONTACTS = {
   familyDoctor: {
     name: 'Dr. Luis Álvarez',
     category: 'doctor',
+    relationship: 'Primary care',
     organization: 'Elm Street Family Practice',
     phone: '(555) 010-0123 ext. 3',
     email: 'office@elmstreet.example',
@@ -24,6 +26,20 @@ const CONTACTS = {
     organization: 'Lakeside Rehab',
     phone: '(555) 010-0164',
     address: '41 Shore Road, Suite 210',
+  },
+  pharmacy: {
+    name: 'Corner Drug',
+    category: 'pharmacy',
+    phone: '(555) 010-0131',
+    address: '7 Market Square',
+    notes: 'Delivers on Tuesdays and Fridays.',
+  },
+  aide: {
+    name: 'Marisol Reyes',
+    category: 'home_aide',
+    organization: 'Brightside Home Care',
+    phone: '(555) 010-0186',
+    notes: 'Weekday mornings, 8 to 11.',
   },
   advisor: {
     name: 'Martin Cho',
@@ -38,13 +54,17 @@ const CONTACTS = {
     category: 'family_friend',
     phone: '(555) 010-0142',
     email: 'anna@weiss.example',
-    notes: 'Daughter. Lives ten minutes away.',
+    relationship: 'Daughter',
+    emergencyContact: true,
+    notes: 'Lives ten minutes away.',
   },
   son: {
     name: 'Sam Weiss',
     category: 'family_friend',
     phone: '(555) 010-0155',
-    notes: 'Son. Text first during the day.',
+    relationship: 'Son',
+    emergencyContact: true,
+    notes: 'Text first during the day.',
   },
 } satisfies Record<string, ItemData<'contact'>>
 

@@ -25,7 +25,12 @@ export async function fillDocumentVault(home: Household): Promise<void> {
     home,
     'documents',
     'document',
-    { title: 'Advance directive', docType: 'medical_directive', issuedDate: home.day(-900) },
+    {
+      title: 'Advance directive',
+      docType: 'medical_directive',
+      originalLocation: 'Red folder on the fridge',
+      issuedDate: home.day(-900),
+    },
     directive
   )
   const attorney = await scanOf(home, 'Power of attorney', [
@@ -36,7 +41,12 @@ export async function fillDocumentVault(home: Household): Promise<void> {
     home,
     'documents',
     'document',
-    { title: 'Durable power of attorney', docType: 'power_of_attorney', issuedDate: home.day(-900) },
+    {
+      title: 'Durable power of attorney',
+      docType: 'power_of_attorney',
+      originalLocation: 'Sam’s home safe',
+      issuedDate: home.day(-900),
+    },
     attorney
   )
   await add(home, 'documents', 'document', {

@@ -16,7 +16,9 @@ export async function fillMedicalLog(home: Household, contacts: ContactIds): Pro
     dose: '10 mg',
     schedule: 'Daily, morning',
     prescriberContactId: contacts.familyDoctor,
+    purpose: 'Blood pressure',
     startDate: home.day(-700),
+    earlierDoses: [{ dose: '5 mg', schedule: 'Daily, morning', from: home.day(-700), until: home.day(-45) }],
   }
   await add(home, 'medical', 'medication', lisinopril, {
     kind: 'photo',
@@ -29,6 +31,8 @@ export async function fillMedicalLog(home: Household, contacts: ContactIds): Pro
     dose: '2.5 mg',
     schedule: 'Twice daily',
     prescriberContactId: contacts.cardiologist,
+    purpose: 'Blood thinner',
+    notes: 'In the blue pill box. The dentist knows.',
     startDate: home.day(-240),
   })
   await add(home, 'medical', 'medication', { name: 'Vitamin D3', dose: '1,000 IU', schedule: 'Daily, with lunch' })
@@ -37,6 +41,7 @@ export async function fillMedicalLog(home: Household, contacts: ContactIds): Pro
     dose: '2 mg',
     schedule: 'Daily, evening',
     prescriberContactId: contacts.cardiologist,
+    purpose: 'Blood thinner',
     startDate: home.day(-1100),
     stopDate: home.day(-243),
     active: false,

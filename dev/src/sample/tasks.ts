@@ -8,6 +8,7 @@ export async function fillCareTasks(home: Household): Promise<void> {
     {
       title: 'Pay the property tax',
       assigneeName: 'Sam',
+      assigneeId: home.vault.accountId,
       dueAt: { day: home.day(9) },
       notes: 'The bill is on the hall desk.',
     },
@@ -18,5 +19,6 @@ export async function fillCareTasks(home: Household): Promise<void> {
     title: 'Order hearing aid batteries',
     assigneeName: 'Anna',
     ...taskProgress(true, home.now - 3 * DAY_MS),
+    doneByName: 'Anna',
   })
 }

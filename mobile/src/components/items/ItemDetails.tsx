@@ -24,6 +24,8 @@ const FIELD_ICONS: Record<FieldType, IconName> = {
   due: 'calendar',
   instant: 'clock',
   contact: 'user',
+  internal: 'info',
+  doses: 'rotate-ccw',
   choice: 'tag',
   flag: 'check-circle',
 }

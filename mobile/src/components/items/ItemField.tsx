@@ -54,9 +54,13 @@ interface ItemFieldProps {
 
 /** The control for one declared field. */
 export function ItemField({ field, relative, autoFocus }: ItemFieldProps): ReactElement | null {
-  if (field.setByAction || field.type === 'instant') return null
+  if (field.setByAction) return null
   const props = { name: field.name, label: fieldWords(field, 'label'), hint: fieldWords(field, 'hint') }
   switch (field.type) {
+    case 'instant':
+    case 'internal':
+    case 'doses':
+      return null
     case 'secret':
       return <SecretField {...props} />
     case 'choice':

@@ -3,6 +3,7 @@ import {
   findItem,
   KINDS,
   type Due,
+  type EarlierDose,
   type KindItem,
   type NamedField,
   type SectionContent,
@@ -34,6 +35,12 @@ export function wordInstant(instant: number, timeZone: string): string {
   return wordDayAndTime(wallClockAt(instant, timeZone))
 }
 
+export function wordPeriod(dose: EarlierDose): string {
+  const [from = '', until = ''] = [dose.from, dose.until].map((day) => day && formatDay(day, 'medium'))
+  if (from) return until ? t('items.period.between', { from, until }) : t('items.period.from', { from })
+  return until ? t('items.period.until', { until }) : t('items.period.unknown')
+}
+
 /** A field's value in the user's words, or '' when it is not set. A secret comes as it is: mask it. */
 export function wordValue(item: KindItem, field: NamedField, { timeZone, directory }: Surroundings = {}): string {
   const value = item.data[field.name]
@@ -49,6 +56,10 @@ export function wordValue(item: KindItem, field: NamedField, { timeZone, directo
       return wordDayAndTime(value as Due)
     case 'instant':
       return timeZone ? wordInstant(Number(value), timeZone) : ''
+    case 'doses':
+      return (value as EarlierDose[]).map((each) => joinParts(each.dose, each.schedule, wordPeriod(each))).join('\n')
+    case 'internal':
+      return ''
     case 'contact':
       if (!directory?.loaded) return t('items.link.unnamed')
       return findItem(directory, 'contact', String(value))?.data.name ?? t('items.link.deleted')

@@ -5,6 +5,12 @@ export const items = {
   newerChoice: 'Set in a newer version',
   dayAndTime: '{{day}} at {{time}}',
   forRelative: '{{when}} for {{name}}',
+  period: {
+    between: '{{from}} to {{until}}',
+    from: 'From {{from}}',
+    until: 'Until {{until}}',
+    unknown: 'Dates not recorded',
+  },
   dueTime: 'Time',
   dueTimeHint: 'Optional. It is the time where {{name}} lives.',
   markDone: 'Mark as done',

@@ -31,13 +31,17 @@ export function checkItem(kind: KindName, draft: ItemDraft): Record<string, Fiel
   return problems
 }
 
-/** The fields in which a conflict copy differs from the item. */
-export function differingFields(item: KindItem, copy: KindItem): NamedField[] {
+function unequalFields(item: KindItem, copy: KindItem): NamedField[] {
   const shown = ({ data }: KindItem, field: NamedField): string => JSON.stringify(field.toDraft(data[field.name]))
   return fieldsOf(item.type).filter((field) => shown(item, field) !== shown(copy, field))
 }
 
+/** The fields in which a user can see a conflict copy differ from the item. */
+export function differingFields(item: KindItem, copy: KindItem): NamedField[] {
+  return unequalFields(item, copy).filter(({ type }) => type !== 'internal')
+}
+
 /** The change that makes an item read as its conflict copy does. Fields that this version cannot show stay. */
 export function patchFromCopy(item: KindItem, copy: KindItem): Record<string, unknown> {
-  return Object.fromEntries(differingFields(item, copy).map(({ name }) => [name, copy.data[name]]))
+  return Object.fromEntries(unequalFields(item, copy).map(({ name }) => [name, copy.data[name]]))
 }

@@ -5,8 +5,8 @@ import { looksLikeEmail, looksLikePhone, looksLikeWebsite } from './formats'
 /** What people type freely, and can search for. */
 export const TEXT_TYPES = ['line', 'name', 'notes', 'address', 'phone', 'email', 'website'] as const
 export type TextType = (typeof TEXT_TYPES)[number]
-type StringType = TextType | 'secret' | 'day' | 'contact'
-export type FieldType = StringType | 'choice' | 'flag' | 'due' | 'instant'
+type StringType = TextType | 'secret' | 'day' | 'contact' | 'internal'
+export type FieldType = StringType | 'choice' | 'flag' | 'due' | 'instant' | 'doses'
 
 export type FieldProblem = 'missing' | 'badPhone' | 'badEmail' | 'badWebsite' | 'badDate' | 'stopBeforeStart'
 
@@ -80,7 +80,8 @@ export function flag(initial: boolean): Field<z.ZodOptional<z.ZodBoolean>, boole
     type: 'flag',
     schema: z.boolean().optional(),
     toDraft: (stored = initial) => stored,
-    fromDraft: (draft) => draft,
+    // A mark that starts off is stored only while it is on.
+    fromDraft: (draft) => (draft || initial ? draft : undefined),
   }
 }
 
@@ -105,4 +106,26 @@ export const instant: Field<z.ZodOptional<z.ZodNumber>, string> = {
   setByAction: true,
   toDraft: (stored) => stored?.toString() ?? '',
   fromDraft: (draft) => (draft === '' ? undefined : Number(draft)),
+}
+
+/** Kept for a kind's own rules, and never shown or searched. */
+export const internal: OptionalString = { ...optional('internal'), setByAction: true }
+
+const dosesSchema = z.array(
+  z.looseObject({
+    dose: z.string(),
+    schedule: z.string().optional(),
+    from: daySchema.optional(),
+    until: daySchema.optional(),
+  })
+)
+/** What was taken until the day that the dose changed, or that the medication was stopped. */
+export type EarlierDose = z.infer<typeof dosesSchema>[number]
+
+export const doses: Field<z.ZodOptional<typeof dosesSchema>, string> = {
+  type: 'doses',
+  schema: dosesSchema.optional(),
+  setByAction: true,
+  toDraft: (stored) => (stored?.length ? JSON.stringify(stored) : ''),
+  fromDraft: (draft) => (draft === '' ? undefined : dosesSchema.parse(JSON.parse(draft))),
 }

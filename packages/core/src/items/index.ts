@@ -1,7 +1,7 @@
 export * from './content'
 export * from './dialling'
 export * from './draft'
-export type { Due, DueDraft, FieldProblem, FieldType, TextType } from './fields'
+export type { Due, DueDraft, EarlierDose, FieldProblem, FieldType, TextType } from './fields'
 export * from './groupBy'
 export * from './item'
 export * from './kinds'

@@ -89,7 +89,12 @@ describe('filters', () => {
   it('done sets the time and ends being overdue; reopening clears it', () => {
     const done = task('Call', '2020-01-01', '', taskProgress(true, 5000))
     expect([statusOf(done, NOW), done.data.doneAt]).toEqual(['done', 5000])
-    expect(taskProgress(false, 6000)).toStrictEqual({ status: 'open', doneAt: undefined })
+    expect(taskProgress(false, 6000)).toStrictEqual({
+      status: 'open',
+      doneAt: undefined,
+      doneByName: undefined,
+      doneById: undefined,
+    })
   })
 
   it.each([

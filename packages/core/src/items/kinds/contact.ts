@@ -1,15 +1,20 @@
-import { choice, optional, required } from '../fields'
+import { choice, flag, optional, required } from '../fields'
 import { declareKind } from './declare'
 
 export const contact = declareKind(
   {
     name: required('name'),
-    category: choice(['doctor', 'therapist', 'financial_advisor', 'neighbor', 'family_friend', 'other'], 'other'),
+    category: choice(
+      ['doctor', 'therapist', 'pharmacy', 'home_aide', 'financial_advisor', 'neighbor', 'family_friend', 'other'],
+      'other'
+    ),
+    relationship: optional('line'),
     organization: optional('name'),
     phone: optional('phone'),
+    emergencyContact: flag(false),
     email: optional('email'),
     address: optional('address'),
     notes: optional('notes'),
   },
-  { section: 'directory', title: ['name'], summary: ['category', 'organization'] }
+  { section: 'directory', title: ['name'], summary: ['relationship', 'category', 'organization'] }
 )

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import type { WallClock } from '../../time'
+import type { Day, WallClock } from '../../time'
 import type { Field, FieldProblem } from '../fields'
 import type { SectionKind } from '../structure'
 
@@ -21,6 +21,8 @@ export interface KindRules<Name extends string = string, Data = Record<string, u
   filters?: { [Filter in ItemFilter]?: { test(data: Data, now: WallClock): boolean }['test'] }
   /** The field that the filters go by, which an item's status stands in for. */
   statusField?: Name
+  /** What else changes when a form is saved. `before` is absent for a new item. */
+  revise?(before: Data | undefined, after: Data, today: Day): Partial<Data>
   /** Rules that span fields. */
   check?(data: Data): Partial<Record<Name, FieldProblem>>
 }

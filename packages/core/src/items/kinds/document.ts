@@ -6,6 +6,7 @@ export const document = declareKind(
     title: required('line'),
     docType: choice(['will', 'insurance', 'power_of_attorney', 'medical_directive', 'other'], 'other'),
     issuedDate: optional('day'),
+    originalLocation: optional('line'),
     notes: optional('notes'),
   },
   { section: 'documents', title: ['title'], summary: ['docType', 'issuedDate'] }

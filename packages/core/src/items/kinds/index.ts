@@ -8,6 +8,7 @@ import { emergencyFact } from './emergencyFact'
 import { medication } from './medication'
 import { task } from './task'
 
+export { doseSince, isStopped, resumeCourse, startsLater, stopCourse } from './course'
 export { ITEM_FILTERS, type ItemFilter } from './declare'
 export { taskProgress } from './task'
 

@@ -1,27 +1,28 @@
-import type { Day, WallClock } from '../../time'
-import { flag, optional, required } from '../fields'
+import { doses, flag, internal, optional, required } from '../fields'
+import { isStopped, reviseCourse } from './course'
 import { declareKind } from './declare'
-
-function isTaken({ active = true, stopDate }: { active?: boolean; stopDate?: Day }, now: WallClock): boolean {
-  return active && (stopDate === undefined || stopDate >= now.day)
-}
 
 export const medication = declareKind(
   {
     name: required('name'),
     dose: required('line'),
     schedule: optional('line'),
+    purpose: optional('line'),
     prescriberContactId: optional('contact'),
     startDate: optional('day'),
     stopDate: optional('day'),
     active: flag(true),
+    notes: optional('notes'),
+    earlierDoses: doses,
+    doseEnteredOn: internal,
   },
   {
     section: 'medical',
     title: ['name', 'dose'],
-    summary: ['schedule'],
+    summary: ['schedule', 'purpose'],
     statusField: 'active',
-    filters: { active: isTaken, stopped: (data, now) => !isTaken(data, now) },
+    filters: { active: (data, now) => !isStopped(data, now.day), stopped: (data, now) => isStopped(data, now.day) },
+    revise: reviseCourse,
     check: ({ startDate, stopDate }) =>
       startDate && stopDate && stopDate < startDate ? { stopDate: 'stopBeforeStart' } : {},
   }

@@ -1,5 +1,5 @@
 import type { WallClock } from '../../time'
-import { choice, due, instant, optional, required, type Due } from '../fields'
+import { choice, due, instant, internal, optional, required, type Due } from '../fields'
 import { declareKind } from './declare'
 
 /** Both sort after any real value. */
@@ -18,9 +18,13 @@ export const task = declareKind(
   {
     title: required('line'),
     assigneeName: optional('name'),
+    /** The account of someone who took the task in their own name. */
+    assigneeId: internal,
     dueAt: due,
     status: { ...choice(['open', 'done'], 'open'), setByAction: true },
     doneAt: instant,
+    doneByName: { ...optional('name'), setByAction: true },
+    doneById: internal,
     notes: optional('notes'),
   },
   {
@@ -28,6 +32,7 @@ export const task = declareKind(
     title: ['title'],
     summary: ['assigneeName', 'dueAt'],
     order: ({ doneAt = 0, dueAt }) => [-doneAt, deadlineOf(dueAt)],
+    revise: (before, after) => (before?.assigneeName === after.assigneeName ? {} : { assigneeId: undefined }),
     statusField: 'status',
     filters: {
       open: ({ status }) => status !== 'done',
@@ -37,7 +42,11 @@ export const task = declareKind(
   }
 )
 
+type Progress = { status: string; doneAt?: number; doneByName?: string; doneById?: string }
+
 /** The change that finishes or reopens a task. */
-export function taskProgress(done: boolean, now: number): { status: string; doneAt: number | undefined } {
-  return done ? { status: 'done', doneAt: now } : { status: 'open', doneAt: undefined }
+export function taskProgress(done: boolean, now: number, by?: { accountId: string; name: string }): Progress {
+  return done
+    ? { status: 'done', doneAt: now, doneByName: by?.name || undefined, doneById: by?.accountId }
+    : { status: 'open', doneAt: undefined, doneByName: undefined, doneById: undefined }
 }
