@@ -16,6 +16,7 @@ import { ItemDetailScreen } from '../screens/items/ItemDetailScreen'
 import { ItemEditScreen } from '../screens/items/ItemEditScreen'
 import { ProfileEditScreen } from '../screens/profile/ProfileEditScreen'
 import { ProfileHubScreen } from '../screens/profile/ProfileHubScreen'
+import { ProfileSearchScreen } from '../screens/profile/ProfileSearchScreen'
 import { SettingsScreen } from '../screens/settings/SettingsScreen'
 import { navigationRef, type Routes } from './routes'
 import { SectionTabs } from './SectionTabs'
@@ -42,6 +43,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Profiles" component={ProfilesScreen} />
         <Stack.Screen name="ProfileHub" component={ProfileHubScreen} />
+        <Stack.Screen name="ProfileSearch" component={ProfileSearchScreen} />
         <Stack.Screen name="Sections" component={SectionTabs} />
         <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
         <Stack.Screen name="Appointment" component={AppointmentScreen} />

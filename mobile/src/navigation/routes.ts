@@ -8,6 +8,7 @@ export type Routes = {
   Profiles: undefined
   ProfileEdit: { profileId?: string }
   ProfileHub: { profileId: string }
+  ProfileSearch: { profileId: string }
   Sections: { profileId: string; screen: SectionKind }
 
   ItemDetail: { sectionId: string; itemId: string }

@@ -16,8 +16,15 @@ export function ProfileHubScreen({ route, navigation }: ScreenProps<'ProfileHub'
   if (!relative) return null
 
   const edit = (): void => navigation.navigate('ProfileEdit', { profileId })
+  const search = (): void => navigation.navigate('ProfileSearch', { profileId })
+  const actions = (
+    <>
+      <IconButton icon="search" label={t('search.title')} onPress={search} />
+      {relative.owned && <IconButton icon="edit-2" label={t('hub.edit')} onPress={edit} />}
+    </>
+  )
   return (
-    <Screen right={relative.owned && <IconButton icon="edit-2" label={t('hub.edit')} onPress={edit} />}>
+    <Screen right={actions}>
       <Page wide pullToSync>
         <RelativeHeading relative={relative} />
         <Grid columns={wide ? 3 : 2}>

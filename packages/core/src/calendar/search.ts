@@ -1,4 +1,13 @@
-import { findItem, foldText, memoize, queryWords, type Item, type SectionContent } from '../items'
+import {
+  findItem,
+  holdsWord,
+  memoize,
+  queryWords,
+  searchable,
+  type Item,
+  type QueryWord,
+  type SectionContent,
+} from '../items'
 import { byStart, occurrencesFrom } from './agenda'
 import { fewOfEach } from './fewOfEach'
 import type { Occurrence, OccurrenceRecord } from './occurrence'
@@ -15,20 +24,24 @@ export interface CalendarMatches {
   past: Occurrence[]
 }
 
-function writtenIn(record: OccurrenceRecord): string {
+/** What a search reads in a record that belongs to one date. */
+export function writtenIn(record: OccurrenceRecord): string {
+  if (record.type === 'attachment') return record.data.removed ? '' : record.data.fileName
   if (record.type === 'visitNotes') return record.data.text
   if (record.type === 'question') return record.data.removed ? '' : record.data.text
   return record.type === 'ride' ? (record.data.driver?.name ?? '') : ''
 }
 
-const recordsText = memoize((records: Occurrence['records']) => foldText(records.map(writtenIn).join('\n')))
-const detailsText = memoize(({ title, location, notes }: Details) => foldText([title, location, notes].join('\n')))
-const contactText = memoize((contact: Item<'contact'>) => foldText(contact.data.name))
+const recordsText = memoize((records: Occurrence['records']) => searchable(...records.map(writtenIn)))
+export const detailsText = memoize(({ title = '', location = '', notes = '' }: Partial<Details>) =>
+  searchable(title, location, notes)
+)
+export const contactText = memoize((contact: Item<'contact'>) => searchable(contact.data.name))
 
 /**
- * Finds the occurrences that hold every word of a query in their title, place, notes, contact, visit notes, questions
- * or driver. A series that matches as a whole gives only its nearest dates; a date that has one of the words written
- * on it alone is always given. `directory` is absent for someone who does not hold it.
+ * Finds the occurrences that hold every word of a query in their title, place, notes, contact, visit notes, questions,
+ * file names or driver. A series that matches as a whole gives only its nearest dates; a date that has one of the
+ * words written on it alone is always given. `directory` is absent for someone who does not hold it.
  */
 export function searchCalendar(
   content: SectionContent,
@@ -42,7 +55,7 @@ export function searchCalendar(
   const wordsIn = memoize((details: Details) => {
     const contact = directory && findItem(directory, 'contact', details.contactId ?? '')
     return words.filter(
-      (word) => detailsText(details).includes(word) || (contact && contactText(contact).includes(word))
+      (word) => holdsWord(detailsText(details), word) || (contact && holdsWord(contactText(contact), word))
     )
   })
 
@@ -50,7 +63,7 @@ export function searchCalendar(
     const isNear = fewOfEach(DATES_PER_SERIES, now, direction)
     const found = occurrencesFrom(content, now, direction, (occurrence) => {
       const { details, part, records } = occurrence
-      const isWritten = (word: string): boolean => recordsText(records).includes(word)
+      const isWritten = (word: QueryWord): boolean => holdsWord(recordsText(records), word)
       if (!words.every((word) => wordsIn(details).includes(word) || isWritten(word))) return false
       return words.some(isWritten) || wordsIn(part.details).length < words.length || isNear(occurrence)
     })

@@ -18,6 +18,9 @@ const NO_RECORDS: readonly OccurrenceRecord[] = []
 /** The original date of a part that gives one occurrence. */
 export const soleDateOf = (part: Part): Day => part.originalDate ?? part.timing.day
 
+export const originalDateOf = (record: OccurrenceRecord): Day | undefined =>
+  record.type === 'attachment' ? record.data.occurrenceDate : record.data.originalDate
+
 /** Someone's words or file, as opposed to arrangements, which mean nothing without the visit. */
 function outlivesItsDate({ type, data }: OccurrenceRecord): boolean {
   if (type === 'visitNotes') return data.text !== ''
@@ -36,9 +39,7 @@ export class Series {
     readonly records: readonly OccurrenceRecord[],
     readonly fallbackZone: string
   ) {
-    this.recordsByDate = groupBy(records, (record) =>
-      record.type === 'attachment' ? record.data.occurrenceDate : record.data.originalDate
-    )
+    this.recordsByDate = groupBy(records, originalDateOf)
     const { parts } = appointment.data
     const oneOffDates = new Set(parts.filter((part) => !ruleOf(part)).map(soleDateOf))
     const lengthsDiffer = parts.some(({ timing }) => timing.extraDays !== parts[0].timing.extraDays)
@@ -99,7 +100,7 @@ export class Series {
   }
 }
 
-const recordsByAppointment = memoize((content: SectionContent) =>
+export const recordsByAppointment = memoize((content: SectionContent) =>
   groupBy(
     RECORD_TYPES.flatMap((type) => itemsOfType(content, type)),
     (record) => record.parentId

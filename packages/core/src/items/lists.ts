@@ -2,7 +2,7 @@ import type { WallClock } from '../time'
 import { itemsOfType, memoize, type SectionContent } from './content'
 import type { Item } from './item'
 import { isKindItem, ITEM_FILTERS, KINDS, kindsIn, type ItemFilter, type KindItem, type KindName } from './kinds'
-import { foldText } from './search'
+import { foldText } from './matching'
 import type { SectionKind } from './structure'
 
 export function titleOf({ type, data }: KindItem): string {

@@ -1,43 +1,44 @@
-import { memoize } from './content'
+import { itemsOfType, memoize, UNLOADED_CONTENT, type SectionContent } from './content'
 import { TEXT_TYPES, type FieldType } from './fields'
+import { groupBy } from './groupBy'
+import type { Item } from './item'
 import { fieldsOf, type KindItem, type NamedField } from './kinds'
+import { holdsEveryWord, queryWords, searchable, type Searchable } from './matching'
 
-/** Letters that Unicode does not split into a plain letter and an accent. */
-const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ς: 'σ' }
 const SEARCHED_TYPES = new Set<FieldType>(TEXT_TYPES)
 
-/** Text as it is compared: without case, accents or apostrophes, which phones type in several shapes. */
-export function foldText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f'‘’ʼßæœøłđıς]/g, (character) => PLAIN_LETTERS[character] ?? '')
+/** Gives a choice as users see it. */
+export type WordChoice = (field: NamedField, value: string) => string
+
+/** All of an item that a search may match or quote. A secret is never among it. */
+export function searchedFields(item: KindItem, wordChoice: WordChoice): { field: NamedField; text: string }[] {
+  return fieldsOf(item.type).flatMap((field) => {
+    const value = item.data[field.name]
+    if (typeof value !== 'string') return []
+    if (field.type === 'choice') return { field, text: wordChoice(field, value) }
+    return SEARCHED_TYPES.has(field.type) ? { field, text: value } : []
+  })
 }
 
-export function queryWords(query: string): string[] {
-  return foldText(query).split(/\s+/).filter(Boolean)
+const filesByItem = memoize((content: SectionContent) =>
+  groupBy(itemsOfType(content, 'attachment'), ({ data, parentId }) => (data.removed ? null : parentId))
+)
+const fileText = memoize(({ data }: Item<'attachment'>) => searchable(data.fileName))
+const fieldsText = memoize((wordChoice: WordChoice) =>
+  memoize((item: KindItem) => searchable(...searchedFields(item, wordChoice).map(({ text }) => text)))
+)
+
+/** An item's fields, and the names of its attachments. */
+export function itemTexts(item: KindItem, content: SectionContent, wordChoice: WordChoice): Searchable[] {
+  return [fieldsText(wordChoice)(item), ...(filesByItem(content).get(item.id)?.map(fileText) ?? [])]
 }
 
 export type ItemTest = (item: KindItem) => boolean
 
-/**
- * Makes a search that finds the items holding every word of a query. It never looks at a secret. `wordChoice` gives a
- * choice as users see it.
- */
-export function createItemSearch(
-  wordChoice: (field: NamedField, value: string) => string
-): (query: string) => ItemTest {
-  const searchableText = memoize((item: KindItem) => {
-    const texts = fieldsOf(item.type).flatMap((field) => {
-      const value = item.data[field.name]
-      if (typeof value !== 'string') return []
-      if (field.type === 'choice') return wordChoice(field, value)
-      return SEARCHED_TYPES.has(field.type) ? value : []
-    })
-    return foldText(texts.join('\n'))
-  })
-  return (query) => {
+/** Makes a search for the items that hold every word of a query. Given their section, it reads file names too. */
+export function createItemSearch(wordChoice: WordChoice): (query: string, content?: SectionContent) => ItemTest {
+  return (query, content = UNLOADED_CONTENT) => {
     const words = queryWords(query)
-    return (item) => words.every((word) => searchableText(item).includes(word))
+    return (item) => words.length === 0 || holdsEveryWord(itemTexts(item, content, wordChoice), words)
   }
 }

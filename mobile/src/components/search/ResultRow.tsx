@@ -1,0 +1,61 @@
+import type { QueryWord } from '@tendfold/core/items'
+import { excerptOf, linesExplaining, markMatches } from '@tendfold/core/search'
+import type { ReactElement, ReactNode } from 'react'
+import { Text as Span, View } from 'react-native'
+import { fonts, space, themedStyles } from '../../constants/theme'
+import { t } from '../../i18n'
+import { Icon, Text, Touchable } from '../ui'
+
+export interface SearchedLine {
+  label: string
+  text: string
+}
+
+interface ResultRowProps {
+  leading: ReactNode
+  title: string
+  summary: string
+  /** Those that say why it matched are quoted. */
+  lines: SearchedLine[]
+  words: QueryWord[]
+  badge?: ReactNode
+  onPress(): void
+}
+
+export function ResultRow({ leading, title, summary, lines, words, badge, onPress }: ResultRowProps): ReactElement {
+  const styles = useStyles()
+  const marked = (whole: string): ReactNode[] =>
+    markMatches(whole, words).map(({ text, matched }, index) =>
+      matched ? (
+        <Span key={index} style={styles.match}>
+          {text}
+        </Span>
+      ) : (
+        text
+      )
+    )
+  const brief = excerptOf(summary, words)
+  return (
+    <Touchable onPress={() => onPress()} style={styles.result}>
+      {leading}
+      <View style={styles.lines}>
+        <Text variant="title">{marked(title)}</Text>
+        {brief !== '' && <Text variant="caption">{marked(brief)}</Text>}
+        {linesExplaining(`${title}\n${brief}`, lines, words).map(({ label, text }, index) => (
+          <Text key={index} variant="caption">
+            {t('search.reason', { label })}
+            {marked(text)}
+          </Text>
+        ))}
+        {badge}
+      </View>
+      <Icon name="chevron-right" ink="muted" />
+    </Touchable>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({
+  result: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.lg, paddingVertical: space.md },
+  lines: { flex: 1, gap: 2 },
+  match: { fontFamily: fonts.black, color: colors.title, backgroundColor: colors.tones.attention.tint },
+}))

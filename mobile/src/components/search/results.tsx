@@ -1,0 +1,98 @@
+import { writtenIn, type Occurrence } from '@tendfold/core/calendar'
+import {
+  attachmentsOf,
+  fieldsOf,
+  findItem,
+  KINDS,
+  searchedFields,
+  statusOf,
+  titleOf,
+  type KindItem,
+  type QueryWord,
+  type SectionContent,
+} from '@tendfold/core/items'
+import { wallClockAt } from '@tendfold/core/time'
+import type { ReactElement } from 'react'
+import { t } from '../../i18n'
+import { joinParts } from '../../i18n/format'
+import { useAppNavigation } from '../../navigation/routes'
+import { useOpenOccurrence } from '../calendar/agenda/useOpenOccurrence'
+import { describeRepeat } from '../calendar/repeatWords'
+import { describeWhen, type Viewpoint } from '../calendar/when'
+import { summaryOf } from '../items'
+import { choiceWords, fieldWords } from '../items/fieldWords'
+import { ItemIcon } from '../items/ItemIcon'
+import { StatusBadge } from '../items/StatusBadge'
+import { Badge, IconDisc } from '../ui'
+import { ResultRow, type SearchedLine } from './ResultRow'
+
+interface ResultProps {
+  words: QueryWord[]
+  viewpoint: Viewpoint
+}
+
+/** Without the ending of an account number, which the section's own rows show. */
+function summaryWithoutSecrets(item: KindItem): string {
+  const isSecret = (name: string): boolean =>
+    fieldsOf(item.type).some((field) => field.name === name && field.type === 'secret')
+  return summaryOf(
+    item,
+    KINDS[item.type].summary.filter((name) => !isSecret(name))
+  )
+}
+
+export function ItemResult({
+  item,
+  content,
+  words,
+  viewpoint,
+}: ResultProps & { item: KindItem; content: SectionContent }): ReactElement {
+  const navigation = useAppNavigation()
+  const status = statusOf(item, wallClockAt(viewpoint.now, viewpoint.relativeZone))
+  const lines: SearchedLine[] = [
+    ...searchedFields(item, choiceWords).map(({ field, text }) => ({ label: fieldWords(field, 'label'), text })),
+    ...attachmentsOf(content, item.id).map(({ data }) => ({ label: t('items.other.attachment'), text: data.fileName })),
+  ]
+  return (
+    <ResultRow
+      leading={<ItemIcon item={item} />}
+      title={titleOf(item)}
+      summary={summaryWithoutSecrets(item)}
+      lines={lines}
+      words={words}
+      badge={(status === 'stopped' || status === 'done' || status === 'overdue') && <StatusBadge status={status} />}
+      onPress={() => navigation.navigate('ItemDetail', { sectionId: item.sectionId, itemId: item.id })}
+    />
+  )
+}
+
+export function VisitResult({
+  occurrence,
+  directory,
+  words,
+  viewpoint,
+}: ResultProps & { occurrence: Occurrence; directory?: SectionContent }): ReactElement {
+  const { details, records, part, status } = occurrence
+  const when = describeWhen(occurrence, viewpoint)
+  const contact = directory && findItem(directory, 'contact', details.contactId ?? '')
+  const repeat = part.repeat && status !== 'dropped' && describeRepeat(part, 'short')
+  const lines: SearchedLine[] = [
+    { label: t('search.contact'), text: contact?.data.name ?? '' },
+    { label: t('appointment.fields.location'), text: details.location },
+    { label: t('appointment.fields.notes'), text: details.notes },
+    ...records.flatMap((record) =>
+      record.type === 'scheduleChange' ? [] : { label: t(`items.other.${record.type}`), text: writtenIn(record) }
+    ),
+  ]
+  return (
+    <ResultRow
+      leading={<IconDisc name="calendar" tone="calendar" />}
+      title={details.title}
+      summary={joinParts(when.day, when.yours ? when.time : when.start, repeat)}
+      lines={lines}
+      words={words}
+      badge={status !== 'scheduled' && <Badge label={t(`visit.status.${status}`)} tone="neutral" />}
+      onPress={useOpenOccurrence(occurrence)}
+    />
+  )
+}

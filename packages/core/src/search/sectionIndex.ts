@@ -1,0 +1,59 @@
+import type { Occurrence } from '../calendar'
+import { holdsEveryWord, type KindItem, type QueryWord, type Searchable } from '../items'
+
+export type Found = { key: string } & ({ item: KindItem } | { occurrence: Occurrence })
+
+/** A section whose text is prepared. It lives in memory only. */
+export interface SectionIndex {
+  /** The best `count` matches. */
+  find(query: string, count: number, now: number): Found[]
+}
+
+/** A longer word finds less. A longer number may find more, once its country code is plain. */
+function findsNoMore(words: QueryWord[], earlier: QueryWord[]): boolean {
+  return earlier.every(({ folded }) => words.some((word) => !word.isInNumber && word.folded.includes(folded)))
+}
+
+/** Filters entries by a query, looking only at the last result while the user types on. */
+export function narrowing<Entry extends { texts: readonly Searchable[] }>(
+  entries: Entry[]
+): (words: QueryWord[]) => Entry[] {
+  let last = { words: [] as QueryWord[], matches: entries }
+  return (words) => {
+    if (words.length === 0) return []
+    const candidates = findsNoMore(words, last.words) ? last.matches : entries
+    last = { words, matches: candidates.filter(({ texts }) => holdsEveryWord(texts, words)) }
+    return last.matches
+  }
+}
+
+/** The start of the sorted list, without sorting the rest. */
+function firstInOrder<Value>(
+  values: Value[],
+  count: number,
+  compare: (first: Value, second: Value) => number
+): Value[] {
+  if (count <= 0) return []
+  let kept: Value[] = []
+  let worst: Value | undefined
+  for (const value of values) {
+    if (worst !== undefined && compare(value, worst) >= 0) continue
+    if (kept.push(value) < 2 * count) continue
+    kept = kept.sort(compare).slice(0, count)
+    worst = kept[count - 1]
+  }
+  return kept.sort(compare).slice(0, count)
+}
+
+/** Matches in a title come before the others. */
+export function bestMatches<Entry extends { title: string }>(
+  matches: Entry[],
+  words: QueryWord[],
+  count: number,
+  compare: (first: Entry, second: Entry) => number
+): Entry[] {
+  const named: Entry[] = []
+  const others: Entry[] = []
+  for (const match of matches) (words.every(({ folded }) => match.title.includes(folded)) ? named : others).push(match)
+  return [...firstInOrder(named, count, compare), ...firstInOrder(others, count - named.length, compare)]
+}
