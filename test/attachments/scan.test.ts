@@ -1,6 +1,7 @@
+import { PDF } from '@libpdf/core'
 import { createCanvas } from '@napi-rs/canvas'
 import { MAX_FILE_BYTES } from '@tendfold/api'
-import { scanFits, scanToPdf } from '@tendfold/core/pdf'
+import { pagesOfScan, scanFits, scanToPdf } from '@tendfold/core/pdf'
 import { expect, it } from 'vitest'
 import { picturePages } from '../support/pdfPages'
 
@@ -35,4 +36,20 @@ it.each([1, 40, 400])('keeps the largest %i pages that are said to fit within th
 
 it('rejects a page that is no JPEG', async () => {
   await expect(scanToPdf([new TextEncoder().encode('not a picture')])).rejects.toThrow()
+})
+
+it('gives back the very pictures that went in', async () => {
+  const pictures = Array.from({ length: 12 }, (_, index) => jpeg(30 + index, 40, `#0${index % 10}f`))
+  expect(await pagesOfScan(await scanToPdf(pictures))).toEqual(pictures)
+})
+
+it.each([
+  ['words over a picture', (pdf) => pdf.getPages()[0].drawText('Revoked', { x: 10, y: 10 })],
+  ['a second picture', (pdf) => pdf.getPages()[0].drawImage(pdf.embedJpeg(jpeg(9, 9, '#000')), { x: 0, y: 0 })],
+  ['a page with no picture', (pdf) => pdf.addPage()],
+  ['no pages', (pdf) => pdf.removePage(0)],
+])('does not take apart a PDF with %s', async (_, alter) => {
+  const pdf = await PDF.load(await scanToPdf([jpeg(30, 40, '#fff')]))
+  alter(pdf)
+  await expect(pagesOfScan(await pdf.save())).rejects.toThrow(/page/)
 })

@@ -5,7 +5,7 @@ import { useContestedRideAlert } from '../components/calendar/detail/useConteste
 import { useOfferReminders } from '../components/reminders/useOfferReminders'
 import { useOpenTappedReminder } from '../components/reminders/useOpenTappedReminder'
 import { useColors, type Colors } from '../constants/theme'
-import { PhotoScreen } from '../screens/attachments/PhotoScreen'
+import { ViewerScreen } from '../screens/attachments/ViewerScreen'
 import { AppointmentEditScreen } from '../screens/calendar/AppointmentEditScreen'
 import { AppointmentScreen } from '../screens/calendar/AppointmentScreen'
 import { ImportScreen } from '../screens/calendar/ImportScreen'
@@ -48,7 +48,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
         <Stack.Screen name="Appointment" component={AppointmentScreen} />
         <Stack.Screen name="CalendarImport" component={ImportScreen} />
-        <Stack.Screen name="Photo" component={PhotoScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="Viewer" component={ViewerScreen} options={{ animation: 'fade' }} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         {/* Forms rise like modals but stay in the stack: iOS would draw a true modal over our own sheets. */}
         <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>

@@ -28,7 +28,7 @@ export type Routes = {
   VisitNotesEdit: Routes['Appointment']
   QuestionEdit: { sectionId: string; questionId: string }
 
-  Photo: { sectionId: string; attachmentId: string }
+  Viewer: { sectionId: string; attachmentId: string }
 
   Settings: undefined
 }

@@ -59,5 +59,17 @@ export const attachments = {
     unreadable: '“{{name}}” could not be read. Choose it again.',
   },
   notSaved: '“{{name}}” was not saved. {{reason}}',
-  photo: { missingTitle: 'Not here yet', removedTitle: 'Photo removed', removed: 'Someone has removed this photo.' },
+  viewer: {
+    photo: { position: 'Photo {{number}} of {{total}}', previous: 'Previous photo', next: 'Next photo' },
+    page: { position: 'Page {{number}} of {{total}}', previous: 'Previous page', next: 'Next page' },
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    move: { left: 'Look left', up: 'Look up', down: 'Look down', right: 'Look right' },
+    openOutside: 'Open in another app',
+    missingTitle: 'Not here yet',
+    removedTitle: 'No longer attached',
+    removed: 'Someone has removed this attachment.',
+    noPagesTitle: 'This scan opens in another app',
+    noPages: 'Its pages cannot be shown here.',
+  },
 } as const

@@ -25,3 +25,20 @@ export async function scanToPdf(pages: readonly Uint8Array[]): Promise<Uint8Arra
   }
   return pdf.save()
 }
+
+/** The JPEGs that `scanToPdf` was given. Rejects a PDF with any other kind of page, so that none is shown in part. */
+export async function pagesOfScan(bytes: Uint8Array): Promise<Uint8Array[]> {
+  const { PDF, PdfStream } = await import('@libpdf/core')
+  const pdf = await PDF.load(bytes, { lenient: false })
+  const resolve = pdf.getObject.bind(pdf)
+  const pages = pdf.getPages().map((page) => {
+    const resources = page.getResources()
+    const pictures = resources.getDict('XObject', resolve)
+    const [picture, ...others] = [...(pictures?.keys() ?? [])].map((name) => pictures?.get(name, resolve))
+    const isJpeg = picture instanceof PdfStream && picture.getName('Filter')?.value === 'DCTDecode'
+    if (!isJpeg || others.length > 0 || resources.has('Font')) throw new Error('A page is not one picture')
+    return picture.data
+  })
+  if (pages.length === 0) throw new Error('The PDF has no pages')
+  return pages
+}

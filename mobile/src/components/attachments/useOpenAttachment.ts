@@ -1,0 +1,45 @@
+import type { Item } from '@tendfold/core/items'
+import type { NewFile } from '@tendfold/core/vault'
+import { useRef } from 'react'
+import type { Services } from '../../device/services'
+import { useServices } from '../../hooks/useServices'
+import { useVault } from '../../hooks/useVault'
+import { t } from '../../i18n'
+import { useAppNavigation } from '../../navigation/routes'
+import { attempt, toast } from '../overlays'
+
+export function opensInApp({ kind }: Pick<NewFile, 'kind'>): boolean {
+  return kind === 'photo' || kind === 'scan'
+}
+
+export async function openOutside({ outside }: Services, { fileName: name, mimeType, bytes }: NewFile): Promise<void> {
+  await outside.viewFile({ name, mimeType, bytes }).catch(() => toast(t('attachments.cannotOpen', { name })))
+}
+
+/** Opens a photo or scan in the viewer, and any other file in another app. It says itself what went wrong. */
+export function useOpenAttachment(onBusyChange?: (busy: boolean) => void): (attachment: Item<'attachment'>) => void {
+  const vault = useVault()
+  const services = useServices()
+  const navigation = useAppNavigation()
+  const opening = useRef(false)
+
+  function setOpening(busy: boolean): void {
+    opening.current = busy
+    onBusyChange?.(busy)
+  }
+
+  return (attachment) => {
+    const { id: attachmentId, sectionId, data } = attachment
+    if (opensInApp(data)) return navigation.navigate('Viewer', { sectionId, attachmentId })
+    if (opening.current) return
+    setOpening(true)
+    const opened = vault
+      .readFile(attachment, 'file')
+      .then((bytes) => openOutside(services, plainFile(attachment, bytes)))
+    void attempt(opened).then(() => setOpening(false))
+  }
+}
+
+export function plainFile({ data: { kind, fileName, mimeType } }: Item<'attachment'>, bytes: Uint8Array): NewFile {
+  return { kind, fileName, mimeType, bytes }
+}

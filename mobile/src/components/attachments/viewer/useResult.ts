@@ -1,0 +1,22 @@
+import { useEffect, useState } from 'react'
+
+interface Result<Value> {
+  value?: Value
+  failed?: boolean
+}
+
+/** What `load` gave. It is empty until then, and from the moment that `load` is another function. */
+export function useResult<Value>(load: (() => Promise<Value>) | undefined): Result<Value> {
+  const [settled, setSettled] = useState<Result<Value> & { load: unknown }>()
+  useEffect(() => {
+    let wanted = true
+    load?.().then(
+      (value) => wanted && setSettled({ load, value }),
+      () => wanted && setSettled({ load, failed: true })
+    )
+    return () => {
+      wanted = false
+    }
+  }, [load])
+  return settled && settled.load === load ? settled : {}
+}

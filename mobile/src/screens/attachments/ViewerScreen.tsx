@@ -1,0 +1,78 @@
+import { attachmentsOf, findItem, type Item } from '@tendfold/core/items'
+import { useCallback, useState, type ReactElement } from 'react'
+import { describeStatus, isOnPhone } from '../../components/attachments/fileStatus'
+import { stemOf } from '../../components/attachments/picking/fileTypes'
+import { plainFile } from '../../components/attachments/useOpenAttachment'
+import { FileViewer, Opening } from '../../components/attachments/viewer/FileViewer'
+import { useResult } from '../../components/attachments/viewer/useResult'
+import { ViewerFrame, ViewerNotice, type Paging } from '../../components/attachments/viewer/ViewerFrame'
+import { Blank, Loading } from '../../components/ui'
+import { useContent, useVault, useVaultState } from '../../hooks/useVault'
+import { t } from '../../i18n'
+import type { ScreenProps } from '../../navigation/routes'
+
+function SavedFile({ attachment, photos }: { attachment: Item<'attachment'>; photos?: Paging }): ReactElement {
+  const vault = useVault()
+  const status = useVaultState((state) => state.blobs[attachment.data.file.id])
+  const here = isOnPhone(status)
+  // A sync renews the record but never its file, and must not undo the reader's zoom.
+  const [opened] = useState(attachment)
+  const read = useCallback(async () => plainFile(opened, await vault.readFile(opened, 'file')), [vault, opened])
+  const { value: file, failed } = useResult(here ? read : undefined)
+  if (file) return <FileViewer file={file} photos={photos} />
+
+  return (
+    <ViewerFrame title={stemOf(attachment.data.fileName)} paging={photos}>
+      {here && !failed ? (
+        <Opening />
+      ) : (
+        <ViewerNotice>
+          {status?.state === 'downloading' ? (
+            <Loading label={describeStatus(status)} />
+          ) : (
+            <Blank
+              icon="download-cloud"
+              title={t('attachments.viewer.missingTitle')}
+              message={t('errors.fileNotHere')}
+            />
+          )}
+        </ViewerNotice>
+      )}
+    </ViewerFrame>
+  )
+}
+
+/** A route and not a system modal, so that whatever covers the app covers the picture too. */
+export function ViewerScreen({ route, navigation }: ScreenProps<'Viewer'>): ReactElement {
+  const content = useContent(route.params.sectionId)
+  const attachment = findItem(content, 'attachment', route.params.attachmentId)
+  if (!attachment || attachment.data.removed) {
+    return (
+      <ViewerFrame title={t('attachments.heading')}>
+        {content.loaded ? (
+          <ViewerNotice>
+            <Blank
+              icon="image"
+              title={t('attachments.viewer.removedTitle')}
+              message={t('attachments.viewer.removed')}
+            />
+          </ViewerNotice>
+        ) : (
+          <Opening />
+        )}
+      </ViewerFrame>
+    )
+  }
+
+  const siblings = attachmentsOf(content, attachment.parentId ?? '', attachment.data.occurrenceDate)
+  const photoIds = siblings.filter(({ data }) => data.kind === 'photo').map(({ id }) => id)
+  const photos: Paging = {
+    unit: 'photo',
+    index: photoIds.indexOf(attachment.id),
+    total: photoIds.length,
+    onChange: (index) => navigation.setParams({ attachmentId: photoIds[index] }),
+  }
+  return (
+    <SavedFile key={attachment.data.file.id} attachment={attachment} photos={photos.index < 0 ? undefined : photos} />
+  )
+}
