@@ -1,4 +1,5 @@
 import type { AppActivity } from '@tendfold/mobile/src/device/services'
+import { navigationRef } from '@tendfold/mobile/src/navigation/routes'
 import { lifecycleState, runBackgroundTask } from '../standIns/lifecycle'
 import { networkState } from '../standIns/network'
 
@@ -20,5 +21,10 @@ export const appControls = {
   sendToBackground: (): void => setActivity('background'),
   bringToForeground: (): void => setActivity('active'),
   runBackgroundTask,
+  /** The names of the screens on the stack, lowest first, and of all that the app has. */
+  routes(): { open: string[]; all: string[] } {
+    const state = navigationRef.isReady() ? navigationRef.getRootState() : undefined
+    return { open: state?.routes.map(({ name }) => name) ?? [], all: state?.routeNames ?? [] }
+  },
   isReady: (): boolean => lifecycleState.getState().splashGone,
 }

@@ -76,7 +76,16 @@ export const viewerColors = { ground: '#000000', ink: '#FFFFFF', control: 'rgba(
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 }
 export const radius = { sm: 10, md: 14, lg: 18, pill: 999 }
-export const size = { target: 44, input: 52, addButton: 56, readingWidth: 720, pageWidth: 1120, wideFrom: 720 }
+export const size = {
+  target: 44,
+  input: 52,
+  addButton: 56,
+  header: 56,
+  sideBar: 232,
+  readingWidth: 720,
+  pageWidth: 1120,
+  wideFrom: 720,
+}
 
 /** Each weight is a family of its own, since Android does not pick weights within a loaded font. */
 export const fonts = {

@@ -1,4 +1,5 @@
 import type { Region } from '../device/services'
+import { isolate } from './direction'
 
 const DAY_STYLES = {
   /** March 1, 1938 */
@@ -52,5 +53,5 @@ export function formatTime(time: string): string {
 
 /** Joins the parts of a line that are present. */
 export function joinParts(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ')
+  return parts.flatMap((part) => (part ? isolate(part) : [])).join(' · ')
 }

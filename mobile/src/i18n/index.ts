@@ -1,4 +1,5 @@
 import { createInstance } from 'i18next'
+import { isolate } from './direction'
 import * as translation from './en'
 
 declare module 'i18next' {
@@ -13,7 +14,7 @@ void i18n.init({
   resources: { en: { translation: { ...translation } } },
   initAsync: false,
   // React Native draws text as text. Whatever builds HTML escapes for itself.
-  interpolation: { escapeValue: false },
+  interpolation: { escape: isolate },
 })
 
 export const t = i18n.t

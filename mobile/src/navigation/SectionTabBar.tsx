@@ -12,7 +12,7 @@ export function SectionTabBar({ state, navigation, insets }: BottomTabBarProps):
   const kinds = state.routeNames as SectionKind[]
   if (kinds.length === 1) return <View style={{ height: insets.bottom }} />
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View style={[styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}>
       <View role="tablist" style={styles.tabs}>
         {kinds.map((kind) => {
           const selected = state.routes[state.index]?.name === kind

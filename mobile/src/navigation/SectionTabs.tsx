@@ -1,10 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { SECTION_KINDS, type SectionKind } from '@tendfold/core/items'
 import type { ReactElement } from 'react'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { size } from '../constants/theme'
 import { useRelative } from '../hooks/useVault'
+import { useIsWide, useWidth, WidthContext } from '../hooks/useWidth'
 import { CalendarScreen } from '../screens/calendar/CalendarScreen'
 import { ItemListScreen } from '../screens/items/ItemListScreen'
 import type { ScreenProps } from './routes'
+import { SectionSideBar } from './SectionSideBar'
 import { SectionTabBar } from './SectionTabBar'
 
 const Tabs = createBottomTabNavigator<Record<SectionKind, undefined>>()
@@ -12,18 +16,25 @@ const Tabs = createBottomTabNavigator<Record<SectionKind, undefined>>()
 export function SectionTabs({ route }: ScreenProps<'Sections'>): ReactElement | null {
   const relative = useRelative(route.params.profileId)
   const sections = SECTION_KINDS.flatMap((kind) => relative?.sections[kind] ?? [])
-  if (sections.length === 0) return null
+  const hasSideBar = useIsWide() && sections.length > 1
+  const { left } = useSafeAreaInsets()
+  const width = useWidth() - (hasSideBar ? size.sideBar + left : 0)
+  if (!relative || sections.length === 0) return null
   return (
-    <Tabs.Navigator
-      backBehavior="none"
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <SectionTabBar {...props} />}
-    >
-      {sections.map(({ id, kind }) => (
-        <Tabs.Screen key={kind} name={kind}>
-          {() => (kind === 'calendar' ? <CalendarScreen sectionId={id} /> : <ItemListScreen sectionId={id} />)}
-        </Tabs.Screen>
-      ))}
-    </Tabs.Navigator>
+    <WidthContext value={width}>
+      <Tabs.Navigator
+        backBehavior="none"
+        screenOptions={{ headerShown: false, tabBarPosition: hasSideBar ? 'left' : 'bottom' }}
+        tabBar={(props) =>
+          hasSideBar ? <SectionSideBar {...props} relative={relative} /> : <SectionTabBar {...props} />
+        }
+      >
+        {sections.map(({ id, kind }) => (
+          <Tabs.Screen key={kind} name={kind}>
+            {() => (kind === 'calendar' ? <CalendarScreen sectionId={id} /> : <ItemListScreen sectionId={id} />)}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
+    </WidthContext>
   )
 }

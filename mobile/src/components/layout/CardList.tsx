@@ -1,17 +1,14 @@
 import { FlashList } from '@shopify/flash-list'
 import { Activity, useMemo, type ReactElement, type ReactNode } from 'react'
-import { View } from 'react-native'
-import { radius, space, themedStyles } from '../../constants/theme'
+import { StyleSheet, View } from 'react-native'
+import { space } from '../../constants/theme'
+import { useIsWide } from '../../hooks/useWidth'
 import { useSyncRefresh } from '../sync/useSyncRefresh'
-import { GroupHeading } from '../ui'
+import { linesOf, ListLine, type Arrangement, type Line, type ListGroup } from './ListLine'
 import { usePagePadding } from './Screen'
 import { useCoveredList } from './useCoveredList'
 
-export interface ListGroup<Value> {
-  key: string
-  heading?: string
-  rows: readonly Value[]
-}
+export type { ListGroup }
 
 interface CardListProps<Value> {
   /** One card each. Empty groups are left out. */
@@ -23,18 +20,7 @@ interface CardListProps<Value> {
   footer?: ReactNode
   empty?: ReactElement
   onEndReached?: () => void
-}
-
-type Line<Value> =
-  { type: 'heading'; key: string; heading?: string } | { type: 'row'; row: Value; first: boolean; last: boolean }
-
-function linesOf<Value>(groups: readonly ListGroup<Value>[]): Line<Value>[] {
-  const lines: Line<Value>[] = []
-  for (const { key, heading, rows } of groups) {
-    if (rows.length > 0) lines.push({ type: 'heading', key, heading })
-    rows.forEach((row, index) => lines.push({ type: 'row', row, first: index === 0, last: index === rows.length - 1 }))
-  }
-  return lines
+  whenWide?: Arrangement
 }
 
 const KEEP_TOP_IN_VIEW = { disabled: true }
@@ -48,8 +34,10 @@ export function CardList<Value>({
   footer,
   empty,
   onEndReached,
+  whenWide = 'tiles',
 }: CardListProps<Value>): ReactElement {
-  const styles = useStyles()
+  const arrangement = useIsWide() ? whenWide : 'stacked'
+  const columns = arrangement === 'tiles' ? 2 : 1
   const lines = useMemo(() => linesOf(groups), [groups])
   const { mode, ...keepingPlace } = useCoveredList<Line<Value>>()
   return (
@@ -59,17 +47,13 @@ export function CardList<Value>({
         data={lines}
         keyExtractor={(line) => (line.type === 'row' ? keyOf(line.row) : `heading/${line.key}`)}
         getItemType={(line) => line.type}
-        renderItem={({ item: line }) =>
-          line.type === 'row' ? (
-            <View style={[styles.row, line.first ? styles.first : styles.divided, line.last && styles.last]}>
-              {renderRow(line.row)}
-            </View>
-          ) : (
-            <View style={line.heading ? styles.heading : styles.gap}>
-              {!!line.heading && <GroupHeading>{line.heading}</GroupHeading>}
-            </View>
-          )
-        }
+        numColumns={columns}
+        overrideItemLayout={(layout, line) => void (layout.span = line.type === 'heading' ? columns : 1)}
+        renderItem={({ item: line }) => (
+          <ListLine line={line} arrangement={arrangement}>
+            {line.type === 'row' && renderRow(line.row)}
+          </ListLine>
+        )}
         ListHeaderComponent={<View style={styles.stack}>{header}</View>}
         ListFooterComponent={<View style={[styles.stack, styles.gap]}>{footer}</View>}
         ListEmptyComponent={empty}
@@ -78,23 +62,10 @@ export function CardList<Value>({
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         refreshControl={useSyncRefresh()}
-        contentContainerStyle={usePagePadding()}
+        contentContainerStyle={usePagePadding(arrangement !== 'stacked')}
       />
     </Activity>
   )
 }
 
-const useStyles = themedStyles((colors) => ({
-  stack: { gap: space.md },
-  gap: { paddingTop: space.md },
-  heading: { paddingTop: space.md, paddingBottom: space.sm },
-  row: { backgroundColor: colors.surface },
-  first: { borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
-  last: {
-    borderBottomLeftRadius: radius.lg,
-    borderBottomRightRadius: radius.lg,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
-  divided: { borderTopWidth: 1, borderTopColor: colors.border },
-}))
+const styles = StyleSheet.create({ stack: { gap: space.md }, gap: { paddingTop: space.md } })

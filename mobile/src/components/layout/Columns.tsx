@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { space } from '../../constants/theme'
-import { useIsWide } from '../../hooks/useWidth'
+import { size, space } from '../../constants/theme'
+import { useIsWide, useWidth, WidthContext } from '../../hooks/useWidth'
 
 /**
  * Two stacks: side by side on a wide screen, one after the other on a phone. Put it in a wide `Page`, with a fragment
@@ -9,11 +9,14 @@ import { useIsWide } from '../../hooks/useWidth'
  */
 export function Columns({ children: [first, second] }: { children: [ReactNode, ReactNode] }): ReactElement {
   const wide = useIsWide()
+  const width = Math.min(useWidth(), size.pageWidth) / (wide ? 2 : 1)
   const stack = wide ? styles.column : styles.merged
   return (
     <View style={wide ? styles.beside : styles.stacked}>
-      <View style={stack}>{first}</View>
-      <View style={stack}>{second}</View>
+      <WidthContext value={width}>
+        <View style={stack}>{first}</View>
+        <View style={stack}>{second}</View>
+      </WidthContext>
     </View>
   )
 }

@@ -1,10 +1,10 @@
 import { NavigationContext } from '@react-navigation/native'
 import { use, useState, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { size, space, themedStyles } from '../../constants/theme'
 import { t } from '../../i18n'
 import { IconButton, Text } from '../ui'
+import { useHasSideBar, useScreenInsets } from './useScreenInsets'
 
 export interface HeaderProps {
   title?: string
@@ -28,13 +28,16 @@ function Controls({ onWidth, children }: { onWidth(width: number): void; childre
 export function Header({ title, left, right }: HeaderProps): ReactElement {
   const styles = useStyles()
   const navigation = use(NavigationContext)
-  const back = navigation && <IconButton icon="chevron-left" label={t('common.back')} onPress={navigation.goBack} />
+  const insets = useScreenInsets()
+  const back = !useHasSideBar() && navigation && (
+    <IconButton icon="chevron-left" label={t('common.back')} onPress={navigation.goBack} />
+  )
   const [leftWidth, setLeftWidth] = useState(size.target)
   const [rightWidth, setRightWidth] = useState(size.target)
   // Each side takes as much room as the wider one, which keeps the title in the middle.
   const side = [styles.side, !!title && { minWidth: Math.max(leftWidth, rightWidth) }]
   return (
-    <View style={[styles.header, { paddingTop: useSafeAreaInsets().top }]}>
+    <View style={[styles.header, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
       <View style={styles.bar}>
         <View style={side}>
           <Controls onWidth={setLeftWidth}>{left ?? back}</Controls>
@@ -65,7 +68,7 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    minHeight: 56,
+    minHeight: size.header,
     paddingHorizontal: space.xs,
   },
   side: { flexDirection: 'row', alignItems: 'center' },

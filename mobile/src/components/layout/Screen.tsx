@@ -1,26 +1,21 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
-import { use, type ReactElement, type ReactNode, type Ref } from 'react'
+import type { ReactElement, ReactNode, Ref } from 'react'
 import { KeyboardAvoidingView, Platform, ScrollView, View, type ViewStyle } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { size, space, themedStyles } from '../../constants/theme'
-import { useWidth } from '../../hooks/useWidth'
+import { useWidth, WidthContext } from '../../hooks/useWidth'
 import { SyncBanner } from '../sync/SyncBanner'
 import { useSyncRefresh } from '../sync/useSyncRefresh'
 import { IconButton } from '../ui'
 import { Header, type HeaderProps } from './Header'
-
-function useBottomInset(): number {
-  const { bottom } = useSafeAreaInsets()
-  return use(BottomTabBarHeightContext) === undefined ? bottom : 0
-}
+import { useScreenInsets } from './useScreenInsets'
 
 /** Centres scrolling content in a wide window, and lets its end clear the home bar and the add button. */
 export function usePagePadding(wide = false): ViewStyle {
-  const spare = useWidth() - (wide ? size.pageWidth : size.readingWidth)
+  const width = useWidth()
+  const spare = width - (wide ? size.pageWidth : size.readingWidth)
   return {
     paddingTop: space.lg,
-    paddingHorizontal: Math.max(space.lg, spare / 2),
-    paddingBottom: useBottomInset() + size.addButton + space.xxl,
+    paddingHorizontal: Math.max(width >= size.wideFrom ? space.xl : space.lg, spare / 2),
+    paddingBottom: useScreenInsets().bottom + size.addButton + space.xxl,
   }
 }
 
@@ -33,15 +28,16 @@ interface ScreenProps extends HeaderProps {
 
 export function Screen({ add, children, ...header }: ScreenProps): ReactElement {
   const styles = useStyles()
-  const bottom = useBottomInset() + space.lg
+  const { left, right, bottom } = useScreenInsets()
+  const width = useWidth() - left - right
   return (
     // On iOS the scroll view makes room for the keyboard itself.
     <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={styles.screen}>
       <Header {...header} />
       <SyncBanner />
-      <View style={styles.body}>
-        {children}
-        {add && <IconButton look="filled" icon="plus" {...add} style={[styles.add, { bottom }]} />}
+      <View style={[styles.body, { marginLeft: left, marginRight: right }]}>
+        <WidthContext value={width}>{children}</WidthContext>
+        {add && <IconButton look="filled" icon="plus" {...add} style={[styles.add, { bottom: bottom + space.lg }]} />}
       </View>
     </KeyboardAvoidingView>
   )

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useOverlayStore } from '../../stores/overlayStore'
+import { outOfReach } from '../ui'
 import { Sheet } from './Sheet'
 import { Toast } from './Toast'
 
@@ -9,7 +10,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   const { sheets, toast } = useOverlayStore()
   return (
     <View style={styles.fill}>
-      <View aria-hidden={sheets.length > 0} style={styles.fill}>
+      <View {...outOfReach(sheets.length > 0)} style={styles.fill}>
         {children}
       </View>
       {sheets.map((sheet, index) => (

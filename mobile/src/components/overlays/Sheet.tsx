@@ -1,14 +1,49 @@
-import { useEffect, type ReactElement } from 'react'
+import { useEffect, useLayoutEffect, useRef, type ReactElement } from 'react'
 import { BackHandler, KeyboardAvoidingView, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { radius, space, themedStyles } from '../../constants/theme'
 import { useIsWide } from '../../hooks/useWidth'
 import { t } from '../../i18n'
 import type { OpenSheet } from '../../stores/overlayStore'
-import { IconButton, Text } from '../ui'
+import { IconButton, outOfReach, Text } from '../ui'
+
+interface SheetProps {
+  sheet: OpenSheet
+  onTop: boolean
+}
+
+interface EscapeProps {
+  onAccessibilityEscape(): void
+  onKeyDownCapture(event: { nativeEvent: { key: string } }): void
+}
+
+/** VoiceOver's escape, and the key itself on a platform that hands keys to a view. React Native on iOS does not. */
+function onEscape(cancel: () => void): EscapeProps {
+  return {
+    onAccessibilityEscape: cancel,
+    onKeyDownCapture: ({ nativeEvent }) => nativeEvent.key === 'Escape' && cancel(),
+  }
+}
+
+function TitleBar({ sheet, onTop }: SheetProps): ReactElement {
+  const styles = useStyles()
+  const bar = useRef<View>(null)
+  // Runs before the content mounts, so a field there can still take the focus.
+  useLayoutEffect(() => {
+    if (onTop) bar.current?.focus()
+  }, [onTop])
+  return (
+    <View ref={bar} tabIndex={-1} style={styles.titleBar}>
+      <Text role="heading" variant="heading" numberOfLines={4} maxFontSizeMultiplier={1.4} style={styles.title}>
+        {sheet.title}
+      </Text>
+      <IconButton icon="x" label={t('common.close')} onPress={sheet.cancel} />
+    </View>
+  )
+}
 
 /** Rises from the bottom on a phone, within a thumb's reach, and is centred on a tablet. */
-export function Sheet({ sheet, onTop }: { sheet: OpenSheet; onTop: boolean }): ReactElement {
+export function Sheet({ sheet, onTop }: SheetProps): ReactElement {
   const styles = useStyles()
   const wide = useIsWide()
   const { top, bottom } = useSafeAreaInsets()
@@ -24,7 +59,7 @@ export function Sheet({ sheet, onTop }: { sheet: OpenSheet; onTop: boolean }): R
 
   return (
     <KeyboardAvoidingView
-      aria-hidden={!onTop}
+      {...outOfReach(!onTop)}
       behavior="padding"
       style={[StyleSheet.absoluteFill, styles.scrim, wide && styles.centred]}
     >
@@ -33,15 +68,11 @@ export function Sheet({ sheet, onTop }: { sheet: OpenSheet; onTop: boolean }): R
         role="dialog"
         aria-modal
         aria-label={sheet.title}
-        onAccessibilityEscape={sheet.cancel}
+        tabIndex={-1}
+        {...onEscape(sheet.cancel)}
         style={[styles.sheet, { marginTop: top + space.xl }, wide && styles.floating]}
       >
-        <View style={styles.titleBar}>
-          <Text role="heading" variant="heading" numberOfLines={4} maxFontSizeMultiplier={1.4} style={styles.title}>
-            {sheet.title}
-          </Text>
-          <IconButton icon="x" label={t('common.close')} onPress={sheet.cancel} />
-        </View>
+        <TitleBar sheet={sheet} onTop={onTop} />
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom: (wide ? 0 : bottom) + space.lg }]}
@@ -71,6 +102,8 @@ const useStyles = themedStyles((colors) => ({
     paddingTop: space.md,
     paddingStart: space.lg,
     paddingEnd: space.sm,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   title: { flex: 1, paddingTop: 7 },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.sm },

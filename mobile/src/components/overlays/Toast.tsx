@@ -16,6 +16,7 @@ function hide(): void {
 export function Toast({ toast }: { toast: ToastMessage }): ReactElement {
   const styles = useStyles()
   const { message, action } = toast
+  const { left, right, bottom } = useSafeAreaInsets()
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message)
@@ -24,7 +25,7 @@ export function Toast({ toast }: { toast: ToastMessage }): ReactElement {
   }, [toast])
 
   return (
-    <View style={[styles.place, { bottom: useSafeAreaInsets().bottom + CLEARANCE }]}>
+    <View style={[styles.place, { left, right, bottom: bottom + CLEARANCE }]}>
       <View role="alert" style={styles.toast}>
         <Text variant="label" style={[styles.words, styles.message]}>
           {message}
@@ -47,7 +48,7 @@ export function Toast({ toast }: { toast: ToastMessage }): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  place: { position: 'absolute', start: space.lg, end: space.lg, alignItems: 'center', pointerEvents: 'box-none' },
+  place: { position: 'absolute', paddingHorizontal: space.lg, alignItems: 'center', pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { radius, useColors, type ToneName } from '../../constants/theme'
 import { initialOf, toneOf } from './avatarLook'
+import { Icon } from './Icon'
 import { Text } from './Text'
 
 interface AvatarProps {
@@ -15,6 +16,7 @@ interface AvatarProps {
 
 export function Avatar({ name, photo, size = 40, tone = toneOf(name) }: AvatarProps): ReactElement {
   const backgroundColor = useColors().tones[tone].ink
+  const initial = initialOf(name)
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor }]}>
       {photo ? (
@@ -25,15 +27,17 @@ export function Avatar({ name, photo, size = 40, tone = toneOf(name) }: AvatarPr
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}
         />
-      ) : (
+      ) : initial ? (
         <Text
           variant="heading"
           ink="onPrimary"
           allowFontScaling={false}
           style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}
         >
-          {initialOf(name)}
+          {initial}
         </Text>
+      ) : (
+        <Icon name="user" size={size / 2} ink="onPrimary" />
       )}
     </View>
   )

@@ -1,6 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react'
-import { StyleSheet, Switch, View } from 'react-native'
-import { space, useColors, type InkName, type ToneName } from '../../constants/theme'
+import { StyleSheet, View } from 'react-native'
+import { space, type InkName, type ToneName } from '../../constants/theme'
 import { Wrap } from './Chip'
 import { Icon, IconDisc, type IconName } from './Icon'
 import { Text } from './Text'
@@ -64,31 +64,6 @@ export function Row(props: RowProps): ReactElement {
       {!!after && <View style={styles.after}>{after}</View>}
     </View>
   )
-}
-
-interface SwitchRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
-  value: boolean
-  disabled?: boolean
-  onChange(value: boolean): void
-}
-
-export function SwitchRow({ value, disabled, onChange, ...row }: SwitchRowProps): ReactElement {
-  const colors = useColors()
-  const trackColor = { false: colors.outline, true: colors.primary }
-  // React Native for the web colours the thumb of a switch that is on through a prop of its own.
-  const thumb = { thumbColor: colors.thumb, activeThumbColor: colors.thumb }
-  const control = (
-    <Switch
-      aria-label={row.title}
-      value={value}
-      disabled={disabled}
-      onValueChange={onChange}
-      trackColor={trackColor}
-      hitSlop={space.md}
-      {...thumb}
-    />
-  )
-  return <Row {...row} after={control} />
 }
 
 interface CheckboxProps {

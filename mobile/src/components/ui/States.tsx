@@ -6,7 +6,8 @@ import { IconDisc, type IconName } from './Icon'
 import { Text } from './Text'
 
 interface BlankProps {
-  icon: IconName
+  /** An icon's name, or a picture. */
+  icon: IconName | ReactElement
   tone?: ToneName
   title: string
   /** What belongs here, or what to do next. */
@@ -18,7 +19,7 @@ interface BlankProps {
 export function Blank({ icon, tone, title, message, children }: BlankProps): ReactElement {
   return (
     <View style={styles.state}>
-      <IconDisc name={icon} tone={tone} size={72} />
+      {typeof icon === 'string' ? <IconDisc name={icon} tone={tone} size={72} /> : icon}
       <Text role="heading" variant="heading" center>
         {title}
       </Text>

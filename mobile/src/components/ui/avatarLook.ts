@@ -3,9 +3,14 @@ import type { ToneName } from '../../constants/theme'
 const TONES: ToneName[] = ['primary', 'directory', 'medical', 'documents', 'tasks', 'financial']
 const COURTESY_TITLE = /^(dr|mr|mrs|ms|rev|prof)\.?\s+/i
 
-const lettersOf = (name: string): string[] => [...name.trim().replace(COURTESY_TITLE, '')]
+const lettersOf = (name: string): string[] => [...name.normalize().trim().replace(COURTESY_TITLE, '')]
 
-export const initialOf = (name: string): string | undefined => lettersOf(name)[0]?.toUpperCase()
+/** The first letter or digit, past any quote, bracket or emoji. */
+export function initialOf(name: string): string | undefined {
+  return lettersOf(name)
+    .find((letter) => /[\p{L}\p{N}]/u.test(letter))
+    ?.toUpperCase()
+}
 
 /** A name's own colour or, if that is taken, the next free one. */
 export function toneOf(name: string, taken: readonly ToneName[] = []): ToneName {

@@ -15,7 +15,9 @@ export const home = {
   emptyMessage:
     'Keep a relative’s contacts, medications, appointments and papers in one private place. There is no sign-up, and it works with no signal.',
   sharedWithYou: 'Shared with you',
+  relatives: 'Relatives',
   comingUp: 'Coming up',
+  comingUpHint: 'Appointments, and tasks that are due soon, show here.',
   next: 'Next: {{title}}, {{when}}',
   now: 'Now: {{title}}',
   due: 'Due {{when}}',

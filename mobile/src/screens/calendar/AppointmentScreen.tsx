@@ -13,7 +13,7 @@ import { VisitPlans } from '../../components/calendar/detail/VisitPlans'
 import { useViewpoint } from '../../components/calendar/useViewpoint'
 import { CopyNotice } from '../../components/deviceCopy/CopyNotice'
 import { useIsCopied } from '../../components/deviceCopy/useCopyState'
-import { Page, Screen } from '../../components/layout'
+import { Columns, Page, Screen } from '../../components/layout'
 import { ReminderNotice } from '../../components/reminders/ReminderNotice'
 import { Button, Callout } from '../../components/ui'
 import { useSection, type OpenSection } from '../../hooks/useVault'
@@ -44,18 +44,24 @@ function AppointmentPage({ open, occurrence }: { open: OpenSection; occurrence: 
   const isAhead = !visit.isOver && isGoingAhead(occurrence)
 
   return (
-    <Page ref={page} pullToSync>
-      <AppointmentHeading {...visit} />
-      {problem && <Callout message={t(`visit.problem.${problem}`, { name: relative.displayName })} />}
-      <AppointmentConflicts {...visit} />
-      {isAhead && <ReminderNotice />}
-      {isAhead && isCopied && <CopyNotice />}
-      <AppointmentFacts {...visit} />
-      <Questions {...visit} />
-      <VisitNotes {...visit} />
-      <VisitFiles {...visit} />
-      {open.canEdit && <VisitPlans {...visit} />}
-      {open.isOwner && <DeleteAppointment {...visit} />}
+    <Page ref={page} wide pullToSync>
+      <Columns>
+        <>
+          <AppointmentHeading {...visit} />
+          {problem && <Callout message={t(`visit.problem.${problem}`, { name: relative.displayName })} />}
+          <AppointmentConflicts {...visit} />
+          {isAhead && <ReminderNotice />}
+          {isAhead && isCopied && <CopyNotice />}
+          <AppointmentFacts {...visit} />
+        </>
+        <>
+          <Questions {...visit} />
+          <VisitNotes {...visit} />
+          <VisitFiles {...visit} />
+          {open.canEdit && <VisitPlans {...visit} />}
+          {open.isOwner && <DeleteAppointment {...visit} />}
+        </>
+      </Columns>
     </Page>
   )
 }

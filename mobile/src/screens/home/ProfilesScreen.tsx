@@ -3,18 +3,21 @@ import { useMemo, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { ComingUpGroup } from '../../components/home/ComingUpGroup'
 import { RelativeCard } from '../../components/home/RelativeCard'
-import { Page, Screen } from '../../components/layout'
+import { Columns, Page, Screen } from '../../components/layout'
 import { ReminderNotice } from '../../components/reminders/ReminderNotice'
-import { Blank, Button, IconButton, Text } from '../../components/ui'
+import { Card, GroupHeading, IconButton, Text } from '../../components/ui'
 import { space } from '../../constants/theme'
 import { useNow } from '../../hooks/useNow'
 import { useVaultState, useVaultStateInView } from '../../hooks/useVault'
+import { useIsWide } from '../../hooks/useWidth'
 import { t } from '../../i18n'
 import type { ScreenProps } from '../../navigation/routes'
+import { Welcome } from './Welcome'
 
 export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactElement {
   const relatives = useVaultState((state) => state.relatives)
   const contents = useVaultStateInView((state) => state.contents)
+  const wide = useIsWide()
   const now = useNow()
   const coming = useMemo(() => comingUp({ relatives, contents }, now), [relatives, contents, now])
   const appointmentsOf = (profileId: string): Occurrence[] =>
@@ -32,16 +35,30 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactEl
       right={<IconButton icon="settings" label={t('settings.title')} onPress={() => navigation.navigate('Settings')} />}
       add={relatives.length > 0 && { label: t('home.add'), onPress: addRelative }}
     >
-      <Page pullToSync>
-        {relatives.map((relative) => (
-          <RelativeCard key={relative.id} relative={relative} coming={appointmentsOf(relative.id)} />
-        ))}
-        <ReminderNotice />
-        <ComingUpGroup {...coming} />
-        {relatives.length === 0 && (
-          <Blank icon="heart" title={t('home.emptyTitle')} message={t('home.emptyMessage')}>
-            <Button label={t('home.addFirst')} icon="plus" onPress={addRelative} />
-          </Blank>
+      <Page wide pullToSync>
+        {relatives.length === 0 ? (
+          <Welcome onAdd={addRelative} />
+        ) : (
+          <Columns>
+            <>
+              {wide && <GroupHeading>{t('home.relatives')}</GroupHeading>}
+              {relatives.map((relative) => (
+                <RelativeCard key={relative.id} relative={relative} coming={appointmentsOf(relative.id)} />
+              ))}
+              <ReminderNotice />
+            </>
+            <>
+              <ComingUpGroup {...coming} />
+              {wide && coming.entries.length === 0 && (
+                <>
+                  <GroupHeading>{t('home.comingUp')}</GroupHeading>
+                  <Card>
+                    <Text ink="muted">{t('home.comingUpHint')}</Text>
+                  </Card>
+                </>
+              )}
+            </>
+          </Columns>
         )}
       </Page>
     </Screen>

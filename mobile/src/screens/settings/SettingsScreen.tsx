@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { Page, Screen } from '../../components/layout'
+import { Columns, Page, Screen } from '../../components/layout'
 import { t } from '../../i18n'
 import { AboutSettings } from './AboutSettings'
 import { CopySettings } from './CopySettings'
@@ -9,11 +9,17 @@ import { ReminderSettings } from './ReminderSettings'
 export function SettingsScreen(): ReactElement {
   return (
     <Screen title={t('settings.title')}>
-      <Page>
-        <NameSettings />
-        <ReminderSettings />
-        <CopySettings />
-        <AboutSettings />
+      <Page wide>
+        <Columns>
+          <>
+            <NameSettings />
+            <ReminderSettings />
+          </>
+          <>
+            <CopySettings />
+            <AboutSettings />
+          </>
+        </Columns>
       </Page>
     </Screen>
   )

@@ -4,7 +4,9 @@ import type { Day } from '@tendfold/core/time'
 import { useMemo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space } from '../../../constants/theme'
+import { useIsWide } from '../../../hooks/useWidth'
 import { t } from '../../../i18n'
+import { Page, Panes } from '../../layout'
 import { Card, GroupHeading, Text } from '../../ui'
 import { dayGroup } from '../agenda/dayGroups'
 import { OccurrenceList, type CalendarViewProps } from '../agenda/OccurrenceList'
@@ -16,24 +18,26 @@ interface MonthViewProps extends CalendarViewProps {
   onChoose(day: Day): void
 }
 
-/** The chosen day's month, over that day's appointments. */
+/** The chosen day's month, over or beside that day's appointments. */
 export function MonthView({ open, viewpoint, header, chosen, onChoose }: MonthViewProps): ReactElement {
   const content = open.content.loaded ? open.content : UNLOADED_CONTENT
   const month = monthStart(chosen)
   const zone = viewpoint.relativeZone
   const byDay = useMemo(() => monthOccurrences(content, month, zone), [content, month, zone])
   const groups = useMemo(() => [dayGroup(chosen, byDay.get(chosen) ?? [], viewpoint)], [byDay, chosen, viewpoint])
-  return (
+  const wide = useIsWide()
+  const grid = (
+    <>
+      {header}
+      <MonthGrid byDay={byDay} today={todayOf(viewpoint)} chosen={chosen} onChoose={onChoose} />
+    </>
+  )
+  const day = (
     <OccurrenceList
       open={open}
       viewpoint={viewpoint}
       groups={groups}
-      header={
-        <>
-          {header}
-          <MonthGrid byDay={byDay} today={todayOf(viewpoint)} chosen={chosen} onChoose={onChoose} />
-        </>
-      }
+      header={!wide && grid}
       empty={
         <View style={styles.emptyDay}>
           <GroupHeading>{describeDay(chosen, viewpoint)}</GroupHeading>
@@ -43,6 +47,13 @@ export function MonthView({ open, viewpoint, header, chosen, onChoose }: MonthVi
         </View>
       }
     />
+  )
+  if (!wide) return day
+  return (
+    <Panes>
+      <Page>{grid}</Page>
+      {day}
+    </Panes>
   )
 }
 
