@@ -48,7 +48,7 @@ export function watchCalendar(services: ReminderServices & CopyServices): Calend
   ): SerialTask {
     return serially(async () => {
       const unloaded = heldCalendars(vault.store.getState()).filter(({ content }) => !content.loaded)
-      const loads = await Promise.allSettled(unloaded.map(({ sectionId }) => vault.load(sectionId)))
+      const loads = await Promise.allSettled(unloaded.map(({ sectionId }) => vault.load(sectionId, 'last')))
       const outcome = await pass().catch(() => 'failed')
       const result = name === 'reminders' && loads.some((load) => load.status === 'rejected') ? 'failed' : outcome
       if (status.getState()[name] !== result) status.setState({ [name]: result })

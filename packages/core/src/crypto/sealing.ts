@@ -1,5 +1,6 @@
-import { base64 } from '@scure/base'
 import { idFromBytes, NONCE_BYTES, SEALED_VERSION, type Sealed } from '@tendfold/api'
+// Every record passes through here, and without a JIT this is twice as fast as @scure/base.
+import { fromByteArray, toByteArray } from 'base64-js'
 import type { AesKey, Cipher } from '../device'
 
 const KEY_BYTES = 32
@@ -14,7 +15,7 @@ export function randomId(cipher: Cipher): string {
 
 /** An AES-256 key in base64. */
 export function randomKey(cipher: Cipher): string {
-  return base64.encode(cipher.randomBytes(KEY_BYTES))
+  return fromByteArray(cipher.randomBytes(KEY_BYTES))
 }
 
 export function jsonBytes(value: unknown): Uint8Array {
@@ -34,7 +35,7 @@ export class Sealer {
 
   async seal(place: string, plain: Uint8Array): Promise<Sealed> {
     const { nonce, ciphertext } = await this.encrypt(place, plain)
-    return { v: SEALED_VERSION, nonce: base64.encode(nonce), ct: base64.encode(ciphertext) }
+    return { v: SEALED_VERSION, nonce: fromByteArray(nonce), ct: fromByteArray(ciphertext) }
   }
 
   sealJson(place: string, value: unknown): Promise<Sealed> {
@@ -42,7 +43,7 @@ export class Sealer {
   }
 
   async openJson(place: string, sealed: Sealed): Promise<unknown> {
-    return JSON.parse(decoder.decode(await this.decrypt(place, base64.decode(sealed.nonce), base64.decode(sealed.ct))))
+    return JSON.parse(decoder.decode(await this.decrypt(place, toByteArray(sealed.nonce), toByteArray(sealed.ct))))
   }
 
   async sealBlob(place: string, plain: Uint8Array): Promise<Uint8Array> {
@@ -59,7 +60,7 @@ export class Sealer {
   }
 
   private key(): Promise<AesKey> {
-    return (this.imported ??= this.cipher.importKey(base64.decode(this.raw)))
+    return (this.imported ??= this.cipher.importKey(toByteArray(this.raw)))
   }
 
   private async encrypt(place: string, plain: Uint8Array): Promise<{ nonce: Uint8Array; ciphertext: Uint8Array }> {

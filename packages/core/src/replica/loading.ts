@@ -5,12 +5,9 @@ import { places, type Identity } from '../crypto'
 import { settingsSchema } from '../vault/settings'
 import type { Notice, VaultState } from '../vault/state'
 import type { VaultServices } from '../vault/vault'
-import { openEntry } from './payload'
-import { emptyZone, heldZones, isHeld, type Access, type Replica, type Zone } from './replica'
+import { decryptInto, DecryptQueue, decryptStep } from './decrypting'
+import { emptyZone, heldZones, type Access, type Replica, type Zone } from './replica'
 import { contentOf, relativesOf, statusOf } from './views'
-
-/** Few enough that a tap or a save never waits long behind one step. */
-const RECORDS_PER_STEP = 100
 
 export async function openBox(
   { services, identity }: Pick<Replica, 'services' | 'identity'>,
@@ -18,11 +15,6 @@ export async function openBox(
 ): Promise<unknown> {
   const sealed = await cache.readBox(services.database, name)
   return sealed && identity.wrapper.openJson(places.local(name), sealed)
-}
-
-async function decryptInto(replica: Replica, zone: Zone | undefined, cached: cache.CachedRecord): Promise<void> {
-  const entry = zone && (await openEntry(replica, zone, cached))
-  if (entry) zone.entries.set(entry.id, entry)
 }
 
 /** Opens the working copy, decrypting only covers, so that launch does not grow with the data. */
@@ -48,6 +40,7 @@ export async function openReplica(services: VaultServices, identity: Identity): 
     blobs: new Map(blobs.map((blob) => [blob.id, blob])),
     sweepDue: true,
     exclusive: pLimit(1),
+    decrypting: new DecryptQueue((zone) => decryptStep(replica, zone)),
     store: createStore<VaultState>(() => ({
       relatives: [],
       sections: {},
@@ -63,28 +56,4 @@ export async function openReplica(services: VaultServices, identity: Identity): 
   const contents = Object.fromEntries(heldZones(replica).map((zone) => [zone.id, contentOf(zone)]))
   replica.store.setState({ contents, ...relativesOf(replica) })
   return replica
-}
-
-export function needsDecrypting(replica: Replica, zone: Zone): boolean {
-  return zone.decryptedTo !== null && isHeld(replica, zone)
-}
-
-/** Decrypts the next few records of a zone. */
-export function decryptStep(replica: Replica, zone: Zone): Promise<void> {
-  return replica.exclusive(async () => {
-    if (!needsDecrypting(replica, zone)) return
-    const rows = await cache.readAfter(replica.services.database, zone.id, zone.decryptedTo ?? '', RECORDS_PER_STEP)
-    await Promise.all(rows.map((row) => decryptInto(replica, zone, row)))
-    zone.decryptedTo = rows[RECORDS_PER_STEP - 1]?.record.id ?? null
-
-    // Showing a zone copies it, so show it only each time it has grown fourfold.
-    const { contents } = replica.store.getState()
-    if (zone.decryptedTo === null || zone.entries.size > 4 * (contents[zone.id]?.entries.size ?? 0)) {
-      replica.store.setState({ contents: { ...contents, [zone.id]: contentOf(zone) } })
-    }
-  })
-}
-
-export async function decryptZone(replica: Replica, zone: Zone): Promise<void> {
-  while (needsDecrypting(replica, zone)) await decryptStep(replica, zone)
 }

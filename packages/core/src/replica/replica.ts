@@ -5,6 +5,7 @@ import type { Identity, KeyRing, Sealer } from '../crypto'
 import type { Entry, Item } from '../items'
 import type { VaultState } from '../vault/state'
 import type { VaultServices } from '../vault/vault'
+import type { DecryptQueue } from './decrypting'
 
 interface BaseAccess {
   ring: KeyRing
@@ -51,6 +52,7 @@ export interface Replica {
   readonly store: StoreApi<VaultState>
   readonly zones: Map<string, Zone>
   readonly blobs: Map<string, HeldBlob>
+  readonly decrypting: DecryptQueue
   /** Something may have left a file unused. */
   sweepDue: boolean
   /** Runs tasks one at a time. A task never waits for the network, so a save never does. */

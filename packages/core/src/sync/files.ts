@@ -1,7 +1,7 @@
 import { BLOB_OVERHEAD_BYTES, isApiError, type BlobAddress, type ListedSection } from '@tendfold/api'
 import pLimit from 'p-limit'
 import { itemsOfType, UNLOADED_CONTENT } from '../items'
-import { alter, decryptZone, statusOf, type Replica } from '../replica'
+import { alter, statusOf, type Replica } from '../replica'
 import type { BlobStatus } from '../vault/state'
 
 const AT_ONCE = 3
@@ -36,7 +36,7 @@ async function plan(replica: Replica, remote: RemoteBlobs, listed: ListedSection
   const zone = replica.zones.get(listed.id)
   if (!zone) return []
   const onServer = await remoteIds(replica, remote, listed)
-  await decryptZone(replica, zone)
+  await replica.decrypting.last(zone)
   const transfers: Transfer[] = []
   const content = replica.store.getState().contents[zone.id] ?? UNLOADED_CONTENT
   for (const { id: recordId, data, pending } of itemsOfType(content, 'attachment')) {

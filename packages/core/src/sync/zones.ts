@@ -1,7 +1,7 @@
 import { isApiError, type EndedSection, type ListedSection, type SectionList } from '@tendfold/api'
 import { countQueued } from '../cache'
 import { sealRing } from '../crypto'
-import { alter, alterHeld, decryptZone, emptyZone, type Access, type OwnerAccess, type Replica } from '../replica'
+import { alter, alterHeld, emptyZone, type Access, type OwnerAccess, type Replica } from '../replica'
 import { memberAccess, memberMark, ownerAccess } from './access'
 
 /** Enough to register a profile, replay its shares, delete it and see the result. */
@@ -57,7 +57,7 @@ async function adopt(replica: Replica, listed: ListedSection): Promise<void> {
     [...known.entries.values()].some(({ type }) => type === 'unreadable')
   ) {
     await replica.exclusive(async () => void (known.decryptedTo = ''))
-    await decryptZone(replica, known)
+    await replica.decrypting.last(known)
   }
 }
 

@@ -1,15 +1,5 @@
 import { randomId } from '../crypto'
-import {
-  alter,
-  coverOf,
-  decryptStep,
-  decryptZone,
-  heldZones,
-  needsDecrypting,
-  openBox,
-  type Replica,
-  type Zone,
-} from '../replica'
+import { alter, coverOf, heldZones, openBox, type Replica, type Zone } from '../replica'
 import { createSyncEngine, serially } from '../sync'
 import { agreedIds } from './agreedIds'
 import { readFile } from './attachments'
@@ -39,21 +29,13 @@ function erase(replica: Replica): Promise<void> {
 export function createVault(replica: Replica): Vault {
   const engine = createSyncEngine(replica, () => erase(replica))
   let poll: ReturnType<typeof setInterval> | undefined
-  let requested: Promise<void> = Promise.resolve()
 
   const decryptAll = serially(async () => {
-    try {
-      for (const zone of heldZones(replica).sort(
-        (first, second) => Number(isUrgent(second)) - Number(isUrgent(first))
-      )) {
-        while (poll !== undefined && needsDecrypting(replica, zone)) {
-          await Promise.allSettled([requested])
-          await decryptStep(replica, zone)
-        }
-      }
-    } catch {
-      replica.store.setState({ syncProblem: 'device' })
-    }
+    const zones = heldZones(replica).sort((first, second) => Number(isUrgent(second)) - Number(isUrgent(first)))
+    const results = await Promise.allSettled(
+      zones.map((zone) => replica.decrypting.last(zone, () => poll === undefined))
+    )
+    if (results.some(({ status }) => status === 'rejected')) replica.store.setState({ syncProblem: 'device' })
   })
 
   function thenSync<Result>(work: Promise<Result>): Promise<Result> {
@@ -78,9 +60,9 @@ export function createVault(replica: Replica): Vault {
     updateProfile: (profileId, fields) => thenSync(updateProfile(replica, profileId, fields)),
     deleteProfile: (profileId) => thenSync(deleteProfile(replica, profileId)),
 
-    async load(sectionId) {
+    async load(sectionId, turn = 'first') {
       const zone = replica.zones.get(sectionId)
-      if (zone && needsDecrypting(replica, zone)) await (requested = decryptZone(replica, zone))
+      if (zone) await replica.decrypting[turn](zone)
     },
     save: (sectionId, edits) => thenSync(saveEdits(replica, sectionId, edits)),
     readFile: (attachment, part) => readFile(replica, attachment, part),

@@ -1,5 +1,5 @@
 import { attachmentsOf, MAX_ATTACHMENTS, type Item } from '../items'
-import { alter, contentOf, decryptZone, isHeld, type Replica, type Zone } from '../replica'
+import { alter, contentOf, isHeld, type Replica, type Zone } from '../replica'
 import { checkFile, storeAttachment } from './attachments'
 import { queueDrafts, type Draft } from './drafts'
 import { VaultError } from './errors'
@@ -49,7 +49,7 @@ export async function saveEdits(replica: Replica, sectionId: string, edits: Edit
   const zone = replica.zones.get(sectionId)
   if (!zone) throw new VaultError('gone')
   const added = edits.filter((edit) => edit.op === 'attach')
-  if (added.length > 0) await decryptZone(replica, zone)
+  if (added.length > 0) await replica.decrypting.first(zone)
 
   await alter(replica, async (changes) => {
     if (!isHeld(replica, zone)) throw new VaultError('gone')

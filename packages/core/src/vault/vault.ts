@@ -85,8 +85,8 @@ export interface Vault {
   updateProfile(profileId: string, fields: ProfileFields): Promise<void>
   deleteProfile(profileId: string): Promise<void>
 
-  /** Decrypts a section ahead of the others, and resolves once its content is `loaded`. */
-  load(sectionId: string): Promise<void>
+  /** Resolves once a section is decrypted. It goes ahead of the others, unless no screen waits for it: then ask `last`. */
+  load(sectionId: string, turn?: 'first' | 'last'): Promise<void>
   /** Stores all of the edits or none. The store shows them by the time it resolves. */
   save(sectionId: string, edits: Edit[]): Promise<void>
   readFile(attachment: Item<'attachment'>, part: 'file' | 'thumbnail'): Promise<Uint8Array>
