@@ -1,4 +1,4 @@
-import type { Database, Statement } from '@tendfold/core/device'
+import type { Database, SqlValue, Statement } from '@tendfold/core/device'
 import { Asset } from 'expo-asset'
 import { entries, promisifyRequest, set } from 'idb-keyval'
 import initSqlJs from 'sql.js/dist/sql-wasm-browser.js'
@@ -23,6 +23,15 @@ function replaceWithSnapshot(snapshot: Uint8Array): Promise<void> {
     store.clear()
     store.put(snapshot, SNAPSHOT_KEY)
     return promisifyRequest(store.transaction)
+  })
+}
+
+/** A phone's SQLite answers from another thread, so the screen draws and takes taps between two queries. */
+function nextTask(): Promise<void> {
+  return new Promise((resolve) => {
+    const { port1, port2 } = new MessageChannel()
+    port1.onmessage = () => resolve(port1.close())
+    port2.postMessage(null)
   })
 }
 
@@ -70,7 +79,7 @@ export async function openJournaledDatabase(): Promise<Database> {
   compactWhenQuiet()
 
   return {
-    query: database.query,
+    query: <Row>(sql: string, params?: SqlValue[]) => database.query<Row>(sql, params).finally(nextTask),
     transact(statements) {
       unfinished += 1
       return database.transact(statements).finally(() => {
