@@ -50,3 +50,12 @@ test('a contact’s name is found only by someone who holds the Directory', () =
   expect(datesFor('munoz', contentOf(doctor))).toEqual([['2027-04-02'], []])
   expect(datesFor('munoz')).toEqual([[], []])
 })
+
+test('a limit keeps the nearest matches on each side of now', () => {
+  const { upcoming, past } = searchCalendar(content, 'a', NOW)
+  expect(Math.min(upcoming.length, past.length)).toBeGreaterThan(4)
+  expect(searchCalendar(content, 'a', NOW, undefined, 4)).toEqual({
+    upcoming: upcoming.slice(0, 4),
+    past: past.slice(0, 4),
+  })
+})

@@ -1,6 +1,6 @@
 import { findItem, type SectionContent } from '../items'
 import { addDays, daysBetween, wallClockAt, type Day } from '../time'
-import { expand, type OccurrenceFilter } from './expand'
+import { expand, type OccurrenceFilter, type Walk } from './expand'
 import { daysCovered, type Occurrence } from './occurrence'
 import { ruleOf, type Direction } from './rule'
 import { seriesOf, soleDateOf } from './series'
@@ -39,15 +39,17 @@ export function* occurrencesFrom(
   content: SectionContent,
   now: number,
   direction: Direction,
-  filter?: OccurrenceFilter
+  filter?: OccurrenceFilter,
+  among?: Walk['among']
 ): Generator<Occurrence, void> {
   const from = addDays(wallClockAt(now, 'UTC').day, -direction)
-  for (const occurrence of expand(content, { from, direction, filter })) {
+  for (const occurrence of expand(content, { from, direction, filter, among })) {
     if (direction === 1 ? occurrence.endAt > now : occurrence.endAt <= now) yield occurrence
   }
 }
 
-function nearest(candidates: Iterable<Occurrence>, count: number, direction: Direction): Occurrence[] {
+/** The first `count` of a walk, in exact order. */
+export function nearest(candidates: Iterable<Occurrence>, count: number, direction: Direction): Occurrence[] {
   const found: Occurrence[] = []
   for (const occurrence of candidates) {
     const last = found[Math.max(count - 1, 0)]

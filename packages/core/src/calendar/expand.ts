@@ -17,6 +17,8 @@ export interface Walk {
   to?: Day
   direction: Direction
   filter?: OccurrenceFilter
+  /** Rules out whole appointments, which spares building their occurrences for `filter`. */
+  among?: (series: Series) => boolean
 }
 
 interface Stream {
@@ -61,7 +63,7 @@ function openStreams(content: SectionContent, { from, to, direction }: Walk): St
  * in its own zone. Going forward, those under way on `from` come first.
  */
 export function* expand(content: SectionContent, walk: Walk): Generator<Occurrence, void> {
-  const { to, direction, filter } = walk
+  const { to, direction, filter, among } = walk
   const streams = openStreams(content, walk)
   for (;;) {
     let day: Day | undefined
@@ -69,7 +71,8 @@ export function* expand(content: SectionContent, walk: Walk): Generator<Occurren
     if (!day || (to && comesBefore(to, day, direction))) return
     for (const stream of streams) {
       while (stream.head && stream.head.day === day) {
-        const occurrence = stream.head.series.occurrenceOn(stream.head.originalDate)
+        const { series, originalDate } = stream.head
+        const occurrence = (!among || among(series)) && series.occurrenceOn(originalDate)
         const isWanted = occurrence && (!filter || filter(occurrence))
         if (isWanted) yield occurrence
         stream.head = isWanted || !stream.uniform ? stream.slots.next().value : undefined

@@ -8,11 +8,12 @@ import {
   type QueryWord,
   type SectionContent,
 } from '../items'
-import { byStart, occurrencesFrom } from './agenda'
+import { nearest, occurrencesFrom } from './agenda'
 import { fewOfEach } from './fewOfEach'
 import type { Occurrence, OccurrenceRecord } from './occurrence'
 import type { Details } from './records'
 import type { Direction } from './rule'
+import type { Series } from './series'
 
 /** How many dates stand for a series that matches as a whole, on each side of now. */
 const DATES_PER_SERIES = 3
@@ -41,33 +42,46 @@ export const contactText = memoize((contact: Item<'contact'>) => searchable(cont
 /**
  * Finds the occurrences that hold every word of a query in their title, place, notes, contact, visit notes, questions,
  * file names or driver. A series that matches as a whole gives only its nearest dates; a date that has one of the
- * words written on it alone is always given. `directory` is absent for someone who does not hold it.
+ * words written on it alone is always given. `directory` is absent for someone who does not hold it. Each side of now
+ * gives its nearest `limit`.
  */
 export function searchCalendar(
   content: SectionContent,
   query: string,
   now: number,
-  directory?: SectionContent
+  directory?: SectionContent,
+  limit = Infinity
 ): CalendarMatches {
   const words = queryWords(query)
   if (words.length === 0) return { upcoming: [], past: [] }
 
-  const wordsIn = memoize((details: Details) => {
+  const wordsIn = memoize((details: Partial<Details>) => {
     const contact = directory && findItem(directory, 'contact', details.contactId ?? '')
     return words.filter(
       (word) => holdsWord(detailsText(details), word) || (contact && holdsWord(contactText(contact), word))
     )
   })
 
+  const mayMatch = memoize(({ appointment, records }: Series) =>
+    words.every(
+      (word) =>
+        appointment.data.parts.some(({ details }) => wordsIn(details).includes(word)) ||
+        holdsWord(recordsText(records), word) ||
+        records.some(
+          ({ type, data }) => type === 'scheduleChange' && data.details && wordsIn(data.details).includes(word)
+        )
+    )
+  )
+
   function matchesGoing(direction: Direction): Occurrence[] {
     const isNear = fewOfEach(DATES_PER_SERIES, now, direction)
-    const found = occurrencesFrom(content, now, direction, (occurrence) => {
+    const matches = (occurrence: Occurrence): boolean => {
       const { details, part, records } = occurrence
       const isWritten = (word: QueryWord): boolean => holdsWord(recordsText(records), word)
       if (!words.every((word) => wordsIn(details).includes(word) || isWritten(word))) return false
       return words.some(isWritten) || wordsIn(part.details).length < words.length || isNear(occurrence)
-    })
-    return [...found].sort((first, second) => direction * byStart(first, second))
+    }
+    return nearest(occurrencesFrom(content, now, direction, matches, mayMatch), limit, direction)
   }
 
   return { upcoming: matchesGoing(1), past: matchesGoing(-1) }

@@ -29,8 +29,8 @@ export function useMatches({ content, relative }: OpenSection, query: string, vi
   const directory = useDirectory(relative.id)
   const [count, setCount] = useState(PAGE_SIZE)
   const { upcoming, past } = useMemo(
-    () => searchCalendar(content, content.loaded ? query : '', viewpoint.now, directory),
-    [content, query, viewpoint.now, directory]
+    () => searchCalendar(content, content.loaded ? query : '', viewpoint.now, directory, count),
+    [content, query, viewpoint.now, directory, count]
   )
   return useMemo(() => {
     const ahead = upcoming.slice(0, count)
@@ -41,7 +41,7 @@ export function useMatches({ content, relative }: OpenSection, query: string, vi
     }))
     return {
       groups: [...dayGroups(ahead, viewpoint), ...behind],
-      onEndReached: () => upcoming.length + past.length > count && setCount(count * 2),
+      onEndReached: () => upcoming.length + past.length >= count && setCount(count * 2),
     }
   }, [upcoming, past, viewpoint, count])
 }
