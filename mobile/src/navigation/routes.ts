@@ -1,6 +1,6 @@
 import { createNavigationContainerRef, useNavigation } from '@react-navigation/native'
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack'
-import type { KindName, SectionKind } from '@tendfold/core/items'
+import type { ItemDraft, KindName, SectionKind } from '@tendfold/core/items'
 import type { Day } from '@tendfold/core/time'
 
 /** A screen whose `profileId` or `sectionId` is no longer held closes by itself. */
@@ -12,7 +12,7 @@ export type Routes = {
   Sections: { profileId: string; screen: SectionKind }
 
   ItemDetail: { sectionId: string; itemId: string }
-  ItemEdit: { sectionId: string; type: KindName; itemId?: string }
+  ItemEdit: { sectionId: string; type: KindName; itemId?: string; prefill?: ItemDraft }
 
   Appointment: { sectionId: string; appointmentId: string; originalDate: Day }
   /** `day` starts a new one on that day. `move` changes only when one occurrence is; `followUp` starts a new one from it. */

@@ -5,7 +5,6 @@ import { useServices } from '../../hooks/useServices'
 import { t } from '../../i18n'
 import { Group, IconDisc, type IconName } from '../ui'
 import { lineOf } from './describe'
-import { subtitleFields } from './ItemHeading'
 import { lookOf } from './ItemIcon'
 import { ItemLineRow } from './ItemLineRow'
 import { LinkedContactRow } from './LinkedContactRow'
@@ -30,12 +29,19 @@ const FIELD_ICONS: Record<FieldType, IconName> = {
   flag: 'check-circle',
 }
 
-/** The fields that are set, but for those that the heading has told already. */
-export function ItemDetails({ item, relative }: { item: KindItem; relative: Relative }): ReactElement {
+interface ItemDetailsProps {
+  item: KindItem
+  relative: Relative
+  /** The fields that the page tells elsewhere. */
+  told: readonly string[]
+}
+
+/** A row for each field that is set. */
+export function ItemDetails({ item, relative, told }: ItemDetailsProps): ReactElement {
   const directory = useDirectory(relative.id)
   const timeZone = useServices().clock.timeZone()
   const { title, statusField } = KINDS[item.type]
-  const inHeading = [...title, ...subtitleFields(item), statusField]
+  const inHeading = [...title, ...told, statusField]
 
   function rowOf(field: NamedField): ReactElement | null {
     const line = lineOf(item, field, { timeZone, directory })

@@ -1,7 +1,7 @@
 import type { DueDraft, NamedField } from '@tendfold/core/items'
 import type { Relative } from '@tendfold/core/vault'
 import { useField } from 'formik'
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { t } from '../../i18n'
 import { ChoiceField, DayTimeField, SwitchField, TextField, useFormField, type FieldProps } from '../form'
 import { Callout } from '../ui'
@@ -50,10 +50,12 @@ interface ItemFieldProps {
   field: NamedField
   relative: Relative
   autoFocus: boolean
+  /** Ready answers, under a text field. */
+  children?: ReactNode
 }
 
 /** The control for one declared field. */
-export function ItemField({ field, relative, autoFocus }: ItemFieldProps): ReactElement | null {
+export function ItemField({ field, relative, autoFocus, children }: ItemFieldProps): ReactElement | null {
   if (field.setByAction) return null
   const props = { name: field.name, label: fieldWords(field, 'label'), hint: fieldWords(field, 'hint') }
   switch (field.type) {
@@ -74,6 +76,10 @@ export function ItemField({ field, relative, autoFocus }: ItemFieldProps): React
     case 'contact':
       return <ContactField {...props} profileId={relative.id} />
     default:
-      return <TextField {...props} {...KEYBOARDS[field.type]} autoFocus={autoFocus} />
+      return (
+        <TextField {...props} {...KEYBOARDS[field.type]} autoFocus={autoFocus}>
+          {children}
+        </TextField>
+      )
   }
 }

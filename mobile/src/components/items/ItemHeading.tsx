@@ -1,43 +1,22 @@
-import { KINDS, statusOf, taskProgress, titleOf, type Item, type KindItem } from '@tendfold/core/items'
-import { wallClockAt } from '@tendfold/core/time'
-import { change } from '@tendfold/core/vault'
-import type { ReactElement } from 'react'
+import { titleOf, type KindItem } from '@tendfold/core/items'
+import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space, useColors } from '../../constants/theme'
-import { useNow } from '../../hooks/useNow'
-import { useServices } from '../../hooks/useServices'
-import { useVault, type OpenSection } from '../../hooks/useVault'
-import { t } from '../../i18n'
-import { attempt } from '../overlays'
-import { Button, Card, PendingBadge, Text, Wrap } from '../ui'
+import { Card, PendingBadge, Text } from '../ui'
 import { summaryOf } from './describe'
 import { FactWords } from './FactWords'
 import { ItemIcon } from './ItemIcon'
-import { StatusBadge } from './StatusBadge'
 
-function TaskButton({ task }: { task: Item<'task'> }): ReactElement {
-  const vault = useVault()
-  const { clock } = useServices()
-  const done = task.data.status === 'done'
-  return (
-    <Button
-      label={t(done ? 'items.reopen' : 'items.markDone')}
-      icon={done ? 'rotate-ccw' : 'check'}
-      look={done ? 'outlined' : 'filled'}
-      onPress={() => attempt(vault.save(task.sectionId, [change(task, taskProgress(!done, clock.now()))]))}
-    />
-  )
+interface ItemHeadingProps {
+  item: KindItem
+  subtitleFields: readonly string[]
+  /** Its state and its actions. */
+  children: ReactNode
 }
 
-/** The fields that the heading tells under the title. Who and when are the whole of a task, so they get rows. */
-export function subtitleFields({ type }: KindItem): readonly string[] {
-  return type === 'task' ? [] : KINDS[type].summary
-}
-
-/** The top of an item's page: its title, summary and state, and its one main action. */
-export function ItemHeading({ item, open }: { item: KindItem; open: OpenSection }): ReactElement {
-  const status = statusOf(item, wallClockAt(useNow(), open.relative.timeZone))
-  const summary = summaryOf(item, subtitleFields(item))
+/** The top of an item's page. */
+export function ItemHeading({ item, subtitleFields, children }: ItemHeadingProps): ReactElement {
+  const summary = summaryOf(item, subtitleFields)
   const { tint } = useColors().tones.danger
   return (
     <Card style={item.type === 'emergencyFact' && { backgroundColor: tint }}>
@@ -56,13 +35,8 @@ export function ItemHeading({ item, open }: { item: KindItem; open: OpenSection 
           </>
         )}
       </View>
-      {(status || item.pending) && (
-        <Wrap>
-          {status && <StatusBadge status={status} />}
-          {item.pending && <PendingBadge />}
-        </Wrap>
-      )}
-      {item.type === 'task' && open.canEdit && <TaskButton task={item} />}
+      {children}
+      {item.pending && <PendingBadge />}
     </Card>
   )
 }

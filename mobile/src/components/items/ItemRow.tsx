@@ -1,11 +1,11 @@
 import { statusOf, titleOf, type KindItem, type UnreadableItem } from '@tendfold/core/items'
 import type { WallClock } from '@tendfold/core/time'
-import type { ReactElement } from 'react'
+import { Fragment, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space } from '../../constants/theme'
 import { t } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
-import { Badge, Icon, IconButton, PendingBadge, Row, Touchable, Wrap } from '../ui'
+import { Badge, Icon, IconButton, PendingBadge, Row, Touchable, Wrap, type RowProps } from '../ui'
 import { summaryOf } from './describe'
 import { FactWords } from './FactWords'
 import { ItemIcon } from './ItemIcon'
@@ -17,14 +17,18 @@ interface ItemRowProps {
   /** On the relative's clocks. */
   now: WallClock
   hasConflictCopy: boolean
+  /** What a section shows in place of the plain row's parts. */
+  row?: Partial<RowProps>
+  badge?: ReactNode
 }
 
-export function ItemRow({ item, now, hasConflictCopy }: ItemRowProps): ReactElement {
+export function ItemRow({ item, now, hasConflictCopy, row, badge }: ItemRowProps): ReactElement {
   const navigation = useAppNavigation()
   const status = statusOf(item, now)
   const open = (): void => navigation.navigate('ItemDetail', { sectionId: item.sectionId, itemId: item.id })
   const badges = [
     (status === 'overdue' || status === 'stopped') && <StatusBadge key="status" status={status} />,
+    badge && <Fragment key="own">{badge}</Fragment>,
     hasConflictCopy && <Badge key="conflict" label={t('items.conflict.title')} tone="attention" icon="copy" />,
     item.pending && <PendingBadge key="pending" />,
   ].filter(Boolean)
@@ -42,7 +46,7 @@ export function ItemRow({ item, now, hasConflictCopy }: ItemRowProps): ReactElem
     )
   }
   return (
-    <Row leading={<ItemIcon item={item} />} title={titleOf(item)} subtitle={summaryOf(item)} onPress={open}>
+    <Row leading={<ItemIcon item={item} />} title={titleOf(item)} subtitle={summaryOf(item)} onPress={open} {...row}>
       {badges}
     </Row>
   )

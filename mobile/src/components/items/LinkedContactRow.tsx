@@ -1,11 +1,9 @@
-import { dialAddress, findItem, type Item } from '@tendfold/core/items'
+import { findItem, type Item } from '@tendfold/core/items'
 import type { ReactElement } from 'react'
-import { useServices } from '../../hooks/useServices'
-import { t } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
-import { toast } from '../overlays'
-import { Avatar, IconButton, Row } from '../ui'
+import { Avatar, Row } from '../ui'
 import { summaryOf } from './describe'
+import { callButtonFor } from './Reach'
 import { useDirectory } from './useDirectory'
 
 /** Undefined if there is no link, the contact was deleted, or the user does not hold the Directory. */
@@ -23,25 +21,15 @@ interface LinkedContactRowProps {
 /** Opens or calls the contact. It draws nothing without one, so in a `Group` ask `useLinkedContact` first. */
 export function LinkedContactRow({ profileId, contactId, label }: LinkedContactRowProps): ReactElement | null {
   const navigation = useAppNavigation()
-  const { outside } = useServices()
   const contact = useLinkedContact(profileId, contactId)
   if (!contact) return null
-  const { name, phone = '' } = contact.data
-  const address = dialAddress(phone)
-  const callButton = address !== undefined && (
-    <IconButton
-      look="filled"
-      icon="phone"
-      label={t('calling.call', { name })}
-      onPress={() => outside.openUrl(address).catch(() => toast(t('calling.cannot', { phone })))}
-    />
-  )
+  const { name, phone } = contact.data
   return (
     <Row
       leading={<Avatar name={name} />}
       overline={label}
       title={name}
-      after={callButton}
+      after={callButtonFor(name, phone)}
       subtitle={summaryOf(contact)}
       onPress={() => navigation.push('ItemDetail', { sectionId: contact.sectionId, itemId: contact.id })}
     />

@@ -8,6 +8,7 @@ const TONES: Record<ItemFilter, ToneName> = {
   active: 'primary',
   stopped: 'attention',
   open: 'neutral',
+  mine: 'neutral',
   done: 'primary',
   overdue: 'danger',
 }

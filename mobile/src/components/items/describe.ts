@@ -76,8 +76,13 @@ export function lineOf(item: KindItem, field: NamedField, surroundings?: Surroun
   }
 }
 
+/** "Cardiologist" makes "Doctor" needless. */
+function summaryFields({ type, data }: KindItem): readonly string[] {
+  return KINDS[type].summary.filter((name) => name !== 'category' || !data.relationship)
+}
+
 /** An item in one line. "Other" says nothing, so it is left out. */
-export function summaryOf(item: KindItem, names = KINDS[item.type].summary): string {
+export function summaryOf(item: KindItem, names = summaryFields(item)): string {
   const parts = names.map((name) => {
     const field = fieldsOf(item.type).find((each) => each.name === name)
     if (!field || (field.type === 'choice' && item.data[name] === 'other')) return ''

@@ -1,7 +1,12 @@
 import type { TextType } from '@tendfold/core/items'
 import type { InputProps } from '../ui'
 
-export const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const
+export const AS_TYPED = {
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  spellCheck: false,
+  smartInsertDelete: false,
+} as const
 
 export const KEYBOARDS: Record<TextType, Partial<InputProps>> = {
   line: {},
@@ -9,7 +14,8 @@ export const KEYBOARDS: Record<TextType, Partial<InputProps>> = {
   name: { autoCapitalize: 'words', autoCorrect: false },
   notes: { multiline: true },
   address: { multiline: true, autoCapitalize: 'words' },
-  phone: { inputMode: 'tel' },
+  // The dial pad has no letters for "ext. 3".
+  phone: { ...AS_TYPED, keyboardType: 'numbers-and-punctuation' },
   email: { ...AS_TYPED, inputMode: 'email' },
   website: { ...AS_TYPED, inputMode: 'url' },
 }

@@ -65,17 +65,22 @@ export const items = {
 
 export const itemLists = {
   show: 'Show',
-  filters: { active: 'Active', stopped: 'Stopped', open: 'Open', done: 'Done', overdue: 'Overdue' },
+  filters: { active: 'Active', stopped: 'Stopped', open: 'Open', mine: 'Mine', done: 'Done', overdue: 'Overdue' },
   noneUnder: {
     active: { title: 'No active medications', message: 'Everything recorded here has been stopped.' },
     stopped: { title: 'No stopped medications', message: 'A medication moves here once it is no longer taken.' },
     open: { title: 'All caught up', message: 'Every task is done.' },
+    mine: {
+      title: 'Nothing is waiting for you',
+      message: 'Open tasks show here once you take them, or someone gives them your name.',
+    },
     done: { title: 'Nothing done yet', message: 'A task moves here once someone marks it as done.' },
     overdue: { title: 'Nothing is overdue', message: 'An open task shows here once it is past due.' },
   },
   emptyForViewer: 'Whatever the family adds to this section will show here.',
   noMatchMessage: 'Check the spelling, or try fewer words.',
   foundElsewhere: 'Show {{count, number}} under {{filter}}',
+  addSuggested: 'Add: {{title}}',
   whatToAdd: 'What would you like to add?',
   directory: {
     add: 'Add a contact',

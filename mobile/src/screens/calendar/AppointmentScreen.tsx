@@ -13,6 +13,7 @@ import { VisitPlans } from '../../components/calendar/detail/VisitPlans'
 import { useViewpoint } from '../../components/calendar/useViewpoint'
 import { CopyNotice } from '../../components/deviceCopy/CopyNotice'
 import { useIsCopied } from '../../components/deviceCopy/useCopyState'
+import { LastChanged } from '../../components/items/LastChanged'
 import { Columns, Page, Screen } from '../../components/layout'
 import { ReminderNotice } from '../../components/reminders/ReminderNotice'
 import { Button, Callout } from '../../components/ui'
@@ -59,6 +60,7 @@ function AppointmentPage({ open, occurrence }: { open: OpenSection; occurrence: 
           <VisitNotes {...visit} />
           <VisitFiles {...visit} />
           {open.canEdit && <VisitPlans {...visit} />}
+          <LastChanged item={appointment} parts={occurrence.records} />
           {open.isOwner && <DeleteAppointment {...visit} />}
         </>
       </Columns>

@@ -1,7 +1,7 @@
 import { findItem } from '@tendfold/core/items'
 import { change } from '@tendfold/core/vault'
 import { useState, type ReactElement } from 'react'
-import { useSaveEdits } from '../../components/calendar/detail/useSaveEdits'
+import { useSaveEdits } from '../../hooks/useSaveEdits'
 import { FormScreen, TextField } from '../../components/form'
 import { Button } from '../../components/ui'
 import { useContent, useVault } from '../../hooks/useVault'

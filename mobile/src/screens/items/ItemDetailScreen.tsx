@@ -1,13 +1,18 @@
-import { conflictCopiesOf, findKindItem, type KindName } from '@tendfold/core/items'
+import { childrenOf, conflictCopiesOf, findKindItem, KINDS, type KindName } from '@tendfold/core/items'
+import { wallClockAt } from '@tendfold/core/time'
 import type { ReactElement } from 'react'
 import { AttachmentStrip } from '../../components/attachments'
 import { ConflictNote } from '../../components/items/ConflictNote'
 import { ItemDetails } from '../../components/items/ItemDetails'
 import { ItemHeading } from '../../components/items/ItemHeading'
+import { LastChanged } from '../../components/items/LastChanged'
 import { useDeleteItem } from '../../components/items/useDeleteItem'
 import { Page, Screen } from '../../components/layout'
+import { attempt } from '../../components/overlays'
+import { viewOf } from '../../components/sections'
 import { Button } from '../../components/ui'
-import { useSection } from '../../hooks/useVault'
+import { useNow } from '../../hooks/useNow'
+import { useSection, useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import type { ScreenProps } from '../../navigation/routes'
 import { MissingItemScreen } from './MissingItemScreen'
@@ -16,10 +21,22 @@ export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'
   const { sectionId, itemId } = route.params
   const open = useSection(sectionId)
   const deleteItem = useDeleteItem()
+  const vault = useVault()
+  const minute = useNow()
   if (!open) return null
   const item = findKindItem(open.content, itemId)
   if (!item) return <MissingItemScreen content={open.content} itemId={itemId} />
 
+  const {
+    Header,
+    Related,
+    subtitleFields = KINDS[item.type].summary,
+    toldFields = [],
+    deleteWarning,
+  } = viewOf(item.type)
+  const shown = { item, open, now: wallClockAt(minute, open.relative.timeZone) }
+  const remove = async (): Promise<void> =>
+    deleteItem(item, navigation.goBack, await deleteWarning?.(item, open.relative, vault))
   const edit = (): void => navigation.navigate('ItemEdit', { sectionId, type: item.type, itemId })
   return (
     <Screen
@@ -27,18 +44,22 @@ export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'
       right={open.canEdit && <Button look="plain" label={t('common.edit')} onPress={edit} />}
     >
       <Page key={itemId} pullToSync>
-        <ItemHeading item={item} open={open} />
+        <ItemHeading item={item} subtitleFields={subtitleFields}>
+          {Header && <Header {...shown} />}
+        </ItemHeading>
         {conflictCopiesOf<KindName>(open.content, item).map((copy) => (
           <ConflictNote key={copy.id} item={item} copy={copy} open={open} />
         ))}
-        <ItemDetails item={item} relative={open.relative} />
+        <ItemDetails item={item} relative={open.relative} told={[...subtitleFields, ...toldFields]} />
+        {Related && <Related {...shown} />}
         <AttachmentStrip sectionId={sectionId} parentId={itemId} />
+        <LastChanged item={item} parts={childrenOf(open.content, itemId, 'attachment')} />
         {open.isOwner && (
           <Button
             look="danger"
             icon="trash-2"
             label={t(`kinds.${item.type}.delete`)}
-            onPress={() => deleteItem(item, navigation.goBack)}
+            onPress={() => attempt(remove())}
           />
         )}
       </Page>

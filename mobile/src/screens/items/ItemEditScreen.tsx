@@ -1,19 +1,22 @@
 import {
   fieldsOf,
   findKindItem,
-  itemDataOf,
   itemDraftOf,
+  revisedData,
   type ItemDraft,
   type KindItem,
   type KindName,
 } from '@tendfold/core/items'
+import { wallClockAt } from '@tendfold/core/time'
 import { change, type Put } from '@tendfold/core/vault'
 import { useState, type ReactElement } from 'react'
 import { attachmentEdits, AttachmentsField, NO_ATTACHMENT_CHANGES } from '../../components/attachments'
 import { FormScreen } from '../../components/form'
 import { ItemField } from '../../components/items/ItemField'
 import { itemProblems } from '../../components/items/itemProblems'
+import { viewOf } from '../../components/sections'
 import { Callout } from '../../components/ui'
+import { useServices } from '../../hooks/useServices'
 import { useSection, useVault, type OpenSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes'
@@ -31,18 +34,27 @@ interface ItemFormProps {
   kind: KindName
   /** The version that the form opened on. Absent for a new item. */
   seen: KindItem | undefined
+  prefill?: ItemDraft
 }
 
-function ItemForm({ open: { section, relative, content }, kind, seen }: ItemFormProps): ReactElement {
+function ItemForm({ open, kind, seen, prefill }: ItemFormProps): ReactElement {
+  const { section, relative, content } = open
+  const { offers } = viewOf(kind)
+  const { clock } = useServices()
   const navigation = useAppNavigation()
   const vault = useVault()
   const [newId] = useState(() => vault.newId())
-  const [initialValues] = useState<Values>({ ...itemDraftOf(kind, seen?.data), attachments: NO_ATTACHMENT_CHANGES })
+  const [initialValues] = useState<Values>({
+    ...itemDraftOf(kind, seen?.data),
+    ...prefill,
+    attachments: NO_ATTACHMENT_CHANGES,
+  })
   const edited = seen && content.entries.has(seen.id) ? seen : undefined
   const id = edited?.id ?? newId
+  const firstToFill = fieldsOf(kind).find(({ name, required }) => required && initialValues[name] === '')
 
   async function save(values: Values): Promise<() => void> {
-    const data = itemDataOf(kind, draftIn(values))
+    const data = revisedData(kind, seen?.data, draftIn(values), wallClockAt(clock.now(), relative.timeZone).day)
     const files = await attachmentEdits(values.attachments, id)
     if (edited) {
       await vault.save(section.id, [change(edited, data), ...files])
@@ -62,8 +74,10 @@ function ItemForm({ open: { section, relative, content }, kind, seen }: ItemForm
       onSave={save}
     >
       {seen && !edited && <Callout title={t('items.goneTitle')} message={t('items.goneWhileEditing')} />}
-      {fieldsOf(kind).map((field, index) => (
-        <ItemField key={field.name} field={field} relative={relative} autoFocus={!seen && index === 0} />
+      {fieldsOf(kind).map((field) => (
+        <ItemField key={field.name} field={field} relative={relative} autoFocus={field === firstToFill}>
+          {offers?.field === field.name && <offers.Chips name={field.name} open={open} />}
+        </ItemField>
       ))}
       <AttachmentsField name="attachments" sectionId={section.id} parentId={id} />
     </FormScreen>
@@ -71,12 +85,12 @@ function ItemForm({ open: { section, relative, content }, kind, seen }: ItemForm
 }
 
 export function ItemEditScreen({ route }: ScreenProps<'ItemEdit'>): ReactElement | null {
-  const { sectionId, type, itemId } = route.params
+  const { sectionId, type, itemId, prefill } = route.params
   const open = useSection(sectionId)
   const current = open && findKindItem(open.content, itemId)
   const [seen, setSeen] = useState(current)
   if (current && !seen) setSeen(current)
   if (!open) return null
   if (itemId && !seen) return <MissingItemScreen content={open.content} itemId={itemId} />
-  return <ItemForm open={open} kind={type} seen={seen} />
+  return <ItemForm open={open} kind={type} seen={seen} prefill={prefill} />
 }

@@ -2,9 +2,10 @@ import {
   conflictCopiesOf,
   countItems,
   filtersIn,
+  findKindItem,
   kindsIn,
   passesFilter,
-  sortedItems,
+  sortedItemsAsBefore,
   unreadableItems,
   type ItemFilter,
   type KindItem,
@@ -13,17 +14,21 @@ import {
 } from '@tendfold/core/items'
 import { wallClockAt } from '@tendfold/core/time'
 import { useMemo, useState, type ReactElement } from 'react'
-import { ItemRow, UnreadableRow } from '../../components/items'
+import { UnreadableRow } from '../../components/items'
 import { searchFor } from '../../components/items/fieldWords'
 import { lookOf } from '../../components/items/ItemIcon'
 import { CardList, SectionScreen, type ListGroup } from '../../components/layout'
 import { choose } from '../../components/overlays'
+import { viewOf } from '../../components/sections'
 import { ChipChoice, SearchBox } from '../../components/ui'
+import { useIsMe } from '../../hooks/useIsMe'
 import { useNow } from '../../hooks/useNow'
+import { useOwnName } from '../../hooks/useOwnName'
 import { useSection, type OpenSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
 import { NothingListed, type ListedSection } from './NothingListed'
+import { useKeptInPlace } from './useKeptInPlace'
 
 type Listed = KindItem | UnreadableItem
 
@@ -44,21 +49,43 @@ function ItemList({ open, section }: { open: OpenSection; section: ListedSection
   const minute = useNow()
   const now = useMemo(() => wallClockAt(minute, relative.timeZone), [minute, relative.timeZone])
 
+  const isMe = useIsMe()
+  const askOwnName = useOwnName()
+  const { kept, keep, release } = useKeptInPlace()
+
   const found = useMemo(
-    () => kindsIn(section).map((kind) => ({ kind, items: sortedItems(content, kind).filter(searchFor(query)) })),
-    [content, section, query]
+    () =>
+      kindsIn(section).map((kind) => {
+        const items = sortedItemsAsBefore(content, kind, kept)
+        return { kind, items: query === '' ? items : items.filter(searchFor(query)) }
+      }),
+    [content, section, query, kept]
   )
   const groups = useMemo((): ListGroup<Listed>[] => {
-    const byKind = found.map(({ kind, items }) => ({
-      key: kind,
-      heading: found.length > 1 ? t(`kinds.${kind}.plural`) : undefined,
-      rows: items.filter((item) => passesFilter(item, filter, now)),
-    }))
+    const byKind = found.flatMap(({ kind, items }) => {
+      const listed = filter ? items.filter((item) => passesFilter(item, filter, now, isMe)) : items
+      return viewOf(kind).group(listed, now)
+    })
     return [...byKind, { key: 'unreadable', rows: query === '' ? unreadableItems(content) : [] }]
-  }, [found, filter, now, query, content])
+  }, [found, filter, now, isMe, query, content])
 
   const countUnder = (other: ItemFilter): number =>
-    found.flatMap(({ items }) => items).filter((item) => passesFilter(item, other, now)).length
+    found.flatMap(({ items }) => items).filter((item) => passesFilter(item, other, now, isMe)).length
+
+  function show(chosen: ItemFilter): void {
+    release()
+    setFilter(chosen)
+    // Without it, tasks that someone else gave to the user would be missed.
+    if (chosen === 'mine') void askOwnName()
+  }
+
+  function rowOf(placed: Listed): ReactElement {
+    if (placed.type === 'unreadable') return <UnreadableRow item={placed} canDelete={isOwner} />
+    const item = findKindItem(content, placed.id) ?? placed
+    const { Row } = viewOf(item.type)
+    const hasConflictCopy = conflictCopiesOf<KindName>(content, item).length > 0
+    return <Row item={item} open={open} now={now} hasConflictCopy={hasConflictCopy} keepInPlace={() => keep(item)} />
+  }
 
   async function add(): Promise<void> {
     const type = await askWhichKind(kindsIn(section))
@@ -73,9 +100,13 @@ function ItemList({ open, section }: { open: OpenSection; section: ListedSection
   const header = countItems(content) > 0 && (
     <>
       <SearchBox label={t(`itemLists.${section}.search`)} value={typed} onChange={setTyped} />
-      {filter && <ChipChoice label={t('itemLists.show')} options={options} value={filter} onChange={setFilter} />}
+      {filter && <ChipChoice label={t('itemLists.show')} options={options} value={filter} onChange={show} />}
     </>
   )
+  const suggestions = kindsIn(section).map((kind) => {
+    const { Suggestions } = viewOf(kind)
+    return Suggestions && <Suggestions key={kind} open={open} />
+  })
   const sayWhyEmpty = (): ReactElement => (
     <NothingListed
       open={open}
@@ -83,7 +114,7 @@ function ItemList({ open, section }: { open: OpenSection; section: ListedSection
       searching={query !== ''}
       filter={filter}
       matches={filters.map((other) => ({ filter: other, count: countUnder(other) }))}
-      onFilter={setFilter}
+      onFilter={show}
       onAdd={add}
     />
   )
@@ -92,13 +123,8 @@ function ItemList({ open, section }: { open: OpenSection; section: ListedSection
       <CardList
         groups={groups}
         keyOf={({ id }) => id}
-        renderRow={(item) =>
-          item.type === 'unreadable' ? (
-            <UnreadableRow item={item} canDelete={isOwner} />
-          ) : (
-            <ItemRow item={item} now={now} hasConflictCopy={conflictCopiesOf<KindName>(content, item).length > 0} />
-          )
-        }
+        renderRow={rowOf}
+        footer={open.canEdit && content.loaded && query === '' && filter === filters[0] && suggestions}
         header={header}
         empty={groups.some(({ rows }) => rows.length > 0) ? undefined : sayWhyEmpty()}
       />

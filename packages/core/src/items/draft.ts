@@ -1,3 +1,4 @@
+import type { Day } from '../time'
 import type { DraftValue, FieldProblem } from './fields'
 import type { ItemData } from './item'
 import { fieldsOf, KINDS, type KindItem, type KindName, type NamedField } from './kinds'
@@ -18,6 +19,17 @@ function valueIn(draft: ItemDraft, field: NamedField): DraftValue {
 export function itemDataOf<Name extends KindName>(kind: Name, draft: ItemDraft): ItemData<Name> {
   const values = fieldsOf(kind).map((field) => [field.name, field.fromDraft(valueIn(draft, field))])
   return Object.fromEntries(values) as ItemData<Name>
+}
+
+/** What a form saves: the draft, and whatever the kind's rules make follow from it. `before` is absent for a new item. */
+export function revisedData(
+  kind: KindName,
+  before: KindItem['data'] | undefined,
+  draft: ItemDraft,
+  today: Day
+): KindItem['data'] {
+  const data = itemDataOf(kind, draft)
+  return { ...data, ...KINDS[kind].revise?.(before, data, today) }
 }
 
 /** What is wrong, by field name. Empty when the draft can be saved. */

@@ -1,5 +1,6 @@
 /** Direction marks and the like, which come along unseen when a number or address is copied from another app. */
-const INVISIBLE = /\p{Cf}/gu
+export const withoutInvisible = (text: string): string => text.replace(/[\p{Cf}\p{Cs}]/gu, '')
+
 const SHORTEST_PHONE = 3
 
 /** Anything that can be dialled: short codes, extensions, "1-800-MEDICARE" and a remark after the number all pass. */
@@ -12,15 +13,18 @@ function looksLikeHost(host: string): boolean {
   return labels.length > 1 && labels.every((label) => /^[\p{L}\p{M}\p{N}_-]+$/u.test(label))
 }
 
+/** Mail apps copy an address as "Dana Okafor <dana@clinic.example>", and web pages with "mailto:" in front. */
+export function bareEmail(text: string): string {
+  const plain = withoutInvisible(text)
+  return (plain.endsWith('>') ? plain.slice(plain.lastIndexOf('<') + 1, -1) : plain).replace(/^mailto:/i, '')
+}
+
 export function looksLikeEmail(text: string): boolean {
-  const plain = text.replace(INVISIBLE, '')
-  // Mail apps copy an address as "Dana Okafor <dana@clinic.example>".
-  const address = plain.endsWith('>') ? plain.slice(plain.lastIndexOf('<') + 1, -1) : plain
-  return looksLikeHost(/^[^\s@]+@(.+)$/.exec(address)?.[1] ?? '')
+  return looksLikeHost(/^[^\s@]+@(.+)$/.exec(bareEmail(text))?.[1] ?? '')
 }
 
 /** With `http://` or `https://` in front, or with nothing. */
 export function looksLikeWebsite(text: string): boolean {
-  const address = text.replace(INVISIBLE, '').replace(/^https?:\/\//i, '')
+  const address = withoutInvisible(text).replace(/^https?:\/\//i, '')
   return looksLikeHost(/^([^/?#:]+)(:\d+)?([/?#].*)?$/.exec(address)?.[1] ?? '')
 }

@@ -1,7 +1,17 @@
 import type { WallClock } from '../time'
-import { itemsOfType, memoize, type SectionContent } from './content'
+import { findItem, itemsOfType, memoize, type SectionContent } from './content'
 import type { Item } from './item'
-import { isKindItem, ITEM_FILTERS, KINDS, kindsIn, type ItemFilter, type KindItem, type KindName } from './kinds'
+import { exchange, keptOrder } from './keptOrder'
+import {
+  isKindItem,
+  ITEM_FILTERS,
+  KINDS,
+  kindsIn,
+  type ItemFilter,
+  type KindItem,
+  type KindName,
+  type PersonTest,
+} from './kinds'
 import { foldText } from './matching'
 import type { SectionKind } from './structure'
 
@@ -27,15 +37,22 @@ function compareKeys(first: (string | number)[], second: (string | number)[]): n
   return (first[index] ?? '') < (second[index] ?? '') ? -1 : 1
 }
 
-const sorted = memoize((items: readonly KindItem[]) =>
-  items
-    .map((item) => ({ item, key: sortKeyOf(item) }))
-    .sort((first, second) => compareKeys(first.key, second.key))
-    .map(({ item }) => item)
-)
+const compareItems = (first: KindItem, second: KindItem): number => compareKeys(sortKeyOf(first), sortKeyOf(second))
+const sorted = memoize(keptOrder(compareItems))
 
 export function sortedItems<Name extends KindName>(content: SectionContent, kind: Name): readonly Item<Name>[] {
   return sorted(itemsOfType<KindName>(content, kind)) as Item<Name>[]
+}
+
+/** Like `sortedItems`, with earlier versions standing in for some items. One that was deleted since is left out. */
+export function sortedItemsAsBefore(
+  content: SectionContent,
+  kind: KindName,
+  earlier: readonly KindItem[]
+): readonly KindItem[] {
+  const standIns = earlier.filter(({ id }) => findItem(content, kind, id))
+  const current = standIns.flatMap(({ id }) => findItem(content, kind, id) ?? [])
+  return exchange<KindItem>(sortedItems(content, kind), current, standIns, compareItems)
 }
 
 /** The filters that a section's list offers. It opens on the first. */
@@ -44,8 +61,13 @@ export function filtersIn(section: SectionKind): ItemFilter[] {
 }
 
 /** `now` is what the relative's clocks show. */
-export function passesFilter(item: KindItem, filter: ItemFilter | undefined, now: WallClock): boolean {
-  return filter === undefined || (KINDS[item.type].filters?.[filter]?.(item.data, now) ?? false)
+export function passesFilter(
+  item: KindItem,
+  filter: ItemFilter | undefined,
+  now: WallClock,
+  isMe?: PersonTest
+): boolean {
+  return filter === undefined || (KINDS[item.type].filters?.[filter]?.(item.data, now, isMe) ?? false)
 }
 
 /** The narrowest filter that lists an item, for a kind that has more than one. */

@@ -6,7 +6,7 @@ import { leaveWithoutAsking } from '../../../navigation/leaving'
 import { useAppNavigation } from '../../../navigation/routes'
 import { showSheet, toast } from '../../overlays'
 import { Button, Text } from '../../ui'
-import { useSaveEdits } from './useSaveEdits'
+import { useSaveEdits } from '../../../hooks/useSaveEdits'
 import type { Visit } from './visit'
 
 /** `next` is the series' next visit, from which it could be stopped instead. */

@@ -11,7 +11,7 @@ import { useAppNavigation } from '../../../navigation/routes'
 import { useAskBeforeLeaving } from '../../form'
 import { showSheet } from '../../overlays'
 import { Group, Icon, IconButton, Input, Text, Touchable } from '../../ui'
-import { useSaveEdits } from './useSaveEdits'
+import { useSaveEdits } from '../../../hooks/useSaveEdits'
 import type { Visit } from './visit'
 
 export function ReadOnlyQuestion({ question: { data } }: { question: Item<'question'> }): ReactElement {

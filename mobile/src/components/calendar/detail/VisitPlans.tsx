@@ -13,7 +13,7 @@ import { formatDay } from '../../../i18n/format'
 import { useAppNavigation } from '../../../navigation/routes'
 import { confirm, toast } from '../../overlays'
 import { Group, Row } from '../../ui'
-import { useSaveEdits } from './useSaveEdits'
+import { useSaveEdits } from '../../../hooks/useSaveEdits'
 import { routeTo, type Visit } from './visit'
 
 export function VisitPlans({ open, occurrence }: Visit): ReactElement {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { t } from '../../../i18n'
 import { formatDay } from '../../../i18n/format'
 import { Badge, Button, Callout } from '../../ui'
-import { useSaveEdits } from './useSaveEdits'
+import { useSaveEdits } from '../../../hooks/useSaveEdits'
 import { whenOnOneLine, type Visit } from './visit'
 
 /** Says how a visit departs from what was planned, with the way back. */

@@ -3,7 +3,7 @@ import { useOwnName } from '../../../hooks/useOwnName'
 import { useVault } from '../../../hooks/useVault'
 import { t } from '../../../i18n'
 import { askText, choose, type Choice } from '../../overlays'
-import { useSaveEdits } from './useSaveEdits'
+import { useSaveEdits } from '../../../hooks/useSaveEdits'
 import type { Visit } from './visit'
 
 const NAMES_OFFERED = 6

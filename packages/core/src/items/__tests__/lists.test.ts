@@ -64,7 +64,7 @@ describe('order', () => {
 describe('filters', () => {
   it('are offered by section', () => {
     expect(filtersIn('medical')).toEqual(['active', 'stopped'])
-    expect(filtersIn('tasks')).toEqual(['open', 'done', 'overdue'])
+    expect(filtersIn('tasks')).toEqual(['open', 'mine', 'done', 'overdue'])
     expect(filtersIn('directory')).toEqual([])
   })
 

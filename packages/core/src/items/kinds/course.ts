@@ -32,16 +32,20 @@ function withDoseEnded(course: Course, until: Day | undefined): EarlierDose[] {
   return [...earlierDoses, { dose, schedule, from: doseSince(course), until }]
 }
 
-/** The change that stops it. One that never began has no last day. */
+/** The change that stops it. One that never began is left with no dates. */
 export function stopCourse(course: Course, today: Day): Partial<Course> {
-  return { active: false, stopDate: startsLater(course, today) ? undefined : today }
+  return startsLater(course, today)
+    ? { active: false, startDate: undefined, stopDate: undefined }
+    : { active: false, stopDate: today }
 }
 
 /** The change that takes it up again. After a break, the time before it is kept as an earlier dose. */
 export function resumeCourse(course: Course, today: Day): Partial<Course> {
   const resumed = { active: true, stopDate: undefined }
   if (startsLater(course, today) || (course.stopDate ?? '') >= today) return resumed
-  return { ...resumed, startDate: today, doseEnteredOn: today, earlierDoses: withDoseEnded(course, course.stopDate) }
+  const earlierDoses =
+    course.startDate || course.stopDate ? withDoseEnded(course, course.stopDate) : course.earlierDoses
+  return { ...resumed, startDate: today, doseEnteredOn: today, earlierDoses }
 }
 
 function sameDose(first: Pick<Course, 'dose' | 'schedule'>, second: Course): boolean {

@@ -4,8 +4,11 @@ import type { Field, FieldProblem } from '../fields'
 import type { SectionKind } from '../structure'
 
 /** In the order that a list offers them. */
-export const ITEM_FILTERS = ['active', 'stopped', 'open', 'done', 'overdue'] as const
+export const ITEM_FILTERS = ['active', 'stopped', 'open', 'mine', 'done', 'overdue'] as const
 export type ItemFilter = (typeof ITEM_FILTERS)[number]
+
+/** Whether a name, or the account behind it, is one particular person's. */
+export type PersonTest = (name: string | undefined, accountId?: string) => boolean
 
 type FieldSet = Record<string, Field>
 type SchemaOf<Fields extends FieldSet> = z.ZodObject<{ [Name in keyof Fields]: Fields[Name]['schema'] }, z.core.$loose>
@@ -18,7 +21,7 @@ export interface KindRules<Name extends string = string, Data = Record<string, u
   /** What a list is ordered by before the title. */
   order?(data: Data): (string | number)[]
   /** `now` is what the relative's clocks show. Under a filter that is missing here, the kind is not listed. */
-  filters?: { [Filter in ItemFilter]?: { test(data: Data, now: WallClock): boolean }['test'] }
+  filters?: { [Filter in ItemFilter]?: { test(data: Data, now: WallClock, isMe?: PersonTest): boolean }['test'] }
   /** The field that the filters go by, which an item's status stands in for. */
   statusField?: Name
   /** What else changes when a form is saved. `before` is absent for a new item. */

@@ -8,8 +8,9 @@ import { emergencyFact } from './emergencyFact'
 import { medication } from './medication'
 import { task } from './task'
 
+export { lastFourOf } from './account'
 export { doseSince, isStopped, resumeCourse, startsLater, stopCourse } from './course'
-export { ITEM_FILTERS, type ItemFilter } from './declare'
+export { ITEM_FILTERS, type ItemFilter, type PersonTest } from './declare'
 export { taskProgress } from './task'
 
 /** Every kind of item outside the Calendar. A section lists its kinds in this order. */

@@ -11,7 +11,8 @@ function deadlineOf(dueAt: Due | undefined): string {
 }
 
 function isPast(dueAt: Due | undefined, now: WallClock): boolean {
-  return deadlineOf(dueAt) < deadlineOf({ ...now })
+  if (!dueAt) return false
+  return dueAt.day === now.day ? (dueAt.time ?? END_OF_DAY) < now.time : dueAt.day < now.day
 }
 
 export const task = declareKind(
@@ -36,6 +37,8 @@ export const task = declareKind(
     statusField: 'status',
     filters: {
       open: ({ status }) => status !== 'done',
+      mine: ({ status, assigneeName, assigneeId }, _now, isMe) =>
+        status !== 'done' && !!isMe?.(assigneeName, assigneeId),
       done: ({ status }) => status === 'done',
       overdue: ({ status, dueAt }, now) => status !== 'done' && isPast(dueAt, now),
     },

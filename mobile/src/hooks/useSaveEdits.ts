@@ -1,9 +1,9 @@
 import { undoEdits } from '@tendfold/core/calendar'
 import { UNLOADED_CONTENT } from '@tendfold/core/items'
 import type { Edit } from '@tendfold/core/vault'
-import { useVault } from '../../../hooks/useVault'
-import { t } from '../../../i18n'
-import { attempt, toast } from '../../overlays'
+import { useVault } from './useVault'
+import { t } from '../i18n'
+import { attempt, toast } from '../components/overlays'
 
 /** Saves at once, and says so if that fails. Given words for the outcome, it shows them with Undo. */
 export function useSaveEdits(sectionId: string): (edits: Edit[], outcome?: string) => Promise<boolean> {

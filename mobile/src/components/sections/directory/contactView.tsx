@@ -1,0 +1,45 @@
+import { KINDS } from '@tendfold/core/items'
+import type { ReactElement } from 'react'
+import { t } from '../../../i18n'
+import { ItemRow, summaryOf } from '../../items'
+import { callButtonFor, ReachButtons } from '../../items/Reach'
+import { Badge } from '../../ui'
+import { groupsInOrder, type ItemViewProps, type KindView, type ListedProps } from '../kindView'
+import { ContactLinks } from './ContactLinks'
+import { describeReferrers } from './describeReferrers'
+
+const GROUPS = ['emergency', ...KINDS.contact.fields.category.choices] as const
+
+function ContactRow(props: ListedProps<'contact'>): ReactElement {
+  const { name, phone, emergencyContact } = props.item.data
+  // For the others, the group's heading tells the category.
+  const subtitle = summaryOf(props.item, emergencyContact ? undefined : ['relationship', 'organization'])
+  return <ItemRow {...props} row={{ subtitle, after: callButtonFor(name, phone) }} />
+}
+
+function ContactHeader({ item }: ItemViewProps<'contact'>): ReactElement {
+  const { name, phone, email, address, emergencyContact } = item.data
+  return (
+    <>
+      {emergencyContact && (
+        <Badge label={t('kinds.contact.fields.emergencyContact.label')} tone="danger" icon="alert-circle" />
+      )}
+      <ReachButtons name={name} call={phone} text={phone} mail={email} directions={address} />
+    </>
+  )
+}
+
+export const contactView: KindView<'contact'> = {
+  Row: ContactRow,
+  group: (items) =>
+    groupsInOrder(
+      items,
+      GROUPS,
+      ({ data }) => (data.emergencyContact ? 'emergency' : data.category),
+      (key) => t(`contacts.groups.${key}`)
+    ),
+  Header: ContactHeader,
+  Related: ContactLinks,
+  toldFields: ['emergencyContact'],
+  deleteWarning: describeReferrers,
+}

@@ -1,0 +1,57 @@
+import { groupBy, type Item, type KindFields, type KindName } from '@tendfold/core/items'
+import type { WallClock } from '@tendfold/core/time'
+import type { Relative, Vault } from '@tendfold/core/vault'
+import type { ComponentType } from 'react'
+import type { OpenSection } from '../../hooks/useVault'
+import type { ListGroup } from '../layout'
+
+export interface ItemViewProps<Name extends KindName> {
+  item: Item<Name>
+  open: OpenSection
+  /** On the relative's clocks. */
+  now: WallClock
+}
+
+export interface ListedProps<Name extends KindName> extends ItemViewProps<Name> {
+  hasConflictCopy: boolean
+  /** Call it before a change that would move the row or hide it. */
+  keepInPlace(): void
+}
+
+type FieldName<Name extends KindName> = Name extends KindName ? keyof KindFields<Name> & string : never
+
+/** What a kind of item adds to the list, page and form that are drawn from its declaration. */
+export interface KindView<Name extends KindName> {
+  Row: ComponentType<ListedProps<Name>>
+  /** The items come sorted. */
+  group(items: readonly Item<Name>[], now: WallClock): ListGroup<Item<Name>>[]
+  /** Under the list: what the family might add next. */
+  Suggestions?: ComponentType<{ open: OpenSection }>
+  /** Under the page's title: the item's state and actions. */
+  Header?: ComponentType<ItemViewProps<Name>>
+  /** The fields beside the page's title, if not those of the kind's summary. */
+  subtitleFields?: readonly FieldName<Name>[]
+  /** Under the page's fields. */
+  Related?: ComponentType<ItemViewProps<Name>>
+  /** The fields that `Header` and `Related` tell, which get no row. */
+  toldFields?: readonly FieldName<Name>[]
+  /** Ready answers for one text field of the form. */
+  offers?: { field: FieldName<Name>; Chips: ComponentType<{ name: string; open: OpenSection }> }
+  /** What else the owner should know before deleting it. */
+  deleteWarning?(item: Item<Name>, relative: Relative, vault: Vault): Promise<string[]>
+}
+
+/** Groups in the order of `keys`, in one pass. An item whose key is not among them goes in the last. */
+export function groupsInOrder<Value, Key extends string>(
+  items: readonly Value[],
+  keys: readonly Key[],
+  keyOf: (item: Value) => string,
+  headingOf: (key: Key) => string
+): ListGroup<Value>[] {
+  const known = new Set<string>(keys)
+  const groups = groupBy(items, (item) => {
+    const key = keyOf(item)
+    return known.has(key) ? key : keys.at(-1)
+  })
+  return keys.map((key) => ({ key, heading: headingOf(key), rows: groups.get(key) ?? [] }))
+}

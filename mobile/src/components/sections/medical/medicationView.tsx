@@ -1,0 +1,74 @@
+import { doseSince, isStopped, resumeCourse, startsLater, stopCourse, type ItemData } from '@tendfold/core/items'
+import type { Day } from '@tendfold/core/time'
+import { change } from '@tendfold/core/vault'
+import type { ReactElement } from 'react'
+import { useSaveEdits } from '../../../hooks/useSaveEdits'
+import { t } from '../../../i18n'
+import { formatDay } from '../../../i18n/format'
+import { ItemRow } from '../../items'
+import { StatusBadge } from '../../items/StatusBadge'
+import { Badge, Button, Wrap } from '../../ui'
+import { groupsInOrder, type ItemViewProps, type KindView, type ListedProps } from '../kindView'
+import { EarlierDoses } from './EarlierDoses'
+
+const STAGES = ['taken', 'later', 'stopped'] as const
+
+function stageOf(data: ItemData<'medication'>, today: Day): (typeof STAGES)[number] {
+  if (isStopped(data, today)) return 'stopped'
+  return startsLater(data, today) ? 'later' : 'taken'
+}
+
+function dayBadge(what: 'starts' | 'lastDay' | 'since', day: Day | undefined): ReactElement | undefined {
+  if (!day) return undefined
+  const label = t(`medications.${what}`, { day: formatDay(day, 'medium') })
+  return <Badge label={label} tone={what === 'starts' ? 'attention' : 'neutral'} />
+}
+
+function MedicationRow(props: ListedProps<'medication'>): ReactElement {
+  const { data } = props.item
+  const isLater = stageOf(data, props.now.day) === 'later'
+  return (
+    <ItemRow {...props} badge={isLater ? dayBadge('starts', data.startDate) : dayBadge('lastDay', data.stopDate)} />
+  )
+}
+
+function MedicationHeader({ item, open, now: { day } }: ItemViewProps<'medication'>): ReactElement {
+  const { data } = item
+  const save = useSaveEdits(item.sectionId)
+  const stage = stageOf(data, day)
+  const stop = (): Promise<boolean> => save([change(item, stopCourse(data, day))], t('medications.stopped'))
+  const resume = (): Promise<boolean> => save([change(item, resumeCourse(data, day))], t('medications.resumed'))
+  return (
+    <>
+      <Wrap>
+        {stage === 'later' ? (
+          dayBadge('starts', data.startDate)
+        ) : (
+          <StatusBadge status={stage === 'taken' ? 'active' : stage} />
+        )}
+        {stage === 'taken' && !!data.earlierDoses?.length && dayBadge('since', doseSince(data))}
+      </Wrap>
+      {open.canEdit &&
+        (stage === 'stopped' ? (
+          <Button look="outlined" icon="play" label={t('medications.resume')} onPress={resume} />
+        ) : (
+          <Button look="outlined" icon="pause" label={t('medications.stop')} onPress={stop} />
+        ))}
+    </>
+  )
+}
+
+export const medicationView: KindView<'medication'> = {
+  Row: MedicationRow,
+  group: (items, now) =>
+    groupsInOrder(
+      items,
+      STAGES,
+      ({ data }) => stageOf(data, now.day),
+      (key) => t(`medications.groups.${key}`)
+    ),
+  Header: MedicationHeader,
+  subtitleFields: ['schedule'],
+  Related: EarlierDoses,
+  toldFields: ['earlierDoses'],
+}

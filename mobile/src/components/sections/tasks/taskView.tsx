@@ -1,0 +1,83 @@
+import { passesFilter, type Item } from '@tendfold/core/items'
+import type { WallClock } from '@tendfold/core/time'
+import type { ReactElement } from 'react'
+import { useIsMe } from '../../../hooks/useIsMe'
+import { t } from '../../../i18n'
+import { joinParts } from '../../../i18n/format'
+import { ItemRow, summaryOf } from '../../items'
+import { StatusBadge } from '../../items/StatusBadge'
+import { Badge, Button, Checkbox } from '../../ui'
+import { groupsInOrder, type ItemViewProps, type KindView, type ListedProps } from '../kindView'
+import { AssigneeChips } from './AssigneeChips'
+import { useTask } from './useTask'
+
+const GROUPS = ['overdue', 'today', 'later', 'undated', 'done'] as const
+
+function groupOf(item: Item<'task'>, now: WallClock): (typeof GROUPS)[number] {
+  const { status, dueAt } = item.data
+  if (status === 'done') return 'done'
+  if (!dueAt) return 'undated'
+  if (passesFilter(item, 'overdue', now)) return 'overdue'
+  return dueAt.day === now.day ? 'today' : 'later'
+}
+
+function TaskRow(props: ListedProps<'task'>): ReactElement {
+  const { item, open, keepInPlace } = props
+  const { title, assigneeName } = item.data
+  const { done, setDone, take } = useTask(item)
+  const words = done
+    ? { subtitle: joinParts(done.by, done.when), titleInk: 'muted' as const }
+    : { subtitle: summaryOf(item) }
+  if (!open.canEdit) return <ItemRow {...props} row={words} />
+
+  function tick(checked: boolean): void {
+    keepInPlace()
+    void setDone(checked)
+  }
+  const before = <Checkbox label={t('tasks.tick', { title })} checked={!!done} onChange={tick} />
+  const after = !done && !assigneeName && (
+    <Button look="plain" label={t('tasks.take')} spokenLabel={t('tasks.takeNamed', { title })} onPress={take} />
+  )
+  return <ItemRow {...props} row={{ ...words, leading: undefined, before, after }} />
+}
+
+function TaskHeader({ item, open, now }: ItemViewProps<'task'>): ReactElement {
+  const { done, setDone, take } = useTask(item)
+  const isMine = useIsMe()(item.data.assigneeName, item.data.assigneeId)
+  return (
+    <>
+      {done ? (
+        <Badge label={done.by} icon="check" />
+      ) : (
+        <StatusBadge status={passesFilter(item, 'overdue', now) ? 'overdue' : 'open'} />
+      )}
+      {open.canEdit && (
+        <Button
+          label={t(done ? 'items.reopen' : 'items.markDone')}
+          icon={done ? 'rotate-ccw' : 'check'}
+          look={done ? 'outlined' : 'filled'}
+          onPress={() => setDone(!done)}
+        />
+      )}
+      {open.canEdit && !done && !isMine && (
+        <Button look="outlined" icon="user-check" label={t('tasks.take')} onPress={take} />
+      )}
+    </>
+  )
+}
+
+export const taskView: KindView<'task'> = {
+  Row: TaskRow,
+  group: (items, now) =>
+    groupsInOrder(
+      items,
+      GROUPS,
+      (item) => groupOf(item, now),
+      (key) => t(`tasks.groups.${key}`)
+    ),
+  Header: TaskHeader,
+  // Who and when are the whole of a task, so they get rows.
+  subtitleFields: [],
+  toldFields: ['doneByName'],
+  offers: { field: 'assigneeName', Chips: AssigneeChips },
+}

@@ -1,0 +1,39 @@
+import { taskProgress, type Item } from '@tendfold/core/items'
+import { change } from '@tendfold/core/vault'
+import { useOwnName } from '../../../hooks/useOwnName'
+import { useSaveEdits } from '../../../hooks/useSaveEdits'
+import { useServices } from '../../../hooks/useServices'
+import { useVault } from '../../../hooks/useVault'
+import { t } from '../../../i18n'
+import { wordInstant } from '../../items/describe'
+import { wordAuthor } from '../../items/LastChanged'
+
+interface Task {
+  /** In words. Absent while the task is open. */
+  done?: { by: string; when?: string }
+  setDone(done: boolean): Promise<unknown>
+  take(): Promise<void>
+}
+
+export function useTask(item: Item<'task'>): Task {
+  const { accountId, store } = useVault()
+  const { clock } = useServices()
+  const ownName = useOwnName()
+  const save = useSaveEdits(item.sectionId)
+  const { status, doneAt, doneById, doneByName } = item.data
+  const describeDone = (): Task['done'] => ({
+    by: t('tasks.doneBy', { who: wordAuthor({ accountId: doneById, name: doneByName }, accountId) }),
+    when: doneAt === undefined ? undefined : wordInstant(doneAt, clock.timeZone()),
+  })
+  return {
+    done: status === 'done' ? describeDone() : undefined,
+    setDone(done) {
+      const progress = taskProgress(done, clock.now(), { accountId, name: store.getState().settings.ownName })
+      return save([change(item, progress)], t(done ? 'tasks.finished' : 'tasks.reopened'))
+    },
+    async take() {
+      const assigneeName = await ownName()
+      if (assigneeName) await save([change(item, { assigneeName, assigneeId: accountId })], t('tasks.taken'))
+    },
+  }
+}

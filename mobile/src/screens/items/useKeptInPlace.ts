@@ -1,0 +1,24 @@
+import type { KindItem } from '@tendfold/core/items'
+import { useEffect, useState } from 'react'
+import { useAppNavigation } from '../../navigation/routes'
+
+const NONE: readonly KindItem[] = []
+
+interface KeptInPlace {
+  /** Items as they were before the user changed them in the list, which goes on placing them by these versions. */
+  kept: readonly KindItem[]
+  keep(item: KindItem): void
+  release(): void
+}
+
+/** No timer lets the rows go, since they would shift under a thumb that is on its way to the next one. */
+export function useKeptInPlace(): KeptInPlace {
+  const navigation = useAppNavigation()
+  const [kept, setKept] = useState(NONE)
+  useEffect(() => navigation.addListener('blur', () => setKept(NONE)), [navigation])
+  return {
+    kept,
+    keep: (item) => setKept((others) => (others.some(({ id }) => id === item.id) ? others : [...others, item])),
+    release: () => setKept(NONE),
+  }
+}
