@@ -14,6 +14,7 @@ import { VisitNotesEditScreen } from '../screens/calendar/VisitNotesEditScreen'
 import { ProfilesScreen } from '../screens/home/ProfilesScreen'
 import { ItemDetailScreen } from '../screens/items/ItemDetailScreen'
 import { ItemEditScreen } from '../screens/items/ItemEditScreen'
+import { EmergencySummaryScreen } from '../screens/profile/EmergencySummaryScreen'
 import { ProfileEditScreen } from '../screens/profile/ProfileEditScreen'
 import { ProfileHubScreen } from '../screens/profile/ProfileHubScreen'
 import { ProfileSearchScreen } from '../screens/profile/ProfileSearchScreen'
@@ -44,6 +45,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Profiles" component={ProfilesScreen} />
         <Stack.Screen name="ProfileHub" component={ProfileHubScreen} />
         <Stack.Screen name="ProfileSearch" component={ProfileSearchScreen} />
+        <Stack.Screen name="EmergencySummary" component={EmergencySummaryScreen} />
         <Stack.Screen name="Sections" component={SectionTabs} />
         <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
         <Stack.Screen name="Appointment" component={AppointmentScreen} />

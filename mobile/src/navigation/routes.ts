@@ -9,6 +9,7 @@ export type Routes = {
   ProfileEdit: { profileId?: string }
   ProfileHub: { profileId: string }
   ProfileSearch: { profileId: string }
+  EmergencySummary: { profileId: string }
   Sections: { profileId: string; screen: SectionKind }
 
   ItemDetail: { sectionId: string; itemId: string }

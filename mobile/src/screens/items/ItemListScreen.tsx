@@ -57,7 +57,7 @@ function ItemList({ open, section }: { open: OpenSection; section: ListedSection
     () =>
       kindsIn(section).map((kind) => {
         const items = sortedItemsAsBefore(content, kind, kept)
-        return { kind, items: query === '' ? items : items.filter(searchFor(query)) }
+        return { kind, items: query === '' ? items : items.filter(searchFor(query, content)) }
       }),
     [content, section, query, kept]
   )

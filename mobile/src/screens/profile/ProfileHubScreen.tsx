@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { Grid, Page, Screen } from '../../components/layout'
 import { RelativeHeading } from '../../components/profile/RelativeHeading'
 import { SectionTile } from '../../components/profile/SectionTile'
-import { Card, GroupHeading, IconButton, Text } from '../../components/ui'
+import { Card, GroupHeading, IconButton, Row, Text } from '../../components/ui'
 import { useRelative } from '../../hooks/useVault'
 import { useIsWide } from '../../hooks/useWidth'
 import { t } from '../../i18n'
@@ -27,6 +27,15 @@ export function ProfileHubScreen({ route, navigation }: ScreenProps<'ProfileHub'
     <Screen right={actions}>
       <Page wide pullToSync>
         <RelativeHeading relative={relative} />
+        <Card flush>
+          <Row
+            icon="alert-circle"
+            tone="danger"
+            title={t('emergency.title')}
+            subtitle={t('emergency.teaser')}
+            onPress={() => navigation.navigate('EmergencySummary', { profileId })}
+          />
+        </Card>
         <Grid columns={wide ? 3 : 2}>
           {SECTION_KINDS.flatMap((kind) => relative.sections[kind] ?? []).map((section) => (
             <SectionTile key={section.id} section={section} relative={relative} />

@@ -1,0 +1,88 @@
+import type { MedicationLine, PaperLine, SummaryLine } from '@tendfold/core/emergency'
+import { titleOf, type Item } from '@tendfold/core/items'
+import type { ReactElement } from 'react'
+import { useVaultStateInView } from '../../hooks/useVault'
+import { t } from '../../i18n'
+import { formatDay, joinParts } from '../../i18n/format'
+import { useOpenAttachment } from '../attachments'
+import { describeStatus, isOnPhone } from '../attachments/fileStatus'
+import { summaryOf } from '../items'
+import { callButtonFor } from '../items/Reach'
+import { StatusBadge } from '../items/StatusBadge'
+import { Avatar, Badge, IconButton, Row } from '../ui'
+import { ConflictFlag, useOpenItem } from './SummaryGroup'
+
+export function MedicationSummary({ item, state, hasConflictCopy }: MedicationLine): ReactElement {
+  const { schedule, purpose, startDate = '', stopDate } = item.data
+  const until = stopDate && t('emergency.until', { day: formatDay(stopDate, 'medium') })
+  return (
+    <Row
+      title={titleOf(item)}
+      subtitle={joinParts(schedule, purpose, until)}
+      chevron={false}
+      onPress={useOpenItem(item)}
+    >
+      {state === 'stopped' && <StatusBadge status="stopped" />}
+      {state === 'notStarted' && (
+        <Badge tone="attention" label={t('emergency.starts', { day: formatDay(startDate, 'medium') })} />
+      )}
+      {hasConflictCopy && <ConflictFlag />}
+    </Row>
+  )
+}
+
+export function ContactSummary({ item, hasConflictCopy }: SummaryLine<'contact'>): ReactElement {
+  const { name, phone, relationship, organization, emergencyContact } = item.data
+  const who = joinParts(
+    relationship ?? summaryOf(item, ['category']),
+    emergencyContact ? t('emergency.emergencyContact') : organization
+  )
+  return (
+    <Row
+      leading={<Avatar name={name} />}
+      title={name}
+      // The number is written out, since with no signal it is dialled from the ward's phone.
+      subtitle={`${who}\n${phone ?? t('emergency.noPhone')}`}
+      after={callButtonFor(name, phone)}
+      onPress={useOpenItem(item)}
+    >
+      {hasConflictCopy && <ConflictFlag />}
+    </Row>
+  )
+}
+
+function NotHereYet({ file }: { file: Item<'attachment'> }): ReactElement | null {
+  const status = useVaultStateInView((state) => state.blobs[file.data.file.id])
+  return isOnPhone(status) ? null : <Badge tone="attention" label={describeStatus(status) ?? ''} />
+}
+
+/** The row opens the paper's pages. Each further file has a row of its own. */
+export function PaperSummary({ item, files: [first, ...others], hasConflictCopy }: PaperLine): ReactElement {
+  const openItem = useOpenItem(item)
+  const openFile = useOpenAttachment()
+  const { title, originalLocation: place } = item.data
+  const type = summaryOf(item, ['docType'])
+  return (
+    <>
+      <Row
+        icon="file-text"
+        tone="documents"
+        overline={type === title ? undefined : type}
+        title={title}
+        subtitle={[summaryOf(item, ['issuedDate']), place && t('emergency.original', { place })]
+          .filter(Boolean)
+          .join('\n')}
+        after={first && <IconButton icon="info" label={t('emergency.details', { title })} onPress={openItem} />}
+        onPress={first ? () => openFile(first) : openItem}
+      >
+        {first ? <NotHereYet file={first} /> : <Badge tone="neutral" label={t('emergency.noCopy')} />}
+        {hasConflictCopy && <Badge label={t('items.conflict.title')} tone="attention" icon="copy" />}
+      </Row>
+      {others.map((file) => (
+        <Row key={file.id} icon="paperclip" tone="neutral" title={file.data.fileName} onPress={() => openFile(file)}>
+          <NotHereYet file={file} />
+        </Row>
+      ))}
+    </>
+  )
+}

@@ -1,0 +1,74 @@
+import { summariseContacts, summariseFacts, summariseMedications, summarisePapers } from '@tendfold/core/emergency'
+import type { SectionContent } from '@tendfold/core/items'
+import type { Relative, Section } from '@tendfold/core/vault'
+import { useMemo, type ReactElement } from 'react'
+import { FactsBlock } from '../../components/emergency/FactsBlock'
+import { SummaryGroup } from '../../components/emergency/SummaryGroup'
+import { ContactSummary, MedicationSummary, PaperSummary } from '../../components/emergency/summaryRows'
+import { UnknownAge } from '../../components/emergency/UnknownAge'
+import { Columns, Page, Screen } from '../../components/layout'
+import { RelativeHeading } from '../../components/profile/RelativeHeading'
+import { Text } from '../../components/ui'
+import { useNow } from '../../hooks/useNow'
+import { useContent, useRelative } from '../../hooks/useVault'
+import { t } from '../../i18n'
+import { formatDay } from '../../i18n/format'
+import type { ScreenProps } from '../../navigation/routes'
+
+function useHeldContent(section: Section | undefined): SectionContent | undefined {
+  const content = useContent(section?.id)
+  return section && content
+}
+
+function Summary({ relative }: { relative: Relative }): ReactElement {
+  const { sections, timeZone } = relative
+  const now = useNow()
+  const medical = useHeldContent(sections.medical)
+  const directory = useHeldContent(sections.directory)
+  const documents = useHeldContent(sections.documents)
+  const facts = useMemo(() => summariseFacts(medical), [medical])
+  const medications = useMemo(() => summariseMedications(medical, now, timeZone), [medical, now, timeZone])
+  const contacts = useMemo(() => summariseContacts(directory), [directory])
+  const papers = useMemo(() => summarisePapers(documents), [documents])
+  const { lastChanged } = medications
+  return (
+    <Page wide pullToSync>
+      <RelativeHeading relative={relative} />
+      <Columns>
+        <>
+          <FactsBlock block={facts} relative={relative} />
+          {!relative.birthDate && <UnknownAge relative={relative} />}
+          <SummaryGroup
+            name="medications"
+            heading={lastChanged && t('emergency.medicationsChanged', { day: formatDay(lastChanged, 'medium') })}
+            block={medications}
+            section={sections.medical}
+            renderLine={(line) => <MedicationSummary {...line} />}
+          />
+        </>
+        <>
+          <SummaryGroup
+            name="contacts"
+            block={contacts}
+            section={sections.directory}
+            renderLine={(line) => <ContactSummary {...line} />}
+          />
+          <SummaryGroup
+            name="papers"
+            block={papers}
+            section={sections.documents}
+            renderLine={(line) => <PaperSummary {...line} />}
+          />
+        </>
+      </Columns>
+      <Text variant="caption" center>
+        {t('emergency.source')}
+      </Text>
+    </Page>
+  )
+}
+
+export function EmergencySummaryScreen({ route }: ScreenProps<'EmergencySummary'>): ReactElement {
+  const relative = useRelative(route.params.profileId)
+  return <Screen title={t('emergency.title')}>{relative && <Summary relative={relative} />}</Screen>
+}

@@ -1,0 +1,104 @@
+import { describe, expect, it } from 'vitest'
+import { summariseContacts, summariseFacts, summariseMedications, summarisePapers } from '..'
+import { titleOf, type KindItem, type SectionContent } from '../../items'
+import { contentOf, itemFrom } from '../../items/__tests__/samples'
+
+const NOW = Date.parse('2027-01-08T12:00:00-05:00')
+const medications = (content?: SectionContent) => summariseMedications(content, NOW, 'America/New_York')
+const titles = ({ lines }: { lines: { item: KindItem }[] }) => lines.map(({ item }) => titleOf(item))
+const fact = (label: string, value = 'Penicillin') => itemFrom('emergencyFact', { label, value })
+const pill = (name: string, more = {}, edited = '2026-03-01T12:00Z') => ({
+  ...itemFrom('medication', { name, dose: '5 mg', ...more }),
+  editedAt: Date.parse(edited),
+})
+const copyOf = (item: KindItem, copy: KindItem) => ({ ...copy, parentId: item.id, isConflictCopy: true })
+
+describe.each([
+  ['facts', summariseFacts, ['allergy']],
+  ['medications', medications, ['medication']],
+  ['contacts', summariseContacts, ['emergencyContact', 'doctor']],
+  ['papers', summarisePapers, ['medical_directive', 'power_of_attorney']],
+])('a blank under %s', (_name, summarise, topics) => {
+  it('means none recorded only if the whole section was read', () => {
+    const damaged = { ...fact('Allergy'), type: 'unreadable' } as unknown as KindItem
+    expect(summarise(contentOf([]))).toMatchObject({ held: 'whole', unreadable: 0, unrecorded: topics })
+    expect(summarise(undefined)).toMatchObject({ held: 'notShared', unrecorded: [] })
+    expect(summarise({ ...contentOf([]), loaded: false })).toMatchObject({ held: 'partial', unrecorded: [] })
+    expect(summarise(contentOf([damaged]))).toMatchObject({ unreadable: 1, unrecorded: [] })
+  })
+})
+
+describe('facts', () => {
+  it.each([['Drug ALLERGIES'], ['Alérgica'], ['Аллергия'], ['アレルギー'], ['Warning', 'Allergic to latex']])(
+    'puts “%s” first',
+    (label, value = 'Latex') => {
+      const block = summariseFacts(contentOf([fact('Aids', 'Walker'), fact(label, value)]))
+      expect([titles(block), block.unrecorded]).toEqual([[label, 'Aids'], []])
+    }
+  )
+
+  it('still shows a fact whose words it does not know', () => {
+    const block = summariseFacts(contentOf([fact('Never give')]))
+    expect([titles(block), block.unrecorded]).toEqual([['Never give'], ['allergy']])
+  })
+
+  it('flags a conflict copy', () => {
+    const allergy = fact('Allergy')
+    const { lines } = summariseFacts(contentOf([allergy, copyOf(allergy, fact('Allergy', 'Sulfa'))]))
+    expect(lines).toMatchObject([{ hasConflictCopy: true }])
+  })
+})
+
+describe('medications', () => {
+  it('lists a stopped one only while another version says that it is taken', () => {
+    const disputed = pill('C', { active: false })
+    const { lines } = medications(
+      contentOf([
+        pill('A'),
+        pill('B', { startDate: '2027-01-09' }),
+        disputed,
+        copyOf(disputed, pill('C')),
+        pill('D', { stopDate: '2027-01-07' }),
+      ])
+    )
+    expect(lines.map(({ state, hasConflictCopy }) => [state, hasConflictCopy])).toEqual([
+      ['taken', false],
+      ['notStarted', false],
+      ['stopped', true],
+    ])
+  })
+
+  it.each([
+    ['a stop, on the relative’s clock', pill('B', { active: false }, '2027-01-05T02:00Z'), '2027-01-04'],
+    ['a stop date that has passed', pill('B', { stopDate: '2026-12-20' }), '2026-12-20'],
+    ['a start date that has come', pill('B', { startDate: '2026-11-02' }), '2026-11-02'],
+    ['no date that is still ahead', pill('B', { startDate: '2027-02-01', stopDate: '2027-03-01' }), '2026-03-01'],
+    ['an edit from a fast clock as today', pill('B', {}, '2030-01-01T00:00Z'), '2027-01-08'],
+  ])('counts %s', (_what, changed, day) => {
+    expect(medications(contentOf([pill('A'), changed])).lastChanged).toBe(day)
+  })
+})
+
+it('lists emergency contacts, then doctors, each once', () => {
+  const people = [
+    { name: 'Dr. A', category: 'doctor' },
+    { name: 'Dr. B', category: 'doctor', emergencyContact: true },
+    { name: 'Helen', category: 'neighbor' },
+    { name: 'Zoe', category: 'family_friend', emergencyContact: true },
+  ]
+  const content = contentOf(people.map((person) => itemFrom('contact', {}, person)))
+  expect(titles(summariseContacts(content))).toEqual(['Dr. B', 'Zoe', 'Dr. A'])
+})
+
+it('lists the newest directive first, and misses the power of attorney', () => {
+  const paper = (title: string, docType: string, issuedDate = '') =>
+    itemFrom('document', { title, docType, issuedDate })
+  const block = summarisePapers(
+    contentOf([
+      paper('A', 'medical_directive', '2010-01-01'),
+      paper('B', 'medical_directive', '2024-01-01'),
+      paper('C', 'will'),
+    ])
+  )
+  expect([titles(block), block.unrecorded]).toEqual([['B', 'A'], ['power_of_attorney']])
+})

@@ -1,0 +1,131 @@
+import {
+  attachmentsOf,
+  conflictCopiesOf,
+  itemsOfType,
+  passesFilter,
+  sortedItems,
+  startsLater,
+  UNLOADED_CONTENT,
+  unreadableItems,
+  type Item,
+  type KindName,
+  type SectionContent,
+} from '../items'
+import { wallClockAt, type Day } from '../time'
+import { speaksOfAllergy } from './allergies'
+
+const PAPER_TYPES = ['medical_directive', 'power_of_attorney'] as const
+
+/** What a hospital asks about. */
+export type Topic = 'allergy' | 'medication' | 'emergencyContact' | 'doctor' | (typeof PAPER_TYPES)[number]
+
+/** How far a block of the summary can be relied on. */
+export interface Coverage {
+  /** `partial`: still being decrypted, or not all downloaded. */
+  held: 'notShared' | 'partial' | 'whole'
+  unreadable: number
+  /** What nobody has recorded. Empty unless all of the section was read, since a blank would then prove nothing. */
+  unrecorded: Topic[]
+}
+
+export interface Block<Line> extends Coverage {
+  lines: Line[]
+}
+
+export interface SummaryLine<Name extends KindName> {
+  item: Item<Name>
+  hasConflictCopy: boolean
+}
+
+export type FactLine = SummaryLine<'emergencyFact'> & { isAllergy: boolean }
+/** A stopped one is listed only while a conflict copy says that it is still taken. */
+export type MedicationLine = SummaryLine<'medication'> & { state: 'taken' | 'notStarted' | 'stopped' }
+export type PaperLine = SummaryLine<'document'> & { files: Item<'attachment'>[] }
+
+function coverageOf(content: SectionContent | undefined, recorded: [Topic, boolean][]): Coverage {
+  if (!content) return { held: 'notShared', unreadable: 0, unrecorded: [] }
+  const unreadable = unreadableItems(content).length
+  const lacking = content.loaded && unreadable === 0 ? recorded.filter(([, isThere]) => !isThere) : []
+  return { held: content.loaded ? 'whole' : 'partial', unreadable, unrecorded: lacking.map(([topic]) => topic) }
+}
+
+/** An item belongs if any version of it does: nobody has yet said which is right. */
+function linesOf<Name extends KindName>(
+  kind: Name,
+  belongs: (item: Item<Name>) => boolean,
+  content = UNLOADED_CONTENT
+): SummaryLine<Name>[] {
+  return sortedItems(content, kind).flatMap((item) => {
+    const copies = conflictCopiesOf<Name>(content, item)
+    return belongs(item) || copies.some(belongs) ? { item, hasConflictCopy: copies.length > 0 } : []
+  })
+}
+
+/** Every emergency fact, allergies first. Here and below, a section that is not shared is undefined. */
+export function summariseFacts(medical: SectionContent | undefined): Block<FactLine> {
+  const lines = linesOf('emergencyFact', () => true, medical)
+    .map((line) => ({ ...line, isAllergy: speaksOfAllergy(line.item) }))
+    .sort((first, second) => Number(second.isAllergy) - Number(first.isAllergy))
+  return { ...coverageOf(medical, [['allergy', lines.some(({ isAllergy }) => isAllergy)]]), lines }
+}
+
+/** An edit changes the list, and so does a start or stop date that comes round by itself. */
+function lastChangeOf(medical: SectionContent, now: number, timeZone: string): Day | undefined {
+  const medications = itemsOfType(medical, 'medication')
+  if (!medical.loaded || medications.length === 0) return undefined
+  const lastEdit = medications.reduce((latest, { editedAt }) => Math.max(latest, editedAt), 0)
+  // Another phone's clock may run ahead.
+  let latest = wallClockAt(Math.min(lastEdit, now), timeZone).day
+  const today = wallClockAt(now, timeZone)
+  for (const item of medications) {
+    const { startDate, stopDate } = item.data
+    const day = passesFilter(item, 'active', today) ? startDate : stopDate
+    if (day && day > latest && day <= today.day) latest = day
+  }
+  return latest
+}
+
+export function summariseMedications(
+  medical: SectionContent | undefined,
+  now: number,
+  timeZone: string
+): Block<MedicationLine> & { lastChanged?: Day } {
+  const today = wallClockAt(now, timeZone)
+  const isActive = (item: Item<'medication'>): boolean => passesFilter(item, 'active', today)
+  const lines = linesOf('medication', isActive, medical).map((line): MedicationLine => {
+    if (!isActive(line.item)) return { ...line, state: 'stopped' }
+    return { ...line, state: startsLater(line.item.data, today.day) ? 'notStarted' : 'taken' }
+  })
+  const lastChanged = medical && lastChangeOf(medical, now, timeZone)
+  return { ...coverageOf(medical, [['medication', lines.length > 0]]), lines, lastChanged }
+}
+
+/** Emergency contacts, and then the other doctors. */
+export function summariseContacts(directory: SectionContent | undefined): Block<SummaryLine<'contact'>> {
+  const isMarked = ({ data }: Item<'contact'>): boolean => data.emergencyContact === true
+  const isDoctor = ({ data }: Item<'contact'>): boolean => data.category === 'doctor'
+  const lines = linesOf('contact', (item) => isMarked(item) || isDoctor(item), directory)
+  lines.sort((first, second) => Number(isMarked(second.item)) - Number(isMarked(first.item)))
+  const coverage = coverageOf(directory, [
+    ['emergencyContact', lines.some(({ item }) => isMarked(item))],
+    ['doctor', lines.some(({ item }) => isDoctor(item))],
+  ])
+  return { ...coverage, lines }
+}
+
+/** Directives, and then powers of attorney, each with the latest issued first. */
+export function summarisePapers(documents: SectionContent | undefined): Block<PaperLine> {
+  const issued = ({ item }: SummaryLine<'document'>): string => item.data.issuedDate ?? ''
+  const all = linesOf('document', () => true, documents)
+  const lines = PAPER_TYPES.flatMap((type) =>
+    all
+      .filter(({ item }) => item.data.docType === type)
+      .sort((first, second) => Number(issued(first) < issued(second)) - Number(issued(first) > issued(second)))
+      .map((line) => ({ ...line, files: attachmentsOf(documents ?? UNLOADED_CONTENT, line.item.id) }))
+  )
+  const recorded = PAPER_TYPES.map((type): [Topic, boolean] => [
+    type,
+    lines.some(({ item }) => item.data.docType === type),
+  ])
+  return { ...coverageOf(documents, recorded), lines }
+}

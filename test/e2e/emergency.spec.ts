@@ -1,0 +1,83 @@
+import type { Locator } from '@playwright/test'
+import { expect, test } from './support'
+import { saveItem } from './support/items'
+import { button, field, goBack, heading, mentioning, row, shown, startInSection } from './support/screen'
+
+test('offline after a restart: allergies and medications in two taps, the directive in three', async ({ phone }) => {
+  const { page } = phone
+  await phone.loadSampleFamily()
+  await phone.setOffline(true)
+  await phone.reload()
+  let taps = 0
+  const tap = (target: Locator) => target.click().then(() => taps++)
+
+  await tap(button(page, /^Ruth/))
+  await tap(row(page, 'Emergency summary'))
+  await expect(shown(page, 'Penicillin')).toBeInViewport()
+  await expect(shown(page, 'Apixaban 2.5 mg')).toBeInViewport()
+  await expect(shown(page, 'Lisinopril 10 mg')).toBeVisible()
+  await expect(mentioning(page, /^88 · born/)).toBeVisible()
+  await expect(heading(page, 'Medications · last changed Jan 8, 2027')).toBeVisible()
+  await expect(mentioning(page, /Warfarin|recorded|not shared/)).toHaveCount(0)
+  expect(taps).toBe(2)
+
+  await tap(row(page, 'Advance directive'))
+  await expect(page.getByRole('img', { name: 'Page 1 of 2' })).toBeVisible()
+  expect(taps).toBe(3)
+
+  await button(page, /^(Close|Back)$/).click()
+  await button(page, 'Call Anna Weiss').click()
+  await expect.poll(phone.opened).toEqual([{ kind: 'url', target: 'tel:5550100142' }])
+})
+
+test('says what is not recorded, and adds it', async ({ phone: { page } }) => {
+  await startInSection(page, 'Emergency summary')
+  await expect(heading(page, 'No allergy recorded')).toBeVisible()
+  await expect(shown(page, 'That does not mean Ruth has none.')).toBeVisible()
+
+  await button(page, 'Add an allergy').click()
+  await saveItem(page, { Label: 'Never give', Details: 'Codeine' })
+  await goBack(page)
+  await expect(heading(page, 'No allergy recorded by that name')).toBeVisible()
+  await expect(shown(page, 'Codeine')).toBeInViewport()
+
+  await button(page, 'Add an allergy').click()
+  await expect(field(page, 'Label')).toHaveValue('Allergy')
+  await saveItem(page, { Details: 'Latex' })
+  await goBack(page)
+  await button(page, 'Add an emergency contact').click()
+  await saveItem(page, { Name: 'Sam', Phone: '555 010 0155' })
+  await goBack(page)
+  await expect(button(page, 'Call Sam')).toBeVisible()
+  await expect(mentioning(page, /No allergy|No emergency contact/)).toHaveCount(0)
+  await expect(shown(page, 'No doctor recorded')).toBeVisible()
+})
+
+test('a section that is not shared, not all here or partly unreadable never reads as empty', async ({ phone }) => {
+  const { page } = phone
+  await phone.setOffline(true)
+  await startInSection(page, 'Emergency summary')
+  await expect(shown(page, 'No doctor recorded')).toBeVisible()
+  await phone.withVault(({ store }) => {
+    const { relatives, contents } = store.getState()
+    const { directory, documents } = relatives[0]!.sections
+    const damaged = { id: 'damaged', type: 'unreadable', parentId: null }
+    Reflect.get(
+      store,
+      'setState'
+    )({
+      relatives: [{ ...relatives[0], owned: false, sections: { directory, documents } }],
+      contents: {
+        ...contents,
+        [directory!.id]: { loaded: false, entries: new Map() },
+        [documents!.id]: { loaded: true, entries: new Map([[damaged.id, damaged]]) },
+      },
+    })
+  })
+  await expect(shown(page, 'Allergies are not shared with you')).toBeVisible()
+  await expect(shown(page, 'Medications are not shared with you')).toBeVisible()
+  await expect(shown(page, 'Still opening, or not fully downloaded')).toBeVisible()
+  await expect(shown(page, '1 item cannot be read')).toBeVisible()
+  await expect(mentioning(page, /recorded/)).toHaveCount(0)
+  await expect(button(page, /^Add/)).toHaveCount(0)
+})
