@@ -1,7 +1,37 @@
 import { File } from 'expo-file-system'
-import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from 'expo-image-manipulator'
+import { ImageManipulator, SaveFormat, type ImageManipulatorContext, type SaveOptions } from 'expo-image-manipulator'
 import type { Images, Jpeg } from './services'
 import { discardTemporary } from './temporaryFiles'
+import { hasTransparency, onWhiteGround } from './whiteGround'
+
+const ALWAYS_OPAQUE = /^data:image\/jpeg|\.jpe?g$/i
+/** A copy this small shows whether a picture has a transparent ground. */
+const PROBE_SIDE = 64
+const AS_PNG: SaveOptions = { format: SaveFormat.PNG }
+
+async function withPicture<Result>(
+  uri: string,
+  work: (picture: ImageManipulatorContext) => Promise<Result>
+): Promise<Result> {
+  const picture = ImageManipulator.manipulate(uri)
+  // A decoded photo takes about 50 MB, too much to leave to the garbage collector.
+  return work(picture).finally(() => picture.release())
+}
+
+async function withSaved<Result>(
+  picture: ImageManipulatorContext,
+  options: SaveOptions,
+  work: (saved: Jpeg, file: File) => Promise<Result> | Result
+): Promise<Result> {
+  const rendered = await picture.renderAsync()
+  const { uri, width, height } = await rendered.saveAsync(options).finally(() => rendered.release())
+  const file = new File(uri)
+  try {
+    return await work({ bytes: await file.bytes(), width, height }, file)
+  } finally {
+    discardTemporary(file)
+  }
+}
 
 /** Measured after loading, since a picker's figures may be from before the picture was set upright. */
 async function shrinkToFit(picture: ImageManipulatorContext, maxSide: number): Promise<void> {
@@ -11,29 +41,28 @@ async function shrinkToFit(picture: ImageManipulatorContext, maxSide: number): P
   if (Math.max(width, height) > maxSide) picture.resize(width >= height ? { width: maxSide } : { height: maxSide })
 }
 
-async function encode(picture: ImageManipulatorContext, quality: number): Promise<Jpeg> {
-  const rendered = await picture.renderAsync()
-  const { uri, width, height } = await rendered
-    .saveAsync({ format: SaveFormat.JPEG, compress: quality })
-    .finally(() => rendered.release())
-  const file = new File(uri)
-  try {
-    return { bytes: await file.bytes(), width, height }
-  } finally {
-    discardTemporary(file)
-  }
+async function isTransparent(uri: string): Promise<boolean> {
+  if (ALWAYS_OPAQUE.test(uri)) return false
+  return withPicture(uri, async (probe) => {
+    probe.resize({ width: PROBE_SIDE, height: PROBE_SIDE })
+    return withSaved(probe, AS_PNG, ({ bytes }) => hasTransparency(bytes))
+  })
 }
 
 export const images: Images = {
   async toJpeg(uri, { maxSide, quality, quarterTurns = 0 }) {
-    const picture = ImageManipulator.manipulate(uri)
-    try {
+    const encode = (picture: ImageManipulatorContext): Promise<Jpeg> =>
+      withSaved(picture, { format: SaveFormat.JPEG, compress: quality }, (jpeg) => jpeg)
+    const transparent = await isTransparent(uri)
+    return withPicture(uri, async (picture) => {
       if (quarterTurns % 4 !== 0) picture.rotate((quarterTurns % 4) * 90)
       await shrinkToFit(picture, maxSide)
-      return await encode(picture, quality)
-    } finally {
-      // A decoded photo takes about 50 MB, too much to leave to the garbage collector.
-      picture.release()
-    }
+      if (!transparent) return encode(picture)
+      // A JPEG would show black ink on black, and the module paints a ground only in a browser.
+      return withSaved(picture, AS_PNG, ({ bytes }, file) => {
+        file.write(onWhiteGround(bytes))
+        return withPicture(file.uri, encode)
+      })
+    })
   },
 }

@@ -5,6 +5,8 @@ import { useContestedRideAlert } from '../components/calendar/detail/useConteste
 import { useOfferReminders } from '../components/reminders/useOfferReminders'
 import { useOpenTappedReminder } from '../components/reminders/useOpenTappedReminder'
 import { useColors, type Colors } from '../constants/theme'
+import { PreviewScreen } from '../screens/attachments/PreviewScreen'
+import { ScanScreen } from '../screens/attachments/ScanScreen'
 import { ViewerScreen } from '../screens/attachments/ViewerScreen'
 import { AppointmentEditScreen } from '../screens/calendar/AppointmentEditScreen'
 import { AppointmentScreen } from '../screens/calendar/AppointmentScreen'
@@ -50,7 +52,11 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
         <Stack.Screen name="Appointment" component={AppointmentScreen} />
         <Stack.Screen name="CalendarImport" component={ImportScreen} />
-        <Stack.Screen name="Viewer" component={ViewerScreen} options={{ animation: 'fade' }} />
+        {/* A swipe here moves the picture, and must not close it. */}
+        <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>
+          <Stack.Screen name="Viewer" component={ViewerScreen} />
+          <Stack.Screen name="Preview" component={PreviewScreen} />
+        </Stack.Group>
         <Stack.Screen name="Settings" component={SettingsScreen} />
         {/* Forms rise like modals but stay in the stack: iOS would draw a true modal over our own sheets. */}
         <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
@@ -58,6 +64,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="ItemEdit" component={ItemEditScreen} />
           <Stack.Screen name="AppointmentEdit" component={AppointmentEditScreen} />
           <Stack.Screen name="VisitNotesEdit" component={VisitNotesEditScreen} />
+          <Stack.Screen name="Scan" component={ScanScreen} />
           <Stack.Screen name="QuestionEdit" component={QuestionEditScreen} />
         </Stack.Group>
       </Stack.Navigator>

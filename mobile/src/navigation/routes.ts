@@ -30,6 +30,9 @@ export type Routes = {
   QuestionEdit: { sectionId: string; questionId: string }
 
   Viewer: { sectionId: string; attachmentId: string }
+  /** These two are opened through `attachments/handoff.ts`. */
+  Preview: undefined
+  Scan: undefined
 
   Settings: undefined
 }

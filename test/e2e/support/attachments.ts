@@ -51,3 +51,13 @@ export async function viewedFile({ page }: Phone, tile: Locator) {
   const { bytes, ...file } = await handed.evaluate(({ file }) => file)
   return { ...file, buffer: Buffer.from(bytes) }
 }
+
+export const picture = ({ page }: Phone, name: string) => page.getByRole('img', { name, exact: true })
+
+export function shoot(phone: Phone, label: string, files: SampleFile | SampleFile[]) {
+  return phone.answerPicker(files, () => button(phone.page, label).click())
+}
+
+export async function openMedication({ page }: Phone) {
+  for (const name of [/^Ruth/, /Medical Log/, /^Lisinopril/]) await button(page, name).click()
+}

@@ -6,7 +6,7 @@ import { confirm } from '../overlays'
 import { describeStatus } from './fileStatus'
 import { FileTile } from './FileTile'
 import { useOpenAttachment } from './useOpenAttachment'
-import { usePicture } from './usePicture'
+import { useThumbnail } from './useThumbnail'
 
 interface AttachmentTileProps {
   attachment: Item<'attachment'>
@@ -18,7 +18,7 @@ interface AttachmentTileProps {
 export function AttachmentTile({ attachment, removal }: AttachmentTileProps): ReactElement {
   const { kind, fileName: name, file } = attachment.data
   const status = useVaultState((state) => state.blobs[file.id])
-  const thumbnail = usePicture(attachment, 'thumbnail')
+  const thumbnailUri = useThumbnail(attachment)
   const [opening, setOpening] = useState(false)
   const open = useOpenAttachment(setOpening)
 
@@ -37,7 +37,7 @@ export function AttachmentTile({ attachment, removal }: AttachmentTileProps): Re
       kind={kind}
       fileName={name}
       sizeBytes={file.sizeBytes}
-      thumbnailUri={thumbnail.uri}
+      thumbnailUri={thumbnailUri}
       status={describeStatus(status)}
       opening={opening}
       onOpen={() => open(attachment)}

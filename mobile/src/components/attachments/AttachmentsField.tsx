@@ -1,5 +1,6 @@
 import { attachmentsOf, MAX_ATTACHMENTS } from '@tendfold/core/items'
 import { useRef, type ReactElement } from 'react'
+import { useServices } from '../../hooks/useServices'
 import { useContent, useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { Labelled, useFormField } from '../form'
@@ -7,10 +8,14 @@ import { AttachButton } from './AttachButton'
 import { AttachmentTile } from './AttachmentTile'
 import type { AttachmentChanges, UnsavedFile } from './changes'
 import { FileTile, FileTiles } from './FileTile'
+import { preview } from './handoff'
 import { jpegUri } from './pictureUris'
+import { openOutside, opensInApp } from './useOpenAttachment'
 
 function UnsavedTile({ unsaved, onRemove }: { unsaved: UnsavedFile; onRemove(): void }): ReactElement {
-  const { kind, fileName, bytes, thumbnail } = unsaved.file()
+  const services = useServices()
+  const file = unsaved.file()
+  const { kind, fileName, bytes, thumbnail } = file
   return (
     <FileTile
       kind={kind}
@@ -18,6 +23,7 @@ function UnsavedTile({ unsaved, onRemove }: { unsaved: UnsavedFile; onRemove(): 
       sizeBytes={bytes.length}
       thumbnailUri={thumbnail && jpegUri(thumbnail)}
       status={t('attachments.state.unsaved')}
+      onOpen={() => (opensInApp(file) ? preview.open(file) : openOutside(services, file))}
       onRemove={onRemove}
     />
   )

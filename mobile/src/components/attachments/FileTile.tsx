@@ -18,7 +18,7 @@ interface FileTileProps extends Pick<ItemData<'attachment'>, 'kind' | 'fileName'
   thumbnailUri: string | undefined
   status: string | undefined
   opening?: boolean
-  onOpen?: () => void
+  onOpen(): void
   onRemove?: () => void
 }
 
@@ -59,18 +59,14 @@ export function FileTile(props: FileTileProps): ReactElement {
   )
   return (
     <Card flush style={styles.tile}>
-      {onOpen ? (
-        <Touchable
-          aria-label={joinParts(t('attachments.open', { name }), details, status)}
-          aria-busy={opening}
-          onPress={onOpen}
-          style={styles.tile}
-        >
-          {face}
-        </Touchable>
-      ) : (
-        face
-      )}
+      <Touchable
+        aria-label={joinParts(t('attachments.open', { name }), details, status)}
+        aria-busy={opening}
+        onPress={onOpen}
+        style={styles.tile}
+      >
+        {face}
+      </Touchable>
       {onRemove && (
         <Touchable aria-label={t('attachments.remove', { name })} onPress={onRemove} style={styles.remove}>
           <IconDisc name="x" tone="neutral" size={32} />

@@ -1,15 +1,13 @@
-import { base64 } from '@scure/base'
 import { memoize, type Item } from '@tendfold/core/items'
 import type { Vault } from '@tendfold/core/vault'
+import { fromUint8Array as toBase64 } from 'js-base64'
 import QuickLRU from 'quick-lru'
 
 /** The cache may hold twice this many, at about 40 KB each. */
 const THUMBNAILS_KEPT = 60
 
-export type PicturePart = 'file' | 'thumbnail'
-
 /** A picture's address that holds the picture, so that no plain copy is ever written to the phone. */
-export const jpegUri = memoize((bytes: Uint8Array): string => `data:image/jpeg;base64,${base64.encode(bytes)}`)
+export const jpegUri = memoize((bytes: Uint8Array): string => `data:image/jpeg;base64,${toBase64(bytes)}`)
 
 /** By blob id. Each vault has its own, emptied whenever a section leaves the phone. */
 export const thumbnailsOf = memoize((vault: Vault): QuickLRU<string, string> => {
@@ -20,10 +18,10 @@ export const thumbnailsOf = memoize((vault: Vault): QuickLRU<string, string> => 
   return thumbnails
 })
 
-export async function readPictureUri(vault: Vault, attachment: Item<'attachment'>, part: PicturePart): Promise<string> {
-  const blobId = attachment.data[part]?.id ?? ''
+export async function readThumbnailUri(vault: Vault, attachment: Item<'attachment'>): Promise<string> {
+  const blobId = attachment.data.thumbnail?.id ?? ''
   const thumbnails = thumbnailsOf(vault)
-  const uri = thumbnails.get(blobId) ?? jpegUri(await vault.readFile(attachment, part))
-  if (part === 'thumbnail') thumbnails.set(blobId, uri)
+  const uri = thumbnails.get(blobId) ?? jpegUri(await vault.readFile(attachment, 'thumbnail'))
+  thumbnails.set(blobId, uri)
   return uri
 }

@@ -3,7 +3,7 @@ import { t } from '../../i18n'
 import { mayLeaveWithoutAsking } from '../../navigation/leaving'
 import { confirm } from '../overlays'
 
-export function useAskBeforeLeaving(changed: boolean): void {
+export function useAskBeforeLeaving(changed: boolean, words?: Parameters<typeof confirm>[0]): void {
   const navigation = useNavigation()
   usePreventRemove(changed, async ({ data }) => {
     const question = {
@@ -12,6 +12,7 @@ export function useAskBeforeLeaving(changed: boolean): void {
       confirmLabel: t('form.discard'),
       cancelLabel: t('form.keepEditing'),
       destructive: true,
+      ...words,
     }
     if (mayLeaveWithoutAsking() || (await confirm(question))) navigation.dispatch(data.action)
   })

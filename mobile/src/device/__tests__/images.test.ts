@@ -15,7 +15,7 @@ function hold(object) {
 
 /** A picture's address here is its size. As on a phone, a bad one fails only when it is rendered. */
 function manipulate(uri) {
-  let size = uri.split('x').map(Number)
+  let size = uri.split('x').map(parseFloat)
   return hold({
     rotate: (degrees) => degrees % 180 && size.reverse(),
     resize({ width, height }) {
@@ -41,7 +41,7 @@ it.each([
   ['4000x3000', 1, 1500, 2000],
   ['640x480', 2, 640, 480],
 ])('encodes %s, turned %i times, at %i by %i and leaves nothing behind', async (uri, quarterTurns, width, height) => {
-  const jpeg = await images.toJpeg(uri, { maxSide: 2000, quality: 0.8, quarterTurns })
+  const jpeg = await images.toJpeg(`${uri}.jpg`, { maxSide: 2000, quality: 0.8, quarterTurns })
   expect(jpeg).toEqual({ width, height, bytes: Buffer.from('jpeg 0.8') })
   expect([...pathsOnDisk(), ...held]).toEqual([])
 })

@@ -4,7 +4,7 @@ import { describeStatus, isOnPhone } from '../../components/attachments/fileStat
 import { stemOf } from '../../components/attachments/picking/fileTypes'
 import { plainFile } from '../../components/attachments/useOpenAttachment'
 import { FileViewer, Opening } from '../../components/attachments/viewer/FileViewer'
-import { useResult } from '../../components/attachments/viewer/useResult'
+import { useResult } from '../../components/attachments/useResult'
 import { ViewerFrame, ViewerNotice, type Paging } from '../../components/attachments/viewer/ViewerFrame'
 import { Blank, Loading } from '../../components/ui'
 import { useContent, useVault, useVaultState } from '../../hooks/useVault'

@@ -1,8 +1,10 @@
 import type { PickedFile, Services } from '../../../device/services'
 import { t } from '../../../i18n'
-import { choose, type Choice } from '../../overlays'
+import { choose, confirm, type Choice } from '../../overlays'
+import { scanEditor } from '../handoff'
+import { pageFrom } from '../scan/pages'
+import { mayKeepLocation, storedName } from './fileTypes'
 import { attachPicked, deliver, discardAll, type Destination, type Problem } from './preparing'
-import { scanDocument } from './scanning'
 import { namedPhoto, offerFilePicker, pickFrom, sourceChoice, type Source } from './sources'
 
 type MenuAnswer = Source | 'useInterrupted' | 'discardInterrupted'
@@ -33,8 +35,24 @@ export async function showAttachMenu(services: Services): Promise<MenuAnswer | u
   return choose<MenuAnswer>(t('attachments.attach'), [...interruptedChoices(), ...SOURCES.map(sourceChoice)])
 }
 
+/** Files whose tags cannot be removed are left out, unless the user wants them all the same. */
+async function askAboutLocation(files: PickedFile[]): Promise<PickedFile[]> {
+  const tagged = files.filter(mayKeepLocation)
+  if (!tagged[0]) return files
+  const wanted = await confirm({
+    title: t('attachments.location.title', { count: tagged.length, name: storedName(tagged[0].name) }),
+    message: t('attachments.location.message'),
+    confirmLabel: t('attachments.location.attach'),
+    cancelLabel: t('attachments.location.leaveOut'),
+  })
+  if (wanted) return files
+  await discardAll(tagged)
+  return files.filter((file) => !tagged.includes(file))
+}
+
 export async function attachFrom(services: Services, answer: MenuAnswer, destination: Destination): Promise<Problem[]> {
-  const attach = (files: PickedFile[]): Promise<Problem[]> => attachPicked(services.images, files, destination)
+  const attach = async (files: PickedFile[]): Promise<Problem[]> =>
+    attachPicked(services.images, await askAboutLocation(files), destination)
   switch (answer) {
     case 'useInterrupted':
       return attach(interrupted.splice(0))
@@ -44,7 +62,8 @@ export async function attachFrom(services: Services, answer: MenuAnswer, destina
     case 'scan': {
       const firstShot = await services.pickers.camera()
       if (firstShot === 'denied') return attach(await offerFilePicker(services, 'camera'))
-      const scan = await scanDocument(services, firstShot)
+      const firstPage = await pageFrom(services.images, firstShot)
+      const scan = firstPage && (await scanEditor.open(firstPage))
       return scan ? deliver(scan, destination) : []
     }
     default:

@@ -4,12 +4,16 @@ type Described = Pick<PickedFile, 'name' | 'mimeType'>
 
 /** Formats of one still picture. TIFF, GIF and SVG stay files: a JPEG would lose their other pages or their detail. */
 const PICTURE_FORMAT = /^(image\/)?(jpe?g|jfif|png|hei[cf]|webp|avif|bmp)$/i
+/** What a camera writes that is stored untouched, tags included: TIFF, raw pictures and films. */
+const TAGGED_FORMAT =
+  /^(image\/(tiff|x-.+|jxl)|video\/.+|tiff?|jxl|dng|cr[23w]|nef|nrw|arw|raf|orf|rw2|pef|srw|raw|mov|mp4|m4v|3gp)$/i
 /** It has a letter, so that the end of "Visit 3.14" is none. */
 const EXTENSION = /\.(?=\d*[a-z])([a-z\d]{1,8})$/i
 /** Control characters, and the marks that can make a name read backwards. */
 const INVISIBLE = /[\p{Cc}\u202a-\u202e\u2066-\u2069]/gu
 const MAX_STEM_CHARACTERS = 120
 
+export const JPEG_TYPE = 'image/jpeg'
 export const PDF_TYPE = 'application/pdf'
 
 export function extensionOf(name: string): string {
@@ -26,6 +30,14 @@ export function claimsPdf({ name, mimeType }: Described): boolean {
 
 export function claimsPicture({ name, mimeType }: Described): boolean {
   return PICTURE_FORMAT.test(mimeType) || PICTURE_FORMAT.test(extensionOf(name))
+}
+
+export function isJpeg(bytes: Uint8Array): boolean {
+  return bytes[0] === 0xff && bytes[1] === 0xd8 && bytes[2] === 0xff
+}
+
+export function mayKeepLocation(file: Described): boolean {
+  return !claimsPicture(file) && (TAGGED_FORMAT.test(file.mimeType) || TAGGED_FORMAT.test(extensionOf(file.name)))
 }
 
 /** The picked name, fit to show, with the extension of what is really stored. */

@@ -1,5 +1,5 @@
-import { base64 } from '@scure/base'
 import { MAX_RECORD_BYTES } from '@tendfold/api'
+import { fromUint8Array as toBase64 } from 'js-base64'
 import type { Images, JpegOptions } from '../../../device/services'
 
 const THUMBNAIL: JpegOptions = { maxSide: 480, quality: 0.6 }
@@ -19,18 +19,18 @@ export interface Picture {
 }
 
 /** Scales by area and not by the longer side, so that a long receipt or screenshot stays readable too. */
-export async function encodePicture(images: Images, uri: string): Promise<Picture> {
-  const { bytes: thumbnail, width, height } = await images.toJpeg(uri, THUMBNAIL)
+export async function encodePicture(images: Images, uri: string, quarterTurns = 0): Promise<Picture> {
+  const { bytes: thumbnail, width, height } = await images.toJpeg(uri, { ...THUMBNAIL, quarterTurns })
   const elongation = Math.max(width / height, height / width)
   const maxSide = Math.min(LONGEST_SIDE, Math.round(Math.sqrt(READABLE_PIXELS * elongation)))
-  const { bytes } = await images.toJpeg(uri, { maxSide, quality: READABLE_QUALITY })
+  const { bytes } = await images.toJpeg(uri, { maxSide, quality: READABLE_QUALITY, quarterTurns })
   return { bytes, thumbnail }
 }
 
 /** A relative's photo in base64: the largest that leaves half of a record free. */
 export async function encodePortrait(images: Images, uri: string): Promise<string> {
   for (const maxSide of PORTRAIT_SIDES) {
-    const portrait = base64.encode((await images.toJpeg(uri, { maxSide, quality: 0.7 })).bytes)
+    const portrait = toBase64((await images.toJpeg(uri, { maxSide, quality: 0.7 })).bytes)
     if (portrait.length <= MAX_PORTRAIT_CHARACTERS) return portrait
   }
   throw new Error('The picture did not shrink')

@@ -4,7 +4,7 @@ import type { Images, PickedFile } from '../../../device/services'
 import { t } from '../../../i18n'
 import { describeError, ExplainedError } from '../../../i18n/describeError'
 import type { attachments } from '../../../i18n/en'
-import { claimsPdf, claimsPicture, extensionOf, PDF_TYPE, storedName } from './fileTypes'
+import { claimsPdf, claimsPicture, extensionOf, isJpeg, JPEG_TYPE, PDF_TYPE, storedName } from './fileTypes'
 import { encodePicture } from './pictures'
 
 /** Where prepared files go: a form, or straight into the vault. */
@@ -33,16 +33,20 @@ export function checkSize(picked: PickedFile): void {
   if (picked.sizeBytes === 0) refuse('empty', picked)
 }
 
+async function preparePhoto(images: Images, picked: PickedFile): Promise<NewFile> {
+  const picture = await encodePicture(images, picked.uri).catch(() => refuse('notAPicture', picked))
+  return { kind: 'photo', fileName: storedName(picked.name, 'jpg'), mimeType: JPEG_TYPE, ...picture }
+}
+
 async function prepare(images: Images, picked: PickedFile): Promise<NewFile> {
-  const { name, mimeType, uri } = picked
+  const { name, mimeType } = picked
   checkSize(picked)
 
-  if (claimsPicture(picked) && !claimsPdf(picked)) {
-    const picture = await encodePicture(images, uri).catch(() => refuse('notAPicture', picked))
-    return { kind: 'photo', fileName: storedName(name, 'jpg'), mimeType: 'image/jpeg', ...picture }
-  }
+  if (claimsPicture(picked) && !claimsPdf(picked)) return preparePhoto(images, picked)
 
   const bytes = await picked.read().catch(() => refuse('unreadable', picked))
+  // A photo that has lost its extension still has its location tag.
+  if (isJpeg(bytes) && !claimsPdf(picked)) return preparePhoto(images, picked)
   if (claimsPdf(picked) && !isPdf(bytes)) refuse('notAPdf', picked)
   // Patient portals often hand out a PDF with no extension.
   return claimsPdf(picked) || (extensionOf(name) === '' && isPdf(bytes))

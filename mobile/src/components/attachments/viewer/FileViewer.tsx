@@ -9,7 +9,7 @@ import { Blank, Button } from '../../ui'
 import { stemOf } from '../picking/fileTypes'
 import { jpegUri } from '../pictureUris'
 import { openOutside } from '../useOpenAttachment'
-import { useResult } from './useResult'
+import { useResult } from '../useResult'
 import { describePosition, ViewerFrame, ViewerNotice, type Paging } from './ViewerFrame'
 import { ZoomablePicture } from './ZoomablePicture'
 
@@ -34,7 +34,12 @@ export function FileViewer({ file, photos }: { file: NewFile; photos?: Paging })
   return (
     <ViewerFrame title={stemOf(fileName)} paging={paging} onOpenOutside={failed ? undefined : handOver}>
       {page ? (
-        <ZoomablePicture key={index} uri={jpegUri(page)} label={isScan ? describePosition(scanPaging) : fileName} />
+        <ZoomablePicture
+          key={index}
+          paging={paging}
+          uri={jpegUri(page)}
+          label={isScan ? describePosition(scanPaging) : fileName}
+        />
       ) : failed ? (
         <ViewerNotice>
           <Blank

@@ -12,12 +12,12 @@ interface ViewerButtonProps {
   icon: IconName
   label: string
   /** Without it, the button is disabled. */
-  onPress: (() => void) | false | undefined
+  onPress: (() => void) | undefined
 }
 
 export function ViewerButton({ icon, label, onPress }: ViewerButtonProps): ReactElement {
   return (
-    <Touchable aria-label={label} disabled={!onPress} onPress={() => onPress && onPress()} style={styles.button}>
+    <Touchable aria-label={label} disabled={!onPress} onPress={() => onPress?.()} style={styles.button}>
       <Feather aria-hidden name={icon} size={22} color={viewerColors.ink} />
     </Touchable>
   )
@@ -34,23 +34,21 @@ export function describePosition({ unit, index, total }: Omit<Paging, 'onChange'
   return t(`attachments.viewer.${unit}.position`, { number: index + 1, total })
 }
 
+/** Nothing at either end. */
+export function stepTo({ index, total, onChange }: Paging, by: -1 | 1): (() => void) | undefined {
+  const next = index + by
+  return next >= 0 && next < total ? () => onChange(next) : undefined
+}
+
 function Pager(paging: Paging): ReactElement {
-  const { unit, index, total, onChange } = paging
+  const { unit } = paging
   return (
     <View style={styles.bar}>
-      <ViewerButton
-        icon="chevron-left"
-        label={t(`attachments.viewer.${unit}.previous`)}
-        onPress={index > 0 && (() => onChange(index - 1))}
-      />
+      <ViewerButton icon="chevron-left" label={t(`attachments.viewer.${unit}.previous`)} onPress={stepTo(paging, -1)} />
       <Text aria-live="polite" variant="label" center style={styles.position}>
         {describePosition(paging)}
       </Text>
-      <ViewerButton
-        icon="chevron-right"
-        label={t(`attachments.viewer.${unit}.next`)}
-        onPress={index < total - 1 && (() => onChange(index + 1))}
-      />
+      <ViewerButton icon="chevron-right" label={t(`attachments.viewer.${unit}.next`)} onPress={stepTo(paging, 1)} />
     </View>
   )
 }
