@@ -75,7 +75,7 @@ const dark: Colors = {
 export const viewerColors = { ground: '#000000', ink: '#FFFFFF', control: 'rgba(40, 40, 40, 0.85)' }
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 }
-export const radius = { sm: 10, md: 14, lg: 18, pill: 999 }
+export const radius = { sm: 10, md: 14, lg: 18, control: 24, pill: 999 }
 export const size = {
   target: 44,
   input: 52,

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { KeyboardAvoidingView, ScrollView } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
-import { themedStyles } from '../../constants/theme'
+import { space, themedStyles } from '../../constants/theme'
 
 /** A centred page with no header, for when no vault is open. */
 export function BareScreen({ children }: { children: ReactNode }): ReactElement {
@@ -19,5 +19,5 @@ export function BareScreen({ children }: { children: ReactNode }): ReactElement 
 
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
-  content: { flexGrow: 1, justifyContent: 'center' },
+  content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.sm },
 }))

@@ -3,7 +3,7 @@ import { use, useState, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { size, space, themedStyles } from '../../constants/theme'
 import { t } from '../../i18n'
-import { IconButton, Text } from '../ui'
+import { IconButton, Text, TextScaleLimit } from '../ui'
 import { useHasSideBar, useScreenInsets } from './useScreenInsets'
 
 export interface HeaderProps {
@@ -34,29 +34,22 @@ export function Header({ title, left, right }: HeaderProps): ReactElement {
   )
   const [leftWidth, setLeftWidth] = useState(size.target)
   const [rightWidth, setRightWidth] = useState(size.target)
-  // Each side takes as much room as the wider one, which keeps the title in the middle.
-  const side = [styles.side, !!title && { minWidth: Math.max(leftWidth, rightWidth) }]
+  // The narrower side is made up to the wider, which keeps the title in the middle until it needs that room.
+  const balance = (width: number): ReactElement => <View style={[styles.balance, { width: Math.max(0, width) }]} />
   return (
     <View style={[styles.header, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
       <View style={styles.bar}>
-        <View style={side}>
+        <TextScaleLimit value={1.3}>
           <Controls onWidth={setLeftWidth}>{left ?? back}</Controls>
-        </View>
-        {!!title && (
-          <Text
-            role="heading"
-            variant="title"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
-            center
-            style={styles.title}
-          >
-            {title}
-          </Text>
-        )}
-        <View style={[side, styles.right]}>
+          {balance(rightWidth - leftWidth)}
+          {!!title && (
+            <Text role="heading" variant="title" numberOfLines={2} center style={styles.title}>
+              {title}
+            </Text>
+          )}
+          {balance(leftWidth - rightWidth)}
           <Controls onWidth={setRightWidth}>{right}</Controls>
-        </View>
+        </TextScaleLimit>
       </View>
     </View>
   )
@@ -71,7 +64,7 @@ const useStyles = themedStyles((colors) => ({
     minHeight: size.header,
     paddingHorizontal: space.xs,
   },
-  side: { flexDirection: 'row', alignItems: 'center' },
-  right: { justifyContent: 'flex-end' },
-  title: { flex: 1 },
+  side: { flexDirection: 'row', alignItems: 'center', minWidth: size.target },
+  balance: { flexShrink: 1000 },
+  title: { flexGrow: 1 },
 }))

@@ -34,8 +34,9 @@ interface ListLineProps {
 /** A heading, or a row with its share of the card around it. */
 export function ListLine({ line, arrangement, children }: ListLineProps): ReactElement {
   const styles = useStyles()
-  const heading = !!line.heading && <GroupHeading>{line.heading}</GroupHeading>
   const isBeside = arrangement === 'headingsBeside'
+  const words = isBeside ? line.heading?.replace(' · ', '\n') : line.heading
+  const heading = !!words && <GroupHeading>{words}</GroupHeading>
   if (line.type === 'heading') {
     return heading && !isBeside ? <View style={styles.heading}>{heading}</View> : <View style={styles.gap} />
   }

@@ -83,7 +83,7 @@ const useStyles = themedStyles((colors) => ({
     maxWidth: '100%',
     paddingHorizontal: 20,
     paddingVertical: space.sm,
-    borderRadius: radius.pill,
+    borderRadius: radius.control,
   },
   round: { alignItems: 'center', width: size.target, height: size.target, borderRadius: radius.pill },
   filled: { backgroundColor: colors.primary },

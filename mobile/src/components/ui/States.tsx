@@ -49,8 +49,8 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: space.md,
     width: '100%',
-    maxWidth: 440,
-    paddingHorizontal: space.lg,
+    maxWidth: 424,
+    paddingHorizontal: space.sm,
     paddingVertical: space.xxl,
   },
 })
