@@ -1,0 +1,4 @@
+export * from './faults'
+export * from './longText'
+export * from './stops'
+export * from './walk'

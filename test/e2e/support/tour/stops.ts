@@ -1,0 +1,96 @@
+import { calendar, event, local } from '../../../ics/files'
+import { textFile } from '../attachments'
+import type { Phone } from '../phone'
+import { button, field } from '../screen'
+import type { Stop } from './walk'
+
+const here = async () => {}
+const tap = (role: 'tab' | 'radio' | 'switch', name: string | RegExp) => (phone: Phone) =>
+  phone.page.getByRole(role, { name }).click()
+const search = (words: string) => (phone: Phone) => phone.page.getByRole('searchbox').fill(words)
+
+function chooseCalendarFile(phone: Phone) {
+  const text = calendar(
+    event('UID:dentist', 'SUMMARY:Dentist', local('DTSTART', '20270114T0900')),
+    event('UID:flu', 'SUMMARY:Flu shot', local('DTSTART', '20270202T0900')),
+    event('UID:drops', 'SUMMARY:Eye drops', local('DTSTART', '20270111T0800'), 'RRULE:FREQ=HOURLY')
+  )
+  return phone.answerPicker(textFile('visits.ics', text), () => button(phone.page, 'Choose a file').click())
+}
+
+const changeThen = (action: string) => async (phone: Phone) => {
+  await field(phone.page, 'Notes').fill('Bring the walker.')
+  await button(phone.page, action).click()
+}
+
+async function addRelative(phone: Phone) {
+  await phone.withVault((vault) => vault.createProfile({ displayName: 'Ruth', timeZone: 'America/New_York' }))
+}
+
+/** From a new phone. */
+// prettier-ignore
+export const EMPTY_TOUR: Stop[] = [
+  ['first launch', here],
+  ['new relative', 'Add the first relative',
+    ['new relative, refused', 'Save'],
+    ['photo sheet', 'Add a photo'],
+    ['time zone sheet', /^Time zone/]],
+  ['home, nothing coming', addRelative],
+  ['empty hub', /^Ruth/,
+    ['empty Directory', /^Directory/,
+      ['new contact', /^Add an? /, ['new contact, refused', 'Save']],
+      ['empty Medical Log', tap('tab', 'Medical'),
+        ['what to add', /^Add an? /, ['new medication', 'Medication']]],
+      ['empty Financial Vault', tap('tab', 'Financ'), ['new account', /^Add an? /]],
+      ['empty Calendar', tap('tab', 'Calendar'), ['new appointment', 'Add an appointment']],
+      ['empty Care Tasks', tap('tab', 'Tasks'), ['new task', /^Add an? /]],
+      ['empty Document Vault', tap('tab', /Papers|Document/), ['new document', /^Add an? /]]]],
+  ['recovery', (phone) => phone.loseSecureStore(), ['start over', 'Start over']],
+]
+
+/** From the sample family's home screen. */
+// prettier-ignore
+export const FAMILY_TOUR: Stop[] = [
+  ['home', here],
+  ['Settings', 'Settings',
+    ['own name', /^Your name/],
+    ['default reminder', /^Default reminder/],
+    ['calendar choice', /^Calendar to copy to/],
+    ['copy warning', tap('switch', /^Copy .*Ruth/)]],
+  ['hub', /^Ruth/,
+    ['search', /^Search/, ['search results', search('harbor')]],
+    ['edit profile', 'Edit profile', ['delete profile', 'Delete profile']],
+    ['upcoming', /^Calendar,/,
+      ['past', tap('radio', 'Past')],
+      ['month', tap('radio', 'Month')],
+      ['import', 'Import a calendar file', ['import choices', chooseCalendarFile]],
+      ['calendar search', 'Search appointments', ['calendar matches', search('card')]]],
+    ['Directory', /^Directory/,
+      ['contact', /^Dr. Priya/, ['edit contact', 'Edit'], ['delete contact', /^Delete/]],
+      ['Medical Log', tap('tab', 'Medical'),
+        ['fact', /Penicillin/, ['edit fact', 'Edit']],
+        ['medication', /^Lisinopril/,
+          ['photo', /^Open Label/],
+          ['edit medication', 'Edit', ['attach', 'Attach']]]],
+      ['Financial Vault', tap('tab', 'Financ'), ['account', /^Harbor Savings/, ['edit account', 'Edit']]],
+      ['Care Tasks', tap('tab', 'Tasks'), ['task', /^Refill/, ['edit task', 'Edit']]],
+      ['Document Vault', tap('tab', /Papers|Document/),
+        ['document', /^Advance directive/, ['scan pages', /^Open Advance/], ['edit document', 'Edit']],
+        ['no match', search('zzz')]]]],
+  ['appointment', /Physical therapy/,
+    ['driver', 'Someone else'],
+    ['own reminders', /Reminders on this phone/],
+    ['copy choice', tap('switch', /^Copy/)],
+    ['edit question', /^Correct or remove/],
+    ['visit notes', /^Write visit notes/],
+    ['move', /^Move to another time/],
+    ['stop series', /^Stop the series/],
+    ['delete series', 'Delete the whole series'],
+    ['edit appointment', 'Edit',
+      ['repeat', /^Repeat:/, ['repeat choice', /^Repeat:/]],
+      ['contact choice', /^Contact:/, ['contact sheet', /^Add someone new/]],
+      ['add reminder', 'Add a reminder', ['custom reminder', /^Another time/]],
+      ['scope', changeThen('Save')],
+      ['discard', changeThen('Cancel')]]],
+  ['appointment with a ride', /^\w+ \d+ Cardiology/, ['ride choice', 'Change who is going']],
+]
