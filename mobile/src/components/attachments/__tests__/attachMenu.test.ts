@@ -1,7 +1,7 @@
 import { beforeEach, expect, it, vi } from 'vitest'
 import { choose, confirm } from '../../overlays'
 import { attachFrom, showAttachMenu } from '../picking/attachMenu'
-import { bytesOf, destination, images, picked } from './picked'
+import { destination, images, picked } from './picked'
 
 vi.mock('../../overlays', () => ({ choose: vi.fn(), confirm: vi.fn() }))
 vi.mock('../handoff', () => ({ scanEditor: { open: vi.fn() } }))
