@@ -122,7 +122,11 @@ test('a viewer sees no control that changes anything', async ({ phone }) => {
     Reflect.get(store, 'setState')({ sections: Object.fromEntries(viewed) })
   })
   const controls = button(page, /^(Add|Edit|Delete|Remove|Mark as|Take it|Resume)\b/).or(page.getByRole('checkbox'))
-  for (const [name, title] of Object.entries({ Medical: 'Lisinopril', Tasks: 'grab bar', Doc: 'Advance directive' })) {
+  for (const [name, title] of Object.entries({
+    Medical: 'Lisinopril',
+    Tasks: 'grab bar',
+    Papers: 'Advance directive',
+  })) {
     await page.getByRole('tab', { name }).click()
     await expect(row(page, title)).toBeVisible()
     await expect(controls).toHaveCount(0)

@@ -7,7 +7,7 @@ import { ItemDetails } from '../../components/items/ItemDetails'
 import { ItemHeading } from '../../components/items/ItemHeading'
 import { LastChanged } from '../../components/items/LastChanged'
 import { useDeleteItem } from '../../components/items/useDeleteItem'
-import { Page, Screen } from '../../components/layout'
+import { Columns, Page, Screen } from '../../components/layout'
 import { attempt } from '../../components/overlays'
 import { viewOf } from '../../components/sections'
 import { Button } from '../../components/ui'
@@ -43,25 +43,31 @@ export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'
       title={t(`kinds.${item.type}.name`)}
       right={open.canEdit && <Button look="plain" label={t('common.edit')} onPress={edit} />}
     >
-      <Page key={itemId} pullToSync>
-        <ItemHeading item={item} subtitleFields={subtitleFields}>
-          {Header && <Header {...shown} />}
-        </ItemHeading>
-        {conflictCopiesOf<KindName>(open.content, item).map((copy) => (
-          <ConflictNote key={copy.id} item={item} copy={copy} open={open} />
-        ))}
-        <ItemDetails item={item} relative={open.relative} told={[...subtitleFields, ...toldFields]} />
-        {Related && <Related {...shown} />}
-        <AttachmentStrip sectionId={sectionId} parentId={itemId} />
-        <LastChanged item={item} parts={childrenOf(open.content, itemId, 'attachment')} />
-        {open.isOwner && (
-          <Button
-            look="danger"
-            icon="trash-2"
-            label={t(`kinds.${item.type}.delete`)}
-            onPress={() => attempt(remove())}
-          />
-        )}
+      <Page key={itemId} wide pullToSync>
+        <Columns>
+          <>
+            <ItemHeading item={item} subtitleFields={subtitleFields}>
+              {Header && <Header {...shown} />}
+            </ItemHeading>
+            {conflictCopiesOf<KindName>(open.content, item).map((copy) => (
+              <ConflictNote key={copy.id} item={item} copy={copy} open={open} />
+            ))}
+            <ItemDetails item={item} relative={open.relative} told={[...subtitleFields, ...toldFields]} />
+          </>
+          <>
+            {Related && <Related {...shown} />}
+            <AttachmentStrip sectionId={sectionId} parentId={itemId} />
+            <LastChanged item={item} parts={childrenOf(open.content, itemId, 'attachment')} />
+            {open.isOwner && (
+              <Button
+                look="danger"
+                icon="trash-2"
+                label={t(`kinds.${item.type}.delete`)}
+                onPress={() => attempt(remove())}
+              />
+            )}
+          </>
+        </Columns>
       </Page>
     </Screen>
   )

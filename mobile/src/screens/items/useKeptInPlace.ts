@@ -11,11 +11,11 @@ interface KeptInPlace {
   release(): void
 }
 
-/** No timer lets the rows go, since they would shift under a thumb that is on its way to the next one. */
+/** Rows go when the user comes back to the list. On a timer, they would shift under a thumb on its way to the next. */
 export function useKeptInPlace(): KeptInPlace {
   const navigation = useAppNavigation()
   const [kept, setKept] = useState(NONE)
-  useEffect(() => navigation.addListener('blur', () => setKept(NONE)), [navigation])
+  useEffect(() => navigation.addListener('focus', () => setKept(NONE)), [navigation])
   return {
     kept,
     keep: (item) => setKept((others) => (others.some(({ id }) => id === item.id) ? others : [...others, item])),

@@ -9,9 +9,9 @@ export const contact = declareKind(
       'other'
     ),
     relationship: optional('line'),
+    emergencyContact: flag(false),
     organization: optional('name'),
     phone: optional('phone'),
-    emergencyContact: flag(false),
     email: optional('email'),
     address: optional('address'),
     notes: optional('notes'),
