@@ -51,9 +51,10 @@ export function ContactSummary({ item, hasConflictCopy }: SummaryLine<'contact'>
   )
 }
 
-function NotHereYet({ file }: { file: Item<'attachment'> }): ReactElement | null {
+function FileBadge({ file }: { file: Item<'attachment'> }): ReactElement {
   const status = useVaultStateInView((state) => state.blobs[file.data.file.id])
-  return isOnPhone(status) ? null : <Badge tone="attention" label={describeStatus(status) ?? ''} />
+  if (isOnPhone(status)) return <Badge icon="eye" label={t('emergency.read')} />
+  return <Badge tone="attention" label={describeStatus(status) ?? ''} />
 }
 
 /** The row opens the paper's pages. Each further file has a row of its own. */
@@ -75,12 +76,12 @@ export function PaperSummary({ item, files: [first, ...others], hasConflictCopy 
         after={first && <IconButton icon="info" label={t('emergency.details', { title })} onPress={openItem} />}
         onPress={first ? () => openFile(first) : openItem}
       >
-        {first ? <NotHereYet file={first} /> : <Badge tone="neutral" label={t('emergency.noCopy')} />}
+        {first ? <FileBadge file={first} /> : <Badge tone="neutral" label={t('emergency.noCopy')} />}
         {hasConflictCopy && <Badge label={t('items.conflict.title')} tone="attention" icon="copy" />}
       </Row>
       {others.map((file) => (
         <Row key={file.id} icon="paperclip" tone="neutral" title={file.data.fileName} onPress={() => openFile(file)}>
-          <NotHereYet file={file} />
+          <FileBadge file={file} />
         </Row>
       ))}
     </>

@@ -14,7 +14,9 @@ export interface SearchedLine {
 interface ResultRowProps {
   leading: ReactNode
   title: string
-  summary: string
+  summary?: string
+  /** Dates, which are not searched and so never marked. */
+  when: string
   /** Those that say why it matched are quoted. */
   lines: SearchedLine[]
   words: QueryWord[]
@@ -22,7 +24,16 @@ interface ResultRowProps {
   onPress(): void
 }
 
-export function ResultRow({ leading, title, summary, lines, words, badge, onPress }: ResultRowProps): ReactElement {
+export function ResultRow({
+  leading,
+  title,
+  summary = '',
+  when,
+  lines,
+  words,
+  badge,
+  onPress,
+}: ResultRowProps): ReactElement {
   const styles = useStyles()
   const marked = (whole: string): ReactNode[] =>
     markMatches(whole, words).map(({ text, matched }, index) =>
@@ -41,6 +52,7 @@ export function ResultRow({ leading, title, summary, lines, words, badge, onPres
       <View style={styles.lines}>
         <Text variant="title">{marked(title)}</Text>
         {brief !== '' && <Text variant="caption">{marked(brief)}</Text>}
+        {when !== '' && <Text variant="caption">{when}</Text>}
         {linesExplaining(`${title}\n${brief}`, lines, words).map(({ label, text }, index) => (
           <Text key={index} variant="caption">
             {t('search.reason', { label })}

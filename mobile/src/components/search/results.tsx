@@ -1,4 +1,4 @@
-import { writtenIn, type Occurrence } from '@tendfold/core/calendar'
+import { daysCovered, writtenIn, type Occurrence } from '@tendfold/core/calendar'
 import {
   attachmentsOf,
   fieldsOf,
@@ -8,13 +8,14 @@ import {
   statusOf,
   titleOf,
   type KindItem,
+  type NamedField,
   type QueryWord,
   type SectionContent,
 } from '@tendfold/core/items'
 import { wallClockAt } from '@tendfold/core/time'
 import type { ReactElement } from 'react'
 import { t } from '../../i18n'
-import { joinParts } from '../../i18n/format'
+import { formatDay, joinParts } from '../../i18n/format'
 import { useAppNavigation } from '../../navigation/routes'
 import { useOpenOccurrence } from '../calendar/agenda/useOpenOccurrence'
 import { describeRepeat } from '../calendar/repeatWords'
@@ -31,13 +32,11 @@ interface ResultProps {
   viewpoint: Viewpoint
 }
 
-/** Without the ending of an account number, which the section's own rows show. */
-function summaryWithoutSecrets(item: KindItem): string {
-  const isSecret = (name: string): boolean =>
-    fieldsOf(item.type).some((field) => field.name === name && field.type === 'secret')
+/** Only the chosen fields, since a section's own rows may show the ending of an account number. */
+function summaryFrom(item: KindItem, fields: NamedField[]): string {
   return summaryOf(
     item,
-    KINDS[item.type].summary.filter((name) => !isSecret(name))
+    KINDS[item.type].summary.filter((name) => fields.some((field) => field.name === name))
   )
 }
 
@@ -48,16 +47,20 @@ export function ItemResult({
   viewpoint,
 }: ResultProps & { item: KindItem; content: SectionContent }): ReactElement {
   const navigation = useAppNavigation()
+  const searched = searchedFields(item, choiceWords)
+  const searchedOnly = searched.map(({ field }) => field)
+  const dates = fieldsOf(item.type).filter(({ type }) => type === 'day' || type === 'due')
   const status = statusOf(item, wallClockAt(viewpoint.now, viewpoint.relativeZone))
   const lines: SearchedLine[] = [
-    ...searchedFields(item, choiceWords).map(({ field, text }) => ({ label: fieldWords(field, 'label'), text })),
+    ...searched.map(({ field, text }) => ({ label: fieldWords(field, 'label'), text })),
     ...attachmentsOf(content, item.id).map(({ data }) => ({ label: t('items.other.attachment'), text: data.fileName })),
   ]
   return (
     <ResultRow
       leading={<ItemIcon item={item} />}
       title={titleOf(item)}
-      summary={summaryWithoutSecrets(item)}
+      summary={summaryFrom(item, searchedOnly)}
+      when={summaryFrom(item, dates)}
       lines={lines}
       words={words}
       badge={(status === 'stopped' || status === 'done' || status === 'overdue') && <StatusBadge status={status} />}
@@ -72,7 +75,8 @@ export function VisitResult({
   words,
   viewpoint,
 }: ResultProps & { occurrence: Occurrence; directory?: SectionContent }): ReactElement {
-  const { details, records, part, status } = occurrence
+  const { details, records, part, status, allDay } = occurrence
+  const day = formatDay(daysCovered(occurrence, viewpoint.relativeZone).firstDay, 'medium')
   const when = describeWhen(occurrence, viewpoint)
   const contact = directory && findItem(directory, 'contact', details.contactId ?? '')
   const repeat = part.repeat && status !== 'dropped' && describeRepeat(part, 'short')
@@ -88,7 +92,7 @@ export function VisitResult({
     <ResultRow
       leading={<IconDisc name="calendar" tone="calendar" />}
       title={details.title}
-      summary={joinParts(when.day, when.yours ? when.time : when.start, repeat)}
+      when={joinParts(day, !allDay && (when.yours ? when.time : when.start), repeat)}
       lines={lines}
       words={words}
       badge={status !== 'scheduled' && <Badge label={t(`visit.status.${status}`)} tone="neutral" />}

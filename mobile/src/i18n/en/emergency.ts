@@ -41,6 +41,7 @@ export const emergency = {
   emergencyContact: 'Emergency contact',
   noPhone: 'No phone number recorded',
   original: 'Original: {{place}}',
+  read: 'Tap to read',
   noCopy: 'No copy attached',
   details: 'Details: {{title}}',
   more: '{{count, number}} more: tap to show',

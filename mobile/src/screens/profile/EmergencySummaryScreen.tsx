@@ -30,7 +30,7 @@ function Summary({ relative }: { relative: Relative }): ReactElement {
   const medications = useMemo(() => summariseMedications(medical, now, timeZone), [medical, now, timeZone])
   const contacts = useMemo(() => summariseContacts(directory), [directory])
   const papers = useMemo(() => summarisePapers(documents), [documents])
-  const { lastChanged } = medications
+  const day = medications.lastChanged && formatDay(medications.lastChanged, 'medium').replaceAll(' ', '\u00a0')
   return (
     <Page wide pullToSync>
       <RelativeHeading relative={relative} />
@@ -40,7 +40,7 @@ function Summary({ relative }: { relative: Relative }): ReactElement {
           {!relative.birthDate && <UnknownAge relative={relative} />}
           <SummaryGroup
             name="medications"
-            heading={lastChanged && t('emergency.medicationsChanged', { day: formatDay(lastChanged, 'medium') })}
+            heading={day && t('emergency.medicationsChanged', { day })}
             block={medications}
             section={sections.medical}
             renderLine={(line) => <MedicationSummary {...line} />}
