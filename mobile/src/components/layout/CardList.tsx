@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { space } from '../../constants/theme'
 import { useIsWide } from '../../hooks/useWidth'
 import { useSyncRefresh } from '../sync/useSyncRefresh'
-import { linesOf, ListLine, type Arrangement, type Line, type ListGroup } from './ListLine'
+import { linesOf, ListLine, type ListGroup } from './ListLine'
 import { usePagePadding } from './Screen'
 import { useCoveredList } from './useCoveredList'
 
@@ -20,7 +20,6 @@ interface CardListProps<Value> {
   footer?: ReactNode
   empty?: ReactElement
   onEndReached?: () => void
-  whenWide?: Arrangement
 }
 
 const KEEP_TOP_IN_VIEW = { disabled: true }
@@ -34,17 +33,16 @@ export function CardList<Value>({
   footer,
   empty,
   onEndReached,
-  whenWide = 'tiles',
 }: CardListProps<Value>): ReactElement {
+  const whenWide = groups.some(({ heading }) => heading) ? 'headingsBeside' : 'tiles'
   const arrangement = useIsWide() ? whenWide : 'stacked'
   const columns = arrangement === 'tiles' ? 2 : 1
   const lines = useMemo(() => linesOf(groups), [groups])
-  const { mode, ...keepingPlace } = useCoveredList<Line<Value>>()
+  const { mode, ...keepingPlace } = useCoveredList(lines)
   return (
     <Activity mode={mode}>
       <FlashList
         {...keepingPlace}
-        data={lines}
         keyExtractor={(line) => (line.type === 'row' ? keyOf(line.row) : `heading/${line.key}`)}
         getItemType={(line) => line.type}
         numColumns={columns}

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native'
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list'
-import { useEffect, useRef, type Ref } from 'react'
+import { useDeferredValue, useEffect, useRef, useState, type Ref } from 'react'
 import { Platform } from 'react-native'
 
-interface CoveredList<Value> extends Pick<FlashListProps<Value>, 'onScroll'> {
+interface CoveredList<Value> extends Pick<FlashListProps<Value>, 'data' | 'onScroll'> {
   /** For an `Activity` around the list. */
   mode: 'hidden' | 'visible'
   ref: Ref<FlashListRef<Value>>
@@ -13,8 +13,12 @@ interface CoveredList<Value> extends Pick<FlashListProps<Value>, 'onScroll'> {
  * A browser gives a covered screen no size, so its list would learn that rows have no height, and draw all or none.
  * This pauses the list until the screen is back. On a phone it does nothing.
  */
-export function useCoveredList<Value>(): CoveredList<Value> {
+export function useCoveredList<Value>(data: readonly Value[]): CoveredList<Value> {
   const isCollapsed = !useIsFocused() && Platform.OS === 'web'
+  // A paused list fails if its data shrinks. It wakes only after it shows again, so it keeps its rows until then.
+  const isPaused = useDeferredValue(isCollapsed) || isCollapsed
+  const [kept, keep] = useState(data)
+  if (!isPaused && kept !== data) keep(data)
   const ref = useRef<FlashListRef<Value>>(null)
   const offset = useRef(0)
   useEffect(() => {
@@ -23,6 +27,7 @@ export function useCoveredList<Value>(): CoveredList<Value> {
   }, [isCollapsed])
   return {
     mode: isCollapsed ? 'hidden' : 'visible',
+    data: kept,
     ref,
     onScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
       if (layoutMeasurement.height > 0) offset.current = contentOffset.y

@@ -27,7 +27,6 @@ export function OccurrenceList({ open, viewpoint, empty, footnote, ...list }: Oc
   return (
     <CardList
       {...list}
-      whenWide="headingsBeside"
       keyOf={({ occurrence }) => occurrence.key}
       renderRow={(row) => <OccurrenceRow {...row} content={content} viewpoint={viewpoint} />}
       footer={
