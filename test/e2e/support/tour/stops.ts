@@ -1,11 +1,12 @@
 import { calendar, event, local } from '../../../ics/files'
-import { textFile } from '../attachments'
+import { attach, textFile } from '../attachments'
 import type { Phone } from '../phone'
+import { sampleJpeg } from '../sampleFiles'
 import { button, field } from '../screen'
 import type { Stop } from './walk'
 
 const here = async () => {}
-const tap = (role: 'tab' | 'radio' | 'switch', name: string | RegExp) => (phone: Phone) =>
+const tap = (role: 'tab' | 'radio' | 'switch' | 'checkbox', name: string | RegExp) => (phone: Phone) =>
   phone.page.getByRole(role, { name }).click()
 const search = (words: string) => (phone: Phone) => phone.page.getByRole('searchbox').fill(words)
 
@@ -23,6 +24,18 @@ const changeThen = (action: string) => async (phone: Phone) => {
   await button(phone.page, action).click()
 }
 
+const scanPage = async (phone: Phone) => attach(phone, 'Scan a document', await sampleJpeg(phone.page))
+
+/** Saving over an item without having seen it keeps the earlier version as a conflict copy. */
+async function overwriteAccount(phone: Phone) {
+  await phone.withVault((vault) => {
+    const items = Object.values(vault.store.getState().contents).flatMap(({ entries }) => [...entries.values()])
+    const { id, sectionId, type, data } = items.find(({ data }) => data?.password)!
+    return vault.save(sectionId, [{ op: 'put', id, type, data: { ...data, password: 'other', notes: 'Closed.' } }])
+  })
+  await phone.page.getByRole('group', { name: 'Conflict copy' }).waitFor()
+}
+
 async function addRelative(phone: Phone) {
   await phone.withVault((vault) => vault.createProfile({ displayName: 'Ruth', timeZone: 'America/New_York' }))
 }
@@ -37,6 +50,7 @@ export const EMPTY_TOUR: Stop[] = [
     ['time zone sheet', /^Time zone/]],
   ['home, nothing coming', addRelative],
   ['empty hub', /^Ruth/,
+    ['empty summary', /^Emergency summary/],
     ['empty Directory', /^Directory/,
       ['new contact', /^Add an? /, ['new contact, refused', 'Save']],
       ['empty Medical Log', tap('tab', 'Medical'),
@@ -58,6 +72,7 @@ export const FAMILY_TOUR: Stop[] = [
     ['calendar choice', /^Calendar to copy to/],
     ['copy warning', tap('switch', /^Copy .*Ruth/)]],
   ['hub', /^Ruth/,
+    ['emergency summary', /^Emergency summary/],
     ['search', /^Search/, ['search results', search('harbor')]],
     ['edit profile', 'Edit profile', ['delete profile', 'Delete profile']],
     ['upcoming', /^Calendar,/,
@@ -72,10 +87,15 @@ export const FAMILY_TOUR: Stop[] = [
         ['medication', /^Lisinopril/,
           ['photo', /^Open Label/],
           ['edit medication', 'Edit', ['attach', 'Attach']]]],
-      ['Financial Vault', tap('tab', 'Financ'), ['account', /^Harbor Savings/, ['edit account', 'Edit']]],
-      ['Care Tasks', tap('tab', 'Tasks'), ['task', /^Refill/, ['edit task', 'Edit']]],
+      ['Financial Vault', tap('tab', 'Financ'),
+        ['account', /^Harbor Savings/, ['edit account', 'Edit'], ['conflict copy', overwriteAccount]]],
+      ['Care Tasks', tap('tab', 'Tasks'),
+        ['task', /^Refill/, ['edit task', 'Edit']],
+        ['task ticked', tap('checkbox', /Refill/)]],
       ['Document Vault', tap('tab', /Papers|Document/),
-        ['document', /^Advance directive/, ['scan pages', /^Open Advance/], ['edit document', 'Edit']],
+        ['document', /^Advance directive/,
+          ['scan pages', /^Open Advance/],
+          ['edit document', 'Edit', ['scan editor', scanPage, ['scan preview', /^Enlarge/]]]],
         ['no match', search('zzz')]]]],
   ['appointment', /Physical therapy/,
     ['driver', 'Someone else'],
