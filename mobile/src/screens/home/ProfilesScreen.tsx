@@ -1,6 +1,7 @@
-import { comingUp, type Occurrence } from '@tendfold/core/calendar'
+import { comingUp, datedContents, type Occurrence } from '@tendfold/core/calendar'
 import { useMemo, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
+import { useShallow } from 'zustand/react/shallow'
 import { ComingUpGroup } from '../../components/home/ComingUpGroup'
 import { RelativeCard } from '../../components/home/RelativeCard'
 import { Columns, Page, Screen } from '../../components/layout'
@@ -16,7 +17,7 @@ import { Welcome } from './Welcome'
 
 export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactElement {
   const relatives = useVaultState((state) => state.relatives)
-  const contents = useVaultStateInView((state) => state.contents)
+  const contents = useVaultStateInView(useShallow(datedContents))
   const wide = useIsWide()
   const now = useNow()
   const coming = useMemo(() => comingUp({ relatives, contents }, now), [relatives, contents, now])

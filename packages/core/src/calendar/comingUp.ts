@@ -46,6 +46,12 @@ function tasksOf(relative: Relative, content: SectionContent, now: number): Comi
 
 const isOverdue = (entry: ComingAppointment | ComingTask): boolean => entry.type === 'task' && entry.overdue
 
+/** The part of the vault's contents that `comingUp` reads. */
+export function datedContents({ sections, contents }: VaultState): VaultState['contents'] {
+  const isDated = (id: string): boolean => sections[id]?.kind === 'calendar' || sections[id]?.kind === 'tasks'
+  return Object.fromEntries(Object.entries(contents).filter(([id, { loaded }]) => loaded && isDated(id)))
+}
+
 /** Every relative's next appointments, one of each series, and their due and overdue tasks, as far as decrypted. */
 export function comingUp({ relatives, contents }: Pick<VaultState, 'relatives' | 'contents'>, now: number): ComingUp {
   const entries: ComingUp['entries'] = []

@@ -5,7 +5,7 @@ import { isHeld, type Replica, type Zone } from './replica'
 import { contentOf } from './views'
 
 /** Few enough that a tap or a save never waits long behind one step. */
-const RECORDS_PER_STEP = 100
+const RECORDS_PER_STEP = 50
 
 export async function decryptInto(replica: Replica, zone: Zone | undefined, cached: CachedRecord): Promise<void> {
   const entry = zone && (await openEntry(replica, zone, cached))

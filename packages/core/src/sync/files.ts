@@ -59,8 +59,11 @@ async function plan(replica: Replica, remote: RemoteBlobs, listed: ListedSection
 }
 
 function showStatus({ store }: Replica, id: string, status: BlobStatus | undefined): void {
-  const { [id]: _earlier, ...others } = store.getState().blobs
-  store.setState({ blobs: status ? { ...others, [id]: status } : others })
+  if (store.getState().blobs[id] === status) return
+  const blobs = { ...store.getState().blobs }
+  if (status) blobs[id] = status
+  else delete blobs[id]
+  store.setState({ blobs })
 }
 
 async function move(replica: Replica, { state, blob, sizeBytes }: Transfer): Promise<void> {
