@@ -1,4 +1,4 @@
-import { createItemSearch, type FieldProblem, type NamedField } from '@tendfold/core/items'
+import { createItemSearch, memoize, type FieldProblem, type NamedField } from '@tendfold/core/items'
 import { t } from '../../i18n'
 
 /** The words' own file checks that each field has its label and each choice its name. */
@@ -10,9 +10,14 @@ export function briefWords({ kind, name }: NamedField, value: string): string {
   return t(`kinds.${kind}.fields.${name}.brief`, { defaultValue: '{{value}}', value })
 }
 
-export function choiceWords({ kind, name, choices }: NamedField, value: string): string {
-  if (!choices?.includes(value)) return t('items.newerChoice')
-  return t(`kinds.${kind}.fields.${name}.choices.${value}`, { defaultValue: '' })
+/** A search words a choice for every item. */
+const namesOfChoices = memoize(
+  ({ kind, name, choices = [] }: NamedField) =>
+    new Map(choices.map((value) => [value, t(`kinds.${kind}.fields.${name}.choices.${value}`, { defaultValue: '' })]))
+)
+
+export function choiceWords(field: NamedField, value: string): string {
+  return namesOfChoices(field).get(value) ?? t('items.newerChoice')
 }
 
 export function problemWords(field: NamedField, problem: FieldProblem): string {

@@ -1,19 +1,24 @@
 import {
   findItem,
+  holdsEveryWord,
   holdsWord,
+  itemsOfType,
   memoize,
   queryWords,
   searchable,
+  UNLOADED_CONTENT,
   type Item,
   type QueryWord,
+  type Searchable,
   type SectionContent,
 } from '../items'
 import { nearest, occurrencesFrom } from './agenda'
 import { fewOfEach } from './fewOfEach'
 import type { Occurrence, OccurrenceRecord } from './occurrence'
+import { inSlices } from './passes'
 import type { Details } from './records'
 import type { Direction } from './rule'
-import type { Series } from './series'
+import { seriesOf, type Series } from './series'
 
 /** How many dates stand for a series that matches as a whole, on each side of now. */
 const DATES_PER_SERIES = 3
@@ -34,10 +39,32 @@ export function writtenIn(record: OccurrenceRecord): string {
 }
 
 const recordsText = memoize((records: Occurrence['records']) => searchable(...records.map(writtenIn)))
-export const detailsText = memoize(({ title = '', location = '', notes = '' }: Partial<Details>) =>
+const detailsText = memoize(({ title = '', location = '', notes = '' }: Partial<Details>) =>
   searchable(title, location, notes)
 )
-export const contactText = memoize((contact: Item<'contact'>) => searchable(contact.data.name))
+const contactText = memoize((contact: Item<'contact'>) => searchable(contact.data.name))
+
+export function detailsTexts(details: Partial<Details> = {}, directory?: SectionContent): Searchable[] {
+  const contact = directory && findItem(directory, 'contact', details.contactId ?? '')
+  return contact ? [detailsText(details), contactText(contact)] : [detailsText(details)]
+}
+
+/** All that is written on any date of a series. */
+const seriesTexts = memoize((directory: SectionContent) =>
+  memoize(({ appointment, records }: Series) => {
+    const texts = [recordsText(records)]
+    for (const { details } of appointment.data.parts) texts.push(...detailsTexts(details, directory))
+    for (const { type, data } of records)
+      if (type === 'scheduleChange') texts.push(...detailsTexts(data.details, directory))
+    return texts
+  })
+)
+
+/** Reads the Calendar's text while the keyboard rises, so that a key need not. */
+export function prepareCalendarSearch(content: SectionContent, directory = UNLOADED_CONTENT): Promise<void> {
+  const textsOf = seriesTexts(directory)
+  return inSlices(itemsOfType(content, 'appointment'), (appointment) => textsOf(seriesOf(content, appointment)))
+}
 
 /**
  * Finds the occurrences that hold every word of a query in their title, place, notes, contact, visit notes, questions,
@@ -55,23 +82,11 @@ export function searchCalendar(
   const words = queryWords(query)
   if (words.length === 0) return { upcoming: [], past: [] }
 
-  const wordsIn = memoize((details: Partial<Details>) => {
-    const contact = directory && findItem(directory, 'contact', details.contactId ?? '')
-    return words.filter(
-      (word) => holdsWord(detailsText(details), word) || (contact && holdsWord(contactText(contact), word))
-    )
-  })
-
-  const mayMatch = memoize(({ appointment, records }: Series) =>
-    words.every(
-      (word) =>
-        appointment.data.parts.some(({ details }) => wordsIn(details).includes(word)) ||
-        holdsWord(recordsText(records), word) ||
-        records.some(
-          ({ type, data }) => type === 'scheduleChange' && data.details && wordsIn(data.details).includes(word)
-        )
-    )
+  const wordsIn = memoize((details: Details) =>
+    words.filter((word) => detailsTexts(details, directory).some((text) => holdsWord(text, word)))
   )
+  const textsOf = seriesTexts(directory ?? UNLOADED_CONTENT)
+  const mayMatch = (series: Series): boolean => holdsEveryWord(textsOf(series), words)
 
   function matchesGoing(direction: Direction): Occurrence[] {
     const isNear = fewOfEach(DATES_PER_SERIES, now, direction)

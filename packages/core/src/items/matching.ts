@@ -17,11 +17,14 @@ const PLAIN_LETTERS: Record<string, string> = {
 const QUOTES = /['‘’‚ʼʻ`´′"“”„«»]/g
 /** Accents, the optional vowel marks of Hebrew and Arabic, and what comes along unseen with copied text. */
 const UNSPOKEN = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u05c1-\u05c2]|[\u064b-\u065f]|\u0640|\p{Cf}/gu
+/** Most text: only its case needs folding. */
+const PLAIN_ASCII = /^[\n !#-&(-_a-~]*$/
 const PART_OF_NUMBER = /^[\d+()./-]+$/
 const FEWEST_DIGITS = 3
 
 /** Text as it is compared: without case, accents or apostrophes, which phones type in several shapes. */
 export function foldText(text: string): string {
+  if (PLAIN_ASCII.test(text)) return text.toLowerCase()
   return text
     .replace(QUOTES, '')
     .normalize('NFKD')

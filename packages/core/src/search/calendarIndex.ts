@@ -1,6 +1,5 @@
 import {
-  contactText,
-  detailsText,
+  detailsTexts,
   isGoingAhead,
   searchCalendar,
   writtenIn,
@@ -11,9 +10,8 @@ import {
 } from '../calendar'
 import { LATEST_DAY } from '../calendar/records'
 import { originalDateOf, recordsByAppointment } from '../calendar/series'
-import { eachPaced } from '../ics/pacing'
+import { inSlices } from '../calendar/passes'
 import {
-  findItem,
   foldText,
   groupBy,
   holdsWord,
@@ -47,10 +45,6 @@ function lastDayOf({ timing, repeat }: Part): Day {
 }
 
 function* candidatesIn(content: SectionContent, directory?: SectionContent): Generator<Candidate, void> {
-  function textsOf(details: Partial<Details> = {}): Searchable[] {
-    const contact = directory && findItem(directory, 'contact', details.contactId ?? '')
-    return contact ? [detailsText(details), contactText(contact)] : [detailsText(details)]
-  }
   for (const appointment of itemsOfType(content, 'appointment')) {
     const { parts } = appointment.data
     const children = recordsByAppointment(content).get(appointment.id) ?? []
@@ -58,14 +52,14 @@ function* candidatesIn(content: SectionContent, directory?: SectionContent): Gen
       appointment,
       records: children.filter(({ type }) => type === 'scheduleChange'),
       title: foldText(parts.map(({ details }) => details.title).join('\n')),
-      texts: parts.flatMap(({ details }) => textsOf(details)),
+      texts: parts.flatMap(({ details }) => detailsTexts(details, directory)),
       firstDay: parts[0].timing.day,
       lastDay: lastDayOf(parts.at(-1) ?? parts[0]),
     }
     yield whole
     for (const [day, records] of groupBy(children, originalDateOf)) {
       const texts = records.flatMap((record) =>
-        record.type === 'scheduleChange' ? textsOf(record.data.details) : recordText(record)
+        record.type === 'scheduleChange' ? detailsTexts(record.data.details, directory) : recordText(record)
       )
       const date = { originalDate: day, texts }
       yield { ...whole, records, date, texts: [...whole.texts, ...texts], firstDay: day, lastDay: day }
@@ -88,7 +82,7 @@ function byNearness(today: Day): (first: Candidate, second: Candidate) => number
  */
 export async function indexCalendar(content: SectionContent, directory?: SectionContent): Promise<SectionIndex> {
   const candidates: Candidate[] = []
-  await eachPaced(candidatesIn(content, directory), (candidate) => candidates.push(candidate))
+  await inSlices(candidatesIn(content, directory), (candidate) => candidates.push(candidate))
   const matching = narrowing(candidates)
 
   const calendarOf = memoize(({ appointment, records }: Candidate): SectionContent => {

@@ -1,4 +1,4 @@
-import { eachPaced } from '../ics/pacing'
+import { inSlices } from '../calendar/passes'
 import {
   foldText,
   isKindItem,
@@ -28,7 +28,7 @@ function byTitle(first: IndexedItem, second: IndexedItem): number {
 /** Prepares any section but the Calendar, without holding up the screen. */
 export async function indexItems(content: SectionContent, wordChoice: WordChoice): Promise<SectionIndex> {
   const entries: IndexedItem[] = []
-  await eachPaced(content.entries.values(), (item) => {
+  await inSlices(content.entries.values(), (item) => {
     if (!isKindItem(item) || item.isConflictCopy) return
     entries.push({ item, title: foldedTitle(item), texts: itemTexts(item, content, wordChoice) })
   })

@@ -1,5 +1,5 @@
-import { nextOccurrences, pastOccurrences, searchCalendar } from '@tendfold/core/calendar'
-import { useMemo, useState } from 'react'
+import { nextOccurrences, pastOccurrences, prepareCalendarSearch, searchCalendar } from '@tendfold/core/calendar'
+import { useEffect, useMemo, useState } from 'react'
 import type { OpenSection } from '../../../hooks/useVault'
 import { t } from '../../../i18n'
 import { useDirectory } from '../../items/useDirectory'
@@ -28,6 +28,9 @@ export function useAgenda({ content }: OpenSection, view: 'upcoming' | 'past', v
 export function useMatches({ content, relative }: OpenSection, query: string, viewpoint: Viewpoint): Agenda {
   const directory = useDirectory(relative.id)
   const [count, setCount] = useState(PAGE_SIZE)
+  useEffect(() => {
+    if (content.loaded) void prepareCalendarSearch(content, directory)
+  }, [content, directory])
   const { upcoming, past } = useMemo(
     () => searchCalendar(content, content.loaded ? query : '', viewpoint.now, directory, count),
     [content, query, viewpoint.now, directory, count]
