@@ -3,6 +3,7 @@ import {
   countItems,
   filtersIn,
   findKindItem,
+  itemsOfType,
   kindsIn,
   passesFilter,
   sortedItemsAsBefore,
@@ -20,7 +21,7 @@ import { lookOf } from '../../components/items/ItemIcon'
 import { CardList, SectionScreen, type ListGroup } from '../../components/layout'
 import { choose } from '../../components/overlays'
 import { viewOf } from '../../components/sections'
-import { ChipChoice, SearchBox } from '../../components/ui'
+import { ChipChoice, Loading, SearchBox } from '../../components/ui'
 import { useIsMe } from '../../hooks/useIsMe'
 import { useNow } from '../../hooks/useNow'
 import { useOwnName } from '../../hooks/useOwnName'
@@ -53,24 +54,24 @@ function ItemList({ open, section }: { open: OpenSection; section: ListedSection
   const askOwnName = useOwnName()
   const { kept, keep, release } = useKeptInPlace()
 
-  const found = useMemo(
+  const listed = useMemo(
     () =>
-      kindsIn(section).map((kind) => {
-        const items = sortedItemsAsBefore(content, kind, kept)
-        return { kind, items: query === '' ? items : items.filter(searchFor(query, content)) }
-      }),
-    [content, section, query, kept]
+      kindsIn(section).map((kind) => ({
+        kind,
+        items: sortedItemsAsBefore(content, kind, kept).filter((item) => passesFilter(item, filter, now, isMe)),
+      })),
+    [content, section, kept, filter, now, isMe]
   )
   const groups = useMemo((): ListGroup<Listed>[] => {
-    const byKind = found.flatMap(({ kind, items }) => {
-      const listed = filter ? items.filter((item) => passesFilter(item, filter, now, isMe)) : items
-      return viewOf(kind).group(listed, now)
-    })
+    const byKind = listed.flatMap(({ kind, items }) => viewOf(kind).group(items.filter(searchFor(query, content)), now))
     return [...byKind, { key: 'unreadable', rows: query === '' ? unreadableItems(content) : [] }]
-  }, [found, filter, now, isMe, query, content])
+  }, [listed, now, query, content])
 
   const countUnder = (other: ItemFilter): number =>
-    found.flatMap(({ items }) => items).filter((item) => passesFilter(item, other, now, isMe)).length
+    kindsIn(section)
+      .flatMap((kind) => itemsOfType(content, kind))
+      .filter((item) => passesFilter(item, other, now, isMe))
+      .filter(searchFor(query, content)).length
 
   function show(chosen: ItemFilter): void {
     release()
@@ -107,6 +108,7 @@ function ItemList({ open, section }: { open: OpenSection; section: ListedSection
     const { Suggestions } = viewOf(kind)
     return Suggestions && <Suggestions key={kind} open={open} />
   })
+  const hasRows = groups.some(({ rows }) => rows.length > 0)
   const sayWhyEmpty = (): ReactElement => (
     <NothingListed
       open={open}
@@ -124,9 +126,11 @@ function ItemList({ open, section }: { open: OpenSection; section: ListedSection
         groups={groups}
         keyOf={({ id }) => id}
         renderRow={rowOf}
-        footer={open.canEdit && content.loaded && query === '' && filter === filters[0] && suggestions}
+        footer={
+          content.loaded ? open.canEdit && query === '' && filter === filters[0] && suggestions : hasRows && <Loading />
+        }
         header={header}
-        empty={groups.some(({ rows }) => rows.length > 0) ? undefined : sayWhyEmpty()}
+        empty={hasRows ? undefined : sayWhyEmpty()}
       />
     </SectionScreen>
   )

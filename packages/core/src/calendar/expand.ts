@@ -3,7 +3,7 @@ import { addDays, type Day } from '../time'
 import type { Occurrence } from './occurrence'
 import type { Part } from './records'
 import type { Direction } from './rule'
-import { seriesOf, type Series, type Slot } from './series'
+import { seriesOf, singlesOf, type Series, type Slot } from './series'
 
 /**
  * Chooses occurrences by anything but when they happen: title, status, ride, notes. The untouched repeats of a series
@@ -32,9 +32,10 @@ const layoutOf = memoize((content: SectionContent) => {
   const singles: Series['singles'] = []
   const repeating: { series: Series; part: Part }[] = []
   for (const appointment of itemsOfType(content, 'appointment')) {
-    const series = seriesOf(content, appointment)
-    for (const single of series.singles) singles.push(single)
-    for (const part of appointment.data.parts) if (part.repeat) repeating.push({ series, part })
+    for (const single of singlesOf(content, appointment)) singles.push(single)
+    for (const part of appointment.data.parts) {
+      if (part.repeat) repeating.push({ series: seriesOf(content, appointment), part })
+    }
   }
   return { singles, repeating }
 })
@@ -71,7 +72,7 @@ export function* expand(content: SectionContent, walk: Walk): Generator<Occurren
     if (!day || (to && comesBefore(to, day, direction))) return
     for (const stream of streams) {
       while (stream.head && stream.head.day === day) {
-        const { series, originalDate } = stream.head
+        const { appointment, originalDate, series = seriesOf(content, appointment) } = stream.head
         const occurrence = (!among || among(series)) && series.occurrenceOn(originalDate)
         const isWanted = occurrence && (!filter || filter(occurrence))
         if (isWanted) yield occurrence

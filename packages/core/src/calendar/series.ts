@@ -7,7 +7,9 @@ import { ruleOf, type Direction } from './rule'
 
 /** Where an occurrence lies, known before the slower work of placing it in its time zone. */
 export interface Slot {
-  series: Series
+  appointment: Item<'appointment'>
+  /** Absent while nothing has needed it: see `singlesOf`. */
+  series?: Series
   originalDate: Day
   day: Day
 }
@@ -50,7 +52,8 @@ export class Series {
       const isOneOff = ownPart && oneOffDates.has(originalDate) && !ruleOf(ownPart)
       const moved = recordOf({ records: this.recordsOn(originalDate) }, 'scheduleChange')?.data.timing
       const day = moved?.day ?? (isOneOff ? part.timing.day : originalDate)
-      this.singles.push({ series: this, originalDate, day, lastDay: addDays(day, (moved ?? part.timing).extraDays) })
+      const lastDay = addDays(day, (moved ?? part.timing).extraDays)
+      this.singles.push({ appointment, series: this, originalDate, day, lastDay })
     }
   }
 
@@ -74,7 +77,8 @@ export class Series {
   /** The occurrences of a part that differ in nothing but their date. */
   *plainRepeats(part: Part, from: Day, direction: Direction): Generator<Slot, void> {
     for (const day of ruleOf(part)?.walk(from, direction) ?? []) {
-      if (!this.recordsByDate.has(day) && !this.partOn(day, part)) yield { series: this, originalDate: day, day }
+      if (this.recordsByDate.has(day) || this.partOn(day, part)) continue
+      yield { appointment: this.appointment, series: this, originalDate: day, day }
     }
   }
 
@@ -129,4 +133,16 @@ export function seriesOf(content: SectionContent, appointment: Item<'appointment
   const series = new Series(appointment, records, fallbackZone)
   latestSeries.set(appointment, series)
   return series
+}
+
+/** A series' `singles`. Most of a long history is one-offs that nobody moved, and these need no series to be placed. */
+export function singlesOf(content: SectionContent, appointment: Item<'appointment'>): Series['singles'] {
+  const { parts } = appointment.data
+  const { repeat, timing } = parts[0]
+  const originalDate = soleDateOf(parts[0])
+  const hasOtherDays = recordsByAppointment(content)
+    .get(appointment.id)
+    ?.some((record) => record.type === 'scheduleChange' || (originalDateOf(record) ?? originalDate) !== originalDate)
+  if (repeat || parts.length > 1 || hasOtherDays) return seriesOf(content, appointment).singles
+  return [{ appointment, originalDate, day: timing.day, lastDay: addDays(timing.day, timing.extraDays) }]
 }
