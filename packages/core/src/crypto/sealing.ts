@@ -1,6 +1,6 @@
 import { idFromBytes, NONCE_BYTES, SEALED_VERSION, type Sealed } from '@tendfold/api'
-// Every record passes through here, and without a JIT this is twice as fast as @scure/base.
-import { fromByteArray, toByteArray } from 'base64-js'
+// Every record passes through here, and @scure/base is slow without a JIT. This one uses the engine's `atob`.
+import { fromUint8Array, toUint8Array } from 'js-base64'
 import type { AesKey, Cipher } from '../device'
 
 const KEY_BYTES = 32
@@ -15,7 +15,7 @@ export function randomId(cipher: Cipher): string {
 
 /** An AES-256 key in base64. */
 export function randomKey(cipher: Cipher): string {
-  return fromByteArray(cipher.randomBytes(KEY_BYTES))
+  return fromUint8Array(cipher.randomBytes(KEY_BYTES))
 }
 
 export function jsonBytes(value: unknown): Uint8Array {
@@ -35,7 +35,7 @@ export class Sealer {
 
   async seal(place: string, plain: Uint8Array): Promise<Sealed> {
     const { nonce, ciphertext } = await this.encrypt(place, plain)
-    return { v: SEALED_VERSION, nonce: fromByteArray(nonce), ct: fromByteArray(ciphertext) }
+    return { v: SEALED_VERSION, nonce: fromUint8Array(nonce), ct: fromUint8Array(ciphertext) }
   }
 
   sealJson(place: string, value: unknown): Promise<Sealed> {
@@ -43,7 +43,7 @@ export class Sealer {
   }
 
   async openJson(place: string, sealed: Sealed): Promise<unknown> {
-    return JSON.parse(decoder.decode(await this.decrypt(place, toByteArray(sealed.nonce), toByteArray(sealed.ct))))
+    return JSON.parse(decoder.decode(await this.decrypt(place, toUint8Array(sealed.nonce), toUint8Array(sealed.ct))))
   }
 
   async sealBlob(place: string, plain: Uint8Array): Promise<Uint8Array> {
@@ -60,7 +60,7 @@ export class Sealer {
   }
 
   private key(): Promise<AesKey> {
-    return (this.imported ??= this.cipher.importKey(toByteArray(this.raw)))
+    return (this.imported ??= this.cipher.importKey(toUint8Array(this.raw)))
   }
 
   private async encrypt(place: string, plain: Uint8Array): Promise<{ nonce: Uint8Array; ciphertext: Uint8Array }> {
