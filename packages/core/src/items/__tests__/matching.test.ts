@@ -46,3 +46,9 @@ describe('phone numbers', () => {
     ['12.5', 'Levothyroxine 125 mcg'],
   ])('%s does not find %s', (typed, stored) => expect(finds(typed, stored)).toBe(false))
 })
+
+it('folds each ASCII character alike, whether or not an accent stands beside it', () => {
+  for (const character of Array.from({ length: 128 }, (_, code) => String.fromCharCode(code))) {
+    expect(`${searchable(character).folded}e`).toBe(searchable(`${character}é`).folded)
+  }
+})
