@@ -5,6 +5,7 @@ import { createReminders, type ReminderServices, type ReminderStatus, type Remin
 import { serially, type SerialTask } from '../sync/serially'
 import { MINUTE_MS } from '../time'
 import type { VaultState } from '../vault/state'
+import { createHeadStart, type HeadStart } from './headStart'
 import { heldCalendars } from './held'
 import { dropSpentChoices } from './spentChoices'
 
@@ -21,6 +22,7 @@ export interface CalendarStatus {
 
 export interface CalendarWatch {
   readonly status: Pick<StoreApi<CalendarStatus>, 'getState' | 'getInitialState' | 'subscribe'>
+  readonly headStart: HeadStart['store']
   /**
    * Resolves once the device matches, and never rejects: see `status`. Call it for what the vault does not see: a
    * return to the foreground, a background task, an answer to a permission prompt.
@@ -58,7 +60,8 @@ export function watchCalendar(services: ReminderServices & CopyServices): Calend
   // Queued apart, so that copying hundreds of events never holds up a reminder.
   const remind = reporting('reminders', reminders.reconcile)
   const copy = reporting('copy', createDeviceCopy(services))
-  const passes = [remind, copy]
+  const headStart = createHeadStart(vault, services.clock)
+  const passes = [remind, copy, serially(headStart.remember)]
   const repeats = [setInterval(remind.run, REMINDER_REPEAT_MS), setInterval(copy.run, COPY_REPEAT_MS)]
   const settingsAtLaunch = vault.store.getState().settings
   let tidied: Promise<void> | undefined
@@ -86,6 +89,7 @@ export function watchCalendar(services: ReminderServices & CopyServices): Calend
 
   return {
     status,
+    headStart: headStart.store,
     reconcile,
     targetOf: (reminderId) => reminders.targetOf(reminderId).catch(() => undefined),
     async stop() {

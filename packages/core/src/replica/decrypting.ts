@@ -1,4 +1,5 @@
-import { readAfter, type CachedRecord } from '../cache'
+import { readAfter, readDescendants, readRecords, type CachedRecord } from '../cache'
+import type { SectionContent } from '../items'
 import { serially } from '../sync/serially'
 import { openEntry } from './payload'
 import { isHeld, type Replica, type Zone } from './replica'
@@ -26,6 +27,17 @@ export function decryptStep(replica: Replica, zone: Zone): Promise<void> {
     if (zone.decryptedTo === null || zone.entries.size > 4 * (contents[zone.id]?.entries.size ?? 0)) {
       replica.store.setState({ contents: { ...contents, [zone.id]: contentOf(zone) } })
     }
+  })
+}
+
+/** Decrypts some items, with their children and the cover, apart from the rest of their zone. */
+export function decryptApart(replica: Replica, zone: Zone, ids: string[]): Promise<SectionContent> {
+  const { database } = replica.services
+  return replica.exclusive(async () => {
+    const items = await readRecords(database, zone.id, [zone.id, ...ids])
+    const rows = [...items.values(), ...(await readDescendants(database, zone.id, ids))]
+    const entries = await Promise.all(rows.map((row) => openEntry(replica, zone, row)))
+    return { loaded: false, entries: new Map(entries.flatMap((entry) => (entry ? [[entry.id, entry]] : []))) }
   })
 }
 

@@ -1,4 +1,5 @@
 export * from './changeset'
+export { decryptApart } from './decrypting'
 export * from './loading'
 export * from './payload'
 export * from './replica'

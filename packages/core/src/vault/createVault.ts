@@ -1,5 +1,6 @@
 import { randomId } from '../crypto'
-import { alter, coverOf, heldZones, openBox, type Replica, type Zone } from '../replica'
+import { UNLOADED_CONTENT } from '../items'
+import { alter, coverOf, decryptApart, heldZones, openBox, type Replica, type Zone } from '../replica'
 import { createSyncEngine, serially } from '../sync'
 import { agreedIds } from './agreedIds'
 import { readFile } from './attachments'
@@ -63,6 +64,10 @@ export function createVault(replica: Replica): Vault {
     async load(sectionId, turn = 'first') {
       const zone = replica.zones.get(sectionId)
       if (zone) await replica.decrypting[turn](zone)
+    },
+    async peek(sectionId, itemIds) {
+      const zone = replica.zones.get(sectionId)
+      return zone ? decryptApart(replica, zone, itemIds) : UNLOADED_CONTENT
     },
     save: (sectionId, edits) => thenSync(saveEdits(replica, sectionId, edits)),
     readFile: (attachment, part) => readFile(replica, attachment, part),

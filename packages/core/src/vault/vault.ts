@@ -1,7 +1,7 @@
 import type { Connect } from '@tendfold/api'
 import type { StoreApi } from 'zustand/vanilla'
 import type { BlobFiles, Cipher, Clock, Database, KeyStore } from '../device'
-import type { Entry, Item, ItemData, ItemType } from '../items'
+import type { Entry, Item, ItemData, ItemType, SectionContent } from '../items'
 import type { Settings } from './settings'
 import type { ProfileFields, VaultState } from './state'
 
@@ -87,6 +87,8 @@ export interface Vault {
 
   /** Resolves once a section is decrypted. It goes ahead of the others, unless no screen waits for it: then ask `last`. */
   load(sectionId: string, turn?: 'first' | 'last'): Promise<void>
+  /** A few items and their children as they are now, without waiting for their section. The store is left alone. */
+  peek(sectionId: string, itemIds: string[]): Promise<SectionContent>
   /** Stores all of the edits or none. The store shows them by the time it resolves. */
   save(sectionId: string, edits: Edit[]): Promise<void>
   readFile(attachment: Item<'attachment'>, part: 'file' | 'thumbnail'): Promise<Uint8Array>

@@ -1,6 +1,7 @@
 import { nextOccurrences, pastOccurrences, prepareCalendarSearch, searchCalendar } from '@tendfold/core/calendar'
 import { useEffect, useMemo, useState } from 'react'
-import type { OpenSection } from '../../../hooks/useVault'
+import { useStore } from 'zustand'
+import { useSession, type OpenSection } from '../../../hooks/useVault'
 import { t } from '../../../i18n'
 import { useDirectory } from '../../items/useDirectory'
 import type { ListGroup } from '../../layout'
@@ -12,16 +13,21 @@ const PAGE_SIZE = 50
 /** Occurrences by day. It holds one page at first, and grows as the list is scrolled. */
 interface Agenda {
   groups: ListGroup<AgendaRow>[]
-  onEndReached(): void
+  footnote?: string
+  onEndReached?: () => void
 }
 
-export function useAgenda({ content }: OpenSection, view: 'upcoming' | 'past', viewpoint: Viewpoint): Agenda {
+export function useAgenda({ content, section }: OpenSection, view: 'upcoming' | 'past', viewpoint: Viewpoint): Agenda {
   const [count, setCount] = useState(PAGE_SIZE)
+  const headStart = useStore(useSession().calendar.headStart, (next) => (content.loaded ? undefined : next[section.id]))
   return useMemo(() => {
+    if (view === 'upcoming' && headStart?.length) {
+      return { groups: dayGroups(headStart, viewpoint), footnote: t('common.opening') }
+    }
     const nearest = view === 'upcoming' ? nextOccurrences : pastOccurrences
     const found = content.loaded ? nearest(content, viewpoint.now, count) : []
     return { groups: dayGroups(found, viewpoint), onEndReached: () => found.length === count && setCount(count * 2) }
-  }, [content, view, viewpoint, count])
+  }, [content, headStart, view, viewpoint, count])
 }
 
 /** What a search finds ahead, and then what it finds in the past. */
