@@ -3,7 +3,6 @@ import {
   isGoingAhead,
   searchCalendar,
   writtenIn,
-  type Details,
   type Occurrence,
   type OccurrenceRecord,
   type Part,
