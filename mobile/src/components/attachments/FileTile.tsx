@@ -35,6 +35,7 @@ export function FileTile(props: FileTileProps): ReactElement {
             accessibilityLabel={t('attachments.thumbnail', { name })}
             source={{ uri: thumbnailUri }}
             cachePolicy="none"
+            contentPosition={kind === 'scan' ? 'top' : 'center'}
             style={StyleSheet.absoluteFill}
           />
         ) : (
