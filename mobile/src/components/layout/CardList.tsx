@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { space } from '../../constants/theme'
 import { useIsWide } from '../../hooks/useWidth'
 import { useSyncRefresh } from '../sync/useSyncRefresh'
+import { ListCell } from './ListCell'
 import { linesOf, ListLine, type ListGroup } from './ListLine'
 import { usePagePadding } from './Screen'
 import { useCoveredList } from './useCoveredList'
@@ -46,6 +47,7 @@ export function CardList<Value>({
         keyExtractor={(line) => (line.type === 'row' ? keyOf(line.row) : `heading/${line.key}`)}
         getItemType={(line) => line.type}
         numColumns={columns}
+        CellRendererComponent={ListCell}
         overrideItemLayout={(layout, line) => void (layout.span = line.type === 'heading' ? columns : 1)}
         renderItem={({ item: line }) => (
           <ListLine line={line} arrangement={arrangement}>
