@@ -9,11 +9,15 @@ export async function runEvery(steps: (() => Promise<void>)[]): Promise<void> {
 const SLICE_MS = 8
 
 /** Visits each item, and lets the screen draw and answer taps between slices of the work. */
-export async function inSlices<Item>(items: Iterable<Item>, visit: (item: Item) => void): Promise<void> {
+export async function inSlices<Item>(
+  items: Iterable<Item>,
+  visit: (item: Item) => void,
+  sliceMs = SLICE_MS
+): Promise<void> {
   let sliceStart = performance.now()
   for (const item of items) {
     visit(item)
-    if (performance.now() - sliceStart < SLICE_MS) continue
+    if (performance.now() - sliceStart < sliceMs) continue
     await new Promise<void>((resolve) => setTimeout(resolve, 0))
     sliceStart = performance.now()
   }
