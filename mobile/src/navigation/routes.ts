@@ -34,6 +34,12 @@ export type Routes = {
   Preview: undefined
   Scan: undefined
 
+  Share: { sectionId: string }
+  Invite: { sectionId: string }
+  /** The invitation itself is a secret, so it waits in `invitationStore`. */
+  AcceptInvitation: undefined
+  Notices: undefined
+
   Settings: undefined
 }
 

@@ -1,0 +1,1 @@
+export const invitation = { have: 'I have an invitation' } as const
