@@ -1,8 +1,22 @@
 import '@tendfold/mobile/src/device/polyfills'
+import type { KeyStore } from '@tendfold/core/device'
 import { createApp } from '@tendfold/mobile/src/createApp'
 import { createDeviceServices } from '@tendfold/mobile/src/device'
 import { registerRootComponent } from 'expo'
+import { createLocalBilling, NEW_STORE_ACCOUNT, type StoreLedger } from './standIns/localBilling'
+
+const LEDGER_NAME = 'dev.storeAccount'
+
+/** Outside the vault, so that a purchase outlives an erased account as a real one does. */
+function ledgerIn(keyStore: KeyStore): StoreLedger {
+  return {
+    read: async () => ({ ...NEW_STORE_ACCOUNT, ...JSON.parse((await keyStore.get(LEDGER_NAME)) ?? '{}') }),
+    write: (account) => keyStore.set(LEDGER_NAME, JSON.stringify(account)),
+  }
+}
 
 export function start(serverUrl: string): void {
-  registerRootComponent(createApp(createDeviceServices(serverUrl)))
+  const services = createDeviceServices(serverUrl)
+  const billing = createLocalBilling(ledgerIn(services.keyStore), services.clock)
+  registerRootComponent(createApp({ ...services, billing }))
 }

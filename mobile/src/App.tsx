@@ -10,6 +10,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
 import { Measured } from './components/layout'
 import { OverlayHost } from './components/overlays/OverlayHost'
+import { PlanProvider } from './components/plan'
 import { themedStyles } from './constants/theme'
 import { useServices } from './hooks/useServices'
 import { SessionContext } from './hooks/useVault'
@@ -35,7 +36,9 @@ function Launched(): ReactElement | null {
   if (launch.phase === 'needsRecovery') return <RecoveryScreen recovery={launch.recovery} />
   return (
     <SessionContext value={launch.session}>
-      <RootNavigator />
+      <PlanProvider>
+        <RootNavigator />
+      </PlanProvider>
     </SessionContext>
   )
 }

@@ -5,6 +5,7 @@ import { calendarControls } from './calendar'
 import { clockControls } from './clock'
 import { outsideControls } from './outside'
 import { permissionControls } from './permissions'
+import { planControls } from './plan'
 import { reminderControls } from './reminders'
 import { sampleControls } from './sample'
 import { storageControls } from './storage'
@@ -13,6 +14,7 @@ const controls = {
   ...appControls,
   ...clockControls,
   ...permissionControls,
+  ...planControls,
   ...reminderControls,
   ...calendarControls,
   ...outsideControls,

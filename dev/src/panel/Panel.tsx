@@ -6,6 +6,7 @@ import { OutsideGroup } from './OutsideGroup'
 import { PermissionsGroup } from './PermissionsGroup'
 import { PhoneGroup } from './PhoneGroup'
 import { RemindersGroup } from './RemindersGroup'
+import { StoreGroup } from './StoreGroup'
 import './panel.css'
 
 export function Panel(): ReactElement {
@@ -18,6 +19,7 @@ export function Panel(): ReactElement {
         <PermissionsGroup />
         <CalendarGroup />
         <OutsideGroup />
+        <StoreGroup />
         <PhoneGroup />
       </div>
     </aside>

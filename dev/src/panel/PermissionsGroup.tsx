@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { useStore } from 'zustand'
 import { permissionControls } from '../controls/permissions'
 import { permissionState, type PermissionName, type PermissionSetting } from '../standIns/permissions'
+import { Choice } from './Choice'
 import { Group } from './Group'
 
 const PERMISSIONS: [PermissionName, string][] = [
@@ -24,19 +25,13 @@ export function PermissionsGroup(): ReactElement {
   return (
     <Group title="Permissions">
       {PERMISSIONS.map(([name, label]) => (
-        <label key={name}>
-          {label}
-          <select
-            value={settings[name]}
-            onChange={({ target }) => permissionControls.setPermission(name, target.value as PermissionSetting)}
-          >
-            {Object.entries(SETTINGS).map(([setting, text]) => (
-              <option key={setting} value={setting}>
-                {text}
-              </option>
-            ))}
-          </select>
-        </label>
+        <Choice
+          key={name}
+          label={label}
+          options={SETTINGS}
+          value={settings[name]}
+          onChange={(setting) => permissionControls.setPermission(name, setting)}
+        />
       ))}
     </Group>
   )

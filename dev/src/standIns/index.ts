@@ -1,5 +1,6 @@
 import { createApi } from '@tendfold/api'
 import type { Services } from '@tendfold/mobile/src/device/services'
+import { createBrowserBilling } from './billing'
 import { blobFiles } from './blobFiles'
 import { loadEvents } from './calendarStorage'
 import { clipboard } from './clipboard'
@@ -37,6 +38,7 @@ export async function createBrowserServices(serverUrl: string): Promise<Services
     outside,
     clipboard,
     lifecycle,
+    billing: createBrowserBilling(),
     region,
     DateInput,
   }

@@ -1,3 +1,4 @@
+import type { Billing } from '@tendfold/core/billing'
 import type { DeviceCalendar, Notifier } from '@tendfold/core/device'
 import type { VaultServices } from '@tendfold/core/vault'
 import type { ComponentType } from 'react'
@@ -109,6 +110,8 @@ export interface Services extends VaultServices {
   outside: Outside
   clipboard: Clipboard
   lifecycle: Lifecycle
+  /** Without it, nothing can be bought. */
+  billing?: Billing
   region(): Region
   DateInput: ComponentType<DateInputProps>
 }

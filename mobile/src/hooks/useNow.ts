@@ -17,8 +17,13 @@ function subscribe(listener: () => void): () => void {
   }
 }
 
+/** A value that follows the clock. The screen is drawn again only when the value changes. */
+export function useFromClock<Value extends string | number>(derive: (now: number) => Value): Value {
+  const { clock } = useServices()
+  return useSyncExternalStore(subscribe, () => derive(clock.now()))
+}
+
 /** The current minute, in milliseconds since 1970. */
 export function useNow(): number {
-  const { clock } = useServices()
-  return useSyncExternalStore(subscribe, () => Math.floor(clock.now() / MINUTE_MS) * MINUTE_MS)
+  return useFromClock((now) => Math.floor(now / MINUTE_MS) * MINUTE_MS)
 }

@@ -16,6 +16,8 @@ import { VisitNotesEditScreen } from '../screens/calendar/VisitNotesEditScreen'
 import { ProfilesScreen } from '../screens/home/ProfilesScreen'
 import { ItemDetailScreen } from '../screens/items/ItemDetailScreen'
 import { ItemEditScreen } from '../screens/items/ItemEditScreen'
+import { ManagePlanScreen } from '../screens/plan/ManagePlanScreen'
+import { PaywallScreen } from '../screens/plan/PaywallScreen'
 import { EmergencySummaryScreen } from '../screens/profile/EmergencySummaryScreen'
 import { ProfileEditScreen } from '../screens/profile/ProfileEditScreen'
 import { ProfileHubScreen } from '../screens/profile/ProfileHubScreen'
@@ -58,6 +60,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Preview" component={PreviewScreen} />
         </Stack.Group>
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="ManagePlan" component={ManagePlanScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
         {/* Forms rise like modals but stay in the stack: iOS would draw a true modal over our own sheets. */}
         <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
           <Stack.Screen name="ProfileEdit" component={ProfileEditScreen} />

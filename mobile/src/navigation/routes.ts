@@ -41,6 +41,9 @@ export type Routes = {
   Notices: undefined
 
   Settings: undefined
+  ManagePlan: undefined
+  /** Once there is a plan, `next` takes its place. Without one, it closes. */
+  Paywall: { next: 'Share' | 'Invite'; sectionId: string } | undefined
 }
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>

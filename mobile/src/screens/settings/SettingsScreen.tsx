@@ -4,6 +4,7 @@ import { t } from '../../i18n'
 import { AboutSettings } from './AboutSettings'
 import { CopySettings } from './CopySettings'
 import { NameSettings } from './NameSettings'
+import { PlanSettings } from './PlanSettings'
 import { ReminderSettings } from './ReminderSettings'
 
 export function SettingsScreen(): ReactElement {
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactElement {
           </>
           <>
             <CopySettings />
+            <PlanSettings />
             <AboutSettings />
           </>
         </Columns>

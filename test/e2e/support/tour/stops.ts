@@ -68,6 +68,7 @@ export const FAMILY_TOUR: Stop[] = [
   ['home', here],
   ['Settings', 'Settings',
     ['own name', /^Your name/],
+    ['manage plan', /^Manage plan/, ['plans', 'See the plans', ['nothing to restore', 'Restore purchases']]],
     ['default reminder', /^Default reminder/],
     ['calendar choice', /^Calendar to copy to/],
     ['copy warning', tap('switch', /^Copy .*Ruth/)]],

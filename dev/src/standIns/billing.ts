@@ -1,0 +1,25 @@
+import type { Billing } from '@tendfold/core/billing'
+import { clock } from './clock'
+import { createLocalBilling, NEW_STORE_ACCOUNT, type StoreAccount } from './localBilling'
+import { networkState } from './network'
+import { phoneState } from './phoneStorage'
+
+/** `stalled` holds every answer until the link is set otherwise. `absent` is a release build, from the next launch. */
+export type StoreLink = 'working' | 'stalled' | 'down' | 'absent'
+
+export const storeAccount = phoneState('storeAccount', NEW_STORE_ACCOUNT)
+export const storeLinkState = phoneState<{ link: StoreLink }>('storeLink', { link: 'working' })
+
+const link = (): StoreLink => storeLinkState.getState().link
+
+async function read(): Promise<StoreAccount> {
+  while (link() === 'stalled') await new Promise((resolve) => setTimeout(resolve, 100))
+  if (link() === 'down' || networkState.getState().offline) throw new Error('The store cannot be reached')
+  return storeAccount.getState()
+}
+
+export function createBrowserBilling(): Billing | undefined {
+  return link() === 'absent'
+    ? undefined
+    : createLocalBilling({ read, write: (account) => void storeAccount.setState(account) }, clock)
+}

@@ -1,0 +1,2 @@
+export * from './PlanProvider'
+export * from './useWithPlan'

@@ -1,0 +1,3 @@
+export type * from './billing'
+export * from './entitlement'
+export * from './plan'
