@@ -8,12 +8,13 @@ import { loggerOptions } from './logging'
 import { requireBearer } from './plugins/auth'
 import { limitRequests } from './plugins/rateLimits'
 import { refuseUnknownRoute, sendRefusal } from './plugins/refusals'
-import { accountRoutes } from './routes/accounts'
+import { accountRoutes, ownAccountRoutes } from './routes/accounts'
 import { attachmentRoutes } from './routes/attachments'
 import { healthRoutes } from './routes/health'
 import { profileRoutes } from './routes/profiles'
 import { recordRoutes } from './routes/records'
 import { sectionRoutes } from './routes/sections'
+import { shareRoutes } from './routes/shares'
 import { createTokens } from './services/tokens'
 
 /** A full batch's ciphertext, with room for its ids. */
@@ -53,7 +54,14 @@ export async function buildApp(deps: Deps): Promise<FastifyInstance> {
   await app.register(accountRoutes, { ...deps, tokens })
   await app.register(async (signedIn) => {
     requireBearer(signedIn, pool, tokens)
-    for (const routes of [profileRoutes, sectionRoutes, recordRoutes, attachmentRoutes]) {
+    for (const routes of [
+      ownAccountRoutes,
+      profileRoutes,
+      sectionRoutes,
+      shareRoutes,
+      recordRoutes,
+      attachmentRoutes,
+    ]) {
       await signedIn.register(routes, deps)
     }
   })

@@ -47,9 +47,10 @@ export function tombstone(record: WireRecord): Tombstone {
 }
 
 export function share(fields: Partial<Share> = {}): Share {
-  const boxes = { ownerBox: box(), ringBox: box(), inviteBox: box(), memberBox: box() }
+  const boxes = { ownerBox: box(), ringBox: box(), inviteBox: null, memberBox: box() }
   const ids = { id: newId(), keyId: newId(), claimId: newId(), memberId: newId() }
-  return { ...ids, ...boxes, role: 'viewer', status: 'accepted', revision: 0, expiresAt: Date.now(), ...fields }
+  const state = { role: 'viewer', status: 'accepted', revision: 0, left: false } as const
+  return { ...ids, ...boxes, ...state, expiresAt: Date.now() + 600_000, ...fields }
 }
 
 export function unregistered(connect: Connect) {

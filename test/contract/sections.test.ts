@@ -1,3 +1,4 @@
+import { endedShare } from '@tendfold/api'
 import { expect, it } from 'vitest'
 import { box, edit, family, item, newId, person, refusalOf, share, tombstone, unregistered } from './family'
 import { describeBoth } from './targets'
@@ -119,8 +120,8 @@ describeBoth((connect) => {
   it('keeps shares whole and in order, and a removal for good', async () => {
     const f = await family(connect)
     const member = await f.join('editor')
-    const invited = share({ status: 'invited', memberId: null, memberBox: null })
-    const removed = { ...member.share, status: 'removed' as const }
+    const invited = share({ status: 'invited', inviteBox: box(), memberId: null, memberBox: null })
+    const removed = endedShare(member.share)
     await f.setAccess([invited, removed])
     await f.setAccess([member.share])
     expect((await f.listed()).shares).toEqual([invited, removed].sort((a, b) => (a.id < b.id ? -1 : 1)))

@@ -5,37 +5,33 @@ import {
   ApiError,
   batchSchema,
   checkAccessUpdate,
+  claimedShare,
+  claimIdOf,
+  claimSchema,
   type Connect,
+  invitationFor,
+  invitationWithdrawn,
+  invitedShare,
   MAX_BLOB_BYTES,
+  memberRoleSchema,
   newProfileSchema,
+  newShareSchema,
   noSuchSection,
   pageQuerySchema,
+  replayedShares,
   requireRole,
   requireWritable,
   type Role,
-  type Sealed,
-  type SectionList,
-  type Share,
+  secretSchema,
+  sharesEndedBy,
+  sharesLeftBy,
+  shareWithRole,
   zonesOf,
 } from '@tendfold/api'
 import type { BlobFiles } from '@tendfold/core/device'
 import type { ZodType } from 'zod'
 import { RecordLog } from './recordLog'
-
-interface Section {
-  id: string
-  profileId: string
-  ownerId: string
-  zoneName: string
-  keyId: string
-  ringBox: Sealed
-  accessMark: string
-  blobMark: string | null
-  deleted: boolean
-  shares: Map<string, Share>
-  records: RecordLog
-  blobs: Map<string, { recordId: string; bytes: Uint8Array }>
-}
+import { acceptedShares, closeExpiredInvitations, listFor, type Section, storeShares } from './sections'
 
 /**
  * The server's routes, in memory. Each call to this is a new, empty server. There is no HTTP for blobs to travel
@@ -43,6 +39,7 @@ interface Section {
  */
 export function createFakeRoutes(now = () => Date.now()): Connect {
   const accounts = new Set<string>()
+  const erased = new Set<string>()
   const sections = new Map<string, Section>()
 
   return (loginToken, transport) => {
@@ -50,6 +47,7 @@ export function createFakeRoutes(now = () => Date.now()): Connect {
     const files = transport as BlobFiles
 
     function signIn() {
+      if (erased.has(me)) throw new ApiError('account_erased')
       if (!accounts.has(me)) throw new ApiError('unknown_account')
     }
 
@@ -61,12 +59,30 @@ export function createFakeRoutes(now = () => Date.now()): Connect {
       return { section, role: requireRole(held, needed) }
     }
 
+    function findInvitation(claimToken: string) {
+      signIn()
+      const claimId = claimIdOf(parse(secretSchema, claimToken))
+      const section = [...sections.values()].find(({ shares }) => shares.some((share) => share.claimId === claimId))
+      if (!section || section.deleted) throw invitationWithdrawn()
+      return { section, invitation: invitationFor(section, claimId, me, now()) }
+    }
+
     return {
+      serverName: 'tendfold.test',
       async register() {
         accounts.add(me)
+        signIn()
+      },
+      async eraseAccount() {
+        erased.add(me)
+        for (const section of sections.values()) {
+          if (section.ownerId === me) section.deleted = true
+          for (const share of sharesLeftBy(section, me)) storeShares(section, [share])
+        }
       },
       async listSections() {
         signIn()
+        for (const section of sections.values()) closeExpiredInvitations(section, now())
         return structuredClone(listFor(me, [...sections.values()]))
       },
       async putProfile(profileId, profile) {
@@ -79,7 +95,7 @@ export function createFakeRoutes(now = () => Date.now()): Connect {
           const empty = {
             blobMark: null,
             deleted: false,
-            shares: new Map(),
+            shares: [],
             records: new RecordLog(),
             blobs: new Map(),
           }
@@ -96,10 +112,33 @@ export function createFakeRoutes(now = () => Date.now()): Connect {
         const update = parse(accessUpdateSchema, given)
         const { section } = open(sectionId, 'owner')
         checkAccessUpdate(section, update)
-        Object.assign(section, { keyId: update.keyId, ringBox: update.ringBox, accessMark: randomUUID() })
-        for (const share of update.shares) {
-          if (section.shares.get(share.id)?.status !== 'removed') section.shares.set(share.id, share)
-        }
+        storeShares(section, replayedShares(section, update.shares, now()))
+        Object.assign(section, { keyId: update.keyId, ringBox: update.ringBox })
+      },
+      async createShare(sectionId, given) {
+        const { section } = open(sectionId, 'owner')
+        const share = invitedShare(section, parse(newShareSchema, given), now())
+        storeShares(section, [share])
+        return share
+      },
+      async setShareRole({ sectionId, shareId }, role) {
+        const { section } = open(sectionId, 'owner')
+        const share = shareWithRole(section, shareId, parse(memberRoleSchema, role))
+        storeShares(section, [share])
+        return share
+      },
+      async endShare({ sectionId, shareId }) {
+        const { section, role } = open(sectionId, 'viewer')
+        const ended = sharesEndedBy(section, me, shareId)
+        if (ended.length === 0) return
+        storeShares(section, ended)
+        if (role === 'owner') section.keyId = null
+      },
+      lookUpInvitation: async (claimToken) => structuredClone(findInvitation(claimToken).invitation),
+      async claimInvitation(given) {
+        const { claimToken, memberBox } = parse(claimSchema, given)
+        const { section, invitation } = findInvitation(claimToken)
+        if (!invitation.claimed) storeShares(section, [claimedShare(section, invitation.shareId, me, memberBox)])
       },
       readRecords: async (sectionId, query) =>
         open(sectionId, 'viewer').section.records.read(parse(pageQuerySchema, query)),
@@ -146,41 +185,4 @@ function parse<Value>(schema: ZodType<Value>, value: unknown) {
 /** A transport that rejects does not say why. */
 function overTransport<Result>(transfer: () => Promise<Result>) {
   return transfer().catch(() => Promise.reject(new ApiError('unreachable')))
-}
-
-function sharesOf(section: Section) {
-  return [...section.shares.values()].sort((a, b) => (a.id < b.id ? -1 : 1))
-}
-
-function acceptedShares(section: Section, accountId: string) {
-  return sharesOf(section).filter(({ memberId, status }) => memberId === accountId && status === 'accepted')
-}
-
-function listFor(accountId: string, sections: Section[]) {
-  const list: SectionList = { sections: [], ended: [] }
-  for (const section of sections) {
-    const { id, profileId, keyId, blobMark, ringBox, zoneName, accessMark, deleted } = section
-    const common = { id, profileId, keyId, blobMark, cursor: section.records.cursor }
-    if (section.ownerId === accountId) {
-      if (deleted) list.ended.push({ sectionId: id, shareId: null, reason: 'deleted' })
-      else list.sections.push({ ...common, role: 'owner', ringBox, zoneName, accessMark, shares: sharesOf(section) })
-      continue
-    }
-    for (const share of sharesOf(section).filter(({ memberId }) => memberId === accountId)) {
-      const removed = share.status === 'removed'
-      if (removed || deleted)
-        list.ended.push({ sectionId: id, shareId: share.id, reason: removed ? 'removed' : 'deleted' })
-    }
-    const held = acceptedShares(section, accountId)
-    const share = held.find(({ role }) => role === 'editor') ?? held[0]
-    if (deleted || !share?.memberBox) continue
-    list.sections.push({
-      ...common,
-      role: share.role,
-      ringBox: share.ringBox,
-      shareId: share.id,
-      memberBox: share.memberBox,
-    })
-  }
-  return list
 }

@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises'
 import type { FastifyBaseLogger } from 'fastify'
 import type { Deps } from '../deps'
+import { closeExpiredInvitations } from '../services/invitations'
 import type { FileKey } from '../services/storage/types'
 
 const PAUSE_MS = 60_000
@@ -9,10 +10,12 @@ const FILES_PER_STEP = 200
 type SweepDeps = Pick<Deps, 'pool' | 'store'>
 
 /**
- * Removes the files of deleted blobs and abandoned uploads. It goes by the database's list, never by what the database
- * lacks, so a server pointed at the wrong database destroys nothing. Removing twice is harmless, so servers may overlap.
+ * Closes expired invitations, and removes the files of deleted blobs and abandoned uploads. It goes by the database's
+ * list, never by what the database lacks, so a server pointed at the wrong database destroys nothing. Removing twice
+ * is harmless, so servers may overlap.
  */
 export async function sweep({ pool, store }: SweepDeps, signal?: AbortSignal): Promise<void> {
+  await closeExpiredInvitations(pool)
   while (!signal?.aborted) {
     const { rows } = await pool.query<FileKey>(
       'SELECT section_id AS "sectionId", file_id AS "fileId" FROM loose_files WHERE remove_at <= now() LIMIT $1',

@@ -3,6 +3,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod'
 import type { Deps } from '../deps'
 import { limitNewAccounts } from '../plugins/rateLimits'
 import { createAccount, isRegistered } from '../services/accounts'
+import { eraseAccount } from '../services/erasing'
 import type { Tokens } from '../services/tokens'
 
 const loginOptions = { schema: { body: loginSchema }, bodyLimit: 1024 }
@@ -24,5 +25,12 @@ export const accountRoutes: FastifyPluginAsyncZod<Deps & { tokens: Tokens }> = a
     if (!(await isRegistered(pool, loginToken))) throw new ApiError('unknown_account', 'There is no such account')
     const accountId = accountIdOf(loginToken)
     return { accountId, token: await tokens.issue(accountId) }
+  })
+}
+
+export const ownAccountRoutes: FastifyPluginAsyncZod<Deps> = async (app, { pool }) => {
+  app.delete('/account', async (request) => {
+    await eraseAccount(pool, request.accountId)
+    return DONE
   })
 }

@@ -1,10 +1,20 @@
 import { createHash } from 'node:crypto'
 import { accountIdOf, ApiError } from '@tendfold/api'
-import type { Pool } from '../db'
+import type { Pool, Transaction } from '../db'
 
 /** A login token is 256 random bits, so a fast hash is enough. */
 function hashOf(loginToken: string): Buffer {
   return createHash('sha256').update(loginToken).digest()
+}
+
+function accountErased(): ApiError {
+  return new ApiError('account_erased', 'This account was erased')
+}
+
+/** What an account holds changes one step at a time, so that nothing is added to a profile or account that is going. */
+export async function lockAccount(tx: Transaction, accountId: string): Promise<void> {
+  const sql = 'SELECT FROM accounts WHERE id = $1 AND erased_at IS NULL FOR NO KEY UPDATE'
+  if ((await tx.query(sql, [accountId])).rowCount === 0) throw accountErased()
 }
 
 /** Refuses an account that was erased. */
@@ -13,7 +23,7 @@ export async function accountExists(pool: Pool, accountId: string, tokenHash?: B
     'SELECT erased_at IS NOT NULL AS erased FROM accounts WHERE id = $1 AND token_hash = coalesce($2, token_hash)',
     [accountId, tokenHash]
   )
-  if (rows[0]?.erased) throw new ApiError('account_erased', 'This account was erased')
+  if (rows[0]?.erased) throw accountErased()
   return rows.length > 0
 }
 

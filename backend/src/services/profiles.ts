@@ -1,15 +1,11 @@
 import { ApiError, type NewProfile, noSuchSection, zonesOf } from '@tendfold/api'
-import { inTransaction, type Pool, queryOne, type Transaction } from '../db'
-
-/** An owner's profiles change one at a time, so that no zone is added to one that is being deleted. */
-async function lockProfiles(tx: Transaction, ownerId: string): Promise<void> {
-  await tx.query('SELECT FROM accounts WHERE id = $1 FOR NO KEY UPDATE', [ownerId])
-}
+import { inTransaction, type Pool, type Transaction } from '../db'
+import { lockAccount } from './accounts'
 
 export async function putProfile(pool: Pool, ownerId: string, profileId: string, profile: NewProfile): Promise<void> {
   const zones = zonesOf(ownerId, profileId, profile)
   await inTransaction(pool, async (tx) => {
-    await lockProfiles(tx, ownerId)
+    await lockAccount(tx, ownerId)
     const { rows } = await tx.query<{ deleted: boolean; taken: boolean }>(
       'SELECT deleted_at IS NOT NULL AS deleted, profile_id <> id AS taken FROM sections WHERE id = $1',
       [profileId]
@@ -26,30 +22,32 @@ export async function putProfile(pool: Pool, ownerId: string, profileId: string,
   })
 }
 
-/** Leaves tombstones of the sections and who held them, and no ciphertext. Harmless to repeat. */
+/** Harmless to repeat. */
 export function deleteProfile(pool: Pool, ownerId: string, profileId: string): Promise<void> {
   return inTransaction(pool, async (tx) => {
-    await lockProfiles(tx, ownerId)
-    const { ids } = await queryOne<{ ids: string[] | null }>(
-      tx,
-      `WITH ended AS (
-         UPDATE sections SET deleted_at = coalesce(deleted_at, now()), key_id = NULL, ring_box = NULL, stored_bytes = 0
-         WHERE owner_id = $1 AND profile_id = $2 RETURNING id
-       )
-       SELECT array_agg(id) AS ids FROM ended`,
-      [ownerId, profileId]
-    )
-    if (!ids) throw noSuchSection()
-    await tx.query(
-      `WITH no_records AS (DELETE FROM records WHERE section_id = ANY($1) AND seq > 0),
-         no_writes AS (DELETE FROM writes WHERE section_id = ANY($1)),
-         no_keys AS (
-           UPDATE shares SET owner_box = NULL, ring_box = NULL, invite_box = NULL, member_box = NULL
-           WHERE section_id = ANY($1)
-         ),
-         dropped AS (DELETE FROM blobs WHERE section_id = ANY($1) RETURNING file_id, section_id)
-       INSERT INTO loose_files (file_id, section_id) SELECT * FROM dropped`,
-      [ids]
-    )
+    await lockAccount(tx, ownerId)
+    const sql = 'SELECT id FROM sections WHERE owner_id = $1 AND profile_id = $2 ORDER BY id FOR NO KEY UPDATE'
+    const ids = (await tx.query<{ id: string }>(sql, [ownerId, profileId])).rows.map(({ id }) => id)
+    if (ids.length === 0) throw noSuchSection()
+    await deleteSections(tx, ids)
   })
+}
+
+/** Leaves tombstones of the sections and who held them, and no ciphertext. The caller holds their locks. */
+export async function deleteSections(tx: Transaction, ids: string[]): Promise<void> {
+  await tx.query(
+    `WITH ended AS (
+         UPDATE sections SET deleted_at = coalesce(deleted_at, now()), key_id = NULL, ring_box = NULL, stored_bytes = 0
+         WHERE id = ANY($1)
+       ),
+       no_records AS (DELETE FROM records WHERE section_id = ANY($1) AND seq > 0),
+       no_writes AS (DELETE FROM writes WHERE section_id = ANY($1)),
+       no_keys AS (
+         UPDATE shares SET owner_box = NULL, ring_box = NULL, invite_box = NULL, member_box = NULL
+         WHERE section_id = ANY($1)
+       ),
+       dropped AS (DELETE FROM blobs WHERE section_id = ANY($1) RETURNING file_id, section_id)
+     INSERT INTO loose_files (file_id, section_id) SELECT * FROM dropped`,
+    [ids]
+  )
 }

@@ -1,5 +1,6 @@
 import type { SectionList } from '@tendfold/api'
 import { type Pool, queryOne } from '../db'
+import { SHARE_JSON } from './shareRows'
 
 const SECTION_FIELDS = `s.id, s.profile_id AS "profileId", s.cursor, s.key_id AS "keyId", s.blob_mark AS "blobMark"`
 
@@ -7,14 +8,7 @@ const SECTION_LIST = `
   WITH owned AS (
     SELECT ${SECTION_FIELDS}, 'owner' AS role, s.ring_box AS "ringBox", s.zone_name AS "zoneName",
       s.access_mark AS "accessMark",
-      ARRAY(
-        SELECT json_build_object(
-          'id', id, 'role', role, 'status', status, 'revision', revision, 'keyId', key_id, 'claimId', claim_id,
-          'expiresAt', expires_at, 'memberId', member_id, 'ownerBox', owner_box, 'ringBox', ring_box,
-          'inviteBox', invite_box, 'memberBox', member_box
-        )
-        FROM shares WHERE section_id = s.id ORDER BY id
-      ) AS shares
+      ARRAY(SELECT ${SHARE_JSON} FROM shares WHERE section_id = s.id ORDER BY id) AS shares
     FROM sections s WHERE s.owner_id = $1 AND s.deleted_at IS NULL ORDER BY s.id
   ), joined AS (
     -- Someone who was invited twice holds the section once, as an editor if either share says so.
@@ -27,7 +21,7 @@ const SECTION_LIST = `
     SELECT id AS "sectionId", NULL::uuid AS "shareId", 'deleted' AS reason
     FROM sections WHERE owner_id = $1 AND deleted_at IS NOT NULL
     UNION ALL
-    SELECT s.id, m.id, CASE m.status WHEN 'removed' THEN 'removed' ELSE 'deleted' END
+    SELECT s.id, m.id, CASE WHEN m.has_left THEN 'left' WHEN m.status = 'removed' THEN 'removed' ELSE 'deleted' END
     FROM shares m JOIN sections s ON s.id = m.section_id
     WHERE m.member_id = $1 AND s.owner_id <> $1 AND (m.status = 'removed' OR s.deleted_at IS NOT NULL)
   )

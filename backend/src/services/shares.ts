@@ -1,27 +1,54 @@
-import { type AccessUpdate, checkAccessUpdate } from '@tendfold/api'
+import {
+  type AccessUpdate,
+  checkAccessUpdate,
+  invitedShare,
+  type MemberRole,
+  type NewShare,
+  replayedShares,
+  type Share,
+  type ShareAddress,
+  sharesEndedBy,
+  shareWithRole,
+} from '@tendfold/api'
 import { inTransaction, type Pool } from '../db'
 import { lockSection } from './access'
-
-const SET_ACCESS = `
-  WITH ring AS (UPDATE sections SET key_id = $2, ring_box = $3, access_mark = gen_random_uuid() WHERE id = $1)
-  INSERT INTO shares (
-    section_id, id, role, status, revision, key_id, claim_id, expires_at, member_id,
-    owner_box, ring_box, invite_box, member_box
-  )
-  SELECT $1, * FROM jsonb_to_recordset($4) AS given (
-    id uuid, role text, status text, revision integer, "keyId" uuid, "claimId" uuid, "expiresAt" bigint,
-    "memberId" uuid, "ownerBox" jsonb, "ringBox" jsonb, "inviteBox" jsonb, "memberBox" jsonb
-  )
-  ON CONFLICT (section_id, id) DO UPDATE SET
-    role = excluded.role, status = excluded.status, revision = excluded.revision, key_id = excluded.key_id,
-    claim_id = excluded.claim_id, expires_at = excluded.expires_at, member_id = excluded.member_id,
-    owner_box = excluded.owner_box, ring_box = excluded.ring_box, invite_box = excluded.invite_box,
-    member_box = excluded.member_box
-  WHERE shares.status <> 'removed'`
+import { storeShares, withShares } from './shareRows'
 
 export function putAccess(pool: Pool, accountId: string, sectionId: string, update: AccessUpdate): Promise<void> {
   return inTransaction(pool, async (tx) => {
-    checkAccessUpdate(await lockSection(tx, accountId, sectionId, 'owner'), update)
-    await tx.query(SET_ACCESS, [sectionId, update.keyId, update.ringBox, JSON.stringify(update.shares)])
+    const section = await withShares(tx, await lockSection(tx, accountId, sectionId, 'owner'))
+    checkAccessUpdate(section, update)
+    const { keyId, ringBox, shares } = update
+    await storeShares(tx, sectionId, replayedShares(section, shares, Date.now()))
+    await tx.query('UPDATE sections SET key_id = $2, ring_box = $3 WHERE id = $1', [sectionId, keyId, ringBox])
+  })
+}
+
+export function createShare(pool: Pool, accountId: string, sectionId: string, given: NewShare): Promise<Share> {
+  return inTransaction(pool, async (tx) => {
+    const section = await withShares(tx, await lockSection(tx, accountId, sectionId, 'owner'))
+    const share = invitedShare(section, given, Date.now())
+    await storeShares(tx, sectionId, [share])
+    return share
+  })
+}
+
+export function setShareRole(pool: Pool, accountId: string, address: ShareAddress, role: MemberRole): Promise<Share> {
+  return inTransaction(pool, async (tx) => {
+    const section = await withShares(tx, await lockSection(tx, accountId, address.sectionId, 'owner'))
+    const share = shareWithRole(section, address.shareId, role)
+    await storeShares(tx, section.id, [share])
+    return share
+  })
+}
+
+export function endShare(pool: Pool, accountId: string, { sectionId, shareId }: ShareAddress): Promise<void> {
+  return inTransaction(pool, async (tx) => {
+    const section = await withShares(tx, await lockSection(tx, accountId, sectionId, 'viewer'))
+    const ended = sharesEndedBy(section, accountId, shareId)
+    if (ended.length === 0) return
+    await storeShares(tx, sectionId, ended)
+    // Only the owner can make the next key, so someone who leaves must not stop the others' writes.
+    if (section.role === 'owner') await tx.query('UPDATE sections SET key_id = NULL WHERE id = $1', [sectionId])
   })
 }

@@ -38,18 +38,23 @@ export function zonesOf(
   throw new ApiError('bad_request', "A profile's id must be the id of one of its zones")
 }
 
+export function requireShareable(section: { id: string; profileId: string }): void {
+  if (section.id === section.profileId) throw new ApiError('forbidden', "A profile's own zone cannot be shared")
+}
+
 export function checkAccessUpdate(
   section: { id: string; profileId: string; accessMark: string },
   { accessMark, shares }: AccessUpdate
 ): void {
-  if (section.id === section.profileId && shares.length > 0) {
-    throw new ApiError('forbidden', "A profile's own zone cannot be shared")
-  }
+  if (shares.length > 0) requireShareable(section)
   if (new Set(shares.map(({ id }) => id)).size < shares.length) {
     throw new ApiError('bad_request', 'A share is listed twice')
   }
   if (shares.some((share) => share.status === 'accepted' && !(share.memberId && share.memberBox))) {
     throw new ApiError('bad_request', 'An accepted share needs a memberId and a memberBox')
+  }
+  if (shares.some((share) => share.status !== 'removed' && !share.ringBox)) {
+    throw new ApiError('bad_request', 'A share needs a ringBox until it ends')
   }
   if (accessMark !== section.accessMark) throw new ApiError('stale_access', 'The access list has changed')
 }

@@ -1,6 +1,6 @@
 import type { Batch, BatchResult, Page, PageQuery } from './schemas/records'
 import type { NewProfile, SectionList } from './schemas/sections'
-import type { AccessUpdate } from './schemas/shares'
+import type { AccessUpdate, Claim, Invitation, MemberRole, NewShare, Share, ShareAddress } from './schemas/shares'
 
 export interface BlobAddress {
   id: string
@@ -26,8 +26,12 @@ export interface BlobTransport {
 
 /** The server, as one account sees it. Calls sign in by themselves, and reject with `ApiError`. */
 export interface Api {
+  /** The server's host, as invitations name it. */
+  readonly serverName: string
   /** `POST /accounts`. Harmless to repeat. Until it has run, other calls get `unknown_account`. */
   register(): Promise<void>
+  /** `DELETE /account`. Final: deletes what it owns and ends its shares. Harmless to repeat, and needs no `register`. */
+  eraseAccount(): Promise<void>
   /** `GET /sections` */
   listSections(): Promise<SectionList>
   /** `PUT /profiles/{id}`. Does nothing to a deleted profile. */
@@ -36,6 +40,16 @@ export interface Api {
   deleteProfile(profileId: string): Promise<void>
   /** `PUT /sections/{id}/access` */
   putAccess(sectionId: string, update: AccessUpdate): Promise<void>
+  /** `POST /sections/{id}/shares`. Harmless to repeat. The server's clock sets when the invitation expires. */
+  createShare(sectionId: string, share: NewShare): Promise<Share>
+  /** `PATCH /sections/{id}/shares/{shareId}` */
+  setShareRole(share: ShareAddress, role: MemberRole): Promise<Share>
+  /** `DELETE /sections/{id}/shares/{shareId}`. A member leaves. After the owner's, writes wait for a new key. */
+  endShare(share: ShareAddress): Promise<void>
+  /** `POST /invitations/lookup`. Changes nothing, and refuses whatever a claim would. */
+  lookUpInvitation(claimToken: string): Promise<Invitation>
+  /** `POST /invitations/claim`. One account gets it, and may repeat the call. */
+  claimInvitation(claim: Claim): Promise<void>
   /** `GET /sections/{id}/records` */
   readRecords(sectionId: string, query: PageQuery): Promise<Page>
   /** `POST /sections/{id}/records`. One transaction: a write that the role does not allow refuses them all. */

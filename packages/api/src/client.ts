@@ -3,10 +3,12 @@ import axiosRetry, { exponentialDelay } from 'axios-retry'
 import type { ZodType } from 'zod'
 import { readAnswer, throwUnreachable } from './answers'
 import type { Api, BlobAddress, BlobTransport } from './api'
+import { isApiError } from './errors'
 import { tokenSchema } from './schemas/accounts'
 import { batchResultSchema, pageSchema } from './schemas/records'
 import { doneSchema } from './schemas/requests'
 import { blobListSchema, sectionListSchema } from './schemas/sections'
+import { invitationSchema, type ShareAddress, shareSchema } from './schemas/shares'
 import { shareSignIn } from './signIn'
 
 const TIMEOUT_MS = 15_000
@@ -46,9 +48,23 @@ export function createApi({ baseUrl, loginToken, transport, adapter }: ApiOption
     return http.getUri({ url: `/attachments/${id}`, params: { sectionId, recordId } })
   }
 
+  async function register(): Promise<void> {
+    await send(doneSchema, { method: 'POST', url: '/accounts', data: { loginToken } })
+  }
+
   return {
-    async register() {
-      await send(doneSchema, { method: 'POST', url: '/accounts', data: { loginToken } })
+    get serverName() {
+      return new URL(baseUrl).host
+    },
+    register,
+    async eraseAccount() {
+      try {
+        // Even a server that has not heard of the account must keep its tombstone, for the account's other devices.
+        await register()
+        await call(doneSchema, { method: 'DELETE', url: '/account' })
+      } catch (error) {
+        if (!isApiError(error, 'account_erased')) throw error
+      }
     },
     listSections: () => call(sectionListSchema, { url: '/sections' }),
     async putProfile(profileId, data) {
@@ -59,6 +75,16 @@ export function createApi({ baseUrl, loginToken, transport, adapter }: ApiOption
     },
     async putAccess(sectionId, data) {
       await call(doneSchema, { method: 'PUT', url: `/sections/${sectionId}/access`, data })
+    },
+    createShare: (sectionId, data) => call(shareSchema, { method: 'POST', url: `/sections/${sectionId}/shares`, data }),
+    setShareRole: (share, role) => call(shareSchema, { method: 'PATCH', url: sharePath(share), data: { role } }),
+    async endShare(share) {
+      await call(doneSchema, { method: 'DELETE', url: sharePath(share) })
+    },
+    lookUpInvitation: (claimToken) =>
+      call(invitationSchema, { method: 'POST', url: '/invitations/lookup', data: { claimToken } }),
+    async claimInvitation(data) {
+      await call(doneSchema, { method: 'POST', url: '/invitations/claim', data })
     },
     readRecords: (sectionId, params) =>
       call(pageSchema, { url: `/sections/${sectionId}/records`, params, timeout: RECORDS_TIMEOUT_MS }),
@@ -82,6 +108,10 @@ export function createApi({ baseUrl, loginToken, transport, adapter }: ApiOption
         transport.download(blob.id, { url: blobUrl(blob), headers, onProgress }).catch(throwUnreachable)
       ),
   }
+}
+
+function sharePath({ sectionId, shareId }: ShareAddress): string {
+  return `/sections/${sectionId}/shares/${shareId}`
 }
 
 function createHttp(baseURL: string, adapter: AxiosAdapter | undefined): AxiosInstance {

@@ -17,3 +17,7 @@ export const MAX_PAGE_RECORDS = 1000
 export const MAX_BASES = 32
 
 export const INVITATION_DAYS = 7
+/** Invitations to one section, ended ones included. Each can add a key, and the ring has to fit in one box. */
+export const MAX_SHARES = 200
+/** More, so that the lists of a phone and of a restored server can always be joined. */
+export const MAX_LISTED_SHARES = 500

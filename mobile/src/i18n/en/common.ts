@@ -40,6 +40,18 @@ export const errors = {
   newerFormat: 'This was saved by a newer version of Tendfold. Update the app to open it. Nothing was changed.',
   mistypedCode: 'That code has a mistake in it. It has nine groups of four letters and numbers.',
   wrongCode: 'That code belongs to a different account than the information on this phone.',
+  offline: 'Tendfold cannot reach the server, and this needs it. Check your connection and try again.',
+  invitationUsed: 'This invitation has already been used. Each one works once, so ask for a new one.',
+  invitationExpired: 'This invitation has expired. Each one lasts 7 days, so ask for a new one.',
+  invitationWithdrawn: 'This invitation was withdrawn. Ask the person who sent it for a new one.',
+  invitationDamaged: 'This invitation is incomplete or damaged. Copy the whole message and paste it again.',
+  invitationSeveral: 'There is more than one invitation here. Paste them one at a time.',
+  invitationOtherServer:
+    'This invitation is for a different Tendfold server. Ask the person who sent it where they got their app.',
+  invitationOwn: 'This is your own invitation. Send it to the person it is for.',
+  invitationAlreadyHeld: 'This section is already shared with you, so you do not need this invitation.',
+  tooManyInvitations: 'This section has had 200 invitations, the most that it can have.',
+  unsentChanges: 'Some of your changes here are still waiting to sync. Try again once they have been sent.',
   unknown: 'That did not work. Please try again.',
 } as const
 

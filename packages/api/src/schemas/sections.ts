@@ -50,7 +50,7 @@ export type ListedSection = OwnedSection | JoinedSection
 export const endedSectionSchema = z.object({
   sectionId: idSchema,
   shareId: idSchema.nullable(),
-  reason: z.enum(['deleted', 'removed']),
+  reason: z.enum(['deleted', 'removed', 'left']),
 })
 export type EndedSection = z.infer<typeof endedSectionSchema>
 

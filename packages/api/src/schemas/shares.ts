@@ -1,5 +1,6 @@
 import { z } from 'zod'
-import { idSchema, instantSchema, sealedSchema } from './common'
+import { MAX_LISTED_SHARES } from '../limits'
+import { idSchema, instantSchema, sealedSchema, secretSchema } from './common'
 
 export const memberRoleSchema = z.enum(['editor', 'viewer'])
 export type MemberRole = z.infer<typeof memberRoleSchema>
@@ -15,16 +16,18 @@ export const shareSchema = z.object({
   revision: z.int32().min(0),
   /** Who the share is for, and the share's key, under the owner's wrapping key. */
   ownerBox: sealedSchema,
-  /** The section's key ring under the share's key, and the newest key in it. */
-  ringBox: sealedSchema,
+  /** The section's key ring under the share's key, and the newest key in it. Null once the share ends. */
+  ringBox: sealedSchema.nullable(),
   keyId: idSchema,
-  /** The share's key under the invitation's key. */
-  inviteBox: sealedSchema,
+  /** The share's key under the invitation's key. Null once it is claimed, withdrawn or expired. */
+  inviteBox: sealedSchema.nullable(),
   claimId: idSchema,
   expiresAt: instantSchema,
   memberId: idSchema.nullable(),
   /** The share's key under the member's wrapping key. */
   memberBox: sealedSchema.nullable(),
+  /** It was the member who ended it. */
+  left: z.boolean(),
 })
 export type Share = z.infer<typeof shareSchema>
 
@@ -34,6 +37,30 @@ export const accessUpdateSchema = z.object({
   accessMark: idSchema,
   keyId: idSchema,
   ringBox: sealedSchema,
-  shares: z.array(shareSchema).max(500),
+  shares: z.array(shareSchema).max(MAX_LISTED_SHARES),
 })
 export type AccessUpdate = z.infer<typeof accessUpdateSchema>
+
+/** A `keyId` other than the section's gets `stale_key`. */
+export const newShareSchema = shareSchema
+  .pick({ id: true, role: true, ownerBox: true, keyId: true, claimId: true })
+  .extend({ ringBox: sealedSchema, inviteBox: sealedSchema })
+export type NewShare = z.infer<typeof newShareSchema>
+
+export const shareAddressSchema = z.object({ sectionId: idSchema, shareId: idSchema })
+export type ShareAddress = z.infer<typeof shareAddressSchema>
+
+export const roleChangeSchema = shareSchema.pick({ role: true })
+
+export const lookUpSchema = z.object({ claimToken: secretSchema })
+export const claimSchema = lookUpSchema.extend({ memberBox: sealedSchema })
+export type Claim = z.infer<typeof claimSchema>
+
+export const invitationSchema = shareAddressSchema.extend({
+  profileId: idSchema,
+  role: memberRoleSchema,
+  /** The caller has claimed it already. `box` is then their `memberBox`, and otherwise the `inviteBox`. */
+  claimed: z.boolean(),
+  box: sealedSchema,
+})
+export type Invitation = z.infer<typeof invitationSchema>

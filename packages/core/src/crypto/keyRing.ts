@@ -7,7 +7,9 @@ import { randomId, randomKey, type Sealer } from './sealing'
 const ringKeySchema = z.looseObject({
   id: idSchema,
   key: z.string(),
-  /** The shares that had ended when it was made. Being encrypted, this list outranks what the server says of them. */
+  /** How many shares had ended when it was made. It orders the ring. */
+  rank: z.int(),
+  /** Those shares, less any that a newer key lists. Being encrypted, this outranks what the server says of them. */
   excludes: z.array(idSchema),
 })
 export type RingKey = z.infer<typeof ringKeySchema>
@@ -17,7 +19,7 @@ export const keyRingSchema = z.tuple([ringKeySchema], ringKeySchema)
 export type KeyRing = z.infer<typeof keyRingSchema>
 
 function newKey(cipher: Cipher, excludes: string[]): RingKey {
-  return { id: randomId(cipher), key: randomKey(cipher), excludes }
+  return { id: randomId(cipher), key: randomKey(cipher), rank: excludes.length, excludes }
 }
 
 export function newRing(cipher: Cipher): KeyRing {
@@ -27,9 +29,10 @@ export function newRing(cipher: Cipher): KeyRing {
 /** Keeps every key of both, in an order that all devices agree on. */
 export function mergeRings(ours: KeyRing, theirs: KeyRing): KeyRing {
   const merged: KeyRing = [...ours, ...theirs.filter((key) => !ours.some(({ id }) => id === key.id))]
-  return merged.sort(
-    (first, second) => second.excludes.length - first.excludes.length || (first.id < second.id ? -1 : 1)
-  )
+  const [newest, ...older] = merged.sort((first, second) => second.rank - first.rank || (first.id < second.id ? -1 : 1))
+  // Were each key to keep its whole list, the ring would grow with the square of the removals.
+  const listed = new Set(newest.excludes)
+  return [newest, ...older.map((key) => ({ ...key, excludes: key.excludes.filter((id) => !listed.has(id)) }))]
 }
 
 export function excludedShares(ring: KeyRing): Set<string> {
@@ -39,7 +42,7 @@ export function excludedShares(ring: KeyRing): Set<string> {
 /** Adds a key, unless the newest is already one that no ended share has held. */
 export function excludeShares(cipher: Cipher, ring: KeyRing, shareIds: string[]): KeyRing {
   const excludes = [...new Set([...excludedShares(ring), ...shareIds])]
-  return excludes.length === ring[0].excludes.length ? ring : [newKey(cipher, excludes), ...ring]
+  return excludes.length === ring[0].rank ? ring : mergeRings([newKey(cipher, excludes)], ring)
 }
 
 export function sealRing(sealer: Sealer, sectionId: string, ring: KeyRing): Promise<Sealed> {

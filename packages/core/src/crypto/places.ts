@@ -4,6 +4,7 @@ export const places = {
   blob: (blobId: string): string => `blob/${blobId}`,
   ring: (sectionId: string): string => `ring/${sectionId}`,
   ownerBox: (sectionId: string, shareId: string): string => `owner/${sectionId}/${shareId}`,
+  inviteBox: (sectionId: string, shareId: string): string => `invite/${sectionId}/${shareId}`,
   memberBox: (sectionId: string, shareId: string): string => `member/${sectionId}/${shareId}`,
   /** What never leaves the phone. */
   local: (name: string): string => `local/${name}`,

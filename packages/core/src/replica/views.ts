@@ -17,7 +17,8 @@ export function statusOf(blob: HeldBlob): BlobStatus {
 
 function participantsOf(access: Access): Participant[] {
   if (access.role !== 'owner') return []
-  return access.shares.flatMap(({ id, role, status, expiresAt }) =>
+  const oldestFirst = [...access.shares].sort((first, second) => first.expiresAt - second.expiresAt)
+  return oldestFirst.flatMap(({ id, role, status, expiresAt }) =>
     status === 'removed' ? [] : [{ shareId: id, name: access.names[id] ?? '', role, status, expiresAt }]
   )
 }

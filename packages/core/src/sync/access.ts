@@ -1,9 +1,10 @@
-import type { JoinedSection, OwnedSection, Share } from '@tendfold/api'
+import { endedShare, type JoinedSection, type OwnedSection, type Share } from '@tendfold/api'
 import { z } from 'zod'
 import { excludedShares, excludeShares, mergeRings, openRing, places, Sealer, sealRing } from '../crypto'
 import type { MemberAccess, OwnerAccess, Replica } from '../replica'
 
-const ownerBoxSchema = z.object({ name: z.string(), key: z.string() })
+const memberBoxSchema = z.object({ key: z.string() })
+const ownerBoxSchema = memberBoxSchema.extend({ name: z.string() })
 type OwnerBox = z.infer<typeof ownerBoxSchema>
 
 /** Joins two versions of a share, either of which may have missed changes. */
@@ -13,20 +14,25 @@ export function mergeShare(ours: Share, theirs: Share): Share {
   // A restored server can let a used invitation be claimed again. Two people then hold its key, so it must end.
   const claimedTwice = ours.memberId !== null && ours.memberId !== memberId
   const ended = claimedTwice || ours.status === 'removed' || theirs.status === 'removed'
-  return {
+  const merged: Share = {
     ...theirs,
     memberId,
     memberBox,
     role,
     revision,
-    status: ended ? 'removed' : memberId ? 'accepted' : 'invited',
+    status: memberId ? 'accepted' : 'invited',
+    inviteBox: memberId || !ours.inviteBox ? null : theirs.inviteBox,
+    left: ours.left || theirs.left,
   }
+  return ended ? endedShare(merged) : merged
 }
 
 function sameShare(ours: Share, theirs: Share | undefined): boolean {
-  return (['status', 'role', 'revision', 'memberId', 'keyId'] as const).every(
-    (field) => ours[field] === theirs?.[field]
-  )
+  if (ours.status !== theirs?.status || ours.memberId !== theirs.memberId) return false
+  // The server changes nothing else of a share that has ended.
+  if (ours.status === 'removed') return true
+  const sameFields = (['role', 'revision', 'keyId'] as const).every((field) => ours[field] === theirs[field])
+  return sameFields && ours.inviteBox?.nonce === theirs.inviteBox?.nonce
 }
 
 /** Undefined for a share that this account did not make. */
@@ -64,8 +70,9 @@ export async function ownerAccess(replica: Replica, listed: OwnedSection, ours?:
   const shares = await Promise.all(
     [...merged.values()].map(async (share): Promise<Share> => {
       const box = live.get(share.id)
-      if (!box) return { ...share, status: 'removed' }
-      if (!ringIsNews && share.keyId === keyId) return share
+      if (!box) return endedShare(share)
+      const hasLapsed = share.status === 'invited' && !share.inviteBox
+      if (hasLapsed || (!ringIsNews && share.keyId === keyId)) return share
       return { ...share, keyId, ringBox: await sealRing(new Sealer(cipher, box.key), listed.id, ring) }
     })
   )
@@ -92,7 +99,9 @@ export async function memberAccess(
   ours?: MemberAccess
 ): Promise<MemberAccess> {
   const { id, profileId, role, shareId, memberBox, ringBox } = listed
-  const shareKey = z.string().parse(await replica.identity.wrapper.openJson(places.memberBox(id, shareId), memberBox))
-  const ring = await openRing(new Sealer(replica.services.cipher, shareKey), id, ringBox)
+  const { key } = memberBoxSchema.parse(
+    await replica.identity.wrapper.openJson(places.memberBox(id, shareId), memberBox)
+  )
+  const ring = await openRing(new Sealer(replica.services.cipher, key), id, ringBox)
   return { role, profileId, shareId, ring: mergeRings(ours?.ring ?? ring, ring), mark: memberMark(listed) }
 }

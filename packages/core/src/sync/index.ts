@@ -1,2 +1,4 @@
+export { mergeShare } from './access'
 export * from './engine'
 export * from './serially'
+export { listSections, onceRegistered, purge } from './zones'

@@ -1,4 +1,4 @@
-import { isApiError, type EndedSection, type ListedSection, type SectionList } from '@tendfold/api'
+import { isApiError, type Api, type EndedSection, type ListedSection, type SectionList } from '@tendfold/api'
 import { countQueued } from '../cache'
 import { sealRing } from '../crypto'
 import { alter, alterHeld, emptyZone, type Access, type OwnerAccess, type Replica } from '../replica'
@@ -7,26 +7,33 @@ import { memberAccess, memberMark, ownerAccess } from './access'
 /** Enough to register a profile, replay its shares, delete it and see the result. */
 const MAX_ROUNDS = 5
 
-async function listSections({ api }: Replica): Promise<SectionList> {
+/** An account is registered when the server first says that it does not know it. */
+export async function onceRegistered<Result>(api: Api, call: () => Promise<Result>): Promise<Result> {
   try {
-    return await api.listSections()
+    return await call()
   } catch (error) {
     if (!isApiError(error, 'unknown_account')) throw error
     await api.register()
-    return api.listSections()
+    return call()
   }
 }
 
-async function purge(replica: Replica, { sectionId, shareId, reason }: EndedSection): Promise<void> {
+export function listSections({ api }: Replica): Promise<SectionList> {
+  return onceRegistered(api, () => api.listSections())
+}
+
+export async function purge(replica: Replica, { sectionId, shareId, reason }: EndedSection): Promise<void> {
   const zone = replica.zones.get(sectionId)
   if (!zone) return
   const { access } = zone
   // The end of an earlier share says nothing of a later one that a restored server has yet to hear of.
-  if (reason === 'removed' && (access.role === 'owner' || access.shareId !== shareId)) return
+  if (reason !== 'deleted' && (access.role === 'owner' || access.shareId !== shareId)) return
   await alterHeld(replica, zone, async (changes) => {
     const unsentChanges = await countQueued(replica.services.database, zone.id)
-    if (access.role !== 'owner' || unsentChanges > 0)
-      changes.notify(zone, { type: 'sectionEnded', reason, unsentChanges })
+    const ownDoing = access.role === 'owner' || reason === 'left'
+    if (!ownDoing || unsentChanges > 0) {
+      changes.notify(zone, { type: 'sectionEnded', reason: reason === 'left' ? 'removed' : reason, unsentChanges })
+    }
     await changes.dropZone(zone)
   })
 }

@@ -1,6 +1,7 @@
 import { randomId } from '../crypto'
 import { UNLOADED_CONTENT } from '../items'
 import { alter, coverOf, decryptApart, heldZones, openBox, type Replica, type Zone } from '../replica'
+import { createSharing } from '../sharing'
 import { createSyncEngine, serially } from '../sync'
 import { agreedIds } from './agreedIds'
 import { readFile } from './attachments'
@@ -54,6 +55,7 @@ export function createVault(replica: Replica): Vault {
   return {
     accountId: replica.identity.accountId,
     store: replica.store,
+    sharing: createSharing({ replica, engine }),
     newId: () => randomId(replica.services.cipher),
     agreedIds: (sectionId, names) => agreedIds(replica, sectionId, names),
 

@@ -16,6 +16,21 @@ export type VaultErrorCode =
   | 'mistypedCode'
   /** A well-formed recovery code that does not open the data on this phone. */
   | 'wrongCode'
+  /** It needs the server, which did not answer or is in trouble. */
+  | 'offline'
+  | 'invitationUsed'
+  | 'invitationExpired'
+  | 'invitationWithdrawn'
+  /** The text holds no whole invitation. */
+  | 'invitationDamaged'
+  | 'invitationSeveral'
+  | 'invitationOtherServer'
+  | 'invitationOwn'
+  /** The user has the section through another invitation. This one is left unused. */
+  | 'invitationAlreadyHeld'
+  | 'tooManyInvitations'
+  /** Leaving now would lose changes that the server has not taken yet. */
+  | 'unsentChanges'
 
 /** A refusal that the user can be told about. Its message never holds their text. */
 export class VaultError extends Error {

@@ -1,3 +1,4 @@
+export type { AcceptedInvitation, InvitationPreview, Invitee, NewInvitation, Sharing } from '../sharing'
 export { checkFile, checkFileSize, isPdf } from './attachments'
 export * from './errors'
 export * from './openVault'

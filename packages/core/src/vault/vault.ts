@@ -2,6 +2,7 @@ import type { Connect } from '@tendfold/api'
 import type { StoreApi } from 'zustand/vanilla'
 import type { BlobFiles, Cipher, Clock, Database, KeyStore } from '../device'
 import type { Entry, Item, ItemData, ItemType, SectionContent } from '../items'
+import type { Sharing } from '../sharing'
 import type { Settings } from './settings'
 import type { ProfileFields, VaultState } from './state'
 
@@ -69,10 +70,11 @@ export interface AgreedId {
   secret: string
 }
 
-/** Everything one person holds on one phone. Only `sync` waits for the network. Calls reject with `VaultError`. */
+/** What one person holds on one phone. Only `sync` and `sharing` wait for the network. Refusals are `VaultError`s. */
 export interface Vault {
   readonly accountId: string
   readonly store: Pick<StoreApi<VaultState>, 'getState' | 'getInitialState' | 'subscribe'>
+  readonly sharing: Sharing
   newId(): string
   /**
    * For each name, an id that every device with the section works out alike and that tells the server nothing. Once

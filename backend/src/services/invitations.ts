@@ -1,0 +1,52 @@
+import {
+  type Claim,
+  claimedShare,
+  claimIdOf,
+  type Invitation,
+  invitationFor,
+  invitationWithdrawn,
+  type SharedSection,
+} from '@tendfold/api'
+import { inTransaction, type Pool, type Queryable } from '../db'
+import { lockAccount } from './accounts'
+import { storeShares, withShares } from './shareRows'
+
+const INVITING_SECTION = `
+  SELECT id, profile_id AS "profileId", owner_id AS "ownerId", key_id AS "keyId" FROM sections
+  WHERE id = (SELECT section_id FROM shares WHERE claim_id = $1 ORDER BY expires_at LIMIT 1) AND deleted_at IS NULL`
+
+// A section that is busy waits for the next sweep.
+const CLOSE_EXPIRED = `
+  WITH due AS (
+    SELECT id FROM sections WHERE id IN (SELECT section_id FROM shares WHERE invite_box IS NOT NULL AND expires_at <= $1)
+    FOR NO KEY UPDATE SKIP LOCKED
+  ), marked AS (
+    UPDATE sections SET access_mark = gen_random_uuid() WHERE id IN (SELECT id FROM due)
+  )
+  UPDATE shares SET invite_box = NULL WHERE section_id IN (SELECT id FROM due) AND expires_at <= $1`
+
+async function findSection(db: Queryable, sql: string, claimId: string): Promise<SharedSection> {
+  const [section] = (await db.query<Omit<SharedSection, 'shares'>>(sql, [claimId])).rows
+  if (!section) throw invitationWithdrawn()
+  return withShares(db, section)
+}
+
+export async function lookUpInvitation(pool: Pool, accountId: string, claimToken: string): Promise<Invitation> {
+  const claimId = claimIdOf(claimToken)
+  return invitationFor(await findSection(pool, INVITING_SECTION, claimId), claimId, accountId, Date.now())
+}
+
+export function claimInvitation(pool: Pool, accountId: string, { claimToken, memberBox }: Claim): Promise<void> {
+  const claimId = claimIdOf(claimToken)
+  return inTransaction(pool, async (tx) => {
+    await lockAccount(tx, accountId)
+    const section = await findSection(tx, `${INVITING_SECTION} FOR NO KEY UPDATE`, claimId)
+    const { claimed, shareId } = invitationFor(section, claimId, accountId, Date.now())
+    if (!claimed) await storeShares(tx, section.id, [claimedShare(section, shareId, accountId, memberBox)])
+  })
+}
+
+/** Drops what an expired invitation's secret could open. Owners' phones follow at their next sync. */
+export async function closeExpiredInvitations(pool: Pool): Promise<void> {
+  await pool.query(CLOSE_EXPIRED, [Date.now()])
+}

@@ -1,0 +1,3 @@
+export * from './createSharing'
+export * from './link'
+export type * from './sharing'

@@ -1,0 +1,100 @@
+import {
+  claimIdOf,
+  endedShare,
+  isApiError,
+  MAX_SHARES,
+  type MemberRole,
+  type NewShare,
+  type Share,
+  type ShareAddress,
+  unclaimedShare,
+} from '@tendfold/api'
+import { excludeShares, places, randomId, randomKey, Sealer, sealRing } from '../crypto'
+import { alter, coverOf, type OwnerAccess, type Replica, type Zone } from '../replica'
+import { listSections, mergeShare } from '../sync'
+import { VaultError } from '../vault/errors'
+import { formatInvitationLink, INVITATION_SECRET_BYTES } from './link'
+import { splitInvitationSecret, type Offer } from './offer'
+import { catchUp, requireZone, type Online } from './online'
+import type { Invitee, NewInvitation } from './sharing'
+
+function requireOwner({ access }: Zone): OwnerAccess {
+  if (access.role !== 'owner') throw new VaultError('viewOnly')
+  return access
+}
+
+/** Joins lines into the phone's access list. An ended one brings a new key with it, in the same transaction. */
+function keepShares(
+  replica: Replica,
+  sectionId: string,
+  lines: Share[],
+  names: OwnerAccess['names'] = {}
+): Promise<void> {
+  return alter(replica, (changes) => {
+    const zone = requireZone(replica, sectionId)
+    const access = requireOwner(zone)
+    const shares = new Map(access.shares.map((share) => [share.id, share]))
+    for (const line of lines) shares.set(line.id, mergeShare(line, shares.get(line.id) ?? line))
+    const endedIds = [...shares.values()].filter(({ status }) => status === 'removed').map(({ id }) => id)
+    return changes.putAccess(zone, {
+      ...access,
+      shares: [...shares.values()],
+      names: { ...access.names, ...names },
+      ring: excludeShares(replica.services.cipher, access.ring, endedIds),
+      mark: null,
+    })
+  })
+}
+
+async function newShare(replica: Replica, zone: Zone, { name, role }: Invitee, secret: Uint8Array): Promise<NewShare> {
+  const { ring, shares } = requireOwner(zone)
+  const cover = coverOf(zone)
+  if (!cover || cover.data.kind === 'profile') throw new VaultError('gone')
+  // Without its cover on the server, the recipient would get a section with no name.
+  if (zone.position.cursor === null) throw new VaultError('offline')
+  if (shares.length >= MAX_SHARES) throw new VaultError('tooManyInvitations')
+
+  const { cipher } = replica.services
+  const [id, key] = [randomId(cipher), randomKey(cipher)]
+  const { token, sealer } = splitInvitationSecret(cipher, secret)
+  const from = replica.store.getState().settings.ownName
+  const offer: Offer = { key, from, relativeName: cover.data.displayName, sectionKind: cover.data.kind }
+  return {
+    id,
+    role,
+    keyId: ring[0].id,
+    claimId: claimIdOf(token),
+    ownerBox: await replica.identity.wrapper.sealJson(places.ownerBox(zone.id, id), { name: name.trim(), key }),
+    ringBox: await sealRing(new Sealer(cipher, key), zone.id, ring),
+    inviteBox: await sealer.sealJson(places.inviteBox(zone.id, id), offer),
+  }
+}
+
+export async function invite(online: Online, sectionId: string, invitee: Invitee): Promise<NewInvitation> {
+  const { replica } = online
+  await catchUp(online)
+  const secret = replica.services.cipher.randomBytes(INVITATION_SECRET_BYTES)
+  const sent = await newShare(replica, requireZone(replica, sectionId), invitee, secret)
+  const share = await replica.api.createShare(sectionId, sent).catch(async (error: unknown) => {
+    // It may have arrived. Nobody will ever have its link, so the next sync withdraws it.
+    if (isApiError(error, 'unreachable')) await keepShares(replica, sectionId, [endedShare(unclaimedShare(sent, 0))])
+    throw error
+  })
+  await keepShares(replica, sectionId, [share], { [share.id]: invitee.name.trim() })
+  return { shareId: share.id, link: formatInvitationLink({ serverName: replica.api.serverName, secret }) }
+}
+
+export async function setRole(online: Online, address: ShareAddress, role: MemberRole): Promise<void> {
+  await catchUp(online)
+  await keepShares(online.replica, address.sectionId, [await online.replica.api.setShareRole(address, role)])
+}
+
+export async function remove({ replica, engine }: Online, sectionId: string, shareIds: string[]): Promise<void> {
+  // Asks only whether the server is there. A sync would send what is queued under the key that is about to be retired.
+  await listSections(replica)
+  const ending = requireOwner(requireZone(replica, sectionId)).shares.filter(({ id }) => shareIds.includes(id))
+  await keepShares(replica, sectionId, ending.map(endedShare))
+  // These shut the door without waiting for a sync under way. If one fails, the access list carries the same news.
+  await Promise.allSettled(ending.map(({ id }) => replica.api.endShare({ sectionId, shareId: id })))
+  await engine.records.run()
+}
