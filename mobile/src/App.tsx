@@ -17,6 +17,7 @@ import { SessionContext } from './hooks/useVault'
 import { RootNavigator } from './navigation/RootNavigator'
 import { CrashGuard, FailureScreen } from './screens/launch/FailureScreen'
 import { RecoveryScreen } from './screens/launch/RecoveryScreen'
+import { receiveLink } from './stores/invitationStore'
 import { openSession, useSessionStore } from './stores/sessionStore'
 
 const FONTS = { Nunito_400Regular, Nunito_600SemiBold, Nunito_700Bold, Nunito_900Black, ...Feather.font }
@@ -27,6 +28,7 @@ function Launched(): ReactElement | null {
   const [fontsLoaded, fontError] = useFonts(FONTS)
   const waiting = launch.phase === 'opening' || !(fontsLoaded || fontError)
 
+  useEffect(() => services.links.onOpen(receiveLink), [services])
   useEffect(() => {
     if (!waiting) services.lifecycle.ready()
   }, [services, waiting])

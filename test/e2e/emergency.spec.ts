@@ -2,6 +2,7 @@ import type { Locator } from '@playwright/test'
 import { expect, test } from './support'
 import { saveItem } from './support/items'
 import { button, field, goBack, heading, mentioning, row, shown, startInSection } from './support/screen'
+import { share } from './support/sharing'
 
 test('offline after a restart: allergies and medications in two taps, the directive in three', async ({ phone }) => {
   const { page } = phone
@@ -53,10 +54,16 @@ test('says what is not recorded, and adds it', async ({ phone: { page } }) => {
   await expect(shown(page, 'No doctor recorded')).toBeVisible()
 })
 
-test('a section that is not shared, not all here or partly unreadable never reads as empty', async ({ phone }) => {
+test('a section that is not shared, not all here or partly unreadable never reads as empty', async ({
+  phone,
+  openPhone,
+}) => {
   const { page } = phone
+  const owner = await openPhone('owner')
+  await owner.withVault((vault) => vault.createProfile({ displayName: 'Ruth', timeZone: 'America/New_York' }))
+  for (const kind of ['directory', 'documents'] as const) await share(owner, phone, kind)
   await phone.setOffline(true)
-  await startInSection(page, 'Emergency summary')
+  for (const name of [/^Ruth/, /^Emergency summary/]) await button(page, name).click()
   await expect(shown(page, 'No doctor recorded')).toBeVisible()
   await phone.withVault(({ store }) => {
     const { relatives, contents } = store.getState()
@@ -66,7 +73,6 @@ test('a section that is not shared, not all here or partly unreadable never read
       store,
       'setState'
     )({
-      relatives: [{ ...relatives[0], owned: false, sections: { directory, documents } }],
       contents: {
         ...contents,
         [directory!.id]: { loaded: false, entries: new Map() },

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test'
 import { expect, test, type Phone } from './support'
 import { addItem, editItem, openNewItem, saveItem } from './support/items'
 import { button, field, goBack, heading, mentioning, row, shown } from './support/screen'
+import { share } from './support/sharing'
 
 async function openSample(phone: Phone, section: string) {
   await phone.loadSampleFamily()
@@ -113,14 +114,13 @@ test('Document Vault: see where originals are, and add a missing paper', async (
   await expect(button(page, /^Add: /)).toBeHidden()
 })
 
-test('a viewer sees no control that changes anything', async ({ phone }) => {
-  const page = await openSample(phone, 'Directory')
-  await phone.sync()
-  await phone.setOffline(true)
-  await phone.withVault(({ store }) => {
-    const viewed = Object.values(store.getState().sections).map((each) => [each!.id, { ...each, role: 'viewer' }])
-    Reflect.get(store, 'setState')({ sections: Object.fromEntries(viewed) })
-  })
+test('a viewer sees no control that changes anything', async ({ phone, openPhone }) => {
+  await phone.loadSampleFamily()
+  const sam = await openPhone('sam')
+  const { page } = sam
+  for (const kind of ['medical', 'tasks', 'documents'] as const) await share(phone, sam, kind)
+  await button(page, /^Ruth/).click()
+  await row(page, 'Medical Log').click()
   const controls = button(page, /^(Add|Edit|Delete|Remove|Mark as|Take it|Resume)\b/).or(page.getByRole('checkbox'))
   for (const [name, title] of Object.entries({
     Medical: 'Lisinopril',

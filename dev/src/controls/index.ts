@@ -8,6 +8,7 @@ import { permissionControls } from './permissions'
 import { planControls } from './plan'
 import { reminderControls } from './reminders'
 import { sampleControls } from './sample'
+import { sharingControls } from './sharing'
 import { storageControls } from './storage'
 
 const controls = {
@@ -18,6 +19,7 @@ const controls = {
   ...reminderControls,
   ...calendarControls,
   ...outsideControls,
+  ...sharingControls,
   ...storageControls,
   ...sampleControls,
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { AppGroup } from './AppGroup'
 import { CalendarGroup } from './CalendarGroup'
 import { ClockGroup } from './ClockGroup'
+import { InvitationsGroup } from './InvitationsGroup'
 import { OutsideGroup } from './OutsideGroup'
 import { PermissionsGroup } from './PermissionsGroup'
 import { PhoneGroup } from './PhoneGroup'
@@ -18,6 +19,7 @@ export function Panel(): ReactElement {
         <RemindersGroup />
         <PermissionsGroup />
         <CalendarGroup />
+        <InvitationsGroup />
         <OutsideGroup />
         <StoreGroup />
         <PhoneGroup />

@@ -11,6 +11,7 @@ import { images } from './images'
 import { openJournaledDatabase } from './journaledDatabase'
 import { keyStore } from './keyStore'
 import { lifecycle } from './lifecycle'
+import { links } from './links'
 import { phoneNetwork } from './network'
 import { notifier, ringDueReminders } from './notifier'
 import { outside } from './outside'
@@ -36,6 +37,7 @@ export async function createBrowserServices(serverUrl: string): Promise<Services
     pickers,
     images,
     outside,
+    links,
     clipboard,
     lifecycle,
     billing: createBrowserBilling(),

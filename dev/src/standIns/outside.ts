@@ -1,4 +1,4 @@
-import type { Outside, PlainFile } from '@tendfold/mobile/src/device/services'
+import type { Outside, PlainFile, ShareOutcome } from '@tendfold/mobile/src/device/services'
 import { phoneState } from './phoneStorage'
 
 export interface Opened {
@@ -15,6 +15,13 @@ const SHOWN_IN_A_TAB = ['application/pdf', 'image/jpeg', 'image/png', 'image/gif
 
 /** Oldest first. */
 export const outsideState = phoneState<{ opened: Opened[] }>('outside', { opened: [] })
+
+export type ShareSheetAnswer = ShareOutcome | 'failed'
+
+export const shareSheetState = phoneState<{ answer: ShareSheetAnswer; sent: string[] }>('shareSheet', {
+  answer: 'sent',
+  sent: [],
+})
 
 function record(kind: Opened['kind'], target: string): void {
   outsideState.setState(({ opened }) => ({ opened: [...opened, { kind, target }].slice(-OPENED_KEPT) }))
@@ -34,6 +41,12 @@ export const outside: Outside = {
   async viewFile(file) {
     showFile(file)
     record('file', file.name)
+  },
+  async shareText(message) {
+    const { answer, sent } = shareSheetState.getState()
+    if (answer === 'failed') throw new Error('The share sheet did not open')
+    if (answer !== 'cancelled') shareSheetState.setState({ sent: [...sent, message].slice(-OPENED_KEPT) })
+    return answer
   },
   async openUrl(url) {
     if (!/^(tel|sms|mailto|https?):/.test(url)) throw new Error('No app opens this address')

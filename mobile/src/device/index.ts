@@ -9,6 +9,7 @@ import { deviceCalendar } from './deviceCalendar'
 import { images } from './images'
 import { keyStore } from './keyStore'
 import { createLifecycle } from './lifecycle'
+import { links } from './links'
 import { createNotifier } from './notifier'
 import { outside } from './outside'
 import { pickers } from './pickers'
@@ -31,6 +32,7 @@ export function createDeviceServices(serverUrl: string): Services {
     pickers,
     images,
     outside,
+    links,
     clipboard,
     lifecycle: createLifecycle(),
     region,

@@ -4,7 +4,7 @@ import { Directory, File, Paths } from 'expo-file-system'
 import { startActivityAsync } from 'expo-intent-launcher'
 import { printAsync } from 'expo-print'
 import { shareAsync } from 'expo-sharing'
-import { Linking, Platform } from 'react-native'
+import { Linking, Platform, Share } from 'react-native'
 import { hasErrorCode } from './nativeError'
 import type { Outside, PlainFile } from './services'
 import { VIEWER_FOLDER, discardTemporary } from './temporaryFiles'
@@ -61,6 +61,13 @@ async function viewFile({ name, mimeType, bytes }: PlainFile): Promise<void> {
 
 export const outside: Outside = {
   viewFile,
+
+  async shareText(message) {
+    const { action } = await Share.share({ message })
+    // Android answers "shared" as soon as its chooser opens.
+    if (Platform.OS === 'android') return 'unknown'
+    return action === Share.sharedAction ? 'sent' : 'cancelled'
+  },
 
   async openUrl(url) {
     if (!OPENABLE_ADDRESS.test(url)) throw new Error('Only phone, message, mail and web addresses can be opened')

@@ -51,14 +51,24 @@ export interface PlainFile {
   bytes: Uint8Array
 }
 
+/** Android never tells whether the user sent anything. */
+export type ShareOutcome = 'sent' | 'cancelled' | 'unknown'
+
 /** Hands things to other apps. Temporary files are deleted after use, and swept at launch. */
 export interface Outside {
   viewFile(file: PlainFile): Promise<void>
+  /** Opens the system's share sheet with a message. */
+  shareText(message: string): Promise<ShareOutcome>
   /** A `tel:`, `sms:`, `mailto:`, `http:` or `https:` address. Rejects if no app takes it. */
   openUrl(url: string): Promise<void>
   openMaps(place: string): Promise<void>
   /** This app's page in the system's settings. */
   openSettings(): Promise<void>
+}
+
+export interface Links {
+  /** Tells of the link that launched the app and of each later one, whole and unparsed. Returns how to stop. */
+  onOpen(listener: (url: string) => void): () => void
 }
 
 export interface Clipboard {
@@ -108,6 +118,7 @@ export interface Services extends VaultServices {
   pickers: Pickers
   images: Images
   outside: Outside
+  links: Links
   clipboard: Clipboard
   lifecycle: Lifecycle
   /** Without it, nothing can be bought. */

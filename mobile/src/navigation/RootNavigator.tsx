@@ -4,6 +4,8 @@ import { useMemo, type ReactElement } from 'react'
 import { useContestedRideAlert } from '../components/calendar/detail/useContestedRideAlert'
 import { useOfferReminders } from '../components/reminders/useOfferReminders'
 import { useOpenTappedReminder } from '../components/reminders/useOpenTappedReminder'
+import { useOpenInvitationLink } from '../components/sharing/useOpenInvitationLink'
+import { useAnnounceNotices } from '../components/sync/useAnnounceNotices'
 import { useColors, type Colors } from '../constants/theme'
 import { PreviewScreen } from '../screens/attachments/PreviewScreen'
 import { ScanScreen } from '../screens/attachments/ScanScreen'
@@ -23,6 +25,10 @@ import { ProfileEditScreen } from '../screens/profile/ProfileEditScreen'
 import { ProfileHubScreen } from '../screens/profile/ProfileHubScreen'
 import { ProfileSearchScreen } from '../screens/profile/ProfileSearchScreen'
 import { SettingsScreen } from '../screens/settings/SettingsScreen'
+import { AcceptInvitationScreen } from '../screens/sharing/AcceptInvitationScreen'
+import { InviteScreen } from '../screens/sharing/InviteScreen'
+import { NoticesScreen } from '../screens/sharing/NoticesScreen'
+import { ShareScreen } from '../screens/sharing/ShareScreen'
 import { navigationRef, type Routes } from './routes'
 import { SectionTabs } from './SectionTabs'
 import { useCloseGoneScreens } from './useCloseGoneScreens'
@@ -40,6 +46,8 @@ export function RootNavigator(): ReactElement {
   const colors = useColors()
   const theme = useMemo(() => themeOf(colors), [colors])
   useCloseGoneScreens()
+  useAnnounceNotices()
+  useOpenInvitationLink()
   useOpenTappedReminder()
   useOfferReminders()
   useContestedRideAlert()
@@ -59,6 +67,9 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Viewer" component={ViewerScreen} />
           <Stack.Screen name="Preview" component={PreviewScreen} />
         </Stack.Group>
+        <Stack.Screen name="Share" component={ShareScreen} />
+        <Stack.Screen name="AcceptInvitation" component={AcceptInvitationScreen} />
+        <Stack.Screen name="Notices" component={NoticesScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="ManagePlan" component={ManagePlanScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
@@ -68,6 +79,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="ItemEdit" component={ItemEditScreen} />
           <Stack.Screen name="AppointmentEdit" component={AppointmentEditScreen} />
           <Stack.Screen name="VisitNotesEdit" component={VisitNotesEditScreen} />
+          <Stack.Screen name="Invite" component={InviteScreen} />
           <Stack.Screen name="Scan" component={ScanScreen} />
           <Stack.Screen name="QuestionEdit" component={QuestionEditScreen} />
         </Stack.Group>

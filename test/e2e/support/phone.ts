@@ -83,6 +83,7 @@ export async function launchPhone(site: Site, name: string, options: PhoneOption
       launch(page, () => controls.resetWithSecureStore(entries)),
     loseSecureStore: () => launch(page, controls.loseSecureStore),
     launchFromReminder: (id: string) => launch(page, () => controls.launchFromReminder(id)),
+    launchFromLink: (message: string) => launch(page, () => controls.launchFromLink(message)),
     /** Resolves once records, files, reminders and the calendar copy are up to date, as far as the network allows. */
     sync: controls.runBackgroundTask,
     withVault: inPage<Vault>(page, () => window.simulatedPhone.currentVault()),

@@ -58,22 +58,3 @@ export async function nameDriver(page: Page, name: string) {
   await field(page, 'Their name').fill(name)
   await button(page, 'Save').click()
 }
-
-/** Makes the screens see the Calendar as shared with this person, view-only. The server's refusals are tested apart. */
-export function showAsViewer(phone: Phone) {
-  return phone.withVault(({ store }) => {
-    function demote({ sections, relatives } = store.getState()) {
-      const calendar = relatives[0]!.sections.calendar!
-      if (sections[calendar.id]!.role === 'viewer') return
-      Reflect.get(
-        store,
-        'setState'
-      )({
-        sections: { ...sections, [calendar.id]: { ...calendar, role: 'viewer' } },
-        relatives: [{ ...relatives[0], owned: false }],
-      })
-    }
-    store.subscribe(() => demote())
-    demote()
-  })
-}

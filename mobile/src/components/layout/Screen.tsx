@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode, Ref } from 'react'
 import { KeyboardAvoidingView, Platform, ScrollView, View, type ViewStyle } from 'react-native'
 import { size, space, themedStyles } from '../../constants/theme'
 import { useWidth, WidthContext } from '../../hooks/useWidth'
+import { NoticeBanner } from '../sync/NoticeBanner'
 import { SyncBanner } from '../sync/SyncBanner'
 import { useSyncRefresh } from '../sync/useSyncRefresh'
 import { IconButton } from '../ui'
@@ -22,11 +23,14 @@ export function usePagePadding(wide = false): ViewStyle {
 interface ScreenProps extends HeaderProps {
   /** The screen's one floating add button. */
   add?: { label: string; onPress(): void } | false
+  /** What the banner says offline, on a screen that needs the server. */
+  offlineWords?: string
+  hideNotices?: boolean
   /** A `Page` or a `CardList`. */
   children: ReactNode
 }
 
-export function Screen({ add, children, ...header }: ScreenProps): ReactElement {
+export function Screen({ add, offlineWords, hideNotices, children, ...header }: ScreenProps): ReactElement {
   const styles = useStyles()
   const { left, right, bottom } = useScreenInsets()
   const width = useWidth() - left - right
@@ -34,7 +38,8 @@ export function Screen({ add, children, ...header }: ScreenProps): ReactElement 
     // On iOS the scroll view makes room for the keyboard itself.
     <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={styles.screen}>
       <Header {...header} />
-      <SyncBanner />
+      <SyncBanner offlineWords={offlineWords} />
+      {!hideNotices && <NoticeBanner />}
       <View style={[styles.body, { marginLeft: left, marginRight: right }]}>
         <WidthContext value={width}>{children}</WidthContext>
         {add && <IconButton look="filled" icon="plus" {...add} style={[styles.add, { bottom: bottom + space.lg }]} />}

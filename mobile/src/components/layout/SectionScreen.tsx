@@ -2,6 +2,8 @@ import type { ComponentProps, ReactElement } from 'react'
 import type { OpenSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { joinParts } from '../../i18n/format'
+import { useOpenShare } from '../sharing/useOpenShare'
+import { IconButton } from '../ui'
 import { Screen } from './Screen'
 
 /** A longer name goes after the section's, which it would push out of the header. */
@@ -11,13 +13,21 @@ interface SectionScreenProps extends Pick<ComponentProps<typeof Screen>, 'add' |
   open: OpenSection
 }
 
-/** The frame of a section's tab. A viewer gets no add button. */
+/** The frame of a section's tab. A viewer gets no add button, and only the owner a Share button. */
 export function SectionScreen({
-  open: { section, relative, canEdit },
+  open: { section, relative, canEdit, isOwner },
   add,
+  right,
   ...screen
 }: SectionScreenProps): ReactElement {
+  const openShare = useOpenShare()
   const words = { name: relative.displayName, section: t(`sections.${section.kind}.name`) }
   const title = words.name.length > LONG_NAME ? joinParts(words.section, words.name) : t('sections.title', words)
-  return <Screen title={title} add={canEdit && add} {...screen} />
+  const controls = (
+    <>
+      {right}
+      {isOwner && <IconButton icon="user-plus" label={t('sharing.shareSection')} onPress={() => openShare(section)} />}
+    </>
+  )
+  return <Screen title={title} add={canEdit && add} right={controls} {...screen} />
 }

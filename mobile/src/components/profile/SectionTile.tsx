@@ -10,13 +10,8 @@ import { useVaultStateInView } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { joinParts } from '../../i18n/format'
 import { useAppNavigation } from '../../navigation/routes'
-import { Card, Icon, IconDisc, Text, Touchable, type IconName } from '../ui'
-
-function sharingOf({ role, participants }: Section): { icon: IconName; label: string } {
-  if (role !== 'owner') return { icon: role === 'editor' ? 'edit-2' : 'eye', label: t(`roles.${role}`) }
-  if (participants.length === 0) return { icon: 'lock', label: t('hub.private') }
-  return { icon: 'users', label: t('hub.people', { count: participants.length }) }
-}
+import { sharingOf } from '../sharing/words'
+import { Card, Icon, IconDisc, Text, Touchable } from '../ui'
 
 function countsOf({ kind }: Section, relative: Relative, content: SectionContent, now: number): string {
   const today = kind === 'calendar' ? countToday(relative, content, now) : 0

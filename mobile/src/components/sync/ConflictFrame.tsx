@@ -1,14 +1,13 @@
 import type { Item } from '@tendfold/core/items'
 import type { Edit } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
-import { radius, space, themedStyles } from '../../constants/theme'
 import { useServices } from '../../hooks/useServices'
 import { useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { wordInstant } from '../items/describe'
 import { attempt } from '../overlays'
-import { Button, Group, Text, Wrap } from '../ui'
+import { Button, Group, Wrap } from '../ui'
+import { NoteFrame } from './NoteFrame'
 
 interface ConflictFrameProps {
   copy: Item
@@ -31,7 +30,6 @@ export function ConflictFrame({
   canEdit,
   children,
 }: ConflictFrameProps): ReactElement {
-  const styles = useStyles()
   const vault = useVault()
   const { name } = copy.editedBy
   const when = wordInstant(copy.editedAt, useServices().clock.timeZone())
@@ -39,18 +37,11 @@ export function ConflictFrame({
   const settle = (...edits: Edit[]): Promise<boolean> =>
     attempt(vault.save(copy.sectionId, [...edits, { op: 'dismiss', conflictCopy: copy }]))
 
+  const message = differs
+    ? t(name ? 'items.conflict.by' : 'items.conflict.unnamed', { name, when })
+    : t('items.conflict.same')
   return (
-    <View role="group" aria-label={title} style={styles.note}>
-      <View>
-        <Text role="heading" variant="title" ink="attention">
-          {title}
-        </Text>
-        <Text variant="caption" ink="attention">
-          {differs
-            ? t(name ? 'items.conflict.by' : 'items.conflict.unnamed', { name, when })
-            : t('items.conflict.same')}
-        </Text>
-      </View>
+    <NoteFrame title={title} message={message}>
       <Group>{children}</Group>
       {canEdit && (
         <Wrap>
@@ -58,10 +49,6 @@ export function ConflictFrame({
           <Button look="outlined" label={t('common.dismiss')} onPress={settle} />
         </Wrap>
       )}
-    </View>
+    </NoteFrame>
   )
 }
-
-const useStyles = themedStyles((colors) => ({
-  note: { gap: space.md, padding: space.md, borderRadius: radius.lg, backgroundColor: colors.tones.attention.tint },
-}))

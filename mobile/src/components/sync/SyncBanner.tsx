@@ -20,21 +20,21 @@ function wordsFor(problem: SyncProblem): string {
   }
 }
 
-export function SyncBanner(): ReactElement | null {
-  const styles = useStyles()
+export function SyncBanner({ offlineWords }: { offlineWords?: string }): ReactElement | null {
+  const styles = useBannerStyles()
   const problem = useVaultState((state) => state.syncProblem)
   if (!problem) return null
   return (
     <View role="status" style={styles.banner}>
       <Icon name={problem === 'unreachable' ? 'cloud-off' : 'alert-triangle'} size={16} ink="attention" />
       <Text variant="caption" ink="attention" maxFontSizeMultiplier={1.3}>
-        {wordsFor(problem)}
+        {(problem === 'unreachable' && offlineWords) || wordsFor(problem)}
       </Text>
     </View>
   )
 }
 
-const useStyles = themedStyles((colors) => ({
+export const useBannerStyles = themedStyles((colors) => ({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,7 +4,7 @@ import { shareAsync } from 'expo-sharing'
 import { afterEach, beforeEach, expect, it, vi } from 'vitest'
 import { outside } from '../outside'
 import { pathsOnDisk, resetDisk } from './fakes/fileSystem'
-import { Linking, Platform, codedError } from './fakes/reactNative'
+import { Linking, Platform, Share, codedError } from './fakes/reactNative'
 
 vi.mock('react-native', () => import('./fakes/reactNative'))
 vi.mock('expo-file-system', () => import('./fakes/fileSystem'))
@@ -65,4 +65,15 @@ it.each([
   Platform.OS = os
   await outside.openMaps('Elm & Main #4')
   expect(Linking.openURL).toHaveBeenCalledWith(url)
+})
+
+it.each([
+  ['ios', 'sharedAction', 'sent'],
+  ['ios', 'dismissedAction', 'cancelled'],
+  ['android', 'sharedAction', 'unknown'],
+])('on %s, takes the share sheet’s %s as %s', async (system, action, outcome) => {
+  Platform.OS = system
+  Share.share.mockResolvedValue({ action })
+  expect(await outside.shareText('Hello')).toBe(outcome)
+  expect(Share.share).toHaveBeenCalledWith({ message: 'Hello' })
 })

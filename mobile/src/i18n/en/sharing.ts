@@ -1,1 +1,111 @@
-export const invitation = { have: 'I have an invitation' } as const
+export const sharing = {
+  title: 'Share',
+  shareSection: 'Share this section',
+  chooseTitle: 'Share which section?',
+  chooseMessage: 'Sections are shared one at a time. People see only the ones that you share with them.',
+  goesAlong: 'People you invite see everything in this section, with {{name}}’s name and photo, and no other section.',
+  goesAlongMedical:
+    'People you invite see everything in this section, with {{name}}’s name, photo and birth date, and no other section.',
+  people: 'Who has this section',
+  you: 'You',
+  owner: 'Owner',
+  offline: 'Offline. Sharing is unavailable until the server can be reached.',
+  status: { accepted: 'Accepted', invited: 'Invited', unsent: 'Not sent yet', expired: 'Invitation expired' },
+  invite: 'Invite someone',
+  send: 'Send the invitation',
+  sendAgain: 'Send the invitation again',
+  expiredHint: 'This invitation no longer works. Withdraw it, then invite them again.',
+  makeRole: { editor: 'Let them edit', viewer: 'Make it view only' },
+  roleHint: {
+    editor: 'They can add and change items, but not delete or share them.',
+    viewer: 'They can read items and open attachments, but change nothing.',
+  },
+  roleChanged: { editor: '{{name}} can now edit this section.', viewer: '{{name}} can now only view this section.' },
+  remove: {
+    label: 'Remove',
+    title: 'Remove {{name}}?',
+    message: 'This section leaves their devices the next time they are online, and they cannot read later changes.',
+    done: '{{name}} was removed.',
+  },
+  withdraw: {
+    label: 'Withdraw the invitation',
+    title: 'Withdraw {{name}}’s invitation?',
+    message: 'Its link stops working. You can invite them again later.',
+    done: '{{name}}’s invitation was withdrawn.',
+  },
+  stop: {
+    label: 'Stop sharing',
+    title: 'Stop sharing {{name}}?',
+    message:
+      'It leaves everyone else’s devices the next time they are online, and open invitations stop working. You keep everything in it.',
+    done: '{{name}} is private again.',
+  },
+  leave: {
+    open: 'Leave a section',
+    choose: 'Leave which section?',
+    label: 'Leave',
+    title: 'Leave {{name}}?',
+    message:
+      'It is removed from your devices, and stays as it is for everyone else. To get it back you need a new invitation.',
+    done: 'You left {{name}}.',
+  },
+} as const
+
+export const invite = {
+  title: 'Invite',
+  send: 'Send',
+  name: 'Who is it for?',
+  nameHint: 'Only you see this name.',
+  nameMissing: 'Enter their name. A first name is enough.',
+  role: 'What they can do',
+  how: 'Next you choose how to send it. Whoever accepts it first gets the section, so send it to this person alone. It works for 7 days.',
+  message:
+    'I would like to share {{section}} with you in the Tendfold app. Open this link on your phone:\n\n{{- link}}\n\nIf it does not open, copy this whole message and choose “I have an invitation” in Tendfold. It works once, within 7 days.',
+  notSent: 'The invitation was not sent. Tap {{name}} to send it.',
+  askTitle: 'Did you send it to {{name}}?',
+  askYes: 'Yes, it is sent',
+  askNo: 'Not yet',
+} as const
+
+export const invitation = {
+  have: 'I have an invitation',
+  title: 'Invitation',
+  paste: 'Paste the invitation',
+  pasteHint: 'Copy the whole message that you were sent, and paste it here.',
+  pasteMissing: 'Paste the message first.',
+  continue: 'Continue',
+  checking: 'Checking the invitation…',
+  from: '{{name}} would like to share this with you. You need no plan of your own.',
+  fromSomeone: 'You are invited to this section. You need no plan of your own.',
+  roleHint: {
+    editor: 'You can add and change items.',
+    viewer: 'You can read items and open attachments.',
+  },
+  accept: 'Accept',
+  notNow: 'Not now',
+  joining: 'Bringing {{section}} to this phone…',
+  joined: '{{section}} is now shared with you.',
+  failed: 'This invitation did not open',
+  another: 'Paste an invitation',
+} as const
+
+export const notices = {
+  title: 'Notices',
+  refused_one: '{{count}} change was not saved',
+  refused_other: '{{count, number}} changes were not saved',
+  ended: '{{count, number}} sections are no longer on this phone',
+  itemDeleted: 'What you changed had been deleted',
+  removed: '{{section}} is no longer shared with you',
+  deleted: '{{section}} was deleted',
+  gone: 'Everything in it has been removed from this phone.',
+  unsent_one: '{{count}} change of yours had not been sent.',
+  unsent_other: '{{count, number}} changes of yours had not been sent.',
+  notSaved: 'Your change in {{section}} was not saved.',
+  openFile: 'Open the file',
+  saveAsNew: 'Save as new',
+  savedAsNew: 'Saved as new in {{section}}.',
+  more: '{{count, number}} more will show as you dismiss these.',
+  dismissAll: 'Dismiss all',
+  dismissTitle: 'Dismiss what was not saved?',
+  dismissMessage: 'This is the only copy of what you entered.',
+} as const

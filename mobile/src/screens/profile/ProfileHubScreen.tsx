@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { Grid, Page, Screen } from '../../components/layout'
 import { RelativeHeading } from '../../components/profile/RelativeHeading'
 import { SectionTile } from '../../components/profile/SectionTile'
+import { HubSharingButton } from '../../components/sharing/HubSharingButton'
 import { Card, GroupHeading, IconButton, Row, Text } from '../../components/ui'
 import { useRelative } from '../../hooks/useVault'
 import { useIsWide } from '../../hooks/useWidth'
@@ -41,6 +42,7 @@ export function ProfileHubScreen({ route, navigation }: ScreenProps<'ProfileHub'
             <SectionTile key={section.id} section={section} relative={relative} />
           ))}
         </Grid>
+        <HubSharingButton relative={relative} />
         {!!relative.notes && (
           <>
             <GroupHeading>{t('hub.notes')}</GroupHeading>

@@ -81,8 +81,10 @@ export function createVault(replica: Replica): Vault {
           settingsSchema.parse({ ...settings, ...(typeof patch === 'function' ? patch(settings) : patch) })
         )
       }),
-    dismissNotice: (noticeId) =>
-      thenSync(alter(replica, (changes) => changes.dropNotices(({ id }) => id === noticeId))),
+    dismissNotice(...noticeIds) {
+      const dismissed = new Set(noticeIds)
+      return thenSync(alter(replica, (changes) => changes.dropNotices(({ id }) => dismissed.has(id))))
+    },
     readLocal: (name) => openBox(replica, `feature/${name}`),
     writeLocal: (name, value) => alter(replica, (changes) => changes.putBox(`feature/${name}`, value)),
 

@@ -10,6 +10,8 @@ export const settingsSchema = z.looseObject({
   /** Each is offered once, unprompted. After that, the Calendar's notice and Settings lead to them. */
   remindersOffered: z.boolean().default(false),
   exactAlarmsOffered: z.boolean().default(false),
+  /** The links of invitations made on this phone, by share id, so that one can be sent again. */
+  invitations: z.record(z.string(), z.object({ link: z.string(), sent: z.boolean() })).default({}),
   /** The device calendar to copy to. */
   calendarId: z.string().nullable().default(null),
   /** Whether to copy, by profile id. */

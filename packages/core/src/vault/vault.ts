@@ -96,7 +96,7 @@ export interface Vault {
   readFile(attachment: Item<'attachment'>, part: 'file' | 'thumbnail'): Promise<Uint8Array>
 
   updateSettings(patch: Partial<Settings> | ((current: Settings) => Partial<Settings>)): Promise<void>
-  dismissNotice(noticeId: string): Promise<void>
+  dismissNotice(...noticeIds: string[]): Promise<void>
   /** Encrypted JSON that stays on this phone, for a feature's own bookkeeping. Undefined until it is written. */
   readLocal(name: string): Promise<unknown>
   writeLocal(name: string, value: unknown): Promise<void>

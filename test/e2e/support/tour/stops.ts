@@ -3,6 +3,7 @@ import { attach, textFile } from '../attachments'
 import type { Phone } from '../phone'
 import { sampleJpeg } from '../sampleFiles'
 import { button, field } from '../screen'
+import { SHARING_STOPS } from './sharingStops'
 import type { Stop } from './walk'
 
 const here = async () => {}
@@ -114,4 +115,5 @@ export const FAMILY_TOUR: Stop[] = [
       ['scope', changeThen('Save')],
       ['discard', changeThen('Cancel')]]],
   ['appointment with a ride', /^\w+ \d+ Cardiology/, ['ride choice', 'Change who is going']],
+  ...SHARING_STOPS,
 ]

@@ -1,7 +1,8 @@
 import { vi } from 'vitest'
 
 export const Platform = { OS: 'ios' }
-export const Linking = { openURL: vi.fn(), openSettings: vi.fn() }
+export const Linking = { openURL: vi.fn(), openSettings: vi.fn(), getInitialURL: vi.fn(), addEventListener: vi.fn() }
+export const Share = { share: vi.fn(), sharedAction: 'sharedAction' }
 
 export const stateListeners = new Set()
 export const AppState = {

@@ -1,0 +1,77 @@
+import { VaultError, type InvitationPreview } from '@tendfold/core/vault'
+import { useEffect, useState, type ReactElement } from 'react'
+import { SECTION_ICONS } from '../../constants/sections'
+import { useVault } from '../../hooks/useVault'
+import { t } from '../../i18n'
+import { describeError } from '../../i18n/describeError'
+import { useAppNavigation } from '../../navigation/routes'
+import { dropInvitation, holdInvitation, useInvitationStore } from '../../stores/invitationStore'
+import { toast } from '../overlays'
+import { Blank, Button, Group, Loading, Row } from '../ui'
+import { ROLE_ICONS, sectionTitle } from './words'
+
+type Step =
+  | { name: 'checking' }
+  | { name: 'offered' | 'joining'; offer: InvitationPreview }
+  | { name: 'failed'; error: unknown; retry(): void }
+
+function isWorthRetrying(error: unknown): boolean {
+  return !(error instanceof VaultError) || error.code === 'offline' || error.code === 'storageFailed'
+}
+
+/** Shows what an invitation is for, and claims it only once the user accepts. */
+export function InvitationOffer({ text }: { text: string }): ReactElement {
+  const { sharing } = useVault()
+  const navigation = useAppNavigation()
+  const [step, setStep] = useState<Step>({ name: 'checking' })
+
+  useEffect(() => {
+    sharing.preview(text).then(
+      (offer) => setStep({ name: 'offered', offer }),
+      (error: unknown) => setStep({ name: 'failed', error, retry: () => holdInvitation(text) })
+    )
+  }, [sharing, text])
+
+  /** The user may have gone back, or opened another invitation, while this one was being claimed. */
+  const isShowing = (): boolean => navigation.isFocused() && useInvitationStore.getState().waiting?.text === text
+
+  async function accept(offer: InvitationPreview): Promise<void> {
+    setStep({ name: 'joining', offer })
+    try {
+      const { profileId } = await sharing.accept(text)
+      if (isShowing()) navigation.replace('ProfileHub', { profileId })
+      else toast(t('invitation.joined', { section: sectionTitle(offer.relativeName, offer.sectionKind) }))
+    } catch (error) {
+      if (!isShowing()) toast(describeError(error))
+      setStep({ name: 'failed', error, retry: () => accept(offer) })
+    }
+  }
+
+  if (step.name === 'checking') return <Loading label={t('invitation.checking')} />
+  if (step.name === 'failed') {
+    return (
+      <Blank icon="mail" tone="attention" title={t('invitation.failed')} message={describeError(step.error)}>
+        {isWorthRetrying(step.error) && <Button label={t('common.tryAgain')} onPress={step.retry} />}
+        <Button look="outlined" label={t('invitation.another')} onPress={dropInvitation} />
+      </Blank>
+    )
+  }
+
+  const { relativeName, sectionKind, role, from } = step.offer
+  const section = sectionTitle(relativeName, sectionKind)
+  if (step.name === 'joining') return <Loading label={t('invitation.joining', { section })} />
+  return (
+    <Blank
+      icon={SECTION_ICONS[sectionKind]}
+      tone={sectionKind}
+      title={section}
+      message={from ? t('invitation.from', { name: from }) : t('invitation.fromSomeone')}
+    >
+      <Group>
+        <Row icon={ROLE_ICONS[role]} title={t(`roles.${role}`)} subtitle={t(`invitation.roleHint.${role}`)} />
+      </Group>
+      <Button label={t('invitation.accept')} onPress={() => accept(step.offer)} />
+      <Button look="outlined" label={t('invitation.notNow')} onPress={navigation.goBack} />
+    </Blank>
+  )
+}

@@ -1,0 +1,19 @@
+import type { Section } from '@tendfold/core/vault'
+import { useVaultState } from '../../hooks/useVault'
+import { useAppNavigation } from '../../navigation/routes'
+import { useWithPlan } from '../plan'
+
+export function useIsOffline(): boolean {
+  return useVaultState((state) => state.syncProblem === 'unreachable')
+}
+
+/** Opens the Share sheet. Removing someone never needs a plan, and none is sold while sharing could not follow. */
+export function useOpenShare(): (section: Section) => void {
+  const navigation = useAppNavigation()
+  const withPlan = useWithPlan()
+  const isOffline = useIsOffline()
+  return ({ id: sectionId, participants }) => {
+    if (participants.length > 0 || isOffline) navigation.navigate('Share', { sectionId })
+    else withPlan({ name: 'Share', params: { sectionId } })
+  }
+}

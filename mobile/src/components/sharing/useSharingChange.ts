@@ -1,0 +1,34 @@
+import { useState } from 'react'
+import { t } from '../../i18n'
+import { attempt, confirm, toast } from '../overlays'
+
+type Ending = 'remove' | 'withdraw' | 'stop' | 'leave'
+
+interface SharingChange {
+  busy: boolean
+  run(change: Promise<unknown>, outcome: string): Promise<void>
+  /** Asks first. `name` is the person's, or the section's. */
+  end(ending: Ending, name: string, change: () => Promise<unknown>): Promise<void>
+}
+
+/** A change to who has a section counts only once the server has it, so these wait, and then say how it went. */
+export function useSharingChange(): SharingChange {
+  const [busy, setBusy] = useState(false)
+
+  const run: SharingChange['run'] = async (change, outcome) => {
+    setBusy(true)
+    if (await attempt(change)) toast(outcome)
+    setBusy(false)
+  }
+
+  const end: SharingChange['end'] = async (ending, name, change) => {
+    const isSure = await confirm({
+      title: t(`sharing.${ending}.title`, { name }),
+      message: t(`sharing.${ending}.message`),
+      confirmLabel: t(`sharing.${ending}.label`),
+      destructive: true,
+    })
+    if (isSure) await run(change(), t(`sharing.${ending}.done`, { name }))
+  }
+  return { busy, run, end }
+}

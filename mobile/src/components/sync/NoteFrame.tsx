@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react'
+import { View } from 'react-native'
+import { radius, space, themedStyles } from '../../constants/theme'
+import { Text } from '../ui'
+
+interface NoteFrameProps {
+  title: string
+  message: string
+  children: ReactNode
+}
+
+/** Something that a sync left for the user to settle. */
+export function NoteFrame({ title, message, children }: NoteFrameProps): ReactElement {
+  return (
+    <View role="group" aria-label={title} style={useStyles().note}>
+      <View>
+        <Text role="heading" variant="title" ink="attention">
+          {title}
+        </Text>
+        <Text variant="caption" ink="attention">
+          {message}
+        </Text>
+      </View>
+      {children}
+    </View>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({
+  note: { gap: space.md, padding: space.md, borderRadius: radius.lg, backgroundColor: colors.tones.attention.tint },
+}))

@@ -1,0 +1,24 @@
+import type { Notice } from '@tendfold/core/vault'
+import { t } from '../../i18n'
+import { sectionTitle } from '../sharing/words'
+
+export function placeOf({ relativeName, sectionKind }: Notice): { section: string } {
+  return { section: sectionTitle(relativeName, sectionKind) }
+}
+
+export function headlineOf(notice: Notice): string {
+  if (notice.type === 'sectionEnded') return t(`notices.${notice.reason}`, placeOf(notice))
+  return t(notice.reason === 'viewOnly' ? 'errors.viewOnly' : 'notices.itemDeleted')
+}
+
+/** How many changes went with these sections, if any did. */
+export function unsentWords(notices: Notice[]): string | undefined {
+  const count = notices.reduce((sum, notice) => sum + (notice.type === 'sectionEnded' ? notice.unsentChanges : 0), 0)
+  return count > 0 ? t('notices.unsent', { count }) : undefined
+}
+
+/** One line for all the sections that have gone, if any has. */
+export function endedWords(notices: Notice[]): string | undefined {
+  const ended = notices.filter(({ type }) => type === 'sectionEnded')
+  return ended.length > 1 ? t('notices.ended', { count: ended.length }) : ended[0] && headlineOf(ended[0])
+}

@@ -1,0 +1,16 @@
+import { useEffect, type ReactElement } from 'react'
+import { Page, Screen } from '../../components/layout'
+import { InvitationOffer } from '../../components/sharing/InvitationOffer'
+import { PasteInvitation } from '../../components/sharing/PasteInvitation'
+import { t } from '../../i18n'
+import { dropInvitation, useInvitationStore } from '../../stores/invitationStore'
+
+export function AcceptInvitationScreen(): ReactElement {
+  const waiting = useInvitationStore((state) => state.waiting)
+  useEffect(() => dropInvitation, [])
+  return (
+    <Screen title={t('invitation.title')} offlineWords={t('sharing.offline')}>
+      <Page>{waiting ? <InvitationOffer key={waiting.arrival} text={waiting.text} /> : <PasteInvitation />}</Page>
+    </Screen>
+  )
+}

@@ -1,0 +1,34 @@
+import type { MemberRole } from '@tendfold/api'
+import type { SectionKind } from '@tendfold/core/items'
+import type { Phone } from './phone'
+
+/** Invites Sam to a section of the owner's first relative. */
+export function invite(owner: Phone, kind: SectionKind, role: MemberRole = 'viewer', name = 'Sam') {
+  return owner.withVault(
+    async (vault, { kind, ...invitee }) => {
+      const sectionId = vault.store.getState().relatives[0]!.sections[kind]!.id
+      return { sectionId, ...(await vault.sharing.invite(sectionId, invitee)) }
+    },
+    { kind, role, name }
+  )
+}
+
+type Share = Awaited<ReturnType<typeof invite>>
+
+/** Makes a real share, through the server, and leaves both phones in step. */
+export async function share(owner: Phone, recipient: Phone, kind: SectionKind, role: MemberRole = 'viewer') {
+  const made = await invite(owner, kind, role)
+  await owner.sync()
+  await recipient.withVault((vault, link) => vault.sharing.accept(link), made.link)
+  await Promise.all([recipient.sync(), owner.sync()])
+  return made
+}
+
+export const setRole = (owner: Phone, made: Share, role: MemberRole) =>
+  owner.withVault((vault, { sectionId, shareId, role }) => vault.sharing.setRole(sectionId, shareId, role), {
+    ...made,
+    role,
+  })
+
+export const endShare = (owner: Phone, made: Share) =>
+  owner.withVault((vault, { sectionId, shareId }) => vault.sharing.remove(sectionId, [shareId]), made)
