@@ -22,12 +22,12 @@ export function PlanChoice({ billing, checkout }: { billing: Billing; checkout: 
   }
 
   const hasTrial = ({ type }: Product): boolean => type === 'annual' && offer.trialEligible
-  const chosen = offer.products.find(({ id }) => id === chosenId) ?? offer.products[0]!
+  const chosen = offer.products.find(({ id }) => id === chosenId) ?? offer.products[0]
   const deal = hasTrial(chosen) ? 'trial' : chosen.type
   return (
     <>
       <View role="radiogroup" aria-label={t('plan.choose')}>
-        <Group>
+        <Group heading={t('plan.choose')}>
           {offer.products.map((product) => (
             <Row
               key={product.id}

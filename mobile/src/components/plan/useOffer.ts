@@ -2,7 +2,7 @@ import type { Billing, Product } from '@tendfold/core/billing'
 import { useEffect, useState } from 'react'
 
 export interface Offer {
-  products: Product[]
+  products: [Product, ...Product[]]
   trialEligible: boolean
 }
 
@@ -10,8 +10,8 @@ type OfferState = Offer | 'loading' | 'failed'
 
 async function askForOffer(billing: Billing): Promise<OfferState> {
   try {
-    const [products, trialEligible] = await Promise.all([billing.getProducts(), billing.isTrialEligible()])
-    return products.length > 0 ? { products, trialEligible } : 'failed'
+    const [[first, ...others], trialEligible] = await Promise.all([billing.getProducts(), billing.isTrialEligible()])
+    return first ? { products: [first, ...others], trialEligible } : 'failed'
   } catch {
     return 'failed'
   }

@@ -14,13 +14,10 @@ const LOOKS = {
   lapsed: { icon: 'clock', tone: 'attention' },
 } as const
 
-function OwnRestore(): ReactElement {
-  return <Restore checkout={useCheckout()} />
-}
-
 export function ManagePlanScreen({ navigation }: ScreenProps<'ManagePlan'>): ReactElement {
   const { entitlement, status } = useEntitlement()
   const { name, standing } = usePlanWords()
+  const checkout = useCheckout()
   const held = status === 'active' ? entitlement : null
   return (
     <Screen title={t('plan.manage')}>
@@ -31,8 +28,7 @@ export function ManagePlanScreen({ navigation }: ScreenProps<'ManagePlan'>): Rea
           </Row>
         </Group>
         {!held && <Button label={t('plan.seePlans')} onPress={() => navigation.navigate('Paywall')} />}
-        {/* The key drops "no plan was found" once there is one. */}
-        <OwnRestore key={status} />
+        <Restore checkout={checkout} />
       </Page>
     </Screen>
   )
