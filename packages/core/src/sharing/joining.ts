@@ -1,8 +1,7 @@
 import { isApiError, type Invitation } from '@tendfold/api'
-import { countQueued } from '../cache'
 import { places } from '../crypto'
-import { alter, coverOf, type Replica, type Zone } from '../replica'
-import { listSections, onceRegistered, purge } from '../sync'
+import { alter, coverOf, type Replica } from '../replica'
+import { countUnsent, listSections, onceRegistered, purge } from '../sync'
 import { VaultError } from '../vault/errors'
 import { parseInvitationLink } from './link'
 import { offerSchema, splitInvitationSecret, type Offer } from './offer'
@@ -61,24 +60,15 @@ export async function accept({ replica, engine }: Online, text: string): Promise
   return { profileId, sectionId }
 }
 
-async function hasUnsent(replica: Replica, zone: Zone): Promise<boolean> {
-  await replica.decrypting.first(zone)
-  const fileWaits = [...replica.blobs.values()].some(({ sectionId, recordId, uploaded }) => {
-    const entry = sectionId === zone.id && !uploaded ? zone.entries.get(recordId) : undefined
-    return entry?.type === 'attachment' && !entry.data.removed
-  })
-  return fileWaits || (await countQueued(replica.services.database, zone.id)) > 0
-}
-
 export async function leave(online: Online, sectionId: string): Promise<void> {
   const { replica, engine } = online
   const zone = requireZone(replica, sectionId)
   await catchUp(online)
-  if (await hasUnsent(replica, zone)) {
+  if ((await countUnsent(replica, zone)) > 0) {
     await engine.files.settled()
     const { sections } = await listSections(replica)
     const canStillSend = sections.some(({ id, role }) => id === sectionId && role === 'editor')
-    if (canStillSend && (await hasUnsent(replica, zone))) throw new VaultError('unsentChanges')
+    if (canStillSend && (await countUnsent(replica, zone)) > 0) throw new VaultError('unsentChanges')
   }
   if (zone.access.role === 'owner') throw new Error('An owner cannot leave their own section')
   const address = { sectionId, shareId: zone.access.shareId }

@@ -1,7 +1,7 @@
 import { BLOB_OVERHEAD_BYTES, isApiError, type BlobAddress, type ListedSection } from '@tendfold/api'
 import pLimit from 'p-limit'
 import { itemsOfType, UNLOADED_CONTENT } from '../items'
-import { alter, statusOf, type Replica } from '../replica'
+import { alter, alterHeld, statusOf, type Replica } from '../replica'
 import type { BlobStatus } from '../vault/state'
 
 const AT_ONCE = 3
@@ -39,7 +39,8 @@ async function plan(replica: Replica, remote: RemoteBlobs, listed: ListedSection
   await replica.decrypting.last(zone)
   const transfers: Transfer[] = []
   const content = replica.store.getState().contents[zone.id] ?? UNLOADED_CONTENT
-  for (const { id: recordId, data, pending } of itemsOfType(content, 'attachment')) {
+  for (const item of itemsOfType(content, 'attachment')) {
+    const { id: recordId, data, pending } = item
     if (data.removed || pending) continue
     for (const { id, sizeBytes } of data.thumbnail ? [data.thumbnail, data.file] : [data.file]) {
       const blob = { id, sectionId: zone.id, recordId }
@@ -48,10 +49,15 @@ async function plan(replica: Replica, remote: RemoteBlobs, listed: ListedSection
         if (onServer.has(id)) transfers.push({ state: 'downloading', blob, sizeBytes })
       } else if (held.sectionId !== zone.id) {
         continue
-      } else if (!onServer.has(id)) {
-        if (listed.role !== 'viewer') transfers.push({ state: 'uploading', blob, sizeBytes })
+      } else if (!onServer.has(id) && listed.role !== 'viewer') {
+        transfers.push({ state: 'uploading', blob, sizeBytes })
       } else if (!held.uploaded) {
-        await alter(replica, (changes) => changes.holdBlob({ ...held, uploaded: true }))
+        // A file that a former editor may no longer send stops waiting too. It still goes if they can edit again.
+        await alterHeld(replica, zone, (changes) => {
+          changes.holdBlob({ ...held, uploaded: true })
+          if (!onServer.has(id) && id === data.file.id)
+            changes.notify(zone, { type: 'refused', reason: 'viewOnly', item })
+        })
       }
     }
   }
@@ -81,6 +87,8 @@ async function move(replica: Replica, { state, blob, sizeBytes }: Transfer): Pro
     await alter(replica, (changes) => changes.holdBlob({ ...blob, uploaded: true }))
   } finally {
     shown = Infinity
+    // The section may have gone, and been swept, while its file was on the way.
+    replica.sweepDue ||= !replica.store.getState().sections[blob.sectionId]
     const held = replica.blobs.get(blob.id)
     showStatus(replica, blob.id, held && statusOf(held))
   }

@@ -1,8 +1,8 @@
 import { isApiError, type Api, type EndedSection, type ListedSection, type SectionList } from '@tendfold/api'
-import { countQueued } from '../cache'
 import { sealRing } from '../crypto'
-import { alter, alterHeld, emptyZone, type Access, type OwnerAccess, type Replica } from '../replica'
+import { alter, alterHeld, emptyZone, isHeld, type Access, type OwnerAccess, type Replica } from '../replica'
 import { memberAccess, memberMark, ownerAccess } from './access'
+import { countUnsent } from './unsent'
 
 /** Enough to register a profile, replay its shares, delete it and see the result. */
 const MAX_ROUNDS = 5
@@ -24,12 +24,12 @@ export function listSections({ api }: Replica): Promise<SectionList> {
 
 export async function purge(replica: Replica, { sectionId, shareId, reason }: EndedSection): Promise<void> {
   const zone = replica.zones.get(sectionId)
-  if (!zone) return
+  if (!zone || !isHeld(replica, zone)) return
   const { access } = zone
   // The end of an earlier share says nothing of a later one that a restored server has yet to hear of.
   if (reason !== 'deleted' && (access.role === 'owner' || access.shareId !== shareId)) return
+  const unsentChanges = await countUnsent(replica, zone)
   await alterHeld(replica, zone, async (changes) => {
-    const unsentChanges = await countQueued(replica.services.database, zone.id)
     const ownDoing = access.role === 'owner' || reason === 'left'
     if (!ownDoing || unsentChanges > 0) {
       changes.notify(zone, { type: 'sectionEnded', reason: reason === 'left' ? 'removed' : reason, unsentChanges })
