@@ -1,10 +1,12 @@
 import { randomBytes, randomUUID } from 'node:crypto'
 import {
   accountIdOf,
+  claimIdOf,
   type Connect,
   createApi,
   type LiveRecord,
   type MemberRole,
+  type NewShare,
   type OwnedSection,
   type Sealed,
   sectionIdOf,
@@ -53,6 +55,10 @@ export function share(fields: Partial<Share> = {}): Share {
   return { ...ids, ...boxes, ...state, expiresAt: Date.now() + 600_000, ...fields }
 }
 
+export function newShare(keyId: string, claimId = newId()): NewShare {
+  return { id: newId(), role: 'viewer', keyId, claimId, ownerBox: box(), ringBox: box(), inviteBox: box() }
+}
+
 export function unregistered(connect: Connect) {
   const loginToken = randomBytes(32).toString('hex')
   const files = createMemoryFiles()
@@ -93,6 +99,11 @@ export async function family(connect: Connect) {
     write: (writes: WireRecord[], by = owner, witness: string | null = null) =>
       by.api.writeRecords(sectionId, { keyId, witness, writes }),
     read: (since?: string | null, by = owner) => by.api.readRecords(sectionId, { since: since ?? undefined }),
+    async invite() {
+      const claimToken = randomBytes(32).toString('hex')
+      const sent = newShare(keyId, claimIdOf(claimToken))
+      return { claimToken, sent, share: await owner.api.createShare(sectionId, sent) }
+    },
     async join(role: MemberRole) {
       const member = await person(connect)
       const line = share({ role, memberId: member.id })
