@@ -9,7 +9,7 @@ export interface Invitee {
 
 export interface NewInvitation {
   shareId: string
-  /** Holds the secret, which is kept nowhere else. */
+  /** Holds the secret, which cannot be had again. */
   link: string
 }
 
