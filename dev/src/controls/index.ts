@@ -3,6 +3,7 @@ import { currentVault } from '@tendfold/mobile/src/stores/sessionStore'
 import { appControls } from './app'
 import { calendarControls } from './calendar'
 import { clockControls } from './clock'
+import { deviceCheckControls } from './deviceCheck'
 import { outsideControls } from './outside'
 import { permissionControls } from './permissions'
 import { planControls } from './plan'
@@ -16,6 +17,7 @@ const controls = {
   ...clockControls,
   ...permissionControls,
   ...planControls,
+  ...deviceCheckControls,
   ...reminderControls,
   ...calendarControls,
   ...outsideControls,

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { useStore } from 'zustand'
 import { appControls } from '../controls/app'
 import { lifecycleState } from '../standIns/lifecycle'
+import { DeviceCheckPrompt } from './DeviceCheckPrompt'
 import { ReminderBanner } from './ReminderBanner'
 
 export function PhoneScreen({ children }: { children: ReactNode }): ReactElement {
@@ -17,6 +18,7 @@ export function PhoneScreen({ children }: { children: ReactNode }): ReactElement
           <button onClick={appControls.bringToForeground}>Return to Tendfold</button>
         </div>
       )}
+      <DeviceCheckPrompt />
       <ReminderBanner />
     </div>
   )

@@ -113,6 +113,17 @@
   font-weight: 600;
 }
 
+.phone-check {
+  display: grid;
+  gap: 10px;
+  width: 220px;
+  padding: 20px;
+  border-radius: 18px;
+  background: var(--desk-tint);
+  color: var(--desk-ink);
+  text-align: center;
+}
+
 .phone-banner {
   position: absolute;
   inset: 8px 8px auto;

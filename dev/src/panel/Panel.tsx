@@ -3,6 +3,7 @@ import { AppGroup } from './AppGroup'
 import { CalendarGroup } from './CalendarGroup'
 import { ClockGroup } from './ClockGroup'
 import { InvitationsGroup } from './InvitationsGroup'
+import { DeviceCheckGroup } from './DeviceCheckGroup'
 import { OutsideGroup } from './OutsideGroup'
 import { PermissionsGroup } from './PermissionsGroup'
 import { PhoneGroup } from './PhoneGroup'
@@ -18,6 +19,7 @@ export function Panel(): ReactElement {
         <ClockGroup />
         <RemindersGroup />
         <PermissionsGroup />
+        <DeviceCheckGroup />
         <CalendarGroup />
         <InvitationsGroup />
         <OutsideGroup />

@@ -7,6 +7,7 @@ import { clipboard } from './clipboard'
 import { clock, onClockChange } from './clock'
 import { DateInput } from './DateInput'
 import { deviceCalendar } from './deviceCalendar'
+import { deviceCheck } from './deviceCheck'
 import { images } from './images'
 import { openJournaledDatabase } from './journaledDatabase'
 import { keyStore } from './keyStore'
@@ -15,7 +16,7 @@ import { links } from './links'
 import { phoneNetwork } from './network'
 import { notifier, ringDueReminders } from './notifier'
 import { outside } from './outside'
-import { pickers } from './pickers'
+import { pickers, temporaryFiles } from './pickers'
 import { region } from './region'
 import { webCipher } from './webCipher'
 
@@ -39,9 +40,11 @@ export async function createBrowserServices(serverUrl: string): Promise<Services
     outside,
     links,
     clipboard,
+    deviceCheck,
     lifecycle,
     billing: createBrowserBilling(),
     region,
+    clearTemporary: async () => temporaryFiles.clear(),
     DateInput,
   }
 }

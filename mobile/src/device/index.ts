@@ -1,4 +1,5 @@
 import { createApi } from '@tendfold/api'
+import { Image } from 'expo-image'
 import { createBlobFiles } from './blobFiles'
 import { cipher } from './cipher'
 import { clipboard } from './clipboard'
@@ -6,6 +7,7 @@ import { clock } from './clock'
 import { createDatabase } from './database'
 import { DateInput } from './DateInput'
 import { deviceCalendar } from './deviceCalendar'
+import { deviceCheck } from './deviceCheck'
 import { images } from './images'
 import { keyStore } from './keyStore'
 import { createLifecycle } from './lifecycle'
@@ -15,7 +17,7 @@ import { outside } from './outside'
 import { pickers } from './pickers'
 import { region } from './region'
 import type { Services } from './services'
-import { sweepTemporaryFiles } from './temporaryFiles'
+import { deleteTemporaryFiles, sweepTemporaryFiles } from './temporaryFiles'
 
 /** The real phone. Call it once, as the bundle loads and after `polyfills`. */
 export function createDeviceServices(serverUrl: string): Services {
@@ -34,8 +36,13 @@ export function createDeviceServices(serverUrl: string): Services {
     outside,
     links,
     clipboard,
+    deviceCheck,
     lifecycle: createLifecycle(),
     region,
+    async clearTemporary() {
+      deleteTemporaryFiles()
+      await Image.clearMemoryCache()
+    },
     DateInput,
   }
 }

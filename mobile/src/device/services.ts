@@ -76,6 +76,17 @@ export interface Clipboard {
   clear(): Promise<void>
 }
 
+/** Face ID, a fingerprint or the passcode. */
+export interface DeviceCheck {
+  /** False on a phone with no passcode. */
+  isAvailable(): Promise<boolean>
+  /**
+   * Shows the system's prompt, under which the app is `inactive` or, on Android, may be in the `background`. The answer
+   * can come before it is active again. `refused` is a cancelled or failed check. Calls must not overlap.
+   */
+  verify(reason: string): Promise<'passed' | 'refused' | 'unavailable'>
+}
+
 /** `inactive` is iOS's state under a system prompt or in the app switcher. */
 export type AppActivity = 'active' | 'inactive' | 'background'
 
@@ -120,9 +131,12 @@ export interface Services extends VaultServices {
   outside: Outside
   links: Links
   clipboard: Clipboard
+  deviceCheck: DeviceCheck
   lifecycle: Lifecycle
   /** Without it, nothing can be bought. */
   billing?: Billing
   region(): Region
+  /** Deletes every temporary file, and the pictures that the system holds in memory for the app. */
+  clearTemporary(): Promise<void>
   DateInput: ComponentType<DateInputProps>
 }

@@ -36,3 +36,8 @@ export function sweepTemporaryFiles(): void {
   ]
   leftovers.forEach(discardTemporary)
 }
+
+/** Unlike the sweep, it spares no photo. */
+export function deleteTemporaryFiles(): void {
+  for (const name of [PHOTO_FOLDER, ...OTHER_FOLDERS]) discardTemporary(new Directory(Paths.cache, name))
+}
