@@ -8,9 +8,10 @@ import { StatusBar } from 'expo-status-bar'
 import { useEffect, type ReactElement } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
-import { Measured } from './components/layout'
+import { BareScreen, Measured } from './components/layout'
 import { OverlayHost } from './components/overlays/OverlayHost'
 import { PlanProvider } from './components/plan'
+import { Loading } from './components/ui'
 import { themedStyles } from './constants/theme'
 import { useServices } from './hooks/useServices'
 import { SessionContext } from './hooks/useVault'
@@ -26,14 +27,23 @@ function Launched(): ReactElement | null {
   const services = useServices()
   const launch = useSessionStore()
   const [fontsLoaded, fontError] = useFonts(FONTS)
-  const waiting = launch.phase === 'opening' || !(fontsLoaded || fontError)
+  const canDraw = fontsLoaded || fontError !== null
+  const waiting = launch.phase === 'opening' || !canDraw
 
   useEffect(() => services.links.onOpen(receiveLink), [services])
   useEffect(() => {
     if (!waiting) services.lifecycle.ready()
   }, [services, waiting])
 
-  if (waiting) return null
+  if (!canDraw) return null
+  // At launch the splash covers this. It shows while one account gives way to another.
+  if (launch.phase === 'opening') {
+    return (
+      <BareScreen>
+        <Loading />
+      </BareScreen>
+    )
+  }
   if (launch.phase === 'failed') return <FailureScreen error={launch.error} onRetry={() => openSession(services)} />
   if (launch.phase === 'needsRecovery') return <RecoveryScreen recovery={launch.recovery} />
   return (

@@ -1,4 +1,4 @@
-import { StyleSheet, useColorScheme, type TextStyle } from 'react-native'
+import { Platform, StyleSheet, useColorScheme, type TextStyle } from 'react-native'
 
 /** An ink and the tint that it is drawn on. */
 export interface Tone {
@@ -93,6 +93,8 @@ export const fonts = {
   semibold: 'Nunito_600SemiBold',
   bold: 'Nunito_700Bold',
   black: 'Nunito_900Black',
+  /** For what is copied character by character. */
+  code: Platform.OS === 'ios' ? 'Menlo' : 'monospace',
 }
 
 export const typography = {

@@ -7,6 +7,9 @@ import { useOpenTappedReminder } from '../components/reminders/useOpenTappedRemi
 import { useOpenInvitationLink } from '../components/sharing/useOpenInvitationLink'
 import { useAnnounceNotices } from '../components/sync/useAnnounceNotices'
 import { useColors, type Colors } from '../constants/theme'
+import { EraseAccountScreen } from '../screens/account/EraseAccountScreen'
+import { RecoveryCodeScreen } from '../screens/account/RecoveryCodeScreen'
+import { RestoreScreen } from '../screens/account/RestoreScreen'
 import { PreviewScreen } from '../screens/attachments/PreviewScreen'
 import { ScanScreen } from '../screens/attachments/ScanScreen'
 import { ViewerScreen } from '../screens/attachments/ViewerScreen'
@@ -73,6 +76,9 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="ManagePlan" component={ManagePlanScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
+        <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
+        <Stack.Screen name="EraseAccount" component={EraseAccountScreen} />
         {/* Forms rise like modals but stay in the stack: iOS would draw a true modal over our own sheets. */}
         <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
           <Stack.Screen name="ProfileEdit" component={ProfileEditScreen} />

@@ -44,6 +44,9 @@ export type Routes = {
   ManagePlan: undefined
   /** Once there is a plan, `next` takes its place. Without one, it closes. */
   Paywall: { next: 'Share' | 'Invite'; sectionId: string } | undefined
+  RecoveryCode: undefined
+  Restore: undefined
+  EraseAccount: undefined
 }
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>

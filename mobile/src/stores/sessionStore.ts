@@ -1,9 +1,12 @@
 import { watchCalendar, type CalendarWatch } from '@tendfold/core/calendar'
+import { removeForgottenCopies } from '@tendfold/core/deviceCopy'
 import { openVault, type Vault } from '@tendfold/core/vault'
 import { create } from 'zustand'
 import type { Services } from '../device/services'
+import { t } from '../i18n'
 import { calendarWords } from '../i18n/calendarWords'
 import { setRegion } from '../i18n/format'
+import { closeSheets, toast, useOverlayStore } from './overlayStore'
 
 /** An open vault, and what runs for as long as it is open. */
 export interface Session {
@@ -28,6 +31,18 @@ function enter(launch: Launch): void {
   useSessionStore.setState(launch, true)
 }
 
+/** The account was erased, or gave way to a restored one. Nothing of it may outlast its vault. */
+async function replaceSession(services: Services, { vault, calendar }: Session): Promise<void> {
+  enter({ phase: 'opening' })
+  closeSheets()
+  await Promise.allSettled([calendar.stop(), vault.pause(), services.clearTemporary()])
+  useOverlayStore.setState({ toast: null })
+  await openSession(services)
+  const launch = useSessionStore.getState()
+  const isNewAccount = launch.phase === 'ready' && !launch.session.vault.store.getState().settings.restoring
+  if (isNewAccount) toast(t('account.erase.done'))
+}
+
 function startSession(services: Services, vault: Vault): void {
   const calendar = watchCalendar({ ...services, vault, words: calendarWords })
 
@@ -39,14 +54,14 @@ function startSession(services: Services, vault: Vault): void {
     setRegion(services.region())
     void calendar.reconcile()
   })
-  const stopWatching = vault.store.subscribe(async ({ erased }) => {
+  const stopWatching = vault.store.subscribe(({ erased }) => {
     if (!erased) return
     stopWatching()
     stopFollowing()
-    enter({ phase: 'opening' })
-    await Promise.all([calendar.stop(), vault.pause()])
-    await openSession(services)
+    void replaceSession(services, { vault, calendar })
   })
+  // If it fails, the next launch tries again.
+  removeForgottenCopies(services, vault.accountId).catch(() => undefined)
 
   if (services.lifecycle.current() !== 'background') vault.resume()
   enter({ phase: 'ready', session: { vault, calendar } })

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@tendfold/core/time'
 import { beforeEach, expect, it, vi } from 'vitest'
-import { sweepTemporaryFiles } from '../temporaryFiles'
+import { deleteTemporaryFiles, sweepTemporaryFiles } from '../temporaryFiles'
 import { pathsOnDisk, putOnDisk, resetDisk } from './fakes/fileSystem'
 import { Platform } from './fakes/reactNative'
 
@@ -31,4 +31,12 @@ it.each([
   leave('ImagePicker/newest.jpg', 1000)
   sweepTemporaryFiles()
   expect(pathsOnDisk()).toEqual(spared)
+})
+
+it('spares no photo when an account is erased', () => {
+  Platform.OS = 'android'
+  leave('ImagePicker/newest.jpg', 1000)
+  leave('Viewer/1/will.pdf', 1000)
+  deleteTemporaryFiles()
+  expect(pathsOnDisk()).toEqual([])
 })

@@ -39,6 +39,15 @@ export const errors = {
     'This phone could not store that, and may be full. Nothing was changed. Free some space and try again.',
   newerFormat: 'This was saved by a newer version of Tendfold. Update the app to open it. Nothing was changed.',
   mistypedCode: 'That code has a mistake in it. It has nine groups of four letters and numbers.',
+  unknownCode:
+    'This server has no account with that code. If you still have the other phone, open Tendfold on it while online, then try again.',
+  erasedCode: 'The account with that code was erased, so there is nothing to restore.',
+  restoreOffline: 'Restoring needs a connection. Go online, then try again.',
+  codeUnchecked: 'The server could not check the code just now. Try again in a few minutes.',
+  phoneInUse:
+    'Restoring never overwrites the relatives on a phone. Use a device that has none, or first delete your own here and leave the sections shared with you.',
+  eraseUnconfirmed:
+    'The server did not confirm, so this phone is unchanged. Try again when you are online. If the request did get through, this phone will clear itself.',
   wrongCode: 'That code belongs to a different account than the information on this phone.',
   offline: 'Tendfold cannot reach the server, and this needs it. Check your connection and try again.',
   invitationUsed: 'This invitation has already been used. Each one works once, so ask for a new one.',

@@ -1,3 +1,4 @@
+export * from './account'
 export * from './appointmentForm'
 export * from './attachments'
 export * from './calendar'

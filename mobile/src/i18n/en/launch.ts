@@ -5,7 +5,6 @@ export const launch = {
   recoveryTitle: 'Enter your recovery code',
   recoveryMessage:
     'Your information is on this phone, but the key that opens it is not. This can happen after moving to a new phone. Nothing has been changed.',
-  code: 'Recovery code',
   recover: 'Open my information',
   startOver: 'Start over',
   startOverTitle: 'Start over on this phone?',

@@ -6,6 +6,7 @@ import { ComingUpGroup } from '../../components/home/ComingUpGroup'
 import { RelativeCard } from '../../components/home/RelativeCard'
 import { Columns, Page, Screen } from '../../components/layout'
 import { ReminderNotice } from '../../components/reminders/ReminderNotice'
+import { HaveInvitationButton } from '../../components/sharing'
 import { Card, GroupHeading, IconButton, Text } from '../../components/ui'
 import { space } from '../../constants/theme'
 import { useNow } from '../../hooks/useNow'
@@ -13,11 +14,15 @@ import { useVaultState, useVaultStateInView } from '../../hooks/useVault'
 import { useIsWide } from '../../hooks/useWidth'
 import { t } from '../../i18n'
 import type { ScreenProps } from '../../navigation/routes'
+import { RestoreProgressCard } from './RestoreProgressCard'
+import { SaveCodeCard } from './SaveCodeCard'
 import { Welcome } from './Welcome'
 
 export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactElement {
   const relatives = useVaultState((state) => state.relatives)
+  const restoring = useVaultState((state) => state.settings.restoring)
   const contents = useVaultStateInView(useShallow(datedContents))
+  const isNew = relatives.length === 0 && !restoring
   const wide = useIsWide()
   const now = useNow()
   const coming = useMemo(() => comingUp({ relatives, contents }, now), [relatives, contents, now])
@@ -34,11 +39,12 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactEl
         </Text>
       }
       right={<IconButton icon="settings" label={t('settings.title')} onPress={() => navigation.navigate('Settings')} />}
-      add={relatives.length > 0 && { label: t('home.add'), onPress: addRelative }}
+      add={!isNew && { label: t('home.add'), onPress: addRelative }}
     >
       <Page wide pullToSync>
+        {restoring && <RestoreProgressCard />}
         {relatives.length === 0 ? (
-          <Welcome onAdd={addRelative} />
+          isNew && <Welcome onAdd={addRelative} onRestore={() => navigation.navigate('Restore')} />
         ) : (
           <Columns>
             <>
@@ -47,6 +53,7 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactEl
                 <RelativeCard key={relative.id} relative={relative} coming={appointmentsOf(relative.id)} />
               ))}
               <ReminderNotice />
+              <SaveCodeCard />
             </>
             <>
               <ComingUpGroup {...coming} />
@@ -61,6 +68,7 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactEl
             </>
           </Columns>
         )}
+        {!isNew && <HaveInvitationButton look="plain" />}
       </Page>
     </Screen>
   )

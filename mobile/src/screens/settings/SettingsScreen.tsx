@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { Columns, Page, Screen } from '../../components/layout'
 import { t } from '../../i18n'
 import { AboutSettings } from './AboutSettings'
+import { AccountSettings } from './AccountSettings'
 import { CopySettings } from './CopySettings'
 import { NameSettings } from './NameSettings'
 import { PlanSettings } from './PlanSettings'
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactElement {
           <>
             <CopySettings />
             <PlanSettings />
+            <AccountSettings />
             <AboutSettings />
           </>
         </Columns>

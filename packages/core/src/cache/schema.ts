@@ -28,8 +28,6 @@ export async function migrateCache(database: Database): Promise<void> {
   await database.transact([...MIGRATIONS.slice(version).flat(), `PRAGMA user_version = ${MIGRATIONS.length}`].map(once))
 }
 
-export function clearCache(database: Database): Promise<void> {
-  return database.transact(
-    ['account', 'boxes', 'zones', 'records', 'blobs'].map((table) => once(`DELETE FROM ${table}`))
-  )
+export function clearCache(): Statement[] {
+  return ['account', 'boxes', 'zones', 'records', 'blobs'].map((table) => once(`DELETE FROM ${table}`))
 }

@@ -5,8 +5,9 @@ import { inSlices, runEvery } from '../calendar/passes'
 import type { Clock, DeviceCalendar, EventDetails } from '../device'
 import { DAY_MS } from '../time'
 import type { Vault } from '../vault/vault'
-import { makerOf, readMarker, tagOf } from './marker'
+import { makerOf, tagOf } from './marker'
 import { planCopies, type CopyPlan } from './plan'
+import { removeCopies } from './removing'
 import { boundsOf, isAnythingCopied, wantedCopies, type CopyFacts } from './wanted'
 
 /** `denied` and `calendarMissing` (none chosen, or the chosen one is gone) come only while some copying is on. */
@@ -81,10 +82,8 @@ export function createDeviceCopy({ vault, deviceCalendar, clock, words }: CopySe
     if (vault.store.getState().syncProblem === null) await fill(calendarId, true)
   }
 
-  async function leave([calendarId, { from, to }]: [string, Reach]): Promise<void> {
-    const events = await deviceCalendar.events(calendarId, from, to)
-    const own = events.filter(({ notes }) => readMarker(notes)?.maker === maker)
-    await runEvery(own.map((event) => () => deviceCalendar.remove(event.id)))
+  async function leave([calendarId, reach]: [string, Reach]): Promise<void> {
+    await removeCopies(deviceCalendar, maker, calendarId, reach)
     const reaches = await memory.open()
     reaches.delete(calendarId)
     await memory.save()

@@ -3,10 +3,11 @@ import { UNLOADED_CONTENT } from '../items'
 import { alter, coverOf, decryptApart, heldZones, openBox, type Replica, type Zone } from '../replica'
 import { createSharing } from '../sharing'
 import { createSyncEngine, serially } from '../sync'
+import { clearPhone, createAccount } from './account'
 import { agreedIds } from './agreedIds'
 import { readFile } from './attachments'
 import { createProfile, deleteProfile, updateProfile } from './profiles'
-import { forgetEverything } from './rootSecret'
+import { createRestoreCheck } from './restoring'
 import { saveEdits } from './saving'
 import { settingsSchema } from './settings'
 import type { Vault } from './vault'
@@ -19,17 +20,9 @@ function isUrgent(zone: Zone): boolean {
   return kind === 'calendar' || kind === 'tasks'
 }
 
-function erase(replica: Replica): Promise<void> {
-  return replica.exclusive(async () => {
-    await forgetEverything(replica.services)
-    replica.zones.clear()
-    replica.blobs.clear()
-    replica.store.setState({ erased: true, relatives: [], sections: {}, contents: {}, blobs: {}, notices: [] })
-  })
-}
-
 export function createVault(replica: Replica): Vault {
-  const engine = createSyncEngine(replica, () => erase(replica))
+  const engine = createSyncEngine(replica, () => clearPhone(replica))
+  const restoreCheck = createRestoreCheck(replica, engine.files)
   let poll: ReturnType<typeof setInterval> | undefined
 
   const decryptAll = serially(async () => {
@@ -47,12 +40,19 @@ export function createVault(replica: Replica): Vault {
     })
   }
 
+  async function sync(): Promise<void> {
+    await engine.records.run()
+    void restoreCheck.run()
+  }
+
   async function filesSettled(): Promise<void> {
     await engine.files.settled()
+    await restoreCheck.settled()
     await engine.sweep.settled()
   }
 
   return {
+    account: createAccount(replica, sync),
     accountId: replica.identity.accountId,
     store: replica.store,
     sharing: createSharing({ replica, engine }),
@@ -88,12 +88,12 @@ export function createVault(replica: Replica): Vault {
     readLocal: (name) => openBox(replica, `feature/${name}`),
     writeLocal: (name, value) => alter(replica, (changes) => changes.putBox(`feature/${name}`, value)),
 
-    sync: engine.records.run,
+    sync,
     filesSettled,
     resume() {
-      poll ??= setInterval(engine.records.run, POLL_MS)
+      poll ??= setInterval(sync, POLL_MS)
       void decryptAll.run()
-      void engine.records.run()
+      void sync()
     },
     async pause() {
       clearInterval(poll)

@@ -14,6 +14,15 @@ export type VaultErrorCode =
   /** A newer version of the app wrote it. Nothing was changed. */
   | 'newerFormat'
   | 'mistypedCode'
+  /** The server has no account with this code. */
+  | 'unknownCode'
+  | 'erasedCode'
+  | 'restoreOffline'
+  /** The server answered, but with trouble of its own. */
+  | 'codeUnchecked'
+  /** Restoring would overwrite relatives. */
+  | 'phoneInUse'
+  | 'eraseUnconfirmed'
   /** A well-formed recovery code that does not open the data on this phone. */
   | 'wrongCode'
   /** It needs the server, which did not answer or is in trouble. */

@@ -1,30 +1,34 @@
-import { migrateCache, putAccountId, readAccountId } from '../cache'
+import { migrateCache, readAccountId } from '../cache'
 import { identityOf, parseRecoveryCode, ROOT_SECRET_BYTES } from '../crypto'
 import { openReplica } from '../replica'
+import { assignCache } from './assignCache'
 import { createVault } from './createVault'
 import { VaultError } from './errors'
-import { forgetEverything, keepRootSecret, readRootSecret } from './rootSecret'
+import { forgetEverything, keepRootSecret, readRootSecret, settleIncomingSecret } from './rootSecret'
 import type { Opening, Vault, VaultServices } from './vault'
 
 async function open(services: VaultServices, secret: Uint8Array): Promise<Vault> {
   return createVault(await openReplica(services, identityOf(services.cipher, secret)))
 }
 
-/** Gives an empty cache to an account. */
-async function begin(services: VaultServices, secret = services.cipher.randomBytes(ROOT_SECRET_BYTES)): Promise<Vault> {
+/** Gives an empty cache to a new account, or to the one whose secret this phone still has. */
+async function begin(services: VaultServices, kept: Uint8Array | null = null): Promise<Vault> {
+  const secret = kept ?? services.cipher.randomBytes(ROOT_SECRET_BYTES)
   await keepRootSecret(services, secret)
-  await services.database.transact([putAccountId(identityOf(services.cipher, secret).accountId)])
+  await assignCache(services, secret, { restoring: kept !== null })
   return open(services, secret)
 }
 
 /** Opens what this phone holds, or starts an account if it holds nothing. It needs no network. */
 export async function openVault(services: VaultServices): Promise<Opening> {
   await migrateCache(services.database)
-  const [secret, accountId] = await Promise.all([readRootSecret(services), readAccountId(services.database)])
+  const accountId = await readAccountId(services.database)
   const opensCache = (candidate: Uint8Array): boolean => identityOf(services.cipher, candidate).accountId === accountId
+  await settleIncomingSecret(services, opensCache)
+  const secret = await readRootSecret(services)
 
   // The secure store can outlive an uninstall. Its secret then brings the account back.
-  if (accountId === undefined) return { status: 'ready', vault: await begin(services, secret ?? undefined) }
+  if (accountId === undefined) return { status: 'ready', vault: await begin(services, secret) }
   if (secret && opensCache(secret)) return { status: 'ready', vault: await open(services, secret) }
   return {
     status: 'needsRecovery',
@@ -33,10 +37,13 @@ export async function openVault(services: VaultServices): Promise<Opening> {
       if (!typed) throw new VaultError('mistypedCode')
       if (!opensCache(typed)) throw new VaultError('wrongCode')
       await keepRootSecret(services, typed)
-      return open(services, typed)
+      const vault = await open(services, typed)
+      // A full phone must still open. It then only asks the user once more to save the code.
+      await vault.updateSettings({ recoveryCodeSaved: true }).catch(() => undefined)
+      return vault
     },
     async startOver() {
-      await forgetEverything(services)
+      await forgetEverything(services, accountId)
       return begin(services)
     },
   }

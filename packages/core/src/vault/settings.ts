@@ -3,6 +3,10 @@ import { z } from 'zod'
 /** What one person chose on one phone. Stored encrypted, and never synced. */
 export const settingsSchema = z.looseObject({
   ownName: z.string().default(''),
+  /** The user said so, or typed the code on this phone. */
+  recoveryCodeSaved: z.boolean().default(false),
+  /** The account is older than this phone's cache, and its first download has not ended. */
+  restoring: z.boolean().default(false),
   namesInReminders: z.boolean().default(false),
   defaultReminderMin: z.int().default(60),
   /** This person's own offsets by appointment id, in place of the appointment's. An empty list mutes it. */

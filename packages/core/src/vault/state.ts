@@ -60,6 +60,6 @@ export interface VaultState {
   notices: Notice[]
   settings: Settings
   syncProblem: SyncProblem | null
-  /** The account is erased and this phone is cleared. The vault is of no more use: open a new one. */
+  /** The account is erased, or gave way to a restored one. The vault is of no more use: open a new one. */
   erased: boolean
 }

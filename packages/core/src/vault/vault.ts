@@ -5,6 +5,7 @@ import type { Entry, Item, ItemData, ItemType, SectionContent } from '../items'
 import type { Sharing } from '../sharing'
 import type { Settings } from './settings'
 import type { ProfileFields, VaultState } from './state'
+import type { Account } from './account'
 
 export interface VaultServices {
   cipher: Cipher
@@ -72,6 +73,7 @@ export interface AgreedId {
 
 /** What one person holds on one phone. Only `sync` and `sharing` wait for the network. Refusals are `VaultError`s. */
 export interface Vault {
+  readonly account: Account
   readonly accountId: string
   readonly store: Pick<StoreApi<VaultState>, 'getState' | 'getInitialState' | 'subscribe'>
   readonly sharing: Sharing

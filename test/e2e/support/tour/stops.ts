@@ -1,4 +1,5 @@
 import { calendar, event, local } from '../../../ics/files'
+import { showRecoveryCode } from '../account'
 import { attach, textFile } from '../attachments'
 import type { Phone } from '../phone'
 import { sampleJpeg } from '../sampleFiles'
@@ -45,6 +46,7 @@ async function addRelative(phone: Phone) {
 // prettier-ignore
 export const EMPTY_TOUR: Stop[] = [
   ['first launch', here],
+  ['restore', 'I have a recovery code', ['restore, refused', 'Restore my information']],
   ['new relative', 'Add the first relative',
     ['new relative, refused', 'Save'],
     ['photo sheet', 'Add a photo'],
@@ -70,6 +72,9 @@ export const FAMILY_TOUR: Stop[] = [
   ['Settings', 'Settings',
     ['own name', /^Your name/],
     ['manage plan', /^Manage plan/, ['plans', 'See the plans', ['nothing to restore', 'Restore purchases']]],
+    ['recovery code', /^Recovery code/, ['recovery code shown', showRecoveryCode]],
+    ['restore on a phone in use', 'I have a recovery code'],
+    ['erase account', 'Erase my account', ['erase account, refused', 'Erase everything']],
     ['default reminder', /^Default reminder/],
     ['calendar choice', /^Calendar to copy to/],
     ['copy warning', tap('switch', /^Copy .*Ruth/)]],

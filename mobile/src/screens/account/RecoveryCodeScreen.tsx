@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react'
+import { useSecret } from '../../components/items/useSecret'
+import { Page, Screen } from '../../components/layout'
+import { attempt, toast } from '../../components/overlays'
+import { Button, Callout, Card, Text } from '../../components/ui'
+import { useServices } from '../../hooks/useServices'
+import { useVault, useVaultState } from '../../hooks/useVault'
+import { t } from '../../i18n'
+import type { ScreenProps } from '../../navigation/routes'
+import { CodeGroups } from './CodeGroups'
+
+export function RecoveryCodeScreen({ navigation }: ScreenProps<'RecoveryCode'>): ReactElement {
+  const { deviceCheck } = useServices()
+  const vault = useVault()
+  const isSaved = useVaultState((state) => state.settings.recoveryCodeSaved)
+  const [code, setCode] = useState('')
+  const [checking, setChecking] = useState(false)
+  const secret = useSecret(code)
+
+  async function checkAndReveal(): Promise<void> {
+    if ((await deviceCheck.verify(t('account.code.reason'))) === 'refused') return
+    setCode(await vault.account.recoveryCode())
+    secret.toggle()
+  }
+
+  async function show(): Promise<void> {
+    setChecking(true)
+    await attempt(checkAndReveal())
+    setChecking(false)
+  }
+
+  async function markSaved(): Promise<void> {
+    if (!(await attempt(vault.updateSettings({ recoveryCodeSaved: true })))) return
+    if (navigation.isFocused()) navigation.goBack()
+    toast(t('account.code.confirmed'))
+  }
+
+  return (
+    <Screen title={t('account.code.title')}>
+      <Page>
+        <Text>{t('account.code.worth')}</Text>
+        {secret.revealed && (
+          <Card>
+            <CodeGroups code={code} />
+            <Text variant="caption">{t('account.code.howToWrite')}</Text>
+            <Button label={t('account.code.copy')} icon="copy" look="outlined" onPress={secret.copy} />
+          </Card>
+        )}
+        <Callout icon="shield" message={t('account.code.warning')} />
+        {!secret.revealed && (
+          <Button
+            label={t('account.code.show')}
+            icon="eye"
+            look={code && !isSaved ? 'outlined' : 'filled'}
+            busy={checking}
+            onPress={show}
+          />
+        )}
+        {code !== '' && !isSaved && <Button label={t('account.code.confirm')} icon="check" onPress={markSaved} />}
+      </Page>
+    </Screen>
+  )
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react'
+import { Page, Screen } from '../../components/layout'
+import { Blank, Text } from '../../components/ui'
+import { useVault, useVaultState } from '../../hooks/useVault'
+import { t } from '../../i18n'
+import { CodeForm } from './CodeForm'
+
+export function RestoreScreen(): ReactElement {
+  const { account } = useVault()
+  const isInUse = useVaultState((state) => state.relatives.length > 0)
+  return (
+    <Screen title={t('account.restore.title')}>
+      <Page>
+        {isInUse ? (
+          <Blank icon="smartphone" title={t('account.restore.inUseTitle')} message={t('errors.phoneInUse')} />
+        ) : (
+          <>
+            <Text>{t('account.restore.message')}</Text>
+            <CodeForm submitLabel={t('account.restore.confirm')} onSubmit={account.restore} />
+            <Text variant="caption" center>
+              {t('account.restore.where')}
+            </Text>
+          </>
+        )}
+      </Page>
+    </Screen>
+  )
+}

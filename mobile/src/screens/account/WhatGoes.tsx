@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react'
+import { Group, Row } from '../../components/ui'
+import { useVaultState } from '../../hooks/useVault'
+import { t } from '../../i18n'
+import { isolate } from '../../i18n/direction'
+
+const ICONS = { owned: 'trash-2', people: 'users', shared: 'log-out' } as const
+
+/** What erasing the account takes, and from whom. */
+export function WhatGoes(): ReactElement {
+  const relatives = useVaultState((state) => state.relatives)
+  const participants = Object.values(useVaultState((state) => state.sections)).flatMap((each) => each.participants)
+  const names = {
+    owned: relatives.filter(({ owned }) => owned).map(({ displayName }) => displayName),
+    people: [...new Set(participants.filter(({ status }) => status === 'accepted').map(({ name }) => name))],
+    shared: relatives.filter(({ owned }) => !owned).map(({ displayName }) => displayName),
+  }
+  const losses = (['owned', 'people', 'shared'] as const).filter((loss) => names[loss].length > 0)
+  return (
+    <Group heading={t('account.erase.whatGoes')} footnote={t('account.erase.plan')}>
+      {losses.map((loss) => (
+        <Row
+          key={loss}
+          icon={ICONS[loss]}
+          tone="neutral"
+          title={t(`account.erase.${loss}`, { names: names[loss].map(isolate).join(', ') })}
+          subtitle={t(`account.erase.${loss}Detail`)}
+        />
+      ))}
+      <Row
+        icon="smartphone"
+        tone="neutral"
+        title={t('account.erase.devices')}
+        subtitle={t('account.erase.devicesDetail')}
+      />
+    </Group>
+  )
+}

@@ -1,0 +1,95 @@
+import { isApiError, type Api } from '@tendfold/api'
+import { formatRecoveryCode, identityOf, parseRecoveryCode } from '../crypto'
+import { heldZones, storing, type Replica } from '../replica'
+import { assignCache } from './assignCache'
+import { VaultError, type VaultErrorCode } from './errors'
+import { restoreProgress, type RestoreProgress } from './restoring'
+import { forgetEverything, keepIncomingSecret, readRootSecret } from './rootSecret'
+
+/** `restore` and `erase` need the server. Once either resolves, the vault is `erased`: open a new one. */
+export interface Account {
+  recoveryCode(): Promise<string>
+  /** Gives a phone that holds no relatives to the account with this code. Its settings stay. */
+  restore(code: string): Promise<void>
+  /** How far the first download is, while `settings.restoring`. It changes only when the store does. */
+  restoreProgress(): RestoreProgress
+  /** Removes all that the user owns from the server, and then everything from this phone. */
+  erase(): Promise<void>
+}
+
+/** Runs the last change to a vault's storage. Only the first counts, since the storage is then another account's. */
+function retire(replica: Replica, lastChange: () => Promise<void>): Promise<void> {
+  return replica.exclusive(async () => {
+    if (replica.store.getState().erased) return
+    await lastChange()
+    replica.zones.clear()
+    replica.blobs.clear()
+    replica.store.setState({ erased: true, relatives: [], sections: {}, contents: {}, blobs: {}, notices: [] })
+  })
+}
+
+export function clearPhone(replica: Replica): Promise<void> {
+  return retire(replica, () => forgetEverything(replica.services, replica.identity.accountId))
+}
+
+function refusalOfCode(error: unknown): VaultErrorCode {
+  if (isApiError(error, 'unknown_account')) return 'unknownCode'
+  if (isApiError(error, 'account_erased')) return 'erasedCode'
+  return isApiError(error, 'unreachable') ? 'restoreOffline' : 'codeUnchecked'
+}
+
+async function restore(replica: Replica, code: string, sync: () => Promise<void>): Promise<void> {
+  const { services, store } = replica
+  const secret = parseRecoveryCode(code)
+  if (!secret) throw new VaultError('mistypedCode')
+  const requireEmptyPhone = (): void => {
+    if (heldZones(replica).length > 0) throw new VaultError('phoneInUse')
+  }
+  requireEmptyPhone()
+
+  try {
+    await services.connect(identityOf(services.cipher, secret).loginToken, services.files).listSections()
+  } catch (cause) {
+    throw new VaultError(refusalOfCode(cause), { cause })
+  }
+  // The account that gives way may have relatives that are not here yet, and this phone may hold its only key.
+  await sync()
+  if (store.getState().settings.restoring && store.getState().syncProblem) throw new VaultError('codeUnchecked')
+
+  await retire(replica, async () => {
+    requireEmptyPhone()
+    const settings = { ...store.getState().settings, restoring: true, recoveryCodeSaved: true }
+    await storing(keepIncomingSecret(services, secret))
+    await storing(assignCache(services, secret, settings))
+  })
+}
+
+async function eraseOnServer(api: Api): Promise<void> {
+  try {
+    await api.eraseAccount()
+  } catch (error) {
+    if (!isApiError(error, 'unknown_account')) throw error
+    // Without a tombstone, the user's other devices would upload everything again.
+    await api.register()
+    await api.eraseAccount()
+  }
+}
+
+export function createAccount(replica: Replica, sync: () => Promise<void>): Account {
+  return {
+    async recoveryCode() {
+      const secret = await readRootSecret(replica.services)
+      if (!secret) throw new Error('The secure store has no recovery code')
+      return formatRecoveryCode(secret)
+    },
+    restore: (code) => restore(replica, code, sync),
+    restoreProgress: () => restoreProgress(replica),
+    async erase() {
+      // If only the reply was lost, the next try or the next sync meets the tombstone.
+      await eraseOnServer(replica.api).catch((cause: unknown) => {
+        if (!isApiError(cause, 'account_erased')) throw new VaultError('eraseUnconfirmed', { cause })
+      })
+      await clearPhone(replica)
+    },
+  }
+}

@@ -1,0 +1,46 @@
+import { itemsOfType, UNLOADED_CONTENT } from '../items'
+import { alter, heldZones, type Replica, type Zone } from '../replica'
+import { serially, type SerialTask } from '../sync'
+
+/** A total of no sections means that the server has not listed them yet. */
+export interface RestoreProgress {
+  step: 'sections' | 'files'
+  done: number
+  total: number
+}
+
+function fileIdsOf({ store }: Replica, zone: Zone): string[] {
+  const attachments = itemsOfType(store.getState().contents[zone.id] ?? UNLOADED_CONTENT, 'attachment')
+  return attachments.flatMap(({ data }) => (data.removed ? [] : data.file.id))
+}
+
+export function restoreProgress(replica: Replica): RestoreProgress {
+  const sections = heldZones(replica).filter(({ id, access }) => id !== access.profileId)
+  const done = sections.filter(({ position }) => position.complete).length
+  const files = done < sections.length ? [] : sections.flatMap((zone) => fileIdsOf(replica, zone))
+  return files.length === 0
+    ? { step: 'sections', done, total: sections.length }
+    : { step: 'files', done: files.filter((id) => replica.blobs.has(id)).length, total: files.length }
+}
+
+/** A file that the lost phone never sent will not come, so it is not waited for. */
+async function hasFilesToFetch(replica: Replica): Promise<boolean> {
+  for (const zone of heldZones(replica)) {
+    const missing = new Set(fileIdsOf(replica, zone).filter((id) => !replica.blobs.has(id)))
+    if (missing.size > 0 && (await replica.api.listBlobs(zone.id)).some((id) => missing.has(id))) return true
+  }
+  return false
+}
+
+/** Gives the task, to run after each sync, that turns `settings.restoring` off once everything has arrived. */
+export function createRestoreCheck(replica: Replica, files: SerialTask): SerialTask {
+  const { store } = replica
+  async function check(): Promise<void> {
+    if (!store.getState().settings.restoring || store.getState().syncProblem) return
+    await files.settled()
+    if (await hasFilesToFetch(replica)) return
+    await alter(replica, (changes) => changes.putSettings({ ...store.getState().settings, restoring: false }))
+  }
+  // After a failure the restore stays open, and the next sync checks again.
+  return serially(() => check().catch(() => undefined))
+}
