@@ -112,7 +112,8 @@ describe('erasing', () => {
 
   test('one lost reply makes no difference', async () => {
     const { phone } = await lostPhone()
-    phone.network.fault = vi.fn().mockReturnValueOnce('replyLost')
+    const faults = ['replyLost' as const]
+    phone.network.fault = (request) => (request === 'DELETE /account' ? faults.pop() : undefined)
     await phone.vault.account.erase()
     expect(stateOf(phone).erased).toBe(true)
   })
@@ -123,7 +124,7 @@ describe('erasing', () => {
     ['replyLost', []],
   ] as const)('with every try %s, the next sync settles it', async (fault, left) => {
     const { phone } = await lostPhone()
-    phone.network.fault = () => fault
+    phone.network.fault = (request) => (request === 'DELETE /account' ? fault : undefined)
     await expect(phone.vault.account.erase()).rejects.toMatchObject({ code: 'eraseUnconfirmed' })
     expect(namesOn(phone)).toEqual(['Ruth'])
     phone.network.fault = () => undefined

@@ -1,4 +1,4 @@
-import { isApiError, type Api } from '@tendfold/api'
+import { isApiError } from '@tendfold/api'
 import { formatRecoveryCode, identityOf, parseRecoveryCode } from '../crypto'
 import { heldZones, storing, type Replica } from '../replica'
 import { assignCache } from './assignCache'
@@ -64,17 +64,6 @@ async function restore(replica: Replica, code: string, sync: () => Promise<void>
   })
 }
 
-async function eraseOnServer(api: Api): Promise<void> {
-  try {
-    await api.eraseAccount()
-  } catch (error) {
-    if (!isApiError(error, 'unknown_account')) throw error
-    // Without a tombstone, the user's other devices would upload everything again.
-    await api.register()
-    await api.eraseAccount()
-  }
-}
-
 export function createAccount(replica: Replica, sync: () => Promise<void>): Account {
   return {
     async recoveryCode() {
@@ -86,8 +75,8 @@ export function createAccount(replica: Replica, sync: () => Promise<void>): Acco
     restoreProgress: () => restoreProgress(replica),
     async erase() {
       // If only the reply was lost, the next try or the next sync meets the tombstone.
-      await eraseOnServer(replica.api).catch((cause: unknown) => {
-        if (!isApiError(cause, 'account_erased')) throw new VaultError('eraseUnconfirmed', { cause })
+      await replica.api.eraseAccount().catch((cause: unknown) => {
+        throw new VaultError('eraseUnconfirmed', { cause })
       })
       await clearPhone(replica)
     },
