@@ -83,3 +83,16 @@ test('a used invitation that someone else claims on a restored server ends at th
   expect(await readableWith(ring, c.ann, c.sectionId)).not.toContain('password')
   await expectSettled(c.ann)
 })
+
+test('a claim that the server forgot before the owner heard of it can be made again, and loses no edit', async () => {
+  const [c, backups] = [await circle(server), backupsOf(server)]
+  const [ben, { link }] = [await openConnected(server.url), await c.invite('editor')]
+  const backup = await backups.take()
+  await ben.vault.sharing.accept(link)
+  await c.setPassword(ben, 'from Ben')
+  await ben.vault.sync()
+  await backups.restore(backup)
+  await ben.vault.sharing.accept(link)
+  await c.ann.vault.sync()
+  expect(c.accountOn(c.ann).data.password).toBe('from Ben')
+})
