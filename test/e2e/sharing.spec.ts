@@ -125,6 +125,18 @@ test('acceptance 6: Stop sharing takes the Calendar, its reminders and its copie
   await expect(heading(phone.page, 'Share the care')).toBeVisible()
 })
 
+test('two sections of one relative, accepted in a row, come under one card', async ({ phone, openPhone }) => {
+  const sam = await openPhone('sam')
+  await bookTherapy(phone)
+  for (const [index, kind] of (['directory', 'tasks'] as const).entries()) {
+    await sam.openLink((await invite(phone, kind)).link)
+    await button(sam.page, 'Accept').click()
+    await expect(button(sam.page, /, \d+ items?/)).toHaveCount(index + 1)
+  }
+  await goBack(sam.page)
+  await expect(button(sam.page, /^Ruth/)).toHaveText([/Shared with you/])
+})
+
 test('an invitation that did not go out says so, and can be sent after a restart', async ({ phone }) => {
   const { page } = phone
   async function send(answer: Parameters<Phone['setShareSheetAnswer']>[0]) {

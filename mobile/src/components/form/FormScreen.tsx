@@ -17,6 +17,8 @@ export type FormProblems<Values> = Partial<Record<keyof Values, string>>
 interface FormScreenProps<Values> {
   title: string
   saveLabel?: string
+  /** What the banner says offline, on a form that needs the server. */
+  offlineWords?: string
   /** Read once, so that a sync never changes a form under the user's hands. */
   initialValues: Values
   validate?: (values: Values) => FormProblems<Values>
@@ -27,7 +29,7 @@ interface FormScreenProps<Values> {
 
 /** A form with Cancel and Save. It saves once however often Save is tapped, and never loses what was typed unasked. */
 export function FormScreen<Values extends FormikValues>(props: FormScreenProps<Values>): ReactElement {
-  const { title, saveLabel = t('common.save'), initialValues, validate, onSave, children } = props
+  const { title, saveLabel = t('common.save'), offlineWords, initialValues, validate, onSave, children } = props
   const navigation = useNavigation()
   const page = useRef<ScrollView>(null)
   const body = useRef<View>(null)
@@ -71,6 +73,7 @@ export function FormScreen<Values extends FormikValues>(props: FormScreenProps<V
   return (
     <Screen
       title={title}
+      offlineWords={offlineWords}
       left={<Button look="plain" label={t('common.cancel')} onPress={navigation.goBack} />}
       right={<Button look="plain" label={saveLabel} disabled={form.isSubmitting} onPress={save} />}
     >

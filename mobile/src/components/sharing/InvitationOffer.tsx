@@ -35,11 +35,18 @@ export function InvitationOffer({ text }: { text: string }): ReactElement {
   /** The user may have gone back, or opened another invitation, while this one was being claimed. */
   const isShowing = (): boolean => navigation.isFocused() && useInvitationStore.getState().waiting?.text === text
 
+  /** Invitations often come several in a row, and must not pile up one hub on another. */
+  function showHub(profileId: string): void {
+    const below = navigation.getState().routes.at(-2)
+    if (below?.name === 'ProfileHub') navigation.popTo('ProfileHub', { profileId })
+    else navigation.replace('ProfileHub', { profileId })
+  }
+
   async function accept(offer: InvitationPreview): Promise<void> {
     setStep({ name: 'joining', offer })
     try {
       const { profileId } = await sharing.accept(text)
-      if (isShowing()) navigation.replace('ProfileHub', { profileId })
+      if (isShowing()) showHub(profileId)
       else toast(t('invitation.joined', { section: sectionTitle(offer.relativeName, offer.sectionKind) }))
     } catch (error) {
       if (!isShowing()) toast(describeError(error))

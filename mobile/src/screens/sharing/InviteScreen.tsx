@@ -46,6 +46,7 @@ export function InviteScreen({ route, navigation }: ScreenProps<'Invite'>): Reac
     <FormScreen
       title={t('invite.title')}
       saveLabel={t('invite.send')}
+      offlineWords={t('sharing.offline')}
       initialValues={NOBODY_YET}
       validate={({ name }) => ({ name: name.trim() === '' ? t('invite.nameMissing') : undefined })}
       onSave={invite}
