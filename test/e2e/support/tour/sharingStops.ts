@@ -36,7 +36,7 @@ async function accept({ page }: Phone) {
 async function haveChangeRefused(phone: Phone) {
   await phone.setOffline(true)
   await phone.withVault((vault) => {
-    const { id } = vault.store.getState().relatives.at(-1)!.sections.directory!
+    const { id } = vault.store.getState().relatives.find(({ owned }) => !owned)!.sections.directory!
     const data = { name: 'Dr. Osei', category: 'doctor', notes: 'Ask for the first visit of the day.' } as const
     return vault.save(id, [{ op: 'put', id: vault.newId(), type: 'contact', data }])
   })
