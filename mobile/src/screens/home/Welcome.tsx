@@ -1,16 +1,20 @@
 import { Image } from 'expo-image'
 import type { ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 import mark from '../../../assets/mark.png'
 import { HaveInvitationButton } from '../../components/sharing'
 import { Blank, Button } from '../../components/ui'
 import { space } from '../../constants/theme'
 import { t } from '../../i18n'
 
+/** Below this height the mark shrinks, so that all three ways in show without scrolling. */
+const SHORT_WINDOW = 700
+
 export function Welcome({ onAdd, onRestore }: { onAdd(): void; onRestore(): void }): ReactElement {
+  const markStyle = useWindowDimensions().height < SHORT_WINDOW ? styles.smallMark : styles.mark
   return (
     <Blank
-      icon={<Image source={mark} accessibilityLabel={t('common.appName')} style={styles.mark} />}
+      icon={<Image source={mark} accessibilityLabel={t('common.appName')} style={markStyle} />}
       title={t('home.emptyTitle')}
       message={t('home.emptyMessage')}
     >
@@ -21,4 +25,7 @@ export function Welcome({ onAdd, onRestore }: { onAdd(): void; onRestore(): void
   )
 }
 
-const styles = StyleSheet.create({ mark: { width: 120, height: 120, marginVertical: space.md } })
+const styles = StyleSheet.create({
+  mark: { width: 120, height: 120, marginVertical: space.md },
+  smallMark: { width: 56, height: 56 },
+})
