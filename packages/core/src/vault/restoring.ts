@@ -1,4 +1,4 @@
-import { itemsOfType, UNLOADED_CONTENT } from '../items'
+import { itemsOfType, memoize, UNLOADED_CONTENT, type SectionContent } from '../items'
 import { alter, heldZones, type Replica, type Zone } from '../replica'
 import { serially, type SerialTask } from '../sync'
 
@@ -9,18 +9,24 @@ export interface RestoreProgress {
   total: number
 }
 
+const fileIdsIn = memoize((content: SectionContent): string[] =>
+  itemsOfType(content, 'attachment').flatMap(({ data }) => (data.removed ? [] : data.file.id))
+)
+
 function fileIdsOf({ store }: Replica, zone: Zone): string[] {
-  const attachments = itemsOfType(store.getState().contents[zone.id] ?? UNLOADED_CONTENT, 'attachment')
-  return attachments.flatMap(({ data }) => (data.removed ? [] : data.file.id))
+  return fileIdsIn(store.getState().contents[zone.id] ?? UNLOADED_CONTENT)
 }
 
 export function restoreProgress(replica: Replica): RestoreProgress {
   const sections = heldZones(replica).filter(({ id, access }) => id !== access.profileId)
   const done = sections.filter(({ position }) => position.complete).length
-  const files = done < sections.length ? [] : sections.flatMap((zone) => fileIdsOf(replica, zone))
-  return files.length === 0
-    ? { step: 'sections', done, total: sections.length }
-    : { step: 'files', done: files.filter((id) => replica.blobs.has(id)).length, total: files.length }
+  const files: RestoreProgress = { step: 'files', done: 0, total: 0 }
+  for (const zone of done < sections.length ? [] : sections) {
+    const ids = fileIdsOf(replica, zone)
+    files.total += ids.length
+    files.done += ids.filter((id) => replica.blobs.has(id)).length
+  }
+  return files.total > 0 ? files : { step: 'sections', done, total: sections.length }
 }
 
 /** A file that the lost phone never sent will not come, so it is not waited for. */
