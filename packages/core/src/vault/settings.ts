@@ -7,6 +7,9 @@ export const settingsSchema = z.looseObject({
   recoveryCodeSaved: z.boolean().default(false),
   /** The account is older than this phone's cache, and its first download has not ended. */
   restoring: z.boolean().default(false),
+  lockEnabled: z.boolean().default(false),
+  /** How long the app may be away before it locks. */
+  lockTimeoutSec: z.int().min(0).default(60),
   namesInReminders: z.boolean().default(false),
   defaultReminderMin: z.int().default(60),
   /** This person's own offsets by appointment id, in place of the appointment's. An empty list mutes it. */
