@@ -18,24 +18,21 @@ import { SessionContext } from './hooks/useVault'
 import { RootNavigator } from './navigation/RootNavigator'
 import { CrashGuard, FailureScreen } from './screens/launch/FailureScreen'
 import { RecoveryScreen } from './screens/launch/RecoveryScreen'
+import { LockGuard } from './screens/lock/LockGuard'
 import { receiveLink } from './stores/invitationStore'
 import { openSession, useSessionStore } from './stores/sessionStore'
 
 const FONTS = { Nunito_400Regular, Nunito_600SemiBold, Nunito_700Bold, Nunito_900Black, ...Feather.font }
 
-function Launched(): ReactElement | null {
+function Launched(): ReactElement {
   const services = useServices()
   const launch = useSessionStore()
-  const [fontsLoaded, fontError] = useFonts(FONTS)
-  const canDraw = fontsLoaded || fontError !== null
-  const waiting = launch.phase === 'opening' || !canDraw
+  const waiting = launch.phase === 'opening'
 
-  useEffect(() => services.links.onOpen(receiveLink), [services])
   useEffect(() => {
     if (!waiting) services.lifecycle.ready()
   }, [services, waiting])
 
-  if (!canDraw) return null
   // At launch the splash covers this. It shows while one account gives way to another.
   if (launch.phase === 'opening') {
     return (
@@ -55,17 +52,25 @@ function Launched(): ReactElement | null {
   )
 }
 
-export function App(): ReactElement {
+export function App(): ReactElement | null {
+  const { links } = useServices()
+  const styles = useStyles()
+  const [fontsLoaded, fontError] = useFonts(FONTS)
+  useEffect(() => links.onOpen(receiveLink), [links])
+
+  if (!fontsLoaded && !fontError) return null
   return (
-    <GestureHandlerRootView style={useStyles().app}>
+    <GestureHandlerRootView style={styles.app}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="auto" />
         <Measured>
-          <CrashGuard>
-            <OverlayHost>
-              <Launched />
-            </OverlayHost>
-          </CrashGuard>
+          <LockGuard>
+            <CrashGuard>
+              <OverlayHost>
+                <Launched />
+              </OverlayHost>
+            </CrashGuard>
+          </LockGuard>
         </Measured>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -2,18 +2,23 @@ import type { ComponentType, ReactElement } from 'react'
 import { App } from './App'
 import { resumeClipboardExpiry } from './components/items/expiringCopy'
 import type { Services } from './device/services'
+import { LockContext } from './hooks/useLock'
 import { ServicesContext } from './hooks/useServices'
+import { startLock } from './lock/startLock'
 import { catchUp, openSession } from './stores/sessionStore'
 
 /** Starts Tendfold on the given device services, and gives its root component. Call it once. */
-export function createApp(services: Services): ComponentType {
+export function createApp(device: Services): ComponentType {
+  const { lock, services } = startLock(device)
   void openSession(services)
   void resumeClipboardExpiry(services)
   services.lifecycle.runInBackground(catchUp)
   return function Tendfold(): ReactElement {
     return (
       <ServicesContext value={services}>
-        <App />
+        <LockContext value={lock}>
+          <App />
+        </LockContext>
       </ServicesContext>
     )
   }

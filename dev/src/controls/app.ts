@@ -1,7 +1,8 @@
-import type { AppActivity } from '@tendfold/mobile/src/device/services'
+import type { AppActivity } from '@tendfold/core/lock'
 import { navigationRef } from '@tendfold/mobile/src/navigation/routes'
 import { lifecycleState, runBackgroundTask } from '../standIns/lifecycle'
 import { networkState } from '../standIns/network'
+import { screenPrivacyState } from '../standIns/screenPrivacy'
 
 function setActivity(chosen: AppActivity): void {
   lifecycleState.setState({ chosen })
@@ -26,5 +27,6 @@ export const appControls = {
     const state = navigationRef.isReady() ? navigationRef.getRootState() : undefined
     return { open: state?.routes.map(({ name }) => name) ?? [], all: state?.routeNames ?? [] }
   },
+  isHiddenInSwitcher: (): boolean => screenPrivacyState.getState().hidden,
   isReady: (): boolean => lifecycleState.getState().splashGone,
 }

@@ -18,6 +18,7 @@ import { notifier, ringDueReminders } from './notifier'
 import { outside } from './outside'
 import { pickers, temporaryFiles } from './pickers'
 import { region } from './region'
+import { screenPrivacy } from './screenPrivacy'
 import { webCipher } from './webCipher'
 
 export async function createBrowserServices(serverUrl: string): Promise<Services> {
@@ -41,6 +42,7 @@ export async function createBrowserServices(serverUrl: string): Promise<Services
     links,
     clipboard,
     deviceCheck,
+    screenPrivacy,
     lifecycle,
     billing: createBrowserBilling(),
     region,

@@ -1,4 +1,5 @@
-import type { AppActivity, Lifecycle } from '@tendfold/mobile/src/device/services'
+import type { AppActivity } from '@tendfold/core/lock'
+import type { Lifecycle } from '@tendfold/mobile/src/device/services'
 import { createStore } from 'zustand/vanilla'
 
 interface LifecycleState {
@@ -6,6 +7,8 @@ interface LifecycleState {
   chosen: AppActivity
   pageHidden: boolean
   splashGone: boolean
+  /** Time that the panel or a test has let pass at once. */
+  skippedMs: number
 }
 
 /** Not stored, since a reload is a launch. */
@@ -13,6 +16,7 @@ export const lifecycleState = createStore<LifecycleState>(() => ({
   chosen: 'active',
   pageHidden: document.hidden,
   splashGone: false,
+  skippedMs: 0,
 }))
 
 document.addEventListener('visibilitychange', () => lifecycleState.setState({ pageHidden: document.hidden }))
@@ -28,6 +32,7 @@ export async function runBackgroundTask(): Promise<void> {
 
 export const lifecycle: Lifecycle = {
   current: () => activityOf(lifecycleState.getState()),
+  timeAwake: () => performance.now() + lifecycleState.getState().skippedMs,
   onChange: (listener) =>
     lifecycleState.subscribe((state, before) => {
       if (activityOf(state) !== activityOf(before)) listener(activityOf(state))

@@ -16,6 +16,7 @@ import { createNotifier } from './notifier'
 import { outside } from './outside'
 import { pickers } from './pickers'
 import { region } from './region'
+import { createScreenPrivacy } from './screenPrivacy'
 import type { Services } from './services'
 import { deleteTemporaryFiles, sweepTemporaryFiles } from './temporaryFiles'
 
@@ -37,6 +38,7 @@ export function createDeviceServices(serverUrl: string): Services {
     links,
     clipboard,
     deviceCheck,
+    screenPrivacy: createScreenPrivacy(),
     lifecycle: createLifecycle(),
     region,
     async clearTemporary() {

@@ -1,8 +1,9 @@
+import type { AppActivity } from '@tendfold/core/lock'
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task'
 import { hide, preventAutoHideAsync } from 'expo-splash-screen'
 import { defineTask } from 'expo-task-manager'
 import { AppState, type AppStateStatus } from 'react-native'
-import type { AppActivity, Lifecycle } from './services'
+import type { Lifecycle } from './services'
 
 const TASK_NAME = 'tendfold-sync'
 /** The shortest that Android allows. */
@@ -29,6 +30,7 @@ export function createLifecycle(): Lifecycle {
   void preventAutoHideAsync()
   return {
     current: () => toActivity(AppState.currentState),
+    timeAwake: () => performance.now(),
     onChange(listener) {
       const subscription = AppState.addEventListener('change', (state) => listener(toActivity(state)))
       return () => subscription.remove()

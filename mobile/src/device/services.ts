@@ -1,5 +1,6 @@
 import type { Billing } from '@tendfold/core/billing'
 import type { DeviceCalendar, Notifier } from '@tendfold/core/device'
+import type { AppActivity, CheckOutcome } from '@tendfold/core/lock'
 import type { VaultServices } from '@tendfold/core/vault'
 import type { ComponentType } from 'react'
 
@@ -82,16 +83,23 @@ export interface DeviceCheck {
   isAvailable(): Promise<boolean>
   /**
    * Shows the system's prompt, under which the app is `inactive` or, on Android, may be in the `background`. The answer
-   * can come before it is active again. `refused` is a cancelled or failed check. Calls must not overlap.
+   * can come before it is active again. Calls must not overlap, so screens go through the lock's `check`.
    */
-  verify(reason: string): Promise<'passed' | 'refused' | 'unavailable'>
+  verify(reason: string): Promise<CheckOutcome>
 }
 
-/** `inactive` is iOS's state under a system prompt or in the app switcher. */
-export type AppActivity = 'active' | 'inactive' | 'background'
+/** For what the app's own lock screen cannot cover. */
+export interface ScreenPrivacy {
+  /** Hides the app's picture in the app switcher. On Android that also stops screenshots, and needs a window. */
+  setHidden(hidden: boolean): Promise<void>
+  /** Closes a date or time dialog that the system draws above the app. Never rejects. */
+  closeDialogs(): Promise<void>
+}
 
 export interface Lifecycle {
   current(): AppActivity
+  /** Milliseconds on a clock that nobody can set. It may stop while the phone sleeps. */
+  timeAwake(): number
   /** Returns how to stop listening. */
   onChange(listener: (activity: AppActivity) => void): () => void
   /** Runs now and then while the app is closed, or never. Call it as the bundle loads: no screen may ever mount. */
@@ -132,6 +140,7 @@ export interface Services extends VaultServices {
   links: Links
   clipboard: Clipboard
   deviceCheck: DeviceCheck
+  screenPrivacy: ScreenPrivacy
   lifecycle: Lifecycle
   /** Without it, nothing can be bought. */
   billing?: Billing

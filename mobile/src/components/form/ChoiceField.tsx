@@ -2,6 +2,7 @@ import { Picker } from '@react-native-picker/picker'
 import { useState, type ReactElement } from 'react'
 import { Keyboard, Platform, View } from 'react-native'
 import { fonts, size, space, themedStyles, typography, useColors } from '../../constants/theme'
+import { useIsShut } from '../../hooks/useLock'
 import { Card, Icon, InputFrame, SwitchRow, Text, Touchable, type Option } from '../ui'
 import { Labelled } from './Labelled'
 import type { FieldProps } from './TextField'
@@ -20,9 +21,12 @@ export function ChoiceField({
   const colors = useColors()
   const { value, setValue, error, anchor } = useFormField<string>(name)
   const [unfolded, setUnfolded] = useState(false)
+  const shut = useIsShut()
 
   const picker = (
     <Picker
+      // Android's open menu is a window above the lock, and closes when its picker is replaced.
+      key={String(shut)}
       aria-label={label}
       mode="dropdown"
       selectedValue={value}

@@ -1,5 +1,6 @@
 import { NavigationContext } from '@react-navigation/native'
 import { use, useEffect, useState } from 'react'
+import { useLock } from '../../hooks/useLock'
 import { useServices } from '../../hooks/useServices'
 import { t } from '../../i18n'
 import { attempt, toast } from '../overlays'
@@ -7,24 +8,36 @@ import { copyForAMinute } from './expiringCopy'
 
 export interface Secret {
   revealed: boolean
-  toggle(): void
+  toggle(): Promise<void>
   copy(): Promise<void>
 }
 
-/** The only way that a secret is shown or copied. It masks again when the user leaves the screen or the app. */
-export function useSecret(value: string): Secret {
+/**
+ * The only way that a secret is shown or copied. With the lock on, each takes the device check; `mayReveal` is for a
+ * secret with a stricter rule. It masks again when the user leaves the screen or the app.
+ */
+export function useSecret(value: string, mayReveal?: () => Promise<boolean>): Secret {
   const services = useServices()
+  const { store, admit } = useLock()
   // Absent in a sheet, which masks by closing.
   const navigation = use(NavigationContext)
   const [revealed, setRevealed] = useState(false)
 
   useEffect(() => navigation?.addListener('blur', () => setRevealed(false)), [navigation])
-  useEffect(() => services.lifecycle.onChange((activity) => activity !== 'active' && setRevealed(false)), [services])
+  useEffect(
+    () => store.subscribe((state, before) => state.departures !== before.departures && setRevealed(false)),
+    [store]
+  )
 
   return {
     revealed,
-    toggle: () => setRevealed(!revealed),
+    async toggle() {
+      if (revealed) return setRevealed(false)
+      const isAllowed = await (mayReveal?.() ?? admit(t('lock.reasons.show')))
+      if (isAllowed && navigation?.isFocused() !== false) setRevealed(true)
+    },
     async copy() {
+      if (!(await admit(t('lock.reasons.copy')))) return
       if (await attempt(copyForAMinute(services, value))) toast(t('items.secret.copied'))
     },
   }

@@ -2,6 +2,7 @@ import { useEffect, useLayoutEffect, useRef, type ReactElement } from 'react'
 import { BackHandler, KeyboardAvoidingView, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { radius, space, themedStyles } from '../../constants/theme'
+import { useIsShut } from '../../hooks/useLock'
 import { useIsWide } from '../../hooks/useWidth'
 import { t } from '../../i18n'
 import type { OpenSheet } from '../../stores/overlayStore'
@@ -46,16 +47,17 @@ function TitleBar({ sheet, onTop }: SheetProps): ReactElement {
 export function Sheet({ sheet, onTop }: SheetProps): ReactElement {
   const styles = useStyles()
   const wide = useIsWide()
+  const shut = useIsShut()
   const { top, bottom } = useSafeAreaInsets()
 
   useEffect(() => {
-    if (Platform.OS !== 'android') return
+    if (Platform.OS !== 'android' || shut) return
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       sheet.cancel()
       return true
     })
     return () => subscription.remove()
-  }, [sheet])
+  }, [sheet, shut])
 
   return (
     <KeyboardAvoidingView
@@ -72,7 +74,7 @@ export function Sheet({ sheet, onTop }: SheetProps): ReactElement {
         {...onEscape(sheet.cancel)}
         style={[styles.sheet, { marginTop: top + space.xl }, wide && styles.floating]}
       >
-        <TitleBar sheet={sheet} onTop={onTop} />
+        <TitleBar sheet={sheet} onTop={onTop && !shut} />
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom: (wide ? 0 : bottom) + space.lg }]}

@@ -1,11 +1,12 @@
 export const settings = {
   title: 'Settings',
   about: 'About',
+  version: 'Tendfold version {{version}}',
   reminders: {
     heading: 'Reminders',
     names: 'Show names in reminders',
     namesOff: 'They say only “Upcoming appointment”.',
-    namesOn: 'The lock screen shows the title and the relative’s name. Calendar copies show the name too.',
+    namesOn: 'Your phone’s lock screen shows the title and the relative’s name. Calendar copies show the name too.',
     usual: 'Default reminder',
     exact: 'Ring on time',
     exactHint: 'Allow “Alarms & reminders”, or this phone may ring late.',

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react'
 import { Labelled } from '../../components/form'
 import { Page, Screen } from '../../components/layout'
 import { Button, Callout, Input } from '../../components/ui'
+import { useLock } from '../../hooks/useLock'
 import { useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { ExplainedError } from '../../i18n/describeError'
@@ -10,10 +11,11 @@ import { WhatGoes } from './WhatGoes'
 
 export function EraseAccountScreen(): ReactElement {
   const { account } = useVault()
+  const { admit } = useLock()
   const [typed, setTyped] = useState('')
   const { submit, busy, error } = useSubmit(async () => {
     if (typed.trim().toUpperCase() !== t('account.erase.word')) throw new ExplainedError(t('account.erase.mistyped'))
-    await account.erase()
+    if (await admit(t('lock.reasons.erase'))) await account.erase()
   })
   return (
     <Screen title={t('account.erase.title')}>

@@ -3,29 +3,30 @@ import { useSecret } from '../../components/items/useSecret'
 import { Page, Screen } from '../../components/layout'
 import { attempt, toast } from '../../components/overlays'
 import { Button, Callout, Card, Text } from '../../components/ui'
-import { useServices } from '../../hooks/useServices'
+import { useLock } from '../../hooks/useLock'
 import { useVault, useVaultState } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import type { ScreenProps } from '../../navigation/routes'
 import { CodeGroups } from './CodeGroups'
 
 export function RecoveryCodeScreen({ navigation }: ScreenProps<'RecoveryCode'>): ReactElement {
-  const { deviceCheck } = useServices()
+  const lock = useLock()
   const vault = useVault()
   const isSaved = useVaultState((state) => state.settings.recoveryCodeSaved)
   const [code, setCode] = useState('')
   const [checking, setChecking] = useState(false)
-  const secret = useSecret(code)
+  const secret = useSecret(code, checkAndFetch)
 
-  async function checkAndReveal(): Promise<void> {
-    if ((await deviceCheck.verify(t('account.code.reason'))) === 'refused') return
+  // The code opens everything, so it takes the check even with the lock off.
+  async function checkAndFetch(): Promise<boolean> {
+    if ((await lock.check(t('account.code.reason'))) === 'refused') return false
     setCode(await vault.account.recoveryCode())
-    secret.toggle()
+    return true
   }
 
   async function show(): Promise<void> {
     setChecking(true)
-    await attempt(checkAndReveal())
+    await attempt(secret.toggle())
     setChecking(false)
   }
 

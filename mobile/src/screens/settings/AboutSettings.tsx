@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react'
+import { version } from '../../../package.json'
 import { Card, GroupHeading, Text } from '../../components/ui'
 import { t } from '../../i18n'
 
@@ -8,6 +9,7 @@ export function AboutSettings(): ReactElement {
       <GroupHeading>{t('settings.about')}</GroupHeading>
       <Card>
         <Text>{t('common.disclaimer')}</Text>
+        <Text variant="caption">{t('settings.version', { version })}</Text>
       </Card>
     </>
   )

@@ -4,6 +4,7 @@ import { t } from '../../i18n'
 import { AboutSettings } from './AboutSettings'
 import { AccountSettings } from './AccountSettings'
 import { CopySettings } from './CopySettings'
+import { LockSettings } from './LockSettings'
 import { NameSettings } from './NameSettings'
 import { PlanSettings } from './PlanSettings'
 import { ReminderSettings } from './ReminderSettings'
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactElement {
         <Columns>
           <>
             <NameSettings />
+            <LockSettings />
             <ReminderSettings />
           </>
           <>

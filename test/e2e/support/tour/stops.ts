@@ -1,6 +1,7 @@
 import { calendar, event, local } from '../../../ics/files'
 import { showRecoveryCode } from '../account'
 import { attach, textFile } from '../attachments'
+import { continueUnlocked, lockAndCancel, removePasscode, setLock, tryLockWithoutPasscode } from '../lock'
 import type { Phone } from '../phone'
 import { sampleJpeg } from '../sampleFiles'
 import { button, field } from '../screen'
@@ -71,6 +72,11 @@ export const FAMILY_TOUR: Stop[] = [
   ['home', here],
   ['Settings', 'Settings',
     ['own name', /^Your name/],
+    ['lock without a passcode', tryLockWithoutPasscode],
+    ['lock on', (phone) => setLock(phone, 0), ['lock timeout', /^Lock when I leave/]],
+    ['locked', lockAndCancel],
+    ['passcode removed', removePasscode],
+    ['lock off again', continueUnlocked],
     ['manage plan', /^Manage plan/, ['plans', 'See the plans', ['nothing to restore', 'Restore purchases']]],
     ['recovery code', /^Recovery code/, ['recovery code shown', showRecoveryCode]],
     ['restore on a phone in use', 'I have a recovery code'],

@@ -1,5 +1,6 @@
+import type { AppActivity } from '@tendfold/core/lock'
 import { afterEach, beforeEach, expect, it, vi } from 'vitest'
-import type { AppActivity, Lifecycle } from '../../../device/services'
+import type { Lifecycle } from '../../../device/services'
 import { copyForAMinute, resumeClipboardExpiry } from '../expiringCopy'
 
 /** Its clipboard ignores an app that is not in front. */

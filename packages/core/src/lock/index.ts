@@ -1,0 +1,2 @@
+export { createAppLock, type AppLock } from './createAppLock'
+export { isCovered, isShut, LOCK_TIMEOUTS_SEC, type AppActivity, type CheckOutcome, type LockState } from './state'

@@ -1,0 +1,59 @@
+import { expect, test } from './support'
+import { addItem } from './support/items'
+import { answerCheck, checkPrompt, lockAndCancel, setLock, stayAway, unlock } from './support/lock'
+import { button, field, shown, startInSection } from './support/screen'
+
+test('with the lock on, showing or copying a secret takes the check, in the form too', async ({ phone }) => {
+  const { page } = phone
+  const body = page.locator('body')
+  async function press(name: string, passed: boolean) {
+    await button(page, name).click()
+    await answerCheck(phone, passed)
+  }
+  await startInSection(page, 'Financial Vault')
+  await addItem(page, { Institution: 'Harbor Bank', 'Account number': '00447100', Password: 'Tulip42' })
+  await setLock(phone, 300)
+
+  await press('Show: Password', false)
+  await press('Copy: Password', false)
+  await expect(body).not.toContainText('Tulip42')
+  expect(await phone.clipboard()).toBe('')
+
+  for (const name of ['Show: Password', 'Show: Account number', 'Copy: Password']) await press(name, true)
+  await expect(shown(page, /^(Tulip42|00447100)$/)).toHaveCount(2)
+  await expect.poll(phone.clipboard).toBe('Tulip42')
+  await stayAway(phone, 61_000)
+  await expect(body).not.toContainText(/Tulip42|00447100/)
+  await expect.poll(phone.clipboard).toBe('')
+
+  await button(page, 'Edit').click()
+  for (const passed of [false, true]) {
+    await press('Show: Password', passed)
+    await expect(field(page, 'Password')).toHaveJSProperty('type', passed ? 'text' : 'password')
+  }
+})
+
+test('restoring keeps the lock, and erasing takes the check and ends it', async ({ phone, openPhone }) => {
+  const { page } = phone
+  const old = await openPhone('old')
+  await startInSection(old.page, 'Directory')
+  await old.sync()
+  await setLock(phone, 0)
+  await button(page, 'I have a recovery code').click()
+  await field(page, 'Recovery code').fill(await old.withVault((vault) => vault.account.recoveryCode()))
+  await button(page, 'Restore my information').click()
+  await expect(button(page, /^Ruth/)).toBeVisible()
+  await lockAndCancel(phone)
+  await unlock(phone)
+
+  for (const name of ['Settings', 'Erase my account']) await button(page, name).click()
+  await field(page, 'Type ERASE to confirm').fill('ERASE')
+  for (const passed of [false, true]) {
+    await button(page, 'Erase everything').click()
+    await answerCheck(phone, passed)
+  }
+  await expect(shown(page, /^Your account was erased/)).toBeVisible()
+  await stayAway(phone, 600_000)
+  await expect(button(page, 'Add the first relative')).toBeVisible()
+  await expect(checkPrompt(phone)).toBeHidden()
+})
