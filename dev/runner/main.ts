@@ -1,11 +1,13 @@
 import concurrently, { type ConcurrentlyCommandInput } from 'concurrently'
 import path from 'node:path'
+import { startPrintService } from '../printing/service'
 import { ensureDatabase } from './database'
 import { buildAhead, requireFreePort, untilAnswering } from './network'
 import { DEV_JWT_SECRET, LOOPBACK, readSettings, ROOT, SetupProblem, type Settings } from './settings'
 
 const addressOf = (port: number): string => `http://${LOOPBACK}:${port}`
 const appAddress = ({ appPort }: Settings): string => `http://localhost:${appPort}`
+const appOrigins = (settings: Settings): string[] => [appAddress(settings), addressOf(settings.appPort)]
 
 function serverCommand(settings: Settings): ConcurrentlyCommandInput {
   return {
@@ -18,13 +20,13 @@ function serverCommand(settings: Settings): ConcurrentlyCommandInput {
       BLOB_DIR: path.join(ROOT, '.data/blobs'),
       HOST: LOOPBACK,
       PORT: settings.serverPort,
-      CORS_ORIGINS: [appAddress(settings), addressOf(settings.appPort)].join(','),
+      CORS_ORIGINS: appOrigins(settings).join(','),
       LOG_LEVEL: process.env.LOG_LEVEL || 'warn',
     },
   }
 }
 
-function appCommand({ appPort, serverPort }: Settings): ConcurrentlyCommandInput {
+function appCommand({ appPort, serverPort }: Settings, printerUrl: string): ConcurrentlyCommandInput {
   return {
     name: 'app',
     command: `expo start --localhost --port ${appPort}`,
@@ -34,6 +36,7 @@ function appCommand({ appPort, serverPort }: Settings): ConcurrentlyCommandInput
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
       EXPO_PUBLIC_SERVER_URL: addressOf(serverPort),
+      EXPO_PUBLIC_PRINTER_URL: printerUrl,
     },
   }
 }
@@ -52,13 +55,15 @@ async function main(): Promise<void> {
   await requireFreePort(settings.serverPort, 'SERVER_PORT')
   await ensureDatabase(settings.databaseUrl)
 
-  const { result } = concurrently([serverCommand(settings), appCommand(settings)], {
+  const printService = await startPrintService(appOrigins(settings))
+  const { result } = concurrently([serverCommand(settings), appCommand(settings, printService.url)], {
     killOthersOn: ['success', 'failure'],
     prefixColors: ['cyan', 'green'],
   })
   void announce(settings)
   // The half that failed has already said why.
   await result.catch(() => (process.exitCode = 1))
+  await printService.stop()
 }
 
 main().catch((error: unknown) => {

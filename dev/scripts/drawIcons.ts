@@ -1,7 +1,7 @@
 // Draws the mark, a folded leaf that shelters a small sun, into mobile/assets. Run `npx tsx dev/scripts/drawIcons.ts`.
 import { chromium } from '@playwright/test'
 import { join } from 'node:path'
-import { chromiumOptions } from '../../test/e2e/support/chromium'
+import { chromiumOptions } from '../printing/chromium'
 
 interface Inks {
   upper: string

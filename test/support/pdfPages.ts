@@ -14,3 +14,21 @@ export async function picturePages(bytes: Uint8Array) {
   await pdf.destroy()
   return pages
 }
+
+/** Each page's size in points and its words, as an independent reader sees them. Rejects without the right password. */
+export async function textPages(bytes: Uint8Array, password?: string) {
+  const pdf = await getDocument({ data: new Uint8Array(bytes), password, verbosity: 0 }).promise
+  const pages = []
+  for (let number = 1; number <= pdf.numPages; number++) {
+    const page = await pdf.getPage(number)
+    const { items } = await page.getTextContent()
+    const text = items.map((item) => ('str' in item ? item.str + (item.hasEOL ? ' ' : '') : '')).join('')
+    pages.push({ points: page.view.slice(2).map(Math.round), text: text.replace(/\s+/g, ' ') })
+  }
+  await pdf.destroy()
+  return pages
+}
+
+export async function textOf(bytes: Uint8Array, password?: string) {
+  return (await textPages(bytes, password)).map(({ text }) => text).join(' ')
+}

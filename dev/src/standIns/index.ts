@@ -17,6 +17,7 @@ import { phoneNetwork } from './network'
 import { notifier, ringDueReminders } from './notifier'
 import { outside } from './outside'
 import { pickers, temporaryFiles } from './pickers'
+import { printer } from './printer'
 import { region } from './region'
 import { screenPrivacy } from './screenPrivacy'
 import { webCipher } from './webCipher'
@@ -39,6 +40,7 @@ export async function createBrowserServices(serverUrl: string): Promise<Services
     pickers,
     images,
     outside,
+    printer,
     links,
     clipboard,
     deviceCheck,

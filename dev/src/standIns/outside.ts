@@ -27,8 +27,7 @@ function record(kind: Opened['kind'], target: string): void {
   outsideState.setState(({ opened }) => ({ opened: [...opened, { kind, target }].slice(-OPENED_KEPT) }))
 }
 
-function showFile({ name, mimeType, bytes }: PlainFile): void {
-  const inTab = SHOWN_IN_A_TAB.includes(mimeType)
+function showFile({ name, mimeType, bytes }: PlainFile, inTab: boolean): void {
   const href = URL.createObjectURL(new Blob([bytes.slice()], { type: inTab ? mimeType : 'application/octet-stream' }))
   const link = Object.assign(document.createElement('a'), { href })
   if (inTab) link.target = '_blank'
@@ -37,14 +36,25 @@ function showFile({ name, mimeType, bytes }: PlainFile): void {
   setTimeout(() => URL.revokeObjectURL(href), FILE_ADDRESS_LIFE_MS)
 }
 
+function openShareSheet(): ShareOutcome {
+  const { answer } = shareSheetState.getState()
+  if (answer === 'failed') throw new Error('The share sheet did not open')
+  return answer
+}
+
 export const outside: Outside = {
   async viewFile(file) {
-    showFile(file)
+    showFile(file, SHOWN_IN_A_TAB.includes(file.mimeType))
+    record('file', file.name)
+  },
+  async shareFile(file) {
+    if (openShareSheet() === 'cancelled') return
+    showFile(file, false)
     record('file', file.name)
   },
   async shareText(message) {
-    const { answer, sent } = shareSheetState.getState()
-    if (answer === 'failed') throw new Error('The share sheet did not open')
+    const answer = openShareSheet()
+    const { sent } = shareSheetState.getState()
     if (answer !== 'cancelled') shareSheetState.setState({ sent: [...sent, message].slice(-OPENED_KEPT) })
     return answer
   },

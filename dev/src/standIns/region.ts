@@ -7,5 +7,10 @@ const { locale, hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' 
 const week = (new Intl.Locale(locale) as LocaleWithWeek).getWeekInfo?.()
 
 export function region(): Region {
-  return { locale, uses24HourClock: !hour12, firstWeekday: (week?.firstDay ?? 7) % 7 }
+  return {
+    locale,
+    country: new Intl.Locale(locale).maximize().region,
+    uses24HourClock: !hour12,
+    firstWeekday: (week?.firstDay ?? 7) % 7,
+  }
 }

@@ -15,6 +15,7 @@ import { links } from './links'
 import { createNotifier } from './notifier'
 import { outside } from './outside'
 import { pickers } from './pickers'
+import { printer } from './printer'
 import { region } from './region'
 import { createScreenPrivacy } from './screenPrivacy'
 import type { Services } from './services'
@@ -35,6 +36,7 @@ export function createDeviceServices(serverUrl: string): Services {
     pickers,
     images,
     outside,
+    printer,
     links,
     clipboard,
     deviceCheck,

@@ -44,23 +44,28 @@ async function viewOnAndroid(file: File, type: string): Promise<void> {
   })
 }
 
-async function viewFile({ name, mimeType, bytes }: PlainFile): Promise<void> {
+/** Puts a file on disk for as long as another app needs it. */
+async function lend(
+  { name, mimeType, bytes }: PlainFile,
+  handOver: (file: File, mimeType: string) => Promise<void>
+): Promise<void> {
   const folder = new Directory(Paths.cache, VIEWER_FOLDER, randomUUID())
-  const isAndroid = Platform.OS === 'android'
   try {
     folder.create({ intermediates: true })
     const file = new File(folder, safeFileName(name))
     file.write(bytes)
-    await (isAndroid ? viewOnAndroid : viewOnIos)(file, mimeType)
+    await handOver(file, mimeType)
   } finally {
     // Android may answer before the other app has read the file.
-    if (isAndroid) setTimeout(() => discardTemporary(folder), MINUTE_MS)
+    if (Platform.OS === 'android') setTimeout(() => discardTemporary(folder), MINUTE_MS)
     else discardTemporary(folder)
   }
 }
 
 export const outside: Outside = {
-  viewFile,
+  viewFile: (plain) => lend(plain, Platform.OS === 'android' ? viewOnAndroid : viewOnIos),
+
+  shareFile: (plain) => lend(plain, (file, mimeType) => shareAsync(file.uri, { mimeType })),
 
   async shareText(message) {
     const { action } = await Share.share({ message })

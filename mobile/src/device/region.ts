@@ -5,8 +5,10 @@ const SYSTEM_SUNDAY = 1
 
 export function region(): Region {
   const [{ uses24hourClock, firstWeekday }] = getCalendars()
+  const [{ languageTag, regionCode }] = getLocales()
   return {
-    locale: getLocales()[0].languageTag,
+    locale: languageTag,
+    country: regionCode ?? undefined,
     uses24HourClock: uses24hourClock ?? false,
     firstWeekday: (firstWeekday ?? SYSTEM_SUNDAY) - SYSTEM_SUNDAY,
   }

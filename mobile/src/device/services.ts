@@ -1,6 +1,7 @@
 import type { Billing } from '@tendfold/core/billing'
 import type { DeviceCalendar, Notifier } from '@tendfold/core/device'
 import type { AppActivity, CheckOutcome } from '@tendfold/core/lock'
+import type { Printer } from '@tendfold/core/pdf'
 import type { VaultServices } from '@tendfold/core/vault'
 import type { ComponentType } from 'react'
 
@@ -58,6 +59,8 @@ export type ShareOutcome = 'sent' | 'cancelled' | 'unknown'
 /** Hands things to other apps. Temporary files are deleted after use, and swept at launch. */
 export interface Outside {
   viewFile(file: PlainFile): Promise<void>
+  /** Opens the system's share sheet with a file. Neither system tells whether it was sent. */
+  shareFile(file: PlainFile): Promise<void>
   /** Opens the system's share sheet with a message. */
   shareText(message: string): Promise<ShareOutcome>
   /** A `tel:`, `sms:`, `mailto:`, `http:` or `https:` address. Rejects if no app takes it. */
@@ -111,6 +114,8 @@ export interface Lifecycle {
 export interface Region {
   /** BCP 47. */
   locale: string
+  /** The phone's region setting, such as `US`, which need not be its language's. */
+  country?: string
   uses24HourClock: boolean
   /** 0 is Sunday. */
   firstWeekday: number
@@ -137,6 +142,7 @@ export interface Services extends VaultServices {
   pickers: Pickers
   images: Images
   outside: Outside
+  printer: Printer
   links: Links
   clipboard: Clipboard
   deviceCheck: DeviceCheck

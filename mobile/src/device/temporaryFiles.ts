@@ -5,7 +5,8 @@ import { Platform } from 'react-native'
 export const VIEWER_FOLDER = 'Viewer'
 /** Where the Expo modules leave plain copies, by the names in their native code. */
 const PHOTO_FOLDER = 'ImagePicker'
-const OTHER_FOLDERS = ['DocumentPicker', 'ImageManipulator', 'Print', VIEWER_FOLDER]
+export const PRINT_FOLDER = 'Print'
+const OTHER_FOLDERS = ['DocumentPicker', 'ImageManipulator', PRINT_FOLDER, VIEWER_FOLDER]
 
 export function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete()

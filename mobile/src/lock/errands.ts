@@ -11,7 +11,7 @@ type Errands = { [Name in keyof Services]?: { [Call in keyof NonNullable<Service
  */
 const ERRANDS: Errands = {
   pickers: { camera: 'onReturn', photoLibrary: 'onReturn', files: 'onReturn' },
-  outside: { viewFile: 'early', shareText: 'early' },
+  outside: { viewFile: 'early', shareFile: 'early', shareText: 'early' },
   notifier: { requestPermission: 'onReturn' },
   deviceCalendar: { requestPermission: 'onReturn' },
   deviceCheck: { verify: 'onReturn' },

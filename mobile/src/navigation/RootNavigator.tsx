@@ -18,6 +18,7 @@ import { AppointmentScreen } from '../screens/calendar/AppointmentScreen'
 import { ImportScreen } from '../screens/calendar/ImportScreen'
 import { QuestionEditScreen } from '../screens/calendar/QuestionEditScreen'
 import { VisitNotesEditScreen } from '../screens/calendar/VisitNotesEditScreen'
+import { ExportScreen } from '../screens/export/ExportScreen'
 import { ProfilesScreen } from '../screens/home/ProfilesScreen'
 import { ItemDetailScreen } from '../screens/items/ItemDetailScreen'
 import { ItemEditScreen } from '../screens/items/ItemEditScreen'
@@ -86,6 +87,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="AppointmentEdit" component={AppointmentEditScreen} />
           <Stack.Screen name="VisitNotesEdit" component={VisitNotesEditScreen} />
           <Stack.Screen name="Invite" component={InviteScreen} />
+          <Stack.Screen name="Export" component={ExportScreen} />
           <Stack.Screen name="Scan" component={ScanScreen} />
           <Stack.Screen name="QuestionEdit" component={QuestionEditScreen} />
         </Stack.Group>

@@ -10,6 +10,7 @@ export type Routes = {
   ProfileHub: { profileId: string }
   ProfileSearch: { profileId: string }
   EmergencySummary: { profileId: string }
+  Export: { profileId: string; section?: SectionKind }
   Sections: { profileId: string; screen: SectionKind }
 
   ItemDetail: { sectionId: string; itemId: string }

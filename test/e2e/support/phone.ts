@@ -63,6 +63,7 @@ export async function launchPhone(site: Site, name: string, options: PhoneOption
   context.on('weberror', (webError) => site.onPageError(webError.error()))
   await context.addInitScript((setup) => (window.simulatedPhoneSetup = setup), {
     serverUrl: site.serverUrl,
+    printerUrl: process.env.E2E_PRINTER_URL,
     startAt: new Date(now).getTime(),
   })
   const page = await context.newPage()

@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement } from 'react'
 import type { OpenSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { joinParts } from '../../i18n/format'
+import { useAppNavigation } from '../../navigation/routes'
 import { useOpenShare } from '../sharing/useOpenShare'
 import { IconButton } from '../ui'
 import { Screen } from './Screen'
@@ -13,7 +14,7 @@ interface SectionScreenProps extends Pick<ComponentProps<typeof Screen>, 'add' |
   open: OpenSection
 }
 
-/** The frame of a section's tab. A viewer gets no add button, and only the owner a Share button. */
+/** The frame of a section's tab. A viewer gets no add button, and only the owner Export and Share buttons. */
 export function SectionScreen({
   open: { section, relative, canEdit, isOwner },
   add,
@@ -21,11 +22,14 @@ export function SectionScreen({
   ...screen
 }: SectionScreenProps): ReactElement {
   const openShare = useOpenShare()
+  const navigation = useAppNavigation()
+  const exportPdf = (): void => navigation.navigate('Export', { profileId: relative.id, section: section.kind })
   const words = { name: relative.displayName, section: t(`sections.${section.kind}.name`) }
   const title = words.name.length > LONG_NAME ? joinParts(words.section, words.name) : t('sections.title', words)
   const controls = (
     <>
       {right}
+      {isOwner && <IconButton icon="printer" label={t('exporting.openSection')} onPress={exportPdf} />}
       {isOwner && <IconButton icon="user-plus" label={t('sharing.shareSection')} onPress={() => openShare(section)} />}
     </>
   )

@@ -52,6 +52,21 @@ it.each([
   expect(shareAsync).toHaveBeenCalledWith(`/cache/Viewer/id/${expected}`)
 })
 
+it.each(['ios', 'android'])('on %s, shares a file and deletes it, after a failure too', async (system) => {
+  Platform.OS = system
+  const path = '/cache/Viewer/id/Will.pdf'
+  shareAsync.mockImplementationOnce(async () => expect(pathsOnDisk()).toEqual([path]))
+  await outside.shareFile(pdf)
+  expect(shareAsync).toHaveBeenCalledWith(path, { mimeType: 'application/pdf' })
+  expect(pathsOnDisk()).toEqual(system === 'android' ? [path] : [])
+  vi.runAllTimers()
+
+  shareAsync.mockRejectedValueOnce(new Error('No sheet'))
+  await expect(outside.shareFile(pdf)).rejects.toThrow('No sheet')
+  vi.runAllTimers()
+  expect(pathsOnDisk()).toEqual([])
+})
+
 it('opens only the kinds of address that it names', async () => {
   await outside.openUrl('tel:5550100142')
   await expect(outside.openUrl('tendfold://invite')).rejects.toThrow('Only phone')

@@ -4,7 +4,7 @@ import { Grid, Page, Screen } from '../../components/layout'
 import { RelativeHeading } from '../../components/profile/RelativeHeading'
 import { SectionTile } from '../../components/profile/SectionTile'
 import { HubSharingButton } from '../../components/sharing/HubSharingButton'
-import { Card, GroupHeading, IconButton, Row, Text } from '../../components/ui'
+import { Button, Card, GroupHeading, IconButton, Row, Text } from '../../components/ui'
 import { useRelative } from '../../hooks/useVault'
 import { useIsWide } from '../../hooks/useWidth'
 import { t } from '../../i18n'
@@ -18,6 +18,7 @@ export function ProfileHubScreen({ route, navigation }: ScreenProps<'ProfileHub'
 
   const edit = (): void => navigation.navigate('ProfileEdit', { profileId })
   const search = (): void => navigation.navigate('ProfileSearch', { profileId })
+  const exportPdf = (): void => navigation.navigate('Export', { profileId })
   const actions = (
     <>
       <IconButton icon="search" label={t('search.title')} onPress={search} />
@@ -42,7 +43,14 @@ export function ProfileHubScreen({ route, navigation }: ScreenProps<'ProfileHub'
             <SectionTile key={section.id} section={section} relative={relative} />
           ))}
         </Grid>
-        <HubSharingButton relative={relative} />
+        {relative.owned ? (
+          <Grid columns={2}>
+            <HubSharingButton relative={relative} />
+            <Button look="outlined" icon="printer" label={t('exporting.open')} onPress={exportPdf} />
+          </Grid>
+        ) : (
+          <HubSharingButton relative={relative} />
+        )}
         {!!relative.notes && (
           <>
             <GroupHeading>{t('hub.notes')}</GroupHeading>

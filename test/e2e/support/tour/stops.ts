@@ -2,6 +2,7 @@ import { calendar, event, local } from '../../../ics/files'
 import { showRecoveryCode } from '../account'
 import { attach, textFile } from '../attachments'
 import { continueUnlocked, lockAndCancel, removePasscode, setLock, tryLockWithoutPasscode } from '../lock'
+import { exportWith } from '../export'
 import type { Phone } from '../phone'
 import { sampleJpeg } from '../sampleFiles'
 import { button, field } from '../screen'
@@ -88,6 +89,7 @@ export const FAMILY_TOUR: Stop[] = [
     ['emergency summary', /^Emergency summary/],
     ['search', /^Search/, ['search results', search('harbor')]],
     ['edit profile', 'Edit profile', ['delete profile', 'Delete profile']],
+    ['export', 'Export', ['export, refused', 'Export'], ['export ready', (phone) => exportWith(phone, 'harbor42x')]],
     ['upcoming', /^Calendar,/,
       ['past', tap('radio', 'Past')],
       ['month', tap('radio', 'Month')],

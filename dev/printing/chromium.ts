@@ -3,7 +3,7 @@ import path from 'node:path'
 
 const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome']
 
-function findChromium() {
+function findChromium(): string {
   const chosen = process.env.CHROMIUM_PATH
   const folders = process.env.PATH?.split(path.delimiter) ?? []
   const onPath = COMMANDS.flatMap((command) => folders.map((folder) => path.join(folder, command)))
@@ -12,7 +12,7 @@ function findChromium() {
   return found
 }
 
-export function chromiumOptions() {
+export function chromiumOptions(): { executablePath: string; args: string[] } {
   return {
     executablePath: findChromium(),
     args: [

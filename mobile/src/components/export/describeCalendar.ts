@@ -1,0 +1,113 @@
+import { byStart, isInSeries, occurrenceWith, questionsOf, recordOf, type Occurrence } from '@tendfold/core/calendar'
+import { outlineAppointments } from '@tendfold/core/export'
+import type { AppointmentOutline, ReportEntry, ReportGroup, ReportLine } from '@tendfold/core/export'
+import { attachmentsOf, findItem } from '@tendfold/core/items'
+import { t } from '../../i18n'
+import { describeRepeat } from '../calendar/repeatWords'
+import { describeWhen } from '../calendar/when'
+import { conflictLine, type Source } from './source'
+
+/** Paper is read later. Seen from past the calendar's last day, every date has its year and none is "Today". */
+const LONG_AFTER = Date.UTC(3001, 6)
+
+function whenOf(occurrence: Occurrence, { timeZone }: Source): string {
+  const viewpoint = { now: LONG_AFTER, relativeName: '', relativeZone: timeZone, phoneZone: timeZone }
+  const { day, time } = describeWhen(occurrence, viewpoint)
+  return `${day}\n${time}`
+}
+
+const statusOf = ({ status }: Occurrence): string | undefined =>
+  status === 'scheduled' ? undefined : t(`visit.status.${status}`)
+
+function detailLines({ details, ride }: Occurrence, { directory }: Source): ReportLine[] {
+  const contact = directory && findItem(directory, 'contact', details.contactId ?? '')
+  const need = ride.state === 'needed' ? t('ride.needed') : ''
+  return [
+    { label: t('appointment.fields.location'), value: details.location },
+    { label: t('appointment.fields.contactId'), value: contact?.data.name },
+    { label: t('ride.label'), value: ride.state === 'taken' ? ride.driver.name : need },
+    { label: t('appointment.fields.notes'), value: details.notes },
+  ]
+}
+
+function differences(occurrence: Occurrence, usual: Occurrence, source: Source): string[] {
+  const linesOf = (each: Occurrence): ReportLine[] => [
+    { label: t('appointment.fields.title'), value: each.details.title },
+    ...detailLines(each, source),
+  ]
+  const before = linesOf(usual)
+  return linesOf(occurrence)
+    .filter(({ value }, index) => value !== before[index]?.value)
+    .map(({ label, value }) => t('report.calendar.detail', { label, value: value || t('items.notSet') }))
+}
+
+function planLine(plan: Occurrence, first: Occurrence, source: Source): ReportLine {
+  const repeat = plan.part.repeat ? [describeRepeat(plan.part, 'full')] : []
+  const label = t(`report.calendar.${!plan.part.repeat ? 'on' : plan === first ? 'from' : 'thenFrom'}`)
+  return { label, value: [whenOf(plan, source), ...repeat, ...differences(plan, first, source)].join('\n') }
+}
+
+function changeLines(visit: Occurrence, source: Source): ReportLine[] {
+  const when = whenOf(visit, source)
+  const status = statusOf(visit)
+  if (status) return visit.status === 'dropped' ? [] : [{ label: status, value: when }]
+  const usual = occurrenceWith(visit, [])
+  const changes = differences(visit, usual, source)
+  if (!visit.moved && changes.length === 0) return []
+  const heading = visit.moved ? t('report.calendar.moved', { from: whenOf(usual, source), to: when }) : when
+  const label = t(visit.moved ? 'visit.state.moved' : 'report.calendar.changed')
+  return [{ label, value: [heading, ...changes].join('\n') }]
+}
+
+function seriesEntry({ first, plans, visits }: AppointmentOutline, source: Source): ReportEntry {
+  const lines = [
+    ...plans.map((plan) => planLine(plan, first, source)),
+    ...detailLines(first, source),
+    ...visits.flatMap((visit) => changeLines(visit, source)),
+    conflictLine(source, [first.appointment, ...visits.flatMap((visit) => recordOf(visit, 'scheduleChange') ?? [])]),
+  ]
+  return { title: first.details.title, lines, files: attachmentsOf(source.content, first.appointment.id) }
+}
+
+function visitEntry(visit: Occurrence, source: Source, lines: ReportLine[], files: ReportEntry['files']): ReportEntry {
+  const when = { label: t('appointment.fields.when'), value: whenOf(visit, source) }
+  return { title: visit.details.title, status: statusOf(visit), lines: [when, ...lines], files }
+}
+
+function oneOffEntry(visit: Occurrence, source: Source): ReportEntry {
+  const lines = [...detailLines(visit, source), conflictLine(source, [visit.appointment])]
+  return visitEntry(visit, source, lines, attachmentsOf(source.content, visit.appointment.id))
+}
+
+function notesEntries(visit: Occurrence, source: Source): ReportEntry[] {
+  const notes = recordOf(visit, 'visitNotes')
+  const lines = [
+    { label: t('visitNotes.heading'), value: notes?.data.text },
+    ...questionsOf(visit).map(({ data: { asked, text } }) => ({
+      label: t(`questions.state.${asked ? 'asked' : 'open'}`),
+      value: text,
+    })),
+    conflictLine(source, notes ? [notes] : []),
+  ]
+  const files = attachmentsOf(source.content, visit.appointment.id, visit.originalDate)
+  return files.length > 0 || lines.some(({ value }) => value) ? [visitEntry(visit, source, lines, files)] : []
+}
+
+/** Each series once with its changes, then the one-offs, then what was written about any visit, latest first. */
+export function describeCalendar(source: Source): ReportGroup[] {
+  const outlines = outlineAppointments(source.content)
+  const series = outlines.filter(({ first }) => isInSeries(first))
+  const oneOffs = outlines
+    .filter(({ first }) => !isInSeries(first))
+    .flatMap(({ visits }) => visits.filter(({ status }) => status !== 'dropped'))
+    .sort(byStart)
+  const upcoming = oneOffs.filter(({ endAt }) => endAt > source.now)
+  const past = oneOffs.filter(({ endAt }) => endAt <= source.now).reverse()
+  const visits = outlines.flatMap((outline) => outline.visits).sort((one, other) => byStart(other, one))
+  return [
+    { heading: t('report.calendar.series'), entries: series.map((outline) => seriesEntry(outline, source)) },
+    { heading: t('report.calendar.upcoming'), entries: upcoming.map((visit) => oneOffEntry(visit, source)) },
+    { heading: t('report.calendar.past'), entries: past.map((visit) => oneOffEntry(visit, source)) },
+    { heading: t('report.calendar.notes'), entries: visits.flatMap((visit) => notesEntries(visit, source)) },
+  ]
+}

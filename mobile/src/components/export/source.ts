@@ -1,0 +1,19 @@
+import type { ReportLine } from '@tendfold/core/export'
+import { conflictCopiesOf, type Item, type SectionContent } from '@tendfold/core/items'
+import { t } from '../../i18n'
+
+/** What one section of a report is worded from. */
+export interface Source {
+  content: SectionContent
+  /** Only for the names of linked contacts. */
+  directory: SectionContent | undefined
+  /** The relative's. */
+  timeZone: string
+  now: number
+}
+
+/** Warns the reader while the family has two versions of any of these. */
+export function conflictLine({ content }: Source, items: Item[]): ReportLine {
+  const isUnsettled = items.some((item) => conflictCopiesOf(content, item).length > 0)
+  return { label: t('items.conflict.title'), value: isUnsettled ? t('report.conflict') : undefined }
+}

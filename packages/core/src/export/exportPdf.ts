@@ -1,0 +1,92 @@
+import type { Item } from '../items'
+import type { Paper, Printer } from '../pdf'
+import type { Binder } from '../pdf/binder'
+import { headingsHtml, reportHtml } from './layout'
+import { asReadersExpect, checkPassword } from './password'
+import type { Omission, Report, ReportFile, ReportWords } from './report'
+
+/** The PDF is put together in memory, which takes several times its size. */
+export const MAX_EXPORT_MEGABYTES = 60
+const MEGABYTE = 1024 * 1024
+/** A smaller photo goes in untouched. Encrypting is the slow step, and its time goes by the byte. */
+const LARGE_PHOTO_BYTES = 400 * 1024
+
+export class ExportTooLarge extends Error {
+  constructor(readonly megabytes: number) {
+    super('The attachments are too large for one PDF')
+  }
+}
+
+export type ExportStep = { name: 'files'; number: number; total: number } | { name: 'printing' | 'protecting' }
+
+export interface ExportJob {
+  report: Report
+  words: ReportWords
+  password: string
+  paper: Paper
+  withFiles: boolean
+  printer: Printer
+  readFile(attachment: Item<'attachment'>): Promise<Uint8Array>
+  /** To the size that a page can show. */
+  shrinkPhoto(jpeg: Uint8Array): Promise<Uint8Array>
+  /** Awaited before each step. Reject to stop the export. */
+  beforeStep(step: ExportStep): Promise<void>
+}
+
+export interface ExportedPdf {
+  bytes: Uint8Array
+  pages: number
+  files: ReportFile[]
+}
+
+function attachmentsIn({ sections }: Report): Omit<ReportFile, 'fate'>[] {
+  const entries = sections.flatMap(({ groups }) => groups).flatMap((group) => group.entries)
+  return entries.flatMap(({ title, files }) => files.map((attachment) => ({ attachment, owner: title })))
+}
+
+function checkSize(attachments: Item<'attachment'>[]): void {
+  const bytes = attachments.reduce((sum, { data }) => sum + (data.kind === 'file' ? 0 : data.file.sizeBytes), 0)
+  if (bytes > MAX_EXPORT_MEGABYTES * MEGABYTE) throw new ExportTooLarge(Math.ceil(bytes / MEGABYTE))
+}
+
+async function append(binder: Binder, attachment: Item<'attachment'>, job: ExportJob): Promise<Omission | 'added'> {
+  const { kind } = attachment.data
+  if (kind === 'file') return 'otherType'
+  const bytes = await job.readFile(attachment).catch(() => undefined)
+  if (!bytes) return 'notHere'
+  try {
+    if (kind !== 'photo') return await binder.appendPdf(bytes)
+    binder.appendPhoto(bytes.length > LARGE_PHOTO_BYTES ? await job.shrinkPhoto(bytes) : bytes)
+    return 'added'
+  } catch {
+    return 'damaged'
+  }
+}
+
+/** The report and its attachments as one AES-256 PDF, in memory. */
+export async function exportPdf(job: ExportJob): Promise<ExportedPdf> {
+  const { report, words, password, paper, withFiles, printer, beforeStep } = job
+  if (checkPassword(password, password).password) throw new Error('The password cannot protect a PDF')
+  const wanted = attachmentsIn(report)
+  if (withFiles) checkSize(wanted.map(({ attachment }) => attachment))
+
+  // The library is large, and most launches never need it.
+  const { Binder } = await import('../pdf/binder')
+  const binder = new Binder(paper)
+  // Attachments go first, since the text tells what became of each.
+  const files: ReportFile[] = []
+  let added = 0
+  for (const file of wanted) {
+    if (withFiles) await beforeStep({ name: 'files', number: files.length + 1, total: wanted.length })
+    const outcome = withFiles ? await append(binder, file.attachment, job) : 'notChosen'
+    files.push({ ...file, fate: outcome === 'added' ? ++added : outcome })
+  }
+
+  await beforeStep({ name: 'printing' })
+  await binder.prependPrinted(await printer.toPdf(reportHtml(report, files, words, paper), paper))
+  await binder.addHeadings(await printer.toPdf(headingsHtml(report, files, words, paper), paper))
+  const pages = binder.numberPages(words.page)
+
+  await beforeStep({ name: 'protecting' })
+  return { bytes: await binder.seal(asReadersExpect(password), words.maker), pages, files }
+}

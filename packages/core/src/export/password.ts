@@ -1,0 +1,25 @@
+export const MIN_PASSWORD_CHARACTERS = 8
+/** Readers cut a longer one short, and then cannot open the file. */
+const MAX_PASSWORD_BYTES = 127
+/** Invisible marks and emoji, which some readers drop or refuse. */
+const UNRELIABLE = /\p{C}|[\uFE00-\uFE0F]|[\u{10000}-\u{10FFFF}]/u
+
+export interface PasswordProblems {
+  password?: 'tooShort' | 'tooLong' | 'unusual'
+  repeated?: 'different'
+}
+
+/** An accent can be typed as part of its letter or after it. Readers expect the first. */
+export const asReadersExpect = (password: string): string => password.normalize('NFC')
+
+function problemOf(password: string): PasswordProblems['password'] {
+  if ([...password].length < MIN_PASSWORD_CHARACTERS) return 'tooShort'
+  if (new TextEncoder().encode(password).length > MAX_PASSWORD_BYTES) return 'tooLong'
+  // Some readers turn "²" into "2" and others do not, so no file would open in both.
+  return UNRELIABLE.test(password) || password !== password.normalize('NFKC') ? 'unusual' : undefined
+}
+
+export function checkPassword(typed: string, repeated: string): PasswordProblems {
+  const password = asReadersExpect(typed)
+  return { password: problemOf(password), repeated: asReadersExpect(repeated) === password ? undefined : 'different' }
+}

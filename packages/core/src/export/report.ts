@@ -1,0 +1,63 @@
+import type { Item } from '../items'
+
+/** All that an export says, already in the reader's words. Every string is plain text. */
+export interface Report {
+  title: string
+  /** At the top of every page, so that a loose sheet says whose it is. */
+  heading: string
+  subtitles: string[]
+  /** A small JPEG in base64. */
+  photo?: string
+  notes?: string
+  sections: ReportSection[]
+  disclaimer: string
+}
+
+export interface ReportSection {
+  title: string
+  remarks: string[]
+  /** What should be here and is not. */
+  gaps: string[]
+  groups: ReportGroup[]
+}
+
+export interface ReportGroup {
+  heading?: string
+  entries: ReportEntry[]
+}
+
+export interface ReportEntry {
+  title: string
+  /** What a reader must not miss, such as "Stopped". */
+  status?: string
+  lines: ReportLine[]
+  files: Item<'attachment'>[]
+}
+
+/** One with no value is not printed. */
+export interface ReportLine {
+  label: string
+  value: string | undefined
+  /** To be copied letter by letter, as an account number is. */
+  secret?: boolean
+}
+
+export type Omission = 'locked' | 'damaged' | 'otherType' | 'notHere' | 'notChosen'
+
+/** An attachment's number among those that follow the text, or why it is not among them. */
+export type FileFate = number | Omission
+
+export interface ReportFile {
+  attachment: Item<'attachment'>
+  /** The title of what it is attached to. */
+  owner: string
+  fate: FileFate
+}
+
+export interface ReportWords {
+  maker: string
+  omittedFile: string
+  omittedFiles: string
+  fate(fate: FileFate): string
+  page(page: number, pages: number): string
+}

@@ -1,0 +1,37 @@
+import type { Paper } from '../pdf'
+
+/** Rules and weight carry the layout, so it survives a fax or a printer with no colour. */
+export const styleFor = ({ margin }: Paper): string => `
+@page { margin: ${margin}pt }
+* { box-sizing: border-box; margin: 0; padding: 0 }
+body { font: 10.5pt/1.35 'Helvetica Neue', Roboto, Arial, sans-serif; color: #10221f; overflow-wrap: break-word;
+  font-variant-ligatures: no-common-ligatures; -webkit-text-size-adjust: none }
+header { overflow: hidden }
+header img { float: left; width: 64pt; height: 64pt; margin-right: 14pt; border-radius: 50%; object-fit: cover }
+h1 { font-size: 24pt; line-height: 1.2 }
+h2 { margin-top: 22pt; padding-bottom: 3pt; border-bottom: 1.5pt solid; font-size: 16pt; color: #14695f }
+h2, .remark, .gap, thead { page-break-after: avoid; page-break-inside: avoid }
+p { margin-top: 4pt }
+table { width: 100%; border-collapse: collapse; table-layout: fixed }
+col:first-child { width: 30% }
+tr { page-break-inside: avoid }
+tr.long { page-break-inside: auto }
+th, td { padding: 5pt 0; border-bottom: 0.5pt solid #b9c7c4; text-align: left; vertical-align: top }
+tbody th { padding-right: 12pt }
+thead th { padding: 12pt 0 3pt; font-size: 9pt; text-transform: uppercase; color: #14695f }
+.line { padding-left: 102pt }
+.line + .line { margin-top: 2pt }
+.line::after { content: ''; display: block; clear: both }
+.label { float: left; width: 96pt; margin-left: -102pt }
+.label, .remark, .disclaimer, .heading { color: #425956 }
+.text { white-space: pre-wrap; unicode-bidi: plaintext; text-align: left }
+.secret { font-family: Menlo, 'DejaVu Sans Mono', monospace; font-size: 10pt }
+.status { display: inline-block; margin-top: 2pt; padding: 0 4pt; border: 0.75pt solid; font-size: 9pt }
+.gap { margin-top: 6pt; padding-left: 8pt; border-left: 3pt solid; font-weight: bold; color: #7a4e08 }
+.notes { margin-top: 10pt }
+.disclaimer { margin-top: 10pt; font-size: 9pt }
+.heading { overflow: hidden; font-size: 9pt; line-height: 14pt; white-space: nowrap; text-overflow: ellipsis }
+.heading + .heading { page-break-before: always }
+.heading bdi { display: inline-block; max-width: 45%; overflow: hidden; text-overflow: ellipsis; vertical-align: top }
+.heading bdi:only-child { max-width: 100% }
+`

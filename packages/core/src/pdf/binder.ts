@@ -1,0 +1,77 @@
+import { grayscale, PDF, type PDFPage } from '@libpdf/core'
+import { fitToPaper, placeOn } from './fitting'
+import type { Paper } from './paper'
+
+/** How far into the margin a page's heading and its number sit, in points. */
+const MARGIN_NOTE_OFFSET = 24
+
+const everyPage = (pdf: PDF): number[] => [...Array(pdf.getPageCount()).keys()]
+
+/** Joins printed text, photos and other PDFs into one protected PDF. */
+export class Binder {
+  private readonly pdf = PDF.create()
+  /** The pages of each thing that was added, in order. */
+  private readonly parts: PDFPage[][] = []
+
+  constructor(private readonly paper: Paper) {}
+
+  /** The picture goes in as it is, undecoded. Throws if it is no JPEG. */
+  appendPhoto(jpeg: Uint8Array): void {
+    const picture = this.pdf.embedJpeg(jpeg)
+    const place = placeOn(this.paper, picture)
+    const page = this.pdf.addPage({ width: this.paper.width, height: this.paper.height })
+    page.drawImage(picture, place)
+    this.parts.push([page])
+  }
+
+  /** Rejects a damaged one, even if some of it could be saved: a will with a page missing must not look whole. */
+  async appendPdf(bytes: Uint8Array): Promise<'added' | 'locked'> {
+    const source = await PDF.load(bytes)
+    // The library would copy a locked file's pages as noise.
+    if (source.isEncrypted && !source.isAuthenticated) return 'locked'
+    if (source.recoveredViaBruteForce || source.getPageCount() === 0) throw new Error('The PDF is damaged')
+    // Filled-in fields, signatures and stamps become part of the page, and so move with it.
+    source.flattenAll()
+    const pages = await this.pdf.copyPagesFrom(source, everyPage(source), { includeAnnotations: false })
+    for (const page of pages) fitToPaper(this.pdf, page, this.paper)
+    this.parts.push(pages)
+    return 'added'
+  }
+
+  async prependPrinted(bytes: Uint8Array): Promise<void> {
+    const source = await PDF.load(bytes)
+    if (source.getPageCount() === 0) throw new Error('Nothing was printed')
+    const options = { insertAt: 0, includeAnnotations: false }
+    this.parts.unshift(await this.pdf.copyPagesFrom(source, everyPage(source), options))
+  }
+
+  /** `printed` has a page of one line for each part. Only the printer has fonts for every script. */
+  async addHeadings(printed: Uint8Array): Promise<void> {
+    const source = await PDF.load(printed)
+    for (const [index, pages] of this.parts.entries()) {
+      const heading = await this.pdf.embedPage(source, index)
+      for (const page of pages) {
+        page.drawPage(heading, { y: page.height - heading.height + MARGIN_NOTE_OFFSET, background: true })
+      }
+    }
+  }
+
+  /** The words must be in Latin letters. Gives the number of pages. */
+  numberPages(wordPage: (page: number, pages: number) => string): number {
+    const pages = this.parts.flat()
+    const { margin } = this.paper
+    const look = { x: margin, y: margin - MARGIN_NOTE_OFFSET, size: 9, color: grayscale(0.3) }
+    pages.forEach((page, index) => page.drawText(wordPage(index + 1, pages.length), look))
+    return pages.length
+  }
+
+  async seal(password: string, maker: string): Promise<Uint8Array> {
+    this.pdf.setMetadata({ title: maker, author: maker, creator: maker })
+    this.pdf.setProtection({ userPassword: password, algorithm: 'AES-256' })
+    const bytes = await this.pdf.save()
+    // The library protects only the one save that follows `setProtection`, and says nothing when it does not.
+    const saved = await PDF.load(bytes)
+    if (!saved.isEncrypted || saved.isAuthenticated) throw new Error('The PDF opens without its password')
+    return bytes
+  }
+}

@@ -1,0 +1,101 @@
+import { textOf, textPages } from '../support/pdfPages'
+import { expect, test } from './support'
+import { exportWith, sharedFile, startExport } from './support/export'
+import { button, field, mentioning, row, shown } from './support/screen'
+
+const PASSWORD = 'harbor42x'
+const WEBSITE_PASSWORD = 'lilac-Teapot-61'
+const PRINTER = `${process.env.E2E_PRINTER_URL}/`
+
+test('acceptance 10: the whole profile is exported as a PDF that opens only with its password', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone('main', { timeZone: 'Pacific/Auckland' })
+  const { page } = phone
+  await phone.loadSampleFamily()
+  await button(page, /^Ruth/).click()
+  await button(page, 'Export').click()
+  await startExport(phone, 'harbor4', PASSWORD)
+  await expect(page.getByRole('alert')).toHaveText([/at least 8 characters/, /do not match/])
+
+  const { name, bytes } = await exportWith(phone, PASSWORD)
+  expect(name).toBe('Tendfold export 2027-01-09.pdf')
+  await expect(textOf(bytes)).rejects.toThrow('No password given')
+  await expect(textOf(bytes, 'harbor42X')).rejects.toThrow('Incorrect Password')
+  const pages = await textPages(bytes, PASSWORD)
+  const text = pages.map((each) => each.text).join(' ')
+  const typed = [
+    'Hears best',
+    'Corner Drug',
+    'Penicillin',
+    '0042 7719 3058',
+    'Physical therapy',
+    'Refill',
+    'Advance directive',
+  ]
+  const sections = ['Directory', 'Medical Log', 'Financial Vault', 'Calendar', 'Care Tasks', 'Document Vault']
+  for (const words of [...typed, ...sections, 'passwords are left out', 'no medical, legal or financial advice'])
+    expect(text).toContain(words)
+  expect(text).not.toContain(WEBSITE_PASSWORD)
+  expect(typed.filter((words) => bytes.includes(words))).toEqual([])
+  expect(bytes.includes('/AESV3')).toBe(true)
+  pages.forEach(({ text, points }, index) => {
+    expect(points).toEqual([612, 792])
+    expect(text).toContain('Ruth · Born March 1, 1938')
+    expect(text).toContain(`Page ${index + 1} of ${pages.length}`)
+  })
+})
+
+test('one section holds nothing from the others but a linked name, and tells what it lacks', async ({ openPhone }) => {
+  const phone = await openPhone('main', { locale: 'en-GB' })
+  const { page } = phone
+  await phone.loadSampleFamily()
+  await phone.withVault((vault) => {
+    const items = Object.values(vault.store.getState().contents).flatMap(({ entries }) => [...entries.values()])
+    const { id, sectionId } = items.find(({ data }) => data?.name === 'Apixaban')!
+    const file = { kind: 'file', fileName: 'Doses.txt', mimeType: 'text/plain', bytes: Uint8Array.of(1) } as const
+    return vault.save(sectionId, [{ op: 'attach', parentId: id, file }])
+  })
+  await button(page, /^Ruth/).click()
+  await row(page, 'Medical Log').click()
+  await button(page, 'Export this section').click()
+  await startExport(phone, PASSWORD)
+  await expect(shown(page, 'Apixaban 2.5 mg · It is not a photo or a PDF.')).toBeVisible({ timeout: 90_000 })
+  expect(await phone.opened()).toEqual([])
+
+  const { bytes } = await sharedFile(phone, () => button(page, 'Send or save the PDF').click())
+  const pages = await textPages(bytes, PASSWORD)
+  expect(pages.at(-1)?.points).toEqual([595, 842])
+  const text = pages.map((each) => each.text).join(' ')
+  expect(text).toMatch(/Dr\. Priya Mehta.*Doses\.txt.*Warfarin 2 mg Stopped/)
+  expect(text).not.toMatch(/Hears best|010-0177|Corner Drug|Harbor Savings|Physical therapy/)
+})
+
+test('a failed or stopped export shares nothing and keeps the form, and passwords go in when ticked', async ({
+  phone,
+}) => {
+  const { page } = phone
+  await phone.loadSampleFamily()
+  await button(page, /^Ruth/).click()
+  await row(page, 'Financial Vault').click()
+  await button(page, 'Export this section').click()
+  await page.getByRole('checkbox', { name: 'Include website passwords' }).click()
+
+  await page.route(PRINTER, (route) => route.fulfill({ body: 'no PDF' }))
+  await startExport(phone, PASSWORD)
+  await expect(mentioning(page, 'could not be made, and nothing was kept')).toBeVisible()
+
+  await page.route(PRINTER, () => {})
+  await button(page, 'Export').click()
+  await expect(shown(page, 'Laying out the pages…')).toBeVisible()
+  await button(page, 'Stop').click()
+  await expect(field(page, 'Password again')).toHaveValue(PASSWORD)
+  expect(await phone.opened()).toEqual([])
+
+  await page.unrouteAll()
+  const { bytes } = await exportWith(phone, PASSWORD)
+  const text = await textOf(bytes, PASSWORD)
+  expect(text).toContain(WEBSITE_PASSWORD)
+  expect(text).not.toMatch(/left out|1938/)
+  expect(await phone.opened()).toHaveLength(1)
+})
