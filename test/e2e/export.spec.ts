@@ -1,6 +1,7 @@
 import { textOf, textPages } from '../support/pdfPages'
 import { expect, test } from './support'
 import { exportWith, sharedFile, startExport } from './support/export'
+import { answerCheck, setLock } from './support/lock'
 import { button, field, mentioning, row, shown } from './support/screen'
 
 const PASSWORD = 'harbor42x'
@@ -39,10 +40,10 @@ test('acceptance 10: the whole profile is exported as a PDF that opens only with
   expect(text).not.toContain(WEBSITE_PASSWORD)
   expect(typed.filter((words) => bytes.includes(words))).toEqual([])
   expect(bytes.includes('/AESV3')).toBe(true)
-  pages.forEach(({ text, points }, index) => {
+  pages.forEach(({ text, footer, points }, index) => {
     expect(points).toEqual([612, 792])
     expect(text).toContain('Ruth · Born March 1, 1938')
-    expect(text).toContain(`Page ${index + 1} of ${pages.length}`)
+    expect(footer).toBe(`Page ${index + 1} of ${pages.length}`)
   })
 })
 
@@ -71,9 +72,7 @@ test('one section holds nothing from the others but a linked name, and tells wha
   expect(text).not.toMatch(/Hears best|010-0177|Corner Drug|Harbor Savings|Physical therapy/)
 })
 
-test('a failed or stopped export shares nothing and keeps the form, and passwords go in when ticked', async ({
-  phone,
-}) => {
+test('a failed, stopped or refused export shares nothing, and passwords go in when ticked', async ({ phone }) => {
   const { page } = phone
   await phone.loadSampleFamily()
   await button(page, /^Ruth/).click()
@@ -93,7 +92,11 @@ test('a failed or stopped export shares nothing and keeps the form, and password
   expect(await phone.opened()).toEqual([])
 
   await page.unrouteAll()
-  const { bytes } = await exportWith(phone, PASSWORD)
+  await setLock(phone, 0)
+  await button(page, 'Export').click()
+  await answerCheck(phone, false)
+  await button(page, 'Export').click()
+  const { bytes } = await sharedFile(phone, () => answerCheck(phone, true))
   const text = await textOf(bytes, PASSWORD)
   expect(text).toContain(WEBSITE_PASSWORD)
   expect(text).not.toMatch(/left out|1938/)

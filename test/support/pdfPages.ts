@@ -23,7 +23,8 @@ export async function textPages(bytes: Uint8Array, password?: string) {
     const page = await pdf.getPage(number)
     const { items } = await page.getTextContent()
     const text = items.map((item) => ('str' in item ? item.str + (item.hasEOL ? ' ' : '') : '')).join('')
-    pages.push({ points: page.view.slice(2).map(Math.round), text: text.replace(/\s+/g, ' ') })
+    const footer = items.flatMap((item) => ('str' in item && item.transform[5] < 40 ? item.str : [])).join('')
+    pages.push({ points: page.view.slice(2).map(Math.round), footer, text: text.replace(/\s+/g, ' ') })
   }
   await pdf.destroy()
   return pages

@@ -28,12 +28,13 @@ function OptionRow({ name }: { name: 'withFiles' | 'withPasswords' }): ReactElem
   return <TickRow title={t(`exporting.${name}`)} checked={value} onChange={setValue} />
 }
 
-export function ExportFields(): ReactElement {
+export function ExportFields({ hasNotes }: { hasNotes: boolean }): ReactElement {
   const { value: chosen, setValue, error, anchor } = useFormField<SectionKind[]>('sections')
+  const notesHint = hasNotes && chosen.length === SECTION_KINDS.length ? t('exporting.notesGoIn') : undefined
   const hint = t('exporting.passwordHint', { least: MIN_PASSWORD_CHARACTERS })
   return (
     <>
-      <Labelled ref={anchor} label={t('exporting.sections')} error={error}>
+      <Labelled ref={anchor} label={t('exporting.sections')} hint={notesHint} error={error}>
         <Group>
           {SECTION_KINDS.map((kind) => (
             <TickRow

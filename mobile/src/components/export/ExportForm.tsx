@@ -38,7 +38,7 @@ export function ExportForm({ relative, section, onFinished }: ExportFormProps): 
     >
       <Text ink="muted">{t('exporting.intro', { name: relative.displayName })}</Text>
       {progress === undefined ? (
-        <ExportFields />
+        <ExportFields hasNotes={!!relative.notes} />
       ) : (
         <Card>
           <Loading label={progress} />

@@ -51,7 +51,9 @@ function changeLines(visit: Occurrence, source: Source): ReportLine[] {
   const when = whenOf(visit, source)
   const status = statusOf(visit)
   if (status) return visit.status === 'dropped' ? [] : [{ label: status, value: when }]
-  const usual = occurrenceWith(visit, [])
+  // Who drove to each visit of the past years would fill pages.
+  const pastRide = visit.endAt <= source.now && recordOf(visit, 'ride')
+  const usual = occurrenceWith(visit, pastRide ? [pastRide] : [])
   const changes = differences(visit, usual, source)
   if (!visit.moved && changes.length === 0) return []
   const heading = visit.moved ? t('report.calendar.moved', { from: whenOf(usual, source), to: when }) : when

@@ -4,6 +4,7 @@ export const exporting = {
   openSection: 'Export this section',
   intro: 'Make a PDF about {{name}} to hand to a doctor or a lawyer. It opens only with the password you choose.',
   sections: 'Sections',
+  notesGoIn: 'With all six, your private notes on the profile go in too.',
   withFiles: 'Include photos, scans and PDFs',
   withPasswords: 'Include website passwords',
   password: 'Password for the PDF',

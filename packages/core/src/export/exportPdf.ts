@@ -84,8 +84,8 @@ export async function exportPdf(job: ExportJob): Promise<ExportedPdf> {
 
   await beforeStep({ name: 'printing' })
   await binder.prependPrinted(await printer.toPdf(reportHtml(report, files, words, paper), paper))
-  await binder.addHeadings(await printer.toPdf(headingsHtml(report, files, words, paper), paper))
-  const pages = binder.numberPages(words.page)
+  const headings = await printer.toPdf(headingsHtml(report, files, words, paper), paper)
+  const pages = await binder.markPages(headings, words.page)
 
   await beforeStep({ name: 'protecting' })
   return { bytes: await binder.seal(asReadersExpect(password), words.maker), pages, files }

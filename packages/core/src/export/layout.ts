@@ -5,6 +5,8 @@ import type { Report, ReportEntry, ReportFile, ReportGroup, ReportLine, ReportSe
 /** A longer entry may run over a page's end. Keeping it whole would leave most of a page empty. */
 const MOST_LINES_KEPT_WHOLE = 14
 const CHARACTERS_IN_A_LINE = 50
+/** A longer value goes under its label, where it has more width. */
+const MOST_CHARACTERS_BESIDE_A_LABEL = 300
 
 type LinesOf = (entry: ReportEntry) => ReportLine[]
 
@@ -13,9 +15,10 @@ function heightOf(lines: ReportLine[]): number {
   return paragraphs.reduce((sum, { length }) => sum + 1 + Math.floor(length / CHARACTERS_IN_A_LINE), 0)
 }
 
-function lineMarkup({ label, value, secret }: ReportLine): Markup {
+function lineMarkup({ label, value = '', secret }: ReportLine): Markup {
   const text = markup`<div class="text ${secret && 'secret'}">${value}</div>`
-  return label ? markup`<div class="line"><div class="label">${label}</div>${text}</div>` : text
+  const isLong = value.length > MOST_CHARACTERS_BESIDE_A_LABEL
+  return label ? markup`<div class="line ${isLong && 'long'}"><div class="label">${label}</div>${text}</div>` : text
 }
 
 function rowMarkup({ title, status }: ReportEntry, lines: ReportLine[]): Markup {
@@ -73,6 +76,6 @@ export function headingsHtml({ heading }: Report, files: ReportFile[], words: Re
     .filter(({ fate }) => typeof fate === 'number')
     .map(({ attachment, owner, fate }) => [words.fate(fate), owner, attachment.data.fileName])
   const lineOf = (caption: string[]): Markup =>
-    markup`<div class="heading"><bdi>${heading}</bdi>${caption.map((part) => markup` · <bdi>${part}</bdi>`)}</div>`
+    markup`<div class="heading"><bdi>${heading}</bdi>${caption.map((part) => markup`&nbsp;·&nbsp;<bdi>${part}</bdi>`)}</div>`
   return htmlPage(paper, [[], ...captions].map(lineOf))
 }

@@ -13,16 +13,17 @@ h2 { margin-top: 22pt; padding-bottom: 3pt; border-bottom: 1.5pt solid; font-siz
 h2, .remark, .gap, thead { page-break-after: avoid; page-break-inside: avoid }
 p { margin-top: 4pt }
 table { width: 100%; border-collapse: collapse; table-layout: fixed }
-col:first-child { width: 30% }
+col:first-child { width: 28% }
 tr { page-break-inside: avoid }
 tr.long { page-break-inside: auto }
 th, td { padding: 5pt 0; border-bottom: 0.5pt solid #b9c7c4; text-align: left; vertical-align: top }
 tbody th { padding-right: 12pt }
 thead th { padding: 12pt 0 3pt; font-size: 9pt; text-transform: uppercase; color: #14695f }
-.line { padding-left: 102pt }
+.line { padding-left: 108pt }
 .line + .line { margin-top: 2pt }
 .line::after { content: ''; display: block; clear: both }
-.label { float: left; width: 96pt; margin-left: -102pt }
+.line.long .text { clear: both; margin-left: -108pt }
+.label { float: left; width: 96pt; margin-left: -108pt }
 .label, .remark, .disclaimer, .heading { color: #425956 }
 .text { white-space: pre-wrap; unicode-bidi: plaintext; text-align: left }
 .secret { font-family: Menlo, 'DejaVu Sans Mono', monospace; font-size: 10pt }
@@ -30,8 +31,7 @@ thead th { padding: 12pt 0 3pt; font-size: 9pt; text-transform: uppercase; color
 .gap { margin-top: 6pt; padding-left: 8pt; border-left: 3pt solid; font-weight: bold; color: #7a4e08 }
 .notes { margin-top: 10pt }
 .disclaimer { margin-top: 10pt; font-size: 9pt }
-.heading { overflow: hidden; font-size: 9pt; line-height: 14pt; white-space: nowrap; text-overflow: ellipsis }
+.heading { display: flex; font-size: 9pt; line-height: 14pt; white-space: nowrap }
 .heading + .heading { page-break-before: always }
-.heading bdi { display: inline-block; max-width: 45%; overflow: hidden; text-overflow: ellipsis; vertical-align: top }
-.heading bdi:only-child { max-width: 100% }
+.heading bdi { flex: 1; max-width: max-content; overflow: hidden; text-overflow: ellipsis }
 `

@@ -45,24 +45,25 @@ export class Binder {
     this.parts.unshift(await this.pdf.copyPagesFrom(source, everyPage(source), options))
   }
 
-  /** `printed` has a page of one line for each part. Only the printer has fonts for every script. */
-  async addHeadings(printed: Uint8Array): Promise<void> {
-    const source = await PDF.load(printed)
+  /**
+   * Heads and numbers every page, and gives their count. `headings` has a page of one line for each part, since only
+   * the printer has fonts for every script. A number's words must be in Latin letters.
+   */
+  async markPages(headings: Uint8Array, wordPage: (page: number, pages: number) => string): Promise<number> {
+    const source = await PDF.load(headings)
+    const count = this.parts.flat().length
+    const { margin } = this.paper
+    const numberLook = { x: margin, y: margin - MARGIN_NOTE_OFFSET, size: 9, color: grayscale(0.3) }
+    let number = 0
     for (const [index, pages] of this.parts.entries()) {
       const heading = await this.pdf.embedPage(source, index)
       for (const page of pages) {
+        // This goes first: once a page has a background, the library no longer undoes the page's own scaling.
+        page.drawText(wordPage(++number, count), numberLook)
         page.drawPage(heading, { y: page.height - heading.height + MARGIN_NOTE_OFFSET, background: true })
       }
     }
-  }
-
-  /** The words must be in Latin letters. Gives the number of pages. */
-  numberPages(wordPage: (page: number, pages: number) => string): number {
-    const pages = this.parts.flat()
-    const { margin } = this.paper
-    const look = { x: margin, y: margin - MARGIN_NOTE_OFFSET, size: 9, color: grayscale(0.3) }
-    pages.forEach((page, index) => page.drawText(wordPage(index + 1, pages.length), look))
-    return pages.length
+    return count
   }
 
   async seal(password: string, maker: string): Promise<Uint8Array> {
