@@ -7,9 +7,9 @@ export interface Moment {
 /** The network corrects a phone's clock by about this much. */
 const DRIFT_MS = 2000
 
-/** The longer of the two clocks' answers. If the wall clock was set back, no one can tell, so it counts as for ever. */
+/** If the clocks disagree it counts as for ever: a short sleep looks just like a long one with the clock set back. */
 export function elapsed(from: Moment, to: Moment): number {
   const wall = to.wall - from.wall
   const awake = to.awake - from.awake
-  return wall < awake - DRIFT_MS ? Infinity : Math.max(wall, awake)
+  return Math.abs(wall - awake) > DRIFT_MS ? Infinity : Math.max(wall, awake)
 }

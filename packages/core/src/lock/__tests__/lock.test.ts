@@ -111,3 +111,14 @@ test('a check that throws lets nobody in, and can be tried again', async () => {
   await phone.answer('passed')
   expect(phone.state().locked).toBe(false)
 })
+
+test('a night asleep locks the app, though the clock is then set back to just after it was left', async () => {
+  const phone = await unlocked(300)
+  const leftAt = phone.clocks.wall
+  await phone.become('background')
+  phone.clocks.wall += 8 * 3_600_000
+  phone.wait(20_000)
+  phone.clocks.wall = leftAt + 60_000
+  await phone.become('active')
+  expect(phone.state().locked).toBe(true)
+})
