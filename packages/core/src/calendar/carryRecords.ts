@@ -1,11 +1,10 @@
-import { addDays, weekdayOf, type Day } from '../time'
+import type { Day } from '../time'
 import { change, type Edit } from '../vault/vault'
+import { sameWeekAs, type Heirs } from './heirs'
 import { recordOf, type Occurrence } from './occurrence'
 import { rideEdit, scheduleEdit, visitNotesEdit } from './occurrenceEdits'
 import { hasDate } from './parts'
 import type { Series } from './series'
-
-const NEAREST_FIRST = [1, -1, 2, -2, 3, -3, 4, -4, 5, -5, 6, -6]
 
 export const writtenNotes = (occurrence: Occurrence): string => recordOf(occurrence, 'visitNotes')?.data.text ?? ''
 
@@ -31,13 +30,6 @@ export function handOver(from: Occurrence, to: Occurrence): Edit[] {
   })
 }
 
-function sameWeekAs(day: Day): Day[] {
-  const sinceMonday = (weekdayOf(day) + 6) % 7
-  return NEAREST_FIRST.filter((step) => sinceMonday + step >= 0 && sinceMonday + step < 7).map((step) =>
-    addDays(day, step)
-  )
-}
-
 function carrySchedule(from: Occurrence, to: Occurrence): Edit[] {
   const own = recordOf(from, 'scheduleChange')?.data
   if (!own) return []
@@ -50,7 +42,7 @@ function carrySchedule(from: Occurrence, to: Occurrence): Edit[] {
  * When Tuesdays become Wednesdays, a skipped week stays skipped and each week keeps its driver and questions. A visit
  * with notes has taken place, so it stays on its day. `settled` are dates that the caller has dealt with.
  */
-export function carryToNewDays(before: Series, after: Series, settled: Day[]): Edit[] {
+export function carryToNewDays(before: Series, after: Series, settled: Day[], heirsOf: Heirs = sameWeekAs): Edit[] {
   const was = (day: Day): boolean => hasDate(before.appointment.data.parts, day)
   const is = (day: Day): boolean => hasDate(after.appointment.data.parts, day)
   const taken = new Set(settled)
@@ -59,7 +51,7 @@ export function carryToNewDays(before: Series, after: Series, settled: Day[]): E
     .filter((day) => was(day) && !is(day) && !taken.has(day))
   return lost.sort().flatMap((day) => {
     const from = before.occurrenceOn(day)
-    const heir = sameWeekAs(day).find((each) => is(each) && !was(each) && !taken.has(each))
+    const heir = heirsOf(day).find((each) => is(each) && !was(each) && !taken.has(each))
     const to = heir && after.occurrenceOn(heir)
     if (!from || !to || writtenNotes(from)) return []
     taken.add(to.originalDate)

@@ -1,9 +1,10 @@
 import { addDays, daysBetween, isTimeZone, type Day } from '../time'
 import { retimed, type DraftChanges } from './draftChanges'
+import { heirsAfter } from './heirs'
 import type { Occurrence } from './occurrence'
 import { datesOf, endingOf, firstDates, hasDate, singlePart, splitAt, withEnding } from './parts'
-import { ruleMovedTo } from './pattern'
-import type { Part } from './records'
+import { readPattern, ruleMovedTo } from './pattern'
+import type { Ending, Part } from './records'
 import { ruleOf } from './rule'
 
 function revised(part: Part, changes: DraftChanges): Part {
@@ -43,6 +44,24 @@ function onNewDays(after: Part[], occurrence: Occurrence, rule: string, changes:
   return [...parts, ...later.filter((part) => !ruleOf(part))]
 }
 
+function paceOf(part: Part | undefined): string | undefined {
+  const pattern = part?.repeat && readPattern(part.repeat.rule, part.timing.day)
+  return pattern ? `${pattern.interval} ${pattern.unit}` : undefined
+}
+
+/** The series' own ending, put off if its last visit has moved past it. `moved` has no ending yet. */
+function endingAfterMove(occurrence: Occurrence, after: Part[], moved: Part[], newDay?: Day): Ending | undefined {
+  const ending = endingOf(occurrence.appointment.data.parts)
+  if (ending?.type !== 'until' || paceOf(occurrence.part) !== paceOf(moved[0])) return ending
+  const former = [...datesOf(after)]
+  const last = former.at(-1)
+  const newLast = firstDates(moved, former.length).pop()
+  if (!last || !newLast || newLast <= ending.day || hasDate(moved, last)) return ending
+  const formerDays = withEnding(after, undefined)
+  const day = heirsAfter(occurrence, newDay)(last).find((each) => hasDate(moved, each) && !hasDate(formerDays, each))
+  return day && day > ending.day ? { ...ending, day } : ending
+}
+
 export interface RevisedParts {
   parts: Part[]
   /** The original date that the edited occurrence now has, or that of the first one to follow it. */
@@ -66,8 +85,9 @@ export function reviseParts(occurrence: Occurrence, changes: DraftChanges, scope
   }
   if (rule) {
     const parts = onNewDays(after, occurrence, rule, changes)
+    const end = changes.ending === undefined ? endingAfterMove(occurrence, after, parts, changes.day) : ending
     return {
-      parts: withEnding([...before, ...parts], ending),
+      parts: withEnding([...before, ...parts], end),
       date: firstDates(parts.slice(0, 1), 1)[0] ?? originalDate,
     }
   }

@@ -4,6 +4,7 @@ import { change, type Edit } from '../vault/vault'
 import { carryToNewDays, handOver, writtenNotes } from './carryRecords'
 import { draftOf, keepsRepeat, type AppointmentDraft } from './draft'
 import { changesBetween, collide, detailsBeyond, isSameTiming, type DraftChanges } from './draftChanges'
+import { heirsAfter } from './heirs'
 import { recordOf, type Occurrence } from './occurrence'
 import { scheduleEdit } from './occurrenceEdits'
 import { firstDates, hasDate, splitAt } from './parts'
@@ -107,16 +108,21 @@ export function planRevision(
   const parts: typeof stored = [first, ...rest]
   const series = seriesOf(content, { ...appointment, data: { ...appointment.data, parts } })
   const edits: Edit[] = [change(basis.appointment, { parts })]
+  const settled: Day[] = []
   const heir = hasDate(parts, result.date) ? series.occurrenceOn(result.date) : undefined
   const isOnFormDay = result.date === originalDate || result.date === draft.day
   const isSameVisit = heir && (isOnFormDay || (!hasDate(stored, result.date) && !writtenNotes(occurrence)))
   if (isSameVisit) {
     const keepsOwnDay = result.date === originalDate || (occurrence.moved && occurrence.timing.day !== originalDate)
     const timing = keepsOwnDay ? wanted.timing : { ...wanted.timing, day: result.date }
-    if (result.date !== originalDate) edits.push(...handOver(occurrence, heir))
-    edits.push(...ownEdits(heir, { ...wanted, timing }, status))
+    const handed = result.date === originalDate ? [] : handOver(occurrence, heir)
+    const brought = [...handed, ...ownEdits(heir, { ...wanted, timing }, status)]
+    edits.push(...brought)
+    settled.push(originalDate)
+    // Otherwise the date is free for what was arranged in its own week.
+    if (isOnFormDay || brought.length > 0) settled.push(result.date)
   }
-  edits.push(...carryToNewDays(seriesOf(content, appointment), series, isSameVisit ? [originalDate, result.date] : []))
+  edits.push(...carryToNewDays(seriesOf(content, appointment), series, settled, heirsAfter(occurrence, changes.day)))
   return { edits, originalDate: firstDates(parts, 1, result.date)[0] ?? firstDates(parts, 1)[0] ?? originalDate }
 }
 
