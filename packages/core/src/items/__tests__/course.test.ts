@@ -20,6 +20,12 @@ const resume = (pill: Pill, day: number) => ({ ...pill, ...resumeCourse(pill, ja
 const pill = edit(undefined, 2, { name: 'Lisinopril', dose: '5 mg', startDate: jan(1) })
 
 describe('a change of dose', () => {
+  it.each<ItemDraft>([{}, { stopDate: '' }])('is kept when the same form ends a stop, with %j', (typed) => {
+    expect(edit(stop(pill, 10), 10, { dose: '10 mg', active: true, ...typed }).earlierDoses).toEqual([
+      { dose: '5 mg', from: jan(1), until: jan(10) },
+    ])
+  })
+
   it('keeps each earlier dose with its dates', () => {
     const raised = edit(edit(pill, 10, { dose: '10 mg' }), 20, { dose: '20 mg' })
     expect(raised.earlierDoses).toEqual([

@@ -56,7 +56,8 @@ function sameDose(first: Pick<Course, 'dose' | 'schedule'>, second: Course): boo
 }
 
 function reviseDose(before: Course, after: Course, today: Day): Partial<Course> {
-  if (sameDose(before, after) || isStopped(before, today) || startsLater(before, today)) return {}
+  const staysStopped = isStopped(before, today) && isStopped(after, today)
+  if (sameDose(before, after) || staysStopped || startsLater(before, today)) return {}
   if (before.doseEnteredOn !== today) return { doseEnteredOn: today, earlierDoses: withDoseEnded(before, today) }
   const { earlierDoses = [] } = before
   const last = earlierDoses.at(-1)
@@ -73,7 +74,7 @@ export function reviseCourse(before: Course | undefined, after: Course, today: D
     return { doseEnteredOn: today, earlierDoses: withDoseEnded(before, before.stopDate) }
   // The form's switch does what the buttons do, unless the user set the dates too.
   if (before.active === false && after.active && keptStopDate && after.startDate === before.startDate)
-    return resumeCourse(before, today)
+    return { ...reviseDose(before, after, today), ...resumeCourse(before, today) }
   const switchedOff = !isStopped(before, today) && after.active === false && keptStopDate
   return { ...reviseDose(before, after, today), ...(switchedOff && stopCourse(after, today)) }
 }
