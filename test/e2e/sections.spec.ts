@@ -136,3 +136,18 @@ test('a viewer sees no control that changes anything', async ({ phone, openPhone
     await goBack(page)
   }
 })
+
+test('a double tap stops a medication, and does not resume it', async ({ phone }) => {
+  const page = await openSample(phone, 'Medical Log')
+  await row(page, 'Lisinopril').click()
+  await button(page, 'Mark as stopped').evaluate((target: HTMLElement) => {
+    new MutationObserver((_, observer) => {
+      observer.disconnect()
+      target.click()
+    }).observe(target, { attributeFilter: ['aria-label'] })
+    target.click()
+  })
+  await expect(button(page, 'Resume')).toBeEnabled()
+  await phone.sync()
+  await expect(button(page, 'Resume')).toBeVisible()
+})

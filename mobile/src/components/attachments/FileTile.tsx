@@ -8,6 +8,7 @@ import { t } from '../../i18n'
 import { joinParts } from '../../i18n/format'
 import { Grid } from '../layout'
 import { Card, Icon, IconDisc, Text, Touchable } from '../ui'
+import { useTapRest } from '../ui/useTapRest'
 import { describeFile } from './fileStatus'
 import { stemOf } from './picking/fileTypes'
 
@@ -26,6 +27,11 @@ export function FileTile(props: FileTileProps): ReactElement {
   const { kind, fileName: name, sizeBytes, thumbnailUri, status, opening, onOpen, onRemove } = props
   const styles = useStyles()
   const details = describeFile(kind, sizeBytes)
+  const { isResting, rest } = useTapRest(!!onRemove)
+  function remove(): void {
+    rest()
+    onRemove?.()
+  }
   const face = (
     <>
       <View style={styles.preview}>
@@ -69,7 +75,12 @@ export function FileTile(props: FileTileProps): ReactElement {
         {face}
       </Touchable>
       {onRemove && (
-        <Touchable aria-label={t('attachments.remove', { name })} onPress={onRemove} style={styles.remove}>
+        <Touchable
+          aria-label={t('attachments.remove', { name })}
+          disabled={isResting}
+          onPress={remove}
+          style={styles.remove}
+        >
           <IconDisc name="x" tone="neutral" size={32} />
         </Touchable>
       )}

@@ -4,12 +4,14 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { SECTION_ICONS } from '../../constants/sections'
 import { fonts } from '../../constants/theme'
+import { useVaultStateInView } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { formatDay, formatTime, joinParts } from '../../i18n/format'
 import { useAppNavigation } from '../../navigation/routes'
 import { listedDay } from '../calendar/agenda/dayGroups'
 import { describeRow } from '../calendar/agenda/rowWords'
 import { useOpenOccurrence } from '../calendar/agenda/useOpenOccurrence'
+import { hasUnsettledCopy } from '../calendar/unsettledCopies'
 import { useViewpoint } from '../calendar/useViewpoint'
 import { describeBriefly, todayOf } from '../calendar/when'
 import { Badge, Group, Row, Text } from '../ui'
@@ -20,6 +22,10 @@ function AppointmentRow({ entry: { relative, occurrence } }: { entry: ComingAppo
   const { start, yours, until, driver, needsRide } = describeRow(occurrence, day, viewpoint)
   const isThisWeek = daysBetween(todayOf(viewpoint), day) < 7
   const year = day.slice(0, 4)
+  const hasConflict = useVaultStateInView(({ contents }) => {
+    const content = contents[occurrence.appointment.sectionId]
+    return !!content && hasUnsettledCopy(content, occurrence)
+  })
   return (
     <Row
       leading={
@@ -38,6 +44,7 @@ function AppointmentRow({ entry: { relative, occurrence } }: { entry: ComingAppo
       onPress={useOpenOccurrence(occurrence)}
     >
       {needsRide && <Badge label={t('ride.needed')} tone="attention" />}
+      {hasConflict && <Badge label={t('items.conflict.title')} tone="attention" icon="copy" />}
     </Row>
   )
 }

@@ -13,8 +13,8 @@ interface ConflictFrameProps {
   copy: Item
   /** Names what was changed twice, on a screen that shows more than one record. */
   title?: string
-  /** Makes the item say what the copy does. */
-  restore: Edit
+  /** Makes the item say what the copy does. A function, where that takes more than one section. */
+  restore: Edit | (() => Promise<void>)
   restoreLabel?: string
   canEdit: boolean
   /** A row for each field that differs. */
@@ -31,22 +31,23 @@ export function ConflictFrame({
   children,
 }: ConflictFrameProps): ReactElement {
   const vault = useVault()
-  const { name } = copy.editedBy
+  const { name, accountId } = copy.editedBy
+  const author = accountId === vault.accountId ? 'yours' : name ? 'by' : 'unnamed'
   const when = wordInstant(copy.editedAt, useServices().clock.timeZone())
   const differs = children.length > 0
   const settle = (...edits: Edit[]): Promise<boolean> =>
     attempt(vault.save(copy.sectionId, [...edits, { op: 'dismiss', conflictCopy: copy }]))
+  const adopt = async (): Promise<boolean> =>
+    typeof restore === 'function' ? (await attempt(restore())) && settle() : settle(restore)
 
-  const message = differs
-    ? t(name ? 'items.conflict.by' : 'items.conflict.unnamed', { name, when })
-    : t('items.conflict.same')
+  const message = differs ? t(`items.conflict.${author}`, { name, when }) : t('items.conflict.same')
   return (
     <NoteFrame title={title} message={message}>
       <Group>{children}</Group>
       {canEdit && (
         <Wrap>
-          {differs && <Button label={restoreLabel} onPress={() => settle(restore)} />}
-          <Button look="outlined" label={t('common.dismiss')} onPress={settle} />
+          {differs && <Button label={restoreLabel} savesAtOnce onPress={adopt} />}
+          <Button look="outlined" label={t('common.dismiss')} savesAtOnce onPress={settle} />
         </Wrap>
       )}
     </NoteFrame>

@@ -4,6 +4,7 @@ import { radius, size, space, themedStyles, useColors, type InkName } from '../.
 import { Icon, type IconName } from './Icon'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
+import { useTapRest } from './useTapRest'
 
 type Look = 'filled' | 'outlined' | 'plain' | 'danger'
 
@@ -16,6 +17,8 @@ interface ButtonProps {
   icon?: IconName
   disabled?: boolean
   busy?: boolean
+  /** It changes something with no question first, so a double tap must count once. */
+  savesAtOnce?: boolean
   style?: StyleProp<ViewStyle>
 }
 
@@ -29,16 +32,22 @@ export function Button({
   icon,
   disabled,
   busy,
+  savesAtOnce = false,
   style,
 }: ButtonProps): ReactElement {
   const styles = useStyles()
   const colors = useColors()
+  const { isResting, rest } = useTapRest(savesAtOnce)
+  function press(): void {
+    if (savesAtOnce) rest()
+    onPress()
+  }
   return (
     <Touchable
       aria-label={spokenLabel ?? label}
       aria-busy={busy}
-      disabled={disabled || busy}
-      onPress={() => onPress()}
+      disabled={disabled || busy || isResting}
+      onPress={press}
       style={[styles.button, styles[look], style]}
     >
       {busy ? (

@@ -39,6 +39,7 @@ export const items = {
   conflict: {
     title: 'Conflict copy',
     by: 'This was changed in two places at once. The version by {{name}} from {{when}} differs here:',
+    yours: 'This was changed in two places at once. Your version from {{when}} differs here:',
     unnamed: 'This was changed in two places at once. The other version, from {{when}}, differs here:',
     same: 'This was changed in two places at once. The other version says the same as this one.',
     use: 'Use this version',

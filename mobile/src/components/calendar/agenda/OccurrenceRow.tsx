@@ -1,12 +1,12 @@
 import { isGoingAhead, recordOf } from '@tendfold/core/calendar'
-import { conflictCopiesOf, type ItemType, type SectionContent } from '@tendfold/core/items'
+import type { SectionContent } from '@tendfold/core/items'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { fonts } from '../../../constants/theme'
 import { t } from '../../../i18n'
 import { joinParts } from '../../../i18n/format'
 import { Badge, PendingBadge, Row, Text } from '../../ui'
-import { unsettledCopiesOf } from '../unsettledCopies'
+import { hasUnsettledCopy } from '../unsettledCopies'
 import { describeRepeat } from '../repeatWords'
 import type { Viewpoint } from '../when'
 import type { AgendaRow } from './dayGroups'
@@ -19,15 +19,13 @@ interface OccurrenceRowProps extends AgendaRow {
 }
 
 export function OccurrenceRow({ occurrence, day, content, viewpoint }: OccurrenceRowProps): ReactElement {
-  const { appointment, records, part, details, status, moved, pending } = occurrence
+  const { part, details, status, moved, pending } = occurrence
   const { lead, yours, until, driver, needsRide } = describeRow(occurrence, day, viewpoint)
   const isOn = isGoingAhead(occurrence)
   const repeat = part.repeat && status !== 'dropped' && describeRepeat(part, 'short')
   const [placeName] = details.location.split(/[,\n]/)
   const hasNotes = !!recordOf(occurrence, 'visitNotes')?.data.text.trim()
-  const hasConflict =
-    unsettledCopiesOf(content, appointment).length > 0 ||
-    records.some((item) => conflictCopiesOf<ItemType>(content, item).length > 0)
+  const hasConflict = hasUnsettledCopy(content, occurrence)
   return (
     <Row
       leading={

@@ -29,7 +29,7 @@ export function VisitState({ open, occurrence, viewpoint }: Visit): ReactElement
         title={t(`visit.status.${status}`)}
         message={sentences.join(' ')}
       >
-        {open.canEdit && <Button look="outlined" label={t('visit.state.restore')} onPress={restore} />}
+        {open.canEdit && <Button look="outlined" label={t('visit.state.restore')} savesAtOnce onPress={restore} />}
       </Callout>
     )
   }
@@ -54,7 +54,7 @@ export function VisitState({ open, occurrence, viewpoint }: Visit): ReactElement
       title={t('visit.state.moved')}
       message={t('visit.state.movedFrom', { when: planned })}
     >
-      {open.canEdit && <Button look="outlined" label={t('visit.state.moveBack')} onPress={moveBack} />}
+      {open.canEdit && <Button look="outlined" label={t('visit.state.moveBack')} savesAtOnce onPress={moveBack} />}
     </Callout>
   )
 }

@@ -50,9 +50,9 @@ function MedicationHeader({ item, open, now: { day } }: ItemViewProps<'medicatio
       </Wrap>
       {open.canEdit &&
         (stage === 'stopped' ? (
-          <Button look="outlined" icon="play" label={t('medications.resume')} onPress={resume} />
+          <Button look="outlined" icon="play" label={t('medications.resume')} savesAtOnce onPress={resume} />
         ) : (
-          <Button look="outlined" icon="pause" label={t('medications.stop')} onPress={stop} />
+          <Button look="outlined" icon="pause" label={t('medications.stop')} savesAtOnce onPress={stop} />
         ))}
     </>
   )

@@ -36,7 +36,13 @@ function TaskRow(props: ListedProps<'task'>): ReactElement {
   }
   const before = <Checkbox label={t('tasks.tick', { title })} checked={!!done} onChange={tick} />
   const after = !done && !assigneeName && (
-    <Button look="plain" label={t('tasks.take')} spokenLabel={t('tasks.takeNamed', { title })} onPress={take} />
+    <Button
+      look="plain"
+      label={t('tasks.take')}
+      spokenLabel={t('tasks.takeNamed', { title })}
+      savesAtOnce
+      onPress={take}
+    />
   )
   return <ItemRow {...props} row={{ ...words, leading: undefined, before, after }} />
 }
@@ -56,11 +62,12 @@ function TaskHeader({ item, open, now }: ItemViewProps<'task'>): ReactElement {
           label={t(done ? 'items.reopen' : 'items.markDone')}
           icon={done ? 'rotate-ccw' : 'check'}
           look={done ? 'outlined' : 'filled'}
+          savesAtOnce
           onPress={() => setDone(!done)}
         />
       )}
       {open.canEdit && !done && !isMine && (
-        <Button look="outlined" icon="user-check" label={t('tasks.take')} onPress={take} />
+        <Button look="outlined" icon="user-check" label={t('tasks.take')} savesAtOnce onPress={take} />
       )}
     </>
   )
