@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native'
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list'
-import { useDeferredValue, useEffect, useRef, useState, type Ref } from 'react'
+import { useEffect, useRef, useState, type Ref } from 'react'
 import { Platform } from 'react-native'
+import { useLagging } from '../../hooks/useLagging'
 
 interface CoveredList<Value> extends Pick<FlashListProps<Value>, 'data' | 'onScroll'> {
   /** For an `Activity` around the list. */
@@ -16,7 +17,7 @@ interface CoveredList<Value> extends Pick<FlashListProps<Value>, 'data' | 'onScr
 export function useCoveredList<Value>(data: readonly Value[]): CoveredList<Value> {
   const isCollapsed = !useIsFocused() && Platform.OS === 'web'
   // A paused list fails if its data shrinks. It wakes only after it shows again, so it keeps its rows until then.
-  const isPaused = useDeferredValue(isCollapsed) || isCollapsed
+  const isPaused = useLagging(isCollapsed) || isCollapsed
   const [kept, keep] = useState(data)
   if (!isPaused && kept !== data) keep(data)
   const ref = useRef<FlashListRef<Value>>(null)

@@ -1,4 +1,5 @@
-import { useDeferredValue, useState, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
+import { useLagging } from '../../../hooks/useLagging'
 import { t } from '../../../i18n'
 import { Blank, SearchBox } from '../../ui'
 import { OccurrenceList, type CalendarViewProps } from './OccurrenceList'
@@ -6,7 +7,7 @@ import { useMatches } from './useAgenda'
 
 export function SearchView({ open, viewpoint }: Omit<CalendarViewProps, 'header'>): ReactElement {
   const [typed, setTyped] = useState('')
-  const query = useDeferredValue(typed.trim())
+  const query = useLagging(typed.trim())
   const matches = useMatches(open, query, viewpoint)
   const hasSeries = matches.groups.some(({ rows }) => rows.some(({ occurrence }) => occurrence.part.repeat))
   const why = query
