@@ -48,6 +48,8 @@ export const profile = {
   birthDateAhead: 'A birth date cannot be in the future.',
   notes: 'Notes',
   notesHint: 'Only you can see these, whatever you share.',
+  photo: 'Photo',
+  otherPhoto: 'Another photo',
   addPhoto: 'Add a photo',
   changePhoto: 'Change photo',
   removePhoto: 'Remove photo',

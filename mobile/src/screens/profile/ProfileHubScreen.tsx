@@ -1,6 +1,7 @@
 import { SECTION_KINDS } from '@tendfold/core/items'
 import type { ReactElement } from 'react'
 import { Grid, Page, Screen } from '../../components/layout'
+import { ProfileConflicts } from '../../components/profile/ProfileConflicts'
 import { RelativeHeading } from '../../components/profile/RelativeHeading'
 import { SectionTile } from '../../components/profile/SectionTile'
 import { HubSharingButton } from '../../components/sharing/HubSharingButton'
@@ -38,6 +39,7 @@ export function ProfileHubScreen({ route, navigation }: ScreenProps<'ProfileHub'
             onPress={() => navigation.navigate('EmergencySummary', { profileId })}
           />
         </Card>
+        <ProfileConflicts relative={relative} />
         <Grid columns={wide ? 3 : 2}>
           {SECTION_KINDS.flatMap((kind) => relative.sections[kind] ?? []).map((section) => (
             <SectionTile key={section.id} section={section} relative={relative} />
