@@ -1,22 +1,7 @@
-import { mayWrite, type Page, type WireRecord } from '@tendfold/api'
-import { readRecords, type CachedRecord } from '../cache'
+import type { Page } from '@tendfold/api'
+import { readRecords } from '../cache'
 import { alterHeld, isHeld, type Replica, type Zone } from '../replica'
 import { Settlement } from './settling'
-
-async function receive(settlement: Settlement, zone: Zone, theirs: WireRecord, ours?: CachedRecord): Promise<void> {
-  if (!ours || ours.state === 'synced') return settlement.accept(theirs)
-  const { record, state } = ours
-  if (theirs.writeId === record.writeId || theirs.bases.includes(record.writeId)) return settlement.accept(theirs)
-  if (theirs.kind === 'deleted') {
-    await settlement.discard(ours)
-    return settlement.accept(theirs)
-  }
-  if (state === 'queued') return settlement.keep({ ...ours, confirmed: theirs })
-  // Ours waits for replay. One that we cannot send is worth keeping only while the server is behind it.
-  if (!mayWrite(zone.access.role, zone.id, record) && !record.bases.includes(theirs.writeId)) {
-    return settlement.accept(theirs)
-  }
-}
 
 function applyPage(replica: Replica, zone: Zone, page: Page): Promise<void> {
   return alterHeld(replica, zone, async (changes) => {
@@ -26,7 +11,7 @@ function applyPage(replica: Replica, zone: Zone, page: Page): Promise<void> {
       zone.id,
       page.records.map(({ id }) => id)
     )
-    await Promise.all(page.records.map((record) => receive(settlement, zone, record, cached.get(record.id))))
+    await Promise.all(page.records.map((record) => settlement.receive(record, cached.get(record.id))))
     await settlement.dropOrphans()
     const { cursor, more } = page
     changes.moveTo(zone, more ? { ...zone.position, cursor } : { cursor, witness: null, complete: true })

@@ -1,7 +1,7 @@
-import { MAX_BATCH_CHARS, MAX_BATCH_WRITES, mayWrite, type WireRecord, type WriteResult } from '@tendfold/api'
+import { MAX_BATCH_CHARS, MAX_BATCH_WRITES } from '@tendfold/api'
 import { readRecords, readUnsent, type CachedRecord } from '../cache'
 import { alterHeld, isHeld, underNewestKey, type Replica, type Zone } from '../replica'
-import { Settlement } from './settling'
+import { Settlement, withoutRefused } from './settling'
 
 function fitBatch(unsent: CachedRecord[]): CachedRecord[] {
   let chars = 0
@@ -10,19 +10,6 @@ function fitBatch(unsent: CachedRecord[]): CachedRecord[] {
     if (record.kind !== 'deleted') chars += record.sealed.ct.length
     return fits
   })
-}
-
-async function settle(
-  settlement: Settlement,
-  sent: WireRecord,
-  result?: WriteResult,
-  ours?: CachedRecord
-): Promise<void> {
-  if (!ours || !result) return
-  if (result.outcome === 'gone') return settlement.discard(ours)
-  const current = result.outcome === 'current' ? sent : result.current
-  const editedSince = ours.record.writeId !== sent.writeId
-  return editedSince ? settlement.keep({ ...ours, confirmed: current }) : settlement.accept(current)
 }
 
 async function send(replica: Replica, zone: Zone, batch: CachedRecord[]): Promise<void> {
@@ -41,7 +28,7 @@ async function send(replica: Replica, zone: Zone, batch: CachedRecord[]): Promis
       writes.map(({ id }) => id)
     )
     await Promise.all(
-      writes.map((write, index) => settle(settlement, write, answer.results[index], cached.get(write.id)))
+      writes.map((write, index) => settlement.settle(write, answer.results[index], cached.get(write.id)))
     )
     await settlement.dropOrphans()
     const caughtUp = answer.contiguous && witness === null
@@ -49,27 +36,12 @@ async function send(replica: Replica, zone: Zone, batch: CachedRecord[]): Promis
   })
 }
 
-function refuse(replica: Replica, zone: Zone, ids: string[]): Promise<void> {
-  return alterHeld(replica, zone, async (changes) => {
-    const settlement = new Settlement(replica, zone, changes)
-    for (const ours of (await readRecords(replica.services.database, zone.id, ids)).values())
-      await settlement.revert(ours)
-  })
-}
-
 /** Sends a zone's queue in batches. Edits that the user's role no longer allows are taken back, with a notice. */
 export async function push(replica: Replica, zone: Zone): Promise<void> {
-  const allowed = ({ record }: CachedRecord): boolean => mayWrite(zone.access.role, zone.id, record)
   for (let afterId: string | undefined = ''; afterId !== undefined && isHeld(replica, zone);) {
     const batch = fitBatch(await readUnsent(replica.services.database, zone.id, afterId, MAX_BATCH_WRITES))
-    const refused = batch.filter((cached) => cached.state === 'queued' && !allowed(cached))
-    if (refused.length > 0)
-      await refuse(
-        replica,
-        zone,
-        refused.map(({ record }) => record.id)
-      )
-    if (batch.some(allowed)) await send(replica, zone, batch.filter(allowed))
+    const allowed = await withoutRefused(replica, zone, batch)
+    if (allowed.length > 0) await send(replica, zone, allowed)
     afterId = batch.at(-1)?.record.id
   }
 }

@@ -1,6 +1,6 @@
-import type { WireRecord } from '@tendfold/api'
-import { readDescendants, type CachedRecord } from '../cache'
-import { openEntry, type Changeset, type Replica, type Zone } from '../replica'
+import { mayWrite, type WireRecord, type WriteResult } from '@tendfold/api'
+import { readDescendants, readRecords, type CachedRecord } from '../cache'
+import { alterHeld, openEntry, type Changeset, type Replica, type Zone } from '../replica'
 
 /** Settles local records against what the server said of them, within one changeset. */
 export class Settlement {
@@ -14,6 +14,31 @@ export class Settlement {
     this.replica = replica
     this.zone = zone
     this.changes = changes
+  }
+
+  /** Takes in a version that was read from the server. */
+  async receive(theirs: WireRecord, ours?: CachedRecord): Promise<void> {
+    if (!ours || ours.state === 'synced') return this.accept(theirs)
+    const { record, state } = ours
+    if (theirs.writeId === record.writeId || theirs.bases.includes(record.writeId)) return this.accept(theirs)
+    if (theirs.kind === 'deleted') {
+      await this.discard(ours)
+      return this.accept(theirs)
+    }
+    if (state === 'queued') return this.keep({ ...ours, confirmed: theirs })
+    // Ours waits for replay. One that we cannot send is worth keeping only while the server is behind it.
+    if (!mayWrite(this.zone.access.role, this.zone.id, record) && !record.bases.includes(theirs.writeId)) {
+      return this.accept(theirs)
+    }
+  }
+
+  /** Takes in the server's answer to a write. */
+  async settle(sent: WireRecord, result?: WriteResult, ours?: CachedRecord): Promise<void> {
+    if (!ours || !result) return
+    if (result.outcome === 'gone') return this.discard(ours)
+    const current = result.outcome === 'current' ? sent : result.current
+    const editedSince = ours.record.writeId !== sent.writeId
+    return editedSince ? this.keep({ ...ours, confirmed: current }) : this.accept(current)
   }
 
   /** The server's version becomes ours. */
@@ -55,4 +80,18 @@ export class Settlement {
       this.changes.notify(this.zone, { type: 'refused', reason, item })
     }
   }
+}
+
+/** Takes back the edits that the user's role no longer allows, each with a notice, and gives what may be sent. */
+export async function withoutRefused(replica: Replica, zone: Zone, unsent: CachedRecord[]): Promise<CachedRecord[]> {
+  const allowed = ({ record }: CachedRecord): boolean => mayWrite(zone.access.role, zone.id, record)
+  const refusedIds = unsent.filter((ours) => ours.state === 'queued' && !allowed(ours)).map(({ record }) => record.id)
+  if (refusedIds.length > 0) {
+    await alterHeld(replica, zone, async (changes) => {
+      const settlement = new Settlement(replica, zone, changes)
+      const refused = await readRecords(replica.services.database, zone.id, refusedIds)
+      for (const ours of refused.values()) await settlement.revert(ours)
+    })
+  }
+  return unsent.filter(allowed)
 }
