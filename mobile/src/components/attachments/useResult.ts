@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react'
 interface Result<Value> {
   value?: Value
   failed?: boolean
+  error?: unknown
 }
 
 /** What `load` gave. It is empty until then, and from the moment that `load` is another function. */
@@ -12,7 +13,7 @@ export function useResult<Value>(load: (() => Promise<Value>) | undefined): Resu
     let wanted = true
     load?.().then(
       (value) => wanted && setSettled({ load, value }),
-      () => wanted && setSettled({ load, failed: true })
+      (error: unknown) => wanted && setSettled({ load, failed: true, error })
     )
     return () => {
       wanted = false

@@ -92,6 +92,7 @@ export const attachments = {
     move: { left: 'Look left', up: 'Look up', down: 'Look down', right: 'Look right' },
     openOutside: 'Open in another app',
     missingTitle: 'Not here yet',
+    newerTitle: 'Tendfold needs an update',
     removedTitle: 'No longer attached',
     removed: 'Someone has removed this attachment.',
     noPagesTitle: 'This scan opens in another app',

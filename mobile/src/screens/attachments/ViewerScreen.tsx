@@ -1,4 +1,5 @@
 import { attachmentsOf, findItem, type Item } from '@tendfold/core/items'
+import { VaultError } from '@tendfold/core/vault'
 import { useCallback, useState, type ReactElement } from 'react'
 import { describeStatus, isOnPhone } from '../../components/attachments/fileStatus'
 import { stemOf } from '../../components/attachments/picking/fileTypes'
@@ -18,8 +19,9 @@ function SavedFile({ attachment, photos }: { attachment: Item<'attachment'>; pho
   // A sync renews the record but never its file, and must not undo the reader's zoom.
   const [opened] = useState(attachment)
   const read = useCallback(async () => plainFile(opened, await vault.readFile(opened, 'file')), [vault, opened])
-  const { value: file, failed } = useResult(here ? read : undefined)
+  const { value: file, failed, error } = useResult(here ? read : undefined)
   if (file) return <FileViewer file={file} photos={photos} />
+  const isNewer = error instanceof VaultError && error.code === 'newerFormat'
 
   return (
     <ViewerFrame title={stemOf(attachment.data.fileName)} paging={photos}>
@@ -32,8 +34,8 @@ function SavedFile({ attachment, photos }: { attachment: Item<'attachment'>; pho
           ) : (
             <Blank
               icon="download-cloud"
-              title={t('attachments.viewer.missingTitle')}
-              message={t('errors.fileNotHere')}
+              title={t(isNewer ? 'attachments.viewer.newerTitle' : 'attachments.viewer.missingTitle')}
+              message={t(isNewer ? 'errors.newerFormat' : 'errors.fileNotHere')}
             />
           )}
         </ViewerNotice>

@@ -80,6 +80,11 @@ it.each<[string, Reply]>([
   for (const outcome of outcomes) expect(outcome).toMatchObject({ reason: { name: 'ApiError', code: 'unreachable' } })
 })
 
+it('takes a refusal in our words with an unknown code as a newer format', async () => {
+  const { api } = await clientFor([[409, { code: 'section_frozen', message: 'A later rule' }]])
+  await expect(api.listSections()).rejects.toMatchObject({ code: 'newer_format' })
+})
+
 it('sends through the adapter that it is given, and does not remember a failed sign-in', async () => {
   const adapter = vi.fn().mockRejectedValue(new Error('Offline'))
   const { api, seen } = await clientFor([[200, EMPTY]], { adapter })

@@ -5,6 +5,8 @@ import type { AesKey, Cipher } from '../device'
 
 const KEY_BYTES = 32
 const BLOB_VERSION = 1
+/** Below any byte that text starts with, so that a stray page or most damage is not taken for a format. */
+const LAST_BLOB_VERSION = 8
 const BLOB_HEADER_BYTES = 1 + NONCE_BYTES
 const encoder = new TextEncoder()
 const decoder = new TextDecoder()
@@ -20,6 +22,11 @@ export function randomKey(cipher: Cipher): string {
 
 export function jsonBytes(value: unknown): Uint8Array {
   return encoder.encode(JSON.stringify(value))
+}
+
+export function isNewerBlob(blob: Uint8Array): boolean {
+  const version = blob[0] ?? 0
+  return version > BLOB_VERSION && version <= LAST_BLOB_VERSION
 }
 
 /** Encrypts under one key. `place` says where a ciphertext belongs, and it opens nowhere else. */

@@ -15,6 +15,7 @@ const REFUSALS: Partial<Record<ApiErrorCode, VaultErrorCode>> = {
   invitation_own: 'invitationOwn',
   already_member: 'invitationAlreadyHeld',
   too_many_shares: 'tooManyInvitations',
+  newer_format: 'newerFormat',
   forbidden: 'viewOnly',
   not_found: 'gone',
   account_erased: 'gone',

@@ -35,6 +35,7 @@ export function clearPhone(replica: Replica): Promise<void> {
 function refusalOfCode(error: unknown): VaultErrorCode {
   if (isApiError(error, 'unknown_account')) return 'unknownCode'
   if (isApiError(error, 'account_erased')) return 'erasedCode'
+  if (isApiError(error, 'newer_format')) return 'newerFormat'
   return isApiError(error, 'unreachable') ? 'restoreOffline' : 'codeUnchecked'
 }
 

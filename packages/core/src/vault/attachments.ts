@@ -1,5 +1,5 @@
 import { MAX_FILE_BYTES } from '@tendfold/api'
-import { places, randomId, randomKey, Sealer } from '../crypto'
+import { isNewerBlob, places, randomId, randomKey, Sealer } from '../crypto'
 import type { Item, ItemData } from '../items'
 import { alter, storing, type Changeset, type Replica, type Zone } from '../replica'
 import type { Draft } from './drafts'
@@ -57,8 +57,10 @@ export async function readFile(
   if (!held) throw new VaultError('fileNotHere')
   try {
     const blob = await replica.services.files.read(held.id)
+    if (isNewerBlob(blob)) throw new VaultError('newerFormat')
     return await new Sealer(replica.services.cipher, data.key).openBlob(places.blob(held.id), blob)
   } catch (cause) {
+    if (cause instanceof VaultError) throw cause
     // Forgetting a damaged copy makes the next sync fetch the server's.
     if (held.uploaded) await alter(replica, (changes) => changes.dropBlob(held.id))
     throw new VaultError('fileNotHere', { cause })
