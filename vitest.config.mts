@@ -5,6 +5,17 @@ const CALENDAR_TESTS = [
   'test/{calendar,ics}/**/*.test.ts',
   'packages/core/src/{time,calendar,ics,reminders,deviceCopy}/**/*.test.ts',
 ]
+/** The core's own tests, and enough others to reach each of its libraries. */
+const HERMES_TESTS = [
+  'test/hermes/*.test.ts',
+  'packages/core/src/**/*.test.ts',
+  'test/calendar/{expand,repeats,reminders,deviceCopy,search}.test.ts',
+  'test/ics/{dates,file}.test.ts',
+  'test/sync/{records,files}.test.ts',
+  'test/sharing/invitations.test.ts',
+  'test/attachments/scan.test.ts',
+  'test/export/*.test.ts',
+]
 
 export default defineConfig({
   test: {
@@ -16,9 +27,10 @@ export default defineConfig({
         test: {
           name: 'general',
           include: ['{packages,backend,mobile,dev,test}/**/*.test.ts'],
-          exclude: [...configDefaults.exclude, ...CALENDAR_TESTS],
+          exclude: [...configDefaults.exclude, ...CALENDAR_TESTS, 'test/hermes/**'],
         },
       },
+      { extends: true, test: { name: 'hermes', include: HERMES_TESTS, setupFiles: ['test/hermes/setup.ts'] } },
       ...ZONES.map((zone) => ({
         extends: true as const,
         // A zone belongs to a process, so threads will not do.

@@ -1,5 +1,4 @@
 // What Hermes lacks and Expo's runtime does not add. Import this before anything else.
-import 'core-js/stable/array/to-reversed'
 import 'core-js/stable/array/to-sorted'
 import 'intl-pluralrules'
 import { getRandomValues } from 'expo-crypto'

@@ -1,6 +1,7 @@
 // Node, stripped of what Hermes lacks. Libraries are imported afterwards, since they look at the engine as they load.
 import { randomFillSync } from 'node:crypto'
 import { beforeAll, expect, it, vi } from 'vitest'
+import { removeLackingMembers } from '../../../../test/hermes/lacking'
 
 vi.mock('expo-crypto', () => ({ getRandomValues: (array) => randomFillSync(array) }))
 
@@ -17,13 +18,8 @@ class LimitedFormatter extends FullFormatter {
 }
 
 beforeAll(async () => {
-  const lacking = [
-    [globalThis, 'crypto', 'FinalizationRegistry'],
-    [Array.prototype, 'toSorted', 'toReversed'],
-    [Intl, 'PluralRules', 'Locale', 'ListFormat', 'RelativeTimeFormat', 'Segmenter', 'supportedValuesOf'],
-    [Intl.NumberFormat.prototype, 'formatToParts'],
-  ]
-  for (const [owner, ...names] of lacking) for (const name of names) delete owner[name]
+  for (const name of ['crypto', 'FinalizationRegistry']) delete globalThis[name]
+  removeLackingMembers()
   Intl.DateTimeFormat = LimitedFormatter
   await import('../polyfills')
 })
