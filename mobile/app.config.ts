@@ -13,6 +13,27 @@ const calendarPermission =
   'Tendfold can copy appointments to a calendar you choose. It reads that calendar only to keep those copies up to date.'
 const faceIDPermission = 'Unlock Tendfold with Face ID, so that only you can see your family’s details.'
 
+/** From ShortcutBadger, which expo-notifications brings in. Tendfold puts no number on its icon. */
+const BADGE_PERMISSIONS = [
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'com.vivo.notification.permission.BADGE_ICON',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+]
+
 export const appConfig: ExpoConfig = {
   name: 'Tendfold',
   slug: 'tendfold',
@@ -46,6 +67,7 @@ export const appConfig: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
       'com.google.android.c2dm.permission.RECEIVE',
       'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+      ...BADGE_PERMISSIONS,
     ],
   },
   plugins: [

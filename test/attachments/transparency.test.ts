@@ -12,7 +12,8 @@ vi.mock('expo-image-manipulator', () => ({
 
 async function draw(bytes, size) {
   const picture = await loadImage(Buffer.from(bytes))
-  const { width, height } = size ?? picture
+  const scale = size ? size.width / picture.width || size.height / picture.height : 1
+  const { width = Math.round(picture.width * scale), height = Math.round(picture.height * scale) } = size ?? {}
   const canvas = createCanvas(width, height)
   canvas.getContext('2d').drawImage(picture, 0, 0, width, height)
   return canvas
@@ -54,4 +55,15 @@ it.each([
     [...jpeg.getImageData(x, y, 1, 1).data.subarray(0, 3)].map((level) => Math.round(level / 64))
   expect([quarters(8, 8), quarters(8, 70), quarters(95, 8)]).toEqual([[4, 0, 0], expected, expected])
   expect(pathsOnDisk()).toEqual(['/signature.png'])
+})
+
+it.each([
+  ['transparent', [1000, 1500]],
+  ['#fff', [1200, 1800]],
+])('gives a large PNG with a ground of %s the size %j', async (ground, size) => {
+  const canvas = createCanvas(1200, 1800)
+  Object.assign(canvas.getContext('2d'), { fillStyle: ground }).fillRect(0, 0, 1200, 1800)
+  const uri = putOnDisk('/page.png', canvas.encodeSync('png'))
+  const { width, height } = await images.toJpeg(uri, { maxSide: 3000, quality: 0.8 })
+  expect([width, height]).toEqual(size)
 })

@@ -1,6 +1,7 @@
 import type { BlobFiles } from '@tendfold/core/device'
 import { Directory, File, Paths } from 'expo-file-system'
 import { deleteIfPresent, discardTemporary } from './temporaryFiles'
+import { writeWhole } from './writeWhole'
 
 /** The total is -1 when the server does not give it. */
 function fraction(done: number, total: number): number {
@@ -28,7 +29,7 @@ export function createBlobFiles(): BlobFiles {
   }
 
   return {
-    write: (id, bytes) => storeWhole(id, (draft) => draft.write(bytes)),
+    write: (id, bytes) => storeWhole(id, (draft) => writeWhole(draft, bytes)),
     read: async (id) => new File(stored, id).bytes(),
     remove: async (id) => deleteIfPresent(new File(stored, id)),
     list: async () => (stored.exists ? stored.list().map((file) => file.name) : []),

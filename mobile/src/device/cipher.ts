@@ -16,7 +16,11 @@ export const cipher: Cipher = {
         return (await sealed.combined()).slice(nonce.length)
       },
       async decrypt(nonce, ciphertext, additionalData) {
-        return aesDecryptAsync(AESSealedData.fromParts(nonce, ciphertext, TAG_BYTES), key, { additionalData })
+        const sealed = AESSealedData.fromParts(nonce, ciphertext, TAG_BYTES)
+        const plain = await aesDecryptAsync(sealed, key, { additionalData })
+        // Android hands back its whole output buffer, which the system's cipher may size with room to spare.
+        const length = ciphertext.length - TAG_BYTES
+        return plain.length > length ? plain.slice(0, length) : plain
       },
     }
   },

@@ -3,10 +3,13 @@ import { ImageManipulator, SaveFormat, type ImageManipulatorContext, type SaveOp
 import type { Images, Jpeg } from './services'
 import { discardTemporary } from './temporaryFiles'
 import { hasTransparency, onWhiteGround } from './whiteGround'
+import { writeWhole } from './writeWhole'
 
 const ALWAYS_OPAQUE = /^data:image\/jpeg|\.jpe?g$/i
 /** A copy this small shows whether a picture has a transparent ground. */
 const PROBE_SIDE = 64
+/** Whitening runs in JavaScript and holds up the screen, so it gets no more than about 125 dots an inch of a page. */
+const MAX_WHITENED_PIXELS = 1_500_000
 const AS_PNG: SaveOptions = { format: SaveFormat.PNG }
 
 async function withPicture<Result>(
@@ -34,11 +37,13 @@ async function withSaved<Result>(
 }
 
 /** Measured after loading, since a picker's figures may be from before the picture was set upright. */
-async function shrinkToFit(picture: ImageManipulatorContext, maxSide: number): Promise<void> {
+async function shrinkToFit(picture: ImageManipulatorContext, maxSide: number, maxPixels: number): Promise<void> {
   const rendered = await picture.renderAsync()
   const { width, height } = rendered
   rendered.release()
-  if (Math.max(width, height) > maxSide) picture.resize(width >= height ? { width: maxSide } : { height: maxSide })
+  const longer = Math.max(width, height)
+  const side = Math.min(maxSide, Math.floor(longer * Math.sqrt(maxPixels / (width * height))))
+  if (longer > side) picture.resize(width >= height ? { width: side } : { height: side })
 }
 
 async function isTransparent(uri: string): Promise<boolean> {
@@ -56,11 +61,11 @@ export const images: Images = {
     const transparent = await isTransparent(uri)
     return withPicture(uri, async (picture) => {
       if (quarterTurns % 4 !== 0) picture.rotate((quarterTurns % 4) * 90)
-      await shrinkToFit(picture, maxSide)
+      await shrinkToFit(picture, maxSide, transparent ? MAX_WHITENED_PIXELS : Infinity)
       if (!transparent) return encode(picture)
       // A JPEG would show black ink on black, and the module paints a ground only in a browser.
       return withSaved(picture, AS_PNG, ({ bytes }, file) => {
-        file.write(onWhiteGround(bytes))
+        writeWhole(file, onWhiteGround(bytes))
         return withPicture(file.uri, encode)
       })
     })

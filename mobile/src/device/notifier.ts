@@ -9,6 +9,8 @@ import { toPermission } from './permission'
 const CHANNEL_ID = 'reminders'
 /** A nearer time may be past when the system sees it: iOS then fails, and Android drops it in silence. */
 const SOONEST_MS = 5000
+/** Android 12. Before it every alarm is exact, and there is no such setting to open. */
+const EXACT_ALARM_SETTING_FROM = 31
 
 function isDue(at: number): boolean {
   return at - Date.now() < SOONEST_MS
@@ -119,6 +121,6 @@ export function createNotifier(): Notifier {
       )
     },
     onOpen,
-    ...(isAndroid && { openExactAlarmSettings }),
+    ...(isAndroid && Number(Platform.Version) >= EXACT_ALARM_SETTING_FROM && { openExactAlarmSettings }),
   }
 }

@@ -8,6 +8,7 @@ import { Linking, Platform, Share } from 'react-native'
 import { hasErrorCode } from './nativeError'
 import type { Outside, PlainFile } from './services'
 import { VIEWER_FOLDER, discardTemporary } from './temporaryFiles'
+import { writeWhole } from './writeWhole'
 
 const GRANT_READ_URI_PERMISSION = 1
 /** At four bytes each, these fit the 255 bytes of a file name. */
@@ -53,7 +54,7 @@ async function lend(
   try {
     folder.create({ intermediates: true })
     const file = new File(folder, safeFileName(name))
-    file.write(bytes)
+    writeWhole(file, bytes)
     await handOver(file, mimeType)
   } finally {
     // Android may answer before the other app has read the file.

@@ -1,6 +1,6 @@
 import { beforeEach, expect, it, vi } from 'vitest'
 import { createBlobFiles } from '../blobFiles'
-import { network, pathsOnDisk, putOnDisk, resetDisk } from './fakes/fileSystem'
+import { File, network, pathsOnDisk, putOnDisk, resetDisk } from './fakes/fileSystem'
 
 vi.mock('react-native', () => import('./fakes/reactNative'))
 vi.mock('expo-file-system', () => import('./fakes/fileSystem'))
@@ -19,6 +19,14 @@ it('writes, replaces, lists and removes files', async () => {
   await files.remove('a')
   await files.remove('a')
   await expect(files.read('a')).rejects.toThrow()
+  expect(pathsOnDisk()).toEqual([])
+})
+
+it('refuses a file that a full phone took only part of', async () => {
+  vi.spyOn(File.prototype, 'write').mockImplementationOnce(function () {
+    putOnDisk(this.uri, bytes.slice(0, 2))
+  })
+  await expect(createBlobFiles().write('a', bytes)).rejects.toThrow('Only part')
   expect(pathsOnDisk()).toEqual([])
 })
 

@@ -18,7 +18,8 @@ vi.mock('expo-crypto', () => ({
   },
   async aesDecryptAsync({ iv, ciphertext, tag }, key, { additionalData }) {
     const aes = createDecipheriv('aes-256-gcm', key, iv).setAAD(additionalData).setAuthTag(tag)
-    return new Uint8Array(Buffer.concat([aes.update(ciphertext), aes.final()]))
+    // With spare room at the end, as Android may leave.
+    return new Uint8Array(Buffer.concat([aes.update(ciphertext), aes.final(), Buffer.alloc(tag.length)]))
   },
 }))
 

@@ -66,7 +66,12 @@ describe.each(['ios', 'android'])('on %s', (os) => {
 })
 
 describe('on Android alone', () => {
-  beforeEach(() => void (Platform.OS = 'android'))
+  beforeEach(() => void Object.assign(Platform, { OS: 'android', Version: 31 }))
+
+  it('offers no exact alarm setting before Android 12', () => {
+    Platform.Version = 30
+    expect(createNotifier().openExactAlarmSettings).toBeUndefined()
+  })
 
   it('sets alarms again after a force stop, but not one that is cancelled meanwhile', async () => {
     await createNotifier().schedule('kept', later, 'Title')

@@ -1,6 +1,6 @@
 import { vi } from 'vitest'
 
-export const Platform = { OS: 'ios' }
+export const Platform = { OS: 'ios', Version: 31 }
 export const Linking = { openURL: vi.fn(), openSettings: vi.fn(), getInitialURL: vi.fn(), addEventListener: vi.fn() }
 export const Share = { share: vi.fn(), sharedAction: 'sharedAction' }
 
