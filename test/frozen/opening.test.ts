@@ -1,0 +1,86 @@
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { describe, expect, it, onTestFinished, vi } from 'vitest'
+import { createDatabase, runSql } from '../support/database'
+import { openDevice } from '../support/device'
+import { startServer } from '../support/server'
+import { syncFully } from '../sync/household'
+import { connectTo, FROZEN, pathsOf, phoneWithCache, readWhole } from './sample'
+
+describe.each(readdirSync(FROZEN).filter((name) => /^\d/.test(name)))('what version %s stored', (release) => {
+  const paths = pathsOf(release)
+  const facts = JSON.parse(readFileSync(paths.facts, 'utf8'))
+  const { frozenAt: now, synced, queued } = facts
+  const records = (whole) => Object.fromEntries(Object.entries(whole).filter(([, { sectionId }]) => sectionId))
+  const recordsIn = (id) => Object.fromEntries(Object.entries(synced).filter(([, { sectionId }]) => sectionId === id))
+
+  async function thawPhone(connect?) {
+    const phone = await phoneWithCache({ now, connect }, readFileSync(paths.cache))
+    for (const [name, value] of Object.entries(facts.secureStore)) phone.secureStore.set(name, value)
+    for (const id of readdirSync(paths.phoneBlobs)) {
+      await phone.services.files.write(id, readFileSync(join(paths.phoneBlobs, id)))
+    }
+    await phone.relaunch()
+    return phone
+  }
+
+  /** Today's server, which migrates the dump as it starts, on the day of the sample, when its invitation is open. */
+  async function thawServer() {
+    vi.setSystemTime(now)
+    const database = await createDatabase()
+    const blobs = mkdtempSync(join(tmpdir(), 'tendfold-frozen-'))
+    onTestFinished(() => {
+      vi.useRealTimers()
+      rmSync(blobs, { recursive: true })
+      return database.drop()
+    })
+    cpSync(paths.serverBlobs, blobs, { recursive: true })
+    await runSql(database.url, readFileSync(paths.dump, 'utf8'))
+    const server = await startServer({ DATABASE_URL: database.url, BLOB_DIR: blobs })
+    onTestFinished(server.stop)
+    return connectTo(server.url)
+  }
+
+  async function restored(connect, recoveryCode) {
+    const phone = await openDevice({ now, connect })
+    await phone.vault.account.restore(recoveryCode)
+    await phone.relaunch()
+    await syncFully(phone)
+    return readWhole(phone)
+  }
+
+  it('has files, a conflict copy and queued edits, and nothing unreadable', () => {
+    const entries = Object.values(records(synced))
+    expect(entries.flatMap(({ hashes }) => hashes).length).toBeGreaterThan(4)
+    expect(entries.filter(({ isConflictCopy }) => isConflictCopy)).toHaveLength(1)
+    expect(entries.map(({ type }) => type)).not.toContain('unreadable')
+    expect(Object.values(queued).map(({ pending }) => pending)).toEqual([true, true])
+  })
+
+  it('opens on the phone with no server', async () => {
+    const phone = await thawPhone()
+    expect(await readWhole(phone)).toEqual({ ...synced, ...queued })
+    expect(phone.vault.store.getState().settings).toMatchObject(facts.settings)
+  })
+
+  it('comes back from the server by the owner’s recovery code, and by a member’s', async () => {
+    const connect = await thawServer()
+    expect(await restored(connect, facts.recoveryCode)).toEqual(synced)
+    expect(records(await restored(connect, facts.member.recoveryCode))).toEqual(recordsIn(facts.member.sectionId))
+  })
+
+  it('sends what the phone had queued', async () => {
+    const connect = await thawServer()
+    await syncFully(await thawPhone(connect))
+    const sent = Object.entries(queued).map(([id, entry]) => [id, { ...entry, pending: false }])
+    expect(await restored(connect, facts.recoveryCode)).toEqual({ ...synced, ...Object.fromEntries(sent) })
+  })
+
+  it('lets the open invitation be accepted', async () => {
+    const guest = await openDevice({ now, connect: await thawServer() })
+    await guest.vault.sharing.accept(facts.invitation.link)
+    await syncFully(guest)
+    expect(records(await readWhole(guest))).toEqual(recordsIn(facts.invitation.sectionId))
+  })
+})
