@@ -3,8 +3,9 @@ import helmet from '@fastify/helmet'
 import { MAX_BATCH_CHARS } from '@tendfold/api'
 import Fastify, { type FastifyInstance } from 'fastify'
 import { validatorCompiler } from 'fastify-type-provider-zod'
+import type { ZodType } from 'zod'
 import type { Deps } from './deps'
-import { loggerOptions } from './logging'
+import { loggerOptions, OneLinePerRequest } from './logging'
 import { requireBearer } from './plugins/auth'
 import { limitRequests } from './plugins/rateLimits'
 import { refuseUnknownRoute, sendRefusal } from './plugins/refusals'
@@ -17,8 +18,16 @@ import { sectionRoutes } from './routes/sections'
 import { shareRoutes } from './routes/shares'
 import { createTokens } from './services/tokens'
 
-/** A full batch's ciphertext, with room for its ids. */
-const MAX_JSON_BYTES = 4 * MAX_BATCH_CHARS
+declare module 'fastify' {
+  /** These two are for docs/api.md. It is the client that checks an answer. */
+  interface FastifySchema {
+    summary?: string
+    answer?: ZodType
+  }
+}
+
+/** A full batch's ciphertext, with room for its ids. Parsed JSON can take thirty times its size. */
+export const MAX_JSON_BYTES = 2 * MAX_BATCH_CHARS
 /** Long enough for the largest file on a poor connection. */
 const REQUEST_TIMEOUT_MS = 30 * 60_000
 const SILENCE_TIMEOUT_MS = 2 * 60_000
@@ -29,6 +38,7 @@ export async function buildApp(deps: Deps): Promise<FastifyInstance> {
   const tokens = await createTokens(config.JWT_SECRET)
   const app = Fastify({
     logger: loggerOptions(deps),
+    logController: new OneLinePerRequest(),
     trustProxy: config.TRUST_PROXY,
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,

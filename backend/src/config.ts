@@ -1,7 +1,8 @@
 import { z } from 'zod'
 
 const required = z.string({ error: 'is required' }).min(1, 'is required')
-const limit = z.coerce.number().int().positive()
+const limit = z.coerce.number('must be a whole number, in digits only').int().positive()
+const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')])
 
 function splitList(text: string): string[] {
   return text
@@ -17,10 +18,12 @@ const configSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   CORS_ORIGINS: z.string().transform(splitList).default([]),
-  /** The addresses or ranges of the proxies whose X-Forwarded-For is believed, or `true` for any. */
+  /** The addresses or ranges of the proxies whose X-Forwarded-For is believed. */
   TRUST_PROXY: z
-    .union([z.stringbool({ truthy: ['true'], falsy: ['false'] }), z.string().transform(splitList)])
-    .default(false),
+    .string()
+    .transform(splitList)
+    .refine((list) => list.every((entry) => proxy.safeParse(entry).success), 'must list addresses, ranges or loopback')
+    .default(['loopback']),
   LOG_LEVEL: z.enum(['silent', 'fatal', 'error', 'warn', 'info', 'debug', 'trace']).default('info'),
   MAX_BYTES_PER_OWNER: limit.default(20 * 1024 ** 3),
   MAX_NEW_ACCOUNTS_PER_DAY: limit.default(200),

@@ -8,6 +8,8 @@ export type Queryable = Pool | Transaction
 const CONNECT_TIMEOUT_MS = 10_000
 /** Frees a section's lock if the server that holds it vanishes. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000
+/** The system's own delay would leave a query waiting two hours on a database host that has vanished. */
+const KEEP_ALIVE_DELAY_MS = 10_000
 
 /** pg falls back on `$USER`, which services and containers often lack. */
 export function withDefaultUser(databaseUrl: string): string {
@@ -23,6 +25,7 @@ export function createPool(databaseUrl: string): Pool {
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   })
   // A dropped connection fails its query and leaves the pool. Unheard, its event would also end the process.
   pool.on('error', () => {})

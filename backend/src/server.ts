@@ -5,7 +5,6 @@ try {
   const server = await start(readConfig(process.env))
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void server.stop())
 } catch (error) {
-  const { message, code } = error as NodeJS.ErrnoException
-  console.error(`The Tendfold server could not start. ${message || code}`)
+  console.error(`The Tendfold server could not start. ${(error as Error).message}`)
   process.exitCode = 1
 }

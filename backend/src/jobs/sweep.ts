@@ -7,6 +7,9 @@ import type { FileKey } from '../services/storage/types'
 const PAUSE_MS = 60_000
 const FILES_PER_STEP = 200
 
+const DUE = 'SELECT section_id AS "sectionId", file_id AS "fileId" FROM loose_files WHERE remove_at <= now() LIMIT $1'
+const POSTPONE = `UPDATE loose_files SET remove_at = now() + interval '1 hour' WHERE file_id = $1`
+
 type SweepDeps = Pick<Deps, 'pool' | 'store'>
 
 /**
@@ -15,16 +18,26 @@ type SweepDeps = Pick<Deps, 'pool' | 'store'>
  * is harmless, so servers may overlap.
  */
 export async function sweep({ pool, store }: SweepDeps, signal?: AbortSignal): Promise<void> {
-  await closeExpiredInvitations(pool)
+  let failure: unknown
   while (!signal?.aborted) {
-    const { rows } = await pool.query<FileKey>(
-      'SELECT section_id AS "sectionId", file_id AS "fileId" FROM loose_files WHERE remove_at <= now() LIMIT $1',
-      [FILES_PER_STEP]
-    )
-    if (rows.length === 0) return
-    for (const file of rows) await store.remove(file)
-    await pool.query('DELETE FROM loose_files WHERE file_id = ANY($1)', [rows.map(({ fileId }) => fileId)])
+    const { rows } = await pool.query<FileKey>(DUE, [FILES_PER_STEP])
+    if (rows.length === 0) break
+    const removed: string[] = []
+    for (const file of rows) {
+      try {
+        await store.remove(file)
+        removed.push(file.fileId)
+      } catch (error) {
+        // One file that will not go must not keep the rest.
+        failure ??= error
+        await pool.query(POSTPONE, [file.fileId])
+      }
+    }
+    await pool.query('DELETE FROM loose_files WHERE file_id = ANY($1)', [removed])
   }
+  // After the files, since on a full disk it needs the room that they free.
+  await closeExpiredInvitations(pool)
+  if (failure) throw failure
 }
 
 /** Sweeps now and then every minute. The function that it returns stops it. */

@@ -12,7 +12,20 @@ export async function limitRequests(app: FastifyInstance, config: Config): Promi
     timeWindow: '1 minute',
     errorResponseBuilder: () => new ApiError('rate_limited', `An address can make at most ${max} requests a minute`),
   })
+  warnOfUntrustedProxy(app)
   app.addHook('onRequest', app.rateLimit())
+}
+
+/** Behind a proxy that is not trusted, every caller has the proxy's address and they all share one limit. */
+function warnOfUntrustedProxy(app: FastifyInstance): void {
+  let warned = false
+  app.addHook('onRequest', (request, _reply, done) => {
+    if (!warned && request.headers['x-forwarded-for'] && request.ips?.length === 1) {
+      warned = true
+      app.log.warn('X-Forwarded-For was ignored. If a proxy sent it, add that proxy to TRUST_PROXY.')
+    }
+    done()
+  })
 }
 
 /** Gives a function that counts one new account against the request's address, or refuses it. */

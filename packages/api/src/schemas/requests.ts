@@ -6,6 +6,8 @@ import { cursorSchema, liveRecordSchema, tombstoneSchema } from './records'
 export const DONE = { tendfold: 'done' } as const
 export const doneSchema = z.object({ tendfold: z.literal(DONE.tendfold) })
 
+export const healthSchema = z.object({ status: z.literal('ok') })
+
 export const idParamsSchema = z.object({ id: idSchema })
 
 export const blobQuerySchema = z.object({ sectionId: idSchema, recordId: idSchema })
