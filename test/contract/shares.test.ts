@@ -1,12 +1,12 @@
 import { MAX_SHARES } from '@tendfold/api'
-import { expect, it, onTestFinished, vi } from 'vitest'
+import { expect, it } from 'vitest'
 import { box, family, item, newId, newShare, person, refusalOf, share, unregistered, type Person } from './family'
 import { describeBoth } from './targets'
 
 const claim = ({ api }: Person, { claimToken }: { claimToken: string }, memberBox = box()) =>
   refusalOf(api.claimInvitation({ claimToken, memberBox }))
 
-describeBoth((connect) => {
+describeBoth((connect, setClock) => {
   it('gives an invitation to one of 20 simultaneous claims, and only that one can repeat it', async () => {
     const f = await family(connect)
     const invitation = await f.invite()
@@ -35,14 +35,13 @@ describeBoth((connect) => {
     const f = await family(connect)
     const start = Date.now()
     const week = 7 * 24 * 60 * 60_000
-    onTestFinished(() => void vi.useRealTimers())
-    vi.setSystemTime(start)
+    await setClock(start)
     const [early, late] = [await f.invite(), await f.invite()]
     await f.setAccess([{ ...late.share, expiresAt: start + 2 * week }])
     const [punctual, tardy] = [await person(connect), await person(connect)]
-    vi.setSystemTime(start + week - 1)
+    await setClock(start + week - 1)
     expect(await claim(punctual, early)).toBe('accepted')
-    vi.setSystemTime(start + week)
+    await setClock(start + week)
     expect(await claim(tardy, late)).toBe('invitation_expired')
     expect(await claim(punctual, early)).toBe('accepted')
   })
