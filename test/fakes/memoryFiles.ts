@@ -19,6 +19,7 @@ export function createMemoryFiles(): BlobFiles {
       files.delete(id)
     },
     list: async () => [...files.keys()],
+    freeBytes: async () => Infinity,
     async upload(id, { url, headers, onProgress }) {
       const response = await fetch(url, { method: 'PUT', headers, body: await read(id) })
       onProgress(1)

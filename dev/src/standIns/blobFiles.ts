@@ -19,6 +19,7 @@ export const blobFiles: BlobFiles = {
   read: async (id) => new Uint8Array(await stored(id)),
   remove: (id) => del(id, table),
   list: () => keys<string>(table),
+  freeBytes: () => navigator.storage.estimate().then(({ quota = Infinity, usage = 0 }) => quota - usage),
 
   async upload(id, { url, headers, onProgress }) {
     const { status, data } = await http.put<string>(url, await stored(id), {

@@ -33,6 +33,7 @@ export function createBlobFiles(): BlobFiles {
     read: async (id) => new File(stored, id).bytes(),
     remove: async (id) => deleteIfPresent(new File(stored, id)),
     list: async () => (stored.exists ? stored.list().map((file) => file.name) : []),
+    freeBytes: async () => Paths.availableDiskSpace,
 
     async upload(id, { url, headers, onProgress }) {
       const { status, body } = await new File(stored, id).upload(url, {

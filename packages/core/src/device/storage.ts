@@ -40,6 +40,7 @@ export interface BlobFiles extends BlobTransport {
   read(id: string): Promise<Uint8Array>
   remove(id: string): Promise<void>
   list(): Promise<string[]>
+  freeBytes(): Promise<number>
 }
 
 export interface Clock {

@@ -1,7 +1,8 @@
-import { BLOB_OVERHEAD_BYTES, isApiError, type BlobAddress, type ListedSection } from '@tendfold/api'
+import { BLOB_OVERHEAD_BYTES, isApiError, MAX_BLOB_BYTES, type BlobAddress, type ListedSection } from '@tendfold/api'
 import pLimit from 'p-limit'
 import { itemsOfType, UNLOADED_CONTENT } from '../items'
 import { alter, alterHeld, statusOf, type Replica } from '../replica'
+import { VaultError } from '../vault/errors'
 import type { BlobStatus } from '../vault/state'
 
 const AT_ONCE = 3
@@ -85,6 +86,10 @@ async function move(replica: Replica, { state, blob, sizeBytes }: Transfer): Pro
     // Any other size is not our file: a Wi-Fi login page, for one.
     else if ((await replica.api.downloadBlob(blob, onProgress)) !== sizeBytes + BLOB_OVERHEAD_BYTES) return
     await alter(replica, (changes) => changes.holdBlob({ ...blob, uploaded: true }))
+  } catch (cause) {
+    // A download that finds no room fails just as one that finds no network does.
+    const isFull = state === 'downloading' && (await replica.services.files.freeBytes()) < MAX_BLOB_BYTES
+    throw isFull ? new VaultError('storageFailed', { cause }) : cause
   } finally {
     shown = Infinity
     // The section may have gone, and been swept, while its file was on the way.
