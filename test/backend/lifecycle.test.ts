@@ -1,4 +1,5 @@
-import { readFile } from 'node:fs/promises'
+import { spawn } from 'node:child_process'
+import { open, readFile } from 'node:fs/promises'
 import { parseEnv } from 'node:util'
 import { DONE } from '@tendfold/api'
 import { readConfig } from '@tendfold/backend/config'
@@ -6,7 +7,7 @@ import { expect, it, onTestFinished } from 'vitest'
 import { newId } from '../contract/family'
 import { installServer } from '../support/builtServer'
 import { startServer } from '../support/server'
-import { setUp } from './harness'
+import { PATIENTLY, setUp, setUpBuilt } from './harness'
 
 it('names each missing or wrong setting, and never its value', () => {
   expect(() => readConfig({ BLOB_DIR: '' })).toThrow(
@@ -51,6 +52,19 @@ it('ends with one clear line when a setting is missing or of no use', async () =
   }
 })
 
+it('keeps answering when its log cannot be written', async () => {
+  const { server } = await setUpBuilt()
+  const health = new URL('/health', server.url)
+  await server.signal('SIGKILL')
+  const readOnly = await open(server.entry)
+  const env = { ...server.settings, PORT: health.port }
+  const child = spawn(process.execPath, [server.entry], { env, stdio: ['ignore', readOnly.fd, 'ignore'] })
+  onTestFinished(() => void child.kill('SIGKILL'))
+  await readOnly.close()
+  for (let count = 0; count < 5; count++)
+    await expect.poll(async () => (await fetch(health)).status, PATIENTLY).toBe(200)
+})
+
 it('has every setting in the manual, and in .env.example with its default and no secret', async () => {
   const read = (path: string) => readFile(new URL(`../../${path}`, import.meta.url), 'utf8')
   const example = parseEnv((await read('.env.example')).replace(/^# (?=\w+=)/gm, '')) as Record<string, string>
@@ -68,7 +82,7 @@ it('finishes an upload that is under way when it stops, and takes no new request
   const t = await setUp()
   const { body, answer } = t.beginUpload()
   body.write('half')
-  await expect.poll(t.filesOnDisk, { timeout: 20_000 }).toHaveLength(1)
+  await expect.poll(t.filesOnDisk, PATIENTLY).toHaveLength(1)
   const stopped = t.server.stop()
   await expect(t.listed()).rejects.toMatchObject({ code: 'unreachable' })
   body.end()

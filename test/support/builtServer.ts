@@ -56,6 +56,8 @@ export async function installServer() {
     get url() {
       return nextUrl()
     },
+    entry,
+    settings,
     databaseUrl: database.url,
     blobDir,
     log: () => log,
