@@ -35,6 +35,7 @@ export async function readRecords(
   zoneId: string,
   ids: string[]
 ): Promise<Map<string, CachedRecord>> {
+  if (ids.length === 0) return new Map()
   const sql = `${SELECT} WHERE zone_id = ? AND id IN (SELECT value FROM json_each(?))`
   return new Map((await select(database, sql, [zoneId, JSON.stringify(ids)])).map((row) => [row.record.id, row]))
 }
@@ -87,6 +88,14 @@ export function putRecords(zoneId: string, records: CachedRecord[]): Statement {
       JSON.stringify(record),
       confirmed && JSON.stringify(confirmed),
     ]),
+  }
+}
+
+export function markSynced(zoneId: string, ids: string[]): Statement {
+  return {
+    sql: `UPDATE records SET state = 'synced', confirmed = NULL
+      WHERE zone_id = ? AND id IN (SELECT value FROM json_each(?))`,
+    rows: [[zoneId, JSON.stringify(ids)]],
   }
 }
 

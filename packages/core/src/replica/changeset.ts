@@ -42,6 +42,14 @@ export class Changeset {
     this.relativesChanged ||= cached.record.id === zone.id && coverOf(zone)?.writeId !== cached.record.writeId
   }
 
+  /** The server has these entries' records just as they are cached. */
+  markSynced(zone: Zone, entries: Entry[]): void {
+    const ids = entries.map(({ id }) => id)
+    this.run(cache.markSynced(zone.id, ids))
+    this.changesOf(zone)
+    this.effects.push(() => entries.forEach((entry) => entry.pending && zone.entries.put({ ...entry, pending: false })))
+  }
+
   dropRecord(zone: Zone, id: string): void {
     this.changesOf(zone).set(id, { cached: null, entry: null })
   }
@@ -146,7 +154,7 @@ export class Changeset {
     const contents = { ...this.replica.store.getState().contents }
     for (const [zone, changes] of this.records) {
       for (const [id, { entry }] of changes) {
-        if (entry) zone.entries.set(id, entry)
+        if (entry) zone.entries.put(entry)
         else zone.entries.delete(id)
         this.replica.sweepDue ||= !entry
       }

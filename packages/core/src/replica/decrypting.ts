@@ -10,7 +10,7 @@ const RECORDS_PER_STEP = 50
 
 export async function decryptInto(replica: Replica, zone: Zone | undefined, cached: CachedRecord): Promise<void> {
   const entry = zone && (await openEntry(replica, zone, cached))
-  if (entry) zone.entries.set(entry.id, entry)
+  if (entry) zone.entries.put(entry)
 }
 
 /** Decrypts the next few records of a zone. */

@@ -67,8 +67,11 @@ export function metaOf(zone: Zone, { record, state }: CachedRecord): ItemMeta {
 
 /** Throws if the payload is not what its type declares. */
 export function entryOf(meta: ItemMeta, plain: unknown): Entry {
-  const payload = payloadSchema.parse(plain)
-  return { ...meta, ...payload, data: dataSchemas[payload.type].parse(payload.data) } as Entry
+  const { id, sectionId, parentId, writeId, pending, isConflictCopy } = meta
+  const { type, data: fields, editedBy, editedAt } = payloadSchema.parse(plain)
+  const data = dataSchemas[type].parse(fields)
+  // Spelled out, because every record passes through here and a second spread is slow.
+  return { id, sectionId, parentId, writeId, pending, isConflictCopy, type, data, editedBy, editedAt } as Entry
 }
 
 /** Null for a deletion. */

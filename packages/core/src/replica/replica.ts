@@ -2,10 +2,11 @@ import type { Api, MemberRole, Share } from '@tendfold/api'
 import type { StoreApi } from 'zustand/vanilla'
 import type { HeldBlob, Position } from '../cache'
 import type { Identity, KeyRing, Sealer } from '../crypto'
-import type { Entry, Item } from '../items'
+import type { Item } from '../items'
 import type { VaultState } from '../vault/state'
 import type { VaultServices } from '../vault/vault'
 import type { DecryptQueue } from './decrypting'
+import { EntryTable } from './entryTable'
 
 interface BaseAccess {
   ring: KeyRing
@@ -37,7 +38,7 @@ export interface Zone {
   readonly id: string
   access: Access
   position: Position
-  readonly entries: Map<string, Entry>
+  readonly entries: EntryTable
   /** The id up to which the cache is decrypted into `entries`, or null once all of it is. */
   decryptedTo: string | null
   /** By key id. */
@@ -60,7 +61,7 @@ export interface Replica {
 }
 
 export function emptyZone(id: string, access: Access, position: Position): Zone {
-  return { id, access, position, entries: new Map(), decryptedTo: null, sealers: new Map() }
+  return { id, access, position, entries: new EntryTable(), decryptedTo: null, sealers: new Map() }
 }
 
 /** False once the zone is deleted or lost, which can happen while a request about it is under way. */

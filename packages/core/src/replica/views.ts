@@ -5,7 +5,7 @@ import type { BlobStatus, Participant, Relative, Section, VaultState } from '../
 import { coverOf, heldZones, type Access, type Replica, type Zone } from './replica'
 
 export function contentOf(zone: Zone): SectionContent {
-  return { loaded: zone.decryptedTo === null && zone.position.complete, entries: new Map(zone.entries) }
+  return { loaded: zone.decryptedTo === null && zone.position.complete, entries: zone.entries.snapshot() }
 }
 
 const STORED: BlobStatus = { state: 'stored' }

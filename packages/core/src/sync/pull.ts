@@ -2,6 +2,7 @@ import type { Page } from '@tendfold/api'
 import { readRecords } from '../cache'
 import { alterHeld, isHeld, type Replica, type Zone } from '../replica'
 import { Settlement } from './settling'
+import { together } from './together'
 
 function applyPage(replica: Replica, zone: Zone, page: Page): Promise<void> {
   return alterHeld(replica, zone, async (changes) => {
@@ -18,12 +19,16 @@ function applyPage(replica: Replica, zone: Zone, page: Page): Promise<void> {
   })
 }
 
-/** Reads a zone's news to the end. Each page is stored together with its cursor. */
+/** Reads a zone's news to the end. Each page is stored together with its cursor, while the next is on its way. */
 export async function pull(replica: Replica, zone: Zone): Promise<void> {
-  for (let more = true; more && isHeld(replica, zone);) {
-    const { cursor, witness } = zone.position
-    const page = await replica.api.readRecords(zone.id, { since: cursor ?? undefined, witness: witness ?? undefined })
-    await applyPage(replica, zone, page)
-    more = page.more
+  const witness = zone.position.witness ?? undefined
+  const readPage = async (since: string | null): Promise<Page | null> =>
+    isHeld(replica, zone) ? replica.api.readRecords(zone.id, { since: since ?? undefined, witness }) : null
+
+  let page = await readPage(zone.position.cursor)
+  while (page?.more) {
+    const [next] = await together(readPage(page.cursor), applyPage(replica, zone, page))
+    page = next
   }
+  if (page) await applyPage(replica, zone, page)
 }

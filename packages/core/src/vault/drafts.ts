@@ -14,6 +14,9 @@ import {
 } from '../replica'
 import { VaultError } from './errors'
 
+/** So that a large import does not hold every record's working bytes together. */
+const ENCRYPTED_AT_ONCE = 100
+
 type Fields = Record<string, unknown>
 
 /** One record's part in a save, in the two shapes that every edit comes down to. */
@@ -134,7 +137,10 @@ export async function queueDrafts(replica: Replica, changes: Changeset, zone: Zo
     if (itemGone || parentGone) throw new VaultError('gone')
     await queueItem(replica, changes, zone, draft, previous)
   }
-  await Promise.all([...byId.values()].map(queue))
+  const combined = [...byId.values()]
+  for (let start = 0; start < combined.length; start += ENCRYPTED_AT_ONCE) {
+    await Promise.all(combined.slice(start, start + ENCRYPTED_AT_ONCE).map(queue))
+  }
 
   const deletedIds = drafts.filter((draft) => draft.deleted).map((draft) => draft.id)
   if (deletedIds.length === 0) return
