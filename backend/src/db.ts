@@ -54,7 +54,7 @@ export async function inTransaction<Result>(pool: Pool, work: (tx: Transaction) 
 /** For a statement that always gives one row. */
 export async function queryOne<Row extends pg.QueryResultRow>(
   db: Queryable,
-  sql: string,
+  sql: string | pg.QueryConfig,
   values: unknown[]
 ): Promise<Row> {
   const [row] = (await db.query<Row>(sql, values)).rows

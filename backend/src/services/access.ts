@@ -1,5 +1,6 @@
 import { noSuchSection, requireRole, type Role } from '@tendfold/api'
 import type { Queryable, Transaction } from '../db'
+import { prepared } from '../prepared'
 
 export interface HeldSection {
   id: string
@@ -28,7 +29,7 @@ export function lockSection(tx: Transaction, accountId: string, sectionId: strin
 }
 
 async function admit(db: Queryable, sql: string, accountId: string, id: string, needed: Role): Promise<HeldSection> {
-  const [section] = (await db.query<Omit<HeldSection, 'role'>>(sql, [id])).rows
+  const [section] = (await db.query<Omit<HeldSection, 'role'>>(prepared(sql), [id])).rows
   if (!section) throw noSuchSection()
   if (section.ownerId === accountId) return { ...section, role: 'owner' }
   // A statement of its own: one that had waited for the lock would still see the shares from before its wait.

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto'
 import { accountIdOf, ApiError } from '@tendfold/api'
 import type { Pool, Transaction } from '../db'
+import { prepared } from '../prepared'
 
 /** A login token is 256 random bits, so a fast hash is enough. */
 function hashOf(loginToken: string): Buffer {
@@ -19,10 +20,9 @@ export async function lockAccount(tx: Transaction, accountId: string): Promise<v
 
 /** Refuses an account that was erased. */
 export async function accountExists(pool: Pool, accountId: string, tokenHash?: Buffer): Promise<boolean> {
-  const { rows } = await pool.query<{ erased: boolean }>(
-    'SELECT erased_at IS NOT NULL AS erased FROM accounts WHERE id = $1 AND token_hash = coalesce($2, token_hash)',
-    [accountId, tokenHash]
-  )
+  const sql =
+    'SELECT erased_at IS NOT NULL AS erased FROM accounts WHERE id = $1 AND token_hash = coalesce($2, token_hash)'
+  const { rows } = await pool.query<{ erased: boolean }>(prepared(sql), [accountId, tokenHash])
   if (rows[0]?.erased) throw accountErased()
   return rows.length > 0
 }

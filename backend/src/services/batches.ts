@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { type Batch, type BatchDecision, type BatchResult, decideBatch, type WireRecord } from '@tendfold/api'
 import { inTransaction, type Transaction } from '../db'
 import type { Deps } from '../deps'
+import { prepared } from '../prepared'
 import { type HeldSection, lockSection } from './access'
 import { dropBlobsOf } from './blobs'
 import { cursorOf } from './cursors'
@@ -78,7 +79,7 @@ async function store(
   const cursor = last ? cursorOf(last.writeId, mark) : section.cursor
   const writeIds = changed.map(({ writeId }) => writeId)
   const placed = new Set(writeIds)
-  await tx.query(STORE, [
+  await tx.query(prepared(STORE), [
     section.id,
     mark,
     section.seq,

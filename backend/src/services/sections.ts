@@ -1,5 +1,6 @@
 import type { SectionList } from '@tendfold/api'
 import { type Pool, queryOne } from '../db'
+import { prepared } from '../prepared'
 import { SHARE_JSON } from './shareRows'
 
 const SECTION_FIELDS = `s.id, s.profile_id AS "profileId", s.cursor, s.key_id AS "keyId", s.blob_mark AS "blobMark"`
@@ -29,5 +30,5 @@ const SECTION_LIST = `
     to_json(ARRAY(SELECT to_json(ended) FROM ended)) AS ended`
 
 export function listSections(pool: Pool, accountId: string): Promise<SectionList> {
-  return queryOne<SectionList>(pool, SECTION_LIST, [accountId])
+  return queryOne<SectionList>(pool, prepared(SECTION_LIST), [accountId])
 }

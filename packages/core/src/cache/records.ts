@@ -78,9 +78,11 @@ export function readDescendants(database: Database, zoneId: string, ids: string[
 }
 
 export function putRecords(zoneId: string, records: CachedRecord[]): Statement {
+  // Records are read and sent in the order of their ids. Stored in that order, a batch touches few pages.
+  const inOrder = [...records].sort((first, second) => (first.record.id < second.record.id ? -1 : 1))
   return {
     sql: 'INSERT OR REPLACE INTO records (zone_id, id, parent_id, state, record, confirmed) VALUES (?, ?, ?, ?, ?, ?)',
-    rows: records.map(({ record, state, confirmed }) => [
+    rows: inOrder.map(({ record, state, confirmed }) => [
       zoneId,
       record.id,
       record.parentId,

@@ -2,6 +2,7 @@ import { idFromBytes, NONCE_BYTES, SEALED_VERSION, type Sealed } from '@tendfold
 // Every record passes through here, and @scure/base is slow without a JIT. This one uses the engine's `atob`.
 import { fromUint8Array, toUint8Array } from 'js-base64'
 import type { AesKey, Cipher } from '../device'
+import { publicRandomBytes } from './publicRandom'
 
 const KEY_BYTES = 32
 const BLOB_VERSION = 1
@@ -12,7 +13,7 @@ const encoder = new TextEncoder()
 const decoder = new TextDecoder()
 
 export function randomId(cipher: Cipher): string {
-  return idFromBytes(cipher.randomBytes(16))
+  return idFromBytes(publicRandomBytes(cipher, 16))
 }
 
 /** An AES-256 key in base64. */
@@ -71,7 +72,7 @@ export class Sealer {
   }
 
   private async encrypt(place: string, plain: Uint8Array): Promise<{ nonce: Uint8Array; ciphertext: Uint8Array }> {
-    const nonce = this.cipher.randomBytes(NONCE_BYTES)
+    const nonce = publicRandomBytes(this.cipher, NONCE_BYTES)
     return { nonce, ciphertext: await (await this.key()).encrypt(nonce, plain, encoder.encode(place)) }
   }
 

@@ -50,7 +50,7 @@ export function childrenOf<Type extends ItemType>(content: SectionContent, paren
 }
 
 export function sameValue(first: unknown, second: unknown): boolean {
-  return first === second || JSON.stringify(first) === JSON.stringify(second)
+  return first === second || (typeof first !== 'string' && JSON.stringify(first) === JSON.stringify(second))
 }
 
 /** The versions of an item that lost to another, say something else, and that nobody has dismissed. */

@@ -1,0 +1,63 @@
+import { MAX_BATCH_WRITES, MAX_PAGE_RECORDS } from '@tendfold/api'
+import { change } from '@tendfold/core/vault'
+import { afterAll, expect, it } from 'vitest'
+import type { Fault, Network } from '../support/network'
+import { startServer } from '../support/server'
+import { household, syncFully } from './household'
+
+const server = await startServer()
+afterAll(server.stop)
+
+/** Lets `fate` decide on each request for records, which it gets the number of. */
+function interfere(network: Network, fate: (count: number) => Promise<Fault | undefined> | Fault | undefined) {
+  let count = 0
+  network.fault = (request) => (request.endsWith('/records') ? fate(++count) : undefined)
+}
+
+/** Three batches, or two pages. */
+async function withLongQueue() {
+  const home = await household(server.url)
+  const ids = Array.from({ length: MAX_PAGE_RECORDS + 10 }, home.phone.vault.newId).sort()
+  const edits = ids.map((id) => ({ op: 'put', id, type: 'contact', data: { name: id, category: 'doctor' } }) as const)
+  await home.phone.vault.save(home.sectionId, edits)
+  return { ...home, ids, waiting: () => ids.filter((id) => home.contactOn(home.phone, id).pending) }
+}
+
+it('keeps the batches and pages that went through before the line dropped, and goes on from there', async () => {
+  const { phone, tablet, sectionId, ids, waiting, namesOn } = await withLongQueue()
+  interfere(phone.network, (count) => (count > 1 ? 'replyLost' : undefined))
+  await syncFully(phone)
+  expect(waiting()).toEqual(ids.slice(MAX_BATCH_WRITES))
+  await (await phone.relaunch()).load(sectionId)
+  expect(waiting()).toEqual(ids.slice(MAX_BATCH_WRITES))
+
+  interfere(phone.network, () => undefined)
+  interfere(tablet.network, (count) => (count > 1 ? 'dropped' : undefined))
+  await syncFully(phone, tablet)
+  expect(waiting()).toEqual([])
+  expect(namesOn(tablet)).toHaveLength(1 + MAX_PAGE_RECORDS)
+
+  interfere(tablet.network, () => undefined)
+  await syncFully(tablet)
+  expect(namesOn(tablet)).toEqual(namesOn(phone))
+})
+
+it('loses no change to a record whose batch is answered, on its way or next', async () => {
+  const { phone, tablet, sectionId, ids, waiting, namesOn, contactOn, contentOn } = await withLongQueue()
+  const [edited, deleted] = [0, 1].map((place) => ids.filter((_, index) => index % MAX_BATCH_WRITES === place))
+  interfere(phone.network, async (count) => {
+    if (count !== 2) return
+    await phone.vault.save(sectionId, [
+      ...edited.map((id) => change(contactOn(phone, id), { name: 'Edited' })),
+      ...deleted.map((id) => ({ op: 'delete', item: contactOn(phone, id) }) as const),
+    ])
+  })
+  await syncFully(phone)
+  expect(waiting()).toEqual(edited)
+
+  await syncFully(phone, tablet)
+  expect(edited.map((id) => contactOn(tablet, id).data.name)).toEqual(['Edited', 'Edited', 'Edited'])
+  expect(namesOn(tablet)).toEqual(namesOn(phone))
+  // With the cover and Dr. Mehta, and no conflict copy.
+  expect(contentOn(tablet).entries.size).toBe(ids.length - deleted.length + 2)
+})
