@@ -7,6 +7,7 @@ import { TextDecoder } from 'expo/src/winter/TextDecoder'
 import { vi } from 'vitest'
 import { URL, URLSearchParams } from 'whatwg-url-minimum'
 import { LACKING_GLOBALS, removeLackingMembers } from './lacking'
+import { libraryOf } from './libraryOf'
 
 vi.mock('expo-crypto', () => ({ getRandomValues: (array) => randomFillSync(array) }))
 
@@ -20,7 +21,7 @@ for (const name of libraries) {
 }
 
 function runsOnPhone(file: string) {
-  const library = /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(file)?.[1]
+  const library = libraryOf(file)
   return library ? libraries.has(library) : /\/(packages\/\w+|mobile)\/src\/(?!.*__tests__)/.test(file)
 }
 

@@ -4,6 +4,8 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
 import { afterAll, beforeAll, describe, expect, it } from 'vitest'
+import { HARMLESS_MENTIONS } from '../hermes/harmless'
+import { mentionsOfLacking } from '../hermes/mentions'
 
 const MOBILE = join(import.meta.dirname, '../../mobile')
 const SERVER_URL = 'https://release-check.example'
@@ -43,6 +45,14 @@ describe('the release bundles', () => {
     it('hold no browser or server library', () => {
       const unshipped = /node_modules\/(sql\.js|react-native-web|react-dom|idb-keyval|fastify|pg|@tendfold)\//
       expect(sources().filter((path) => unshipped.test(path))).toEqual([])
+    })
+
+    it('need nothing that Hermes lacks', () => {
+      expect(mentionsOfLacking(sources())).toEqual(HARMLESS_MENTIONS)
+    })
+
+    it('have the viewer’s gestures compiled as worklets', () => {
+      expect(read(platform, /\.(hbc|js)$/).includes('reactNativeZoomToolkit_ResumableZoom')).toBe(true)
     })
 
     it('hold the address that they were built for', () => {
