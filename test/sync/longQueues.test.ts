@@ -20,7 +20,7 @@ async function withLongQueue() {
   const ids = Array.from({ length: MAX_PAGE_RECORDS + 10 }, home.phone.vault.newId).sort()
   const edits = ids.map((id) => ({ op: 'put', id, type: 'contact', data: { name: id, category: 'doctor' } }) as const)
   await home.phone.vault.save(home.sectionId, edits)
-  return { ...home, ids, waiting: () => ids.filter((id) => home.contactOn(home.phone, id).pending) }
+  return { ...home, ids, waiting: () => ids.filter((id) => home.contactOn(home.phone, id)?.pending) }
 }
 
 it('keeps the batches and pages that went through before the line dropped, and goes on from there', async () => {
