@@ -1,0 +1,118 @@
+import type { MemberRole } from '@tendfold/api'
+import type { Item } from '@tendfold/core/items'
+import { change } from '@tendfold/core/vault'
+import { FIELDS, textsOf, type Invited } from './ledger'
+import type { Phone } from './phone'
+import type { World } from './world'
+
+function pickItem<Type extends 'contact' | 'attachment'>(world: World, phone: Phone, type: Type, copy = false) {
+  const items = world.entriesOn(phone).filter((entry) => entry.type === type && entry.isConflictCopy === copy)
+  return world.dice.pick(items) as Item<Type> | undefined
+}
+
+export async function add({ ledger, log, newText, sectionId }: World, author: Phone) {
+  const [id, text] = [author.vault.newId(), newText(author)]
+  await author.vault.save(sectionId, [{ op: 'put', id, type: 'contact', data: { name: text, category: 'doctor' } }])
+  log(`  saved ${text} as ${id}`)
+  ledger.saved.push({ text, author, itemId: id })
+}
+
+export function openForm(world: World, phone: Phone) {
+  const item = pickItem(world, phone, 'contact')
+  if (item) world.forms.set(phone, item)
+}
+
+export async function edit(world: World, author: Phone) {
+  const seen = world.forms.get(author) ?? pickItem(world, author, 'contact')
+  world.forms.delete(author)
+  if (!seen) return
+  const [field, text] = [world.dice.pick(FIELDS)!, world.newText(author)]
+  await author.vault.save(world.sectionId, [change(seen, { [field]: text })])
+  world.log(`  saved ${text} over ${seen.data[field]} in ${seen.id}`)
+  world.ledger.saved.push({ text, author, itemId: seen.id, over: seen.data[field] })
+}
+
+export async function attach(world: World, author: Phone) {
+  const { dice, ledger, sectionId } = world
+  const item = pickItem(world, author, 'contact')
+  if (!item) return
+  const text = world.newText(author)
+  const [bytes, thumbnail] = [dice.bytes(1 + dice.below(3000)), dice.chance(0.3) ? dice.bytes(100) : undefined]
+  const file = { kind: 'photo' as const, fileName: text, mimeType: 'image/jpeg', bytes, thumbnail }
+  await author.vault.save(sectionId, [{ op: 'attach', parentId: item.id, file }])
+  world.log(`  attached ${text} to ${item.id}`)
+  ledger.saved.push({ text, author, itemId: item.id, bytes: { file: bytes, thumbnail } })
+}
+
+function noteDiscarded({ ledger, owners, log }: World, phone: Phone, item: Item) {
+  log(`  discarded ${item.id}`)
+  for (const text of textsOf(item)) ledger.discarded.add(text)
+  if (owners.includes(phone)) ledger.deletedIds.add(item.id)
+}
+
+export async function detach(world: World, phone: Phone) {
+  const attachment = pickItem(world, phone, 'attachment')
+  if (!attachment) return
+  await phone.vault.save(world.sectionId, [{ op: 'detach', attachment }])
+  noteDiscarded(world, phone, attachment)
+}
+
+export async function dismissCopy(world: World, phone: Phone) {
+  const conflictCopy = pickItem(world, phone, 'contact', true)
+  if (!conflictCopy) return
+  await phone.vault.save(world.sectionId, [{ op: 'dismiss', conflictCopy }])
+  noteDiscarded(world, phone, conflictCopy)
+}
+
+export async function deleteItem(world: World, owner: Phone) {
+  const item = pickItem(world, owner, 'contact')
+  if (!item) return
+  await owner.vault.save(world.sectionId, [{ op: 'delete', item }])
+  noteDiscarded(world, owner, item)
+}
+
+export async function deleteProfile({ ledger, profileId }: World, owner: Phone) {
+  await owner.vault.deleteProfile(profileId)
+  ledger.profileDeleted = true
+}
+
+/** Invites someone who has no share, and has them accept. Either half may fail, and is taken up the next time. */
+export async function join({ dice, ledger, owners, sectionId }: World, member: Phone, first?: MemberRole) {
+  let invited = ledger.invited.find((each) => each.member === member && !each.ended)
+  if (!invited) {
+    const [owner, role] = first ? [owners[0], first] : [dice.pick(owners)!, dice.pick(['editor', 'viewer'] as const)!]
+    invited = { member, role, ...(await owner.vault.sharing.invite(sectionId, { name: member.name, role })) }
+    ledger.invited.push(invited)
+  }
+  if (invited.accepted) return
+  await member.vault.sharing.accept(invited.link)
+  invited.accepted = true
+}
+
+function pickParticipant({ dice, sectionId }: World, owner: Phone) {
+  const participants = [...(owner.state.sections[sectionId]?.participants ?? [])]
+  return dice.pick(participants.sort((a, b) => (a.shareId < b.shareId ? -1 : 1)))
+}
+
+export async function changeRole(world: World, owner: Phone) {
+  const { shareId, role } = pickParticipant(world, owner) ?? {}
+  if (shareId) await owner.vault.sharing.setRole(world.sectionId, shareId, role === 'editor' ? 'viewer' : 'editor')
+}
+
+async function end(shares: Invited[], ending: Promise<void>) {
+  for (const share of shares) share.ended ??= 'tried'
+  await ending
+  for (const share of shares) share.ended = 'done'
+}
+
+export async function remove(world: World, owner: Phone) {
+  const { shareId } = pickParticipant(world, owner) ?? {}
+  const shares = world.ledger.invited.filter((each) => each.shareId === shareId)
+  if (shareId) await end(shares, owner.vault.sharing.remove(world.sectionId, [shareId]))
+}
+
+export async function leave({ ledger, sectionId }: World, member: Phone) {
+  const shares = ledger.invited.filter((each) => each.member === member && each.ended !== 'done')
+  // With two invitations in play, only the app would know which of them the person is giving up.
+  if (shares.length === 1 && shares[0]!.accepted) await end(shares, member.vault.sharing.leave(sectionId))
+}
