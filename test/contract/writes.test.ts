@@ -51,7 +51,9 @@ describeBoth((connect) => {
       contiguous: false,
     })
     await f.write([older, newer, conflictCopyOf(older)])
-    expect((await f.read()).records).toEqual([newer, conflictCopyOf(older)])
+    // A reader who holds the older one gets its copy before it is replaced.
+    const copy = conflictCopyOf(older)
+    expect((await f.read()).records).toEqual(order === 'first' ? [copy, newer] : [newer, copy])
   })
 
   it('does not bring back a conflict copy that was deleted before its conflict is replayed', async () => {

@@ -5,7 +5,6 @@ import {
   ApiError,
   batchSchema,
   checkAccessUpdate,
-  claimedShare,
   claimIdOf,
   claimSchema,
   type Connect,
@@ -23,6 +22,8 @@ import {
   requireWritable,
   type Role,
   secretSchema,
+  sectionDeleted,
+  sharesClaimedBy,
   sharesEndedBy,
   sharesLeftBy,
   shareWithRole,
@@ -59,12 +60,13 @@ export function createFakeRoutes(now = () => Date.now()): Connect {
       return { section, role: requireRole(held, needed) }
     }
 
-    function findInvitation(claimToken: string) {
+    function invitingSection(claimToken: string, sectionId = '') {
       signIn()
+      if (sections.get(sectionId)?.deleted) throw sectionDeleted()
       const claimId = claimIdOf(parse(secretSchema, claimToken))
       const section = [...sections.values()].find(({ shares }) => shares.some((share) => share.claimId === claimId))
       if (!section || section.deleted) throw invitationWithdrawn()
-      return { section, invitation: invitationFor(section, claimId, me, now()) }
+      return section
     }
 
     return {
@@ -123,7 +125,7 @@ export function createFakeRoutes(now = () => Date.now()): Connect {
       },
       async setShareRole({ sectionId, shareId }, role) {
         const { section } = open(sectionId, 'owner')
-        const share = shareWithRole(section, shareId, parse(memberRoleSchema, role))
+        const share = shareWithRole(section, shareId, parse(memberRoleSchema, role), now())
         storeShares(section, [share])
         return share
       },
@@ -134,11 +136,13 @@ export function createFakeRoutes(now = () => Date.now()): Connect {
         storeShares(section, ended)
         if (role === 'owner') section.keyId = null
       },
-      lookUpInvitation: async (claimToken) => structuredClone(findInvitation(claimToken).invitation),
+      lookUpInvitation: async (claimToken) =>
+        structuredClone(invitationFor(invitingSection(claimToken), claimIdOf(claimToken), me, now())),
       async claimInvitation(given) {
-        const { claimToken, memberBox } = parse(claimSchema, given)
-        const { section, invitation } = findInvitation(claimToken)
-        if (!invitation.claimed) storeShares(section, [claimedShare(section, invitation.shareId, me, memberBox)])
+        const claim = parse(claimSchema, given)
+        const section = invitingSection(claim.claimToken, claim.sectionId)
+        const claimed = sharesClaimedBy(section, me, claim, now())
+        if (claimed.length > 0) storeShares(section, claimed)
       },
       readRecords: async (sectionId, query) =>
         open(sectionId, 'viewer').section.records.read(parse(pageQuerySchema, query)),

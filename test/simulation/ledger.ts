@@ -21,8 +21,8 @@ export interface Invited {
   shareId: string
   link: string
   member: Phone
-  /** The last that the server agreed to. */
-  role: string
+  /** The last role that an owner saw confirmed, and any that reached the server after it with no answer. */
+  roles: string[]
   accepted?: boolean
   /** `tried` if the person who ended it got no answer. */
   ended?: 'tried' | 'done'

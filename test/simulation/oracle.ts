@@ -78,11 +78,11 @@ function* wrongShares({ ledger, members, owners, sectionId }: World) {
   const [list = [], tablets] = owners.map(({ state }) => state.sections[sectionId]?.participants)
   if (!isDeepStrictEqual(list, tablets)) yield 'the owner’s devices list different people'
   for (const { name, state } of owners) if (Object.keys(state.sections).length !== 6) yield `${name} lacks a section`
-  for (const { shareId, member, role, accepted, ended } of ledger.invited) {
+  for (const { shareId, member, roles, accepted, ended } of ledger.invited) {
     const listed = list.find((participant) => participant.shareId === shareId)
     if (ended === 'done' && listed) yield `${member.name}’s ended share is back as ${listed.status}`
     if (accepted && !ended && listed?.status !== 'accepted') yield `${member.name}’s share is lost`
-    if (listed && listed.role !== role) yield `${member.name}’s last change of role is lost`
+    if (listed && !roles.includes(listed.role)) yield `${member.name}’s last change of role is lost`
   }
   for (const { name, state } of members) {
     const given = list.filter((each) => each.name === name && each.status === 'accepted').map(({ role }) => role)

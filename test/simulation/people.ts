@@ -81,7 +81,7 @@ export async function join({ dice, ledger, owners, sectionId }: World, member: P
   let invited = ledger.invited.find((each) => each.member === member && !each.ended)
   if (!invited) {
     const [owner, role] = first ? [owners[0], first] : [dice.pick(owners)!, dice.pick(['editor', 'viewer'] as const)!]
-    invited = { member, role, ...(await owner.vault.sharing.invite(sectionId, { name: member.name, role })) }
+    invited = { member, roles: [role], ...(await owner.vault.sharing.invite(sectionId, { name: member.name, role })) }
     ledger.invited.push(invited)
   }
   if (invited.accepted) return
@@ -96,7 +96,11 @@ function pickParticipant({ dice, sectionId }: World, owner: Phone) {
 
 export async function changeRole(world: World, owner: Phone) {
   const { shareId, role } = pickParticipant(world, owner) ?? {}
-  if (shareId) await owner.vault.sharing.setRole(world.sectionId, shareId, role === 'editor' ? 'viewer' : 'editor')
+  if (!shareId) return
+  const chosen = role === 'editor' ? 'viewer' : 'editor'
+  await owner.vault.sharing.setRole(world.sectionId, shareId, chosen)
+  const roles = world.ledger.invited.find((each) => each.shareId === shareId)?.roles
+  roles?.splice(0, roles.lastIndexOf(chosen))
 }
 
 async function end(shares: Invited[], ending: Promise<void>) {

@@ -1,4 +1,5 @@
 import type { Host } from './host'
+import { textsOf } from './ledger'
 import { judge } from './oracle'
 import * as people from './people'
 import type { Phone } from './phone'
@@ -8,7 +9,11 @@ const STEPS = 70
 const MAX_CALM_ROUNDS = 10
 const CLOCKS = [0, START - 400 * DAY, START - DAY, START, START + DAY, Date.parse('2999-01-01')]
 
-type Event = [weight: number, who: 'phones' | 'owners' | 'members', (world: World, phone: Phone) => Promise<void> | void]
+type Event = [
+  weight: number,
+  who: 'phones' | 'owners' | 'members',
+  (world: World, phone: Phone) => Promise<void> | void,
+]
 
 const EVENTS = {
   sync: [26, 'phones', (_, phone) => phone.vault.sync()],
@@ -101,6 +106,7 @@ async function ending(world: World) {
   world.log('eight days pass')
   for (const phone of world.phones) phone.now += 8 * DAY
   await calm(world)
+  for (const phone of world.phones) world.log(`${phone.name} shows ${world.entriesOn(phone).map(textsOf).join(' | ')}`)
 }
 
 /** Plays one seed's story. It passed if `faults` is empty. */

@@ -65,8 +65,8 @@ export class Wire {
   private async carry(request: Request, answer: (reply?: Reply) => void) {
     if (!this.dice.chance(this.faultRate)) return answer(await this.serve(request))
     const fault = this.dice.weighted(FAULTS)
-    this.log(`  ${describe(request)}: ${fault}`)
     if (fault === 'replyLost' || fault === 'repeated' || fault === 'errorAfterwards') await this.serve(request)
+    this.log(`  ${describe(request)}: ${fault}`)
     if (fault === 'delayed') this.stragglers.push(() => this.serve(request))
     if (fault === 'repeated') this.moves.push(() => this.carry(request, answer))
     else if (fault === 'error' || fault === 'errorAfterwards') answer(ERROR_PAGE)

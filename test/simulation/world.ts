@@ -34,7 +34,7 @@ export async function createWorld(host: Host, seed: number, log: (line: string) 
   for (const phone of phones) ledger.watch(phone, sectionId)
   wire.onServed = ({ method, url, payload }, { status }) => {
     const invited = method === 'PATCH' && status === 200 && ledger.invited.find(({ shareId }) => url.endsWith(shareId))
-    if (invited) invited.role = JSON.parse(String(payload)).role
+    if (invited) invited.roles.push(JSON.parse(String(payload)).role)
   }
 
   const surprises: unknown[] = []

@@ -1,4 +1,5 @@
 import { attachmentsOf } from '@tendfold/core/items'
+import { blobStatusOf } from '@tendfold/core/vault'
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest'
 import { startServer, type TestServer } from '../support/server'
 import { household, openConnected, photo, syncFully } from './household'
@@ -68,4 +69,17 @@ test('when the server comes back empty, the phone keeps everything and uploads i
   for (const device of [phone, tablet, newPhone]) expect(namesOn(device)).toEqual(['Dr. Mehta'])
   const [attachment] = attachmentsOf(contentOn(newPhone), contactId)
   expect(await newPhone.vault.readFile(attachment!, 'file')).toEqual(photo().bytes)
+})
+
+test('a file’s progress is shown without copying the status of every other file', async () => {
+  const h = await household(server.url)
+  await h.attach(h.phone, { ...photo(), thumbnail: undefined })
+  const [id] = Object.keys(h.phone.vault.store.getState().blobs)
+  const [states, tables] = [new Set(), new Set()]
+  h.phone.vault.store.subscribe((state) => {
+    states.add(blobStatusOf(state, id!)?.state)
+    tables.add(state.blobs)
+  })
+  await syncFully(h.phone)
+  expect([[...states], tables.size]).toEqual([['waitingToUpload', 'uploading', 'stored'], 2])
 })

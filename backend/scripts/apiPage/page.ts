@@ -32,6 +32,7 @@ const MEANINGS: Record<RefusalCode, string> = {
   invitation_used: 'The invitation has been accepted already.',
   invitation_expired: 'The invitation is past `expiresAt`.',
   invitation_withdrawn: 'The invitation was withdrawn, or never existed.',
+  section_deleted: 'A repeated claim names a section that was deleted.',
   account_erased: 'The account was erased.',
   too_large: 'The body is past its limit.',
   over_quota: "The section's owner has no room left.",

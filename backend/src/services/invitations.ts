@@ -1,11 +1,12 @@
 import {
   type Claim,
-  claimedShare,
   claimIdOf,
   type Invitation,
   invitationFor,
   invitationWithdrawn,
+  sectionDeleted,
   type SharedSection,
+  sharesClaimedBy,
 } from '@tendfold/api'
 import { inTransaction, type Pool, type Queryable } from '../db'
 import { lockAccount } from './accounts'
@@ -14,6 +15,8 @@ import { storeShares, withShares } from './shareRows'
 const INVITING_SECTION = `
   SELECT id, profile_id AS "profileId", owner_id AS "ownerId", key_id AS "keyId" FROM sections
   WHERE id = (SELECT section_id FROM shares WHERE claim_id = $1 ORDER BY expires_at LIMIT 1) AND deleted_at IS NULL`
+
+const DELETED_SECTION = 'SELECT FROM sections WHERE id = $1 AND deleted_at IS NOT NULL'
 
 // A section that is busy waits for the next sweep.
 const CLOSE_EXPIRED = `
@@ -36,13 +39,13 @@ export async function lookUpInvitation(pool: Pool, accountId: string, claimToken
   return invitationFor(await findSection(pool, INVITING_SECTION, claimId), claimId, accountId, Date.now())
 }
 
-export function claimInvitation(pool: Pool, accountId: string, { claimToken, memberBox }: Claim): Promise<void> {
-  const claimId = claimIdOf(claimToken)
+export function claimInvitation(pool: Pool, accountId: string, claim: Claim): Promise<void> {
   return inTransaction(pool, async (tx) => {
     await lockAccount(tx, accountId)
-    const section = await findSection(tx, `${INVITING_SECTION} FOR NO KEY UPDATE`, claimId)
-    const { claimed, shareId } = invitationFor(section, claimId, accountId, Date.now())
-    if (!claimed) await storeShares(tx, section.id, [claimedShare(section, shareId, accountId, memberBox)])
+    if (claim.sectionId && (await tx.query(DELETED_SECTION, [claim.sectionId])).rowCount) throw sectionDeleted()
+    const section = await findSection(tx, `${INVITING_SECTION} FOR NO KEY UPDATE`, claimIdOf(claim.claimToken))
+    const claimed = sharesClaimedBy(section, accountId, claim, Date.now())
+    if (claimed.length > 0) await storeShares(tx, section.id, claimed)
   })
 }
 

@@ -15,7 +15,7 @@ const STORE = `
     owner_box, ring_box, invite_box, member_box
   )
   SELECT $1, * FROM jsonb_to_recordset($2) AS given (
-    id uuid, role text, status text, revision integer, "keyId" uuid, "claimId" uuid, "expiresAt" bigint,
+    id uuid, role text, status text, revision bigint, "keyId" uuid, "claimId" uuid, "expiresAt" bigint,
     "memberId" uuid, "left" boolean, "ownerBox" jsonb, "ringBox" jsonb, "inviteBox" jsonb, "memberBox" jsonb
   )
   ON CONFLICT (section_id, id) DO UPDATE SET

@@ -36,7 +36,7 @@ export function createShare(pool: Pool, accountId: string, sectionId: string, gi
 export function setShareRole(pool: Pool, accountId: string, address: ShareAddress, role: MemberRole): Promise<Share> {
   return inTransaction(pool, async (tx) => {
     const section = await withShares(tx, await lockSection(tx, accountId, address.sectionId, 'owner'))
-    const share = shareWithRole(section, address.shareId, role)
+    const share = shareWithRole(section, address.shareId, role, Date.now())
     await storeShares(tx, section.id, [share])
     return share
   })

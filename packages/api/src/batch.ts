@@ -1,5 +1,5 @@
 import { requireWritable } from './access'
-import { resolveWrite } from './conflict'
+import { conflictCopyOf, resolveWrite } from './conflict'
 import { ApiError } from './errors'
 import { deriveId } from './ids'
 import type { Batch, Tombstone, WireRecord, WriteResult } from './schemas/records'
@@ -14,7 +14,7 @@ export interface SectionSnapshot {
   keyId: string | null
   cursor: string | null
   knowsWitness: boolean
-  /** The records that the batch writes, their parents, and any that has the id of a conflict copy that it makes. */
+  /** The records that the batch writes, their parents, and any that has one of the decision's `conflictCopyIds`. */
   records: Iterable<WireRecord>
   /** Every live record below one that the batch deletes. */
   descendants: Iterable<RecordLink>
@@ -28,6 +28,7 @@ export interface BatchDecision {
   changed: WireRecord[]
   /** The write ids that are no-ops from now on. */
   learnedWriteIds: string[]
+  /** The copies that the decision rests on. Any that is stored must be in the snapshot. */
   conflictCopyIds: string[]
   contiguous: boolean
 }
@@ -52,7 +53,7 @@ export function decideBatch(section: SectionSnapshot, batch: Batch, now: number)
     changed,
     learnedWriteIds: draft.learnedWriteIds,
     conflictCopyIds: draft.conflictCopyIds,
-    contiguous: batch.witness === section.cursor && draft.conflictCopyIds.length === 0 && !draft.cascaded,
+    contiguous: batch.witness === section.cursor && !draft.addedRecords,
   }
 }
 
@@ -61,7 +62,8 @@ class Draft {
   readonly changed = new Map<string, WireRecord>()
   readonly learnedWriteIds: string[] = []
   readonly conflictCopyIds: string[] = []
-  cascaded = false
+  /** A conflict or a deletion changed records that the sender did not write. */
+  addedRecords = false
 
   private readonly section: SectionSnapshot
   private readonly now: number
@@ -82,18 +84,30 @@ class Draft {
     // The stored parent counts, or an editor could reach a child of the cover by naming another parent.
     const { parentId } = current ?? write
     requireWritable(this.section.role, this.section.id, { id: write.id, kind: write.kind, parentId })
-    if (current && this.known.has(write.writeId)) return resultOf(write, current)
+    if (current && this.known.has(write.writeId)) return this.resultOf(write, current)
     if (write.kind !== 'deleted' && (this.isDeleted(write.id) || this.isDeleted(parentId))) return { outcome: 'gone' }
 
     const { winner, conflictCopy } = resolveWrite(current, write, this.now)
     for (const writeId of [write.writeId, ...write.bases]) this.learn(writeId)
+    if (conflictCopy && !this.findCopy(conflictCopy.id)) {
+      // Ahead of the winner, so that no page gives a reader the one without the other.
+      this.store(conflictCopy)
+      this.addedRecords = true
+    }
     if (winner !== current) this.store(winner)
     if (winner.kind === 'deleted') this.deleteBelow(winner)
-    if (conflictCopy && !this.records.has(conflictCopy.id)) {
-      this.store(conflictCopy)
-      this.conflictCopyIds.push(conflictCopy.id)
-    }
-    return resultOf(write, winner)
+    return this.resultOf(write, winner)
+  }
+
+  private findCopy(id: string): WireRecord | undefined {
+    this.conflictCopyIds.push(id)
+    return this.records.get(id)
+  }
+
+  private resultOf(write: WireRecord, current: WireRecord): WriteResult {
+    if (current.writeId === write.writeId) return { outcome: 'current' }
+    const copy = write.kind !== 'deleted' && this.findCopy(conflictCopyOf(write).id)
+    return { outcome: 'superseded', current, ...(copy && { copy }) }
   }
 
   private isDeleted(id: string | null): boolean {
@@ -127,13 +141,9 @@ class Draft {
       for (const { id, writeId: base } of [...(this.liveChildren.get(parentId)?.values() ?? [])]) {
         const writeId = deriveId('cascade', root.writeId, id)
         this.store({ kind: 'deleted', id, parentId, writeId, bases: [base], updatedAt: root.updatedAt })
-        this.cascaded = true
+        this.addedRecords = true
         parents.push(id)
       }
     }
   }
-}
-
-function resultOf(write: WireRecord, current: WireRecord): WriteResult {
-  return current.writeId === write.writeId ? { outcome: 'current' } : { outcome: 'superseded', current }
 }

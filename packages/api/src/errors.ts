@@ -19,6 +19,7 @@ export const REFUSAL_STATUS = {
   invitation_used: 410,
   invitation_expired: 410,
   invitation_withdrawn: 410,
+  section_deleted: 410,
   account_erased: 410,
   too_large: 413,
   over_quota: 413,

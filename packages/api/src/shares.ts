@@ -1,8 +1,8 @@
 import { requireShareable } from './access'
 import { ApiError } from './errors'
+import { claimIdOf } from './ids'
 import { INVITATION_DAYS, MAX_LISTED_SHARES, MAX_SHARES } from './limits'
-import type { Sealed } from './schemas/common'
-import type { Invitation, MemberRole, NewShare, Share } from './schemas/shares'
+import type { Claim, Invitation, MemberRole, NewShare, Share } from './schemas/shares'
 
 const INVITATION_MS = INVITATION_DAYS * 24 * 60 * 60_000
 
@@ -45,10 +45,11 @@ export function invitedShare(section: SharedSection, given: NewShare, now: numbe
   return unclaimedShare(given, now + INVITATION_MS)
 }
 
-export function shareWithRole(section: SharedSection, shareId: string, role: MemberRole): Share {
+/** Naming the role that a share has still counts, since a phone may yet replay an older choice. */
+export function shareWithRole(section: SharedSection, shareId: string, role: MemberRole, now: number): Share {
   const share = requireShare(section, shareId)
   if (share.status === 'removed') throw new ApiError('not_found', 'The share has ended')
-  return share.role === role ? share : { ...share, role, revision: share.revision + 1 }
+  return { ...share, role, revision: Math.max(share.revision + 1, now) }
 }
 
 /** Someone who leaves gives up every share that they hold of the section. */
@@ -91,13 +92,19 @@ export function invitationWithdrawn(): ApiError {
   return new ApiError('invitation_withdrawn', 'The invitation was withdrawn')
 }
 
+export function sectionDeleted(): ApiError {
+  return new ApiError('section_deleted', 'The section was deleted')
+}
+
+function invitationUsed(): ApiError {
+  return new ApiError('invitation_used', 'The invitation has been used')
+}
+
 export function invitationFor(section: SharedSection, claimId: string, accountId: string, now: number): Invitation {
   const share = section.shares.find((candidate) => candidate.claimId === claimId)
   if (!share) throw invitationWithdrawn()
   if (section.ownerId === accountId) throw new ApiError('invitation_own', 'The invitation is your own')
-  if (share.left || (share.memberId ?? accountId) !== accountId) {
-    throw new ApiError('invitation_used', 'The invitation has been used')
-  }
+  if (share.left || (share.memberId ?? accountId) !== accountId) throw invitationUsed()
   if (share.status === 'removed') throw invitationWithdrawn()
 
   const place = { sectionId: section.id, profileId: section.profileId, shareId: share.id, role: share.role }
@@ -111,6 +118,13 @@ export function invitationFor(section: SharedSection, claimId: string, accountId
   return { ...place, claimed: false, box: share.inviteBox }
 }
 
-export function claimedShare(section: SharedSection, shareId: string, memberId: string, memberBox: Sealed): Share {
-  return { ...requireShare(section, shareId), status: 'accepted', memberId, memberBox, inviteBox: null }
+export function sharesClaimedBy(section: SharedSection, memberId: string, claim: Claim, now: number): Share[] {
+  const claimId = claimIdOf(claim.claimToken)
+  const share = section.shares.find((candidate) => candidate.claimId === claimId)
+  if (!share) throw invitationWithdrawn()
+  if (claim.sectionId && share.status === 'removed') throw invitationUsed()
+  const { memberBox } = claim
+  if (!memberBox && (share.memberId ?? memberId) === memberId) return [{ ...endedShare(share), memberId, left: true }]
+  const { claimed } = invitationFor(section, claimId, memberId, now)
+  return claimed ? [] : [{ ...share, status: 'accepted', memberId, memberBox, inviteBox: null }]
 }

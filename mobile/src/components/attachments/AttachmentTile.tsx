@@ -1,4 +1,5 @@
 import type { Item } from '@tendfold/core/items'
+import { blobStatusOf } from '@tendfold/core/vault'
 import { useState, type ReactElement } from 'react'
 import { useVaultState } from '../../hooks/useVault'
 import { t } from '../../i18n'
@@ -17,7 +18,7 @@ interface AttachmentTileProps {
 /** A saved attachment, which opens on a tap. */
 export function AttachmentTile({ attachment, removal }: AttachmentTileProps): ReactElement {
   const { kind, fileName: name, file } = attachment.data
-  const status = useVaultState((state) => state.blobs[file.id])
+  const status = useVaultState((state) => blobStatusOf(state, file.id))
   const thumbnailUri = useThumbnail(attachment)
   const [opening, setOpening] = useState(false)
   const open = useOpenAttachment(setOpening)

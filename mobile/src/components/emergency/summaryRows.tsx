@@ -1,5 +1,6 @@
 import type { MedicationLine, PaperLine, SummaryLine } from '@tendfold/core/emergency'
 import { titleOf, type Item } from '@tendfold/core/items'
+import { blobStatusOf } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { useVaultStateInView } from '../../hooks/useVault'
 import { t } from '../../i18n'
@@ -52,7 +53,7 @@ export function ContactSummary({ item, hasConflictCopy }: SummaryLine<'contact'>
 }
 
 function FileBadge({ file }: { file: Item<'attachment'> }): ReactElement {
-  const status = useVaultStateInView((state) => state.blobs[file.data.file.id])
+  const status = useVaultStateInView((state) => blobStatusOf(state, file.data.file.id))
   if (isOnPhone(status)) return <Badge icon="eye" label={t('emergency.read')} />
   return <Badge tone="attention" label={describeStatus(status) ?? ''} />
 }

@@ -24,6 +24,7 @@ function RefusedChange({ notice, item, onDismiss }: NoticeCardProps & { item: It
   const directory = useDirectory(relative?.id ?? '')
   const canSave = useVaultState((state) => canSaveAsNew(state, item))
   const [saving, setSaving] = useState(false)
+  const message = notice.reason === 'lost' ? 'notices.onlyHere' : 'notices.notSaved'
 
   async function save(): Promise<void> {
     setSaving(true)
@@ -37,7 +38,7 @@ function RefusedChange({ notice, item, onDismiss }: NoticeCardProps & { item: It
   }
 
   return (
-    <NoteFrame title={headlineOf(notice)} message={t('notices.notSaved', placeOf(notice))}>
+    <NoteFrame title={headlineOf(notice)} message={t(message, placeOf(notice))}>
       <Group>
         {describeItem(item, { timeZone: relative?.timeZone, directory }).map((line, index) => (
           <ItemLineRow key={index} line={line} />

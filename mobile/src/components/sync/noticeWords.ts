@@ -2,13 +2,15 @@ import type { Notice } from '@tendfold/core/vault'
 import { t } from '../../i18n'
 import { sectionTitle } from '../sharing/words'
 
+const REFUSALS = { viewOnly: 'errors.viewOnly', deleted: 'notices.itemDeleted', lost: 'notices.lost' } as const
+
 export function placeOf({ relativeName, sectionKind }: Notice): { section: string } {
   return { section: sectionTitle(relativeName, sectionKind) }
 }
 
 export function headlineOf(notice: Notice): string {
   if (notice.type === 'sectionEnded') return t(`notices.${notice.reason}`, placeOf(notice))
-  return t(notice.reason === 'viewOnly' ? 'errors.viewOnly' : 'notices.itemDeleted')
+  return t(REFUSALS[notice.reason])
 }
 
 /** How many changes went with these sections, if any did. */

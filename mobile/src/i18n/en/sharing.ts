@@ -95,6 +95,8 @@ export const notices = {
   refused_other: '{{count, number}} changes were not saved',
   ended: '{{count, number}} sections are no longer on this phone',
   itemDeleted: 'What you changed had been deleted',
+  lost: 'The server lost this change',
+  onlyHere: 'It is no longer in {{section}}. Someone who can edit there can enter it again.',
   removed: '{{section}} is no longer shared with you',
   deleted: '{{section}} was deleted',
   gone: 'Everything in it has been removed from this phone.',

@@ -1,5 +1,5 @@
 import { attachmentsOf, findItem, type Item } from '@tendfold/core/items'
-import { VaultError } from '@tendfold/core/vault'
+import { blobStatusOf, VaultError } from '@tendfold/core/vault'
 import { useCallback, useState, type ReactElement } from 'react'
 import { describeStatus, isOnPhone } from '../../components/attachments/fileStatus'
 import { stemOf } from '../../components/attachments/picking/fileTypes'
@@ -14,7 +14,7 @@ import type { ScreenProps } from '../../navigation/routes'
 
 function SavedFile({ attachment, photos }: { attachment: Item<'attachment'>; photos?: Paging }): ReactElement {
   const vault = useVault()
-  const status = useVaultState((state) => state.blobs[attachment.data.file.id])
+  const status = useVaultState((state) => blobStatusOf(state, attachment.data.file.id))
   const here = isOnPhone(status)
   // A sync renews the record but never its file, and must not undo the reader's zoom.
   const [opened] = useState(attachment)

@@ -45,8 +45,8 @@ export type Batch = z.infer<typeof batchSchema>
 export const writeResultSchema = z.discriminatedUnion('outcome', [
   /** The write is the record's current version. */
   z.object({ outcome: z.literal('current') }),
-  /** The write was taken, now or earlier, but another version is current. */
-  z.object({ outcome: z.literal('superseded'), current: recordSchema }),
+  /** The write was taken, now or earlier, but another version is current. If it lost a conflict, `copy` keeps it. */
+  z.object({ outcome: z.literal('superseded'), current: recordSchema, copy: recordSchema.optional() }),
   /** The write was not taken, because the record or its parent is deleted. */
   z.object({ outcome: z.literal('gone') }),
 ])

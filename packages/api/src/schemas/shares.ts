@@ -12,8 +12,8 @@ export const shareSchema = z.object({
   role: memberRoleSchema,
   /** `removed` is final. */
   status: z.enum(['invited', 'accepted', 'removed']),
-  /** Counts the changes of role. */
-  revision: z.int32().min(0),
+  /** When the role last changed, by the server's clock. A count would start again on a restored server. */
+  revision: instantSchema,
   /** Who the share is for, and the share's key, under the owner's wrapping key. */
   ownerBox: sealedSchema,
   /** The section's key ring under the share's key, and the newest key in it. Null once the share ends. */
@@ -53,7 +53,12 @@ export type ShareAddress = z.infer<typeof shareAddressSchema>
 export const roleChangeSchema = shareSchema.pick({ role: true })
 
 export const lookUpSchema = z.object({ claimToken: secretSchema })
-export const claimSchema = lookUpSchema.extend({ memberBox: sealedSchema })
+export const claimSchema = lookUpSchema.extend({
+  /** Null if the caller has left since they accepted. */
+  memberBox: sealedSchema.nullable(),
+  /** Given when a claim is repeated to a server that forgot it, which then says if the share or the section is over. */
+  sectionId: idSchema.optional(),
+})
 export type Claim = z.infer<typeof claimSchema>
 
 export const invitationSchema = shareAddressSchema.extend({

@@ -1,7 +1,7 @@
 import { isApiError, type Invitation } from '@tendfold/api'
 import { places } from '../crypto'
 import { alter, coverOf, type Replica } from '../replica'
-import { countUnsent, listSections, onceRegistered, purge } from '../sync'
+import { countUnsent, endClaims, listSections, onceRegistered, purge } from '../sync'
 import { VaultError } from '../vault/errors'
 import { parseInvitationLink } from './link'
 import { offerSchema, splitInvitationSecret, type Offer } from './offer'
@@ -47,7 +47,10 @@ function dropEndedNotice(replica: Replica, { relativeName, sectionKind }: Offer)
 export async function accept({ replica, engine }: Online, text: string): Promise<AcceptedInvitation> {
   const { profileId, sectionId, shareId, claimed, claimToken, offer } = await lookUp(replica, text)
   if (!claimed) {
-    const memberBox = await replica.identity.wrapper.sealJson(places.memberBox(sectionId, shareId), offer)
+    const memberBox = await replica.identity.wrapper.sealJson(places.memberBox(sectionId, shareId), {
+      ...offer,
+      claimToken,
+    })
     await replica.api.claimInvitation({ claimToken, memberBox })
   }
   await engine.records.run()
@@ -75,8 +78,10 @@ export async function leave(online: Online, sectionId: string): Promise<void> {
   await replica.api.endShare(address).catch((error: unknown) => {
     if (!isApiError(error, 'not_found')) throw error
   })
+  const ending = { ...address, reason: 'left' as const }
+  await endClaims(replica, [ending])
   // A sync under way may hold a list from before, and would bring the section back.
   await engine.records.run()
-  await purge(replica, { ...address, reason: 'left' })
+  await purge(replica, ending)
   await engine.sweep.run()
 }

@@ -3,8 +3,8 @@ import { z } from 'zod'
 import { excludedShares, excludeShares, mergeRings, openRing, places, Sealer, sealRing } from '../crypto'
 import type { MemberAccess, OwnerAccess, Replica } from '../replica'
 
-const memberBoxSchema = z.object({ key: z.string() })
-const ownerBoxSchema = memberBoxSchema.extend({ name: z.string() })
+const memberBoxSchema = z.object({ key: z.string(), claimToken: z.string().optional() })
+const ownerBoxSchema = z.object({ key: z.string(), name: z.string() })
 type OwnerBox = z.infer<typeof ownerBoxSchema>
 
 /** Joins two versions of a share, either of which may have missed changes. */
@@ -93,15 +93,20 @@ export function memberMark({ shareId, role, ringBox }: JoinedSection): string {
   return `${shareId}/${role}/${ringBox.nonce}`
 }
 
+export async function openMemberBox(
+  { identity }: Replica,
+  { id, shareId, memberBox }: JoinedSection
+): Promise<z.infer<typeof memberBoxSchema>> {
+  return memberBoxSchema.parse(await identity.wrapper.openJson(places.memberBox(id, shareId), memberBox))
+}
+
 export async function memberAccess(
   replica: Replica,
   listed: JoinedSection,
   ours?: MemberAccess
 ): Promise<MemberAccess> {
-  const { id, profileId, role, shareId, memberBox, ringBox } = listed
-  const { key } = memberBoxSchema.parse(
-    await replica.identity.wrapper.openJson(places.memberBox(id, shareId), memberBox)
-  )
+  const { id, profileId, role, shareId, ringBox } = listed
+  const { key } = await openMemberBox(replica, listed)
   const ring = await openRing(new Sealer(replica.services.cipher, key), id, ringBox)
   return { role, profileId, shareId, ring: mergeRings(ours?.ring ?? ring, ring), mark: memberMark(listed) }
 }

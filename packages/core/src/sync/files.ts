@@ -1,12 +1,14 @@
 import { BLOB_OVERHEAD_BYTES, isApiError, MAX_BLOB_BYTES, type BlobAddress, type ListedSection } from '@tendfold/api'
 import pLimit from 'p-limit'
 import { itemsOfType, UNLOADED_CONTENT } from '../items'
-import { alter, alterHeld, statusOf, type Replica } from '../replica'
+import { alter, alterHeld, type Replica } from '../replica'
 import { VaultError } from '../vault/errors'
 import type { BlobStatus } from '../vault/state'
 
 const AT_ONCE = 3
 const PROGRESS_STEP = 0.05
+/** A section's mark is in the database, so it stays the same when only the server's folder loses files. */
+const RELIST_MS = 15 * 60_000
 
 interface Transfer {
   state: 'uploading' | 'downloading'
@@ -20,15 +22,16 @@ export interface Listing {
   uploadedSince: Set<string>
 }
 
-/** The blobs that the server had, by section id, for as long as the section's mark stays the same. */
-export type RemoteBlobs = Map<string, { mark: string; ids: Set<string> }>
+/** The blobs that the server had, by section id. */
+export type RemoteBlobs = Map<string, { mark: string; listedAt: number; ids: Set<string> }>
 
-async function remoteIds({ api }: Replica, remote: RemoteBlobs, { id, blobMark }: ListedSection): Promise<Set<string>> {
+async function remoteIds(replica: Replica, remote: RemoteBlobs, { id, blobMark }: ListedSection): Promise<Set<string>> {
   if (blobMark === null) return new Set()
+  const now = replica.services.clock.now()
   const known = remote.get(id)
-  if (known?.mark === blobMark) return known.ids
-  const ids = new Set(await api.listBlobs(id))
-  remote.set(id, { mark: blobMark, ids })
+  if (known?.mark === blobMark && Math.abs(now - known.listedAt) < RELIST_MS) return known.ids
+  const ids = new Set(await replica.api.listBlobs(id))
+  remote.set(id, { mark: blobMark, listedAt: now, ids })
   return ids
 }
 
@@ -66,11 +69,10 @@ async function plan(replica: Replica, remote: RemoteBlobs, listed: ListedSection
 }
 
 function showStatus({ store }: Replica, id: string, status: BlobStatus | undefined): void {
-  if (store.getState().blobs[id] === status) return
-  const blobs = { ...store.getState().blobs }
-  if (status) blobs[id] = status
-  else delete blobs[id]
-  store.setState({ blobs })
+  const transfers = { ...store.getState().transfers }
+  if (status) transfers[id] = status
+  else delete transfers[id]
+  store.setState({ transfers })
 }
 
 async function move(replica: Replica, { state, blob, sizeBytes }: Transfer): Promise<void> {
@@ -94,8 +96,7 @@ async function move(replica: Replica, { state, blob, sizeBytes }: Transfer): Pro
     shown = Infinity
     // The section may have gone, and been swept, while its file was on the way.
     replica.sweepDue ||= !replica.store.getState().sections[blob.sectionId]
-    const held = replica.blobs.get(blob.id)
-    showStatus(replica, blob.id, held && statusOf(held))
+    showStatus(replica, blob.id, undefined)
   }
 }
 

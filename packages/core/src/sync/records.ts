@@ -1,8 +1,9 @@
 import { isApiError, type ListedSection } from '@tendfold/api'
-import { markForReplay, zonesWithUnsent } from '../cache'
-import { alterHeld, type Replica, type Zone } from '../replica'
+import { zonesWithUnsent } from '../cache'
+import type { Replica, Zone } from '../replica'
 import { pull } from './pull'
 import { push } from './push'
+import { giveUpReplay, startReplay } from './replay'
 import { syncZones } from './zones'
 
 /** Each of these means that the section list is out of date, so a new one settles it. */
@@ -16,18 +17,11 @@ async function exchange(replica: Replica, zone: Zone, listed: ListedSection, has
     // Without the section's current key, edits wait for the owner's phone to hand it out.
     if (hasUnsent && listed.keyId === zone.access.ring[0].id) await push(replica, zone)
     if (zone.position.witness !== null) await pull(replica, zone)
+    if (hasUnsent) await giveUpReplay(replica, zone)
   } catch (error) {
     if (isApiError(error, 'unknown_cursor')) await startReplay(replica, zone)
     throw error
   }
-}
-
-/** The server has lost history. Read all that it has, and then send whatever it turns out to lack. */
-function startReplay(replica: Replica, zone: Zone): Promise<void> {
-  return alterHeld(replica, zone, (changes) => {
-    changes.run(markForReplay(zone.id))
-    changes.moveTo(zone, { ...zone.position, cursor: null, witness: null })
-  })
 }
 
 async function attempt(replica: Replica): Promise<ListedSection[]> {

@@ -1,6 +1,7 @@
-import { mayWrite, type WireRecord, type WriteResult } from '@tendfold/api'
+import { conflictCopyOf, mayWrite, type WireRecord, type WriteResult } from '@tendfold/api'
 import { readDescendants, readRecords, type CachedRecord } from '../cache'
 import { alterHeld, openEntry, type Changeset, type Replica, type Zone } from '../replica'
+import type { RefusalReason } from '../vault/state'
 
 /** Settles local records against what the server said of them, within one changeset. */
 export class Settlement {
@@ -8,6 +9,7 @@ export class Settlement {
   private readonly zone: Zone
   private readonly changes: Changeset
   private readonly deletedIds: string[] = []
+  private readonly receivedIds = new Set<string>()
   private readonly told = new Set<string>()
 
   constructor(replica: Replica, zone: Zone, changes: Changeset) {
@@ -18,6 +20,7 @@ export class Settlement {
 
   /** Takes in a version that was read from the server. */
   async receive(theirs: WireRecord, ours?: CachedRecord): Promise<void> {
+    this.receivedIds.add(theirs.id)
     if (!ours || ours.state === 'synced') return this.accept(theirs)
     const { record, state } = ours
     if (theirs.writeId === record.writeId || theirs.bases.includes(record.writeId)) return this.accept(theirs)
@@ -25,17 +28,19 @@ export class Settlement {
       await this.discard(ours)
       return this.accept(theirs)
     }
-    if (state === 'queued') return this.keep({ ...ours, confirmed: theirs })
-    // Ours waits for replay. One that we cannot send is worth keeping only while the server is behind it.
-    if (!mayWrite(this.zone.access.role, this.zone.id, record) && !record.bases.includes(theirs.writeId)) {
-      return this.accept(theirs)
-    }
+    const waiting = { ...ours, confirmed: theirs }
+    const canWait = state === 'queued' || mayWrite(this.zone.access.role, this.zone.id, record)
+    // A lost version that we cannot send must not hide a change that was made since.
+    const serverIsBehind = record.kind === 'deleted' || record.bases.includes(theirs.writeId)
+    if (canWait || serverIsBehind) return this.keep(waiting)
+    return (await this.serverHas(conflictCopyOf(record).id)) ? this.accept(theirs) : this.revert(waiting)
   }
 
   /** Takes in the server's answer to a write. */
   async settle(sent: WireRecord, result?: WriteResult, ours?: CachedRecord): Promise<void> {
     if (!ours || !result) return
     if (result.outcome === 'gone') return this.discard(ours)
+    if (result.outcome === 'superseded' && result.copy) await this.acceptIfNew(result.copy)
     const current = result.outcome === 'current' ? sent : result.current
     const editedSince = ours.record.writeId !== sent.writeId
     return editedSince ? this.keep({ ...ours, confirmed: current }) : this.accept(current)
@@ -55,12 +60,12 @@ export class Settlement {
   async discard(ours: CachedRecord): Promise<void> {
     this.deletedIds.push(ours.record.id)
     this.changes.dropRecord(this.zone, ours.record.id)
-    await this.tellAuthor(ours, 'deleted')
+    if (ours.state === 'queued') await this.tell(ours, 'deleted')
   }
 
-  /** The user may not make this change, so the server's version comes back. */
+  /** The user may not send this version, so the server's version comes back. */
   async revert(ours: CachedRecord): Promise<void> {
-    await this.tellAuthor(ours, 'viewOnly')
+    await this.tell(ours, ours.state === 'queued' ? 'viewOnly' : 'lost')
     if (ours.confirmed) await this.accept(ours.confirmed)
     else this.changes.dropRecord(this.zone, ours.record.id)
   }
@@ -72,13 +77,25 @@ export class Settlement {
     await Promise.all(orphans.map((orphan) => this.discard(orphan)))
   }
 
-  private async tellAuthor(ours: CachedRecord, reason: 'viewOnly' | 'deleted'): Promise<void> {
-    if (ours.state !== 'queued' || this.told.has(ours.record.id)) return
+  /** The losing version must stay on this phone as its copy, or a restored server could take the only one with it. */
+  private async acceptIfNew(copy: WireRecord): Promise<void> {
+    if (!(await this.cached(copy.id))) await this.accept(copy)
+  }
+
+  private async serverHas(id: string): Promise<boolean> {
+    return (await this.cached(id))?.state === 'synced' || this.receivedIds.has(id)
+  }
+
+  private async cached(id: string): Promise<CachedRecord | undefined> {
+    return (await readRecords(this.replica.services.database, this.zone.id, [id])).get(id)
+  }
+
+  private async tell(ours: CachedRecord, reason: RefusalReason): Promise<void> {
+    if (ours.record.id === this.zone.id || this.told.has(ours.record.id)) return
     this.told.add(ours.record.id)
     const item = await openEntry(this.replica, this.zone, ours)
-    if (item && item.type !== 'unreadable' && item.type !== 'dismissed' && !item.isConflictCopy) {
-      this.changes.notify(this.zone, { type: 'refused', reason, item })
-    }
+    if (!item || item.type === 'unreadable' || item.type === 'dismissed') return
+    if (reason === 'lost' || !item.isConflictCopy) this.changes.notify(this.zone, { type: 'refused', reason, item })
   }
 }
 

@@ -1,5 +1,6 @@
 import { readUnusedBlobs } from '../cache'
 import { alter, type Replica } from '../replica'
+import { blobStatusOf } from '../vault/state'
 
 /** Deletes the files that nothing on this phone refers to. A refused attachment keeps its file while its notice shows. */
 export async function sweepFiles(replica: Replica): Promise<void> {
@@ -14,6 +15,6 @@ export async function sweepFiles(replica: Replica): Promise<void> {
   await replica.exclusive(async () => {
     const stored = await files.list()
     // A download under way has a status before it is held.
-    for (const id of stored) if (!replica.store.getState().blobs[id]) await files.remove(id)
+    for (const id of stored) if (!blobStatusOf(replica.store.getState(), id)) await files.remove(id)
   })
 }

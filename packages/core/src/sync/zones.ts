@@ -2,6 +2,7 @@ import { isApiError, type Api, type EndedSection, type ListedSection, type Secti
 import { sealRing } from '../crypto'
 import { alter, alterHeld, emptyZone, isHeld, type Access, type OwnerAccess, type Replica } from '../replica'
 import { memberAccess, memberMark, ownerAccess } from './access'
+import { endClaims, keepClaim, repeatClaims } from './claims'
 import { countUnsent } from './unsent'
 
 /** Enough to register a profile, replay its shares, delete it and see the result. */
@@ -53,6 +54,7 @@ async function adopt(replica: Replica, listed: ListedSection): Promise<void> {
     // Keys that do not open must not keep the other sections from syncing.
     const access = await accessFrom(replica, listed, known?.access).catch(() => null)
     if (!access) return
+    if (listed.role !== 'owner') await keepClaim(replica, changes, listed)
     await changes.putAccess(
       known ?? emptyZone(listed.id, access, { cursor: null, witness: null, complete: false }),
       access
@@ -68,12 +70,23 @@ async function adopt(replica: Replica, listed: ListedSection): Promise<void> {
   }
 }
 
+function ownZones({ zones }: Replica): (OwnerAccess & { id: string })[] {
+  return [...zones.values()].flatMap(({ id, access }) => (access.role === 'owner' ? { ...access, id } : []))
+}
+
+/** A profile goes whole, though an emptied server may have been told of only some of its zones. */
+function deletedAlong(replica: Replica, ended: EndedSection[]): EndedSection[] {
+  const deletedIds = new Set(ended.flatMap(({ sectionId, reason }) => (reason === 'deleted' ? sectionId : [])))
+  const unlisted = ownZones(replica).filter(({ id, profileId }) => deletedIds.has(profileId) && !deletedIds.has(id))
+  return unlisted.map(({ id }) => ({ sectionId: id, shareId: null, reason: 'deleted' }))
+}
+
 /** Tells the server what it lacks about the zones that this account owns. True if there was anything. */
 async function tellServer(replica: Replica, list: SectionList): Promise<boolean> {
   const { api, identity } = replica
   const listed = new Map(list.sections.map((section) => [section.id, section]))
   const ended = new Set(list.ended.map(({ sectionId }) => sectionId))
-  const missing = new Map<string, (OwnerAccess & { id: string })[]>()
+  const missing = new Set<string>()
   const deleted = new Set<string>()
   let updated = false
 
@@ -81,7 +94,7 @@ async function tellServer(replica: Replica, list: SectionList): Promise<boolean>
     if (access.role !== 'owner' || ended.has(id)) continue
     const section = listed.get(id)
     if (section?.role !== 'owner') {
-      missing.set(access.profileId, [...(missing.get(access.profileId) ?? []), { ...access, id }])
+      missing.add(access.profileId)
       continue
     }
     if (access.deleted) deleted.add(access.profileId)
@@ -95,7 +108,8 @@ async function tellServer(replica: Replica, list: SectionList): Promise<boolean>
       shares: access.shares,
     })
   }
-  for (const [profileId, accesses] of missing) {
+  for (const profileId of missing) {
+    const accesses = ownZones(replica).filter((access) => access.profileId === profileId)
     if (!accesses.some(({ id }) => id === profileId)) continue
     updated = true
     const zones = await Promise.all(
@@ -114,9 +128,12 @@ async function tellServer(replica: Replica, list: SectionList): Promise<boolean>
 /** Brings this phone and the server to agree on which sections there are, and on their roles, keys and shares. */
 export async function syncZones(replica: Replica): Promise<ListedSection[]> {
   for (let round = 1; ; round++) {
-    const list = await listSections(replica)
+    const list = await repeatClaims(replica, await listSections(replica))
+    if (list.changed && round < MAX_ROUNDS) continue
+    list.ended.push(...deletedAlong(replica, list.ended))
     const live = new Set(list.sections.map(({ id }) => id))
     for (const ended of list.ended) if (!live.has(ended.sectionId)) await purge(replica, ended)
+    await endClaims(replica, list.ended)
     for (const section of list.sections) await adopt(replica, section)
     if (round === MAX_ROUNDS || !(await tellServer(replica, list))) return list.sections
   }

@@ -72,7 +72,7 @@ function nextVersion(
 }
 
 function queued(record: WireRecord, previous?: CachedRecord): CachedRecord {
-  const confirmed = previous?.state === 'queued' ? previous.confirmed : (previous?.record ?? null)
+  const confirmed = previous?.state === 'synced' ? previous.record : (previous?.confirmed ?? null)
   return { record, state: 'queued', confirmed }
 }
 
@@ -89,7 +89,9 @@ async function queueItem(
   if (sameType && !merged.changes) return
   if (merged.overwrites && previous?.record.kind === 'item') {
     const copy = queued(conflictCopyOf(previous.record))
-    changes.putRecord(zone, copy, await openEntry(replica, zone, copy))
+    // After a restore, a version can be current and have a copy already.
+    const exists = (await readRecords(replica.services.database, zone.id, [copy.record.id])).size > 0
+    if (!exists) changes.putRecord(zone, copy, await openEntry(replica, zone, copy))
   }
 
   const version = { ...nextVersion(replica, draft.id, draft.parentId, previous), kind: 'item' as const }

@@ -35,8 +35,11 @@ export interface Relative extends ProfileFields {
   sections: Partial<Record<SectionKind, Section>>
 }
 
+/** `lost` is a version that the server took and then lost, and that this person may not send again. */
+export type RefusalReason = 'viewOnly' | 'deleted' | 'lost'
+
 export type NoticeDetails =
-  | { type: 'refused'; reason: 'viewOnly' | 'deleted'; item: Item }
+  | { type: 'refused'; reason: RefusalReason; item: Item }
   | { type: 'sectionEnded'; reason: 'removed' | 'deleted'; unsentChanges: number }
 
 /** Something that the user must be told, kept until they dismiss it. */
@@ -55,11 +58,17 @@ export interface VaultState {
   sections: Record<string, Section>
   /** By section id. */
   contents: Record<string, SectionContent>
-  /** By blob id. */
+  /** The blobs on this phone, by id. Read one with `blobStatusOf`. */
   blobs: Record<string, BlobStatus>
+  /** The few blobs on their way, apart from the rest so that their progress copies little. */
+  transfers?: Record<string, BlobStatus>
   notices: Notice[]
   settings: Settings
   syncProblem: SyncProblem | null
   /** The account is erased, or gave way to a restored one. The vault is of no more use: open a new one. */
   erased: boolean
+}
+
+export function blobStatusOf({ transfers, blobs }: VaultState, blobId: string): BlobStatus | undefined {
+  return transfers?.[blobId] ?? blobs[blobId]
 }

@@ -1,0 +1,73 @@
+import { isApiError, type EndedSection, type JoinedSection, type Sealed, type SectionList } from '@tendfold/api'
+import { alter, openBox, type Changeset, type Replica } from '../replica'
+import { openMemberBox } from './access'
+
+/** A share that this person accepted, kept to remind a server that has forgotten it. */
+interface KeptClaim {
+  sectionId: string
+  /** Dropped once it is for the owner to say that the share has ended. */
+  claimToken?: string
+  /** Null once the share has ended. */
+  memberBox: Sealed | null
+}
+
+const BOX = 'claims'
+
+/** By share id. */
+async function readClaims(replica: Replica): Promise<Record<string, KeptClaim>> {
+  return ((await openBox(replica, BOX)) ?? {}) as Record<string, KeptClaim>
+}
+
+export async function keepClaim(replica: Replica, changes: Changeset, listed: JoinedSection): Promise<void> {
+  const claims = await readClaims(replica)
+  if (claims[listed.shareId]) return
+  const { claimToken } = await openMemberBox(replica, listed)
+  const claim: KeptClaim = { sectionId: listed.id, claimToken, memberBox: listed.memberBox }
+  await changes.putBox(BOX, { ...claims, [listed.shareId]: claim })
+}
+
+/** Unless the person left, nothing asks the server about these shares again, so purge their sections first. */
+export async function endClaims(replica: Replica, endings: EndedSection[]): Promise<void> {
+  if (endings.every(({ shareId }) => shareId === null)) return
+  await alter(replica, async (changes) => {
+    const claims = await readClaims(replica)
+    const before = JSON.stringify(claims)
+    for (const { shareId, reason } of endings) {
+      const claim = claims[shareId ?? '']
+      if (claim) claim.memberBox = null
+      if (reason !== 'left') delete claim?.claimToken
+    }
+    if (JSON.stringify(claims) !== before) await changes.putBox(BOX, claims)
+  })
+}
+
+/** Why the share has ended, or undefined if the server cannot say until it hears from the owner. */
+function endingOf(refusal: unknown): EndedSection['reason'] | undefined {
+  if (isApiError(refusal, 'section_deleted')) return 'deleted'
+  if (isApiError(refusal, 'invitation_used')) return 'removed'
+  if (isApiError(refusal, 'invitation_withdrawn', 'invitation_expired', 'already_member')) return undefined
+  throw refusal
+}
+
+/**
+ * Repeats each acceptance and each leaving that the server has forgotten, and says whether it took any. The list comes
+ * back without the shares that are known to have ended, and with the endings that the repeats brought to light.
+ */
+export async function repeatClaims(replica: Replica, list: SectionList): Promise<SectionList & { changed: boolean }> {
+  const claims = await readClaims(replica)
+  const sections = list.sections.filter((each) => each.role === 'owner' || claims[each.shareId]?.memberBox !== null)
+  const ended = [...list.ended]
+  let changed = false
+  for (const [shareId, { sectionId, claimToken, memberBox }] of Object.entries(claims)) {
+    if (!claimToken || list.ended.some((each) => each.shareId === shareId)) continue
+    if (memberBox && sections.some(({ id }) => id === sectionId)) continue
+    try {
+      await replica.api.claimInvitation({ claimToken, memberBox, sectionId })
+      changed = true
+    } catch (refusal) {
+      const reason = endingOf(refusal)
+      if (reason) ended.push({ sectionId, shareId, reason })
+    }
+  }
+  return { sections, ended, changed }
+}
