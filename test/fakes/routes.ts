@@ -12,7 +12,6 @@ import {
   invitationWithdrawn,
   invitedShare,
   MAX_BLOB_BYTES,
-  memberRoleSchema,
   newProfileSchema,
   newShareSchema,
   noSuchSection,
@@ -22,6 +21,7 @@ import {
   requireWritable,
   type Role,
   secretSchema,
+  roleChangeSchema,
   sectionDeleted,
   sharesClaimedBy,
   sharesEndedBy,
@@ -123,9 +123,9 @@ export function createFakeRoutes(now = () => Date.now()): Connect {
         storeShares(section, [share])
         return share
       },
-      async setShareRole({ sectionId, shareId }, role) {
+      async setShareRole({ sectionId, shareId }, role, revision) {
         const { section } = open(sectionId, 'owner')
-        const share = shareWithRole(section, shareId, parse(memberRoleSchema, role), now())
+        const share = shareWithRole(section, shareId, parse(roleChangeSchema, { role, revision }), now())
         storeShares(section, [share])
         return share
       },

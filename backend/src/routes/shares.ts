@@ -34,7 +34,7 @@ export const shareRoutes: FastifyPluginAsyncZod<Deps> = async (app, { pool }) =>
   app.patch(
     '/sections/:sectionId/shares/:shareId',
     { schema: { summary: "Changes a share's role. Owner only.", answer: shareSchema, params, body: roleChangeSchema } },
-    (request) => setShareRole(pool, request.accountId, request.params, request.body.role)
+    (request) => setShareRole(pool, request.accountId, request.params, request.body)
   )
 
   app.delete(

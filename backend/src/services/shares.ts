@@ -2,9 +2,9 @@ import {
   type AccessUpdate,
   checkAccessUpdate,
   invitedShare,
-  type MemberRole,
   type NewShare,
   replayedShares,
+  type RoleChange,
   type Share,
   type ShareAddress,
   sharesEndedBy,
@@ -33,10 +33,10 @@ export function createShare(pool: Pool, accountId: string, sectionId: string, gi
   })
 }
 
-export function setShareRole(pool: Pool, accountId: string, address: ShareAddress, role: MemberRole): Promise<Share> {
+export function setShareRole(pool: Pool, accountId: string, address: ShareAddress, change: RoleChange): Promise<Share> {
   return inTransaction(pool, async (tx) => {
     const section = await withShares(tx, await lockSection(tx, accountId, address.sectionId, 'owner'))
-    const share = shareWithRole(section, address.shareId, role, Date.now())
+    const share = shareWithRole(section, address.shareId, change, Date.now())
     await storeShares(tx, section.id, [share])
     return share
   })

@@ -43,7 +43,7 @@ export interface Api {
   /** `POST /sections/{id}/shares`. Harmless to repeat. The server's clock sets when the invitation expires. */
   createShare(sectionId: string, share: NewShare): Promise<Share>
   /** `PATCH /sections/{id}/shares/{shareId}` */
-  setShareRole(share: ShareAddress, role: MemberRole): Promise<Share>
+  setShareRole(share: ShareAddress, role: MemberRole, seenRevision?: number): Promise<Share>
   /** `DELETE /sections/{id}/shares/{shareId}`. A member leaves. After the owner's, writes wait for a new key. */
   endShare(share: ShareAddress): Promise<void>
   /** `POST /invitations/lookup`. Changes nothing, and refuses whatever a claim would. */

@@ -2,7 +2,7 @@ import { requireShareable } from './access'
 import { ApiError } from './errors'
 import { claimIdOf } from './ids'
 import { INVITATION_DAYS, MAX_LISTED_SHARES, MAX_SHARES } from './limits'
-import type { Claim, Invitation, MemberRole, NewShare, Share } from './schemas/shares'
+import type { Claim, Invitation, NewShare, RoleChange, Share } from './schemas/shares'
 
 const INVITATION_MS = INVITATION_DAYS * 24 * 60 * 60_000
 
@@ -46,9 +46,12 @@ export function invitedShare(section: SharedSection, given: NewShare, now: numbe
 }
 
 /** Naming the role that a share has still counts, since a phone may yet replay an older choice. */
-export function shareWithRole(section: SharedSection, shareId: string, role: MemberRole, now: number): Share {
+export function shareWithRole(section: SharedSection, shareId: string, change: RoleChange, now: number): Share {
   const share = requireShare(section, shareId)
   if (share.status === 'removed') throw new ApiError('not_found', 'The share has ended')
+  const { role, revision = share.revision } = change
+  // A request that was held up on its way must not undo a later one.
+  if (revision < share.revision && role !== share.role) throw new ApiError('stale_access', 'The role has changed since')
   return { ...share, role, revision: Math.max(share.revision + 1, now) }
 }
 

@@ -50,7 +50,11 @@ export type NewShare = z.infer<typeof newShareSchema>
 export const shareAddressSchema = z.object({ sectionId: idSchema, shareId: idSchema })
 export type ShareAddress = z.infer<typeof shareAddressSchema>
 
-export const roleChangeSchema = shareSchema.pick({ role: true })
+export const roleChangeSchema = shareSchema.pick({ role: true }).extend({
+  /** The revision that the sender saw. If another role has been set since, the answer is `stale_access`. */
+  revision: instantSchema.optional(),
+})
+export type RoleChange = z.infer<typeof roleChangeSchema>
 
 export const lookUpSchema = z.object({ claimToken: secretSchema })
 export const claimSchema = lookUpSchema.extend({

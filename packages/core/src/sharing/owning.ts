@@ -85,8 +85,10 @@ export async function invite(online: Online, sectionId: string, invitee: Invitee
 }
 
 export async function setRole(online: Online, address: ShareAddress, role: MemberRole): Promise<void> {
+  const { replica } = online
   await catchUp(online)
-  await keepShares(online.replica, address.sectionId, [await online.replica.api.setShareRole(address, role)])
+  const seen = requireOwner(requireZone(replica, address.sectionId)).shares.find(({ id }) => id === address.shareId)
+  await keepShares(replica, address.sectionId, [await replica.api.setShareRole(address, role, seen?.revision)])
 }
 
 export async function remove({ replica, engine }: Online, sectionId: string, shareIds: string[]): Promise<void> {
