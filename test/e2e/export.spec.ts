@@ -59,6 +59,7 @@ test('one section holds nothing from the others but a linked name, and tells wha
   })
   await button(page, /^Ruth/).click()
   await row(page, 'Medical Log').click()
+  await button(page, 'More').click()
   await button(page, 'Export this section').click()
   await startExport(phone, PASSWORD)
   await expect(shown(page, 'Apixaban 2.5 mg · It is not a photo or a PDF.')).toBeVisible({ timeout: 90_000 })
@@ -77,6 +78,7 @@ test('a failed, stopped or refused export shares nothing, and passwords go in wh
   await phone.loadSampleFamily()
   await button(page, /^Ruth/).click()
   await row(page, 'Financial Vault').click()
+  await button(page, 'More').click()
   await button(page, 'Export this section').click()
   await page.getByRole('checkbox', { name: 'Include website passwords' }).click()
 

@@ -12,7 +12,8 @@ const others = [
 const tick = ({ page }: Phone, title: string) => page.getByRole('checkbox').filter({ hasText: title })
 
 async function openFile(phone: Phone, text: string) {
-  await button(phone.page, 'Import a calendar file').first().click()
+  await button(phone.page, 'More').click()
+  await button(phone.page, 'Import a calendar file').click()
   await phone.answerPicker(textFile('visits.ics', text), () => button(phone.page, 'Choose a file').click())
 }
 

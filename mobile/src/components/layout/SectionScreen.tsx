@@ -3,6 +3,7 @@ import type { OpenSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { joinParts } from '../../i18n/format'
 import { useAppNavigation } from '../../navigation/routes'
+import { choose, type Choice } from '../overlays'
 import { useOpenShare } from '../sharing/useOpenShare'
 import { IconButton } from '../ui'
 import { Screen } from './Screen'
@@ -12,13 +13,16 @@ const LONG_NAME = 20
 
 interface SectionScreenProps extends Pick<ComponentProps<typeof Screen>, 'add' | 'right' | 'children'> {
   open: OpenSection
+  /** Seldom-used actions, which go in a menu to keep the header clear. */
+  more?: Choice<() => void>[]
 }
 
-/** The frame of a section's tab. A viewer gets no add button, and only the owner Export and Share buttons. */
+/** The frame of a section's tab. A viewer gets no add button, and only the owner can export and share. */
 export function SectionScreen({
   open: { section, relative, canEdit, isOwner },
   add,
   right,
+  more = [],
   ...screen
 }: SectionScreenProps): ReactElement {
   const openShare = useOpenShare()
@@ -26,11 +30,15 @@ export function SectionScreen({
   const exportPdf = (): void => navigation.navigate('Export', { profileId: relative.id, section: section.kind })
   const words = { name: relative.displayName, section: t(`sections.${section.kind}.name`) }
   const title = words.name.length > LONG_NAME ? joinParts(words.section, words.name) : t('sections.title', words)
+  const menu: typeof more = isOwner
+    ? [...more, { icon: 'printer', title: t('exporting.openSection'), value: exportPdf }]
+    : more
+  const openMenu = async (): Promise<void> => (await choose(words.section, menu))?.()
   const controls = (
     <>
       {right}
-      {isOwner && <IconButton icon="printer" label={t('exporting.openSection')} onPress={exportPdf} />}
       {isOwner && <IconButton icon="user-plus" label={t('sharing.shareSection')} onPress={() => openShare(section)} />}
+      {menu.length > 0 && <IconButton icon="more-horizontal" label={t('sections.more')} onPress={openMenu} />}
     </>
   )
   return <Screen title={title} add={canEdit && add} right={controls} {...screen} />

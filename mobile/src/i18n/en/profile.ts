@@ -6,6 +6,7 @@ export const sections = {
   tasks: { name: 'Care Tasks', tab: 'Tasks' },
   documents: { name: 'Document Vault', tab: 'Papers' },
   title: '{{name}}’s {{section}}',
+  more: 'More',
 } as const
 
 export const home = {

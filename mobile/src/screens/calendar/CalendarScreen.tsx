@@ -2,7 +2,7 @@ import type { Day } from '@tendfold/core/time'
 import { useState, type ReactElement } from 'react'
 import { AgendaView } from '../../components/calendar/agenda/AgendaView'
 import { SearchView } from '../../components/calendar/agenda/SearchView'
-import { ImportButton } from '../../components/calendar/import'
+import { useImportCalendar } from '../../components/calendar/import'
 import { MonthView } from '../../components/calendar/month/MonthView'
 import { useViewpoint } from '../../components/calendar/useViewpoint'
 import { todayOf } from '../../components/calendar/when'
@@ -19,6 +19,7 @@ const VIEWS = ['upcoming', 'past', 'month'] as const
 function OpenCalendar({ open }: { open: OpenSection }): ReactElement {
   const navigation = useAppNavigation()
   const viewpoint = useViewpoint(open.relative)
+  const importFile = useImportCalendar(open)
   const [view, setView] = useState<(typeof VIEWS)[number]>('upcoming')
   const [searching, setSearching] = useState(false)
   const [chosenDay = todayOf(viewpoint), chooseDay] = useState<Day>()
@@ -40,18 +41,20 @@ function OpenCalendar({ open }: { open: OpenSection }): ReactElement {
     </>
   )
   const shared = { open, viewpoint, header }
-  const controls = (
-    <>
-      <IconButton
-        icon={searching ? 'x' : 'search'}
-        label={t(searching ? 'agenda.closeSearch' : 'agenda.search')}
-        onPress={() => setSearching(!searching)}
-      />
-      <ImportButton open={open} />
-    </>
+  const searchButton = (
+    <IconButton
+      icon={searching ? 'x' : 'search'}
+      label={t(searching ? 'agenda.closeSearch' : 'agenda.search')}
+      onPress={() => setSearching(!searching)}
+    />
   )
   return (
-    <SectionScreen open={open} right={controls} add={{ label: t('agenda.add'), onPress: add }}>
+    <SectionScreen
+      open={open}
+      right={searchButton}
+      more={open.canEdit ? [{ icon: 'download', title: t('calendarImport.open'), value: importFile }] : []}
+      add={{ label: t('agenda.add'), onPress: add }}
+    >
       {searching ? (
         <SearchView open={open} viewpoint={viewpoint} />
       ) : view === 'month' ? (

@@ -93,7 +93,7 @@ export const FAMILY_TOUR: Stop[] = [
     ['upcoming', /^Calendar,/,
       ['past', tap('radio', 'Past')],
       ['month', tap('radio', 'Month')],
-      ['import', 'Import a calendar file', ['import choices', chooseCalendarFile]],
+      ['more', 'More', ['import', 'Import a calendar file', ['import choices', chooseCalendarFile]]],
       ['calendar search', 'Search appointments', ['calendar matches', search('card')]]],
     ['Directory', /^Directory/,
       ['contact', /^Dr. Priya/, ['edit contact', 'Edit'], ['delete contact', /^Delete/]],

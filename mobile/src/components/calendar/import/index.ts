@@ -1,2 +1,1 @@
-export * from './ImportButton'
 export * from './useImportCalendar'
