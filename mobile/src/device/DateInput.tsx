@@ -1,8 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid, type AndroidNativeProps } from '@react-native-community/datetimepicker'
 import { useState, type ReactElement } from 'react'
 import { Keyboard, Platform, StyleSheet } from 'react-native'
-import { Button, Icon, InputFrame, Text, Touchable } from '../components/ui'
-import { space, useColors } from '../constants/theme'
+import { Button, Icon, InputButton, InputFrame, Text } from '../components/ui'
+import { useColors } from '../constants/theme'
 import { t } from '../i18n'
 import { showSheet } from '../stores/overlayStore'
 import { clock } from './clock'
@@ -67,15 +67,14 @@ export function DateInput({
 
   return (
     <InputFrame invalid={invalid}>
-      <Touchable aria-label={accessibilityLabel} aria-valuetext={displayText} onPress={press} style={styles.line}>
+      <InputButton aria-label={accessibilityLabel} aria-valuetext={displayText} onPress={press}>
         <Text ink={value ? 'title' : 'muted'}>{displayText}</Text>
         {(mode === 'date' || !value) && <Icon name={mode === 'date' ? 'calendar' : 'clock'} ink="muted" />}
-      </Touchable>
+      </InputButton>
     </InputFrame>
   )
 }
 
 const styles = StyleSheet.create({
-  line: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', padding: space.md },
   spinner: { alignSelf: 'center' },
 })

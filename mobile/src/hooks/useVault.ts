@@ -52,6 +52,12 @@ export function useContent(sectionId: string | undefined): SectionContent {
   return useVaultStateInView((state) => state.contents[sectionId ?? ''] ?? UNLOADED_CONTENT)
 }
 
+/** Undefined for a section that is not shared with the user. */
+export function useHeldContent(section: Section | undefined): SectionContent | undefined {
+  const content = useContent(section?.id)
+  return section && content
+}
+
 export interface OpenSection {
   section: Section
   relative: Relative

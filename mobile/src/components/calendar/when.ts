@@ -85,3 +85,8 @@ export function describeWhen(occurrence: Occurrence, viewpoint: Viewpoint): When
     yours: t('when.yours', { time: describeTime(mine, theirs.day) }),
   }
 }
+
+export function whenOnOneLine(occurrence: Occurrence, viewpoint: Viewpoint): string {
+  const { day, time } = describeWhen(occurrence, viewpoint)
+  return joinParts(day, time)
+}

@@ -5,8 +5,9 @@ import { View } from 'react-native'
 import { radius, space, themedStyles } from '../../constants/theme'
 import { t } from '../../i18n'
 import { FactWords } from '../items/FactWords'
+import { useOpenItem } from '../items/useOpenItem'
 import { Button, Icon, Text, Touchable } from '../ui'
-import { ConflictFlag, CoverageNotices, useAddTopic, useOpenItem } from './SummaryGroup'
+import { ConflictFlag, CoverageNotices, useAddTopic } from './SummaryGroup'
 
 function Fact({ item, isAllergy, hasConflictCopy }: FactLine): ReactElement {
   const styles = useStyles()

@@ -1,5 +1,5 @@
 import type { Block, Coverage, SummaryLine, Topic } from '@tendfold/core/emergency'
-import type { ItemDraft, KindItem, KindName, SectionKind } from '@tendfold/core/items'
+import type { ItemDraft, KindName, SectionKind } from '@tendfold/core/items'
 import type { Section } from '@tendfold/core/vault'
 import { Fragment, useState, type ReactElement } from 'react'
 import { t } from '../../i18n'
@@ -34,11 +34,6 @@ export function useAddTopic(section: Section | undefined): ((topic: Topic) => vo
   const navigation = useAppNavigation()
   if (!section || section.role === 'viewer') return undefined
   return (topic) => navigation.navigate('ItemEdit', { sectionId: section.id, ...NEW_ITEMS[topic] })
-}
-
-export function useOpenItem({ sectionId, id }: KindItem): () => void {
-  const navigation = useAppNavigation()
-  return () => navigation.navigate('ItemDetail', { sectionId, itemId: id })
 }
 
 export function ConflictFlag(): ReactElement {

@@ -10,8 +10,9 @@ import { describeStatus, isOnPhone } from '../attachments/fileStatus'
 import { summaryOf } from '../items'
 import { callButtonFor } from '../items/Reach'
 import { StatusBadge } from '../items/StatusBadge'
-import { Avatar, Badge, IconButton, Row } from '../ui'
-import { ConflictFlag, useOpenItem } from './SummaryGroup'
+import { useOpenItem } from '../items/useOpenItem'
+import { Avatar, Badge, ConflictBadge, IconButton, Row } from '../ui'
+import { ConflictFlag } from './SummaryGroup'
 
 export function MedicationSummary({ item, state, hasConflictCopy }: MedicationLine): ReactElement {
   const { schedule, purpose, startDate = '', stopDate } = item.data
@@ -78,7 +79,7 @@ export function PaperSummary({ item, files: [first, ...others], hasConflictCopy 
         onPress={first ? () => openFile(first) : openItem}
       >
         {first ? <FileBadge file={first} /> : <Badge tone="neutral" label={t('emergency.noCopy')} />}
-        {hasConflictCopy && <Badge label={t('items.conflict.title')} tone="attention" icon="copy" />}
+        {hasConflictCopy && <ConflictBadge />}
       </Row>
       {others.map((file) => (
         <Row key={file.id} icon="paperclip" tone="neutral" title={file.data.fileName} onPress={() => openFile(file)}>

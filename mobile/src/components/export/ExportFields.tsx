@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 import { t } from '../../i18n'
 import { Labelled, TextField, useFormField } from '../form'
 import { AS_TYPED } from '../items/keyboards'
-import { Group, Icon, Row, Touchable } from '../ui'
+import { CheckboxIcon, Group, Row, Touchable } from '../ui'
 
 const PASSWORD_INPUT = { ...AS_TYPED, secureTextEntry: true, autoComplete: 'off' } as const
 
@@ -15,10 +15,9 @@ interface TickRowProps {
 }
 
 function TickRow({ title, checked, onChange }: TickRowProps): ReactElement {
-  const box = <Icon name={checked ? 'check-square' : 'square'} size={24} ink={checked ? 'primary' : 'muted'} />
   return (
     <Touchable role="checkbox" aria-label={title} aria-checked={checked} onPress={() => onChange(!checked)}>
-      <Row leading={box} title={title} />
+      <Row leading={<CheckboxIcon checked={checked} />} title={title} />
     </Touchable>
   )
 }

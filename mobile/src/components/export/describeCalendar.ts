@@ -1,10 +1,11 @@
 import { byStart, isInSeries, occurrenceWith, questionsOf, recordOf, type Occurrence } from '@tendfold/core/calendar'
 import { outlineAppointments } from '@tendfold/core/export'
 import type { AppointmentOutline, ReportEntry, ReportGroup, ReportLine } from '@tendfold/core/export'
-import { attachmentsOf, findItem } from '@tendfold/core/items'
+import { attachmentsOf } from '@tendfold/core/items'
 import { t } from '../../i18n'
 import { describeRepeat } from '../calendar/repeatWords'
 import { describeWhen } from '../calendar/when'
+import { linkedContact } from '../items/linkedContact'
 import { conflictLine, type Source } from './source'
 
 /** Paper is read later. Seen from past the calendar's last day, every date has its year and none is "Today". */
@@ -20,7 +21,7 @@ const statusOf = ({ status }: Occurrence): string | undefined =>
   status === 'scheduled' ? undefined : t(`visit.status.${status}`)
 
 function detailLines({ details, ride }: Occurrence, { directory }: Source): ReportLine[] {
-  const contact = directory && findItem(directory, 'contact', details.contactId ?? '')
+  const contact = linkedContact(directory, details.contactId)
   const need = ride.state === 'needed' ? t('ride.needed') : ''
   return [
     { label: t('appointment.fields.location'), value: details.location },

@@ -1,7 +1,7 @@
 import type { ExportStep } from '@tendfold/core/export'
 import type { Relative } from '@tendfold/core/vault'
 import { useEffect, useRef, useState } from 'react'
-import { useSecretGate } from '../../hooks/useSecretGate'
+import { useLock } from '../../hooks/useLock'
 import { useServices } from '../../hooks/useServices'
 import { useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
@@ -21,7 +21,7 @@ interface Exporter {
 export function useExport(relative: Relative): Exporter {
   const vault = useVault()
   const services = useServices()
-  const passGate = useSecretGate()
+  const { admit } = useLock()
   const [progress, setProgress] = useState<string>()
   const running = useRef<AbortController>(undefined)
   useEffect(() => () => running.current?.abort(), [])
@@ -47,7 +47,7 @@ export function useExport(relative: Relative): Exporter {
       return finished
     }
 
-    if (!(await passGate(t('exporting.checkReason')))) return undefined
+    if (!(await admit(t('exporting.checkReason')))) return undefined
     return Promise.race([stopped, run()]).finally(() => setProgress(undefined))
   }
 

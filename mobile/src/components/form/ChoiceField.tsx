@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react'
 import { Keyboard, Platform, View } from 'react-native'
 import { fonts, size, space, themedStyles, typography, useColors } from '../../constants/theme'
 import { useIsShut } from '../../hooks/useLock'
-import { Card, Icon, InputFrame, SwitchRow, Text, Touchable, type Option } from '../ui'
+import { Card, Icon, InputButton, InputFrame, SwitchRow, Text, type Option } from '../ui'
 import { Labelled } from './Labelled'
 import type { FieldProps } from './TextField'
 import { useFormField } from './useFormField'
@@ -49,16 +49,10 @@ export function ChoiceField({
     <Labelled ref={anchor} label={label} hint={hint} error={error}>
       <InputFrame invalid={!!error} focused={unfolded}>
         {IS_WHEEL ? (
-          <Touchable
-            aria-label={label}
-            aria-valuetext={chosen}
-            aria-expanded={unfolded}
-            onPress={toggle}
-            style={styles.line}
-          >
+          <InputButton aria-label={label} aria-valuetext={chosen} aria-expanded={unfolded} onPress={toggle}>
             <Text ink="title">{chosen}</Text>
             <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} ink="muted" />
-          </Touchable>
+          </InputButton>
         ) : (
           <View style={styles.menuPlace}>{picker}</View>
         )}
@@ -81,5 +75,4 @@ const useStyles = themedStyles((colors) => ({
   words: { color: colors.title, fontFamily: fonts.regular, fontSize: typography.body.fontSize },
   menuPlace: { flex: 1, paddingHorizontal: space.sm },
   menu: { minHeight: size.input - 6, borderWidth: 0, backgroundColor: colors.surface },
-  line: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', padding: space.md },
 }))

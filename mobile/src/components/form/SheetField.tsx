@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
-import { space } from '../../constants/theme'
-import { Icon, InputFrame, Text, Touchable } from '../ui'
+import { Icon, InputButton, InputFrame, Text } from '../ui'
 import { Labelled, type LabelledProps } from './Labelled'
 
 interface SheetFieldProps extends Omit<LabelledProps, 'children'> {
@@ -17,20 +15,11 @@ export function SheetField({ words, empty, disabled, onPress, ...field }: SheetF
   return (
     <Labelled {...field}>
       <InputFrame invalid={!!field.error}>
-        <Touchable
-          aria-label={`${field.label}: ${words}`}
-          disabled={disabled}
-          onPress={() => onPress()}
-          style={styles.line}
-        >
+        <InputButton aria-label={`${field.label}: ${words}`} disabled={disabled} onPress={() => onPress()}>
           <Text ink={empty ? 'muted' : 'title'}>{words}</Text>
           <Icon name="chevron-down" ink="muted" />
-        </Touchable>
+        </InputButton>
       </InputFrame>
     </Labelled>
   )
 }
-
-const styles = StyleSheet.create({
-  line: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', padding: space.md },
-})

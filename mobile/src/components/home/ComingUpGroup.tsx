@@ -10,11 +10,12 @@ import { formatDay, formatTime, joinParts } from '../../i18n/format'
 import { useAppNavigation } from '../../navigation/routes'
 import { listedDay } from '../calendar/agenda/dayGroups'
 import { describeRow } from '../calendar/agenda/rowWords'
-import { useOpenOccurrence } from '../calendar/agenda/useOpenOccurrence'
+import { useOpenOccurrence } from '../calendar/occurrenceRoute'
 import { hasUnsettledCopy } from '../calendar/unsettledCopies'
 import { useViewpoint } from '../calendar/useViewpoint'
 import { describeBriefly, todayOf } from '../calendar/when'
-import { Badge, Group, Row, Text } from '../ui'
+import { useOpenItem } from '../items/useOpenItem'
+import { Badge, ConflictBadge, Group, Row, Text } from '../ui'
 
 function AppointmentRow({ entry: { relative, occurrence } }: { entry: ComingAppointment }): ReactElement {
   const viewpoint = useViewpoint(relative)
@@ -44,13 +45,12 @@ function AppointmentRow({ entry: { relative, occurrence } }: { entry: ComingAppo
       onPress={useOpenOccurrence(occurrence)}
     >
       {needsRide && <Badge label={t('ride.needed')} tone="attention" />}
-      {hasConflict && <Badge label={t('items.conflict.title')} tone="attention" icon="copy" />}
+      {hasConflict && <ConflictBadge />}
     </Row>
   )
 }
 
 function TaskRow({ entry: { relative, task, due, overdue } }: { entry: ComingTask }): ReactElement {
-  const navigation = useAppNavigation()
   const viewpoint = useViewpoint(relative)
   const when =
     due.time && overdue && due.day === todayOf(viewpoint) ? formatTime(due.time) : describeBriefly(due, viewpoint)
@@ -67,7 +67,7 @@ function TaskRow({ entry: { relative, task, due, overdue } }: { entry: ComingTas
           </Text>
         </>
       }
-      onPress={() => navigation.navigate('ItemDetail', { sectionId: task.sectionId, itemId: task.id })}
+      onPress={useOpenItem(task)}
     />
   )
 }

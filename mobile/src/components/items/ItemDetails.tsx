@@ -50,7 +50,7 @@ export function ItemDetails({ item, relative, told }: ItemDetailsProps): ReactEl
       if (!directory?.loaded) return null
       const contact = findItem(directory, 'contact', String(item.data[field.name]))
       if (contact) {
-        return <LinkedContactRow key={field.name} profileId={relative.id} contactId={contact.id} label={line.label} />
+        return <LinkedContactRow key={field.name} contact={contact} label={line.label} />
       }
     }
     if (field.type === 'due' && timeZone !== relative.timeZone)

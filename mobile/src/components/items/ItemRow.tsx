@@ -4,13 +4,13 @@ import { Fragment, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space } from '../../constants/theme'
 import { t } from '../../i18n'
-import { useAppNavigation } from '../../navigation/routes'
-import { Badge, Icon, IconButton, PendingBadge, Row, Touchable, Wrap, type RowProps } from '../ui'
+import { ConflictBadge, Icon, IconButton, PendingBadge, Row, Touchable, Wrap, type RowProps } from '../ui'
 import { summaryOf } from './describe'
 import { FactWords } from './FactWords'
 import { ItemIcon } from './ItemIcon'
 import { StatusBadge } from './StatusBadge'
 import { useDeleteItem } from './useDeleteItem'
+import { useOpenItem } from './useOpenItem'
 
 interface ItemRowProps {
   item: KindItem
@@ -23,13 +23,12 @@ interface ItemRowProps {
 }
 
 export function ItemRow({ item, now, hasConflictCopy, row, badge }: ItemRowProps): ReactElement {
-  const navigation = useAppNavigation()
   const status = statusOf(item, now)
-  const open = (): void => navigation.navigate('ItemDetail', { sectionId: item.sectionId, itemId: item.id })
+  const open = useOpenItem(item)
   const badges = [
     (status === 'overdue' || status === 'stopped') && <StatusBadge key="status" status={status} />,
     badge && <Fragment key="own">{badge}</Fragment>,
-    hasConflictCopy && <Badge key="conflict" label={t('items.conflict.title')} tone="attention" icon="copy" />,
+    hasConflictCopy && <ConflictBadge key="conflict" />,
     item.pending && <PendingBadge key="pending" />,
   ].filter(Boolean)
 

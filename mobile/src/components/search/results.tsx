@@ -2,7 +2,6 @@ import { daysCovered, writtenIn, type Occurrence } from '@tendfold/core/calendar
 import {
   attachmentsOf,
   fieldsOf,
-  findItem,
   KINDS,
   searchedFields,
   statusOf,
@@ -16,14 +15,15 @@ import { wallClockAt } from '@tendfold/core/time'
 import type { ReactElement } from 'react'
 import { t } from '../../i18n'
 import { formatDay, joinParts } from '../../i18n/format'
-import { useAppNavigation } from '../../navigation/routes'
-import { useOpenOccurrence } from '../calendar/agenda/useOpenOccurrence'
+import { useOpenOccurrence } from '../calendar/occurrenceRoute'
 import { describeRepeat } from '../calendar/repeatWords'
 import { describeWhen, type Viewpoint } from '../calendar/when'
 import { summaryOf } from '../items'
 import { choiceWords, fieldWords } from '../items/fieldWords'
 import { ItemIcon } from '../items/ItemIcon'
+import { linkedContact } from '../items/linkedContact'
 import { StatusBadge } from '../items/StatusBadge'
+import { useOpenItem } from '../items/useOpenItem'
 import { Badge, IconDisc } from '../ui'
 import { ResultRow, type SearchedLine } from './ResultRow'
 
@@ -46,7 +46,6 @@ export function ItemResult({
   words,
   viewpoint,
 }: ResultProps & { item: KindItem; content: SectionContent }): ReactElement {
-  const navigation = useAppNavigation()
   const searched = searchedFields(item, choiceWords)
   const searchedOnly = searched.map(({ field }) => field)
   const dates = fieldsOf(item.type).filter(({ type }) => type === 'day' || type === 'due')
@@ -64,7 +63,7 @@ export function ItemResult({
       lines={lines}
       words={words}
       badge={(status === 'stopped' || status === 'done' || status === 'overdue') && <StatusBadge status={status} />}
-      onPress={() => navigation.navigate('ItemDetail', { sectionId: item.sectionId, itemId: item.id })}
+      onPress={useOpenItem(item)}
     />
   )
 }
@@ -78,7 +77,7 @@ export function VisitResult({
   const { details, records, part, status, allDay } = occurrence
   const day = formatDay(daysCovered(occurrence, viewpoint.relativeZone).firstDay, 'medium')
   const when = describeWhen(occurrence, viewpoint)
-  const contact = directory && findItem(directory, 'contact', details.contactId ?? '')
+  const contact = linkedContact(directory, details.contactId)
   const repeat = part.repeat && status !== 'dropped' && describeRepeat(part, 'short')
   const lines: SearchedLine[] = [
     { label: t('search.contact'), text: contact?.data.name ?? '' },

@@ -27,6 +27,10 @@ export function PendingBadge(): ReactElement {
   return <Badge label={t('sync.pending')} tone="neutral" icon="upload-cloud" />
 }
 
+export function ConflictBadge(): ReactElement {
+  return <Badge label={t('items.conflict.title')} tone="attention" icon="copy" />
+}
+
 const styles = StyleSheet.create({
   badge: {
     flexDirection: 'row',

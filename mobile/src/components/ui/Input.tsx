@@ -4,6 +4,7 @@ import { fonts, radius, size, space, themedStyles, typography, useColors } from 
 import { t } from '../../i18n'
 import { IconButton } from './Button'
 import { Icon, type IconName } from './Icon'
+import { Touchable, type TouchableProps } from './Touchable'
 
 interface InputFrameProps {
   invalid?: boolean
@@ -15,6 +16,11 @@ interface InputFrameProps {
 export function InputFrame({ invalid, focused, children }: InputFrameProps): ReactElement {
   const styles = useStyles()
   return <View style={[styles.frame, focused && styles.focused, invalid && styles.invalid]}>{children}</View>
+}
+
+/** Fills an `InputFrame` whose value is chosen and not typed. */
+export function InputButton(props: Omit<TouchableProps, 'style'>): ReactElement {
+  return <Touchable {...props} style={useStyles().button} />
 }
 
 export interface InputProps extends Omit<TextInputProps, 'style'> {
@@ -94,6 +100,7 @@ const useStyles = themedStyles((colors) => ({
   },
   focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
+  button: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', padding: space.md },
   icon: { paddingStart: space.md },
   input: {
     flex: 1,

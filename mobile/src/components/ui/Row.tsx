@@ -66,28 +66,6 @@ export function Row(props: RowProps): ReactElement {
   )
 }
 
-interface CheckboxProps {
-  label: string
-  checked: boolean
-  disabled?: boolean
-  onChange(checked: boolean): void
-}
-
-export function Checkbox({ label, checked, disabled, onChange }: CheckboxProps): ReactElement {
-  return (
-    <Touchable
-      role="checkbox"
-      aria-label={label}
-      aria-checked={checked}
-      disabled={disabled}
-      onPress={() => onChange(!checked)}
-      style={styles.checkbox}
-    >
-      <Icon name={checked ? 'check-square' : 'square'} size={24} ink={checked ? 'primary' : 'muted'} />
-    </Touchable>
-  )
-}
-
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   main: {
@@ -104,5 +82,4 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: 2 },
   before: { paddingStart: space.sm },
   after: { flexDirection: 'row', alignItems: 'center', gap: space.sm, maxWidth: '50%', paddingEnd: space.md },
-  checkbox: { alignItems: 'center' },
 })

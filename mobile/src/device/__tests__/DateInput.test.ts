@@ -18,9 +18,9 @@ vi.mock('expo-localization', () => import('./fakes/localization'))
 vi.mock('../../components/ui', () => ({
   Button: 'Button',
   Icon: 'Icon',
+  InputButton: 'InputButton',
   InputFrame: 'Frame',
   Text: 'Text',
-  Touchable: 'Touchable',
 }))
 vi.mock('@react-native-community/datetimepicker', () => ({
   default: 'Spinner',

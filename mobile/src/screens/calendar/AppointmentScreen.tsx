@@ -41,8 +41,9 @@ function AppointmentPage({ open, occurrence }: { open: OpenSection; occurrence: 
   const page = useTopAfterChange(`${status}/${startAt}`)
   const viewpoint = useViewpoint(relative)
   const isCopied = useIsCopied(relative.id, appointment.id)
-  const visit = { open, occurrence, viewpoint, isOver: occurrence.endAt <= viewpoint.now }
-  const isAhead = !visit.isOver && isGoingAhead(occurrence)
+  const isOver = occurrence.endAt <= viewpoint.now
+  const isAhead = !isOver && isGoingAhead(occurrence)
+  const visit = { open, occurrence, viewpoint, isOver, isAhead }
 
   return (
     <Page ref={page} wide pullToSync>

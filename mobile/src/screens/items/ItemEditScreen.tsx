@@ -10,7 +10,12 @@ import {
 import { wallClockAt } from '@tendfold/core/time'
 import { change, type Put } from '@tendfold/core/vault'
 import { useState, type ReactElement } from 'react'
-import { attachmentEdits, AttachmentsField, NO_ATTACHMENT_CHANGES } from '../../components/attachments'
+import {
+  attachmentEdits,
+  AttachmentsField,
+  NO_ATTACHMENT_CHANGES,
+  type AttachmentChanges,
+} from '../../components/attachments'
 import { FormScreen } from '../../components/form'
 import { ItemField } from '../../components/items/ItemField'
 import { itemProblems } from '../../components/items/itemProblems'
@@ -23,7 +28,7 @@ import { useAppNavigation, type ScreenProps } from '../../navigation/routes'
 import { MissingItemScreen } from './MissingItemScreen'
 
 /** The draft's fields, and the attachments beside them. */
-type Values = Record<string, unknown> & { attachments: typeof NO_ATTACHMENT_CHANGES }
+type Values = Record<string, unknown> & { attachments: AttachmentChanges }
 
 function draftIn({ attachments, ...draft }: Values): ItemDraft {
   return draft as ItemDraft
@@ -55,7 +60,7 @@ function ItemForm({ open, kind, seen, prefill }: ItemFormProps): ReactElement {
 
   async function save(values: Values): Promise<() => void> {
     const data = revisedData(kind, seen?.data, draftIn(values), wallClockAt(clock.now(), relative.timeZone).day)
-    const files = await attachmentEdits(values.attachments, id)
+    const files = attachmentEdits(values.attachments, id)
     if (edited) {
       await vault.save(section.id, [change(edited, data), ...files])
       return navigation.goBack

@@ -1,6 +1,5 @@
 import { summariseContacts, summariseFacts, summariseMedications, summarisePapers } from '@tendfold/core/emergency'
-import type { SectionContent } from '@tendfold/core/items'
-import type { Relative, Section } from '@tendfold/core/vault'
+import type { Relative } from '@tendfold/core/vault'
 import { useMemo, type ReactElement } from 'react'
 import { FactsBlock } from '../../components/emergency/FactsBlock'
 import { SummaryGroup } from '../../components/emergency/SummaryGroup'
@@ -10,15 +9,10 @@ import { Columns, Page, Screen } from '../../components/layout'
 import { RelativeHeading } from '../../components/profile/RelativeHeading'
 import { Text } from '../../components/ui'
 import { useNow } from '../../hooks/useNow'
-import { useContent, useRelative } from '../../hooks/useVault'
+import { useHeldContent, useRelative } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { formatDay } from '../../i18n/format'
 import type { ScreenProps } from '../../navigation/routes'
-
-function useHeldContent(section: Section | undefined): SectionContent | undefined {
-  const content = useContent(section?.id)
-  return section && content
-}
 
 function Summary({ relative }: { relative: Relative }): ReactElement {
   const { sections, timeZone } = relative

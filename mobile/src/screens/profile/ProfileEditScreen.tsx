@@ -58,7 +58,7 @@ export function ProfileEditScreen({ route, navigation }: ScreenProps<'ProfileEdi
       validate={validate}
       onSave={save}
     >
-      <PhotoField profileId={route.params.profileId} />
+      <PhotoField profileId={profileId} />
       <TextField name="displayName" label={t('profile.name')} autoCapitalize="words" autoFocus={!profileId} />
       <DayTimeField name="birthDate" mode="date" label={t('profile.birthDate')} />
       <TimeZoneField name="timeZone" savedZone={relative?.timeZone} />

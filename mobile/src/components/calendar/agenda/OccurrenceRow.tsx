@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native'
 import { fonts } from '../../../constants/theme'
 import { t } from '../../../i18n'
 import { joinParts } from '../../../i18n/format'
-import { Badge, PendingBadge, Row, Text } from '../../ui'
+import { Badge, ConflictBadge, PendingBadge, Row, Text } from '../../ui'
+import { useOpenOccurrence } from '../occurrenceRoute'
 import { hasUnsettledCopy } from '../unsettledCopies'
 import { describeRepeat } from '../repeatWords'
 import type { Viewpoint } from '../when'
 import type { AgendaRow } from './dayGroups'
 import { describeRow } from './rowWords'
-import { useOpenOccurrence } from './useOpenOccurrence'
 
 interface OccurrenceRowProps extends AgendaRow {
   content: SectionContent
@@ -52,7 +52,7 @@ export function OccurrenceRow({ occurrence, day, content, viewpoint }: Occurrenc
       {needsRide && <Badge label={t('ride.needed')} tone="attention" />}
       {moved && isOn && <Badge label={t('visit.state.moved')} tone="neutral" icon="corner-up-right" />}
       {hasNotes && <Badge label={t('agenda.visitNotes')} icon="file-text" />}
-      {hasConflict && <Badge label={t('items.conflict.title')} tone="attention" icon="copy" />}
+      {hasConflict && <ConflictBadge />}
       {pending && <PendingBadge />}
     </Row>
   )

@@ -1,9 +1,10 @@
-import { isGoingAhead } from '@tendfold/core/calendar'
 import type { ReactElement } from 'react'
 import { useServices } from '../../../hooks/useServices'
 import { t } from '../../../i18n'
 import { CopyRow } from '../../deviceCopy/AppointmentCopy'
-import { LinkedContactRow, useLinkedContact } from '../../items'
+import { LinkedContactRow } from '../../items'
+import { linkedContact } from '../../items/linkedContact'
+import { useDirectory } from '../../items/useDirectory'
 import { toast } from '../../overlays'
 import { RemindersRow } from '../../reminders/RemindersRow'
 import { Card, Group, GroupHeading, Row, Text } from '../../ui'
@@ -24,15 +25,14 @@ function PlaceRow({ place }: { place: string }): ReactElement {
   )
 }
 
-export function AppointmentFacts({ open: { relative }, occurrence, isOver }: Visit): ReactElement {
+export function AppointmentFacts({ open: { relative }, occurrence, isAhead }: Visit): ReactElement {
   const { location, contactId, notes } = occurrence.details
-  const contact = useLinkedContact(relative.id, contactId)
-  const isAhead = !isOver && isGoingAhead(occurrence)
+  const contact = linkedContact(useDirectory(relative.id), contactId)
   return (
     <>
       <Group>
         {location !== '' && <PlaceRow place={location} />}
-        {contact && <LinkedContactRow profileId={relative.id} contactId={contact.id} />}
+        {contact && <LinkedContactRow contact={contact} />}
         {isAhead && <RemindersRow occurrence={occurrence} />}
         {isAhead && <CopyRow relative={relative} appointmentId={occurrence.appointment.id} />}
       </Group>

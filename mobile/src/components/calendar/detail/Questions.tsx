@@ -10,7 +10,7 @@ import { t } from '../../../i18n'
 import { useAppNavigation } from '../../../navigation/routes'
 import { useAskBeforeLeaving } from '../../form'
 import { showSheet } from '../../overlays'
-import { Group, Icon, IconButton, Input, Text, Touchable } from '../../ui'
+import { CheckboxIcon, Group, IconButton, Input, Text, Touchable } from '../../ui'
 import { useSaveEdits } from '../../../hooks/useSaveEdits'
 import type { Visit } from './visit'
 
@@ -41,7 +41,7 @@ function QuestionRow({ question }: { question: Item<'question'> }): ReactElement
         onPress={() => save([change(question, { asked: !data.asked })])}
         style={styles.tick}
       >
-        <Icon name={data.asked ? 'check-square' : 'square'} size={24} ink={data.asked ? 'primary' : 'muted'} />
+        <CheckboxIcon checked={data.asked} />
         <Text ink={data.asked ? 'muted' : 'title'}>{data.text}</Text>
       </Touchable>
       <IconButton

@@ -7,7 +7,8 @@ import { joinParts } from '../../../i18n/format'
 import { useAppNavigation } from '../../../navigation/routes'
 import { wordInstant } from '../../items/describe'
 import { Group, Row, Text } from '../../ui'
-import { routeTo, type Visit } from './visit'
+import { routeTo } from '../occurrenceRoute'
+import type { Visit } from './visit'
 
 export function VisitNotes({ open, occurrence, viewpoint }: Visit): ReactElement {
   const navigation = useAppNavigation()

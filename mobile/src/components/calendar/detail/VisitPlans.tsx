@@ -14,7 +14,8 @@ import { useAppNavigation } from '../../../navigation/routes'
 import { confirm, toast } from '../../overlays'
 import { Group, Row } from '../../ui'
 import { useSaveEdits } from '../../../hooks/useSaveEdits'
-import { routeTo, type Visit } from './visit'
+import { routeTo } from '../occurrenceRoute'
+import type { Visit } from './visit'
 
 export function VisitPlans({ open, occurrence }: Visit): ReactElement {
   const navigation = useAppNavigation()

@@ -4,7 +4,8 @@ import { t } from '../../../i18n'
 import { formatDay } from '../../../i18n/format'
 import { Badge, Button, Callout } from '../../ui'
 import { useSaveEdits } from '../../../hooks/useSaveEdits'
-import { whenOnOneLine, type Visit } from './visit'
+import { whenOnOneLine } from '../when'
+import type { Visit } from './visit'
 
 /** Says how a visit departs from what was planned, with the way back. */
 export function VisitState({ open, occurrence, viewpoint }: Visit): ReactElement | null {

@@ -1,12 +1,12 @@
 import { findOccurrence, findOccurrenceOrDropped, isSameDriver, occurrenceWith } from '@tendfold/core/calendar'
 import type { Occurrence, Part } from '@tendfold/core/calendar'
-import { findItem, type Item, type SectionContent } from '@tendfold/core/items'
+import type { Item, SectionContent } from '@tendfold/core/items'
 import { t } from '../../../i18n'
 import { formatDay } from '../../../i18n/format'
+import { linkedContact } from '../../items/linkedContact'
 import { describeOffsets } from '../../reminders/offsetWords'
 import { describeRepeat } from '../repeatWords'
-import type { Viewpoint } from '../when'
-import { whenOnOneLine } from './visit'
+import { whenOnOneLine, type Viewpoint } from '../when'
 
 /** One thing that a conflict copy says differently from the version that was kept. */
 export interface Difference {
@@ -23,7 +23,7 @@ export interface Reader {
 
 function wordOccurrence(occurrence: Occurrence, { viewpoint, directory }: Reader): Difference[] {
   const { details, part, status } = occurrence
-  const contact = directory && findItem(directory, 'contact', details.contactId ?? '')
+  const contact = linkedContact(directory, details.contactId)
   return [
     { label: t('appointment.fields.title'), words: details.title },
     { label: t('visit.conflict.status'), words: t(`visit.status.${status}`) },

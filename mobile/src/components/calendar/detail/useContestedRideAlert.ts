@@ -6,8 +6,8 @@ import { useVault } from '../../../hooks/useVault'
 import { t } from '../../../i18n'
 import { formatDay } from '../../../i18n/format'
 import { confirm } from '../../overlays'
+import { routeTo } from '../occurrenceRoute'
 import { isAppointmentShown, showAppointment } from './showAppointment'
-import { routeTo } from './visit'
 
 /**
  * Someone who took a ride has no reason to open that visit again, so they are told wherever they are when another

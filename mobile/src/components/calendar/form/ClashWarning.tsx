@@ -4,9 +4,8 @@ import { useFormikContext } from 'formik'
 import { useDeferredValue, useMemo, type ReactElement } from 'react'
 import { useShallow } from 'zustand/react/shallow'
 import { t } from '../../../i18n'
-import { joinParts } from '../../../i18n/format'
 import { Callout } from '../../ui'
-import { describeWhen, type Viewpoint } from '../when'
+import { whenOnOneLine, type Viewpoint } from '../when'
 
 interface ClashWarningProps {
   content: SectionContent
@@ -28,8 +27,7 @@ export function ClashWarning({ content, viewpoint, edited, alone }: ClashWarning
     return findClashes(alone ? { ...when, rule: '' } : when, { content, now, edited })
   }, [when, initialValues, alone, content, now, edited])
   if (!first) return null
-  const { day, time } = describeWhen(first, viewpoint)
-  const words = { when: joinParts(day, time), count: others.length }
+  const words = { when: whenOnOneLine(first, viewpoint), count: others.length }
   return (
     <Callout
       icon="alert-triangle"

@@ -1,9 +1,10 @@
-import { findItem, type ItemData } from '@tendfold/core/items'
+import type { ItemData } from '@tendfold/core/items'
 import { useFormikContext } from 'formik'
 import type { ReactElement } from 'react'
 import { t } from '../../../i18n'
 import { TextField } from '../../form'
 import { ContactField } from '../../items'
+import { linkedContact } from '../../items/linkedContact'
 import { useDirectory } from '../../items/useDirectory'
 import type { AppointmentValues } from './useAppointmentForm'
 
@@ -16,7 +17,7 @@ function placeOf(contact: ItemData<'contact'> | undefined): string {
 export function WhereFields({ profileId }: { profileId: string }): ReactElement {
   const { values, setFieldValue } = useFormikContext<AppointmentValues>()
   const directory = useDirectory(profileId)
-  const former = directory && findItem(directory, 'contact', values.contactId)
+  const former = linkedContact(directory, values.contactId)
   const isTyped = !['', placeOf(former?.data)].includes(values.location.trim())
   return (
     <>

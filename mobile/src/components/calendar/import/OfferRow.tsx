@@ -4,10 +4,9 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space, useColors } from '../../../constants/theme'
 import { t } from '../../../i18n'
-import { joinParts } from '../../../i18n/format'
-import { Badge, Icon, Text, Touchable, Wrap } from '../../ui'
+import { Badge, CheckboxIcon, Icon, Text, Touchable, Wrap } from '../../ui'
 import { describeSeries } from '../repeatWords'
-import { describeWhen, type Viewpoint } from '../when'
+import { describeWhen, whenOnOneLine, type Viewpoint } from '../when'
 
 interface OfferRowProps {
   offer: Offer
@@ -17,10 +16,7 @@ interface OfferRowProps {
 }
 
 function whenLines({ occurrence, before, isOver }: Offer, viewpoint: Viewpoint): string[] {
-  function inWords(each: Occurrence): string {
-    const { day, time } = describeWhen(each, viewpoint)
-    return joinParts(day, time)
-  }
+  const inWords = (each: Occurrence): string => whenOnOneLine(each, viewpoint)
   const { part, appointment } = occurrence
   const { day, time } = describeWhen(occurrence, viewpoint)
   const severalDates = appointment.data.parts.length > 1 && t('calendarImport.severalDates')
@@ -71,7 +67,7 @@ export function OfferRow({ offer, viewpoint, chosen, onToggle }: OfferRowProps):
     </View>
   ) : (
     <Touchable role="checkbox" aria-checked={chosen} onPress={onToggle} style={styles.row}>
-      <Icon name={chosen ? 'check-square' : 'square'} size={24} ink={chosen ? 'primary' : 'muted'} />
+      <CheckboxIcon checked={chosen} />
       {words}
     </Touchable>
   )

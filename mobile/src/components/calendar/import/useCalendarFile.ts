@@ -6,6 +6,7 @@ import { useServices } from '../../../hooks/useServices'
 import { useVault } from '../../../hooks/useVault'
 import { t } from '../../../i18n'
 import { ExplainedError, describeError } from '../../../i18n/describeError'
+import { discardAll } from '../../attachments/picking/preparing'
 
 export type FileState =
   | { step: 'choosing' | 'reading' }
@@ -40,7 +41,7 @@ export function useCalendarFile(sectionId: string, timeZone: string): { state: F
       const message = error instanceof IcsError ? t(`calendarImport.failures.${error.problem}`) : describeError(error)
       setState({ step: 'failed', message })
     }
-    await Promise.allSettled(files.map((file) => file.discard()))
+    await discardAll(files)
   }
 
   return { state, pick }
