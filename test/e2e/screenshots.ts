@@ -23,6 +23,7 @@ for (const [picture, { width, height, stops }] of Object.entries(PICTURES)) {
     const phone = await openPhone('main', { viewport: { width, height }, deviceScaleFactor: 2 })
     await phone.setPermission('notifications', 'granted')
     await phone.loadSampleFamily()
+    await phone.withVault((vault) => vault.updateSettings({ recoveryCodeSaved: true }))
     await phone.sync()
 
     const canvas = createCanvas(stops.length * (width + GAP), height + GAP)

@@ -28,7 +28,10 @@ const changeThen = (action: string) => async (phone: Phone) => {
   await button(phone.page, action).click()
 }
 
-const scanPage = async (phone: Phone) => attach(phone, 'Scan a document', await sampleJpeg(phone.page))
+async function scanPage(phone: Phone) {
+  await attach(phone, 'Scan a document', await sampleJpeg(phone.page))
+  await button(phone.page, /^Enlarge/).waitFor()
+}
 
 /** Saving over an item without having seen it keeps the earlier version as a conflict copy. */
 async function overwriteAccount(phone: Phone) {
