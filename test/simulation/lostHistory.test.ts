@@ -1,4 +1,4 @@
-import { rm } from 'node:fs/promises'
+import { rename, rm } from 'node:fs/promises'
 import { join } from 'node:path'
 import { dropZone } from '@tendfold/core/cache'
 import { conflictCopiesOf, itemsOfType } from '@tendfold/core/items'
@@ -9,6 +9,17 @@ import { household, openConnected, photo, syncFully } from '../sync/household'
 import { DAY } from './world'
 
 const server = serverForFile()
+
+/** Ben's edit reaches Cy, a viewer, and the server loses it before Ann has it. */
+async function lostEdit() {
+  const [c, backups] = [await circle(server), backupsOf(server)]
+  const [ben, cy] = [await c.join('editor'), await c.join('viewer')]
+  const backup = await backups.take()
+  await c.setPassword(ben, 'from Ben')
+  await syncFully(ben, cy)
+  await backups.restore(backup)
+  return { c, ben, cy }
+}
 
 test('an edit that lost a conflict survives a restore that comes before its author reads the copy', async () => {
   const [h, backups] = [await household(server.url), backupsOf(server)]
@@ -42,12 +53,7 @@ test('a dismissed conflict copy stays dismissed when a device that still has it 
 })
 
 test('a lost edit that only viewers hold stays for a week, and then moves into a notice', async () => {
-  const [c, backups] = [await circle(server), backupsOf(server)]
-  const [ben, cy] = [await c.join('editor'), await c.join('viewer')]
-  const backup = await backups.take()
-  await c.setPassword(ben, 'from Ben')
-  await syncFully(ben, cy)
-  await backups.restore(backup)
+  const { c, ben, cy } = await lostEdit()
   await c.ann.vault.sharing.setRole(c.sectionId, ben.shareId, 'viewer')
   for (const viewer of [ben, cy]) {
     await viewer.vault.sync()
@@ -63,12 +69,7 @@ test.each([
   ['is told of', 'viewer', 1, 0],
   ['gets a conflict copy of', 'editor', 0, 1],
 ] as const)('a viewer %s a lost edit that a later one replaces (its author: %s)', async (_, role, notices, copies) => {
-  const [c, backups] = [await circle(server), backupsOf(server)]
-  const [ben, cy] = [await c.join('editor'), await c.join('viewer')]
-  const backup = await backups.take()
-  await c.setPassword(ben, 'from Ben')
-  await syncFully(ben, cy)
-  await backups.restore(backup)
+  const { c, ben, cy } = await lostEdit()
   c.ann.now += 1000
   await c.setPassword(c.ann, 'from Ann')
   await c.ann.vault.sharing.setRole(c.sectionId, ben.shareId, role)
@@ -102,6 +103,22 @@ test('a file is sent again when the server loses its folder but not its database
   await syncFully(h.phone, h.tablet)
   const [attachment] = itemsOfType(h.contentOn(h.tablet), 'attachment')
   expect(await h.tablet.vault.readFile(attachment!, 'file')).toEqual(photo().bytes)
+})
+
+test('a file that turns up on the server again is not sent over and over', async () => {
+  const h = await household(server.url)
+  await h.attach(h.phone, photo())
+  await syncFully(h.phone)
+  const folder = join(server.blobDir, h.sectionId)
+  await rename(folder, `${folder}.away`)
+  h.phone.network.fault = (request) => (request.startsWith('PUT') ? 'dropped' : undefined)
+  await syncFully(h.phone)
+  await rename(`${folder}.away`, folder)
+  h.phone.network.fault = () => undefined
+  await syncFully(h.phone)
+  h.phone.network.requests.length = 0
+  await syncFully(h.phone)
+  expect(h.phone.network.requests).toEqual(['GET /sections'])
 })
 
 test.each(['keeps', 'deletes'])(

@@ -122,6 +122,8 @@ export async function syncFiles(
     try {
       await move(replica, transfer)
       if (transfer.state === 'uploading') onUploaded(transfer.blob.id)
+      // A server that turns out to have the file keeps its mark, so it would not be listed again.
+      remote.get(transfer.blob.sectionId)?.ids.add(transfer.blob.id)
     } catch (error) {
       if (!isApiError(error, 'not_found', 'forbidden')) failures.push(error)
     }
