@@ -7,7 +7,9 @@ import { t } from '../../i18n'
 import { FactWords } from '../items/FactWords'
 import { useOpenItem } from '../items/useOpenItem'
 import { Button, Icon, Text, Touchable } from '../ui'
-import { ConflictFlag, CoverageNotices, useAddTopic } from './SummaryGroup'
+import { ConflictFlag } from './ConflictFlag'
+import { CoverageNotices } from './CoverageNotices'
+import { useAddTopic } from './useAddTopic'
 
 function Fact({ item, isAllergy, hasConflictCopy }: FactLine): ReactElement {
   const styles = useStyles()

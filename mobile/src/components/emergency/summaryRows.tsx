@@ -12,7 +12,7 @@ import { callButtonFor } from '../items/Reach'
 import { StatusBadge } from '../items/StatusBadge'
 import { useOpenItem } from '../items/useOpenItem'
 import { Avatar, Badge, ConflictBadge, IconButton, Row } from '../ui'
-import { ConflictFlag } from './SummaryGroup'
+import { ConflictFlag } from './ConflictFlag'
 
 export function MedicationSummary({ item, state, hasConflictCopy }: MedicationLine): ReactElement {
   const { schedule, purpose, startDate = '', stopDate } = item.data

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react'
 import { Keyboard, Platform, View } from 'react-native'
 import { fonts, size, space, themedStyles, typography, useColors } from '../../constants/theme'
 import { useIsShut } from '../../hooks/useLock'
-import { Card, Icon, InputButton, InputFrame, SwitchRow, Text, type Option } from '../ui'
+import { Icon, InputButton, InputFrame, Text, type Option } from '../ui'
 import { Labelled } from './Labelled'
 import type { FieldProps } from './TextField'
 import { useFormField } from './useFormField'
@@ -59,15 +59,6 @@ export function ChoiceField({
       </InputFrame>
       {unfolded && picker}
     </Labelled>
-  )
-}
-
-export function SwitchField({ name, label, hint }: FieldProps): ReactElement {
-  const { value, setValue } = useFormField<boolean>(name)
-  return (
-    <Card flush>
-      <SwitchRow title={label} subtitle={hint} value={value} onChange={setValue} />
-    </Card>
   )
 }
 

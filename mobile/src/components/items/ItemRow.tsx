@@ -1,15 +1,13 @@
-import { statusOf, titleOf, type KindItem, type UnreadableItem } from '@tendfold/core/items'
+import { statusOf, titleOf, type KindItem } from '@tendfold/core/items'
 import type { WallClock } from '@tendfold/core/time'
 import { Fragment, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space } from '../../constants/theme'
-import { t } from '../../i18n'
-import { ConflictBadge, Icon, IconButton, PendingBadge, Row, Touchable, Wrap, type RowProps } from '../ui'
+import { ConflictBadge, Icon, PendingBadge, Row, Touchable, Wrap, type RowProps } from '../ui'
 import { summaryOf } from './describe'
 import { FactWords } from './FactWords'
 import { ItemIcon } from './ItemIcon'
 import { StatusBadge } from './StatusBadge'
-import { useDeleteItem } from './useDeleteItem'
 import { useOpenItem } from './useOpenItem'
 
 interface ItemRowProps {
@@ -48,21 +46,6 @@ export function ItemRow({ item, now, hasConflictCopy, row, badge }: ItemRowProps
     <Row leading={<ItemIcon item={item} />} title={titleOf(item)} subtitle={summaryOf(item)} onPress={open} {...row}>
       {badges}
     </Row>
-  )
-}
-
-export function UnreadableRow({ item, canDelete }: { item: UnreadableItem; canDelete: boolean }): ReactElement {
-  const deleteItem = useDeleteItem()
-  return (
-    <Row
-      icon="alert-triangle"
-      tone="attention"
-      title={t('items.unreadable.title')}
-      subtitle={t('items.unreadable.subtitle')}
-      after={
-        canDelete && <IconButton icon="trash-2" label={t('items.unreadable.delete')} onPress={() => deleteItem(item)} />
-      }
-    />
   )
 }
 

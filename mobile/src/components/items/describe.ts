@@ -2,6 +2,7 @@ import {
   fieldsOf,
   findItem,
   KINDS,
+  type Author,
   type Due,
   type EarlierDose,
   type KindItem,
@@ -33,6 +34,11 @@ export function wordDayAndTime({ day, time }: Pick<Due, 'day' | 'time'>): string
 
 export function wordInstant(instant: number, timeZone: string): string {
   return wordDayAndTime(wallClockAt(instant, timeZone))
+}
+
+/** For the middle of a sentence: "you", "Anna" or "someone else". */
+export function wordAuthor({ accountId, name }: Partial<Author>, ownAccountId: string): string {
+  return accountId === ownAccountId ? t('authors.you') : name || t('authors.unnamed')
 }
 
 export function wordPeriod(dose: EarlierDose): string {

@@ -6,7 +6,7 @@ import { useIsWide } from '../../hooks/useWidth'
 import { useSyncRefresh } from '../sync/useSyncRefresh'
 import { ListCell } from './ListCell'
 import { linesOf, ListLine, type ListGroup } from './ListLine'
-import { usePagePadding } from './Screen'
+import { usePagePadding } from './Page'
 import { useCoveredList } from './useCoveredList'
 
 export type { ListGroup }

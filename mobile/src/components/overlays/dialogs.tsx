@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react'
-import { Keyboard } from 'react-native'
 import { t } from '../../i18n'
-import { describeError } from '../../i18n/describeError'
-import { showSheet, toast } from '../../stores/overlayStore'
+import { showSheet } from '../../stores/overlayStore'
 import { Labelled } from '../form/Labelled'
 import { Button, Chip, Group, Input, Row, Text, Wrap, type InputProps, type RowProps } from '../ui'
 
@@ -91,16 +89,4 @@ function TextPrompt({ question, onAnswer }: { question: TextQuestion; onAnswer(t
 /** Asks for one short line of text. Anything longer deserves a `FormScreen`, which guards against losing it. */
 export function askText(question: TextQuestion): Promise<string | undefined> {
   return showSheet<string>(question.title, (close) => <TextPrompt question={question} onAnswer={close} />)
-}
-
-/** Waits for an action, and tells the user if it fails. True if it went through. */
-export async function attempt(action: Promise<unknown>): Promise<boolean> {
-  try {
-    await action
-    return true
-  } catch (error) {
-    Keyboard.dismiss()
-    toast(describeError(error))
-    return false
-  }
 }

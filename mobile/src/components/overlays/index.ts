@@ -1,2 +1,3 @@
 export { showSheet, toast } from '../../stores/overlayStore'
+export * from './attempt'
 export * from './dialogs'

@@ -9,7 +9,7 @@ import { t } from '../../i18n'
 import { choose, type Choice } from '../overlays'
 import { Avatar, Badge, Row } from '../ui'
 import { sendInvitation } from './sending'
-import { useIsOffline } from './useOpenShare'
+import { useIsOffline } from './useIsOffline'
 import { useSharingChange } from './useSharingChange'
 import { ROLE_ICONS, sectionTitle } from './words'
 

@@ -1,11 +1,7 @@
 import type { Section } from '@tendfold/core/vault'
-import { useVaultState } from '../../hooks/useVault'
 import { useAppNavigation } from '../../navigation/routes'
 import { useWithPlan } from '../plan'
-
-export function useIsOffline(): boolean {
-  return useVaultState((state) => state.syncProblem === 'unreachable')
-}
+import { useIsOffline } from './useIsOffline'
 
 /** Opens the Share sheet. Removing someone never needs a plan, and none is sold while sharing could not follow. */
 export function useOpenShare(): (section: Section) => void {

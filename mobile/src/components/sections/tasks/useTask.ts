@@ -5,8 +5,7 @@ import { useSaveEdits } from '../../../hooks/useSaveEdits'
 import { useServices } from '../../../hooks/useServices'
 import { useVault } from '../../../hooks/useVault'
 import { t } from '../../../i18n'
-import { wordInstant } from '../../items/describe'
-import { wordAuthor } from '../../items/LastChanged'
+import { wordAuthor, wordInstant } from '../../items/describe'
 
 interface Task {
   /** In words. Absent while the task is open. */

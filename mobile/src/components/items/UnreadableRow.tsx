@@ -1,0 +1,20 @@
+import type { UnreadableItem } from '@tendfold/core/items'
+import type { ReactElement } from 'react'
+import { t } from '../../i18n'
+import { IconButton, Row } from '../ui'
+import { useDeleteItem } from './useDeleteItem'
+
+export function UnreadableRow({ item, canDelete }: { item: UnreadableItem; canDelete: boolean }): ReactElement {
+  const deleteItem = useDeleteItem()
+  return (
+    <Row
+      icon="alert-triangle"
+      tone="attention"
+      title={t('items.unreadable.title')}
+      subtitle={t('items.unreadable.subtitle')}
+      after={
+        canDelete && <IconButton icon="trash-2" label={t('items.unreadable.delete')} onPress={() => deleteItem(item)} />
+      }
+    />
+  )
+}

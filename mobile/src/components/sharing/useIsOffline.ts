@@ -1,0 +1,5 @@
+import { useVaultState } from '../../hooks/useVault'
+
+export function useIsOffline(): boolean {
+  return useVaultState((state) => state.syncProblem === 'unreachable')
+}
