@@ -1,7 +1,7 @@
 import { Platform, StyleSheet, useColorScheme, type TextStyle } from 'react-native'
 
 /** An ink and the tint that it is drawn on. */
-export interface Tone {
+interface Tone {
   ink: string
   tint: string
 }
@@ -110,7 +110,7 @@ export function useColors(): Colors {
   return useColorScheme() === 'dark' ? dark : light
 }
 
-/** A style sheet for each colour scheme, behind a hook that gives the current one. */
+/** A style sheet for each color scheme, behind a hook that gives the current one. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Colors) => Styles
 ): () => Styles {

@@ -2,6 +2,7 @@ import { endingOf, readPattern, type Occurrence, type Part, type Pattern } from 
 import { addDays, isDay } from '@tendfold/core/time'
 import { t } from '../../i18n'
 import { formatDay, type DayStyle } from '../../i18n/format'
+import { listWords } from '../../i18n/listWords'
 
 type Style = 'short' | 'full'
 
@@ -22,8 +23,7 @@ export function describeMonthDay(pattern: Extract<Pattern, { unit: 'month' }>): 
 function listWeekdays(weekdays: number[], style: Style): string {
   const isBrief = style === 'short' && weekdays.length > 1
   const names = weekdays.map((weekday) => weekdayName(weekday, isBrief ? 'weekdayShort' : 'weekday'))
-  if (isBrief || names.length === 1) return names.join(', ')
-  return t('repeats.and', { others: names.slice(0, -1).join(', '), last: names.slice(-1).join() })
+  return isBrief ? names.join(', ') : listWords(names)
 }
 
 function describePattern(pattern: Pattern, style: Style): string {

@@ -12,7 +12,7 @@ export interface Viewpoint {
 }
 
 /** An occurrence's day and time in words. All but `yours` are on the relative's clock. */
-export interface WhenWords {
+interface WhenWords {
   /** "Tomorrow · Tuesday, January 12" */
   day: string
   /** "10:00 AM", or "All day" */

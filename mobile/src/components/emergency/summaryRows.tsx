@@ -43,7 +43,7 @@ export function ContactSummary({ item, hasConflictCopy }: SummaryLine<'contact'>
     <Row
       leading={<Avatar name={name} />}
       title={name}
-      // The number is written out, since with no signal it is dialled from the ward's phone.
+      // The number is written out, since with no signal it is dialed from the ward's phone.
       subtitle={`${who}\n${phone ?? t('emergency.noPhone')}`}
       after={callButtonFor(name, phone)}
       onPress={useOpenItem(item)}
@@ -78,7 +78,7 @@ export function PaperSummary({ item, files: [first, ...others], hasConflictCopy 
         after={first && <IconButton icon="info" label={t('emergency.details', { title })} onPress={openItem} />}
         onPress={first ? () => openFile(first) : openItem}
       >
-        {first ? <FileBadge file={first} /> : <Badge tone="neutral" label={t('emergency.noCopy')} />}
+        {first ? <FileBadge file={first} /> : <Badge tone="neutral" label={t('papers.noCopy')} />}
         {hasConflictCopy && <ConflictBadge />}
       </Row>
       {others.map((file) => (

@@ -5,7 +5,7 @@ import { t } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
 
 const NEW_ITEMS: Record<Topic, { type: KindName; prefill?: ItemDraft }> = {
-  allergy: { type: 'emergencyFact', prefill: { label: t('emergency.allergy') } },
+  allergy: { type: 'emergencyFact', prefill: { label: t('facts.labels.allergy') } },
   medication: { type: 'medication' },
   emergencyContact: { type: 'contact', prefill: { category: 'family_friend', emergencyContact: true } },
   doctor: { type: 'contact', prefill: { category: 'doctor' } },

@@ -5,7 +5,7 @@ import type { View } from 'react-native'
 /** Where each field is, so that the form can scroll to the first problem. */
 export const FieldViews = createContext(new Map<string, View>())
 
-export interface FormField<Value> {
+interface FormField<Value> {
   value: Value
   setValue(value: Value): void
   /** Shown only once the user has tried to save. */

@@ -54,7 +54,7 @@ export function ItemDetails({ item, relative, told }: ItemDetailsProps): ReactEl
       }
     }
     if (field.type === 'due' && timeZone !== relative.timeZone)
-      line.value = t('items.forRelative', { when: line.value, name: relative.displayName })
+      line.value = t('when.forRelative', { time: line.value, name: relative.displayName })
     const icon = <IconDisc name={FIELD_ICONS[field.type]} tone={lookOf(item.type).tone} />
     return <ItemLineRow key={field.name} line={line} leading={icon} />
   }

@@ -22,7 +22,7 @@ function useReach(): (way: Way, typed: string) => Promise<void> {
   return (way, typed) => {
     const address = WAYS[way].addressOf(typed) ?? ''
     return (way === 'directions' ? outside.openMaps(address) : outside.openUrl(address)).catch(() =>
-      toast(way === 'call' ? t('calling.cannot', { phone: typed }) : t('reach.cannot', { value: typed }))
+      toast(way === 'call' ? t('reach.cannotCall', { phone: typed }) : t('reach.cannot', { value: typed }))
     )
   }
 }
@@ -30,7 +30,12 @@ function useReach(): (way: Way, typed: string) => Promise<void> {
 function CallButton({ name, phone }: { name: string; phone: string }): ReactElement {
   const reach = useReach()
   return (
-    <IconButton look="tinted" icon="phone" label={t('calling.call', { name })} onPress={() => reach('call', phone)} />
+    <IconButton
+      look="tinted"
+      icon="phone"
+      label={t('reach.call.spoken', { name })}
+      onPress={() => reach('call', phone)}
+    />
   )
 }
 

@@ -21,7 +21,7 @@ export interface ItemLine {
 }
 
 export interface Surroundings {
-  /** For when something was done. Without it, the system's. */
+  /** For when something was done, which without it goes untold. */
   timeZone?: string
   /** Without it, a linked contact goes unnamed. */
   directory?: SectionContent
@@ -48,7 +48,7 @@ export function wordPeriod(dose: EarlierDose): string {
 }
 
 /** A field's value in the user's words, or '' when it is not set. A secret comes as it is: mask it. */
-export function wordValue(item: KindItem, field: NamedField, { timeZone, directory }: Surroundings = {}): string {
+function wordValue(item: KindItem, field: NamedField, { timeZone, directory }: Surroundings = {}): string {
   const value = item.data[field.name]
   if (value === undefined || value === '') return ''
   switch (field.type) {

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, ScrollView } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { space, themedStyles } from '../../constants/theme'
 
-/** A centred page with no header, for when no vault is open. */
+/** A centered page with no header, for when no vault is open. */
 export function BareScreen({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles()
   return (

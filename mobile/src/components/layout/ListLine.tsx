@@ -10,7 +10,7 @@ export interface ListGroup<Value> {
 }
 
 /** `stacked` is a card for each group, under its heading. `tiles` is a card for each row, two abreast. */
-export type Arrangement = 'stacked' | 'tiles' | 'headingsBeside'
+type Arrangement = 'stacked' | 'tiles' | 'headingsBeside'
 
 export type Line<Value> =
   | { type: 'heading'; key: string; heading?: string }

@@ -5,7 +5,7 @@ import { useWidth } from '../../hooks/useWidth'
 import { useSyncRefresh } from '../sync/useSyncRefresh'
 import { useScreenInsets } from './useScreenInsets'
 
-/** Centres scrolling content in a wide window, and lets its end clear the home bar and the add button. */
+/** Centers scrolling content in a wide window, and lets its end clear the home bar and the add button. */
 export function usePagePadding(wide = false): ViewStyle {
   const width = useWidth()
   const spare = width - (wide ? size.pageWidth : size.readingWidth)

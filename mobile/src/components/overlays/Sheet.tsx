@@ -43,7 +43,7 @@ function TitleBar({ sheet, onTop }: SheetProps): ReactElement {
   )
 }
 
-/** Rises from the bottom on a phone, within a thumb's reach, and is centred on a tablet. */
+/** Rises from the bottom on a phone, within a thumb's reach, and is centered on a tablet. */
 export function Sheet({ sheet, onTop }: SheetProps): ReactElement {
   const styles = useStyles()
   const wide = useIsWide()
@@ -63,7 +63,7 @@ export function Sheet({ sheet, onTop }: SheetProps): ReactElement {
     <KeyboardAvoidingView
       {...outOfReach(!onTop)}
       behavior="padding"
-      style={[StyleSheet.absoluteFill, styles.scrim, wide && styles.centred]}
+      style={[StyleSheet.absoluteFill, styles.scrim, wide && styles.centered]}
     >
       <Pressable aria-hidden tabIndex={-1} onPress={sheet.cancel} style={StyleSheet.absoluteFill} />
       <View
@@ -88,7 +88,7 @@ export function Sheet({ sheet, onTop }: SheetProps): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
   scrim: { alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.scrim },
-  centred: { justifyContent: 'center' },
+  centered: { justifyContent: 'center' },
   sheet: {
     flexShrink: 1,
     width: '100%',

@@ -1,7 +1,7 @@
 import { useAppNavigation } from '../../navigation/routes'
 import { usePlan } from './PlanProvider'
 
-export interface PaidRoute {
+interface PaidRoute {
   name: 'Share' | 'Invite'
   params: { sectionId: string }
 }

@@ -8,7 +8,7 @@ interface RelativeAvatarProps extends Omit<ComponentProps<typeof Avatar>, 'tone'
   profileId: string | undefined
 }
 
-/** An avatar in a colour that the other relatives do not have. */
+/** An avatar in a color that the other relatives do not have. */
 export function RelativeAvatar({ profileId, ...avatar }: RelativeAvatarProps): ReactElement {
   const relatives = useVaultState((state) => state.relatives)
   const tones = distinctTones(relatives.map(({ displayName }) => displayName))

@@ -1,5 +1,6 @@
 import { isOffset } from '@tendfold/core/calendar'
 import { t } from '../../i18n'
+import { listWords } from '../../i18n/listWords'
 
 const MINUTES_IN = { minutes: 1, hours: 60, days: 1440, weeks: 10_080 }
 export type OffsetUnit = keyof typeof MINUTES_IN
@@ -19,10 +20,8 @@ export function describeOffsets(offsets: readonly number[]): string {
   const earlier = earliestFirst(offsets)
     .filter((minutes) => minutes > 0)
     .map(describeLength)
-  const last = earlier.pop()
-  if (last === undefined) return t('reminders.atStart')
-  const lengths = earlier.length > 0 ? t('reminders.and', { first: earlier.join(', '), last }) : last
-  return t(offsets.includes(0) ? 'reminders.beforeAndAtStart' : 'reminders.before', { lengths })
+  if (earlier.length === 0) return t('reminders.atStart')
+  return t(offsets.includes(0) ? 'reminders.beforeAndAtStart' : 'reminders.before', { lengths: listWords(earlier) })
 }
 
 /** A typed amount in minutes. "1.5" and "1,5" are one and a half; "1,440" could be read two ways, so it is refused. */

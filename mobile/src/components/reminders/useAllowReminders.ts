@@ -16,7 +16,7 @@ export function useAllowReminders(): () => void {
       title: t('settings.reminders.exact'),
       message: t('settings.reminders.exactHint'),
       confirmLabel: t('common.openSettings'),
-      cancelLabel: t('reminders.offer.later'),
+      cancelLabel: t('common.notNow'),
     })
     if (isWanted) await notifier.openExactAlarmSettings()
   }

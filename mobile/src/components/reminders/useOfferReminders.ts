@@ -20,7 +20,7 @@ export function useOfferReminders(): void {
       title: t('reminders.offer.title', { name: shared?.displayName ?? '' }),
       message: t('reminders.offer.message'),
       confirmLabel: t('reminders.notice.allow'),
-      cancelLabel: t('reminders.offer.later'),
+      cancelLabel: t('common.notNow'),
     })
     if (isWanted) allow()
   })

@@ -78,7 +78,7 @@ export function InvitationOffer({ text }: { text: string }): ReactElement {
         <Row icon={ROLE_ICONS[role]} title={t(`roles.${role}`)} subtitle={t(`invitation.roleHint.${role}`)} />
       </Group>
       <Button label={t('invitation.accept')} onPress={() => accept(step.offer)} />
-      <Button look="outlined" label={t('invitation.notNow')} onPress={navigation.goBack} />
+      <Button look="outlined" label={t('common.notNow')} onPress={navigation.goBack} />
     </Blank>
   )
 }

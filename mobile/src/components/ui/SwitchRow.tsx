@@ -15,7 +15,7 @@ interface SwitchRowProps extends Pick<RowProps, 'title' | 'icon' | 'tone'> {
 /** The whole row is the control, since a switch alone is too small for a thumb. */
 export function SwitchRow({ value, disabled, onChange, ...row }: SwitchRowProps): ReactElement {
   const colors = useColors()
-  // React Native for the web colours the thumb of a switch that is on through a prop of its own.
+  // React Native for the web colors the thumb of a switch that is on through a prop of its own.
   const thumb = { thumbColor: colors.thumb, activeThumbColor: colors.thumb }
   const picture = (
     <View {...outOfReach()} style={styles.picture}>

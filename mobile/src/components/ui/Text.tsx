@@ -4,7 +4,7 @@ import { typography, useColors, type InkName } from '../../constants/theme'
 
 type Variant = keyof typeof typography
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: Variant
   ink?: InkName
   center?: boolean

@@ -12,13 +12,13 @@ export function initialOf(name: string): string | undefined {
     ?.toUpperCase()
 }
 
-/** A name's own colour or, if that is taken, the next free one. */
+/** A name's own color or, if that is taken, the next free one. */
 export function toneOf(name: string, taken: readonly ToneName[] = []): ToneName {
   const own = lettersOf(name).reduce((sum, letter) => sum + letter.charCodeAt(0), 1) % TONES.length
   return [...TONES.slice(own), ...TONES].find((tone) => !taken.includes(tone)) ?? 'primary'
 }
 
-/** Colours for people listed together. One comes again only when all have been used. */
+/** Colors for people listed together. One comes again only when all have been used. */
 export function distinctTones(names: readonly string[]): ToneName[] {
   const tones: ToneName[] = []
   for (const name of names) tones.push(toneOf(name, tones.slice(1 - TONES.length)))

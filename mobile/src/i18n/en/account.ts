@@ -32,7 +32,7 @@ export const account = {
     files: 'Files: {{done}} of {{total}}',
     sectionsHint: 'Your relatives appear here as they arrive.',
     filesHint: 'You can use Tendfold while the files arrive.',
-    paused: 'Paused for now. It carries on by itself.',
+    paused: 'Paused for now. It continues by itself.',
   },
   erase: {
     title: 'Erase my account',

@@ -1,3 +1,5 @@
+const dateOutOfRange = 'Choose a date between the years 1900 and 2999.'
+
 export const appointmentForm = {
   newTitle: 'New appointment',
   editTitle: 'Edit appointment',
@@ -7,7 +9,6 @@ export const appointmentForm = {
   moveOnly: 'Its ride, questions and notes move with it.',
   allDay: 'All day',
   severalDays: 'Several days',
-  needsRide: 'Needs a ride',
   titleExample: 'Such as Cardiology follow-up',
   optional: 'Optional',
   otherZone: 'Enter the date and times as they are in {{place}}, not where you are.',
@@ -66,14 +67,14 @@ export const appointmentForm = {
     },
     until: {
       required: 'Choose the last date.',
-      invalid: 'Choose a date between the years 1900 and 2999.',
+      invalid: dateOutOfRange,
       noOccurrence: 'It would stop before it first happens. Choose a later date.',
     },
     title: { required: 'Say what the appointment is for.' },
-    day: { required: 'Choose the date.', invalid: 'Choose a date between the years 1900 and 2999.' },
+    day: { required: 'Choose the date.', invalid: dateOutOfRange },
     time: { required: 'Choose when it starts.', invalid: 'Choose the start time again.' },
     endDay: {
-      invalid: 'Choose a date between the years 1900 and 2999.',
+      invalid: dateOutOfRange,
       endBeforeStart: 'It cannot end on a day before it starts.',
       tooLong: 'An appointment can last a year at most.',
     },

@@ -26,7 +26,6 @@ export const agenda = {
   noMatchMessage: 'No appointment, past or upcoming, has all of those words. Try fewer or other words.',
   nearestOnly: 'A repeating appointment shows its nearest dates, and any date with those words written on it.',
   foundInPast: 'Past · {{day}}',
-  visitNotes: 'Visit notes',
   upcoming: {
     name: 'Upcoming',
     emptyTitle: 'Nothing coming up',
@@ -65,7 +64,5 @@ export const appointment = {
   },
   delete: 'Delete appointment',
   deleteTitle: 'Delete “{{title}}”?',
-  deleteMessage:
-    'It is deleted for everyone, with its attachments, reminders and calendar copies. This cannot be undone.',
   deleted: '“{{title}}” was deleted.',
 } as const

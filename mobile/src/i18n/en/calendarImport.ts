@@ -9,7 +9,6 @@ export const calendarImport = {
   reading: 'Reading the file…',
   untitled: 'Appointment with no title',
   notSaved: 'Nothing is saved yet.',
-  done: 'Done',
   nothingNew: 'This file has nothing to add or change.',
   tickAll: 'Select all',
   tickNone: 'Select none',

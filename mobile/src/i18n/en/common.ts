@@ -1,4 +1,5 @@
 export const common = {
+  and: '{{others}} and {{last}}',
   appName: 'Tendfold',
   back: 'Back',
   cancel: 'Cancel',
@@ -8,6 +9,7 @@ export const common = {
   dismiss: 'Dismiss',
   done: 'Done',
   edit: 'Edit',
+  notNow: 'Not now',
   opening: 'Opening…',
   openSettings: 'Open Settings',
   remove: 'Remove',

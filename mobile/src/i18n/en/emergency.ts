@@ -13,7 +13,6 @@ export const emergency = {
   title: 'Emergency summary',
   teaser: 'Allergies, medications, who to call',
   topics,
-  allergy: 'Allergy',
   birthDate: {
     none: 'No birth date recorded',
     notShared: 'The birth date is not shared with you',
@@ -42,7 +41,6 @@ export const emergency = {
   noPhone: 'No phone number recorded',
   original: 'Original: {{place}}',
   read: 'Tap to read',
-  noCopy: 'No copy attached',
   details: 'Details: {{title}}',
   more: '{{count, number}} more: tap to show',
   source: 'Entered by the family. This is not a medical record.',

@@ -4,7 +4,6 @@ export const items = {
   notSet: 'Left empty',
   newerChoice: 'Set in a newer version',
   dayAndTime: '{{day}} at {{time}}',
-  forRelative: '{{when}} for {{name}}',
   period: {
     between: '{{from}} to {{until}}',
     from: 'From {{from}}',

@@ -46,7 +46,8 @@ export const plan = {
     bought: 'Thank you. Your plan is active.',
     restored: 'Your plan was restored.',
     cancelled: 'The purchase was cancelled. Nothing has changed.',
-    pending: 'The purchase is waiting for approval. Your plan starts once it is approved, and you need not wait here.',
+    pending:
+      'The purchase is waiting for approval. Your plan starts once it is approved, and you do not need to wait here.',
     buyFailed:
       'The purchase did not go through. Nothing has changed. Check your connection and payment method, then try again.',
     nothingToRestore:

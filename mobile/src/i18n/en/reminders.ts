@@ -24,12 +24,10 @@ export const reminders = {
   offer: {
     title: 'Be reminded of {{name}}’s appointments?',
     message: 'This phone can ring before each one. You can change or mute any of them, just for yourself.',
-    later: 'Not now',
   },
   atStart: 'At the start',
   before: '{{lengths}} before',
   beforeAndAtStart: '{{lengths}} before, and at the start',
-  and: '{{first}} and {{last}}',
   length: {
     minutes_one: '{{count, number}} minute',
     minutes_other: '{{count, number}} minutes',

@@ -14,7 +14,6 @@ export const repeats = {
   everyNamed: 'Every {{days}}',
   workdays: 'Every weekday',
   on: '{{every}} on {{days}}',
-  and: '{{others}} and {{last}}',
   date_ordinal_one: 'the {{count}}st',
   date_ordinal_two: 'the {{count}}nd',
   date_ordinal_few: 'the {{count}}rd',

@@ -11,6 +11,7 @@ export const reach = {
   directions: { label: 'Directions', spoken: 'Directions to {{name}}' },
   site: { label: 'Open site', spoken: 'Open site of {{name}}' },
   cannot: 'No app on this device could open {{value}}.',
+  cannotCall: 'The call was not started. The number is {{phone}}.',
 } as const
 
 export const contacts = {

@@ -82,7 +82,6 @@ export const invitation = {
     viewer: 'You can read items and open attachments.',
   },
   accept: 'Accept',
-  notNow: 'Not now',
   joining: 'Bringing {{section}} to this phone…',
   joined: '{{section}} is now shared with you.',
   failed: 'This invitation did not open',

@@ -115,8 +115,3 @@ export const visitNotes = {
   edit: 'Edit visit notes',
   hint: 'Everyone who has {{name}}’s Calendar can read these.',
 } as const
-
-export const calling = {
-  call: 'Call {{name}}',
-  cannot: 'The call was not started. The number is {{phone}}.',
-} as const

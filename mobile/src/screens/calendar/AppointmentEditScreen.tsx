@@ -56,7 +56,7 @@ function AppointmentForm({ open, opening }: { open: OpenSection; opening: FormOp
         <>
           <RepeatFields />
           <WhereFields profileId={relative.id} />
-          <SwitchField name="needsRide" label={t('appointmentForm.needsRide')} />
+          <SwitchField name="needsRide" label={t('ride.needed')} />
           <RemindersField name="reminderMinutes" label={t('appointment.fields.reminderMinutes')} />
           <CopyField name="copy" relative={relative} appointmentId={id} />
           <TextField name="notes" label={t('appointment.fields.notes')} multiline />

@@ -4,7 +4,7 @@ type Described = Pick<PickedFile, 'name' | 'mimeType'>
 
 /** Formats of one still picture. TIFF, GIF and SVG stay files: a JPEG would lose their other pages or their detail. */
 const PICTURE_FORMAT = /^(image\/)?(jpe?g|jfif|png|hei[cf]|webp|avif|bmp)$/i
-/** What a camera writes that is stored untouched, tags included: TIFF, raw pictures and films. */
+/** What a camera writes that is stored untouched, tags included: TIFF, raw pictures and videos. */
 const TAGGED_FORMAT =
   /^(image\/(tiff|x-.+|jxl)|video\/.+|tiff?|jxl|dng|cr[23w]|nef|nrw|arw|raf|orf|rw2|pef|srw|raw|mov|mp4|m4v|3gp)$/i
 /** It has a letter, so that the end of "Visit 3.14" is none. */

@@ -51,7 +51,7 @@ export function OccurrenceRow({ occurrence, day, content, viewpoint }: Occurrenc
       )}
       {needsRide && <Badge label={t('ride.needed')} tone="attention" />}
       {moved && isOn && <Badge label={t('visit.state.moved')} tone="neutral" icon="corner-up-right" />}
-      {hasNotes && <Badge label={t('agenda.visitNotes')} icon="file-text" />}
+      {hasNotes && <Badge label={t('visitNotes.heading')} icon="file-text" />}
       {hasConflict && <ConflictBadge />}
       {pending && <PendingBadge />}
     </Row>

@@ -4,7 +4,7 @@ import { t } from '../../../i18n'
 import { describeBriefly, describeWhen, type Viewpoint } from '../when'
 
 /** What a list says of an occurrence under one of its days. */
-export interface RowWords {
+interface RowWords {
   /** Two short lines to lead the row: "10:00" over "AM", "All" over "day", or "Day 2" over "of 4". */
   lead: [string, string]
   /** "10:00 AM" or "All day", and "7:00 AM your time", under its first day only. */

@@ -25,7 +25,7 @@ export function useContestedRideAlert(): void {
         title: t('visit.conflict.ride'),
         message: t('ride.contested', { title: occurrence.details.title, day: formatDay(occurrence.timing.day) }),
         confirmLabel: t('ride.openVisit'),
-        cancelLabel: t('reminders.offer.later'),
+        cancelLabel: t('common.notNow'),
       })
       if (isWanted) showAppointment(routeTo(occurrence))
     }

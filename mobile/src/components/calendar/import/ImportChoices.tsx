@@ -113,7 +113,7 @@ export function ImportChoices({ sectionId, fileName, preview, viewpoint }: Impor
             style={styles.action}
           />
         ) : (
-          <Button label={t('calendarImport.done')} onPress={navigation.goBack} style={styles.action} />
+          <Button label={t('common.done')} onPress={navigation.goBack} style={styles.action} />
         )}
       </View>
     </>

@@ -8,7 +8,7 @@ import { t } from '../../../i18n'
 import { ExplainedError, describeError } from '../../../i18n/describeError'
 import { discardAll } from '../../attachments/picking/preparing'
 
-export type FileState =
+type FileState =
   | { step: 'choosing' | 'reading' }
   | { step: 'failed'; message: string }
   | { step: 'read'; fileName: string; preview: ImportPreview }

@@ -6,7 +6,7 @@ test('an initial is the first letter, in any script', () => {
   expect(names.map(initialOf)).toEqual(['A', 'N', 'O', 'É', '王', 'ف', undefined])
 })
 
-test('six people get six colours, even with one name', () => {
+test('six people get six colors, even with one name', () => {
   const tones = distinctTones(Array.from({ length: 7 }, () => 'Ruth'))
   expect(new Set(tones.slice(0, 6)).size).toBe(6)
   expect([tones[0], tones[6]]).toEqual([toneOf('Ruth'), toneOf('Ruth')])
