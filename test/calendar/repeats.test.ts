@@ -96,6 +96,8 @@ describe('clashes', () => {
     item('scheduleChange', { originalDate: '2027-03-02', status: 'cancelled' }, cancelled),
     appointment(part('2027-03-01', { extraDays: 3 })),
     appointment(part('2027-03-02 10:00', { title: 'Right after' })),
+    appointment(part('2027-03-03 00:15', { title: 'After midnight' })),
+    appointment(part('2027-03-14 03:45', { title: 'After the clocks change' })),
     appointment(part('2027-03-16 06:30', { title: 'Out west', timeZone: 'America/Los_Angeles' }))
   )
   it.each<[Partial<AppointmentDraft>, string[]]>([
@@ -104,6 +106,8 @@ describe('clashes', () => {
     [{ rule: 'FREQ=WEEKLY' }, ['Out west']],
     [{ rule: 'FREQ=WEEKLY', ends: 'count', count: '2' }, []],
     [{ allDay: true }, []],
+    [{ time: '23:30' }, ['After midnight']],
+    [{ day: '2027-03-14', time: '02:30', endTime: '03:00' }, ['After the clocks change']],
   ])('of %j are %j', (fields, titles) => {
     expect(findClashes(draft(fields), { content, now }).map(({ details }) => details.title)).toEqual(titles)
   })

@@ -1,14 +1,13 @@
 import type { SectionContent } from '../items'
-import { MINUTE_MS, addDays, daysBetween, instantOf, wallClockAt, type Day } from '../time'
+import { daysBetween, wallClockAt, type Day } from '../time'
 import { isGoingAhead, occurrencesIn } from './agenda'
 import { partOf, type AppointmentDraft } from './draft'
-import type { Occurrence } from './occurrence'
+import { ASSUMED_LENGTH_MS, instantsOf, type Occurrence } from './occurrence'
 import { datesOf, firstDates } from './parts'
 
 /** A series is checked this far ahead, and a rare one for a few dates however far off they are. */
 const DAYS_CHECKED = 120
 const FEWEST_DATES = 3
-const OPEN_ENDED_MS = 60 * MINUTE_MS
 
 interface ClashContext {
   content: SectionContent
@@ -45,13 +44,10 @@ export function findClashes(draft: AppointmentDraft, context: ClashContext): Occ
   const { content, edited } = context
   const { timing } = partOf(draft)
   const found = datesToCheck(draft, context).flatMap((day) => {
-    const startAt = instantOf(day, draft.time, timing.timeZone)
-    const endAt = timing.endTime
-      ? instantOf(addDays(day, timing.extraDays), timing.endTime, timing.timeZone)
-      : startAt + OPEN_ENDED_MS
+    const { startAt, endAt } = instantsOf({ ...timing, day })
     const period = {
-      firstDay: wallClockAt(startAt - OPEN_ENDED_MS, timing.timeZone).day,
-      lastDay: addDays(day, timing.extraDays),
+      firstDay: wallClockAt(startAt - ASSUMED_LENGTH_MS, timing.timeZone).day,
+      lastDay: wallClockAt(endAt, timing.timeZone).day,
       timeZone: timing.timeZone,
     }
     // One visit can be moved onto another of its own series; the later ones would move along with it.

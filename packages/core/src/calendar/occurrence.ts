@@ -4,7 +4,8 @@ import { MINUTE_MS, addDays, instantOf, isTimeZone, minutesBetween, wallClockAt,
 import type { Details, Driver, OccurrenceStatus, Part, Timing } from './records'
 import { ruleOf } from './rule'
 
-const ASSUMED_LENGTH_MS = 60 * MINUTE_MS
+/** For a timed appointment with no end. */
+export const ASSUMED_LENGTH_MS = 60 * MINUTE_MS
 
 export type OccurrenceRecord = Item<'scheduleChange' | 'ride' | 'visitNotes' | 'question' | 'attachment'>
 
@@ -39,7 +40,7 @@ export interface Occurrence {
   problem: 'rule' | 'zone' | null
 }
 
-function instantsOf({ day, time, extraDays, endTime, timeZone }: Timing): { startAt: number; endAt: number } {
+export function instantsOf({ day, time, extraDays, endTime, timeZone }: Timing): { startAt: number; endAt: number } {
   const startAt = instantOf(day, time ?? '00:00', timeZone)
   if (!time) return { startAt, endAt: instantOf(addDays(day, extraDays + 1), '00:00', timeZone) }
   if (!endTime) return { startAt, endAt: startAt + ASSUMED_LENGTH_MS }
