@@ -2,7 +2,7 @@ import type { Day } from '../time'
 import { change, type Edit } from '../vault/vault'
 import { sameWeekAs, type Heirs } from './heirs'
 import { recordOf, type Occurrence } from './occurrence'
-import { rideEdit, scheduleEdit, visitNotesEdit } from './occurrenceEdits'
+import { AS_PLANNED, rideEdit, scheduleEdit, visitNotesEdit } from './occurrenceEdits'
 import { hasDate } from './parts'
 import type { Series } from './series'
 
@@ -25,7 +25,7 @@ export function handOver(from: Occurrence, to: Occurrence): Edit[] {
           ? [visitNotesEdit(to, record.data.text), visitNotesEdit(from, '')]
           : []
       case 'scheduleChange':
-        return [scheduleEdit(from, { status: 'scheduled', timing: undefined, details: undefined })]
+        return [scheduleEdit(from, AS_PLANNED)]
     }
   })
 }

@@ -1,8 +1,9 @@
 import { shallow } from 'zustand/vanilla/shallow'
-import { addDays, addMinutes, daysBetween, minutesBetween, type Day } from '../time'
+import { addMinutes, daysBetween, type Day } from '../time'
 import { partOf, type AppointmentDraft } from './draft'
 import { ruleMovedTo } from './pattern'
 import type { Details, Ending, Timing } from './records'
+import { minutesOf } from './timing'
 
 /** What a user changed in the form. Whatever is absent stays as each occurrence has it. */
 export interface DraftChanges {
@@ -16,10 +17,6 @@ export interface DraftChanges {
   rule?: string
   /** Null when it no longer ends. */
   ending?: Ending | null
-}
-
-function minutesOf({ day, time, extraDays, endTime }: Timing): number | undefined {
-  return time && endTime ? minutesBetween({ day, time }, { day: addDays(day, extraDays), time: endTime }) : undefined
 }
 
 /** The fields of `details` that `base` does not have just so. */

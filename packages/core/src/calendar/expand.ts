@@ -1,5 +1,5 @@
 import { itemsOfType, memoize, type SectionContent } from '../items'
-import { addDays, type Day } from '../time'
+import { addDays, compareDays, type Day } from '../time'
 import type { Occurrence } from './occurrence'
 import type { Part } from './records'
 import type { Direction } from './rule'
@@ -49,7 +49,7 @@ function openStreams(content: SectionContent, { from, to, direction }: Walk): St
   const inReach = singles
     .filter(({ day, lastDay }) => (direction === 1 ? lastDay >= from : day <= from))
     .filter(({ day }) => !to || !comesBefore(to, day, direction))
-    .sort((first, second) => (first.day === second.day ? 0 : first.day < second.day ? -direction : direction))
+    .sort((first, second) => direction * compareDays(first.day, second.day))
   return [
     open(inReach.values(), false),
     ...repeating.map(({ series, part }) => {

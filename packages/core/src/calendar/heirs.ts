@@ -1,6 +1,6 @@
-import { addDays, daysBetween, weekdayOf, type Day } from '../time'
+import { addDays, daysBetween, weekStart, type Day } from '../time'
 import type { Occurrence } from './occurrence'
-import { readPattern } from './pattern'
+import { MONDAY, readPattern } from './pattern'
 
 const UNIT_DAYS = { day: 1, week: 7, month: 31, year: 366 }
 const HALF_MONTH_DAYS = 15
@@ -10,10 +10,8 @@ const NEAREST_FIRST = [0, ...Array.from({ length: HALF_MONTH_DAYS }, (_, at) => 
 export type Heirs = (lost: Day) => Day[]
 
 export function sameWeekAs(day: Day): Day[] {
-  const sinceMonday = (weekdayOf(day) + 6) % 7
-  return NEAREST_FIRST.filter((step) => sinceMonday + step >= 0 && sinceMonday + step < 7).map((step) =>
-    addDays(day, step)
-  )
+  const monday = weekStart(day, MONDAY)
+  return NEAREST_FIRST.map((step) => addDays(day, step)).filter((each) => weekStart(each, MONDAY) === monday)
 }
 
 /** Later visits move as far as the edited one did. If it leapt over others, each stays around its own date. */

@@ -1,5 +1,5 @@
 import type { SectionContent } from '../items'
-import { addDays, daysBetween, weekdayOf, type Day } from '../time'
+import { addDays, daysBetween, weekStart, type Day } from '../time'
 import { occurrencesIn } from './agenda'
 import { daysCovered, type Occurrence } from './occurrence'
 
@@ -16,8 +16,7 @@ export function monthStart(day: Day, monthsLater = 0): Day {
 
 /** The whole weeks that hold a day's month, so with some days of its neighbours. `firstWeekday` is 0 for Sunday. */
 export function monthWeeks(day: Day, firstWeekday: number): Day[][] {
-  const first = monthStart(day)
-  const corner = addDays(first, -((weekdayOf(first) - firstWeekday + WEEK_LENGTH) % WEEK_LENGTH))
+  const corner = weekStart(monthStart(day), firstWeekday)
   const length = Math.ceil(daysBetween(corner, monthStart(day, 1)) / WEEK_LENGTH)
   return Array.from({ length }, (_, week) => daysFrom(addDays(corner, week * WEEK_LENGTH), WEEK_LENGTH))
 }

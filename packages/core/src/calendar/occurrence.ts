@@ -1,11 +1,9 @@
 import { deriveId } from '@tendfold/api'
 import type { Item } from '../items'
-import { MINUTE_MS, addDays, instantOf, isTimeZone, minutesBetween, wallClockAt, type Day } from '../time'
+import { addDays, isTimeZone, wallClockAt, type Day } from '../time'
 import type { Details, Driver, OccurrenceStatus, Part, Timing } from './records'
 import { ruleOf } from './rule'
-
-/** For a timed appointment with no end. */
-export const ASSUMED_LENGTH_MS = 60 * MINUTE_MS
+import { instantsOf } from './timing'
 
 export type OccurrenceRecord = Item<'scheduleChange' | 'ride' | 'visitNotes' | 'question' | 'attachment'>
 
@@ -38,19 +36,6 @@ export interface Occurrence {
   pending: boolean
   /** `rule`: its repeat is unusable, so only its first day shows. `zone`: unknown here, so the relative's is used. */
   problem: 'rule' | 'zone' | null
-}
-
-export function instantsOf({ day, time, extraDays, endTime, timeZone }: Timing): { startAt: number; endAt: number } {
-  const startAt = instantOf(day, time ?? '00:00', timeZone)
-  if (!time) return { startAt, endAt: instantOf(addDays(day, extraDays + 1), '00:00', timeZone) }
-  if (!endTime) return { startAt, endAt: startAt + ASSUMED_LENGTH_MS }
-  const end = { day: addDays(day, extraDays), time: endTime }
-  // A start that a clock change pushed forward takes its end along.
-  const wasPushed = wallClockAt(startAt, timeZone).time !== time
-  const endAt = wasPushed
-    ? startAt + minutesBetween({ day, time }, end) * MINUTE_MS
-    : instantOf(end.day, end.time, timeZone)
-  return { startAt, endAt: Math.max(startAt, endAt) }
 }
 
 /** An occurrence's one record of a type, if anyone has written it. */

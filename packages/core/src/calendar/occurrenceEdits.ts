@@ -5,6 +5,9 @@ import type { Driver } from './records'
 
 type SchedulePatch = Partial<Pick<ItemData<'scheduleChange'>, 'status' | 'timing' | 'details'>>
 
+/** Leaves an occurrence as its series has it. */
+export const AS_PLANNED: SchedulePatch = { status: 'scheduled', timing: undefined, details: undefined }
+
 function firstRecord<Type extends string>(
   occurrence: Occurrence,
   type: Type
@@ -46,7 +49,7 @@ export function needsRideEdit(occurrence: Occurrence, needsRide: boolean): Edit 
 
 /** An editor cannot delete a record, so taking back its first version leaves it saying nothing. */
 const SAYING_NOTHING: Partial<Record<ItemType, Change['patch']>> = {
-  scheduleChange: { status: 'scheduled', timing: undefined, details: undefined },
+  scheduleChange: AS_PLANNED,
   ride: { driver: null },
 }
 

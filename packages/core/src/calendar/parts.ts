@@ -1,7 +1,7 @@
 import { addDays, type Day } from '../time'
 import { EARLIEST_DAY, type Ending, type Part } from './records'
 import { ruleOf } from './rule'
-import { soleDateOf } from './series'
+import { givesDate, soleDateOf } from './series'
 
 /** The original dates that the parts give, in order and each once. It may never end. */
 export function* datesOf(parts: readonly Part[], from: Day = EARLIEST_DAY): Generator<Day, void> {
@@ -24,7 +24,7 @@ export function firstDates(parts: readonly Part[], count: number, from?: Day): D
 }
 
 export function hasDate(parts: readonly Part[], date: Day): boolean {
-  return parts.some((part) => ruleOf(part)?.includes(date) ?? soleDateOf(part) === date)
+  return parts.some((part) => givesDate(part, date))
 }
 
 function endedBy(part: Part, ending: Ending | undefined): Part {

@@ -17,7 +17,7 @@ export const REPEAT_UNITS = ['day', 'week', 'month', 'year'] as const
 const MONTH_WEEKS = [1, 2, 3, 4, -1] as const
 const FREQUENCIES = { day: 'DAILY', week: 'WEEKLY', month: 'MONTHLY', year: 'YEARLY' }
 export const WEEKDAYS = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA']
-const MONDAY = 1
+export const MONDAY = 1
 /** A plain `BYMONTHDAY=31` would leave the shorter months out. */
 const LATE_DATES: Record<number, string> = { 29: '28,29;BYSETPOS=-1', 30: '28,29,30;BYSETPOS=-1', 31: '-1' }
 

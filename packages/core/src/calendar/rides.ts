@@ -1,16 +1,10 @@
-import { conflictCopiesOf, itemsOfType, type Item, type SectionContent } from '../items'
+import { conflictCopiesOf, itemsOfType, recentNames, type Item, type SectionContent } from '../items'
 import { findOccurrence, isGoingAhead } from './agenda'
 import type { Occurrence } from './occurrence'
 import type { Driver } from './records'
 
-/** Who has been named for a ride, most recent first. "Sam" and "sam" are one person. */
 export function earlierDrivers(content: SectionContent): string[] {
-  const names = new Map<string, string>()
-  for (const { data } of [...itemsOfType(content, 'ride')].sort((first, second) => second.editedAt - first.editedAt)) {
-    const name = data.driver?.name
-    if (name && !names.has(name.toLowerCase())) names.set(name.toLowerCase(), name)
-  }
-  return [...names.values()]
+  return recentNames(itemsOfType(content, 'ride'), ({ data }) => data.driver?.name)
 }
 
 export function isSameDriver(first: Driver | null, second: Driver | null): boolean {

@@ -1,5 +1,4 @@
-import { itemsOfType, memoize, type Item, type SectionContent } from '../items'
-import { groupBy } from '../items/groupBy'
+import { groupBy, itemsOfType, memoize, type Item, type SectionContent } from '../items'
 import { addDays, isTimeZone, type Day } from '../time'
 import { buildOccurrence, recordOf, type Occurrence, type OccurrenceRecord } from './occurrence'
 import type { Part } from './records'
@@ -19,6 +18,8 @@ const NO_RECORDS: readonly OccurrenceRecord[] = []
 
 /** The original date of a part that gives one occurrence. */
 export const soleDateOf = (part: Part): Day => part.originalDate ?? part.timing.day
+
+export const givesDate = (part: Part, date: Day): boolean => ruleOf(part)?.includes(date) ?? soleDateOf(part) === date
 
 export const originalDateOf = (record: OccurrenceRecord): Day | undefined =>
   record.type === 'attachment' ? record.data.occurrenceDate : record.data.originalDate
@@ -98,7 +99,7 @@ export class Series {
     for (let index = parts.length - 1; index >= 0; index--) {
       const part = parts[index]
       if (!part || part === after) break
-      if (ruleOf(part)?.includes(originalDate) ?? soleDateOf(part) === originalDate) return part
+      if (givesDate(part, originalDate)) return part
     }
     return undefined
   }

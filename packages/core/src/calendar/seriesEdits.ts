@@ -12,6 +12,7 @@ import type { OccurrenceStatus, Part } from './records'
 import { firstDayOf } from './repeatDraft'
 import { reviseParts, standalone } from './reviseParts'
 import { seriesOf } from './series'
+import { timingOn } from './timing'
 
 export type EditScope = 'one' | 'following' | 'all'
 
@@ -70,8 +71,7 @@ export function scopesFor(draft: AppointmentDraft, seen: Occurrence, content: Se
 /** Stores only how an occurrence differs from its series, which goes on supplying the rest. */
 function ownEdits(occurrence: Occurrence, wanted: Part, status: OccurrenceStatus, seen = occurrence): Edit[] {
   const { part, originalDate } = occurrence
-  const usual = part.repeat ? { ...part.timing, day: originalDate } : part.timing
-  const timing = isSameTiming(wanted.timing, usual) ? undefined : wanted.timing
+  const timing = isSameTiming(wanted.timing, timingOn(part, originalDate)) ? undefined : wanted.timing
   const own = detailsBeyond(wanted.details, part.details)
   const details = Object.keys(own).length > 0 ? own : undefined
   const isPlain = !timing && !details && status === 'scheduled' && !recordOf(occurrence, 'scheduleChange')

@@ -11,7 +11,7 @@ import {
   type KindName,
   type SectionContent,
 } from '../items'
-import { wallClockAt, type Day } from '../time'
+import { compareDays, wallClockAt, type Day } from '../time'
 import { speaksOfAllergy } from './allergies'
 
 const PAPER_TYPES = ['medical_directive', 'power_of_attorney'] as const
@@ -120,7 +120,7 @@ export function summarisePapers(documents: SectionContent | undefined): Block<Pa
   const lines = PAPER_TYPES.flatMap((type) =>
     all
       .filter(({ item }) => item.data.docType === type)
-      .sort((first, second) => Number(issued(first) < issued(second)) - Number(issued(first) > issued(second)))
+      .sort((first, second) => compareDays(issued(second), issued(first)))
       .map((line) => ({ ...line, files: attachmentsOf(documents ?? UNLOADED_CONTENT, line.item.id) }))
   )
   const recorded = PAPER_TYPES.map((type): [Topic, boolean] => [

@@ -1,7 +1,7 @@
 import { firstDates } from '../calendar/parts'
-import type { Part, Timing } from '../calendar/records'
+import type { Part } from '../calendar/records'
 import { ruleOf } from '../calendar/rule'
-import { soleDateOf } from '../calendar/series'
+import { givesDate } from '../calendar/series'
 import type { Day } from '../time'
 import { Refusal } from './problems'
 
@@ -13,13 +13,9 @@ export function checkPartCount(count: number): void {
   if (count > MAX_PARTS) throw new Refusal('tooLarge')
 }
 
-export const lastOf = <Value>(values: readonly Value[]): Value | undefined => values[values.length - 1]
-
 export function partGiving(parts: readonly Part[], date: Day): Part | undefined {
-  return lastOf(parts.filter((part) => ruleOf(part)?.includes(date) ?? soleDateOf(part) === date))
+  return parts.filter((part) => givesDate(part, date)).pop()
 }
-
-export const timingOn = (part: Part, date: Day): Timing => (part.repeat ? { ...part.timing, day: date } : part.timing)
 
 export const nextDateOf = (part: Part, from: Day): Day | undefined =>
   ruleOf(part) ? firstDates([part], 1, from)[0] : undefined

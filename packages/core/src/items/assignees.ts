@@ -1,5 +1,5 @@
 import { itemsOfType, type SectionContent } from './content'
-import type { Author } from './item'
+import type { Author, Item } from './item'
 import type { PersonTest } from './kinds'
 import { foldText } from './matching'
 
@@ -27,13 +27,20 @@ export function recognize(person: Author): PersonTest {
   }
 }
 
-/** Who has been given a task, most recent first. "Sam" and "sam" are one person. */
-export function earlierAssignees(content: SectionContent): string[] {
+/** The people that items name, most recently edited first. "Sam" and "sam" are one person. */
+export function recentNames<Named extends Item>(
+  items: readonly Named[],
+  nameOf: (item: Named) => string | undefined
+): string[] {
   const latest = new Map<string, { name: string; editedAt: number }>()
-  for (const { data, editedAt } of itemsOfType(content, 'task')) {
-    const name = data.assigneeName
-    if (name && editedAt >= (latest.get(name.toLowerCase())?.editedAt ?? 0))
-      latest.set(name.toLowerCase(), { name, editedAt })
+  for (const item of items) {
+    const name = nameOf(item)
+    if (name && item.editedAt >= (latest.get(name.toLowerCase())?.editedAt ?? 0))
+      latest.set(name.toLowerCase(), { name, editedAt: item.editedAt })
   }
   return [...latest.values()].sort((first, second) => second.editedAt - first.editedAt).map(({ name }) => name)
+}
+
+export function earlierAssignees(content: SectionContent): string[] {
+  return recentNames(itemsOfType(content, 'task'), ({ data }) => data.assigneeName)
 }

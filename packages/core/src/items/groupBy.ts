@@ -1,4 +1,4 @@
-/** Like `Map.groupBy`, which Node 20 lacks, but it leaves out values that have no key. */
+/** Like `Map.groupBy`, which Hermes and Node 20 lack, but it leaves out values that have no key. */
 export function groupBy<Value>(
   values: Iterable<Value>,
   keyOf: (value: Value) => string | null | undefined

@@ -22,7 +22,7 @@ import {
   type Searchable,
   type SectionContent,
 } from '../items'
-import { wallClockAt, type Day } from '../time'
+import { compareDays, wallClockAt, type Day } from '../time'
 import { bestMatches, narrowing, type SectionIndex } from './sectionIndex'
 
 /** An appointment, or one date of it that has records, with all the text that could make it match. */
@@ -68,11 +68,10 @@ function* candidatesIn(content: SectionContent, directory?: SectionContent): Gen
 
 /** What is ahead, soonest first, and then what is past, latest first. */
 function byNearness(today: Day): (first: Candidate, second: Candidate) => number {
-  const compare = (first: Day, second: Day): number => Number(first > second) - Number(first < second)
   return (first, second) =>
     first.lastDay >= today && second.lastDay >= today
-      ? compare(first.firstDay, second.firstDay)
-      : compare(second.lastDay, first.lastDay)
+      ? compareDays(first.firstDay, second.firstDay)
+      : compareDays(second.lastDay, first.lastDay)
 }
 
 /**

@@ -44,6 +44,11 @@ export function daysBetween(from: Day, to: Day): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS
 }
 
+/** Earliest first. */
+export function compareDays(first: Day, second: Day): number {
+  return first === second ? 0 : first < second ? -1 : 1
+}
+
 /** Turns the hands of the clock, whatever any time zone does meanwhile. */
 export function addMinutes(wall: WallClock, count: number): WallClock {
   return fromWallMs(toWallMs(wall) + count * MINUTE_MS)
@@ -57,6 +62,11 @@ export function minutesBetween(from: WallClock, to: WallClock): number {
 /** 0 is Sunday and 6 is Saturday. */
 export function weekdayOf(day: Day): number {
   return new Date(day).getUTCDay()
+}
+
+/** The first day of a day's week. `firstWeekday` counts as `weekdayOf` does. */
+export function weekStart(day: Day, firstWeekday: number): Day {
+  return addDays(day, -((weekdayOf(day) - firstWeekday + 7) % 7))
 }
 
 /** Whole years, as an age is counted. A year from February 29 is complete on March 1. */

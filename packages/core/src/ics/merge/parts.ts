@@ -3,7 +3,6 @@ import type { Details, Part } from '../../calendar/records'
 import { ruleOf } from '../../calendar/rule'
 import { soleDateOf } from '../../calendar/series'
 import { markOf, timingText, type Marks } from '../marks'
-import { lastOf } from '../parts'
 import { TEXT_FIELDS } from '../read/details'
 
 const SCHEDULE_FIELDS = ['timing', 'rule', 'ending'] as const
@@ -37,7 +36,7 @@ export function marksOfParts(parts: readonly Part[]): Marks {
 export function counterpartOf(part: Part, others: readonly Part[]): Part {
   const repeating = others.filter(({ repeat }) => repeat)
   const sameDate = others.find((other) => !part.repeat && !other.repeat && soleDateOf(other) === soleDateOf(part))
-  const begun = lastOf(repeating.filter(({ timing }) => timing.day <= part.timing.day))
+  const begun = repeating.filter(({ timing }) => timing.day <= part.timing.day).pop()
   return sameDate ?? begun ?? repeating[0] ?? others[0] ?? part
 }
 

@@ -1,5 +1,4 @@
-import { itemsOfType, memoize, type Item, type SectionContent } from '../../items'
-import { groupBy } from '../../items/groupBy'
+import { groupBy, itemsOfType, memoize, type Item, type SectionContent } from '../../items'
 import type { Marks } from '../marks'
 import { sequenceOf, stampOf, type EventGroup } from '../read/grouping'
 import { marksOfParts } from './parts'

@@ -1,6 +1,6 @@
 import type { OccurrenceStatus, Part, Timing } from '../../calendar/records'
 import { addDays, daysBetween, type Day } from '../../time'
-import { checkPartCount, lastOf, partGiving } from '../parts'
+import { checkPartCount, partGiving } from '../parts'
 import { MAX_ICS_EVENTS, Refusal } from '../problems'
 import { keywordOf, listOf, propertyOf, type Component } from './components'
 import { readOneOff, readTexts, type Texts } from './details'
@@ -91,7 +91,7 @@ function readSeries(main: Component, others: Component[], reading: Reading): Fil
   let parts = written
   const shifts: { from: Day; days: number }[] = []
   // The file goes on naming dates as the series first had them.
-  const shifted = (date: Day): Day => addDays(date, lastOf(shifts.filter(({ from }) => from <= date))?.days ?? 0)
+  const shifted = (date: Day): Day => addDays(date, shifts.filter(({ from }) => from <= date).pop()?.days ?? 0)
   for (const { event, date } of exceptions.filter(reachesOn)) {
     const changed = isCancelled(event) ? undefined : readFollowing(event, first, reading)
     parts = changeFollowing(parts, shifted(date), changed)

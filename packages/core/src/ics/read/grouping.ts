@@ -1,4 +1,4 @@
-import { groupBy } from '../../items/groupBy'
+import { groupBy } from '../../items'
 import { markOf } from '../marks'
 import { eachPaced } from '../pacing'
 import type { Reason } from '../problems'

@@ -1,6 +1,7 @@
 import { LATEST_DAY, type Part, type Repeat, type Timing } from '../../calendar/records'
 import { ruleOf } from '../../calendar/rule'
-import { addDays, addMinutes, minutesBetween, type Day } from '../../time'
+import { minutesOf } from '../../calendar/timing'
+import { addDays, addMinutes, type Day } from '../../time'
 import { checkPartCount, nextDateOf, partGiving } from '../parts'
 import { Refusal } from '../problems'
 import { listOf, valueOf, type Component, type Property } from './components'
@@ -63,10 +64,8 @@ function repeatedParts(first: Part, ruleText: string, reading: Reading): Part[] 
 function listedTiming({ value, parameters }: Property, usual: Timing, reading: Reading): Timing {
   const [startText = '', endText] = value.split('/')
   const start = readSeriesDate({ value: startText, parameters }, usual, reading)
-  const { day, time, extraDays, endTime } = usual
-  if (!start.time || !time) return { ...usual, day: start.day }
-  const usualLength = endTime && `PT${minutesBetween({ day, time }, { day: addDays(day, extraDays), time: endTime })}M`
-  const end = endText ?? usualLength
+  if (!start.time || !usual.time) return { ...usual, day: start.day }
+  const end = endText ?? (usual.endTime && `PT${minutesOf(usual)}M`)
   return timingOf(start, end ? { value: end, parameters } : undefined, reading)
 }
 

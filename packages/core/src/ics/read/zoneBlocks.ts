@@ -1,7 +1,6 @@
 import { WINDOWS_TO_IANA_MAP } from 'windows-iana'
 import { readRule } from '../../calendar/rule'
-import { MINUTE_MS, isTimeZone, wallClockAt, type Day } from '../../time'
-import { fromWallMs, toWallMs } from '../../time/days'
+import { MINUTE_MS, fromWallMs, isTimeZone, toWallMs, wallClockAt, type Day } from '../../time'
 import { Refusal } from '../problems'
 import { listOf, valueOf, type Component } from './components'
 import { dayRule, parseClauses, parseDate, type WrittenDate } from './values'

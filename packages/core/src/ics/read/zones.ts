@@ -1,6 +1,5 @@
 import { findIana } from 'windows-iana'
-import { instantOf, isTimeZone, type WallClock } from '../../time'
-import { fromWallMs, toWallMs } from '../../time/days'
+import { fromWallMs, instantOf, isTimeZone, toWallMs, type WallClock } from '../../time'
 import { Refusal } from '../problems'
 import { valueOf, type Component } from './components'
 import { readZoneBlock, type BlockReading } from './zoneBlocks'
