@@ -1,11 +1,10 @@
 import type { WritableCalendar } from '@tendfold/core/device'
-import { addEvent, allEvents, calendarState, putEvents, removeEvents } from '../standIns/calendarStorage'
+import { allEvents, calendarState, putEvents, removeEvents } from '../standIns/calendarStorage'
 
 /** What the user, or the calendar's own sync, does behind the app's back. */
 export const calendarControls = {
   calendars: (): WritableCalendar[] => calendarState.getState().calendars,
   calendarEvents: allEvents,
-  addCalendarEvent: addEvent,
   removeCalendarEvent: (id: string): Promise<void> => removeEvents([id]),
   removeCalendar(calendarId: string): Promise<void> {
     calendarState.setState(({ calendars }) => ({ calendars: calendars.filter(({ id }) => id !== calendarId) }))

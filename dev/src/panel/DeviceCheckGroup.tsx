@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { useStore } from 'zustand'
 import { deviceCheckControls } from '../controls/deviceCheck'
 import { deviceCheckState, type DeviceCheckSetting } from '../standIns/deviceCheck'
+import { Choice } from './Choice'
 import { Group } from './Group'
 
 const SETTINGS: Record<DeviceCheckSetting, string> = {
@@ -12,19 +13,10 @@ const SETTINGS: Record<DeviceCheckSetting, string> = {
 }
 
 export function DeviceCheckGroup(): ReactElement {
+  const { setting } = useStore(deviceCheckState)
   return (
     <Group title="Face ID and passcode">
-      <label>
-        The check
-        <select
-          value={useStore(deviceCheckState).setting}
-          onChange={({ target }) => deviceCheckControls.setDeviceCheck(target.value as DeviceCheckSetting)}
-        >
-          {Object.entries(SETTINGS).map(([value, label]) => (
-            <option key={value} value={value} label={label} />
-          ))}
-        </select>
-      </label>
+      <Choice label="The check" options={SETTINGS} value={setting} onChange={deviceCheckControls.setDeviceCheck} />
     </Group>
   )
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { useStore } from 'zustand'
 import { sharingControls } from '../controls/sharing'
 import { shareSheetState, type ShareSheetAnswer } from '../standIns/outside'
+import { Choice } from './Choice'
 import { Group } from './Group'
 import { Listing } from './Listing'
 
@@ -16,19 +17,7 @@ export function InvitationsGroup(): ReactElement {
   const { answer, sent } = useStore(shareSheetState)
   return (
     <Group title="Invitations">
-      <label>
-        Share sheet
-        <select
-          value={answer}
-          onChange={({ target }) => sharingControls.setShareSheetAnswer(target.value as ShareSheetAnswer)}
-        >
-          {Object.entries(ANSWERS).map(([value, text]) => (
-            <option key={value} value={value}>
-              {text}
-            </option>
-          ))}
-        </select>
-      </label>
+      <Choice label="Share sheet" options={ANSWERS} value={answer} onChange={sharingControls.setShareSheetAnswer} />
       <Listing
         title="Sent"
         items={[...sent].reverse()}

@@ -5,7 +5,7 @@ export const EARLIEST_DAY = '1900-01-01'
 export const LATEST_DAY = '2999-12-31'
 export const MAX_EXTRA_DAYS = 366
 
-export const calendarDaySchema = daySchema.refine((day) => day >= EARLIEST_DAY && day <= LATEST_DAY)
+const calendarDaySchema = daySchema.refine((day) => day >= EARLIEST_DAY && day <= LATEST_DAY)
 export const isCalendarDay = (text: string): boolean => calendarDaySchema.safeParse(text).success
 
 /** When something happens, on the clocks of its own zone. */

@@ -1,6 +1,4 @@
-export { makerOf } from './marker'
 export * from './plan'
 export * from './reconcile'
 export { isCopied, wantedCopies } from './wanted'
-export type { CopyFacts } from './wanted'
 export { removeForgottenCopies } from './removing'

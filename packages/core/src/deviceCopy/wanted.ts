@@ -9,7 +9,7 @@ import type { Settings } from '../vault/settings'
 import { tagOf, writeMarker } from './marker'
 
 /** The longest that six months can be. */
-export const COPIED_DAYS = 184
+const COPIED_DAYS = 184
 
 type CopyChoices = Pick<Settings, 'copyRelatives' | 'copyAppointments'>
 

@@ -9,12 +9,12 @@ import type { Ledger, LedgerEntry } from './ledger'
 import { countedFrom, ringTimesAhead, type RingTimes } from './times'
 
 /** iOS keeps 64, and drops the rest in silence. */
-export const MAX_SCHEDULED = 60
+const MAX_SCHEDULED = 60
 /** How long a delivered reminder outlasts its appointment, which may have no length at all. */
 const LINGER_MS = 60 * MINUTE_MS
 const OPEN_FOR_MORE_ID = 'open-for-more'
 /** More rings in one moment tell the user nothing new, and Android shows only so many for one app. */
-export const MAX_AT_ONCE = 20
+const MAX_AT_ONCE = 20
 
 export interface ReminderFacts {
   now: number

@@ -8,7 +8,7 @@ import { parseDuration } from './values'
 
 /** The details that a file goes on supplying. The others are the family's from the first import on. */
 export const TEXT_FIELDS = ['title', 'location', 'notes'] as const
-export type TextField = (typeof TEXT_FIELDS)[number]
+type TextField = (typeof TEXT_FIELDS)[number]
 export type Texts = Partial<Pick<Details, TextField>>
 
 export const titleOf = (entry: Component): string => valueOf(entry, 'SUMMARY').replace(/\n+/g, ' ')
