@@ -1,7 +1,7 @@
 import { findOccurrence, isGoingAhead } from '../calendar/agenda'
 import { occurrenceKey } from '../calendar/occurrence'
-import { inSlices } from '../calendar/passes'
 import type { DeviceEvent, EventDetails, EventSpan } from '../device'
+import { inSlices } from '../pacing'
 import { readMarker, tagOf, writeMarker, type Marker } from './marker'
 import { copyOf, isCopied, type CopyFacts } from './wanted'
 

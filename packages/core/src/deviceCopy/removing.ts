@@ -1,5 +1,5 @@
-import { runEvery } from '../calendar/passes'
 import type { Clock, DeviceCalendar, KeyStore } from '../device'
+import { runEvery } from '../pacing'
 import { DAY_MS } from '../time'
 import { FORGOTTEN_ACCOUNT } from '../vault/rootSecret'
 import { makerOf, readMarker } from './marker'

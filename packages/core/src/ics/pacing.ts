@@ -1,4 +1,4 @@
-import { inSlices } from '../calendar/passes'
+import { inSlices } from '../pacing'
 
 /** Longer than a frame, since the user is waiting for the import and not tapping. */
 const SLICE_MS = 30

@@ -1,6 +1,6 @@
 import { findOccurrence, isGoingAhead } from '../calendar/agenda'
-import type { CalendarWords, HeldCalendar } from '../calendar/held'
 import { occurrenceId, occurrenceKey, type Occurrence } from '../calendar/occurrence'
+import type { CalendarWords, HeldCalendar } from '../calendar/upkeep/held'
 import type { ScheduledReminder } from '../device'
 import { groupBy, memoize, type SectionContent } from '../items'
 import { MINUTE_MS } from '../time'

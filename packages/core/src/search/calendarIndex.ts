@@ -9,7 +9,6 @@ import {
 } from '../calendar'
 import { LATEST_DAY } from '../calendar/records'
 import { originalDateOf, recordsByAppointment } from '../calendar/series'
-import { inSlices } from '../calendar/passes'
 import {
   foldText,
   groupBy,
@@ -22,6 +21,7 @@ import {
   type Searchable,
   type SectionContent,
 } from '../items'
+import { inSlices } from '../pacing'
 import { compareDays, wallClockAt, type Day } from '../time'
 import { bestMatches, narrowing, type SectionIndex } from './sectionIndex'
 

@@ -1,4 +1,3 @@
-import { inSlices } from '../calendar/passes'
 import {
   foldText,
   isKindItem,
@@ -11,6 +10,7 @@ import {
   type SectionContent,
   type WordChoice,
 } from '../items'
+import { inSlices } from '../pacing'
 import { bestMatches, narrowing, type SectionIndex } from './sectionIndex'
 
 interface IndexedItem {

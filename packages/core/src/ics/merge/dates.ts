@@ -1,5 +1,5 @@
+import { scheduleEdit } from '../../calendar/editing/occurrenceEdits'
 import { recordOf, type Occurrence } from '../../calendar/occurrence'
-import { scheduleEdit } from '../../calendar/occurrenceEdits'
 import type { OccurrenceStatus, Part, Timing } from '../../calendar/records'
 import { timingOn } from '../../calendar/timing'
 import type { Day } from '../../time'

@@ -1,5 +1,5 @@
 import { findOccurrence } from '../../calendar/agenda'
-import { carryToNewDays } from '../../calendar/carryRecords'
+import { carryToNewDays } from '../../calendar/editing/carryRecords'
 import { seriesOf, soleDateOf } from '../../calendar/series'
 import { childrenOf, type Item, type SectionContent } from '../../items'
 import type { Day } from '../../time'

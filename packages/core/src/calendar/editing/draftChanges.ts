@@ -1,9 +1,9 @@
 import { shallow } from 'zustand/vanilla/shallow'
-import { addMinutes, daysBetween, type Day } from '../time'
+import { addMinutes, daysBetween, type Day } from '../../time'
+import { ruleMovedTo } from '../pattern'
+import type { Details, Ending, Timing } from '../records'
+import { minutesOf } from '../timing'
 import { partOf, type AppointmentDraft } from './draft'
-import { ruleMovedTo } from './pattern'
-import type { Details, Ending, Timing } from './records'
-import { minutesOf } from './timing'
 
 /** What a user changed in the form. Whatever is absent stays as each occurrence has it. */
 export interface DraftChanges {

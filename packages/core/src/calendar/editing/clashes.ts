@@ -1,10 +1,10 @@
-import type { SectionContent } from '../items'
-import { daysBetween, wallClockAt, type Day } from '../time'
-import { isGoingAhead, occurrencesIn } from './agenda'
+import type { SectionContent } from '../../items'
+import { daysBetween, wallClockAt, type Day } from '../../time'
+import { isGoingAhead, occurrencesIn } from '../agenda'
+import type { Occurrence } from '../occurrence'
+import { datesOf, firstDates } from '../parts'
+import { ASSUMED_LENGTH_MS, instantsOf } from '../timing'
 import { partOf, type AppointmentDraft } from './draft'
-import type { Occurrence } from './occurrence'
-import { datesOf, firstDates } from './parts'
-import { ASSUMED_LENGTH_MS, instantsOf } from './timing'
 
 /** A series is checked this far ahead, and a rare one for a few dates however far off they are. */
 const DAYS_CHECKED = 120

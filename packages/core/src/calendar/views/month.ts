@@ -1,7 +1,7 @@
-import type { SectionContent } from '../items'
-import { addDays, daysBetween, weekStart, type Day } from '../time'
-import { occurrencesIn } from './agenda'
-import { daysCovered, type Occurrence } from './occurrence'
+import type { SectionContent } from '../../items'
+import { addDays, daysBetween, weekStart, type Day } from '../../time'
+import { occurrencesIn } from '../agenda'
+import { daysCovered, type Occurrence } from '../occurrence'
 
 const WEEK_LENGTH = 7
 

@@ -1,11 +1,11 @@
-import { addDays, daysBetween, isTimeZone, type Day } from '../time'
+import { addDays, daysBetween, isTimeZone, type Day } from '../../time'
+import type { Occurrence } from '../occurrence'
+import { datesOf, endingOf, firstDates, hasDate, singlePart, splitAt, withEnding } from '../parts'
+import { readPattern, ruleMovedTo } from '../pattern'
+import type { Ending, Part } from '../records'
+import { ruleOf } from '../rule'
 import { retimed, type DraftChanges } from './draftChanges'
 import { heirsAfter } from './heirs'
-import type { Occurrence } from './occurrence'
-import { datesOf, endingOf, firstDates, hasDate, singlePart, splitAt, withEnding } from './parts'
-import { readPattern, ruleMovedTo } from './pattern'
-import type { Ending, Part } from './records'
-import { ruleOf } from './rule'
 
 function revised(part: Part, changes: DraftChanges): Part {
   return { ...part, timing: retimed(part.timing, changes), details: { ...part.details, ...changes.details } }

@@ -1,5 +1,5 @@
-import { UNLOADED_CONTENT, type SectionContent } from '../items'
-import type { VaultState } from '../vault/state'
+import { UNLOADED_CONTENT, type SectionContent } from '../../items'
+import type { VaultState } from '../../vault/state'
 
 /** A Calendar section that this phone holds. While its content is not `loaded`, nothing about it may be concluded. */
 export interface HeldCalendar {

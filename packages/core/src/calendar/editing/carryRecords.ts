@@ -1,10 +1,10 @@
-import type { Day } from '../time'
-import { change, type Edit } from '../vault/vault'
+import type { Day } from '../../time'
+import { change, type Edit } from '../../vault/vault'
+import { recordOf, type Occurrence } from '../occurrence'
+import { hasDate } from '../parts'
+import type { Series } from '../series'
 import { sameWeekAs, type Heirs } from './heirs'
-import { recordOf, type Occurrence } from './occurrence'
 import { AS_PLANNED, rideEdit, scheduleEdit, visitNotesEdit } from './occurrenceEdits'
-import { hasDate } from './parts'
-import type { Series } from './series'
 
 export const writtenNotes = (occurrence: Occurrence): string => recordOf(occurrence, 'visitNotes')?.data.text ?? ''
 

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import type { Vault } from '../vault/vault'
+import type { Vault } from '../../vault/vault'
 
 /** A map that outlives the app, encrypted. If a save fails, the map stays true and the next save tries again. */
 export interface LocalMemory<Value> {

@@ -1,11 +1,11 @@
 import { z } from 'zod'
 import { createStore, type StoreApi } from 'zustand/vanilla'
-import type { Clock } from '../device'
-import type { Vault } from '../vault/vault'
-import { nextOccurrences } from './agenda'
+import type { Clock } from '../../device'
+import type { Vault } from '../../vault/vault'
+import { nextOccurrences } from '../agenda'
+import type { Occurrence } from '../occurrence'
 import { heldCalendars } from './held'
 import { localMemory } from './localMemory'
-import type { Occurrence } from './occurrence'
 
 /** A smaller Calendar is decrypted before anyone can tap their way to it. */
 export const LONG_CALENDAR_RECORDS = 500

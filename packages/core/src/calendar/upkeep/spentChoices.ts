@@ -1,5 +1,5 @@
-import type { Settings } from '../vault/settings'
-import type { Vault } from '../vault/vault'
+import type { Settings } from '../../vault/settings'
+import type { Vault } from '../../vault/vault'
 import { heldCalendars } from './held'
 
 /**

@@ -1,7 +1,7 @@
-import type { ItemData, ItemType, SectionContent } from '../items'
-import { change, type Change, type Edit } from '../vault/vault'
-import { isInSeries, occurrenceId, recordOf, type Occurrence } from './occurrence'
-import type { Driver } from './records'
+import type { ItemData, ItemType, SectionContent } from '../../items'
+import { change, type Change, type Edit } from '../../vault/vault'
+import { isInSeries, occurrenceId, recordOf, type Occurrence } from '../occurrence'
+import type { Driver } from '../records'
 
 type SchedulePatch = Partial<Pick<ItemData<'scheduleChange'>, 'status' | 'timing' | 'details'>>
 

@@ -1,5 +1,5 @@
-import type { OccurrenceFilter } from './expand'
-import type { Direction } from './rule'
+import type { OccurrenceFilter } from '../expand'
+import type { Direction } from '../rule'
 
 /**
  * A filter for one walk away from `now`. It passes the nearest `count` occurrences of each appointment and refuses the

@@ -11,14 +11,14 @@ import {
   type QueryWord,
   type Searchable,
   type SectionContent,
-} from '../items'
-import { nearest, occurrencesFrom } from './agenda'
+} from '../../items'
+import { inSlices } from '../../pacing'
+import { nearest, occurrencesFrom } from '../agenda'
+import type { Occurrence, OccurrenceRecord } from '../occurrence'
+import type { Details } from '../records'
+import type { Direction } from '../rule'
+import { seriesOf, type Series } from '../series'
 import { fewOfEach } from './fewOfEach'
-import type { Occurrence, OccurrenceRecord } from './occurrence'
-import { inSlices } from './passes'
-import type { Details } from './records'
-import type { Direction } from './rule'
-import { seriesOf, type Series } from './series'
 
 /** How many dates stand for a series that matches as a whole, on each side of now. */
 const DATES_PER_SERIES = 3

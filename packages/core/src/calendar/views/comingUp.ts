@@ -1,9 +1,9 @@
-import { passesFilter, sortedItems, type Due, type Item, type SectionContent } from '../items'
-import { addDays, instantOf, wallClockAt } from '../time'
-import type { Relative, VaultState } from '../vault/state'
-import { isGoingAhead, nextOccurrences, occurrencesIn } from './agenda'
+import { passesFilter, sortedItems, type Due, type Item, type SectionContent } from '../../items'
+import { addDays, instantOf, wallClockAt } from '../../time'
+import type { Relative, VaultState } from '../../vault/state'
+import { isGoingAhead, nextOccurrences, occurrencesIn } from '../agenda'
+import type { Occurrence } from '../occurrence'
 import { fewOfEach } from './fewOfEach'
-import type { Occurrence } from './occurrence'
 
 /** Each relative has a share of their own, so that a busy one hides nothing of another's. */
 const APPOINTMENTS_EACH = 4

@@ -1,10 +1,10 @@
-import { MINUTE_MS, addDays, addMinutes, daysBetween, isTime, minutesBetween, wallClockAt } from '../time'
-import type { Day, Time, WallClock } from '../time'
-import type { Edit } from '../vault/vault'
-import type { Occurrence } from './occurrence'
-import { offsetsProblem } from './offsets'
-import { ruleMovedTo } from './pattern'
-import { MAX_EXTRA_DAYS, isCalendarDay, type Part } from './records'
+import { MINUTE_MS, addDays, addMinutes, daysBetween, isTime, minutesBetween, wallClockAt } from '../../time'
+import type { Day, Time, WallClock } from '../../time'
+import type { Edit } from '../../vault/vault'
+import type { Occurrence } from '../occurrence'
+import { offsetsProblem } from '../offsets'
+import { ruleMovedTo } from '../pattern'
+import { MAX_EXTRA_DAYS, isCalendarDay, type Part } from '../records'
 import {
   NO_REPEAT,
   repeatDraftOf,

@@ -1,0 +1,2 @@
+export * from './inSlices'
+export * from './runEvery'
