@@ -1,6 +1,6 @@
 // Draws the mark, a folded leaf that shelters a small sun, into mobile/assets. Run `npx tsx dev/scripts/drawIcons.ts`.
-import { chromium } from '@playwright/test'
 import { join } from 'node:path'
+import { chromium } from 'playwright-core'
 import { chromiumOptions } from '../printing/chromium'
 
 interface Inks {
