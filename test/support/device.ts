@@ -23,8 +23,6 @@ export interface Device {
   vault: Vault
   /** Forgets everything in memory and opens the vault again from storage. */
   relaunch(): Promise<Vault>
-  /** Frees the cache, which the garbage collector cannot reach. */
-  close(): Promise<void>
 }
 
 const noServer: Connect = () => new Proxy({} as Api, { get: () => () => Promise.reject(new ApiError('unreachable')) })
@@ -56,7 +54,6 @@ export async function openDevice(options: DeviceOptions = {}): Promise<Device> {
     if (opening.status !== 'ready') throw new Error(`The vault did not open: ${opening.status}`)
     return (device.vault = opening.vault)
   }
-  device.close = () => device.vault.pause().then(() => sqlite.close())
   await device.relaunch()
   return device
 }
