@@ -24,7 +24,6 @@ test('a profile’s notes that lost to another device’s are shown, and can be 
   const note = page.getByRole('group', { name: 'Conflict copy' })
   await expect(note).toContainText(/Your version.*Key under the mat/)
   await expect(shown(page, 'Naps after lunch')).toBeVisible()
-  await page.screenshot({ path: '/tmp/review/hub.png' })
   await button(page, 'Use this version').click()
   await expect(note).toBeHidden()
   await expect(shown(page, 'Key under the mat')).toBeVisible()
