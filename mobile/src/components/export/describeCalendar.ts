@@ -1,7 +1,7 @@
 import { byStart, isInSeries, occurrenceWith, questionsOf, recordOf, type Occurrence } from '@tendfold/core/calendar'
 import { outlineAppointments } from '@tendfold/core/export'
 import type { AppointmentOutline, ReportEntry, ReportGroup, ReportLine } from '@tendfold/core/export'
-import { attachmentsOf } from '@tendfold/core/items'
+import { attachmentsOf, type Item } from '@tendfold/core/items'
 import { t } from '../../i18n'
 import { describeRepeat } from '../calendar/repeatWords'
 import { describeWhen } from '../calendar/when'
@@ -62,12 +62,15 @@ function changeLines(visit: Occurrence, source: Source): ReportLine[] {
   return [{ label, value: [heading, ...changes].join('\n') }]
 }
 
+const scheduleChangesOf = (visits: Occurrence[]): Item[] =>
+  visits.flatMap((visit) => recordOf(visit, 'scheduleChange') ?? [])
+
 function seriesEntry({ first, plans, visits }: AppointmentOutline, source: Source): ReportEntry {
   const lines = [
     ...plans.map((plan) => planLine(plan, first, source)),
     ...detailLines(first, source),
     ...visits.flatMap((visit) => changeLines(visit, source)),
-    conflictLine(source, [first.appointment, ...visits.flatMap((visit) => recordOf(visit, 'scheduleChange') ?? [])]),
+    conflictLine(source, [first.appointment, ...scheduleChangesOf(visits)]),
   ]
   return { title: first.details.title, lines, files: attachmentsOf(source.content, first.appointment.id) }
 }
@@ -78,19 +81,23 @@ function visitEntry(visit: Occurrence, source: Source, lines: ReportLine[], file
 }
 
 function oneOffEntry(visit: Occurrence, source: Source): ReportEntry {
-  const lines = [...detailLines(visit, source), conflictLine(source, [visit.appointment])]
+  const lines = [
+    ...detailLines(visit, source),
+    conflictLine(source, [visit.appointment, ...scheduleChangesOf([visit])]),
+  ]
   return visitEntry(visit, source, lines, attachmentsOf(source.content, visit.appointment.id))
 }
 
 function notesEntries(visit: Occurrence, source: Source): ReportEntry[] {
   const notes = recordOf(visit, 'visitNotes')
+  const questions = questionsOf(visit)
   const lines = [
     { label: t('visitNotes.heading'), value: notes?.data.text },
-    ...questionsOf(visit).map(({ data: { asked, text } }) => ({
+    ...questions.map(({ data: { asked, text } }) => ({
       label: t(`questions.state.${asked ? 'asked' : 'open'}`),
       value: text,
     })),
-    conflictLine(source, notes ? [notes] : []),
+    conflictLine(source, notes ? [notes, ...questions] : questions),
   ]
   const files = attachmentsOf(source.content, visit.appointment.id, visit.originalDate)
   return files.length > 0 || lines.some(({ value }) => value) ? [visitEntry(visit, source, lines, files)] : []

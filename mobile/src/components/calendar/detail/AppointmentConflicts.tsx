@@ -1,5 +1,5 @@
 import type { OccurrenceRecord } from '@tendfold/core/calendar'
-import { conflictCopiesOf, type Item } from '@tendfold/core/items'
+import type { Item } from '@tendfold/core/items'
 import { change, type Edit } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { t } from '../../../i18n'
@@ -33,27 +33,27 @@ function conflictsOf(
 ): Conflict[] {
   switch (kept.type) {
     case 'appointment':
-      return unsettledCopiesOf(content, kept).map((copy) => ({
+      return unsettledCopiesOf<'appointment'>(content, kept).map((copy) => ({
         copy,
         restore: change(kept, { parts: copy.data.parts }),
         differences: appointmentDifferences(kept, copy, reader),
       }))
     case 'scheduleChange':
-      return conflictCopiesOf<'scheduleChange'>(content, kept).map((copy) => ({
+      return unsettledCopiesOf<'scheduleChange'>(content, kept).map((copy) => ({
         copy,
         title: t('visit.conflict.scheduleChange'),
         restore: change(kept, { status: copy.data.status, timing: copy.data.timing, details: copy.data.details }),
         differences: scheduleDifferences(occurrence, copy, reader),
       }))
     case 'ride':
-      return conflictCopiesOf<'ride'>(content, kept).map((copy) => ({
+      return unsettledCopiesOf<'ride'>(content, kept).map((copy) => ({
         copy,
         title: t('visit.conflict.ride'),
         restore: change(kept, { driver: copy.data.driver }),
-        differences: rideDifferences(kept, copy),
+        differences: rideDifferences(copy),
       }))
     case 'visitNotes':
-      return conflictCopiesOf<'visitNotes'>(content, kept).map((copy) => ({
+      return unsettledCopiesOf<'visitNotes'>(content, kept).map((copy) => ({
         copy,
         title: t('visit.conflict.visitNotes'),
         restore: change(kept, { text: `${kept.data.text}\n\n${copy.data.text}`.trim() }),
@@ -61,7 +61,7 @@ function conflictsOf(
         differences: notesDifferences(kept, copy),
       }))
     case 'question':
-      return conflictCopiesOf<'question'>(content, kept).map((copy) => ({
+      return unsettledCopiesOf<'question'>(content, kept).map((copy) => ({
         copy,
         title: t('visit.conflict.question'),
         restore: change(kept, { text: copy.data.text, asked: copy.data.asked, removed: copy.data.removed }),

@@ -1,4 +1,4 @@
-import { findOccurrence, findOccurrenceOrDropped, isSameDriver, occurrenceWith } from '@tendfold/core/calendar'
+import { findOccurrence, findOccurrenceOrDropped, occurrenceWith } from '@tendfold/core/calendar'
 import type { Occurrence, Part } from '@tendfold/core/calendar'
 import type { Item, SectionContent } from '@tendfold/core/items'
 import { t } from '../../../i18n'
@@ -75,8 +75,7 @@ export function scheduleDifferences(
   return differing(wordOccurrence(occurrence, reader), wordOccurrence(occurrenceWith(occurrence, [lost]), reader))
 }
 
-export function rideDifferences(kept: Item<'ride'>, { data: { driver } }: Item<'ride'>): Difference[] {
-  if (isSameDriver(kept.data.driver, driver)) return []
+export function rideDifferences({ data: { driver } }: Item<'ride'>): Difference[] {
   const words = driver ? t('ride.going', { name: driver.name }) : t('ride.nobody')
   return [{ label: t('ride.label'), words, advice: t('visit.conflict.agree') }]
 }
