@@ -1,5 +1,6 @@
+import type { Api } from '@tendfold/api'
 import { expect, test } from 'vitest'
-import { circle, serverForFile, stateOf } from '../sharing/circle'
+import { apiOf, circle, serverForFile, stateOf } from '../sharing/circle'
 import { backupsOf } from '../support/backup'
 import { openConnected, syncFully } from '../sync/household'
 
@@ -79,5 +80,20 @@ test('when two of the owner’s devices change one role across a restore, the la
   await backups.restore(backup)
   await tablet.vault.sharing.setRole(c.sectionId, ben.shareId, 'viewer')
   await syncFully(c.ann, ben)
+  expect(stateOf(ben).sections[c.sectionId]!.role).toBe('viewer')
+})
+
+test('a change of role that arrives late does not undo a later one', async () => {
+  const c = await circle(server)
+  const [ben, api, sent] = [await c.join('viewer'), apiOf(c.ann), [] as Parameters<Api['setShareRole']>[]]
+  const setShareRole: Api['setShareRole'] = (...request) => {
+    sent.push(request)
+    return api.setShareRole(...request)
+  }
+  c.ann.services.connect = () => ({ ...api, setShareRole })
+  await c.ann.relaunch()
+  for (const role of ['editor', 'viewer'] as const) await c.ann.vault.sharing.setRole(c.sectionId, ben.shareId, role)
+  await expect(api.setShareRole(...sent[0]!)).rejects.toMatchObject({ code: 'stale_access' })
+  await ben.vault.sync()
   expect(stateOf(ben).sections[c.sectionId]!.role).toBe('viewer')
 })

@@ -77,7 +77,8 @@ export function createApi({ baseUrl, loginToken, transport, adapter }: ApiOption
       await call(doneSchema, { method: 'PUT', url: `/sections/${sectionId}/access`, data })
     },
     createShare: (sectionId, data) => call(shareSchema, { method: 'POST', url: `/sections/${sectionId}/shares`, data }),
-    setShareRole: (share, role) => call(shareSchema, { method: 'PATCH', url: sharePath(share), data: { role } }),
+    setShareRole: (share, role, revision) =>
+      call(shareSchema, { method: 'PATCH', url: sharePath(share), data: { role, revision } }),
     async endShare(share) {
       await call(doneSchema, { method: 'DELETE', url: sharePath(share) })
     },
