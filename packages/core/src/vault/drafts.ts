@@ -94,14 +94,15 @@ async function queueItem(
     if (!exists) changes.putRecord(zone, copy, await openEntry(replica, zone, copy))
   }
 
-  const version = { ...nextVersion(replica, draft.id, draft.parentId, previous), kind: 'item' as const }
+  const { id, parentId, writeId, bases, updatedAt } = nextVersion(replica, draft.id, draft.parentId, previous)
   const payload: Payload = {
     type: draft.type,
     data: JSON.parse(JSON.stringify(merged.data)),
     editedBy: { accountId: replica.identity.accountId, name: replica.store.getState().settings.ownName },
-    editedAt: version.updatedAt,
+    editedAt: updatedAt,
   }
-  const cached = queued({ ...version, ...(await sealPayload(replica, zone, version, payload)) }, previous)
+  const { keyId, sealed } = await sealPayload(replica, zone, { id, parentId, kind: 'item' }, payload)
+  const cached = queued({ id, parentId, writeId, bases, updatedAt, kind: 'item', keyId, sealed }, previous)
   changes.putRecord(zone, cached, entryOf(metaOf(zone, cached), payload))
 }
 
