@@ -2,7 +2,7 @@ import { ApiError } from '@tendfold/api'
 import { type Pool, queryOne } from '../db'
 
 /** Enough for hundreds of relatives. Every sync reads an owner's keys whole, so they cannot share the storage limit. */
-export const MAX_KEY_MEGABYTES = 8
+const MAX_KEY_MEGABYTES = 8
 
 const KEY_BYTES = `
   SELECT coalesce(sum(

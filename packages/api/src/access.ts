@@ -1,6 +1,5 @@
 import { ApiError } from './errors'
 import { sectionIdOf } from './ids'
-import { mayWrite } from './permissions'
 import type { WireRecord } from './schemas/records'
 import type { NewProfile } from './schemas/sections'
 import type { AccessUpdate, Role } from './schemas/shares'
@@ -17,6 +16,12 @@ export function requireRole(held: Role[], needed: Role): Role {
   if (!role) throw noSuchSection()
   if (RANK[role] >= RANK[needed]) return role
   throw new ApiError('forbidden', needed === 'owner' ? 'Only the owner can do this' : 'You can only view this section')
+}
+
+/** A section's cover record has the section's own id. Only the owner writes it, or deletes anything. */
+export function mayWrite(role: Role, sectionId: string, write: Pick<WireRecord, 'id' | 'parentId' | 'kind'>): boolean {
+  if (role !== 'editor') return role === 'owner'
+  return write.kind !== 'deleted' && write.id !== sectionId && write.parentId !== sectionId
 }
 
 export function requireWritable(

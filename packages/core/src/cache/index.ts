@@ -1,6 +1,5 @@
 export * from './account'
 export * from './blobs'
 export * from './records'
-export * from './replay'
 export * from './schema'
 export * from './zones'

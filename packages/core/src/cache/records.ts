@@ -108,3 +108,8 @@ export function dropRecords(zoneId: string, ids: string[]): Statement {
 export function markForReplay(zoneId: string): Statement {
   return { sql: "UPDATE records SET state = 'replay' WHERE zone_id = ? AND state = 'synced'", rows: [[zoneId]] }
 }
+
+/** What the server was known to have no longer counts once it has lost history. */
+export function forgetConfirmed(zoneId: string): Statement {
+  return { sql: 'UPDATE records SET confirmed = NULL WHERE zone_id = ? AND confirmed IS NOT NULL', rows: [[zoneId]] }
+}

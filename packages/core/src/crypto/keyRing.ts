@@ -12,9 +12,9 @@ const ringKeySchema = z.looseObject({
   /** Those shares, less any that a newer key lists. Being encrypted, this outranks what the server says of them. */
   excludes: z.array(idSchema),
 })
-export type RingKey = z.infer<typeof ringKeySchema>
+type RingKey = z.infer<typeof ringKeySchema>
 
-export const keyRingSchema = z.tuple([ringKeySchema], ringKeySchema)
+const keyRingSchema = z.tuple([ringKeySchema], ringKeySchema)
 /** Every key that a section has had, newest first. */
 export type KeyRing = z.infer<typeof keyRingSchema>
 

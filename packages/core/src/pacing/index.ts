@@ -1,2 +1,4 @@
 export * from './inSlices'
 export * from './runEvery'
+export * from './serially'
+export * from './together'

@@ -1,6 +1,6 @@
 import { readAfter, readDescendants, readRecords, type CachedRecord } from '../cache'
 import type { SectionContent } from '../items'
-import { serially } from '../sync/serially'
+import { serially } from '../pacing'
 import { openEntry } from './payload'
 import { isHeld, type Replica, type Zone } from './replica'
 import { contentOf } from './views'

@@ -1,9 +1,9 @@
 import { ApiError, isApiError } from '@tendfold/api'
+import { serially, type SerialTask } from '../pacing'
 import type { Replica } from '../replica'
 import type { SyncProblem } from '../vault/state'
 import { syncFiles, type Listing, type RemoteBlobs } from './files'
 import { syncRecords } from './records'
-import { serially, type SerialTask } from './serially'
 import { sweepFiles } from './sweep'
 
 export interface SyncEngine {

@@ -1,6 +1,5 @@
 export { mergeShare } from './access'
 export { endClaims } from './claims'
 export * from './engine'
-export * from './serially'
 export { listSections, onceRegistered, purge } from './zones'
 export * from './unsent'

@@ -1,8 +1,8 @@
 import type { Page } from '@tendfold/api'
 import { readRecords } from '../cache'
+import { together } from '../pacing'
 import { alterHeld, isHeld, type Replica, type Zone } from '../replica'
 import { Settlement } from './settling'
-import { together } from './together'
 
 function applyPage(replica: Replica, zone: Zone, page: Page): Promise<void> {
   return alterHeld(replica, zone, async (changes) => {

@@ -1,9 +1,9 @@
 import { MAX_BATCH_CHARS, MAX_BATCH_WRITES, type WireRecord, type WriteResult } from '@tendfold/api'
 import { readRecords, readUnsent, type CachedRecord, type Position } from '../cache'
 import type { Entry } from '../items'
+import { together } from '../pacing'
 import { alterHeld, isHeld, underNewestKey, type Replica, type Zone } from '../replica'
 import { Settlement, withoutRefused } from './settling'
-import { together } from './together'
 
 /** A batch that the server has answered. */
 interface Receipt {

@@ -11,12 +11,8 @@ export function isPdf(bytes: Uint8Array): boolean {
   return String.fromCharCode(...bytes.subarray(0, 1024)).includes('%PDF-')
 }
 
-export function checkFileSize(sizeBytes: number): void {
-  if (sizeBytes > MAX_FILE_BYTES) throw new VaultError('fileTooLarge')
-}
-
 export function checkFile({ bytes, kind }: NewFile): void {
-  checkFileSize(bytes.length)
+  if (bytes.length > MAX_FILE_BYTES) throw new VaultError('fileTooLarge')
   if ((kind === 'pdf' || kind === 'scan') && !isPdf(bytes)) throw new VaultError('notAPdf')
 }
 

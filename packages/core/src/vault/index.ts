@@ -1,5 +1,5 @@
 export type { AcceptedInvitation, InvitationPreview, Invitee, NewInvitation, Sharing } from '../sharing'
-export { checkFile, checkFileSize, isPdf } from './attachments'
+export { isPdf } from './attachments'
 export * from './errors'
 export * from './openVault'
 export * from './profileForm'

@@ -1,6 +1,6 @@
 import { itemsOfType, memoize, UNLOADED_CONTENT, type SectionContent } from '../items'
+import { serially, type SerialTask } from '../pacing'
 import { alter, heldZones, type Replica, type Zone } from '../replica'
-import { serially, type SerialTask } from '../sync'
 
 /** A total of no sections means that the server has not listed them yet. */
 export interface RestoreProgress {

@@ -71,7 +71,10 @@ export interface AgreedId {
   secret: string
 }
 
-/** What one person holds on one phone. Only `sync` and `sharing` wait for the network. Refusals are `VaultError`s. */
+/**
+ * What one person holds on one phone. Only `sync`, `sharing` and `account` wait for the network. Refusals are
+ * `VaultError`s.
+ */
 export interface Vault {
   readonly account: Account
   readonly accountId: string
