@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises'
 import { attachmentsOf } from '@tendfold/core/items'
 import { blobStatusOf } from '@tendfold/core/vault'
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest'
@@ -82,4 +83,21 @@ test('a file’s progress is shown without copying the status of every other fil
   })
   await syncFully(h.phone)
   expect([[...states], tables.size]).toEqual([['waitingToUpload', 'uploading', 'stored'], 2])
+})
+
+test('a file that the server lost after listing it is not asked for at every sync', async () => {
+  const own = await startServer()
+  onTestFinished(own.stop)
+  const { phone, tablet, attach } = await household(own.url)
+  await attach(phone, photo())
+  await syncFully(phone)
+  tablet.network.fault = async (request) => {
+    if (request.startsWith('GET /attachments')) await rm(own.blobDir, { recursive: true, force: true })
+    return undefined
+  }
+  await syncFully(tablet, tablet)
+
+  tablet.network.requests.length = 0
+  await syncFully(tablet)
+  expect(tablet.network.requests).toEqual(['GET /sections'])
 })

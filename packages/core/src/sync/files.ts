@@ -125,6 +125,8 @@ export async function syncFiles(
       // A server that turns out to have the file keeps its mark, so it would not be listed again.
       remote.get(transfer.blob.sectionId)?.ids.add(transfer.blob.id)
     } catch (error) {
+      // The server may have lost the file since it was listed.
+      if (transfer.state === 'downloading') remote.delete(transfer.blob.sectionId)
       if (!isApiError(error, 'not_found', 'forbidden')) failures.push(error)
     }
   }
