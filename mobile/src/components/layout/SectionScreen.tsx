@@ -5,6 +5,7 @@ import { joinParts } from '../../i18n/format'
 import { useAppNavigation } from '../../navigation/routes'
 import { choose, type Choice } from '../overlays'
 import { useOpenShare } from '../sharing/useOpenShare'
+import { sectionTitle } from '../sharing/words'
 import { IconButton } from '../ui'
 import { Screen } from './Screen'
 
@@ -28,12 +29,14 @@ export function SectionScreen({
   const openShare = useOpenShare()
   const navigation = useAppNavigation()
   const exportPdf = (): void => navigation.navigate('Export', { profileId: relative.id, section: section.kind })
-  const words = { name: relative.displayName, section: t(`sections.${section.kind}.name`) }
-  const title = words.name.length > LONG_NAME ? joinParts(words.section, words.name) : t('sections.title', words)
+  const { displayName } = relative
+  const sectionName = t(`sections.${section.kind}.name`)
+  const title =
+    displayName.length > LONG_NAME ? joinParts(sectionName, displayName) : sectionTitle(displayName, section.kind)
   const menu: typeof more = isOwner
     ? [...more, { icon: 'printer', title: t('exporting.openSection'), value: exportPdf }]
     : more
-  const openMenu = async (): Promise<void> => (await choose(words.section, menu))?.()
+  const openMenu = async (): Promise<void> => (await choose(sectionName, menu))?.()
   const controls = (
     <>
       {right}
