@@ -3,6 +3,7 @@ import { change } from '@tendfold/core/vault'
 import type { Device } from '../support/device'
 import { expect, test, type Phone } from './support'
 import { addItem, editItem, openTablet, saveItem } from './support/items'
+import { expectPasswordBehindCheck } from './support/lock'
 import { button, fillFields, heading, row, shown, startInSection } from './support/screen'
 
 /** Syncs the tablet until it has an item of the kind. */
@@ -71,8 +72,8 @@ for (const [answer, kept] of [
     const note = page.getByRole('group', { name: 'Conflict copy' })
     await expect(note).toContainText('Password')
     await expect(note).not.toContainText(/from-phone|Account number/)
-    await note.getByRole('button', { name: 'Show: Password' }).click()
-    await expect(note).toContainText('from-phone')
+    await expectPasswordBehindCheck(phone, note, 'from-phone')
+    await phone.setDeviceCheck('pass')
     await button(page, answer).click()
     await expect(note).toBeHidden()
     await button(page, 'Show: Password').click()

@@ -1,8 +1,13 @@
+import { createPool } from '@tendfold/backend/db'
+import { putRows, readRows } from '../support/rows'
 import { expect, test, type Phone } from './support'
-import { editItem } from './support/items'
-import { button, goBack, heading, mentioning, row, shown } from './support/screen'
+import { addItem, editItem } from './support/items'
+import { expectPasswordBehindCheck } from './support/lock'
+import { button, goBack, heading, mentioning, row, shown, startInSection } from './support/screen'
 import { endShare, setRole, share } from './support/sharing'
 import { bookTherapy } from './support/visits'
+
+const WEEK = 7 * 24 * 60 * 60_000
 
 /** Sam, an editor of the Directory, changes Dana's notes with no signal. */
 async function editOffline(phone: Phone, sam: Phone) {
@@ -85,4 +90,39 @@ test('only the tab of the section that goes is closed, with how many changes wer
   await row(page, '2 sections').click()
   await button(page, 'Dismiss all').click()
   await expect(button(page, /, \d+ items?/)).toHaveText([/Document Vault/])
+})
+
+test('an edit that a restored server lost becomes a notice, with its secret behind the check', async ({
+  phone,
+  openPhone,
+  server,
+}) => {
+  const sam = await openPhone('sam')
+  const { page } = sam
+  await startInSection(phone.page, 'Financial Vault')
+  await addItem(phone.page, { Institution: 'Harbor Bank', 'Account number': '4471', Password: 'first' })
+  await share(phone, sam, 'financial')
+
+  const pool = createPool(server.databaseUrl)
+  try {
+    const backup = await readRows(pool)
+    await editItem(phone.page, { Password: 'Tulip42' })
+    for (const device of [phone, sam]) {
+      await device.sync()
+      await device.setOffline(true)
+    }
+    await putRows(pool, backup)
+  } finally {
+    await pool.end()
+  }
+  await reconnect(sam)
+  // The owner's phone has a week to send the edit again.
+  await sam.advanceClock(WEEK)
+  await sam.sync()
+
+  await button(page, '1 change was not saved').click()
+  const note = page.getByRole('group', { name: 'The server lost this change' })
+  await expect(note).toContainText('It is no longer in Ruth’s Financial Vault.')
+  await expect(button(page, 'Save as new')).toBeHidden()
+  await expectPasswordBehindCheck(sam, note, 'Tulip42')
 })

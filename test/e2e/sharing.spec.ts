@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test'
+import { formatInvitationLink, parseInvitationLink } from '@tendfold/core/sharing'
 import { expect, test, type Phone } from './support'
 import { copiesOn, openCalendar } from './support/appointments'
 import { addItem } from './support/items'
@@ -202,4 +203,26 @@ test('an invitation that cannot be used says why, and one tried offline can be t
   await button(page, 'Leave').click()
   await expect(button(page, 'Add the first relative')).toBeVisible()
   await expect(mentioning(page, 'no longer shared')).toHaveCount(0)
+})
+
+test('a used, an expired and another server’s invitation each say so', async ({ phone, openPhone, server }) => {
+  await bookTherapy(phone)
+  const used = await share(phone, await openPhone('lee'), 'tasks')
+  const expired = await invite(phone, 'directory')
+  await phone.sync()
+  await phone.setOffline(true)
+  await server.sql('UPDATE shares SET expires_at = $2 WHERE id = $1', [expired.shareId, Date.now()])
+  const elsewhere = formatInvitationLink({ ...parseInvitationLink(used.link), serverName: 'elsewhere.invalid' })
+
+  const sam = await openPhone('sam')
+  for (const [link, words] of [
+    [used.link, 'has already been used'],
+    [expired.link, 'has expired'],
+    [elsewhere, 'is for a different Tendfold server'],
+  ] as const) {
+    await sam.openLink(link)
+    await expect(mentioning(sam.page, `This invitation ${words}`)).toBeVisible()
+    await expect(button(sam.page, 'Try again')).toBeHidden()
+    await expect(button(sam.page, 'Paste an invitation')).toBeVisible()
+  }
 })

@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test'
+import { expect, type Locator } from '@playwright/test'
 import type { Phone } from './phone'
 import { button, heading } from './screen'
 
@@ -16,6 +16,20 @@ export async function answerCheck(phone: Phone, passed: boolean) {
   await expect(checkPrompt(phone)).toBeVisible()
   await phone.answerDeviceCheck(passed)
   await phone.page.waitForFunction(() => window.simulatedPhone.services.lifecycle.current() === 'active')
+}
+
+/** Turns the lock on, fails the check to show and to copy the password in `note`, and then passes it. */
+export async function expectPasswordBehindCheck(phone: Phone, note: Locator, password: string) {
+  await setLock(phone, 300)
+  for (const name of ['Show: Password', 'Copy: Password']) {
+    await note.getByRole('button', { name }).click()
+    await answerCheck(phone, false)
+  }
+  await expect(note).not.toContainText(password)
+  expect(await phone.clipboard()).toBe('')
+  await note.getByRole('button', { name: 'Show: Password' }).click()
+  await answerCheck(phone, true)
+  await expect(note).toContainText(password)
 }
 
 export async function stayAway(phone: Phone, milliseconds: number) {
