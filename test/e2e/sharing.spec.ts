@@ -10,6 +10,8 @@ import { bookTherapy, openNextVisit } from './support/visits'
 /** From a section, and ends on its Share sheet. */
 async function inviteSam(phone: Phone, choices: Record<string, string> = {}) {
   const { page } = phone
+  // The server dates an invitation by the real clock, and a phone a week ahead of that would call it expired.
+  await phone.setClock(Date.now())
   await phone.givePlan()
   await button(page, 'Share this section').click()
   await button(page, 'Invite someone').click()
