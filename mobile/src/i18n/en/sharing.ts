@@ -108,5 +108,5 @@ export const notices = {
   more: '{{count, number}} more will show as you dismiss these.',
   dismissAll: 'Dismiss all',
   dismissTitle: 'Dismiss what was not saved?',
-  dismissMessage: 'This is the only copy of what you entered.',
+  dismissMessage: 'This is the only copy of this change.',
 } as const

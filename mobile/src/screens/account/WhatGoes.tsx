@@ -3,6 +3,7 @@ import { Group, Row } from '../../components/ui'
 import { useVaultState } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { isolate } from '../../i18n/direction'
+import { listWords } from '../../i18n/listWords'
 
 const ICONS = { owned: 'trash-2', people: 'users', shared: 'log-out' } as const
 
@@ -23,7 +24,7 @@ export function WhatGoes(): ReactElement {
           key={loss}
           icon={ICONS[loss]}
           tone="neutral"
-          title={t(`account.erase.${loss}`, { names: names[loss].map(isolate).join(', ') })}
+          title={t(`account.erase.${loss}`, { names: listWords(names[loss].map(isolate)) })}
           subtitle={t(`account.erase.${loss}Detail`)}
         />
       ))}
