@@ -3,7 +3,7 @@ import { File } from 'expo-file-system'
 import * as ImagePicker from 'expo-image-picker'
 import { hasErrorCode } from './nativeError'
 import type { PickedFile, Pickers } from './services'
-import { discardTemporary } from './temporaryFiles'
+import { discardInboxCopies, discardTemporary } from './temporaryFiles'
 
 /** Full quality here, since every photo is encoded again before it is stored. */
 const photoOptions: ImagePicker.ImagePickerOptions = { mediaTypes: ['images'], quality: 1 }
@@ -49,7 +49,9 @@ export const pickers: Pickers = {
 
   async files() {
     // A copy, so that `discard` never touches the user's own file.
-    const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: true })
+    const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: true }).finally(
+      discardInboxCopies
+    )
     return (assets ?? []).map(({ uri, name, mimeType }) => toPickedFile(uri, name, mimeType))
   },
 

@@ -20,6 +20,16 @@ export function discardTemporary(entry: File | Directory): void {
   }
 }
 
+/** iOS copies a picked file to an inbox in the app's `tmp` folder. The picker copies that again, and leaves it. */
+export function discardInboxCopies(): void {
+  if (Platform.OS !== 'ios') return
+  const temporary = new Directory(Paths.document, '..', 'tmp')
+  if (!temporary.exists) return
+  for (const entry of temporary.list()) {
+    if (entry instanceof Directory && entry.name.endsWith('-Inbox')) entry.list().forEach(discardTemporary)
+  }
+}
+
 /** Android may have closed the app behind the camera, in which case the newest photo is still wanted. */
 function staleAndroidPhotos(folder: Directory): File[] {
   const changedAt = (file: File): number => file.lastModified ?? 0
@@ -36,9 +46,11 @@ export function sweepTemporaryFiles(): void {
     ...(Platform.OS === 'android' && photos.exists ? staleAndroidPhotos(photos) : [photos]),
   ]
   leftovers.forEach(discardTemporary)
+  discardInboxCopies()
 }
 
 /** Unlike the sweep, it spares no photo. */
 export function deleteTemporaryFiles(): void {
   for (const name of [PHOTO_FOLDER, ...OTHER_FOLDERS]) discardTemporary(new Directory(Paths.cache, name))
+  discardInboxCopies()
 }

@@ -50,6 +50,18 @@ it('measures a file that has no stated size, and discards only its copy', async 
   expect(pathsOnDisk()).toEqual([original])
 })
 
+it.each([
+  ['succeeds', async () => ({ assets: [] })],
+  ['fails', () => Promise.reject(codedError('ERR_INVALID_FILE'))],
+])('deletes iOS’s own copy of a file when picking %s', async (_outcome, answer) => {
+  getDocumentAsync.mockImplementationOnce(() => {
+    putOnDisk('/tmp/our.app-Inbox/Will.pdf', bytes)
+    return answer()
+  })
+  await Promise.allSettled([pickers.files()])
+  expect(pathsOnDisk()).toEqual([])
+})
+
 it('recovers an interrupted photo, and passes over an interrupted failure', async () => {
   const uri = putOnDisk('/cache/ImagePicker/1.jpg')
   ImagePicker.getPendingResultAsync

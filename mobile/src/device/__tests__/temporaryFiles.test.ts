@@ -40,3 +40,14 @@ it('spares no photo when an account is erased', () => {
   deleteTemporaryFiles()
   expect(pathsOnDisk()).toEqual([])
 })
+
+it.each([
+  ['at launch', sweepTemporaryFiles],
+  ['when an account is erased', deleteTemporaryFiles],
+])('deletes iOS’s own copies of picked files %s, and nothing beside them', (_when, clear) => {
+  Platform.OS = 'ios'
+  putOnDisk('/tmp/our.app-Inbox/Will.pdf')
+  const download = putOnDisk('/tmp/CFNetworkDownload.tmp')
+  clear()
+  expect(pathsOnDisk()).toEqual([download])
+})

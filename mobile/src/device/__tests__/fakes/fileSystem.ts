@@ -51,9 +51,9 @@ export class Directory extends Entry {
   }
   list() {
     if (!this.exists) throw new Error('No such folder')
-    return pathsOnDisk()
+    return [...folders, ...pathsOnDisk()]
       .filter((path) => posix.dirname(path) === this.uri)
-      .map((path) => new File(path))
+      .map((path) => (folders.has(path) ? new Directory(path) : new File(path)))
   }
 }
 
