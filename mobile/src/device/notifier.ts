@@ -4,6 +4,7 @@ import { ActivityAction, startActivityAsync } from 'expo-intent-launcher'
 import * as Notifications from 'expo-notifications'
 import pLimit from 'p-limit'
 import { Platform } from 'react-native'
+import { t } from '../i18n'
 import { toPermission } from './permission'
 
 const CHANNEL_ID = 'reminders'
@@ -49,8 +50,9 @@ async function setAlarmsAgain(): Promise<void> {
 
 async function prepareAndroid(): Promise<void> {
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: 'Appointment reminders',
+    name: t('notification.channel'),
     importance: Notifications.AndroidImportance.HIGH,
+    enableVibrate: true,
   })
   await setAlarmsAgain()
 }

@@ -104,6 +104,11 @@ describe('on Android alone', () => {
     expect(await createNotifier().permission()).toBe(expected)
   })
 
+  it('names its channel, and has it vibrate', async () => {
+    await createNotifier().scheduled()
+    expect(phone.channels.get('reminders')).toMatchObject({ name: 'Appointment reminders', enableVibrate: true })
+  })
+
   it('makes its channel before asking, and counts a blocked channel as denied', async () => {
     phone.answer = { status: 'denied', granted: false, canAskAgain: true }
     const notifier = createNotifier()

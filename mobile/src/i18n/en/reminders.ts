@@ -1,4 +1,5 @@
 export const notification = {
+  channel: 'Appointment reminders',
   private: 'Upcoming appointment',
   named: '{{title}} – {{name}}',
   openForMore: 'Open Tendfold to keep your reminders coming',
