@@ -11,7 +11,7 @@ import { deviceCheck } from './deviceCheck'
 import { images } from './images'
 import { keyStore } from './keyStore'
 import { createLifecycle } from './lifecycle'
-import { links } from './links'
+import { createLinks } from './links'
 import { createNotifier } from './notifier'
 import { outside } from './outside'
 import { pickers } from './pickers'
@@ -37,7 +37,7 @@ export function createDeviceServices(serverUrl: string): Services {
     images,
     outside,
     printer,
-    links,
+    links: createLinks(),
     clipboard,
     deviceCheck,
     screenPrivacy: createScreenPrivacy(),

@@ -1,18 +1,60 @@
-import { expect, it, vi } from 'vitest'
-import { links } from '../links'
-import { Linking } from './fakes/reactNative'
+import { beforeEach, expect, it, vi } from 'vitest'
+import { createLinks } from '../links'
+import { Linking, Platform } from './fakes/reactNative'
 
 vi.mock('react-native', () => import('./fakes/reactNative'))
 
-it('hands over the launching link and later ones with their fragments, until told to stop', async () => {
-  const remove = vi.fn()
+const systemListeners = new Set()
+const open = (url) => systemListeners.forEach((listener) => listener({ url }))
+
+async function mount(links) {
+  const heard = []
+  const unmount = links.onOpen((url) => heard.push(url))
+  await new Promise(setImmediate)
+  return { heard, unmount }
+}
+
+beforeEach(() => {
+  systemListeners.clear()
   Linking.getInitialURL.mockResolvedValue('tendfold://invite#first')
-  Linking.addEventListener.mockReturnValue({ remove })
-  const listener = vi.fn()
-  const stop = links.onOpen(listener)
-  await vi.waitFor(() => expect(listener).toHaveBeenCalled())
-  Linking.addEventListener.mock.calls[0][1]({ url: 'tendfold://invite#second' })
-  expect(listener.mock.calls).toEqual([['tendfold://invite#first'], ['tendfold://invite#second']])
-  stop()
-  expect(remove).toHaveBeenCalled()
+  Linking.addEventListener.mockImplementation((_type, listener) => {
+    systemListeners.add(listener)
+    return { remove: () => systemListeners.delete(listener) }
+  })
+})
+
+it('hands over the launching link and later ones with their fragments, until told to stop', async () => {
+  const { heard, unmount } = await mount(createLinks())
+  open('tendfold://invite#second')
+  unmount()
+  open('tendfold://invite#third')
+  expect(heard).toEqual(['tendfold://invite#first', 'tendfold://invite#second'])
+})
+
+it.each(['ios', 'android'])('on %s, keeps a link that comes while no screen is mounted, once', async (os) => {
+  Platform.OS = os
+  Linking.getInitialURL.mockResolvedValue(null)
+  const links = createLinks()
+  open('tendfold://invite#early')
+  const { heard, unmount } = await mount(links)
+  expect(heard).toEqual(['tendfold://invite#early'])
+  unmount()
+  expect((await mount(links)).heard).toEqual([])
+})
+
+it('does not repeat the launching link when iOS connects a new scene', async () => {
+  Platform.OS = 'ios'
+  const links = createLinks()
+  const { unmount } = await mount(links)
+  unmount()
+  expect((await mount(links)).heard).toEqual([])
+})
+
+it('takes the link of each new Android activity', async () => {
+  Platform.OS = 'android'
+  const links = createLinks()
+  const { unmount } = await mount(links)
+  unmount()
+  Linking.getInitialURL.mockResolvedValue('tendfold://invite#second')
+  expect((await mount(links)).heard).toEqual(['tendfold://invite#second'])
 })
