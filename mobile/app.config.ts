@@ -86,7 +86,10 @@ export const appConfig: ExpoConfig = {
       },
     ],
     'expo-background-task',
-    'expo-localization',
+    // The app is in English, which Android would still mirror on a right-to-left phone.
+    ['expo-localization', { supportsRTL: false }],
+    './plugins/withScene.ts',
+    './plugins/withLatestIntent.ts',
   ],
 }
 

@@ -1,0 +1,22 @@
+import type { ExpoConfig } from 'expo/config'
+import { withMainActivity } from 'expo/config-plugins'
+import { replaceInTemplate } from './replaceInTemplate'
+
+const DECLARATION = /class MainActivity : ReactActivity\(\) \{/
+const KEEPING_INTENT = `class MainActivity : ReactActivity() {
+  override fun onNewIntent(intent: android.content.Intent) {
+    setIntent(intent)
+    super.onNewIntent(intent)
+  }
+`
+
+/**
+ * Android revives an app that it had closed with the old intent, and hands over a tapped link just afterwards. React
+ * Native is not running by then and drops it, so the activity keeps it for `Linking.getInitialURL`.
+ */
+export default function withLatestIntent(config: ExpoConfig): ExpoConfig {
+  return withMainActivity(config, (activity) => {
+    activity.modResults.contents = replaceInTemplate(activity.modResults.contents, DECLARATION, KEEPING_INTENT)
+    return activity
+  })
+}
