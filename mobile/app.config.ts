@@ -88,7 +88,9 @@ export const appConfig: ExpoConfig = {
     'expo-background-task',
     // The app is in English, which Android would still mirror on a right-to-left phone.
     ['expo-localization', { supportsRTL: false }],
-    './plugins/withScene.ts',
+    // An app that is built with Xcode 27 is stopped at launch unless it has a scene.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/withBackgroundStart.ts',
     './plugins/withLatestIntent.ts',
   ],
 }
