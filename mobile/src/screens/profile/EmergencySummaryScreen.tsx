@@ -1,4 +1,4 @@
-import { summariseContacts, summariseFacts, summariseMedications, summarisePapers } from '@tendfold/core/emergency'
+import { summarizeContacts, summarizeFacts, summarizeMedications, summarizePapers } from '@tendfold/core/emergency'
 import type { Relative } from '@tendfold/core/vault'
 import { useMemo, type ReactElement } from 'react'
 import { FactsBlock } from '../../components/emergency/FactsBlock'
@@ -20,10 +20,10 @@ function Summary({ relative }: { relative: Relative }): ReactElement {
   const medical = useHeldContent(sections.medical)
   const directory = useHeldContent(sections.directory)
   const documents = useHeldContent(sections.documents)
-  const facts = useMemo(() => summariseFacts(medical), [medical])
-  const medications = useMemo(() => summariseMedications(medical, now, timeZone), [medical, now, timeZone])
-  const contacts = useMemo(() => summariseContacts(directory), [directory])
-  const papers = useMemo(() => summarisePapers(documents), [documents])
+  const facts = useMemo(() => summarizeFacts(medical), [medical])
+  const medications = useMemo(() => summarizeMedications(medical, now, timeZone), [medical, now, timeZone])
+  const contacts = useMemo(() => summarizeContacts(directory), [directory])
+  const papers = useMemo(() => summarizePapers(documents), [documents])
   const day = medications.lastChanged && formatDay(medications.lastChanged, 'medium').replaceAll(' ', '\u00a0')
   return (
     <Page wide pullToSync>

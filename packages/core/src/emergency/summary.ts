@@ -62,7 +62,7 @@ function linesOf<Name extends KindName>(
 }
 
 /** Every emergency fact, allergies first. Here and below, a section that is not shared is undefined. */
-export function summariseFacts(medical: SectionContent | undefined): Block<FactLine> {
+export function summarizeFacts(medical: SectionContent | undefined): Block<FactLine> {
   const lines = linesOf('emergencyFact', () => true, medical)
     .map((line) => ({ ...line, isAllergy: speaksOfAllergy(line.item) }))
     .sort((first, second) => Number(second.isAllergy) - Number(first.isAllergy))
@@ -85,7 +85,7 @@ function lastChangeOf(medical: SectionContent, now: number, timeZone: string): D
   return latest
 }
 
-export function summariseMedications(
+export function summarizeMedications(
   medical: SectionContent | undefined,
   now: number,
   timeZone: string
@@ -101,7 +101,7 @@ export function summariseMedications(
 }
 
 /** Emergency contacts, and then the other doctors. */
-export function summariseContacts(directory: SectionContent | undefined): Block<SummaryLine<'contact'>> {
+export function summarizeContacts(directory: SectionContent | undefined): Block<SummaryLine<'contact'>> {
   const isMarked = ({ data }: Item<'contact'>): boolean => data.emergencyContact === true
   const isDoctor = ({ data }: Item<'contact'>): boolean => data.category === 'doctor'
   const lines = linesOf('contact', (item) => isMarked(item) || isDoctor(item), directory)
@@ -114,7 +114,7 @@ export function summariseContacts(directory: SectionContent | undefined): Block<
 }
 
 /** Directives, and then powers of attorney, each with the latest issued first. */
-export function summarisePapers(documents: SectionContent | undefined): Block<PaperLine> {
+export function summarizePapers(documents: SectionContent | undefined): Block<PaperLine> {
   const issued = ({ item }: SummaryLine<'document'>): string => item.data.issuedDate ?? ''
   const all = linesOf('document', () => true, documents)
   const lines = PAPER_TYPES.flatMap((type) =>

@@ -1,4 +1,4 @@
-import { dialAddress } from './dialling'
+import { dialAddress } from './dialing'
 import { bareEmail, looksLikeEmail, looksLikeWebsite, withoutInvisible } from './formats'
 
 /** The `sms:` address for a phone number. Undefined for one with an extension, which is a desk phone. */

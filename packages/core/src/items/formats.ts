@@ -3,7 +3,7 @@ export const withoutInvisible = (text: string): string => text.replace(/[\p{Cf}\
 
 const SHORTEST_PHONE = 3
 
-/** Anything that can be dialled: short codes, extensions, "1-800-MEDICARE" and a remark after the number all pass. */
+/** Anything that can be dialed: short codes, extensions, "1-800-MEDICARE" and a remark after the number all pass. */
 export function looksLikePhone(text: string): boolean {
   return (text.match(/\p{Nd}/gu)?.length ?? 0) >= SHORTEST_PHONE && !text.includes('@')
 }

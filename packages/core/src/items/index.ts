@@ -1,7 +1,7 @@
 export * from './addresses'
 export * from './assignees'
 export * from './content'
-export * from './dialling'
+export * from './dialing'
 export * from './draft'
 export type { Due, DueDraft, EarlierDose, FieldProblem, FieldType, TextType } from './fields'
 export * from './groupBy'

@@ -22,7 +22,7 @@ function nationalForms(typed: string): string[] {
 export function numberTest(typed: string): (stored: string) => boolean {
   const digits = typed.replace('+', '')
   const national = nationalForms(typed).filter(Boolean)
-  // The zero dialled at home gives way to the country code.
+  // The zero dialed at home gives way to the country code.
   const abroad = /^0\d+$/.test(typed) ? new RegExp(`^\\+\\d{1,3}${typed.slice(1)}`) : undefined
   return (stored) => {
     if (stored.includes(digits)) return true

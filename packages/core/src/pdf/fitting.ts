@@ -17,7 +17,7 @@ const OWN_GEOMETRY = ['CropBox', 'BleedBox', 'TrimBox', 'ArtBox', 'Rotate', 'Use
 
 const numbers = (...values: number[]): string => values.map((value) => value.toFixed(5)).join(' ')
 
-/** The largest place of this shape inside the margins, centred at the top. */
+/** The largest place of this shape inside the margins, centered at the top. */
 export function placeOn({ width, height, margin }: Paper, size: Size): Size & { x: number; y: number } {
   const scale = Math.min((width - 2 * margin) / size.width, (height - 2 * margin) / size.height)
   const fitted = { width: size.width * scale, height: size.height * scale }

@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest'
-import { summariseContacts, summariseFacts, summariseMedications, summarisePapers } from '..'
+import { summarizeContacts, summarizeFacts, summarizeMedications, summarizePapers } from '..'
 import { titleOf, type KindItem, type SectionContent } from '../../items'
 import { contentOf, itemFrom } from '../../items/__tests__/samples'
 
 const NOW = Date.parse('2027-01-08T12:00:00-05:00')
-const medications = (content?: SectionContent) => summariseMedications(content, NOW, 'America/New_York')
+const medications = (content?: SectionContent) => summarizeMedications(content, NOW, 'America/New_York')
 const titles = ({ lines }: { lines: { item: KindItem }[] }) => lines.map(({ item }) => titleOf(item))
 const fact = (label: string, value = 'Penicillin') => itemFrom('emergencyFact', { label, value })
 const pill = (name: string, more = {}, edited = '2026-03-01T12:00Z') => ({
@@ -14,17 +14,17 @@ const pill = (name: string, more = {}, edited = '2026-03-01T12:00Z') => ({
 const copyOf = (item: KindItem, copy: KindItem) => ({ ...copy, parentId: item.id, isConflictCopy: true })
 
 describe.each([
-  ['facts', summariseFacts, ['allergy']],
+  ['facts', summarizeFacts, ['allergy']],
   ['medications', medications, ['medication']],
-  ['contacts', summariseContacts, ['emergencyContact', 'doctor']],
-  ['papers', summarisePapers, ['medical_directive', 'power_of_attorney']],
-])('a blank under %s', (_name, summarise, topics) => {
+  ['contacts', summarizeContacts, ['emergencyContact', 'doctor']],
+  ['papers', summarizePapers, ['medical_directive', 'power_of_attorney']],
+])('a blank under %s', (_name, summarize, topics) => {
   it('means none recorded only if the whole section was read', () => {
     const damaged = { ...fact('Allergy'), type: 'unreadable' } as unknown as KindItem
-    expect(summarise(contentOf([]))).toMatchObject({ held: 'whole', unreadable: 0, unrecorded: topics })
-    expect(summarise(undefined)).toMatchObject({ held: 'notShared', unrecorded: [] })
-    expect(summarise({ ...contentOf([]), loaded: false })).toMatchObject({ held: 'partial', unrecorded: [] })
-    expect(summarise(contentOf([damaged]))).toMatchObject({ unreadable: 1, unrecorded: [] })
+    expect(summarize(contentOf([]))).toMatchObject({ held: 'whole', unreadable: 0, unrecorded: topics })
+    expect(summarize(undefined)).toMatchObject({ held: 'notShared', unrecorded: [] })
+    expect(summarize({ ...contentOf([]), loaded: false })).toMatchObject({ held: 'partial', unrecorded: [] })
+    expect(summarize(contentOf([damaged]))).toMatchObject({ unreadable: 1, unrecorded: [] })
   })
 })
 
@@ -32,19 +32,19 @@ describe('facts', () => {
   it.each([['Drug ALLERGIES'], ['Alérgica'], ['Аллергия'], ['アレルギー'], ['Warning', 'Allergic to latex']])(
     'puts “%s” first',
     (label, value = 'Latex') => {
-      const block = summariseFacts(contentOf([fact('Aids', 'Walker'), fact(label, value)]))
+      const block = summarizeFacts(contentOf([fact('Aids', 'Walker'), fact(label, value)]))
       expect([titles(block), block.unrecorded]).toEqual([[label, 'Aids'], []])
     }
   )
 
   it('still shows a fact whose words it does not know', () => {
-    const block = summariseFacts(contentOf([fact('Never give')]))
+    const block = summarizeFacts(contentOf([fact('Never give')]))
     expect([titles(block), block.unrecorded]).toEqual([['Never give'], ['allergy']])
   })
 
   it('flags a conflict copy', () => {
     const allergy = fact('Allergy')
-    const { lines } = summariseFacts(contentOf([allergy, copyOf(allergy, fact('Allergy', 'Sulfa'))]))
+    const { lines } = summarizeFacts(contentOf([allergy, copyOf(allergy, fact('Allergy', 'Sulfa'))]))
     expect(lines).toMatchObject([{ hasConflictCopy: true }])
   })
 })
@@ -87,13 +87,13 @@ it('lists emergency contacts, then doctors, each once', () => {
     { name: 'Zoe', category: 'family_friend', emergencyContact: true },
   ]
   const content = contentOf(people.map((person) => itemFrom('contact', {}, person)))
-  expect(titles(summariseContacts(content))).toEqual(['Dr. B', 'Zoe', 'Dr. A'])
+  expect(titles(summarizeContacts(content))).toEqual(['Dr. B', 'Zoe', 'Dr. A'])
 })
 
 it('lists the newest directive first, and misses the power of attorney', () => {
   const paper = (title: string, docType: string, issuedDate = '') =>
     itemFrom('document', { title, docType, issuedDate })
-  const block = summarisePapers(
+  const block = summarizePapers(
     contentOf([
       paper('A', 'medical_directive', '2010-01-01'),
       paper('B', 'medical_directive', '2024-01-01'),

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { dialAddress } from '../dialling'
+import { dialAddress } from '../dialing'
 
 test.each([
   ['(555) 010-0142', 'tel:5550100142'],
