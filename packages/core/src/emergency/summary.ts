@@ -13,11 +13,10 @@ import {
 } from '../items'
 import { compareDays, wallClockAt, type Day } from '../time'
 import { speaksOfAllergy } from './allergies'
-
-const PAPER_TYPES = ['medical_directive', 'power_of_attorney'] as const
+import { isDoctor, isPaper, PAPER_TYPES, type PaperType } from './titles'
 
 /** What a hospital asks about. */
-export type Topic = 'allergy' | 'medication' | 'emergencyContact' | 'doctor' | (typeof PAPER_TYPES)[number]
+export type Topic = 'allergy' | 'medication' | 'emergencyContact' | 'doctor' | PaperType
 
 /** How far a block of the summary can be relied on. */
 export interface Coverage {
@@ -103,7 +102,6 @@ export function summarizeMedications(
 /** Emergency contacts, and then the other doctors. */
 export function summarizeContacts(directory: SectionContent | undefined): Block<SummaryLine<'contact'>> {
   const isMarked = ({ data }: Item<'contact'>): boolean => data.emergencyContact === true
-  const isDoctor = ({ data }: Item<'contact'>): boolean => data.category === 'doctor'
   const lines = linesOf('contact', (item) => isMarked(item) || isDoctor(item), directory)
   lines.sort((first, second) => Number(isMarked(second.item)) - Number(isMarked(first.item)))
   const coverage = coverageOf(directory, [
@@ -116,16 +114,15 @@ export function summarizeContacts(directory: SectionContent | undefined): Block<
 /** Directives, and then powers of attorney, each with the latest issued first. */
 export function summarizePapers(documents: SectionContent | undefined): Block<PaperLine> {
   const issued = ({ item }: SummaryLine<'document'>): string => item.data.issuedDate ?? ''
-  const all = linesOf('document', () => true, documents)
-  const lines = PAPER_TYPES.flatMap((type) =>
-    all
-      .filter(({ item }) => item.data.docType === type)
-      .sort((first, second) => compareDays(issued(second), issued(first)))
-      .map((line) => ({ ...line, files: attachmentsOf(documents ?? UNLOADED_CONTENT, line.item.id) }))
-  )
-  const recorded = PAPER_TYPES.map((type): [Topic, boolean] => [
+  const found = PAPER_TYPES.map((type) => ({
     type,
-    lines.some(({ item }) => item.data.docType === type),
-  ])
-  return { ...coverageOf(documents, recorded), lines }
+    papers: linesOf('document', (item) => isPaper(item, type), documents),
+  }))
+  const lines = found
+    .flatMap(({ papers }) => papers.sort((first, second) => compareDays(issued(second), issued(first))))
+    .map((line) => ({ ...line, files: attachmentsOf(documents ?? UNLOADED_CONTENT, line.item.id) }))
+  const recorded = found.map(({ type, papers }): [Topic, boolean] => [type, papers.length > 0])
+  // One paper can be both.
+  const eachOnce = new Map(lines.map((line) => [line.item.id, line]))
+  return { ...coverageOf(documents, recorded), lines: [...eachOnce.values()] }
 }

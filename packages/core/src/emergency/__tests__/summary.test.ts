@@ -102,3 +102,30 @@ it('lists the newest directive first, and misses the power of attorney', () => {
   )
   expect([titles(block), block.unrecorded]).toEqual([['B', 'A'], ['power_of_attorney']])
 })
+
+it.each([
+  ['Living will', 'will', 'power_of_attorney'],
+  ['Mom’s DNR', 'other', 'power_of_attorney'],
+  ['Advance Directive 2021', 'other', 'power_of_attorney'],
+  ['Durable power of attorney', 'other', 'medical_directive'],
+])('lists “%s” although its type is %s', (title, docType, lacking) => {
+  const others = ['Last will', 'Upholstery receipt'].map((other) => itemFrom('document', { title: other }))
+  const block = summarizePapers(contentOf([itemFrom('document', { title, docType }), ...others]))
+  expect([titles(block), block.unrecorded]).toEqual([[title], [lacking]])
+})
+
+it('lists a paper once, and while any version of it is a directive', () => {
+  const both = itemFrom('document', { title: 'Living will and POA', docType: 'power_of_attorney' })
+  const block = summarizePapers(contentOf([both]))
+  expect([titles(block), block.unrecorded]).toEqual([['Living will and POA'], []])
+
+  const disputed = itemFrom('document', { title: 'Wishes' })
+  const copy = copyOf(disputed, itemFrom('document', { title: 'Wishes', docType: 'medical_directive' }))
+  expect(titles(summarizePapers(contentOf([disputed, copy])))).toEqual(['Wishes'])
+})
+
+it('lists a doctor whose category was never chosen', () => {
+  const people = [{ name: 'Dr. Patel' }, { name: 'Drew' }, { name: 'Dr. Lee', category: 'neighbor' }]
+  const block = summarizeContacts(contentOf(people.map((person) => itemFrom('contact', {}, person))))
+  expect([titles(block), block.unrecorded]).toEqual([['Dr. Patel'], ['emergencyContact']])
+})
