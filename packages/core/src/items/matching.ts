@@ -1,4 +1,4 @@
-import { bareNumber, numberTest, writtenNumbers } from './phoneMatching'
+import { bareNumber, numberTest, withPlainNumbers, writtenNumbers } from './phoneMatching'
 
 /** Letters that Unicode does not split into a plain letter and an accent. */
 const PLAIN_LETTERS: Record<string, string> = {
@@ -25,14 +25,13 @@ const FEWEST_DIGITS = 3
 /** Text as it is compared: without case, accents or apostrophes, which phones type in several shapes. */
 export function foldText(text: string): string {
   if (PLAIN_ASCII.test(text)) return text.toLowerCase()
-  return text
+  const letters = text
     .replace(QUOTES, '')
     .normalize('NFKD')
     .toLowerCase()
     .replace(UNSPOKEN, '')
     .replace(/[ßæœøłđðþħıς]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
-    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(/[\u2010-\u2015\u2212]/g, '-')
+  return withPlainNumbers(letters)
 }
 
 /** Text that is ready to be searched many times. */

@@ -1,6 +1,21 @@
 /** Fewer digits than this are a dose or a room, whose punctuation matters: 2.5 is not 25. */
-const SHORTEST_NUMBER = 7
-const WRITTEN_NUMBER = /(?:\+ ?)?\(?\d(?:[ ()./-]{0,3}\d){6,}/g
+export const SHORTEST_NUMBER = 7
+const WRITTEN_NUMBER = /(?:\+ ?)?\(?\d(?:[ ()./-]{0,4}\d){6,}/g
+
+/** Arabic and Persian digits start at a multiple of 16, and those of India's scripts six places later. */
+const ARABIC_DIGITS = /[٠-٩۰-۹]/g
+const INDIAN_DIGITS = /[०-९০-৯੦-੯૦-૯୦-୯௦-௯౦-౯೦-೯൦-൯]/g
+const DASHES = /[\p{Pd}\u2212]/gu
+const MARK_AFTER_DIGIT = /(\d)[•·・ー]/g
+
+/** The same text, with digits and what stands between them in ASCII. */
+export function withPlainNumbers(text: string): string {
+  return text
+    .replace(ARABIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(INDIAN_DIGITS, (digit) => String((digit.charCodeAt(0) % 16) - 6))
+    .replace(DASHES, '-')
+    .replace(MARK_AFTER_DIGIT, '$1-')
+}
 
 /** The phone numbers in folded text, as they were written. */
 export function writtenNumbers(folded: string): RegExpExecArray[] {

@@ -26,13 +26,17 @@ describe('phone numbers', () => {
   const american = ['(555) 010-0142', '555.010.0142', '5550100142', '+1 555 010 0142', '1-555-010-0142', '+15550100142']
   const british = ['020 7946 0958', '+44 20 7946 0958', '+44 (0)20 7946 0958', '0044 20 7946 0958', '02079460958']
   const pasted = ['\u202a555\u00a0010‑0142\u202c', '٥٥٥٠١٠٠١٤٢', '５５５-０１０-０１４２', '555/010 0142']
+  const printed = ['5550100142', '555•010•0142', '(555) - 010 - 0142', '555ー010ー0142', '५५५०१००१४२']
 
-  it.each([[american], [british], [pasted]])('are found in a note, written any way by either side', (forms) => {
-    const missed = forms.flatMap((typed) =>
-      forms.filter((stored) => !finds(`${typed} anna`, `Ring Anna on ${stored}.`)).map((stored) => [typed, stored])
-    )
-    expect(missed).toEqual([])
-  })
+  it.each([[american], [british], [pasted], [printed]])(
+    'are found in a note, written any way by either side',
+    (forms) => {
+      const missed = forms.flatMap((typed) =>
+        forms.filter((stored) => !finds(`${typed} anna`, `Ring Anna on ${stored}.`)).map((stored) => [typed, stored])
+      )
+      expect(missed).toEqual([])
+    }
+  )
 
   it.each(['555010', '010 01', '0142', '+1 555 01', '(555) 0'])('are found by the part %s', (typed) => {
     expect(finds(typed, '555.010.0142')).toBe(true)
