@@ -87,3 +87,21 @@ test('a section that is not shared, not all here or partly unreadable never read
   await expect(mentioning(page, /recorded/)).toHaveCount(0)
   await expect(button(page, /^Add/)).toHaveCount(0)
 })
+
+test('deleting a medication changes the list on that day, for a viewer too', async ({ phone, openPhone }) => {
+  const { page } = phone
+  await startInSection(page, 'Emergency summary')
+  await button(page, 'Add a medication').click()
+  await saveItem(page, { Name: 'Aspirin', Dose: '81 mg' })
+  const viewer = await openPhone('viewer')
+  await share(phone, viewer, 'medical')
+  for (const each of [phone, viewer]) await each.advanceClock(3 * 86_400_000)
+  for (const name of ['Delete medication', 'Delete']) await button(page, name).click()
+  await expect(heading(page, 'Medications · last changed Jan 11, 2027')).toBeVisible()
+
+  for (const each of [phone, viewer]) await each.sync()
+  await button(viewer.page, /^Ruth/).click()
+  await expect(row(viewer.page, 'Medical Log')).toContainText('0 items')
+  await row(viewer.page, 'Emergency summary').click()
+  await expect(heading(viewer.page, 'Medications · last changed Jan 11, 2027')).toBeVisible()
+})

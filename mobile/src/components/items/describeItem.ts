@@ -33,6 +33,8 @@ function tellOther(item: Exclude<Item, KindItem>): Told {
         [t('profile.name'), item.data.displayName],
         [t('profile.notes'), item.data.notes],
       ]
+    case 'medicationDeleted':
+      return [[t('kinds.medication.name'), t('items.deleted')]]
     case 'dismissed':
       return []
   }

@@ -68,11 +68,12 @@ export function summarizeFacts(medical: SectionContent | undefined): Block<FactL
   return { ...coverageOf(medical, [['allergy', lines.some(({ isAllergy }) => isAllergy)]]), lines }
 }
 
-/** An edit changes the list, and so does a start or stop date that comes round by itself. */
+/** An edit or a deletion changes the list, and so does a start or stop date that comes round by itself. */
 function lastChangeOf(medical: SectionContent, now: number, timeZone: string): Day | undefined {
   const medications = itemsOfType(medical, 'medication')
-  if (!medical.loaded || medications.length === 0) return undefined
-  const lastEdit = medications.reduce((latest, { editedAt }) => Math.max(latest, editedAt), 0)
+  const edits = [...medications, ...itemsOfType(medical, 'medicationDeleted')]
+  if (!medical.loaded || edits.length === 0) return undefined
+  const lastEdit = edits.reduce((latest, { editedAt }) => Math.max(latest, editedAt), 0)
   // Another phone's clock may run ahead.
   let latest = wallClockAt(Math.min(lastEdit, now), timeZone).day
   const today = wallClockAt(now, timeZone)

@@ -35,6 +35,8 @@ export const structureSchemas = {
     /** How an editor, who cannot delete, takes it off an item. */
     removed: z.boolean().optional(),
   }),
+  /** A child of the cover that keeps the time of a deletion, for the emergency summary's "last changed". */
+  medicationDeleted: z.looseObject({}),
   /** Written over a conflict copy that someone has dealt with. */
   dismissed: z.looseObject({}),
 }
