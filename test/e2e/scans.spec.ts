@@ -58,6 +58,15 @@ test('leaving a scan asks first, and the form under it keeps what was typed', as
   await expect(savedFiles(phone)).toHaveCount(0)
 })
 
+test('a scan that is not saved yet is taken off the form only after a question', async ({ phone }) => {
+  const { page } = phone
+  await attach(phone, 'Scan a document', await sampleJpeg(page))
+  for (const name of ['Attach as PDF', /^Remove Scan/, 'Keep it']) await button(page, name).click()
+  for (const name of [/^Remove Scan/, 'Discard scan']) await button(page, name).click()
+  await saveForm(phone)
+  await expect(savedFiles(phone)).toHaveCount(0)
+})
+
 test('a scan that cannot be taken apart is offered to another app', async ({ phone }) => {
   const pdf = await samplePdf()
   await saveForm(phone)

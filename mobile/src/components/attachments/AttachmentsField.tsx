@@ -4,6 +4,7 @@ import { useServices } from '../../hooks/useServices'
 import { useContent, useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { Labelled, useFormField } from '../form'
+import { confirm } from '../overlays'
 import { AttachButton } from './AttachButton'
 import { AttachmentTile } from './AttachmentTile'
 import type { AttachmentChanges, UnsavedFile } from './changes'
@@ -16,6 +17,19 @@ function UnsavedTile({ unsaved, onRemove }: { unsaved: UnsavedFile; onRemove(): 
   const services = useServices()
   const file = unsaved.file()
   const { kind, fileName, bytes, thumbnail } = file
+
+  // A scan's pages are nowhere else, and one stray tap would cost them all.
+  async function askToRemove(): Promise<void> {
+    const agreed = await confirm({
+      title: t('attachments.scan.discardTitle'),
+      message: t('attachments.scan.discardAttached'),
+      confirmLabel: t('attachments.scan.discard'),
+      cancelLabel: t('attachments.scan.keepAttached'),
+      destructive: true,
+    })
+    if (agreed) onRemove()
+  }
+
   return (
     <FileTile
       kind={kind}
@@ -24,7 +38,7 @@ function UnsavedTile({ unsaved, onRemove }: { unsaved: UnsavedFile; onRemove(): 
       thumbnailUri={thumbnail && jpegUri(thumbnail)}
       status={t('attachments.state.unsaved')}
       onOpen={() => (opensInApp(file) ? preview.open(file) : openOutside(services, file))}
-      onRemove={onRemove}
+      onRemove={kind === 'scan' ? askToRemove : onRemove}
     />
   )
 }

@@ -64,6 +64,8 @@ export const attachments = {
     pageFailed: 'The last page could not be read. Scan it again.',
     discardTitle: 'Discard this scan?',
     discard: 'Discard scan',
+    discardAttached: 'It is not saved yet, so its pages will be lost.',
+    keepAttached: 'Keep it',
     keep: 'Keep scanning',
   },
   location: {
