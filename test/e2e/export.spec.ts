@@ -1,7 +1,7 @@
 import { textOf, textPages } from '../support/pdfPages'
 import { expect, test } from './support'
 import { exportWith, sharedFile, startExport } from './support/export'
-import { answerCheck, setLock } from './support/lock'
+import { answerCheck, lockAndCancel, setLock, unlock } from './support/lock'
 import { button, field, mentioning, row, shown } from './support/screen'
 
 const PASSWORD = 'harbor42x'
@@ -103,4 +103,18 @@ test('a failed, stopped or refused export shares nothing, and passwords go in wh
   expect(text).toContain(WEBSITE_PASSWORD)
   expect(text).not.toMatch(/left out|1938/)
   expect(await phone.opened()).toHaveLength(1)
+})
+
+test('a PDF that is finished behind the lock is handed over only after the unlock', async ({ phone }) => {
+  const { page } = phone
+  await phone.withVault((vault) => vault.createProfile({ displayName: 'Ruth', timeZone: 'America/New_York' }))
+  for (const name of [/^Ruth/, 'Export']) await button(page, name).click()
+  await setLock(phone, 0)
+  await page.route(PRINTER, (route) => lockAndCancel(phone).then(() => route.continue()), { times: 1 })
+  await startExport(phone, PASSWORD)
+  await answerCheck(phone, true)
+  await expect(page.getByText('The PDF is ready')).toBeAttached({ timeout: 90_000 })
+  expect(await phone.opened()).toEqual([])
+  const { bytes } = await sharedFile(phone, () => unlock(phone))
+  expect(await textOf(bytes, PASSWORD)).toContain('Ruth')
 })

@@ -4,6 +4,7 @@ import type { Services } from '../device/services'
 import { t } from '../i18n'
 import { useSessionStore } from '../stores/sessionStore'
 import { withErrands } from './errands'
+import { afterUnlock } from './handOvers'
 
 /** Hears of an open vault before any screen does, so the first frame is already locked. */
 function followSettings(lock: AppLock): void {
@@ -37,7 +38,11 @@ export function startLock(device: Services): { lock: AppLock; services: Services
     unlockReason: t('lock.reasons.unlock'),
   })
   // iOS shows system screens inside the app, so there the background always means that the user has left.
-  const services: Services = Platform.OS === 'ios' ? device : withErrands(device, lock.errand)
+  const onErrands = Platform.OS === 'ios' ? device : withErrands(device, lock.errand)
+  const services: Services = {
+    ...onErrands,
+    outside: { ...device.outside, ...afterUnlock(onErrands.outside, lock.whenOpen) },
+  }
   device.lifecycle.onChange(lock.setActivity)
   followSettings(lock)
   guardScreen(lock, device)
