@@ -57,3 +57,24 @@ test('restoring keeps the lock, and erasing takes the check and ends it', async 
   await expect(button(page, 'Add the first relative')).toBeVisible()
   await expect(checkPrompt(phone)).toBeHidden()
 })
+
+test('with the lock on, an invitation to the Financial Vault takes the check each time it is sent', async ({
+  phone,
+}) => {
+  const { page } = phone
+  await startInSection(page, 'Financial Vault')
+  await phone.withVault((vault) => vault.updateSettings({ ownName: 'Anna' }))
+  for (const name of ['Share this section', /free week/i, 'Invite someone']) await button(page, name).click()
+  await field(page, 'Who is it for?').fill('Sam')
+  await setLock(phone, 300)
+  for (const passed of [false, true]) {
+    await button(page, 'Send').click()
+    await answerCheck(phone, passed)
+  }
+  await expect.poll(phone.sentMessages).toHaveLength(1)
+  for (const passed of [false, true]) {
+    for (const name of [/^Sam/, 'Send the invitation again']) await button(page, name).click()
+    await answerCheck(phone, passed)
+  }
+  await expect.poll(phone.sentMessages).toHaveLength(2)
+})

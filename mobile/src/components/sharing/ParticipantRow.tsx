@@ -10,6 +10,7 @@ import { choose, type Choice } from '../overlays'
 import { Avatar, Badge, Row } from '../ui'
 import { sendInvitation } from './sending'
 import { useIsOffline } from './useIsOffline'
+import { useMayInvite } from './useMayInvite'
 import { useSharingChange } from './useSharingChange'
 import { ROLE_ICONS, sectionTitle } from './words'
 
@@ -36,6 +37,7 @@ export function ParticipantRow({ participant, open }: { participant: Participant
   const { primary } = useColors()
   const { busy, run, end } = useSharingChange()
   const isOffline = useIsOffline()
+  const mayInvite = useMayInvite()
   const kept = useVaultState((state) => state.settings.invitations[shareId])
   const standing = standingOf(participant, kept?.sent === false, useNow())
 
@@ -48,7 +50,9 @@ export function ParticipantRow({ participant, open }: { participant: Participant
       actions.push({
         title: t(kept.sent ? 'sharing.sendAgain' : 'sharing.send'),
         icon: 'send',
-        value: () => sendInvitation(vault, outside, { shareId, link: kept.link, name, section }),
+        value: async () => {
+          if (await mayInvite(kind)) await sendInvitation(vault, outside, { shareId, link: kept.link, name, section })
+        },
       })
     }
     if (standing !== 'expired') {

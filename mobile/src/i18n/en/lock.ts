@@ -9,6 +9,7 @@ export const lock = {
     loosen: 'Let Tendfold stay unlocked for longer',
     show: 'Show this hidden detail',
     copy: 'Copy this hidden detail',
+    invite: 'Share the Financial Vault',
     erase: 'Erase your account',
   },
   settings: {

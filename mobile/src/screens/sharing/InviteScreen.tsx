@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { ChoiceField, FormScreen, TextField, useFormField } from '../../components/form'
 import { sendInvitation } from '../../components/sharing/sending'
 import { SharedSectionCard } from '../../components/sharing/SharedSectionCard'
+import { useMayInvite } from '../../components/sharing/useMayInvite'
 import { sectionTitle } from '../../components/sharing/words'
 import { Callout } from '../../components/ui'
 import { useOwnName } from '../../hooks/useOwnName'
@@ -28,12 +29,15 @@ export function InviteScreen({ route, navigation }: ScreenProps<'Invite'>): Reac
   const vault = useVault()
   const { outside } = useServices()
   const ownName = useOwnName()
+  const mayInvite = useMayInvite()
   if (!open) return null
-  const section = sectionTitle(open.relative.displayName, open.section.kind)
+  const { kind } = open.section
+  const section = sectionTitle(open.relative.displayName, kind)
 
   async function invite(values: Invitee): Promise<(() => void) | undefined> {
     // The invitation says who it is from.
     if (!(await ownName())) return undefined
+    if (!(await mayInvite(kind))) return undefined
     const name = values.name.trim()
     const made = await vault.sharing.invite(sectionId, { name, role: values.role })
     return () => {
