@@ -14,6 +14,15 @@ test('a code reads back however it is cased, spaced or confused', () => {
   fc.assert(property, { seed: 1 })
 })
 
+test('a code is found among the words that were copied with it', () => {
+  const before = fc.constantFrom('Recovery code: ', 'Tendfold (Mom), 2027-01-09\n', '“')
+  const after = fc.constantFrom('', '”', '\nKeep this safe!')
+  const property = fc.property(secrets, before, after, (secret, start, end) => {
+    expect(parseRecoveryCode(start + formatRecoveryCode(secret) + end)).toEqual(secret)
+  })
+  fc.assert(property, { seed: 3 })
+})
+
 test('a wrong or missing character is caught', () => {
   const property = fc.property(secrets, fc.nat(35), fc.constantFrom(...'27AUZ'), (secret, place, wrong) => {
     const code = formatRecoveryCode(secret).replace(/-/g, '')
