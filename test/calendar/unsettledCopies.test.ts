@@ -1,5 +1,4 @@
-import { findOccurrence } from '@tendfold/core/calendar'
-import { hasUnsettledCopy } from '@tendfold/mobile/src/components/calendar/unsettledCopies'
+import { findOccurrence, hasUnsettledCopy } from '@tendfold/core/calendar'
 import { describeCalendar } from '@tendfold/mobile/src/components/export/describeCalendar'
 import { expect, it } from 'vitest'
 import { marksOfParts } from '../../packages/core/src/ics/merge/parts'

@@ -1,9 +1,9 @@
+import { saveCopyChoice, type CopyChoice } from '@tendfold/core/deviceCopy'
 import type { Relative } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { useVault } from '../../hooks/useVault'
 import { useFormField } from '../form'
 import { Card } from '../ui'
-import { saveCopyChoice, type CopyChoice } from './copyChoices'
 import { CopySwitch } from './CopySwitch'
 import { useIsCopied } from './useCopyState'
 

@@ -1,9 +1,9 @@
+import type { CopyChoice } from '@tendfold/core/deviceCopy'
 import type { Relative } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { t } from '../../i18n'
 import { attempt, choose } from '../overlays'
 import { SwitchRow } from '../ui'
-import type { CopyChoice } from './copyChoices'
 import { useChooseCalendar } from './useChooseCalendar'
 import { useChosenCalendar, useCopyStatus } from './useCopyState'
 

@@ -1,7 +1,7 @@
+import { unsettledCopiesOf } from '@tendfold/core/calendar'
 import type { ReportLine } from '@tendfold/core/export'
 import type { Item, SectionContent } from '@tendfold/core/items'
 import { t } from '../../i18n'
-import { unsettledCopiesOf } from '../calendar/unsettledCopies'
 
 /** What one section of a report is worded from. */
 export interface Source {

@@ -1,6 +1,6 @@
+import { saveRelativeCopy } from '@tendfold/core/deviceCopy'
 import type { Section } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
-import { saveRelativeCopy } from '../../components/deviceCopy/copyChoices'
 import { CopyNotice } from '../../components/deviceCopy/CopyNotice'
 import { useChooseCalendar } from '../../components/deviceCopy/useChooseCalendar'
 import { useChosenCalendar } from '../../components/deviceCopy/useCopyState'

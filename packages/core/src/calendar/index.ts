@@ -15,6 +15,7 @@ export * from './pattern'
 export * from './questions'
 export type { Details, Part, Repeat, Timing } from './records'
 export * from './rides'
+export * from './unsettledCopies'
 
 export * from './editing/clashes'
 export * from './editing/draft'

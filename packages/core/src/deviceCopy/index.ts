@@ -1,3 +1,4 @@
+export * from './choices'
 export * from './plan'
 export * from './reconcile'
 export { isCopied, wantedCopies } from './wanted'

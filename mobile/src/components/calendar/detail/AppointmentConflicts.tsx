@@ -1,4 +1,4 @@
-import type { OccurrenceRecord } from '@tendfold/core/calendar'
+import { unsettledCopiesOf, type OccurrenceRecord } from '@tendfold/core/calendar'
 import type { Item } from '@tendfold/core/items'
 import { change, type Edit } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
@@ -6,7 +6,6 @@ import { t } from '../../../i18n'
 import { useDirectory } from '../../items/useDirectory'
 import { ConflictFrame } from '../../sync/ConflictFrame'
 import { Row } from '../../ui'
-import { unsettledCopiesOf } from '../unsettledCopies'
 import {
   appointmentDifferences,
   notesDifferences,

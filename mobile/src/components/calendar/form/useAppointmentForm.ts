@@ -10,12 +10,12 @@ import {
   type Occurrence,
   type Revision,
 } from '@tendfold/core/calendar'
+import { saveCopyChoice, type CopyChoice } from '@tendfold/core/deviceCopy'
 import type { SectionContent } from '@tendfold/core/items'
 import { useState } from 'react'
 import { useVault, type OpenSection } from '../../../hooks/useVault'
 import { useAppNavigation, type Routes } from '../../../navigation/routes'
 import { attachmentEdits, NO_ATTACHMENT_CHANGES, type AttachmentChanges } from '../../attachments'
-import { saveCopyChoice, type CopyChoice } from '../../deviceCopy/copyChoices'
 import { useAllowReminders } from '../../reminders/useAllowReminders'
 import { useViewpoint } from '../useViewpoint'
 import { chooseScope } from './chooseScope'

@@ -1,4 +1,4 @@
-import { doseSince, isStopped, resumeCourse, startsLater, stopCourse, type ItemData } from '@tendfold/core/items'
+import { doseSince, resumeCourse, stageOf, stopCourse } from '@tendfold/core/items'
 import type { Day } from '@tendfold/core/time'
 import { change } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
@@ -12,11 +12,6 @@ import { groupsInOrder, type ItemViewProps, type KindView, type ListedProps } fr
 import { EarlierDoses } from './EarlierDoses'
 
 const STAGES = ['taken', 'later', 'stopped'] as const
-
-function stageOf(data: ItemData<'medication'>, today: Day): (typeof STAGES)[number] {
-  if (isStopped(data, today)) return 'stopped'
-  return startsLater(data, today) ? 'later' : 'taken'
-}
 
 function dayBadge(what: 'starts' | 'lastDay' | 'since', day: Day | undefined): ReactElement | undefined {
   if (!day) return undefined

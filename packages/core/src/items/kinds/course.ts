@@ -21,6 +21,11 @@ export function startsLater({ startDate }: Course, today: Day): boolean {
   return startDate !== undefined && startDate > today
 }
 
+export function stageOf(course: Course, today: Day): 'taken' | 'later' | 'stopped' {
+  if (isStopped(course, today)) return 'stopped'
+  return startsLater(course, today) ? 'later' : 'taken'
+}
+
 /** The day on which the present dose began, if that is known. */
 export function doseSince({ startDate, earlierDoses }: Course): Day | undefined {
   const changed = earlierDoses?.at(-1)?.until

@@ -9,7 +9,7 @@ import { medication } from './medication'
 import { task } from './task'
 
 export { lastFourOf } from './account'
-export { doseSince, isStopped, resumeCourse, startsLater, stopCourse } from './course'
+export { doseSince, isStopped, resumeCourse, stageOf, startsLater, stopCourse } from './course'
 export { ITEM_FILTERS, type ItemFilter, type PersonTest } from './declare'
 export { taskProgress } from './task'
 

@@ -1,4 +1,4 @@
-import type { Vault } from '@tendfold/core/vault'
+import type { Vault } from '../vault/vault'
 
 /** What someone chose from one appointment: to copy it alone, all of the relative's, or not this one. */
 export type CopyChoice = 'appointment' | 'relative' | 'off'

@@ -1,6 +1,7 @@
-import { isSameDriver, type Occurrence } from '@tendfold/core/calendar'
-import { isRepeatedImport } from '@tendfold/core/ics'
-import { conflictCopiesOf, type Item, type ItemType, type SectionContent } from '@tendfold/core/items'
+import { isRepeatedImport } from '../ics/merge/versions'
+import { conflictCopiesOf, type Item, type ItemType, type SectionContent } from '../items'
+import type { Occurrence } from './occurrence'
+import { isSameDriver } from './rides'
 
 /** Two versions can differ as stored and still agree: one file imported twice, or one driver named by two people. */
 function agrees(copy: Item, kept: Item): boolean {
