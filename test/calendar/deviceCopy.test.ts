@@ -165,6 +165,19 @@ describe('two devices of one account that copy into one calendar', () => {
     expect(phone.calendar.writes).toBe(3)
   })
 
+  it('move, and do not remove, a copy that only the other has chosen', async () => {
+    const { phone, tablet, startTablet } = await openPair()
+    await startTablet()
+    const walters = await phone.add(part('2027-03-05'), 'Walter')
+    await phone.set({ copyAppointments: { [walters]: true } })
+    for (const device of [phone, tablet]) await device.sync()
+    await tablet.changeOne(walters, '2027-03-05', { timing: part('2027-03-08').timing })
+    await tablet.sync()
+    expect(starts(tablet)).toEqual(['03-02 10:00', '03-08'])
+    await phone.sync()
+    expect(phone.calendar.writes).toBe(3)
+  })
+
   it('do not put back an old time from the one that has not synced', async () => {
     const { phone, tablet, id, startTablet } = await openPair()
     await startTablet()

@@ -43,7 +43,8 @@ function rightDetails({ event, marker }: Copy, facts: CopyFacts, wanted?: EventD
   if (!isFromHere && [true, false].some((named) => isSame(event, copyOf(occurrence, calendar, facts, named)))) {
     return event
   }
-  return isChosen && occurrence.endAt <= facts.now ? copyOf(occurrence, calendar, facts) : wanted
+  if (!isChosen) return copyOf(occurrence, calendar, { ...facts, device: marker.device }, false)
+  return occurrence.endAt <= facts.now ? copyOf(occurrence, calendar, facts) : wanted
 }
 
 /** Two devices can each make a copy before their calendars sync. In this order, they agree on whose stays. */
