@@ -54,15 +54,18 @@ function picks({ kind, start, every, weekdays }: Spec, number: number) {
 function model(spec: Spec, id: string) {
   const { start, time, extraDays, timeZone, ending, extent } = spec
   const found = []
+  let picked = 0
   for (let number = start; number < MODELLED_DAYS; number++) {
-    if ((ending === 'count' && found.length === extent) || (ending === 'until' && number > start + extent)) break
-    if (!picks(spec, number)) continue
+    const hasEnded = (ending === 'count' && picked === extent) || (ending === 'until' && number > start + extent)
+    const isPicked = !hasEnded && picks(spec, number)
     const change = spec.changes.find(({ after }) => start + after === number)
+    if (isPicked) picked++
+    else if (typeof change?.movedTo !== 'number') continue
     const first = change?.movedTo ?? number
     const last = first + extraDays
     found.push({
       key: `${id}/${dayAt(number)}`,
-      status: change?.movedTo === null ? 'skipped' : 'scheduled',
+      status: !isPicked ? 'dropped' : change?.movedTo === null ? 'skipped' : 'scheduled',
       allDay: !time,
       first,
       last,

@@ -60,7 +60,7 @@ it('edits a series as one would a plain list of its visits', () => {
           diary.edit(date, 'all', { count: String(visits.push(fresh(visits.at(-1)!.usual))) })
         } else if (kind === 'stop' && index > 0) {
           wasStopped = true
-          diary.apply(...endSeriesBefore(diary.on(date)))
+          diary.apply(...endSeriesBefore(diary.on(date), diary.content))
           visits.length = index
         }
         expect(

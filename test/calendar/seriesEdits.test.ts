@@ -153,15 +153,15 @@ it.each([
 it('stops a series from an occurrence on, even its first', () => {
   const diary = tuesdays(5)
   diary.edit('03-23', 'following', { time: '14:00' })
-  diary.apply(...endSeriesBefore(diary.on('03-16')))
+  diary.apply(...endSeriesBefore(diary.on('03-16'), diary.content))
   expect(diary.days()).toBe('03-02 03-09')
-  diary.apply(...endSeriesBefore(diary.on('03-02')))
+  diary.apply(...endSeriesBefore(diary.on('03-02'), diary.content))
   expect(diary.lines()).toEqual(['03-02 cancelled'])
 })
 
 it('gives a series that was stopped by mistake its drivers back', () => {
   const diary = tuesdays(3)
-  diary.apply(rideEdit(diary.on('03-16'), { name: 'Dan' }), ...endSeriesBefore(diary.on('03-09')))
+  diary.apply(rideEdit(diary.on('03-16'), { name: 'Dan' }), ...endSeriesBefore(diary.on('03-09'), diary.content))
   diary.edit('03-02', 'all', { count: '3' })
   expect(diary.on('03-16').ride.state).toBe('taken')
 })
@@ -196,7 +196,7 @@ describe.each(['one', 'following', 'all'] as const)('a sync while the form was o
   it('keeps what was typed for a date that has gone', () => {
     const diary = tuesdays(3)
     const [seen, draft] = [diary.on('03-09'), diary.draft('03-09', { notes: 'Fast' })]
-    diary.apply(...endSeriesBefore(seen))
+    diary.apply(...endSeriesBefore(seen, diary.content))
     diary.apply(...seriesEdits(draft, seen, scope, diary.content))
     expect(diary.all().pop()?.details.notes).toBe('Fast')
   })

@@ -16,7 +16,7 @@ import {
   visitNotesEdit,
   type Occurrence,
 } from '@tendfold/core/calendar'
-import { conflictCopiesOf } from '@tendfold/core/items'
+import { conflictCopiesOf, type SectionContent } from '@tendfold/core/items'
 import { change, type Edit } from '@tendfold/core/vault'
 import { afterAll, beforeAll, describe, expect, test } from 'vitest'
 import type { Device } from '../support/device'
@@ -145,7 +145,7 @@ test('dates that a new rule lacks stay listed for their notes, questions or file
   expect(findOccurrence(contentOn(phone), id, VISIT)).toBeUndefined()
 })
 
-test.each<[string, (visit: Occurrence) => Edit[]]>([
+test.each<[string, (visit: Occurrence, content: SectionContent) => Edit[]]>([
   ['a skip', (visit) => [scheduleEdit(visit, { status: 'skipped' })]],
   ['a move', (visit) => [scheduleEdit(visit, { timing: { ...visit.timing, time: '15:00' } })]],
   ['a ride', (visit) => [rideEdit(visit, { name: 'Sam' })]],
@@ -155,7 +155,7 @@ test.each<[string, (visit: Occurrence) => Edit[]]>([
   const { phone, visitOn, contentOn, save } = await family()
   const state = ({ status, startAt, moved, ride } = visitOn(phone)) => ({ status, startAt, moved, ride })
   const before = state()
-  const edits = editsFor(visitOn(phone))
+  const edits = editsFor(visitOn(phone), contentOn(phone))
   await save(phone, ...edits)
   expect(state()).not.toEqual(before)
   await save(phone, ...undoEdits(contentOn(phone), edits))

@@ -10,7 +10,7 @@ export interface Side {
   model: PhoneModel
 }
 
-const ZONES = { Ruth: 'America/New_York', Walter: 'Pacific/Auckland' }
+export const ZONES = { Ruth: 'America/New_York', Walter: 'Pacific/Auckland' }
 /** More weeks of an endless series than a story can come near. */
 const MODELLED_WEEKS = 110
 

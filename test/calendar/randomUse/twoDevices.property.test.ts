@@ -1,9 +1,8 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { createFakeRoutes } from '../../fakes/routes'
-import { NEW_YORK } from '../content'
 import { openPhone } from '../phone'
-import { actionsOn, type Side } from './actions'
+import { actionsOn, type Side, ZONES } from './actions'
 import { PhoneModel, noData } from './model'
 import { stories } from './steps'
 
@@ -43,8 +42,8 @@ test('after each random edit, sync, clock change or setting, two devices hold ju
     const connect = createFakeRoutes(() => now)
     const first = await openPhone({ now, connect })
     const second = await openPhone({ now, connect, sameAccountAs: first.device })
-    for (const displayName of ['Ruth', 'Walter'])
-      await first.device.vault.createProfile({ displayName, timeZone: NEW_YORK })
+    for (const [displayName, timeZone] of Object.entries(ZONES))
+      await first.device.vault.createProfile({ displayName, timeZone })
     const sides = [first, second].map((phone) => ({ phone, model: new PhoneModel(now) }))
     const server = noData()
     try {

@@ -11,6 +11,7 @@ export const appointmentForm = {
   severalDays: 'Several days',
   titleExample: 'Such as Cardiology follow-up',
   optional: 'Optional',
+  outOfTurn: 'This visit was moved past others in its series. To change how the series repeats, edit one of those.',
   otherZone: 'Enter the date and times as they are in {{place}}, not where you are.',
   ownZone: 'The times of this appointment are as they are in {{place}}.',
   useZone: 'Use {{place}} time',

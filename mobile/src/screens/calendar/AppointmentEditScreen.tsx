@@ -1,4 +1,4 @@
-import { findOccurrence, type Occurrence } from '@tendfold/core/calendar'
+import { findOccurrence, isOutOfTurn, type Occurrence } from '@tendfold/core/calendar'
 import { useState, type ReactElement } from 'react'
 import { AttachmentsField } from '../../components/attachments'
 import { ClashWarning } from '../../components/calendar/form/ClashWarning'
@@ -54,7 +54,11 @@ function AppointmentForm({ open, opening }: { open: OpenSection; opening: FormOp
       <ClashWarning content={content} viewpoint={viewpoint} edited={edited} alone={isMove} />
       {!isMove && (
         <>
-          <RepeatFields />
+          {edited && isOutOfTurn(edited) ? (
+            <Callout tone="neutral" icon="repeat" message={t('appointmentForm.outOfTurn')} />
+          ) : (
+            <RepeatFields />
+          )}
           <WhereFields profileId={relative.id} />
           <SwitchField name="needsRide" label={t('ride.needed')} />
           <RemindersField name="reminderMinutes" label={t('appointment.fields.reminderMinutes')} />

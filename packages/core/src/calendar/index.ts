@@ -22,6 +22,7 @@ export * from './editing/draft'
 export * from './editing/occurrenceEdits'
 export { MAX_REPEAT_NUMBER, firstDayOf } from './editing/repeatDraft'
 export * from './editing/seriesEdits'
+export * from './editing/stopSeries'
 
 export { LONG_CALENDAR_RECORDS } from './upkeep/headStart'
 export type { CalendarWords } from './upkeep/held'

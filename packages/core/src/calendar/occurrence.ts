@@ -18,14 +18,14 @@ export interface Occurrence {
   part: Part
   /** The series' details, with this occurrence's own laid over them. */
   details: Details
-  /** As it was entered. Its zone is always one that this device knows. */
+  /** As it was entered. Its zone is always one that this device knows, and for an all-day one the relative's. */
   timing: Timing
   allDay: boolean
   /** Milliseconds since 1970. An all-day one runs from midnight to midnight in its zone. */
   startAt: number
   /** When it becomes past. With no `timing.endTime`, a timed one is taken to last an hour: do not show that. */
   endAt: number
-  /** `dropped` is never stored: the series no longer has this date, which is listed for its notes, questions or files. */
+  /** `dropped` is never stored: the series no longer has this date, which is listed for its move, words or files. */
   status: OccurrenceStatus | 'dropped'
   /** Moved apart from its series. */
   moved: boolean
@@ -48,16 +48,19 @@ export function recordOf<Type extends 'scheduleChange' | 'ride' | 'visitNotes'>(
 
 export function buildOccurrence(
   source: Pick<Occurrence, 'appointment' | 'originalDate' | 'part' | 'records'> & { dropped?: boolean },
-  fallbackZone: string
+  relativeZone: string | undefined
 ): Occurrence {
   const { appointment, originalDate, part, records, dropped } = source
   const change = recordOf(source, 'scheduleChange')?.data
   const driver = recordOf(source, 'ride')?.data.driver
   const rule = ruleOf(part)
   const entered = change?.timing ?? (rule || dropped ? { ...part.timing, day: originalDate } : part.timing)
-  const timing = isTimeZone(entered.timeZone) ? entered : { ...entered, timeZone: fallbackZone }
+  const ownZone = isTimeZone(entered.timeZone) ? entered.timeZone : undefined
+  // A whole day is the relative's day, wherever they lived when it was entered.
+  const timeZone = (entered.time ? (ownZone ?? relativeZone) : (relativeZone ?? ownZone)) ?? 'UTC'
+  const timing = timeZone === entered.timeZone ? entered : { ...entered, timeZone }
   const details = change?.details ? { ...part.details, ...change.details } : part.details
-  const zoneProblem = timing === entered ? null : 'zone'
+  const zoneProblem = entered.time && !ownZone ? 'zone' : null
   const { startAt, endAt } = instantsOf(timing)
   return {
     key: occurrenceKey(appointment.id, originalDate),

@@ -24,8 +24,9 @@ export const givesDate = (part: Part, date: Day): boolean => ruleOf(part)?.inclu
 export const originalDateOf = (record: OccurrenceRecord): Day | undefined =>
   record.type === 'attachment' ? record.data.occurrenceDate : record.data.originalDate
 
-/** Someone's words or file, as opposed to arrangements, which mean nothing without the visit. */
+/** Someone's words or file, or a time that was booked apart. A skip or a driver means nothing without the visit. */
 function outlivesItsDate({ type, data }: OccurrenceRecord): boolean {
+  if (type === 'scheduleChange') return !!data.details?.notes || (data.status === 'scheduled' && !!data.timing)
   if (type === 'visitNotes') return data.text !== ''
   return (type === 'question' || type === 'attachment') && !data.removed
 }
@@ -40,7 +41,7 @@ export class Series {
   constructor(
     readonly appointment: Item<'appointment'>,
     readonly records: readonly OccurrenceRecord[],
-    readonly fallbackZone: string
+    readonly relativeZone: string | undefined
   ) {
     this.recordsByDate = groupBy(records, originalDateOf)
     const { parts } = appointment.data
@@ -70,7 +71,7 @@ export class Series {
     const ownPart = this.partOn(originalDate)
     const part = ownPart ?? this.partNearest(originalDate)
     const source = { appointment: this.appointment, originalDate, part, records: this.recordsOn(originalDate) }
-    const occurrence = buildOccurrence({ ...source, dropped: !ownPart }, this.fallbackZone)
+    const occurrence = buildOccurrence({ ...source, dropped: !ownPart }, this.relativeZone)
     this.built.set(originalDate, occurrence)
     return occurrence
   }
@@ -112,9 +113,9 @@ export const recordsByAppointment = memoize((content: SectionContent) =>
   )
 )
 
-const fallbackZoneOf = memoize((content: SectionContent): string => {
+const relativeZoneOf = memoize((content: SectionContent): string | undefined => {
   const zone = itemsOfType(content, 'cover')[0]?.data.timeZone
-  return zone && isTimeZone(zone) ? zone : 'UTC'
+  return zone && isTimeZone(zone) ? zone : undefined
 })
 
 const latestSeries = new WeakMap<Item<'appointment'>, Series>()
@@ -122,16 +123,17 @@ const latestSeries = new WeakMap<Item<'appointment'>, Series>()
 /** The same object for as long as the appointment and its children are, so an edit expands only its own series. */
 export function seriesOf(content: SectionContent, appointment: Item<'appointment'>): Series {
   const records = recordsByAppointment(content).get(appointment.id) ?? NO_RECORDS
-  const fallbackZone = fallbackZoneOf(content)
+  const relativeZone = relativeZoneOf(content)
   const known = latestSeries.get(appointment)
   if (
-    known?.fallbackZone === fallbackZone &&
+    known &&
+    known.relativeZone === relativeZone &&
     known.records.length === records.length &&
     known.records.every((record, index) => record === records[index])
   ) {
     return known
   }
-  const series = new Series(appointment, records, fallbackZone)
+  const series = new Series(appointment, records, relativeZone)
   latestSeries.set(appointment, series)
   return series
 }

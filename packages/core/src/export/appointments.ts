@@ -18,7 +18,7 @@ function outlineOf(content: SectionContent, appointment: Item<'appointment'>): A
   const series = seriesOf(content, appointment)
   const { parts } = appointment.data
   const planOn = (part: Part, originalDate: string): Occurrence =>
-    buildOccurrence({ appointment, originalDate, part, records: [] }, series.fallbackZone)
+    buildOccurrence({ appointment, originalDate, part, records: [] }, series.relativeZone)
   const plans = parts.flatMap((part) => firstDates([part], 1).map((date) => planOn(part, date))).sort(byStart)
   const visits = series.singles.flatMap(({ originalDate }) => series.occurrenceOn(originalDate) ?? []).sort(byStart)
   return { first: plans[0] ?? planOn(parts[0], parts[0].timing.day), plans, visits }

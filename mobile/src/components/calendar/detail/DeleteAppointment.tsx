@@ -33,7 +33,7 @@ export function DeleteAppointment({ open, occurrence, viewpoint }: Visit): React
       each.appointment.id === appointment.id && each.status !== 'dropped'
     const [next] = repeats ? nextOccurrences(open.content, viewpoint.now, 1, isOfSeries) : []
     const answer = await askHowToEnd(occurrence, next)
-    if (answer === 'stop' && next) await save(endSeriesBefore(next), t('visit.plans.stopped'))
+    if (answer === 'stop' && next) await save(endSeriesBefore(next, open.content), t('visit.plans.stopped'))
     if (answer !== 'delete') return
     leaveWithoutAsking(navigation.goBack)
     if (await save([{ op: 'delete', item: appointment }])) toast(t('appointment.deleted', { title: details.title }))

@@ -47,7 +47,7 @@ export function VisitPlans({ open, occurrence }: Visit): ReactElement {
       confirmLabel: t('visit.plans.stopConfirm'),
       destructive: true,
     })
-    if (isSure) await save(endSeriesBefore(occurrence), t('visit.plans.stopped'))
+    if (isSure) await save(endSeriesBefore(occurrence, open.content), t('visit.plans.stopped'))
   }
 
   return (

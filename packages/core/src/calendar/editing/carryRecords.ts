@@ -58,3 +58,20 @@ export function carryToNewDays(before: Series, after: Series, settled: Day[], he
     return [...handOver(from, to), ...carrySchedule(from, to)]
   })
 }
+
+/** Visits that were moved on the clock that `edited` leaves go along to the new one. */
+export function carryToNewZone(
+  series: Series,
+  edited: Occurrence,
+  timeZone: string,
+  reachesEarlier: boolean,
+  settled: Day[]
+): Edit[] {
+  if (timeZone === edited.timing.timeZone) return []
+  return series.singles.flatMap(({ originalDate }) => {
+    if (settled.includes(originalDate) || (originalDate < edited.originalDate && !reachesEarlier)) return []
+    const visit = series.occurrenceOrDropped(originalDate)
+    const goesAlong = visit.moved && visit.status !== 'dropped' && visit.timing.timeZone === edited.timing.timeZone
+    return goesAlong ? scheduleEdit(visit, { timing: { ...visit.timing, timeZone } }) : []
+  })
+}

@@ -11,6 +11,8 @@ export interface DraftChanges {
   day?: Day
   /** The timing whose start time to take. */
   start?: Timing
+  /** Comes with each new start, which is on its clock, and also alone. */
+  timeZone?: string
   /** The timing whose length to take. */
   length?: Timing
   /** Empty when it no longer repeats. */
@@ -27,17 +29,20 @@ export function detailsBeyond(details: Partial<Details>, base: Partial<Details>)
 const lengthKey = (timing: Timing): unknown => (timing.time ? minutesOf(timing) : `${timing.extraDays} days`)
 
 export function isSameTiming(first: Timing, second: Timing): boolean {
-  return (['day', 'time', 'extraDays', 'endTime', 'timeZone'] as const).every((name) => first[name] === second[name])
+  if (first.time && first.timeZone !== second.timeZone) return false
+  return (['day', 'time', 'extraDays', 'endTime'] as const).every((name) => first[name] === second[name])
 }
 
 export function changesBetween(opened: AppointmentDraft, draft: AppointmentDraft): DraftChanges {
   const before = partOf(opened)
   const { details, timing, repeat } = partOf(draft)
+  const hasNewStart = timing.time !== before.timing.time
   const leftRuleBehind = draft.day !== opened.day && draft.rule !== ruleMovedTo(draft.rule, draft.day)
   return {
     details: detailsBeyond(details, before.details),
     ...(timing.day !== before.timing.day && { day: timing.day }),
-    ...((timing.time !== before.timing.time || timing.timeZone !== before.timing.timeZone) && { start: timing }),
+    ...(hasNewStart && { start: timing }),
+    ...((hasNewStart || timing.timeZone !== before.timing.timeZone) && { timeZone: timing.timeZone }),
     ...(lengthKey(timing) !== lengthKey(before.timing) && { length: timing }),
     ...((repeat?.rule !== before.repeat?.rule || leftRuleBehind) && { rule: repeat?.rule ?? '' }),
     ...(repeat && !shallow(repeat.ending, before.repeat?.ending) && { ending: repeat.ending ?? null }),
@@ -54,8 +59,9 @@ export function collide({ details, ...mine }: DraftChanges, theirs: DraftChanges
 
 /** A new start keeps the timing's own length, and a new length its own start. Its day stays. */
 export function retimed(timing: Timing, changes: DraftChanges): Timing {
-  if (!changes.start && !changes.length) return timing
-  const { time, timeZone } = changes.start ?? timing
+  if (!changes.start && !changes.timeZone && !changes.length) return timing
+  const { timeZone = timing.timeZone } = changes
+  const { time } = changes.start ?? timing
   const { time: formerTime, endTime: formerEnd, ...kept } = timing
   // A length in minutes means nothing to an all-day one, nor a length in days to a timed one.
   const length = [changes.length, timing, changes.start].find((each) => each && !each.time === !time) ?? timing

@@ -6,7 +6,7 @@ import { firstDates, hasDate, splitAt } from '../parts'
 import type { OccurrenceStatus, Part } from '../records'
 import { seriesOf } from '../series'
 import { timingOn } from '../timing'
-import { carryToNewDays, handOver, writtenNotes } from './carryRecords'
+import { carryToNewDays, carryToNewZone, handOver, writtenNotes } from './carryRecords'
 import { draftOf, keepsRepeat, type AppointmentDraft } from './draft'
 import { changesBetween, collide, detailsBeyond, isSameTiming, type DraftChanges } from './draftChanges'
 import { heirsAfter } from './heirs'
@@ -46,20 +46,27 @@ function isOneOff({ appointment, originalDate }: Occurrence): boolean {
   return parts.length === 1 && !parts[0].repeat && hasDate(parts, originalDate)
 }
 
+/** A visit that was moved past another of its series cannot speak for those that follow it, nor for the repeat. */
+export function isOutOfTurn({ appointment, originalDate, timing }: Occurrence): boolean {
+  const [from, to] = originalDate < timing.day ? [originalDate, timing.day] : [timing.day, originalDate]
+  return firstDates(appointment.data.parts, 2, from).some((date) => date !== originalDate && date <= to)
+}
+
 /** The scopes that make sense for these changes, never none. With only one, there is nothing to ask. */
 export function scopesFor(draft: AppointmentDraft, seen: Occurrence, content: SectionContent): EditScope[] {
   const occurrence = latest(seen, content)
   const { parts } = occurrence.appointment.data
   const opened = draftOf(seen)
-  const { details, day, start, length, rule } = changesBetween(opened, draft)
+  const { details, day, start, timeZone, length, rule } = changesBetween(opened, draft)
   const { before, after } = splitAt(parts, occurrence.originalDate)
   const isFirst = before.length === 0
-  const reachesEarlier = Object.keys(details).length > 0 || !!start || !!length
+  const reachesEarlier = Object.keys(details).length > 0 || !!start || !!timeZone || !!length
   if (isOneOff(occurrence)) return ['all']
   if (!keepsRepeat(draft, opened)) {
     if (isFirst || (rule === undefined && !day && !reachesEarlier)) return ['all']
     return reachesEarlier || rule === '' ? ['following', 'all'] : ['following']
   }
+  if (isOutOfTurn(occurrence)) return reachesEarlier && !day ? ['one', 'all'] : ['one']
   const canLeadSeries = day ? firstDayOf(draft) === day && firstDates(before, 1, day).length === 0 : reachesEarlier
   if (!canLeadSeries) return ['one']
   const scopes: EditScope[] = ['one']
@@ -123,6 +130,7 @@ export function planRevision(
     if (isOnFormDay || brought.length > 0) settled.push(result.date)
   }
   edits.push(...carryToNewDays(seriesOf(content, appointment), series, settled, heirsAfter(occurrence, changes.day)))
+  if (!comesBack) edits.push(...carryToNewZone(series, seen, draft.timeZone, scope === 'all', settled))
   return { edits, originalDate: firstDates(parts, 1, result.date)[0] ?? firstDates(parts, 1)[0] ?? originalDate }
 }
 
@@ -134,13 +142,4 @@ export function seriesEdits(
   content: SectionContent
 ): Edit[] {
   return planRevision(draft, seen, scope, content).edits
-}
-
-/** Stops a series from this occurrence on. Stopped at its very first, it is left as one cancelled appointment. */
-export function endSeriesBefore(occurrence: Occurrence): Edit[] {
-  const { appointment, originalDate } = occurrence
-  const [first, ...rest] = splitAt(appointment.data.parts, originalDate).before
-  if (first) return [change(appointment, { parts: [first, ...rest] })]
-  const alone = standalone(occurrence, { details: {} })
-  return [change(appointment, { parts: [alone] }), scheduleEdit(occurrence, { status: 'cancelled' })]
 }
