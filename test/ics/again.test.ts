@@ -1,68 +1,12 @@
-import {
-  findOccurrence,
-  isGoingAhead,
-  recordOf,
-  rideEdit,
-  scheduleEdit,
-  visitNotesEdit,
-  type Part,
-} from '@tendfold/core/calendar'
-import { isRepeatedImport, previewImport, saveImport } from '@tendfold/core/ics'
-import { conflictCopiesOf, itemsOfType } from '@tendfold/core/items'
-import { change, type Edit } from '@tendfold/core/vault'
+import { recordOf, rideEdit, scheduleEdit, visitNotesEdit } from '@tendfold/core/calendar'
+import { isRepeatedImport, saveImport } from '@tendfold/core/ics'
+import { conflictCopiesOf } from '@tendfold/core/items'
 import { expect, onTestFinished, test } from 'vitest'
-import { NEW_YORK } from '../calendar/content'
-import { openDevice, type Device } from '../support/device'
 import { startServer } from '../support/server'
 import { household, openConnected, syncFully } from '../sync/household'
-import { bytesOf, calendar, event, local } from './files'
-import { in2027, options, startOf } from './reading'
-
-const START = local('DTSTART', '20270301T0900')
-const LATER = local('DTSTART', '20270304T1100')
-const weekly = (count: number) => `RRULE:FREQ=WEEKLY;COUNT=${count}`
-const moved = (from: string, to: string, ...lines: string[]) =>
-  event(local('RECURRENCE-ID', from), local('DTSTART', to), ...lines)
-
-function calendarOn({ vault }: Device) {
-  const sectionId = vault.store.getState().relatives[0]!.sections.calendar!.id
-  const content = () => vault.store.getState().contents[sectionId]!
-  const all = () => itemsOfType(content(), 'appointment')
-  const save = (...edits: Edit[]) => vault.save(sectionId, edits)
-  const clock = { now: options.now }
-  const preview = async (...lines: string[]) =>
-    (await previewImport(bytesOf(calendar(...lines)), content(), { ...options, ...clock })).offers
-  return {
-    vault,
-    sectionId,
-    content,
-    all,
-    save,
-    preview,
-    clock,
-    starts: () => in2027(content()).filter(isGoingAhead).map(startOf),
-    on: (day: string) => findOccurrence(content(), all()[0]!.id, `2027-${day}`)!,
-    edit: (revise: (part: Part) => [Part, ...Part[]]) =>
-      save(change(all()[0]!, { parts: revise(all()[0]!.data.parts[0]) })),
-    /** Imports a file, and checks that importing it once more writes nothing. */
-    async take(...lines: string[]) {
-      const offers = await preview(...lines)
-      await saveImport(vault, sectionId, offers)
-      const saved = content()
-      const again = await preview(...lines)
-      await saveImport(vault, sectionId, again)
-      expect(again.map(({ state }) => state)).toEqual(offers.map(() => 'same'))
-      expect(content()).toBe(saved)
-      return offers[0]!
-    },
-  }
-}
-
-async function openCalendar() {
-  const device = await openDevice()
-  await device.vault.createProfile({ displayName: 'Ruth', timeZone: NEW_YORK })
-  return calendarOn(device)
-}
+import { event, local } from './files'
+import { LATER, START, calendarOn, moved, openCalendar, weekly } from './importing'
+import { in2027 } from './reading'
 
 test('a rescheduled visit keeps all that is the family’s', async () => {
   const ruth = await openCalendar()

@@ -1,5 +1,7 @@
 import { deriveId } from '@tendfold/api'
-import type { Timing } from '../calendar/records'
+import type { Part, Timing } from '../calendar/records'
+import { minutesOf } from '../calendar/timing'
+import { instantOf } from '../time'
 
 /** By field. They are stored with a record, and tell at the next import which fields the file has changed. */
 export type Marks = Record<string, string>
@@ -13,7 +15,13 @@ export function markOf(value: unknown): string {
   return text.length > MAX_PLAIN_LENGTH ? deriveId('imported', text) : text
 }
 
-/** An all-day one is the same in every zone. */
-export function timingText({ day, time, extraDays, endTime, timeZone }: Timing): string {
-  return [day, time, extraDays, endTime, time && timeZone].join(' ')
+/** The same on every clock, since a file's world time is kept in the relative's zone, which may change. */
+export function timingText(timing: Timing): string {
+  const { day, time, extraDays, timeZone } = timing
+  return (time ? [instantOf(day, time, timeZone), minutesOf(timing)] : [day, extraDays]).join(' ')
+}
+
+/** The later dates of a repeat do depend on its zone. */
+export function partTimingText({ timing, repeat }: Part): string {
+  return repeat && timing.time ? `${timingText(timing)} ${timing.timeZone}` : timingText(timing)
 }

@@ -69,6 +69,8 @@ export function mergeDate(
   const weCalledOff = ours && ours.status !== 'scheduled' && ours.status !== before.status
   if ((weMoved && theirs.status !== 'cancelled') || (weCalledOff && theirs.status === 'scheduled')) {
     if (isRescheduled) caveats.add('keptOwn')
+    // What only the file called off, the file may put back.
+    if (!weCalledOff && theirs.status === 'scheduled') patch.status = theirs.status
   } else {
     const { timing } = theirs
     if (hasChanged('status')) patch.status = theirs.status

@@ -1,13 +1,16 @@
-import { findOccurrence } from '../../calendar/agenda'
+import { findOccurrence, isGoingAhead } from '../../calendar/agenda'
 import { carryToNewDays } from '../../calendar/editing/carryRecords'
+import { scheduleEdit } from '../../calendar/editing/occurrenceEdits'
+import { isInSeries, type Occurrence } from '../../calendar/occurrence'
 import { seriesOf, soleDateOf } from '../../calendar/series'
-import { childrenOf, type Item, type SectionContent } from '../../items'
+import { childrenOf, itemsOfType, type Item, type SectionContent } from '../../items'
 import type { Day } from '../../time'
 import { change, type AgreedId, type Edit } from '../../vault/vault'
 import { checkPartCount, partGiving } from '../parts'
 import type { Caveat } from '../problems'
 import type { FileEvent } from '../read/event'
 import type { EventGroup } from '../read/grouping'
+import { instantAt } from '../read/moments'
 import { NO_DEPARTURE, departureOf, mergeDate, type Departure } from './dates'
 import { isOneOff } from './parts'
 import { mergeSeries, type Change, type MergedSeries } from './series'
@@ -55,14 +58,21 @@ export function tryEdits(content: SectionContent, edits: readonly Edit[]): Secti
   return { loaded: true, entries }
 }
 
+/** The original dates of the visits that were moved to this day or a later one. */
+function datesMovedTo(schedule: SectionContent, firstDay: Day): Day[] {
+  return itemsOfType(schedule, 'scheduleChange').flatMap(({ data: { status, timing, originalDate } }) =>
+    status === 'scheduled' && timing && timing.day >= firstDay ? originalDate : []
+  )
+}
+
 function departuresOf(
-  { parts, dates }: FileEvent,
+  { event: { parts, dates, cancels }, today }: Incoming,
   merged: MergedSeries,
-  { entries }: SectionContent
+  schedule: SectionContent
 ): Map<Day, Departure> {
   const departures = new Map<Day, Departure>()
   // A file with the whole series takes back whatever it no longer says about a date.
-  for (const entry of parts.length > 0 ? entries.values() : []) {
+  for (const entry of parts.length > 0 ? schedule.entries.values() : []) {
     if (entry.type === 'scheduleChange' && entry.data.imported) departures.set(entry.data.originalDate, NO_DEPARTURE)
   }
   const [sole] = isOneOff(parts) && isOneOff(merged.parts) ? merged.parts : []
@@ -70,16 +80,25 @@ function departuresOf(
     const series = partGiving(parts, date)
     departures.set(sole && series ? soleDateOf(sole) : date, departureOf(given, date, series, merged.marks))
   }
-  for (const date of merged.calledOff ?? []) departures.set(date, { status: 'cancelled' })
+  const putOff = merged.calledOff && !cancels?.from ? datesMovedTo(schedule, today) : []
+  for (const date of [...(merged.calledOff ?? []), ...putOff]) departures.set(date, { status: 'cancelled' })
   return departures
+}
+
+/** A visit that the family called off has been booked anew if the file gives it another start. */
+function rebooking(before: Occurrence | undefined, { parts }: FileEvent, merged: MergedSeries): Edit[] {
+  const [part] = isOneOff(parts) && isOneOff(merged.parts) && merged.changes.includes('timing') ? merged.parts : []
+  if (!part || !before || isInSeries(before) || isGoingAhead(before)) return []
+  return instantAt(part.timing) === instantAt(before.part.timing) ? [] : [scheduleEdit(before, { status: 'scheduled' })]
 }
 
 /** No edits, if the file says nothing that it has not said before. */
 export function editsFor(
-  { group, event, today }: Incoming,
+  incoming: Incoming,
   { stored, content, fresh }: Target,
   caveats = new Set<Caveat>()
 ): { edits: Edit[]; changes: Change[] } {
+  const { group, event, today } = incoming
   const merged = mergeSeries(stored?.data, event, today, caveats)
   checkPartCount(merged.parts.length)
   const [first, ...rest] = merged.parts
@@ -94,7 +113,7 @@ export function editsFor(
     : { op: 'put', id, type: 'appointment', data: { salt: fresh.secret, importUid: importUidOf(group), ...fields } }
 
   const schedule = scheduleOf(content, stored)
-  const departures = [...departuresOf(event, merged, schedule)]
+  const departures = [...departuresOf(incoming, merged, schedule)]
   const withParts = tryEdits(schedule, departures.length > 0 ? [main] : [])
   const dateEdits = departures.flatMap(([date, departure]) => {
     const occurrence = findOccurrence(withParts, id, date)
@@ -108,5 +127,7 @@ export function editsFor(
   const revised = seriesOf(content, { ...stored, data: { ...stored.data, ...fields } })
   const settled = departures.map(([date]) => date)
   const carried = carryToNewDays(seriesOf(content, stored), revised, settled)
-  return { edits: [main, ...dateEdits, ...carried], changes: [...changes] }
+  const rebooked = dateEdits.length > 0 ? [] : rebooking(findOccurrence(schedule, id), event, merged)
+  if (rebooked.length > 0) caveats.add('replacesOwn')
+  return { edits: [main, ...dateEdits, ...carried, ...rebooked], changes: [...changes] }
 }

@@ -1,8 +1,8 @@
-import { splitAt } from '../../calendar/parts'
+import { splitAt, withEnding } from '../../calendar/parts'
 import type { Details, Part } from '../../calendar/records'
 import { ruleOf } from '../../calendar/rule'
 import { soleDateOf } from '../../calendar/series'
-import { markOf, timingText, type Marks } from '../marks'
+import { markOf, partTimingText, type Marks } from '../marks'
 import { TEXT_FIELDS } from '../read/details'
 
 const SCHEDULE_FIELDS = ['timing', 'rule', 'ending'] as const
@@ -21,10 +21,11 @@ export const joinNotes = (ours: string, theirs = ''): string =>
 export const isOneOff = (parts: readonly Part[]): boolean => parts.length === 1 && !parts[0]?.repeat
 
 export function marksOfParts(parts: readonly Part[]): Marks {
-  const repeats = parts.flatMap(({ repeat }) => repeat ?? [])
+  const repeats = parts.flatMap(({ repeat, timing }) => (repeat ? { ...repeat, from: timing.day } : []))
   const marks: Marks = {
-    timing: markOf(parts.map(({ timing }) => timingText(timing))),
-    rule: markOf(repeats.map(({ rule }) => rule)),
+    timing: markOf(parts.map(partTimingText)),
+    // From another start, the same rule picks other days.
+    rule: markOf(repeats.map(({ rule, from }) => `${rule} ${from}`)),
     ending: markOf(repeats.map(({ ending }) => (ending?.type === 'count' ? ending.count : ending?.day))),
     own: markOf(parts.map(({ details }) => [details.reminderMinutes, details.contactId, details.needsRide])),
   }
@@ -49,11 +50,11 @@ function mergeDetails(ours: Details, theirs: Details, { changed, joinsNotes }: F
 
 function mergeSchedule(ours: Part, theirs: Part, changed: readonly PartField[]): Part {
   const from = (field: PartField): Part => (changed.includes(field) ? theirs : ours)
-  const { timing } = from('timing')
   const { repeat } = from('rule')
+  const { day } = from(changed.includes('rule') || (repeat && theirs.repeat) ? 'rule' : 'timing').timing
   const merged = {
     ...ours,
-    timing: changed.includes('rule') ? { ...timing, day: theirs.timing.day } : timing,
+    timing: { ...from('timing').timing, day },
     repeat: repeat && { ...repeat, ending: from('ending').repeat?.ending },
   }
   return merged.repeat && !ruleOf(merged) ? theirs : merged
@@ -68,6 +69,16 @@ function cutLike(theirs: readonly Part[], ours: readonly Part[]): readonly Part[
   }, theirs)
 }
 
+/** A new time or ending for a series whose days the file left alone. Each of the family's stretches keeps its days. */
+function reviseStretches(stretches: readonly Part[], series: Part, changes: FileChanges): Part[] {
+  const taken = changes.changed.filter((field) => field !== 'ending')
+  const revised = stretches.map((own) => ({
+    ...mergeSchedule(own, series, taken),
+    details: mergeDetails(own.details, series.details, changes),
+  }))
+  return changes.changed.includes('ending') ? withEnding(revised, series.repeat?.ending) : revised
+}
+
 /** Takes the fields that the file `changed` from its parts, and all else from the family's. */
 export function mergeParts(ours: readonly Part[], theirs: readonly Part[], changes: FileChanges): Part[] {
   const { changed } = changes
@@ -78,15 +89,23 @@ export function mergeParts(ours: readonly Part[], theirs: readonly Part[], chang
     }))
   }
   const areSingle = ours.length === 1 && theirs.length === 1
-  return cutLike(theirs, ours).map((part) => {
+  const stretches = ours.filter(({ repeat }) => repeat)
+
+  function merge(part: Part): Part {
     const own = counterpartOf(part, ours)
     const isSamePart = areSingle || (own.repeat && part.repeat)
-    // One stretch's share of a count means nothing once the series has other dates.
-    const isShare = !areSingle && own.repeat?.ending?.type === 'count'
+    // Where one stretch gives way to the next, or its share of a count, means nothing once the series has other dates.
+    const isShare = !areSingle && (own !== stretches.at(-1) || own.repeat?.ending?.type === 'count')
     const taken = isShare ? changed.concat('ending') : changed
     const { originalDate, ...merged } = isSamePart ? mergeSchedule(own, part, taken) : part
     const keepsDate = areSingle && !own.repeat && !merged.repeat && soleDateOf(own) !== merged.timing.day
     const details = mergeDetails(own.details, part.details, changes)
     return { ...merged, ...(keepsDate && { originalDate: soleDateOf(own) }), details }
-  })
+  }
+
+  const [series, another] = theirs.filter(({ repeat }) => repeat)
+  const keepsDays = series && !another && stretches.length > 1 && !changed.includes('rule')
+  const revised = keepsDays ? reviseStretches(stretches, series, changes) : []
+  if (revised.length === 0) return cutLike(theirs, ours).map(merge)
+  return [...theirs.filter(({ repeat }) => !repeat).map(merge), ...revised]
 }
