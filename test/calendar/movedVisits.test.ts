@@ -79,6 +79,22 @@ it.each([
   expect(series.scopes(date, { time: '14:00' }).join(' ')).toBe(scopes)
 })
 
+describe('putting a series off by a week', () => {
+  it('keeps what was typed for the visit that it lands on', async () => {
+    const series = await fourTuesdays()
+    await series.edit('03-09', 'one', { notes: 'Fast' })
+    await series.edit('03-16', 'one', { notes: 'Bring the scan', location: 'Annex' })
+    await series.edit('03-09', 'following', { day: '03-16' })
+    expect(series.on('03-16').details).toMatchObject({ notes: 'Bring the scan\n\nFast', location: 'Annex' })
+  })
+
+  it('is not offered where it would undo the move of that visit', async () => {
+    const series = await fourTuesdays()
+    await series.edit('03-16', 'one', { day: '03-19' })
+    expect(series.scopes('03-09', { day: '03-16' })).toEqual(['one'])
+  })
+})
+
 it('keeps a date listed for the notes that its own form gave it', async () => {
   const series = await fourTuesdays()
   await series.edit('03-16', 'one', { notes: 'Bring the scan' })

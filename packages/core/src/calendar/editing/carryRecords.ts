@@ -2,11 +2,23 @@ import type { Day } from '../../time'
 import { change, type Edit } from '../../vault/vault'
 import { recordOf, type Occurrence } from '../occurrence'
 import { hasDate } from '../parts'
+import type { Details } from '../records'
 import type { Series } from '../series'
+import { detailsBeyond } from './draftChanges'
 import { sameWeekAs, type Heirs } from './heirs'
 import { AS_PLANNED, rideEdit, scheduleEdit, visitNotesEdit } from './occurrenceEdits'
 
 export const writtenNotes = (occurrence: Occurrence): string => recordOf(occurrence, 'visitNotes')?.data.text ?? ''
+
+export const joinNotes = (ours: string, theirs = ''): string =>
+  ours.includes(theirs) ? ours : `${ours}\n\n${theirs}`.trim()
+
+/** The details of a visit that takes over another's date, with what was typed for that date alone. */
+export function detailsOnto(heir: Occurrence, brought: Details): Details {
+  const own = detailsBeyond(brought, heir.part.details)
+  const { notes } = detailsBeyond(heir.details, heir.part.details)
+  return { ...heir.details, ...own, ...(notes && { notes: joinNotes(notes, own.notes) }) }
+}
 
 /** Hands a visit's driver, notes, questions and files to the date that replaces it, and overwrites nothing there. */
 export function handOver(from: Occurrence, to: Occurrence): Edit[] {

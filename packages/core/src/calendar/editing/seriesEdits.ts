@@ -1,12 +1,13 @@
 import { findItem, type SectionContent } from '../../items'
 import type { Day } from '../../time'
 import { change, type Edit } from '../../vault/vault'
+import { findOccurrence } from '../agenda'
 import { recordOf, type Occurrence } from '../occurrence'
 import { firstDates, hasDate, splitAt } from '../parts'
 import type { OccurrenceStatus, Part } from '../records'
 import { seriesOf } from '../series'
 import { timingOn } from '../timing'
-import { carryToNewDays, carryToNewZone, handOver, writtenNotes } from './carryRecords'
+import { carryToNewDays, carryToNewZone, detailsOnto, handOver, writtenNotes } from './carryRecords'
 import { draftOf, keepsRepeat, type AppointmentDraft } from './draft'
 import { changesBetween, collide, detailsBeyond, isSameTiming, type DraftChanges } from './draftChanges'
 import { heirsAfter } from './heirs'
@@ -68,7 +69,9 @@ export function scopesFor(draft: AppointmentDraft, seen: Occurrence, content: Se
   }
   if (isOutOfTurn(occurrence)) return reachesEarlier && !day ? ['one', 'all'] : ['one']
   const canLeadSeries = day ? firstDayOf(draft) === day && firstDates(before, 1, day).length === 0 : reachesEarlier
-  if (!canLeadSeries) return ['one']
+  // Taking over the date of another visit would undo its move.
+  const displaces = day && day !== occurrence.originalDate && findOccurrence(content, seen.appointment.id, day)?.moved
+  if (!canLeadSeries || displaces) return ['one']
   const scopes: EditScope[] = ['one']
   if (!isFirst && firstDates(after, 2).length > 1) scopes.push('following')
   if (isFirst || reachesEarlier) scopes.push('all')
@@ -123,7 +126,8 @@ export function planRevision(
     const keepsOwnDay = result.date === originalDate || (occurrence.moved && occurrence.timing.day !== originalDate)
     const timing = keepsOwnDay ? wanted.timing : { ...wanted.timing, day: result.date }
     const handed = result.date === originalDate ? [] : handOver(occurrence, heir)
-    const brought = [...handed, ...ownEdits(heir, { ...wanted, timing }, status)]
+    const details = result.date === originalDate ? wanted.details : detailsOnto(heir, wanted.details)
+    const brought = [...handed, ...ownEdits(heir, { ...wanted, timing, details }, status)]
     edits.push(...brought)
     settled.push(originalDate)
     // Otherwise the date is free for what was arranged in its own week.

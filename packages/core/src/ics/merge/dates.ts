@@ -1,3 +1,4 @@
+import { joinNotes } from '../../calendar/editing/carryRecords'
 import { scheduleEdit } from '../../calendar/editing/occurrenceEdits'
 import { recordOf, type Occurrence } from '../../calendar/occurrence'
 import type { OccurrenceStatus, Part, Timing } from '../../calendar/records'
@@ -8,7 +9,6 @@ import { markOf, timingText, type Marks } from '../marks'
 import type { Caveat } from '../problems'
 import { TEXT_FIELDS, type Texts } from '../read/details'
 import type { FileDate } from '../read/event'
-import { joinNotes } from './parts'
 
 /** How one date differs from its series. */
 export interface Departure extends Texts {

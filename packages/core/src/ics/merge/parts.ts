@@ -1,3 +1,4 @@
+import { joinNotes } from '../../calendar/editing/carryRecords'
 import { splitAt, withEnding } from '../../calendar/parts'
 import type { Details, Part } from '../../calendar/records'
 import { ruleOf } from '../../calendar/rule'
@@ -14,9 +15,6 @@ interface FileChanges {
   /** The family changed the notes too, and their words are never thrown away. */
   joinsNotes: boolean
 }
-
-export const joinNotes = (ours: string, theirs = ''): string =>
-  ours.includes(theirs) ? ours : `${ours}\n\n${theirs}`.trim()
 
 export const isOneOff = (parts: readonly Part[]): boolean => parts.length === 1 && !parts[0]?.repeat
 
