@@ -37,6 +37,29 @@ test('a series starts on its first chosen weekday, and asks which to change', as
   await expect(button(page, /Therapy/)).toHaveCount(3)
 })
 
+test('a visit that was put off to the end leaves the repeat alone, and is stopped alone', async ({
+  phone: { page },
+}) => {
+  await button(page, 'Add an appointment').click()
+  await fillFields(page, { Title: 'Therapy', Date: '2027-01-12', Starts: '10:00' })
+  await button(page, /^Repeat:/).click()
+  await pick(page, 'Weekly')
+  await pick(page, 'After a number')
+  await saveAppointment(page, { 'Number of times': '3' })
+  await button(page, /^Move/).click()
+  await saveAppointment(page, { Date: '2027-02-02' })
+
+  await button(page, 'Edit').click()
+  await expect(mentioning(page, 'was moved past others in its series')).toBeVisible()
+  await expect(button(page, /^Repeat:/)).toHaveCount(0)
+  await button(page, 'Cancel').click()
+  await button(page, /^Stop the series from here/).click()
+  await button(page, 'Stop the series').click()
+  await expect(mentioning(page, 'No longer in the series')).toBeVisible()
+  await goBack(page)
+  await expect(button(page, /Therapy/)).toHaveCount(2)
+})
+
 test('a contact added from the form fills in the place of a stay', async ({ phone: { page } }) => {
   await button(page, 'Add an appointment').click()
   await fillFields(page, { Title: 'Hip surgery', Date: '2027-01-12' })
