@@ -9,7 +9,8 @@ import { mentionsOfLacking } from '../hermes/mentions'
 
 const MOBILE = join(import.meta.dirname, '../../mobile')
 const SERVER_URL = 'https://release-check.example'
-const EXPORT_TIMEOUT_MS = 600_000
+/** A first export shares two cores with the other tests, and speed is not what is checked. */
+const EXPORT_TIMEOUT_MS = 40 * 60_000
 
 const scratch = mkdtempSync(join(tmpdir(), 'tendfold-release-'))
 afterAll(() => rmSync(scratch, { recursive: true, force: true }))
