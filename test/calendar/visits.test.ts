@@ -1,5 +1,6 @@
 import {
   contestedRides,
+  draftOf,
   earlierDrivers,
   endSeriesBefore,
   findOccurrence,
@@ -12,6 +13,7 @@ import {
   recordOf,
   rideEdit,
   scheduleEdit,
+  seriesEdits,
   undoEdits,
   visitNotesEdit,
   type Occurrence,
@@ -31,6 +33,7 @@ afterAll(() => server.stop())
 const VISIT = '2027-01-12'
 const BEFORE = Date.parse('2027-01-08T12:00Z')
 const TUESDAYS = part('2027-01-05 10:00', { rule: 'FREQ=WEEKLY;BYDAY=TU', needsRide: true })
+const ONE_OFF = part(`${VISIT} 10:00`)
 
 async function family(first = TUESDAYS) {
   const { phone, tablet } = await household(server.url)
@@ -41,6 +44,8 @@ async function family(first = TUESDAYS) {
   const contentOn = (device: Device) => device.vault.store.getState().contents[sectionId]!
   const visitOn = (device: Device, date = VISIT) => findOccurrenceOrDropped(contentOn(device), id, date)!
   const save = (device: Device, ...edits: Edit[]) => device.vault.save(sectionId, edits)
+  const saveForm = (device: Device, typed: object, visit = visitOn(device)) =>
+    save(device, ...seriesEdits({ ...draftOf(visit), ...typed }, visit, 'one', contentOn(device)))
   const ask = (device: Device, text: string, date?: string) =>
     save(device, questionEdit(visitOn(device, date), { id: device.vault.newId(), text, now: device.now }))
 
@@ -51,7 +56,7 @@ async function family(first = TUESDAYS) {
     phone.network.fault = tablet.network.fault = () => undefined
     await syncFully(phone, tablet, phone)
   }
-  return { phone, tablet, id, contentOn, visitOn, save, ask, whileOffline }
+  return { phone, tablet, id, contentOn, visitOn, save, saveForm, ask, whileOffline }
 }
 
 describe('two devices offline', () => {
@@ -84,6 +89,21 @@ describe('two devices offline', () => {
         ride: { driver: { name: 'Sam' } },
       })
       expect([...contentOn(device).entries.values()].filter((entry) => entry.isConflictCopy)).toEqual([])
+    }
+  })
+
+  test.each([
+    ['a visit of a series', TUESDAYS, false],
+    ['a one-off', ONE_OFF, true],
+  ])('one moves %s and the other later says whether it needs a ride: it stays moved', async (_, first, needed) => {
+    const { phone, tablet, visitOn, saveForm, save, whileOffline } = await family(first)
+    await whileOffline(async () => {
+      await saveForm(phone, { time: '08:00' })
+      tablet.now += 60_000
+      await save(tablet, needsRideEdit(visitOn(tablet), needed))
+    })
+    for (const device of [phone, tablet]) {
+      expect(visitOn(device)).toMatchObject({ timing: { time: '08:00' }, ride: { state: needed ? 'needed' : 'none' } })
     }
   })
 
@@ -162,14 +182,38 @@ test.each<[string, (visit: Occurrence, content: SectionContent) => Edit[]]>([
   expect(state()).toEqual(before)
 })
 
-test('needing a ride is said for one visit of a series, and on a one-off itself', async () => {
-  const series = await family()
-  await series.save(series.phone, needsRideEdit(series.visitOn(series.phone), false))
-  expect([VISIT, '2027-01-19'].map((date) => series.visitOn(series.phone, date).ride.state)).toEqual(['none', 'needed'])
+test('needing no ride is said for one visit of a series, and takes its driver off', async () => {
+  const { phone, visitOn, save } = await family()
+  await save(phone, rideEdit(visitOn(phone), { name: 'Sam' }))
+  await save(phone, needsRideEdit(visitOn(phone), false))
+  expect([VISIT, '2027-01-19'].map((date) => visitOn(phone, date).ride.state)).toEqual(['none', 'needed'])
+})
 
-  const { phone, visitOn, save } = await family(part(`${VISIT} 10:00`))
-  await save(phone, needsRideEdit(visitOn(phone), true))
-  expect(visitOn(phone)).toMatchObject({ ride: { state: 'needed' }, records: [] })
+test.each([TUESDAYS, ONE_OFF])(
+  'a tap or the form says whether a ride is needed, whichever came last',
+  async (first) => {
+    const { phone, visitOn, save, saveForm } = await family(first)
+    const usual = first.details.needsRide
+    for (let round = 0; round < 2; round++) {
+      await save(phone, needsRideEdit(visitOn(phone), !usual))
+      await saveForm(phone, { title: `Physio ${round}` })
+      expect(draftOf(visitOn(phone)).needsRide).toBe(!usual)
+      await saveForm(phone, { needsRide: usual })
+      expect(visitOn(phone).ride.state).toBe(usual ? 'needed' : 'none')
+    }
+  }
+)
+
+test('a week that needs no ride still needs none when the series changes its day', async () => {
+  const { phone, visitOn, contentOn, save } = await family()
+  await save(phone, needsRideEdit(visitOn(phone), false))
+  const first = visitOn(phone, '2027-01-05')
+  const draft = { ...draftOf(first), rule: 'FREQ=WEEKLY;BYDAY=WE' }
+  await save(phone, ...seriesEdits(draft, first, 'all', contentOn(phone)))
+  expect(['2027-01-13', '2027-01-20'].map((date) => visitOn(phone, date))).toMatchObject([
+    { status: 'scheduled', ride: { state: 'none' } },
+    { status: 'scheduled', ride: { state: 'needed' } },
+  ])
 })
 
 test('earlier drivers are offered once each, latest first', async () => {

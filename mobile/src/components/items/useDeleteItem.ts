@@ -1,5 +1,4 @@
 import { titleOf, type KindItem, type UnreadableItem } from '@tendfold/core/items'
-import type { Edit } from '@tendfold/core/vault'
 import { useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { attempt, confirm, toast } from '../overlays'
@@ -18,9 +17,6 @@ export function useDeleteItem(): (
     const question = { title, message, confirmLabel: t('common.delete'), destructive: true }
     if (!(await confirm(question))) return
     onConfirmed?.()
-    const edits: Edit[] = [{ op: 'delete', item }]
-    if (item.type === 'medication')
-      edits.push({ op: 'put', id: vault.newId(), parentId: item.sectionId, type: 'medicationDeleted', data: {} })
-    if (await attempt(vault.save(item.sectionId, edits))) toast(t('items.deleted'))
+    if (await attempt(vault.save(item.sectionId, [{ op: 'delete', item }]))) toast(t('items.deleted'))
   }
 }

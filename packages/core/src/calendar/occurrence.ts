@@ -52,14 +52,15 @@ export function buildOccurrence(
 ): Occurrence {
   const { appointment, originalDate, part, records, dropped } = source
   const change = recordOf(source, 'scheduleChange')?.data
-  const driver = recordOf(source, 'ride')?.data.driver
+  const { driver, needed } = recordOf(source, 'ride')?.data ?? {}
   const rule = ruleOf(part)
   const entered = change?.timing ?? (rule || dropped ? { ...part.timing, day: originalDate } : part.timing)
   const ownZone = isTimeZone(entered.timeZone) ? entered.timeZone : undefined
   // A whole day is the relative's day, wherever they lived when it was entered.
   const timeZone = (entered.time ? (ownZone ?? relativeZone) : (relativeZone ?? ownZone)) ?? 'UTC'
   const timing = timeZone === entered.timeZone ? entered : { ...entered, timeZone }
-  const details = change?.details ? { ...part.details, ...change.details } : part.details
+  const written = change?.details ? { ...part.details, ...change.details } : part.details
+  const details = needed === undefined ? written : { ...written, needsRide: needed }
   const zoneProblem = entered.time && !ownZone ? 'zone' : null
   const { startAt, endAt } = instantsOf(timing)
   return {

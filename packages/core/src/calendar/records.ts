@@ -78,6 +78,8 @@ export const calendarSchemas = {
   ride: ofOccurrence.extend({
     /** Null once they have stepped back. `accountId` is there when someone took it in their own name. */
     driver: z.looseObject({ name: z.string(), accountId: z.string().optional() }).nullable(),
+    /** Overrides `needsRide` after one tap, which must not rewrite the record that holds the visit's time. */
+    needed: z.boolean().optional(),
   }),
   visitNotes: ofOccurrence.extend({ text: z.string() }),
   question: ofOccurrence.extend({

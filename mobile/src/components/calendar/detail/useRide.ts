@@ -46,12 +46,7 @@ export function useRide({ open, occurrence, isOver }: Visit): Ride {
 
   const takeOff: Action = () => save([rideEdit(occurrence, null)], t('ride.takenOff'))
   const markNeeded: Action = () => save([needsRideEdit(occurrence, true)])
-
-  function markNotNeeded(): Promise<boolean> {
-    const edits = details.needsRide ? [needsRideEdit(occurrence, false)] : []
-    if (driver) edits.push(rideEdit(occurrence, null))
-    return save(edits, t('ride.markedNotNeeded'))
-  }
+  const markNotNeeded: Action = () => save([needsRideEdit(occurrence, false)], t('ride.markedNotNeeded'))
 
   async function showChoices(): Promise<void> {
     const choices: Choice<Action>[] = []

@@ -6,7 +6,7 @@ import type { Details } from '../records'
 import type { Series } from '../series'
 import { detailsBeyond } from './draftChanges'
 import { sameWeekAs, type Heirs } from './heirs'
-import { AS_PLANNED, rideEdit, scheduleEdit, visitNotesEdit } from './occurrenceEdits'
+import { AS_PLANNED, needsRideEdit, rideEdit, scheduleEdit, visitNotesEdit } from './occurrenceEdits'
 
 export const writtenNotes = (occurrence: Occurrence): string => recordOf(occurrence, 'visitNotes')?.data.text ?? ''
 
@@ -42,6 +42,11 @@ export function handOver(from: Occurrence, to: Occurrence): Edit[] {
   })
 }
 
+function carryNeed(from: Occurrence, to: Occurrence): Edit[] {
+  const needed = recordOf(from, 'ride')?.data.needed
+  return needed === undefined || to.ride.state === 'taken' ? [] : [needsRideEdit(to, needed)]
+}
+
 function carrySchedule(from: Occurrence, to: Occurrence): Edit[] {
   const own = recordOf(from, 'scheduleChange')?.data
   if (!own) return []
@@ -67,7 +72,7 @@ export function carryToNewDays(before: Series, after: Series, settled: Day[], he
     const to = heir && after.occurrenceOn(heir)
     if (!from || !to || writtenNotes(from)) return []
     taken.add(to.originalDate)
-    return [...handOver(from, to), ...carrySchedule(from, to)]
+    return [...carryNeed(from, to), ...handOver(from, to), ...carrySchedule(from, to)]
   })
 }
 

@@ -23,11 +23,20 @@ export function scheduleEdit(occurrence: Occurrence, patch: SchedulePatch): Edit
   return { ...firstRecord(occurrence, 'scheduleChange'), data }
 }
 
+function rideRecordEdit(occurrence: Occurrence, patch: Pick<ItemData<'ride'>, 'driver' | 'needed'>): Edit {
+  const seen = recordOf(occurrence, 'ride')
+  if (seen) return change(seen, patch)
+  return { ...firstRecord(occurrence, 'ride'), data: { originalDate: occurrence.originalDate, ...patch } }
+}
+
 /** Says who is driving; null takes them off. */
 export function rideEdit(occurrence: Occurrence, driver: Driver | null): Edit {
-  const seen = recordOf(occurrence, 'ride')
-  if (seen) return change(seen, { driver })
-  return { ...firstRecord(occurrence, 'ride'), data: { originalDate: occurrence.originalDate, driver } }
+  return rideRecordEdit(occurrence, { driver })
+}
+
+/** Says that nobody is driving, and whether somebody has to. */
+export function needsRideEdit(occurrence: Occurrence, needed: boolean): Edit {
+  return rideRecordEdit(occurrence, { driver: null, needed })
 }
 
 export function visitNotesEdit(occurrence: Occurrence, text: string): Edit {
@@ -36,21 +45,10 @@ export function visitNotesEdit(occurrence: Occurrence, text: string): Edit {
   return { ...firstRecord(occurrence, 'visitNotes'), data: { originalDate: occurrence.originalDate, text } }
 }
 
-/** Says whether this visit needs a ride, in the same place as its form would. */
-export function needsRideEdit(occurrence: Occurrence, needsRide: boolean): Edit {
-  const { appointment, part } = occurrence
-  const { needsRide: ownNeed, ...others } = { ...recordOf(occurrence, 'scheduleChange')?.data.details }
-  if (!isInSeries(occurrence) && ownNeed === undefined) {
-    return change(appointment, { parts: [{ ...part, details: { ...part.details, needsRide } }] })
-  }
-  const details = needsRide === part.details.needsRide ? others : { ...others, needsRide }
-  return scheduleEdit(occurrence, { details: Object.keys(details).length > 0 ? details : undefined })
-}
-
 /** An editor cannot delete a record, so taking back its first version leaves it saying nothing. */
 const SAYING_NOTHING: Partial<Record<ItemType, Change['patch']>> = {
   scheduleChange: AS_PLANNED,
-  ride: { driver: null },
+  ride: { driver: null, needed: undefined },
 }
 
 /** What takes back edits to a schedule, ride or question. `content` is the section just after they were saved. */

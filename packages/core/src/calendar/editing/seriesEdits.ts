@@ -88,6 +88,12 @@ function ownEdits(occurrence: Occurrence, wanted: Part, status: OccurrenceStatus
   return isPlain ? [] : [scheduleEdit(seen, { status, timing, details })]
 }
 
+/** The form's switch has the last word over an earlier tap. */
+function overruleTap(occurrence: Occurrence, { details }: DraftChanges): Edit[] {
+  const ride = recordOf(occurrence, 'ride')
+  return ride?.data.needed !== undefined && 'needsRide' in details ? [change(ride, { needed: undefined })] : []
+}
+
 /**
  * Works what the user changed since `draftOf(seen)` onto the version in `content`. Where someone else has changed the
  * same thing meanwhile, the vault keeps their version as a conflict copy.
@@ -106,8 +112,9 @@ export function planRevision(
   const wanted = standalone(occurrence, changes)
   const stored = appointment.data.parts
   const isAlone = scope === 'one' && !isOneOff(occurrence)
+  const edits = overruleTap(occurrence, changes)
   if (isAlone && hasDate(stored, originalDate))
-    return { edits: ownEdits(occurrence, wanted, status, basis), originalDate }
+    return { edits: [...edits, ...ownEdits(occurrence, wanted, status, basis)], originalDate }
 
   // A sync took this date out of the series, and the user's work needs somewhere to go.
   const comesBack = isAlone || (scope === 'following' && firstDates(stored, 1, originalDate).length === 0)
@@ -117,7 +124,7 @@ export function planRevision(
   const [first = wanted, ...rest] = result.parts
   const parts: typeof stored = [first, ...rest]
   const series = seriesOf(content, { ...appointment, data: { ...appointment.data, parts } })
-  const edits: Edit[] = [change(basis.appointment, { parts })]
+  edits.push(change(basis.appointment, { parts }))
   const settled: Day[] = []
   const heir = hasDate(parts, result.date) ? series.occurrenceOn(result.date) : undefined
   const isOnFormDay = result.date === originalDate || result.date === draft.day
