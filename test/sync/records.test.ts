@@ -133,6 +133,17 @@ describe('conflicts', () => {
     expect(copiesOn(tablet).map(({ data }) => data.phone)).toEqual(['555 0111'])
   })
 
+  test('the same edit on two devices is no conflict, and does not become one at the next edit', async () => {
+    const { phone, tablet, edit, copiesOn } = await household(server.url)
+    for (const device of [phone, tablet]) await edit(device, { phone: '555 0111' })
+    await syncFully(phone, tablet, phone)
+    expect(copiesOn(phone)).toEqual([])
+
+    await edit(phone, { phone: '555 0222' })
+    await syncFully(phone, tablet)
+    expect([phone, tablet].flatMap(copiesOn)).toEqual([])
+  })
+
   test('an edit of an item deleted elsewhere comes back to its author as a notice', async () => {
     const { phone, tablet, edit, remove, namesOn } = await household(server.url)
     await edit(tablet, { notes: 'Moved to the third floor' })

@@ -53,11 +53,15 @@ export function sameValue(first: unknown, second: unknown): boolean {
   return first === second || (typeof first !== 'string' && JSON.stringify(first) === JSON.stringify(second))
 }
 
-/** The versions of an item that lost to another, say something else, and that nobody has dismissed. */
-export function conflictCopiesOf<Type extends ItemType>(content: SectionContent, item: Item<Type>): Item<Type>[] {
+/** The versions of an item that lost to another, and that nobody has dismissed. */
+export function losingVersionsOf<Type extends ItemType>(content: SectionContent, item: Item<Type>): Item<Type>[] {
   const children = byParent(content).get(item.id) ?? NONE
-  const copies = children.filter((child) => child.type === item.type && child.isConflictCopy) as Item<Type>[]
-  return copies.filter((copy) => !sameValue(copy.data, item.data))
+  return children.filter((child) => child.type === item.type && child.isConflictCopy) as Item<Type>[]
+}
+
+/** The losing versions that say something else. */
+export function conflictCopiesOf<Type extends ItemType>(content: SectionContent, item: Item<Type>): Item<Type>[] {
+  return losingVersionsOf<Type>(content, item).filter((copy) => !sameValue(copy.data, item.data))
 }
 
 /** What is attached to an item, or to one occurrence of it, oldest first. */

@@ -2,6 +2,7 @@ import { sectionIdOf } from '@tendfold/api'
 import { newRing, randomId } from '../crypto'
 import { SECTION_KINDS, type ItemData } from '../items'
 import { alter, coverOf, emptyZone, heldZones, type Replica, type Zone } from '../replica'
+import { dismissAgreeingCopies } from './consequences'
 import { queueDrafts, type Draft } from './drafts'
 import { VaultError } from './errors'
 import type { ProfileFields } from './state'
@@ -53,10 +54,11 @@ export async function createProfile(replica: Replica, profile: ProfileFields): P
 export function updateProfile(replica: Replica, profileId: string, profile: ProfileFields): Promise<void> {
   return alter(replica, async (changes) => {
     for (const zone of ownZonesOf(replica, profileId)) {
-      const cover = coverOf(zone)?.data
+      const cover = coverOf(zone)
       if (!cover) continue
       await queueDrafts(replica, changes, zone, [
-        coverDraft(zone, cover.kind, { ...profile, createdAt: cover.createdAt }),
+        coverDraft(zone, cover.data.kind, { ...profile, createdAt: cover.data.createdAt }),
+        ...dismissAgreeingCopies(replica, cover),
       ])
     }
   })

@@ -1,6 +1,7 @@
 import { attachmentsOf, MAX_ATTACHMENTS, type Item } from '../items'
 import { alter, contentOf, isHeld, type Replica, type Zone } from '../replica'
 import { checkFile, storeAttachment } from './attachments'
+import { consequencesOf, dismissalOf } from './consequences'
 import { queueDrafts, type Draft } from './drafts'
 import { VaultError } from './errors'
 import type { Attach, Edit } from './vault'
@@ -20,7 +21,7 @@ function draftOf(zone: Zone, edit: Exclude<Edit, Attach>): Draft {
         ? { id: edit.attachment.id, deleted: true }
         : changeOf(edit.attachment, { removed: true })
     case 'dismiss':
-      return { id: edit.conflictCopy.id, parentId: edit.conflictCopy.parentId, type: 'dismissed', fields: {}, seen: {} }
+      return dismissalOf(edit.conflictCopy)
     case 'delete':
       return { id: edit.item.id, deleted: true }
   }
@@ -58,6 +59,7 @@ export async function saveEdits(replica: Replica, sectionId: string, edits: Edit
     for (const edit of edits) {
       if (isAlreadyDetached(zone, edit)) continue
       drafts.push(edit.op === 'attach' ? await storeAttachment(replica, changes, zone, edit) : draftOf(zone, edit))
+      drafts.push(...consequencesOf(replica, edit))
     }
     await queueDrafts(replica, changes, zone, drafts)
   })
