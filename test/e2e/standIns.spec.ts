@@ -134,7 +134,7 @@ test('time zone and region come from the browser', async ({ openPhone }) => {
   const phone = await openPhone('jonas', { locale: 'de-DE', timeZone: 'Europe/Berlin' })
   expect(await phone.withServices(({ clock, region }) => [clock.timeZone(), region()])).toEqual([
     'Europe/Berlin',
-    { locale: 'de-DE', uses24HourClock: true, firstWeekday: 1 },
+    { locale: 'de-DE', country: 'DE', uses24HourClock: true, firstWeekday: 1 },
   ])
   expect(await phone.now()).toBeGreaterThan(Date.parse(START))
 })
