@@ -1,5 +1,6 @@
 import type { WireRecord } from '@tendfold/api'
 import type { Database, SqlValue, Statement } from '../device'
+import { inBatches } from '../pacing'
 
 /**
  * The edit queue is the records that are not `synced`: `queued` ones were changed here, and `replay` ones were once on
@@ -20,6 +21,8 @@ interface RecordRow {
   confirmed: string | null
 }
 
+/** Each statement is a call into native code, which costs more than the row that it stores. */
+const INSERTED_AT_ONCE = 100
 const SELECT = 'SELECT record, state, confirmed FROM records'
 
 async function select(database: Database, sql: string, params: SqlValue[]): Promise<CachedRecord[]> {
@@ -77,20 +80,24 @@ export function readDescendants(database: Database, zoneId: string, ids: string[
   return select(database, sql, [JSON.stringify(ids), zoneId, zoneId])
 }
 
-export function putRecords(zoneId: string, records: CachedRecord[]): Statement {
+function insertInto(zoneId: string, records: CachedRecord[]): Statement {
+  const values = records.flatMap(({ record, state, confirmed }) => [
+    zoneId,
+    record.id,
+    record.parentId,
+    state,
+    JSON.stringify(record),
+    confirmed && JSON.stringify(confirmed),
+  ])
+  const sql = `INSERT OR REPLACE INTO records (zone_id, id, parent_id, state, record, confirmed)
+    VALUES ${records.map(() => '(?, ?, ?, ?, ?, ?)').join()}`
+  return { sql, rows: [values] }
+}
+
+export function putRecords(zoneId: string, records: CachedRecord[]): Statement[] {
   // Records are read and sent in the order of their ids. Stored in that order, a batch touches few pages.
   const inOrder = [...records].sort((first, second) => (first.record.id < second.record.id ? -1 : 1))
-  return {
-    sql: 'INSERT OR REPLACE INTO records (zone_id, id, parent_id, state, record, confirmed) VALUES (?, ?, ?, ?, ?, ?)',
-    rows: inOrder.map(({ record, state, confirmed }) => [
-      zoneId,
-      record.id,
-      record.parentId,
-      state,
-      JSON.stringify(record),
-      confirmed && JSON.stringify(confirmed),
-    ]),
-  }
+  return inBatches(inOrder, INSERTED_AT_ONCE).map((batch) => insertInto(zoneId, batch))
 }
 
 export function markSynced(zoneId: string, ids: string[]): Statement {

@@ -1,3 +1,4 @@
+export * from './inBatches'
 export * from './inSlices'
 export * from './runEvery'
 export * from './serially'

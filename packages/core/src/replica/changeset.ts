@@ -140,7 +140,7 @@ export class Changeset {
     return [...this.records].flatMap(([zone, changes]) => {
       const kept = [...changes.values()].flatMap(({ cached }) => cached ?? [])
       const dropped = [...changes.keys()].filter((id) => !changes.get(id)?.cached)
-      return [cache.putRecords(zone.id, kept), cache.dropRecords(zone.id, dropped)]
+      return [...cache.putRecords(zone.id, kept), cache.dropRecords(zone.id, dropped)]
     })
   }
 

@@ -2,6 +2,7 @@ import { conflictCopyOf, MAX_BASES, mayWrite, type WireRecord } from '@tendfold/
 import { readDescendants, readRecords, type CachedRecord } from '../cache'
 import { randomId } from '../crypto'
 import { sameValue, type ItemType } from '../items'
+import { inBatches } from '../pacing'
 import {
   entryOf,
   metaOf,
@@ -140,10 +141,7 @@ export async function queueDrafts(replica: Replica, changes: Changeset, zone: Zo
     if (itemGone || parentGone) throw new VaultError('gone')
     await queueItem(replica, changes, zone, draft, previous)
   }
-  const combined = [...byId.values()]
-  for (let start = 0; start < combined.length; start += ENCRYPTED_AT_ONCE) {
-    await Promise.all(combined.slice(start, start + ENCRYPTED_AT_ONCE).map(queue))
-  }
+  for (const batch of inBatches([...byId.values()], ENCRYPTED_AT_ONCE)) await Promise.all(batch.map(queue))
 
   const deletedIds = drafts.filter((draft) => draft.deleted).map((draft) => draft.id)
   if (deletedIds.length === 0) return
