@@ -1,9 +1,8 @@
-import { errors, type JWTPayload, jwtVerify, SignJWT } from 'jose'
+import { errors, jwtVerify, SignJWT } from 'jose'
 
 const ALGORITHM = 'HS256'
 const AUDIENCE = 'tendfold'
 const LIFETIME = '1 hour'
-const MAX_REMEMBERED = 20_000
 
 export interface Tokens {
   issue(accountId: string): Promise<string>
@@ -14,8 +13,6 @@ export interface Tokens {
 export async function createTokens(secret: string): Promise<Tokens> {
   const hmac = { name: 'HMAC', hash: 'SHA-256' }
   const key = await crypto.subtle.importKey('raw', new TextEncoder().encode(secret), hmac, false, ['sign', 'verify'])
-  // A phone sends one token for an hour, and checking its signature wakes another thread each time.
-  const verified = new Map<string, JWTPayload>()
   return {
     issue: (accountId) =>
       new SignJWT({ sub: accountId, aud: AUDIENCE })
@@ -24,14 +21,9 @@ export async function createTokens(secret: string): Promise<Tokens> {
         .setExpirationTime(LIFETIME)
         .sign(key),
     async verify(token) {
-      const known = verified.get(token)
-      if (known?.exp && Date.now() < known.exp * 1000) return known.sub
       try {
         const checks = { algorithms: [ALGORITHM], audience: AUDIENCE, requiredClaims: ['exp'] }
-        const { payload } = await jwtVerify(token, key, checks)
-        if (verified.size >= MAX_REMEMBERED) verified.clear()
-        verified.set(token, payload)
-        return payload.sub
+        return (await jwtVerify(token, key, checks)).payload.sub
       } catch (error) {
         if (error instanceof errors.JOSEError) return undefined
         throw error
