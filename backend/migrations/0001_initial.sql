@@ -30,7 +30,8 @@ CREATE TABLE shares (
   id uuid NOT NULL,
   role text NOT NULL CHECK (role IN ('editor', 'viewer')),
   status text NOT NULL CHECK (status IN ('invited', 'accepted', 'removed')),
-  revision integer NOT NULL,
+  -- The time of the last change of role, in milliseconds.
+  revision bigint NOT NULL,
   key_id uuid NOT NULL,
   claim_id uuid NOT NULL,
   expires_at bigint NOT NULL,
@@ -40,9 +41,13 @@ CREATE TABLE shares (
   ring_box jsonb,
   invite_box jsonb,
   member_box jsonb,
+  has_left boolean NOT NULL DEFAULT false,
   PRIMARY KEY (section_id, id)
 );
 CREATE INDEX shares_by_member ON shares (member_id) WHERE member_id IS NOT NULL;
+-- Not unique: nobody's share may stand in the way of one that another owner replays.
+CREATE INDEX shares_by_claim ON shares (claim_id);
+CREATE INDEX shares_by_expiry ON shares (expires_at) WHERE invite_box IS NOT NULL;
 
 -- The current version of each record. Rows here and in writes change only under their section's row lock, which
 -- proves that the section exists; a foreign key would check that again for each row of a batch.
