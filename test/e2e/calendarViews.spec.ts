@@ -83,8 +83,8 @@ test('from Phoenix, 7:00 in New York is 5:00 and then 4:00', async ({ openPhone 
   await expect
     .poll(fromTheTop(button(phone.page, /Cardiology/)))
     .toEqual([
-      expect.stringMatching(/^7:00AM.*5:00 AM your time · Every Monday/),
-      expect.stringMatching(/^7:00AM.*4:00 AM your time/),
+      expect.stringMatching(/^7:00AM.*5:00\sAM your time · Every Monday/),
+      expect.stringMatching(/^7:00AM.*4:00\sAM your time/),
     ])
 })
 

@@ -152,7 +152,7 @@ test('a task is overdue once its day is over, until it is done', async ({ phone 
   await phone.setClock('2027-01-09T00:00:00-05:00')
   await row(page, 'Pay the gas bill').click()
   await button(page, 'Mark as done').click()
-  await expect(shown(page, /^Jan 9, 2027 at 12:0\d\sAM$/)).toBeVisible()
+  await expect(shown(page, /^Jan\s9,\s2027 at 12:0\d\sAM$/)).toBeVisible()
   await button(page, 'Back').click()
   await expect(heading(page, 'Nothing is overdue')).toBeVisible()
   await show('Open')

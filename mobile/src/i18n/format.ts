@@ -36,19 +36,18 @@ function format(name: string, options: Intl.DateTimeFormatOptions, day: string, 
   return formatter.format(new Date(`${day}T${time}:00Z`))
 }
 
+const keptOnOneLine = (words: string): string => words.replaceAll(' ', '\u00a0')
+
 /** Words a `YYYY-MM-DD` day as the phone's region does. */
 export function formatDay(day: string, style: DayStyle = 'long'): string {
-  return format(style, DAY_STYLES[style], day, '12:00')
+  const words = format(style, DAY_STYLES[style], day, '12:00')
+  return style === 'medium' ? keptOnOneLine(words) : words
 }
 
 /** Words an `HH:mm` time on the phone's 12- or 24-hour clock. */
 export function formatTime(time: string): string {
-  return format(
-    'time',
-    { hour: 'numeric', minute: '2-digit', hourCycle: region.uses24HourClock ? 'h23' : 'h12' },
-    '2000-01-01',
-    time
-  )
+  const hourCycle = region.uses24HourClock ? 'h23' : 'h12'
+  return keptOnOneLine(format('time', { hour: 'numeric', minute: '2-digit', hourCycle }, '2000-01-01', time))
 }
 
 /** Joins the parts of a line that are present. */

@@ -23,7 +23,6 @@ interface WhenWords {
   yours?: string
 }
 
-const NO_BREAK_SPACE = '\u00a0'
 const NEAR_DAYS: Record<number, 'yesterday' | 'today' | 'tomorrow'> = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' }
 
 /** On the relative's clock. */
@@ -52,7 +51,7 @@ function briefDay(day: Day, viewpoint: Viewpoint): string {
 /** For the middle of a sentence: "today 2:30 PM", "Tuesday" or "March 30". */
 export function describeBriefly({ day, time }: { day: Day; time?: Time }, viewpoint: Viewpoint): string {
   const words = briefDay(day, viewpoint)
-  return time ? t('when.onDay', { day: words, time: formatTime(time).replaceAll(' ', NO_BREAK_SPACE) }) : words
+  return time ? t('when.onDay', { day: words, time: formatTime(time) }) : words
 }
 
 function describeTime({ day, time }: WallClock, impliedDay: Day): string {

@@ -33,11 +33,11 @@ export const hub = {
   items_one: '{{count, number}} item',
   items_other: '{{count, number}} items',
   notes: 'Notes · only you can see these',
-  overdue: '{{count, number}} overdue',
+  overdue: '{{count, number}}\u00a0overdue',
   people_one: '{{count}} person',
   people_other: '{{count}} people',
   private: 'Private',
-  today: '{{count, number}} today',
+  today: '{{count, number}}\u00a0today',
 } as const
 
 export const profile = {

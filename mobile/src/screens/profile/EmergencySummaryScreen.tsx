@@ -24,7 +24,7 @@ function Summary({ relative }: { relative: Relative }): ReactElement {
   const medications = useMemo(() => summarizeMedications(medical, now, timeZone), [medical, now, timeZone])
   const contacts = useMemo(() => summarizeContacts(directory), [directory])
   const papers = useMemo(() => summarizePapers(documents), [documents])
-  const day = medications.lastChanged && formatDay(medications.lastChanged, 'medium').replaceAll(' ', '\u00a0')
+  const day = medications.lastChanged && formatDay(medications.lastChanged, 'medium')
   return (
     <Page wide pullToSync>
       <RelativeHeading relative={relative} />

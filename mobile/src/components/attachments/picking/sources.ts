@@ -17,7 +17,9 @@ export function sourceChoice<Value extends Source>(value: Value): Choice<Value> 
 /** For what the camera took, whose own name is a random id. */
 export function timedName({ clock }: Services, kind: 'photo' | 'scan', extension: string): string {
   const { day, time } = wallClockAt(clock.now(), clock.timeZone())
-  return `${t(`attachments.kind.${kind}`)} ${formatDay(day, 'medium')} ${formatTime(time).replace(':', '.')}.${extension}`
+  // A file's name takes plain spaces, which can be typed.
+  const when = `${formatDay(day, 'medium')} ${formatTime(time).replace(':', '.')}`.replace(/\s/g, ' ')
+  return `${t(`attachments.kind.${kind}`)} ${when}.${extension}`
 }
 
 /** Opens a picker. If the phone refuses, says so and offers the file picker in its place. */

@@ -15,7 +15,7 @@ it.each([
   [
     'document',
     { title: 'Proxy', docType: 'power_of_attorney', issuedDate: '1938-03-01' },
-    ['Proxy', 'Power of attorney', 'Mar 1, 1938'],
+    ['Proxy', 'Power of attorney', 'Mar\u00a01,\u00a01938'],
   ],
   [
     'medication',
@@ -25,7 +25,7 @@ it.each([
   [
     'appointment',
     { parts: [{ timing: { day: '2027-01-12' }, details: { title: 'Eyes', location: '', notes: 'Fast' } }] },
-    ['Eyes', 'Jan 12, 2027', 'Fast'],
+    ['Eyes', 'Jan\u00a012,\u00a02027', 'Fast'],
   ],
   ['attachment', { fileName: 'will.pdf', key: 'never shown' }, ['will.pdf']],
 ])('tells a %s with no id or stored code', (type, data, values) => {
