@@ -40,6 +40,10 @@ test('a ride is taken, handed over and given up, and the name is asked for once'
   await expect(shown(page, 'Sam is going')).toBeVisible()
 })
 
+test('an appointment says whose it is, which its reminder does not', async ({ phone: { page } }) => {
+  await expect(shown(page, 'Ruth')).toBeVisible()
+})
+
 test('one tap calls the contact or opens the place', async ({ phone }) => {
   await button(phone.page, 'Call Dana Okafor').click()
   await row(phone.page, 'Open in maps').click()

@@ -8,6 +8,7 @@ import { useDirectory } from '../../items/useDirectory'
 import { toast } from '../../overlays'
 import { RemindersRow } from '../../reminders/RemindersRow'
 import { Card, Group, GroupHeading, Row, Text } from '../../ui'
+import { splitPlace } from '../splitPlace'
 import type { Visit } from './visit'
 
 /** The place of a video visit is its link. */
@@ -15,11 +16,12 @@ function PlaceRow({ place }: { place: string }): ReactElement {
   const { outside } = useServices()
   const isLink = /^https?:\/\/\S+$/i.test(place)
   const open = (): Promise<void> => (isLink ? outside.openUrl(place) : outside.openMaps(place))
+  const { name, address } = splitPlace(place)
   return (
     <Row
       icon={isLink ? 'video' : 'map-pin'}
-      title={place}
-      subtitle={t(isLink ? 'visit.openLink' : 'visit.openMaps')}
+      title={isLink ? place : name}
+      subtitle={isLink ? t('visit.openLink') : `${address}\n${t('visit.openMaps')}`.trim()}
       onPress={() => open().catch(() => toast(t('visit.cannotOpen')))}
     />
   )

@@ -1,7 +1,9 @@
 import { isGoingAhead } from '@tendfold/core/calendar'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { space } from '../../../constants/theme'
 import { useVaultState } from '../../../hooks/useVault'
+import { RelativeAvatar } from '../../profile/RelativeAvatar'
 import { Card, PendingBadge, Text } from '../../ui'
 import { describeSeries } from '../repeatWords'
 import { describeWhen } from '../when'
@@ -11,6 +13,7 @@ import { VisitState } from './VisitState'
 
 export function AppointmentHeading(visit: Visit): ReactElement {
   const { occurrence, viewpoint } = visit
+  const { relative } = visit.open
   const { day, time, yours } = describeWhen(occurrence, viewpoint)
   const repeats = occurrence.part.repeat !== undefined && occurrence.problem !== 'rule'
   // A badge that came and went with every tick would move the questions under the user's thumb.
@@ -18,6 +21,12 @@ export function AppointmentHeading(visit: Visit): ReactElement {
   const struck = !isGoingAhead(occurrence) && styles.struck
   return (
     <Card>
+      <View style={styles.whose}>
+        <RelativeAvatar profileId={relative.id} name={relative.displayName} photo={relative.photo} size={28} />
+        <Text variant="label" ink="muted" numberOfLines={2}>
+          {relative.displayName}
+        </Text>
+      </View>
       <Text role="heading" variant="heading" selectable>
         {occurrence.details.title}
       </Text>
@@ -40,4 +49,8 @@ export function AppointmentHeading(visit: Visit): ReactElement {
   )
 }
 
-const styles = StyleSheet.create({ when: { gap: 2 }, struck: { textDecorationLine: 'line-through' } })
+const styles = StyleSheet.create({
+  whose: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginBottom: -space.xs },
+  when: { gap: 2 },
+  struck: { textDecorationLine: 'line-through' },
+})

@@ -58,11 +58,10 @@ const useStyles = themedStyles((colors) => ({
     gap: space.sm,
     minHeight: 56,
     paddingVertical: space.sm,
-    paddingStart: space.md,
-    paddingEnd: space.sm,
+    paddingHorizontal: space.md,
     borderRadius: radius.md,
   },
-  taken: { backgroundColor: colors.tones.primary.tint },
+  taken: { paddingEnd: space.xs, backgroundColor: colors.tones.primary.tint },
   needed: { flexWrap: 'wrap', justifyContent: 'space-between', backgroundColor: colors.tones.attention.tint },
   // The words take the spare room, unless the button has a line to itself.
   need: { flexGrow: 1000 },

@@ -1,0 +1,5 @@
+/** A place's name, and whatever follows it. A comma after a number, as in "12, rue Cler", ends no name. */
+export function splitPlace(place: string): { name: string; address: string } {
+  const end = place.search(/\D,|.\n/) + 1 || place.length
+  return { name: place.slice(0, end).trim(), address: place.slice(end + 1).trim() }
+}
