@@ -35,7 +35,7 @@ function TitleBar({ sheet, onTop }: SheetProps): ReactElement {
   }, [onTop])
   return (
     <View ref={bar} tabIndex={-1} style={styles.titleBar}>
-      <Text role="heading" variant="heading" numberOfLines={4} maxFontSizeMultiplier={1.4} style={styles.title}>
+      <Text role="heading" variant="heading" numberOfLines={6} maxFontSizeMultiplier={1.4} style={styles.title}>
         {sheet.title}
       </Text>
       <IconButton icon="x" label={t('common.close')} onPress={sheet.cancel} />
@@ -96,17 +96,20 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.ground,
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
+    // In the dark, the dimmed page is nearly the sheet's own color.
+    boxShadow: `0 0 0 1px ${colors.outline}`,
   },
   floating: { marginBottom: space.xl, borderRadius: radius.lg },
   titleBar: {
     flexDirection: 'row',
     alignItems: 'flex-start',
     paddingTop: space.md,
+    paddingBottom: space.xs,
     paddingStart: space.lg,
     paddingEnd: space.sm,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  title: { flex: 1, paddingTop: 7 },
-  content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.sm },
+  title: { flex: 1, marginVertical: 7 },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.xs },
 }))
