@@ -1,6 +1,7 @@
 import type { Item } from '@tendfold/core/items'
 import type { Edit } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
 import { useServices } from '../../hooks/useServices'
 import { useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
@@ -46,10 +47,12 @@ export function ConflictFrame({
       <Group>{children}</Group>
       {canEdit && (
         <Wrap>
-          {differs && <Button label={restoreLabel} savesAtOnce onPress={adopt} />}
-          <Button look="outlined" label={t('common.dismiss')} savesAtOnce onPress={settle} />
+          {differs && <Button label={restoreLabel} savesAtOnce onPress={adopt} style={styles.answer} />}
+          <Button look="outlined" label={t('common.dismiss')} savesAtOnce onPress={settle} style={styles.answer} />
         </Wrap>
       )}
     </NoteFrame>
   )
 }
+
+const styles = StyleSheet.create({ answer: { flexGrow: 1 } })

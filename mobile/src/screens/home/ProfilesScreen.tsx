@@ -1,6 +1,6 @@
 import { comingUp, datedContents, type Occurrence } from '@tendfold/core/calendar'
 import { useMemo, type ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useShallow } from 'zustand/react/shallow'
 import { ComingUpGroup } from '../../components/home/ComingUpGroup'
 import { RelativeCard } from '../../components/home/RelativeCard'
@@ -17,6 +17,15 @@ import type { ScreenProps } from '../../navigation/routes'
 import { RestoreProgressCard } from './RestoreProgressCard'
 import { SaveCodeCard } from './SaveCodeCard'
 import { Welcome } from './Welcome'
+
+/** As close to its card as a group's heading is, so that both columns start level. */
+function ColumnHeading({ children }: { children: string }): ReactElement {
+  return (
+    <View style={styles.heading}>
+      <GroupHeading>{children}</GroupHeading>
+    </View>
+  )
+}
 
 export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactElement {
   const relatives = useVaultState((state) => state.relatives)
@@ -48,7 +57,7 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactEl
         ) : (
           <Columns>
             <>
-              {wide && <GroupHeading>{t('home.relatives')}</GroupHeading>}
+              {wide && <ColumnHeading>{t('home.relatives')}</ColumnHeading>}
               {relatives.map((relative) => (
                 <RelativeCard key={relative.id} relative={relative} coming={appointmentsOf(relative.id)} />
               ))}
@@ -59,7 +68,7 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactEl
               <ComingUpGroup {...coming} />
               {wide && coming.entries.length === 0 && (
                 <>
-                  <GroupHeading>{t('home.comingUp')}</GroupHeading>
+                  <ColumnHeading>{t('home.comingUp')}</ColumnHeading>
                   <Card>
                     <Text ink="muted">{t('home.comingUpHint')}</Text>
                   </Card>
@@ -74,4 +83,4 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactEl
   )
 }
 
-const styles = StyleSheet.create({ name: { marginStart: space.md } })
+const styles = StyleSheet.create({ name: { marginStart: space.md }, heading: { marginBottom: space.sm - space.md } })

@@ -13,6 +13,7 @@ import { viewOf } from '../../components/sections'
 import { Button } from '../../components/ui'
 import { useNow } from '../../hooks/useNow'
 import { useSection, useVault } from '../../hooks/useVault'
+import { useIsWide } from '../../hooks/useWidth'
 import { t } from '../../i18n'
 import type { ScreenProps } from '../../navigation/routes'
 import { MissingItemScreen } from './MissingItemScreen'
@@ -23,6 +24,7 @@ export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'
   const deleteItem = useDeleteItem()
   const vault = useVault()
   const minute = useNow()
+  const wide = useIsWide()
   if (!open) return null
   const item = findKindItem(open.content, itemId)
   if (!item) return <MissingItemScreen content={open.content} itemId={itemId} />
@@ -38,6 +40,10 @@ export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'
   const remove = async (): Promise<void> =>
     deleteItem(item, navigation.goBack, await deleteWarning?.(item, open.relative, vault))
   const edit = (): void => navigation.navigate('ItemEdit', { sectionId, type: item.type, itemId })
+  // Beside the item where there is room, so that the versions can be compared.
+  const conflicts = conflictCopiesOf<KindName>(open.content, item).map((copy) => (
+    <ConflictNote key={copy.id} item={item} copy={copy} open={open} />
+  ))
   return (
     <Screen
       title={t(`kinds.${item.type}.name`)}
@@ -49,12 +55,11 @@ export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'
             <ItemHeading item={item} subtitleFields={subtitleFields}>
               {Header && <Header {...shown} />}
             </ItemHeading>
-            {conflictCopiesOf<KindName>(open.content, item).map((copy) => (
-              <ConflictNote key={copy.id} item={item} copy={copy} open={open} />
-            ))}
+            {!wide && conflicts}
             <ItemDetails item={item} relative={open.relative} told={[...subtitleFields, ...toldFields]} />
           </>
           <>
+            {wide && conflicts}
             {Related && <Related {...shown} />}
             <AttachmentStrip sectionId={sectionId} parentId={itemId} />
             <LastChanged item={item} parts={childrenOf(open.content, itemId, 'attachment')} />

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useEffect, type ReactElement } from 'react'
-import { Page, Screen } from '../../components/layout'
+import { Columns, Page, Screen } from '../../components/layout'
 import { useEntitlement } from '../../components/plan'
 import { PlanChoice } from '../../components/plan/PlanChoice'
 import { Restore } from '../../components/plan/Restore'
@@ -31,18 +31,27 @@ export function PaywallScreen({ navigation, route: { params } }: ScreenProps<'Pa
 
   return (
     <Screen title={t('plan.title')}>
-      <Page>
+      <Page wide>
         <Text role="heading" variant="heading">
           {t('plan.headline')}
         </Text>
         <Text>{t('plan.adds')}</Text>
-        {billing && <PlanChoice billing={billing} checkout={checkout} />}
-        <Restore checkout={checkout} />
-        <Group heading={t('plan.goodToKnow')}>
-          {FACTS.map(([fact, icon]) => (
-            <Row key={fact} icon={icon} title={t(`plan.facts.${fact}.title`)} subtitle={t(`plan.facts.${fact}.text`)} />
-          ))}
-        </Group>
+        <Columns>
+          <>
+            {billing && <PlanChoice billing={billing} checkout={checkout} />}
+            <Restore checkout={checkout} />
+          </>
+          <Group heading={t('plan.goodToKnow')}>
+            {FACTS.map(([fact, icon]) => (
+              <Row
+                key={fact}
+                icon={icon}
+                title={t(`plan.facts.${fact}.title`)}
+                subtitle={t(`plan.facts.${fact}.text`)}
+              />
+            ))}
+          </Group>
+        </Columns>
       </Page>
     </Screen>
   )

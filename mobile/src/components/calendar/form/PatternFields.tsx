@@ -1,7 +1,7 @@
 import { monthWeeksOf, patternOn, writeRule, type Pattern } from '@tendfold/core/calendar'
 import { weekdayOf, type Day } from '@tendfold/core/time'
 import type { ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useServices } from '../../../hooks/useServices'
 import { t } from '../../../i18n'
 import { Labelled, TextField, useFormField } from '../../form'
@@ -69,15 +69,17 @@ export function PatternFields({ pattern, day }: { pattern: Pattern | null; day: 
     <>
       {pattern.unit === 'week' && <Weekdays pattern={pattern} />}
       {pattern.unit === 'month' && <MonthDay pattern={pattern} day={day} />}
-      <TextField
-        name="every"
-        label={t('appointmentForm.repeat.every')}
-        inputMode="numeric"
-        selectTextOnFocus
-        after={unit}
-      />
+      <View style={styles.every}>
+        <TextField
+          name="every"
+          label={t('appointmentForm.repeat.every')}
+          inputMode="numeric"
+          selectTextOnFocus
+          after={unit}
+        />
+      </View>
     </>
   )
 }
 
-const styles = StyleSheet.create({ unit: { flex: 3 } })
+const styles = StyleSheet.create({ every: { maxWidth: 256 }, unit: { flex: 3 } })
