@@ -146,6 +146,8 @@ test('erasing needs the word and the server, and then leaves nothing on the phon
 
   await field(page, 'Type ERASE to confirm').fill('erase ')
   await phone.setOffline(true)
+  await phone.sync()
+  await expect(shown(page, 'Offline. Erasing needs a connection.')).toBeVisible()
   await button(page, 'Erase everything').click()
   await expect(shown(page, /^The server did not confirm/)).toBeVisible()
   expect(await phone.scheduledReminders()).not.toEqual([])

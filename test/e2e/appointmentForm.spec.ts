@@ -20,7 +20,7 @@ test('a series starts on its first chosen weekday, and asks which to change', as
   await expect(mentioning(page, 'Choose at least one day')).toBeVisible()
   await tick(page, 'Thursday')
   await expect(mentioning(page, 'Overlaps with “Dentist”')).toBeVisible()
-  await pick(page, 'After a number')
+  await pick(page, 'After a number of times')
   await saveAppointment(page, { 'Number of times': '3' })
   await expect(mentioning(page, 'Thursday, January 14')).toBeVisible()
 
@@ -44,7 +44,7 @@ test('a visit that was put off to the end leaves the repeat alone, and is stoppe
   await fillFields(page, { Title: 'Therapy', Date: '2027-01-12', Starts: '10:00' })
   await button(page, /^Repeat:/).click()
   await pick(page, 'Weekly')
-  await pick(page, 'After a number')
+  await pick(page, 'After a number of times')
   await saveAppointment(page, { 'Number of times': '3' })
   await button(page, /^Move/).click()
   await saveAppointment(page, { Date: '2027-02-02' })

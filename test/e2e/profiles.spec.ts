@@ -63,6 +63,8 @@ test('data without its key asks for the recovery code, and then opens whole', as
   const [code] = Object.values(await phone.secureStore())
   await phone.loseSecureStore()
 
+  await button(page, 'Open my information').click()
+  await expect(shown(page, 'Enter your recovery code first.')).toBeVisible()
   await field(page, 'Recovery code').fill('ABCD-1234')
   await button(page, 'Open my information').click()
   await expect(shown(page, /^That code has a mistake in it/)).toBeVisible()

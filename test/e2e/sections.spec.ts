@@ -85,7 +85,7 @@ test('Care Tasks: tick in place, undo, take a task and find mine', async ({ phon
   await button(page, 'Undo').click()
   await expect(tick).not.toBeChecked()
 
-  await button(page, /^Take it: Fit a grab bar/).click()
+  await button(page, /^I’ll do it: Fit a grab bar/).click()
   await field(page, 'Your name').fill('Anna Weiss')
   await button(page, 'Save').click()
   await show(page, 'Mine')
@@ -121,7 +121,7 @@ test('a viewer sees no control that changes anything', async ({ phone, openPhone
   for (const kind of ['medical', 'tasks', 'documents'] as const) await share(phone, sam, kind)
   await button(page, /^Ruth/).click()
   await row(page, 'Medical Log').click()
-  const controls = button(page, /^(Add|Edit|Delete|Remove|Mark as|Take it|Resume)\b/).or(page.getByRole('checkbox'))
+  const controls = button(page, /^(Add|Edit|Delete|Remove|Mark as|I’ll do it|Resume)\b/).or(page.getByRole('checkbox'))
   for (const [name, title] of Object.entries({
     Medical: 'Lisinopril',
     Tasks: 'grab bar',

@@ -33,7 +33,7 @@ test('reminders and the device calendar follow a thrice-weekly series through ev
   await button(page, /^Repeat:/).click()
   await page.getByRole('radio', { name: 'Weekly' }).click()
   for (const name of ['Wednesday', 'Friday']) await page.getByRole('checkbox', { name }).click()
-  await page.getByRole('radio', { name: 'After a number' }).click()
+  await page.getByRole('radio', { name: 'After a number of times' }).click()
   await saveAppointment(page, { 'Number of times': '6' })
   await expect(mentioning(page, /Every Monday, Wednesday and Friday/)).toBeVisible()
   await page.getByRole('switch', { name: COPY_SWITCH }).click()

@@ -8,13 +8,13 @@ import { choose } from '../overlays'
 import { Button } from '../ui'
 import { useOpenShare } from './useOpenShare'
 import { useSharingChange } from './useSharingChange'
-import { sectionTitle, sharingOf } from './words'
+import { describeSharing, sectionTitle } from './words'
 
 function chooseSection({ sections }: Relative, title: string, message?: string): Promise<Section | undefined> {
   const choices = SECTION_KINDS.flatMap((kind) => sections[kind] ?? []).map((section) => ({
     value: section,
     title: t(`sections.${section.kind}.name`),
-    subtitle: sharingOf(section).label,
+    subtitle: describeSharing(section),
     icon: SECTION_ICONS[section.kind],
     tone: section.kind,
   }))

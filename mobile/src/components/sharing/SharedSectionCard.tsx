@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { SECTION_ICONS } from '../../constants/sections'
 import type { OpenSection } from '../../hooks/useVault'
 import { Group, Row } from '../ui'
-import { sectionTitle, sharingOf, whatGoesAlong } from './words'
+import { describeSharing, sectionTitle, whatGoesAlong } from './words'
 
 /** Names the section that is being shared, and says what goes along with it. */
 export function SharedSectionCard({ open: { section, relative } }: { open: OpenSection }): ReactElement {
@@ -13,7 +13,7 @@ export function SharedSectionCard({ open: { section, relative } }: { open: OpenS
         icon={SECTION_ICONS[kind]}
         tone={kind}
         title={sectionTitle(relative.displayName, kind)}
-        subtitle={sharingOf(section).label}
+        subtitle={describeSharing(section)}
       />
     </Group>
   )

@@ -15,6 +15,14 @@ export function sharingOf({ role, participants }: Section): { icon: IconName; la
   return { icon: 'users', label: t('hub.people', { count: participants.length }) }
 }
 
+/** For a row, where no icon explains a bare "1 person". */
+export function describeSharing(section: Section): string {
+  const { label } = sharingOf(section)
+  return section.role === 'owner' && section.participants.length > 0
+    ? t('sharing.sharedWith', { people: label })
+    : label
+}
+
 export function whatGoesAlong({ displayName: name }: Relative, { kind }: Section): string {
   return t(kind === 'medical' ? 'sharing.goesAlongMedical' : 'sharing.goesAlong', { name })
 }

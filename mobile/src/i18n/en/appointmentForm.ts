@@ -39,7 +39,7 @@ export const appointmentForm = {
       year_other: 'years',
     },
     ends: 'Stops',
-    endings: { never: 'Never', until: 'On a date', count: 'After a number' },
+    endings: { never: 'Never', until: 'On a date', count: 'After a number of times' },
     until: 'Last date',
     count: 'Number of times',
     countHint: 'In all, counted from the very first.',

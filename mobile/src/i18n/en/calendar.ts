@@ -16,7 +16,7 @@ export const when = {
 export const agenda = {
   add: 'Add an appointment',
   addFirst: 'Add the first appointment',
-  importFirst: 'Bring them in from a file',
+  importFirst: 'Import from a file',
   search: 'Search appointments',
   show: 'Appointments to show',
   closeSearch: 'Close the search',

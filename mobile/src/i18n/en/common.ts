@@ -69,7 +69,7 @@ export const errors = {
 export const sync = {
   pending: 'Waiting to sync',
   problem: {
-    unreachable: 'Offline. Changes are saved, and sync later.',
+    unreachable: 'Offline. What you save will sync later.',
     server: 'The server is having trouble. Changes are saved on this phone and sync later.',
     device: 'This phone could not store the latest changes. Free some space.',
     forbidden: 'You can only view this section',

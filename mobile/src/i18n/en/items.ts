@@ -15,7 +15,8 @@ export const items = {
   markDone: 'Mark as done',
   reopen: 'Reopen',
   deleteTitle: 'Delete “{{title}}”?',
-  deleteMessage: 'It and its attachments are deleted for you and for everyone you share with. This cannot be undone.',
+  deleteMessage:
+    'This item and its attachments will be deleted for you and for everyone you share with. This cannot be undone.',
   deleted: 'Deleted.',
   goneTitle: 'This was deleted',
   goneMessage: 'It was deleted on another device while you had it open.',

@@ -8,6 +8,6 @@ export const launch = {
   recover: 'Open my information',
   startOver: 'Start over',
   startOverTitle: 'Start over on this phone?',
-  startOverMessage: 'What is stored on this phone is erased. Without the recovery code, nobody can bring it back.',
+  startOverMessage: 'What is stored on this phone will be erased. Without the recovery code, nobody can bring it back.',
   startOverConfirm: 'Erase and start over',
 } as const

@@ -57,7 +57,7 @@ export const profile = {
   delete: 'Delete profile',
   deleteTitle: 'Delete {{name}}’s profile?',
   deleteMessage:
-    'All six sections and their files are deleted for you and for everyone you share with. This cannot be undone.',
+    'All six sections and their files will be deleted for you and for everyone you share with. This cannot be undone.',
   deleteLabel: 'Type “{{name}}” to confirm',
   deleteMismatch: 'That is not the name on this profile.',
   deleted: '{{name}}’s profile was deleted.',

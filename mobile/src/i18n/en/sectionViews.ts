@@ -67,8 +67,8 @@ export const tasks = {
   finished: 'Marked as done.',
   reopened: 'Reopened.',
   doneBy: 'Done by {{who}}',
-  take: 'Take it',
-  takeNamed: 'Take it: {{title}}',
+  take: 'I’ll do it',
+  takeNamed: 'I’ll do it: {{title}}',
   taken: 'This task is yours now.',
   me: 'Me',
 } as const

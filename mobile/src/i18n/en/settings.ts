@@ -5,7 +5,7 @@ export const settings = {
   reminders: {
     heading: 'Reminders',
     names: 'Show names in reminders',
-    namesOff: 'They say only “Upcoming appointment”.',
+    namesOff: 'Off: they say only “Upcoming appointment”.',
     namesOn: 'Your phone’s lock screen shows the title and the relative’s name. Calendar copies show the name too.',
     usual: 'Default reminder',
     exact: 'Ring on time',
@@ -17,6 +17,6 @@ export const settings = {
     noneChosen: 'None chosen',
     unavailable: 'Not available right now',
     relative: 'Copy {{name}}’s appointments',
-    footnote: 'Copies are outside Tendfold’s encryption. Turning a relative off removes their copies.',
+    footnote: 'Copies are outside Tendfold’s encryption. Turning a switch off removes that relative’s copies.',
   },
 } as const

@@ -6,6 +6,7 @@ export const sharing = {
   goesAlong: 'People you invite see everything in this section, with {{name}}’s name and photo, and no other section.',
   goesAlongMedical:
     'People you invite see everything in this section, with {{name}}’s name, photo and birth date, and no other section.',
+  sharedWith: 'Shared with {{people}}',
   people: 'Who has this section',
   you: 'You',
   owner: 'Owner',
@@ -75,8 +76,8 @@ export const invitation = {
   pasteMissing: 'Paste the message first.',
   continue: 'Continue',
   checking: 'Checking the invitation…',
-  from: '{{name}} would like to share this with you. You need no plan of your own.',
-  fromSomeone: 'You are invited to this section. You need no plan of your own.',
+  from: '{{name}} would like to share this with you. It costs you nothing.',
+  fromSomeone: 'You are invited to this section. It costs you nothing.',
   roleHint: {
     editor: 'You can add and change items.',
     viewer: 'You can read items and open attachments.',

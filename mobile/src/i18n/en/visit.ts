@@ -36,7 +36,7 @@ export const visit = {
     skipHint: 'Not needed this time',
     skipped: 'This visit is skipped.',
     cancel: 'Cancel this visit',
-    cancelHint: 'Called off. Remember to tell the office.',
+    cancelHint: 'Remember to tell the office too',
     cancelled: 'This visit is cancelled.',
     stop: 'Stop the series from here',
     stopHint: 'Ends this visit and all later ones',
@@ -48,9 +48,9 @@ export const visit = {
   deletion: {
     series: 'Delete the whole series',
     message:
-      'It is deleted for everyone, with its visit notes, questions, attachments, reminders and calendar copies. This cannot be undone.',
+      'It will be deleted for everyone, with its visit notes, questions, attachments, reminders and calendar copies. This cannot be undone.',
     seriesMessage:
-      'Every visit, past ones too, is deleted for everyone, with all visit notes, questions and attachments. This cannot be undone.',
+      'Every visit, past ones too, will be deleted for everyone, with all visit notes, questions and attachments. This cannot be undone.',
     stopHint: 'Stopping it from {{day}} keeps the earlier visits and all notes.',
     stopInstead: 'Stop the series instead',
   },

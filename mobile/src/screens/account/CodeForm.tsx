@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react'
 import { Labelled } from '../../components/form'
 import { Button, Input } from '../../components/ui'
 import { t } from '../../i18n'
+import { ExplainedError } from '../../i18n/describeError'
 import { useSubmit } from './useSubmit'
 
 interface CodeFormProps {
@@ -12,7 +13,10 @@ interface CodeFormProps {
 
 export function CodeForm({ submitLabel, onSubmit }: CodeFormProps): ReactElement {
   const [code, setCode] = useState('')
-  const { submit, busy, error } = useSubmit(() => onSubmit(code))
+  const { submit, busy, error } = useSubmit(async () => {
+    if (code.trim() === '') throw new ExplainedError(t('account.code.missing'))
+    await onSubmit(code)
+  })
   return (
     <>
       <Labelled label={t('account.code.title')} hint={t('account.code.hint')} error={error}>

@@ -18,7 +18,7 @@ export function EraseAccountScreen(): ReactElement {
     if (await admit(t('lock.reasons.erase'))) await account.erase()
   })
   return (
-    <Screen title={t('account.erase.title')}>
+    <Screen title={t('account.erase.title')} offlineWords={t('account.erase.offline')}>
       <Page>
         <Callout tone="danger" icon="alert-triangle" message={t('account.erase.warning')} />
         <WhatGoes />

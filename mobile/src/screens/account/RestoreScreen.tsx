@@ -9,7 +9,7 @@ export function RestoreScreen(): ReactElement {
   const { account } = useVault()
   const isInUse = useVaultState((state) => state.relatives.length > 0)
   return (
-    <Screen title={t('account.restore.title')}>
+    <Screen title={t('account.restore.title')} offlineWords={t('account.restore.offline')}>
       <Page>
         {isInUse ? (
           <Blank icon="smartphone" title={t('account.restore.inUseTitle')} message={t('errors.phoneInUse')} />
