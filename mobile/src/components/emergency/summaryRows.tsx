@@ -1,5 +1,5 @@
 import type { MedicationLine, PaperLine, SummaryLine } from '@tendfold/core/emergency'
-import { titleOf, type Item } from '@tendfold/core/items'
+import type { Item } from '@tendfold/core/items'
 import { blobStatusOf } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { useVaultStateInView } from '../../hooks/useVault'
@@ -8,6 +8,7 @@ import { formatDay, joinParts } from '../../i18n/format'
 import { useOpenAttachment } from '../attachments'
 import { describeStatus, isOnPhone } from '../attachments/fileStatus'
 import { summaryOf } from '../items'
+import { wordTitle } from '../items/describe'
 import { callButtonFor } from '../items/Reach'
 import { StatusBadge } from '../items/StatusBadge'
 import { useOpenItem } from '../items/useOpenItem'
@@ -19,7 +20,7 @@ export function MedicationSummary({ item, state, hasConflictCopy }: MedicationLi
   const until = stopDate && t('emergency.until', { day: formatDay(stopDate, 'medium') })
   return (
     <Row
-      title={titleOf(item)}
+      title={wordTitle(item)}
       subtitle={joinParts(schedule, purpose, until)}
       chevron={false}
       onPress={useOpenItem(item)}

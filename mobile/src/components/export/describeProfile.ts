@@ -7,7 +7,6 @@ import {
   SECTION_KINDS,
   sortedItems,
   statusOf,
-  titleOf,
   UNLOADED_CONTENT,
   unreadableItems,
 } from '@tendfold/core/items'
@@ -16,7 +15,7 @@ import { wallClockAt } from '@tendfold/core/time'
 import type { Relative, VaultState } from '@tendfold/core/vault'
 import { t } from '../../i18n'
 import { formatDay, joinParts } from '../../i18n/format'
-import { lineOf } from '../items/describe'
+import { lineOf, wordTitle } from '../items/describe'
 import { cityOf } from '../profile/places'
 import { viewOf } from '../sections'
 import { describeCalendar } from './describeCalendar'
@@ -41,7 +40,7 @@ function itemEntry(item: KindItem, source: Source, withPasswords: boolean): Repo
     .map((line) => (fields.length === 1 ? { ...line, label: '' } : line))
   const status = statusOf(item, wallClockAt(source.now, source.timeZone))
   return {
-    title: titleOf(item),
+    title: wordTitle(item),
     status: status === 'stopped' || status === 'done' ? t(`itemLists.filters.${status}`) : undefined,
     lines: [...lines, conflictLine(source, [item])],
     files: attachmentsOf(source.content, item.id),

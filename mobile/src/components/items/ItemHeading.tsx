@@ -1,9 +1,9 @@
-import { titleOf, type KindItem } from '@tendfold/core/items'
+import type { KindItem } from '@tendfold/core/items'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space, useColors } from '../../constants/theme'
 import { Card, PendingBadge, Text } from '../ui'
-import { summaryOf } from './describe'
+import { summaryOf, wordTitle } from './describe'
 import { FactWords } from './FactWords'
 import { ItemIcon } from './ItemIcon'
 
@@ -28,7 +28,7 @@ export function ItemHeading({ item, subtitleFields, children }: ItemHeadingProps
             <ItemIcon item={item} size={52} />
             <View style={styles.words}>
               <Text role="heading" variant="heading" selectable>
-                {titleOf(item)}
+                {wordTitle(item)}
               </Text>
               {summary !== '' && <Text selectable>{summary}</Text>}
             </View>

@@ -11,6 +11,7 @@ import {
 } from '@tendfold/core/items'
 import { wallClockAt } from '@tendfold/core/time'
 import { t } from '../../i18n'
+import { isolate } from '../../i18n/direction'
 import { formatDay, formatTime, joinParts } from '../../i18n/format'
 import { briefWords, choiceWords, fieldWords } from './fieldWords'
 
@@ -80,6 +81,12 @@ export function lineOf(item: KindItem, field: NamedField, surroundings?: Surroun
     value: wordValue(item, field, surroundings),
     secret: field.type === 'secret',
   }
+}
+
+/** Unfenced, an Arabic name would turn the dose "1-2 tablets" after it into "tablets 2-1". */
+export function wordTitle({ type, data }: KindItem): string {
+  const parts = KINDS[type].title.map((name) => String(data[name]))
+  return (parts.length > 1 ? parts.map(isolate) : parts).join(' ')
 }
 
 /** "Cardiologist" makes "Doctor" needless. */

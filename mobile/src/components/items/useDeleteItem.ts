@@ -1,7 +1,8 @@
-import { titleOf, type KindItem, type UnreadableItem } from '@tendfold/core/items'
+import type { KindItem, UnreadableItem } from '@tendfold/core/items'
 import { useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { attempt, confirm, toast } from '../overlays'
+import { wordTitle } from './describe'
 
 /** Asks, and then deletes. `onConfirmed` runs in between, so that a screen can close before its item goes. */
 export function useDeleteItem(): (
@@ -12,7 +13,9 @@ export function useDeleteItem(): (
   const vault = useVault()
   return async (item, onConfirmed, warning = []) => {
     const title =
-      item.type === 'unreadable' ? t('items.unreadable.deleteTitle') : t('items.deleteTitle', { title: titleOf(item) })
+      item.type === 'unreadable'
+        ? t('items.unreadable.deleteTitle')
+        : t('items.deleteTitle', { title: wordTitle(item) })
     const message = [t('items.deleteMessage'), ...warning].join('\n\n')
     const question = { title, message, confirmLabel: t('common.delete'), destructive: true }
     if (!(await confirm(question))) return

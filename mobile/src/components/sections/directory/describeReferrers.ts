@@ -1,13 +1,13 @@
 import {
   appointmentTitlesWith,
   prescribedBy,
-  titleOf,
   UNLOADED_CONTENT,
   type Item,
   type SectionContent,
 } from '@tendfold/core/items'
 import type { Relative, Section, Vault } from '@tendfold/core/vault'
 import { t } from '../../../i18n'
+import { wordTitle } from '../../items/describe'
 
 const MOST_NAMED = 5
 
@@ -27,7 +27,7 @@ export async function describeReferrers(
   { sections }: Relative,
   vault: Vault
 ): Promise<string[]> {
-  const medications = prescribedBy(await wholeContent(vault, sections.medical), id).map(titleOf)
+  const medications = prescribedBy(await wholeContent(vault, sections.medical), id).map(wordTitle)
   const appointments = appointmentTitlesWith(await wholeContent(vault, sections.calendar), id)
   const sentences: string[] = []
   if (medications.length > 0) sentences.push(t('contacts.inMedications', { titles: listOf(medications) }))
