@@ -144,6 +144,18 @@ describe('conflicts', () => {
     expect([phone, tablet].flatMap(copiesOn)).toEqual([])
   })
 
+  test('a version that loses while its form is open stays a conflict copy after the form is saved', async () => {
+    const { phone, tablet, sectionId, edit, contactOn, copiesOn } = await household(server.url)
+    await edit(phone, { notes: 'Mornings' })
+    const opened = contactOn(phone)
+    tablet.now += 60_000
+    await edit(tablet, { phone: '555 0111' })
+    await syncFully(tablet, phone)
+
+    await phone.vault.save(sectionId, [change(opened, { email: 'desk@clinic.example' })])
+    expect(copiesOn(phone).map(({ data }) => data.notes)).toEqual(['Mornings'])
+  })
+
   test('an edit of an item deleted elsewhere comes back to its author as a notice', async () => {
     const { phone, tablet, edit, remove, namesOn } = await household(server.url)
     await edit(tablet, { notes: 'Moved to the third floor' })

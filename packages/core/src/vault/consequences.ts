@@ -12,6 +12,7 @@ export function dismissalOf({ id, parentId }: Item): Draft {
 /** A conflict copy that agrees with an item is not shown, and would turn up as a conflict once the item changes. */
 export function dismissAgreeingCopies({ store }: Replica, seen: Item): Draft[] {
   const content = store.getState().contents[seen.sectionId] ?? UNLOADED_CONTENT
+  if (content.entries.get(seen.id)?.writeId !== seen.writeId) return []
   const shown = unsettledCopiesOf<ItemType>(content, seen)
   return losingVersionsOf<ItemType>(content, seen)
     .filter((copy) => !shown.includes(copy))
