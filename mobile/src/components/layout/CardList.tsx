@@ -1,11 +1,11 @@
-import { FlashList } from '@shopify/flash-list'
-import { Activity, useMemo, type ReactElement, type ReactNode } from 'react'
+import { FlashList, type ListRenderItem } from '@shopify/flash-list'
+import { Activity, useCallback, useMemo, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space } from '../../constants/theme'
 import { useIsWide } from '../../hooks/useWidth'
 import { useSyncRefresh } from '../sync/useSyncRefresh'
 import { ListCell } from './ListCell'
-import { linesOf, ListLine, type ListGroup } from './ListLine'
+import { linesOf, ListLine, type Line, type ListGroup } from './ListLine'
 import { usePagePadding } from './Page'
 import { useCoveredList } from './useCoveredList'
 
@@ -15,7 +15,7 @@ interface CardListProps<Value> {
   /** One card each. Empty groups are left out. */
   groups: readonly ListGroup<Value>[]
   keyOf(row: Value): string
-  /** Rows are recycled, so they must keep no state of their own. */
+  /** Rows are recycled, so they must keep no state of their own. A new function is called for every row in view. */
   renderRow(row: Value): ReactElement
   header?: ReactNode
   footer?: ReactNode
@@ -40,6 +40,14 @@ export function CardList<Value>({
   const columns = arrangement === 'tiles' ? 2 : 1
   const lines = useMemo(() => linesOf(groups), [groups])
   const { mode, ...keepingPlace } = useCoveredList(lines)
+  const renderLine = useCallback<ListRenderItem<Line<Value>>>(
+    ({ item: line }) => (
+      <ListLine line={line} arrangement={arrangement}>
+        {line.type === 'row' && renderRow(line.row)}
+      </ListLine>
+    ),
+    [arrangement, renderRow]
+  )
   return (
     <Activity mode={mode}>
       <FlashList
@@ -49,11 +57,7 @@ export function CardList<Value>({
         numColumns={columns}
         CellRendererComponent={ListCell}
         overrideItemLayout={(layout, line) => void (layout.span = line.type === 'heading' ? columns : 1)}
-        renderItem={({ item: line }) => (
-          <ListLine line={line} arrangement={arrangement}>
-            {line.type === 'row' && renderRow(line.row)}
-          </ListLine>
-        )}
+        renderItem={renderLine}
         ListHeaderComponent={<View style={styles.stack}>{header}</View>}
         ListFooterComponent={<View style={[styles.stack, styles.gap]}>{footer}</View>}
         ListEmptyComponent={empty}

@@ -12,10 +12,14 @@ export interface ItemViewProps<Name extends KindName> {
   now: WallClock
 }
 
-export interface ListedProps<Name extends KindName> extends ItemViewProps<Name> {
+/** Nothing here changes with the section's other items, so a row is drawn again only for a change of its own. */
+export interface ListedProps<Name extends KindName> extends Omit<ItemViewProps<Name>, 'open'> {
+  canEdit: boolean
   hasConflictCopy: boolean
+  /** False until the whole section is decrypted. */
+  hasNoFiles: boolean
   /** Call it before a change that would move the row or hide it. */
-  keepInPlace(): void
+  keepInPlace(item: Item<Name>): void
 }
 
 type FieldName<Name extends KindName> = Name extends KindName ? keyof KindFields<Name> & string : never

@@ -1,4 +1,5 @@
 import {
+  attachmentsOf,
   conflictCopiesOf,
   countItems,
   filtersIn,
@@ -14,13 +15,14 @@ import {
   type UnreadableItem,
 } from '@tendfold/core/items'
 import { wallClockAt } from '@tendfold/core/time'
-import { useMemo, useState, type ReactElement } from 'react'
+import { memo, useMemo, useState, type ReactElement } from 'react'
 import { UnreadableRow } from '../../components/items'
 import { searchFor } from '../../components/items/fieldWords'
 import { lookOf } from '../../components/items/ItemIcon'
 import { CardList, SectionScreen, type ListGroup } from '../../components/layout'
 import { choose } from '../../components/overlays'
 import { viewOf } from '../../components/sections'
+import type { ListedProps } from '../../components/sections/kindView'
 import { ChipChoice, Loading, SearchBox } from '../../components/ui'
 import { useIsMe } from '../../hooks/useIsMe'
 import { useNow } from '../../hooks/useNow'
@@ -40,8 +42,13 @@ async function askWhichKind(kinds: KindName[]): Promise<KindName | undefined> {
   return choose(t('itemLists.whatToAdd'), choices.reverse())
 }
 
+const KindRow = memo(function KindRow(props: ListedProps<KindName>): ReactElement {
+  const { Row } = viewOf(props.item.type)
+  return <Row {...props} />
+})
+
 function ItemList({ open, section }: { open: OpenSection; section: ListedSection }): ReactElement {
-  const { content, relative, isOwner } = open
+  const { content, relative, canEdit, isOwner } = open
   const navigation = useAppNavigation()
   const filters = filtersIn(section)
   const [filter, setFilter] = useState(filters[0])
@@ -83,9 +90,16 @@ function ItemList({ open, section }: { open: OpenSection; section: ListedSection
   function rowOf(placed: Listed): ReactElement {
     if (placed.type === 'unreadable') return <UnreadableRow item={placed} canDelete={isOwner} />
     const item = findKindItem(content, placed.id) ?? placed
-    const { Row } = viewOf(item.type)
-    const hasConflictCopy = conflictCopiesOf<KindName>(content, item).length > 0
-    return <Row item={item} open={open} now={now} hasConflictCopy={hasConflictCopy} keepInPlace={() => keep(item)} />
+    return (
+      <KindRow
+        item={item}
+        now={now}
+        canEdit={canEdit}
+        hasConflictCopy={conflictCopiesOf<KindName>(content, item).length > 0}
+        hasNoFiles={content.loaded && attachmentsOf(content, item.id).length === 0}
+        keepInPlace={keep}
+      />
+    )
   }
 
   async function add(): Promise<void> {
@@ -127,7 +141,7 @@ function ItemList({ open, section }: { open: OpenSection; section: ListedSection
         keyOf={({ id }) => id}
         renderRow={rowOf}
         footer={
-          content.loaded ? open.canEdit && query === '' && filter === filters[0] && suggestions : hasRows && <Loading />
+          content.loaded ? canEdit && query === '' && filter === filters[0] && suggestions : hasRows && <Loading />
         }
         header={header}
         empty={hasRows ? undefined : sayWhyEmpty()}

@@ -1,5 +1,5 @@
 import type { KindItem } from '@tendfold/core/items'
-import { useEffect, useState } from 'react'
+import { useCallback, useEffect, useState } from 'react'
 import { useAppNavigation } from '../../navigation/routes'
 
 const NONE: readonly KindItem[] = []
@@ -16,9 +16,9 @@ export function useKeptInPlace(): KeptInPlace {
   const navigation = useAppNavigation()
   const [kept, setKept] = useState(NONE)
   useEffect(() => navigation.addListener('focus', () => setKept(NONE)), [navigation])
-  return {
-    kept,
-    keep: (item) => setKept((others) => (others.some(({ id }) => id === item.id) ? others : [...others, item])),
-    release: () => setKept(NONE),
-  }
+  const keep = useCallback(
+    (item: KindItem) => setKept((others) => (others.some(({ id }) => id === item.id) ? others : [...others, item])),
+    []
+  )
+  return { kept, keep, release: () => setKept(NONE) }
 }

@@ -1,5 +1,6 @@
+import { hasUnsettledCopy } from '@tendfold/core/calendar'
 import { unreadableItems } from '@tendfold/core/items'
-import type { ReactElement, ReactNode } from 'react'
+import { useCallback, type ReactElement, type ReactNode } from 'react'
 import type { OpenSection } from '../../../hooks/useVault'
 import { UnreadableRow } from '../../items'
 import { CardList, type ListGroup } from '../../layout'
@@ -24,11 +25,17 @@ interface OccurrenceListProps extends CalendarViewProps {
 
 export function OccurrenceList({ open, viewpoint, empty, footnote, ...list }: OccurrenceListProps): ReactElement {
   const { content, isOwner } = open
+  const renderRow = useCallback(
+    (row: AgendaRow) => (
+      <OccurrenceRow {...row} hasConflict={hasUnsettledCopy(content, row.occurrence)} viewpoint={viewpoint} />
+    ),
+    [content, viewpoint]
+  )
   return (
     <CardList
       {...list}
       keyOf={({ occurrence }) => occurrence.key}
-      renderRow={(row) => <OccurrenceRow {...row} content={content} viewpoint={viewpoint} />}
+      renderRow={renderRow}
       footer={
         <>
           {!!footnote && (

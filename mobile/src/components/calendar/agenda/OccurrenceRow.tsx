@@ -1,6 +1,5 @@
-import { hasUnsettledCopy, isGoingAhead, recordOf } from '@tendfold/core/calendar'
-import type { SectionContent } from '@tendfold/core/items'
-import type { ReactElement } from 'react'
+import { isGoingAhead, recordOf } from '@tendfold/core/calendar'
+import { memo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { fonts } from '../../../constants/theme'
 import { t } from '../../../i18n'
@@ -13,18 +12,22 @@ import type { AgendaRow } from './dayGroups'
 import { describeRow } from './rowWords'
 
 interface OccurrenceRowProps extends AgendaRow {
-  content: SectionContent
+  hasConflict: boolean
   viewpoint: Viewpoint
 }
 
-export function OccurrenceRow({ occurrence, day, content, viewpoint }: OccurrenceRowProps): ReactElement {
+export const OccurrenceRow = memo(function OccurrenceRow({
+  occurrence,
+  day,
+  hasConflict,
+  viewpoint,
+}: OccurrenceRowProps): ReactElement {
   const { part, details, status, moved, pending } = occurrence
   const { lead, yours, until, driver, needsRide } = describeRow(occurrence, day, viewpoint)
   const isOn = isGoingAhead(occurrence)
   const repeat = part.repeat && status !== 'dropped' && describeRepeat(part, 'short')
   const [placeName] = details.location.split(/[,\n]/)
   const hasNotes = !!recordOf(occurrence, 'visitNotes')?.data.text.trim()
-  const hasConflict = hasUnsettledCopy(content, occurrence)
   return (
     <Row
       leading={
@@ -55,7 +58,7 @@ export function OccurrenceRow({ occurrence, day, content, viewpoint }: Occurrenc
       {pending && <PendingBadge />}
     </Row>
   )
-}
+})
 
 const styles = StyleSheet.create({
   lead: { alignItems: 'center', minWidth: 48 },

@@ -1,4 +1,4 @@
-import { attachmentsOf, itemsOfType } from '@tendfold/core/items'
+import { itemsOfType } from '@tendfold/core/items'
 import type { ReactElement } from 'react'
 import type { OpenSection } from '../../../hooks/useVault'
 import { t } from '../../../i18n'
@@ -12,11 +12,10 @@ const USUAL_TYPES = ['medical_directive', 'power_of_attorney', 'will', 'insuranc
 const GROUPS = [...USUAL_TYPES, 'other'] as const
 
 function DocumentRow(props: ListedProps<'document'>): ReactElement {
-  const { item, open } = props
+  const { item, hasNoFiles } = props
   const subtitle = summaryOf(item, [item.data.originalLocation ? 'originalLocation' : 'issuedDate'])
-  const hasNoCopy = open.content.loaded && attachmentsOf(open.content, item.id).length === 0
   return (
-    <ItemRow {...props} row={{ subtitle }} badge={hasNoCopy && <Badge label={t('papers.noCopy')} tone="neutral" />} />
+    <ItemRow {...props} row={{ subtitle }} badge={hasNoFiles && <Badge label={t('papers.noCopy')} tone="neutral" />} />
   )
 }
 

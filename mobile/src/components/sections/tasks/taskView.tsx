@@ -22,16 +22,16 @@ function groupOf(item: Item<'task'>, now: WallClock): (typeof GROUPS)[number] {
 }
 
 function TaskRow(props: ListedProps<'task'>): ReactElement {
-  const { item, open, keepInPlace } = props
+  const { item, canEdit, keepInPlace } = props
   const { title, assigneeName } = item.data
   const { done, setDone, take } = useTask(item)
   const words = done
     ? { subtitle: joinParts(done.by, done.when), titleInk: 'muted' as const }
     : { subtitle: summaryOf(item) }
-  if (!open.canEdit) return <ItemRow {...props} row={words} />
+  if (!canEdit) return <ItemRow {...props} row={words} />
 
   function tick(checked: boolean): void {
-    keepInPlace()
+    keepInPlace(item)
     void setDone(checked)
   }
   const before = <Checkbox label={t('tasks.tick', { title })} checked={!!done} onChange={tick} />
