@@ -1,11 +1,36 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import type { SectionKind } from '@tendfold/core/items'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { Icon, Text, Touchable } from '../components/ui'
 import { SECTION_ICONS } from '../constants/sections'
 import { fonts, size, space, themedStyles } from '../constants/theme'
 import { t } from '../i18n'
+
+interface TabProps {
+  kind: SectionKind
+  selected: boolean
+  onOpen(kind: SectionKind): void
+}
+
+const Tab = memo(function Tab({ kind, selected, onOpen }: TabProps): ReactElement {
+  const styles = useStyles()
+  const ink = selected ? 'primary' : 'muted'
+  return (
+    <Touchable role="tab" aria-selected={selected} onPress={() => onOpen(kind)} style={styles.tab}>
+      <Icon name={SECTION_ICONS[kind]} size={22} ink={ink} />
+      <Text
+        variant="caption"
+        ink={ink}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+        style={[styles.label, selected && styles.selected]}
+      >
+        {t(`sections.${kind}.tab`)}
+      </Text>
+    </Touchable>
+  )
+})
 
 export function SectionTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles()
@@ -14,30 +39,14 @@ export function SectionTabBar({ state, navigation, insets }: BottomTabBarProps):
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}>
       <View role="tablist" style={styles.tabs}>
-        {kinds.map((kind) => {
-          const selected = state.routes[state.index]?.name === kind
-          const ink = selected ? 'primary' : 'muted'
-          return (
-            <Touchable
-              key={kind}
-              role="tab"
-              aria-selected={selected}
-              onPress={() => navigation.navigate(kind)}
-              style={styles.tab}
-            >
-              <Icon name={SECTION_ICONS[kind]} size={22} ink={ink} />
-              <Text
-                variant="caption"
-                ink={ink}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.1}
-                style={[styles.label, selected && styles.selected]}
-              >
-                {t(`sections.${kind}.tab`)}
-              </Text>
-            </Touchable>
-          )
-        })}
+        {kinds.map((kind) => (
+          <Tab
+            key={kind}
+            kind={kind}
+            selected={state.routes[state.index]?.name === kind}
+            onOpen={navigation.navigate}
+          />
+        ))}
       </View>
     </View>
   )

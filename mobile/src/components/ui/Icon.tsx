@@ -1,5 +1,5 @@
 import Feather from '@expo/vector-icons/Feather'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { radius, useColors, type InkName, type ToneName } from '../../constants/theme'
 
@@ -14,10 +14,10 @@ interface IconProps {
 }
 
 /** Decoration only: the control around it carries the label. */
-export function Icon({ name, size = 20, ink = 'title', tone }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, ink = 'title', tone }: IconProps): ReactElement {
   const colors = useColors()
   return <Feather aria-hidden name={name} size={size} color={tone ? colors.tones[tone].ink : colors[ink]} />
-}
+})
 
 export function IconDisc({ name, tone = 'primary', size = 40 }: Omit<IconProps, 'ink'>): ReactElement {
   const { tint } = useColors().tones[tone]

@@ -1,6 +1,6 @@
-import { createContext, use, type ReactElement } from 'react'
+import { createContext, memo, use, type ReactElement } from 'react'
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
-import { typography, useColors, type InkName } from '../../constants/theme'
+import { themedStyles, typography, type InkName } from '../../constants/theme'
 
 type Variant = keyof typeof typography
 
@@ -18,26 +18,32 @@ const USUAL_INK: Partial<Record<Variant, InkName>> = { body: 'body', caption: 'm
 /** A heading longer than this is set smaller, so that a long name does not fill the screen. */
 const LONG_HEADING = 40
 
-export function Text({ variant = 'body', ink, center, style, ...props }: TextProps): ReactElement {
-  const color = useColors()[ink ?? USUAL_INK[variant] ?? 'title']
+export const Text = memo(function Text({ variant = 'body', ink, center, style, ...props }: TextProps): ReactElement {
+  const inked = useInks()[ink ?? USUAL_INK[variant] ?? 'title']
   const isHeading = variant === 'display' || variant === 'heading'
   const isLong = isHeading && typeof props.children === 'string' && props.children.length > LONG_HEADING
   return (
     <NativeText
       maxFontSizeMultiplier={use(TextScaleLimit)}
       {...props}
-      style={[
-        typography[variant],
-        styles.fitted,
-        isLong && styles.longHeading,
-        { color, textAlign: center ? 'center' : 'left' },
-        style,
-      ]}
+      style={[styles[variant], styles.fitted, inked, isLong && styles.longHeading, center && styles.centered, style]}
     />
   )
-}
+})
+
+const useInks = themedStyles((colors) => ({
+  title: { color: colors.title },
+  body: { color: colors.body },
+  muted: { color: colors.muted },
+  primary: { color: colors.primary },
+  onPrimary: { color: colors.onPrimary },
+  attention: { color: colors.attention },
+  danger: { color: colors.danger },
+}))
 
 const styles = StyleSheet.create({
-  fitted: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  ...typography,
+  fitted: { flexShrink: 1, minWidth: 0, maxWidth: '100%', textAlign: 'left' },
+  centered: { textAlign: 'center' },
   longHeading: { fontSize: 19, lineHeight: 26 },
 })
