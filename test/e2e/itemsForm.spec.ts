@@ -9,8 +9,10 @@ test('bad input is named beside its field, and nothing typed is lost', async ({ 
   await button(page, 'Save').click()
   await expect(page.getByRole('alert')).toHaveText([/Enter the name/, /Enter a phone number/, /Enter one email/])
   await expect(field(page, 'Phone')).toHaveValue('ask Anna')
+  await fillFields(page, { Name: 'Dana', Phone: '' })
+  await expect(page.getByRole('alert')).toHaveText([/Enter one email/])
 
-  await fillFields(page, { Name: 'Dana', Phone: '', Email: 'dana@clinic.example', Address: 'x'.repeat(70_000) })
+  await fillFields(page, { Email: 'dana@clinic.example', Address: 'x'.repeat(70_000) })
   await button(page, 'Save').click()
   await expect(page.getByRole('alert')).toHaveText([/64 KB/])
   await saveItem(page, { Address: '' })

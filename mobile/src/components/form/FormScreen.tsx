@@ -36,12 +36,15 @@ export function FormScreen<Values extends FormikValues>(props: FormScreenProps<V
   const saving = useRef(false)
   const [fieldViews] = useState(() => new Map<string, View>())
   const [failure, setFailure] = useState<string>()
+  const [hasTried, setHasTried] = useState(false)
 
   const problemsOf = (values: Values): [string, unknown][] =>
     Object.entries(validate?.(values) ?? {}).filter(([, problem]) => problem)
   const form = useFormik<Values>({
     initialValues,
     validate: (values) => Object.fromEntries(problemsOf(values)) as FormikErrors<Values>,
+    // Problems show only after a try at saving, and each check draws the whole form again.
+    validateOnChange: hasTried,
     onSubmit: onSave,
   })
   useAskBeforeLeaving(form.dirty)
@@ -57,6 +60,7 @@ export function FormScreen<Values extends FormikValues>(props: FormScreenProps<V
   async function save(): Promise<void> {
     if (saving.current) return
     saving.current = true
+    setHasTried(true)
     setFailure(undefined)
     try {
       const leave = (await form.submitForm()) as (() => void) | undefined
