@@ -43,18 +43,19 @@ export function MonthGrid({ byDay, today, chosen, onChoose }: MonthGridProps): R
         <IconButton icon="chevron-right" label={t('agenda.month.next')} onPress={() => turn(1)} />
       </View>
       <View aria-hidden style={styles.week}>
-        {weeks[0]?.map((day) => (
-          <Text key={day} variant="caption" center maxFontSizeMultiplier={1.4} style={styles.column}>
+        {weeks[0]?.map((day, column) => (
+          <Text key={column} variant="caption" center maxFontSizeMultiplier={1.4} style={styles.column}>
             {formatDay(day, 'weekdayNarrow')}
           </Text>
         ))}
       </View>
-      {weeks.map((week) => (
-        <View key={week[0]} style={styles.week}>
-          {week.map((day) => {
+      {/* Keyed by place, so that another month reuses the cells. */}
+      {weeks.map((week, line) => (
+        <View key={line} style={styles.week}>
+          {week.map((day, column) => {
             const occurrences = byDay.get(day)
             return (
-              <View key={day} style={styles.column}>
+              <View key={column} style={styles.column}>
                 {occurrences && (
                   <DayCell
                     day={day}
