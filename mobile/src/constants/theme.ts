@@ -77,6 +77,7 @@ export const viewerColors = { ground: '#000000', ink: '#FFFFFF', control: 'rgba(
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 }
 export const radius = { sm: 10, md: 14, lg: 18, control: 24, pill: 999 }
 export const size = {
+  disc: 40,
   target: 44,
   input: 52,
   addButton: 56,

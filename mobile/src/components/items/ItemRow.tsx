@@ -1,10 +1,10 @@
-import { statusOf, titleOf, type KindItem } from '@tendfold/core/items'
+import { statusOf, type KindItem } from '@tendfold/core/items'
 import type { WallClock } from '@tendfold/core/time'
 import { Fragment, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { space } from '../../constants/theme'
+import { size, space } from '../../constants/theme'
 import { ConflictBadge, Icon, PendingBadge, Row, Touchable, Wrap, type RowProps } from '../ui'
-import { summaryOf } from './describe'
+import { summaryOf, wordTitle } from './describe'
 import { FactWords } from './FactWords'
 import { ItemIcon } from './ItemIcon'
 import { StatusBadge } from './StatusBadge'
@@ -38,12 +38,16 @@ export function ItemRow({ item, now, hasConflictCopy, row, badge }: ItemRowProps
           <FactWords fact={item} />
           <Icon name="chevron-right" ink="muted" />
         </View>
-        {badges.length > 0 && <Wrap>{badges}</Wrap>}
+        {badges.length > 0 && (
+          <View style={styles.underWords}>
+            <Wrap>{badges}</Wrap>
+          </View>
+        )}
       </Touchable>
     )
   }
   return (
-    <Row leading={<ItemIcon item={item} />} title={titleOf(item)} subtitle={summaryOf(item)} onPress={open} {...row}>
+    <Row leading={<ItemIcon item={item} />} title={wordTitle(item)} subtitle={summaryOf(item)} onPress={open} {...row}>
       {badges}
     </Row>
   )
@@ -51,5 +55,6 @@ export function ItemRow({ item, now, hasConflictCopy, row, badge }: ItemRowProps
 
 const styles = StyleSheet.create({
   fact: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+  underWords: { marginStart: size.disc + space.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
 })

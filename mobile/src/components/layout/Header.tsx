@@ -35,7 +35,7 @@ export function Header({ title, left, right }: HeaderProps): ReactElement {
   const [leftWidth, setLeftWidth] = useState(size.target)
   const [rightWidth, setRightWidth] = useState(size.target)
   // The narrower side is made up to the wider, which keeps the title in the middle until it needs that room.
-  const balance = (width: number): ReactElement => <View style={[styles.balance, { width: Math.max(0, width) }]} />
+  const balance = (width: number): ReactElement => <View style={[styles.balance, { maxWidth: Math.max(0, width) }]} />
   return (
     <View style={[styles.header, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
       <View style={styles.bar}>
@@ -65,6 +65,6 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.xs,
   },
   side: { flexDirection: 'row', alignItems: 'center', minWidth: size.target },
-  balance: { flexShrink: 1000 },
+  balance: { flexGrow: 1000 },
   title: { flexGrow: 1 },
 }))

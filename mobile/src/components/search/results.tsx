@@ -5,7 +5,6 @@ import {
   KINDS,
   searchedFields,
   statusOf,
-  titleOf,
   type KindItem,
   type NamedField,
   type QueryWord,
@@ -19,6 +18,7 @@ import { useOpenOccurrence } from '../calendar/occurrenceRoute'
 import { describeRepeat } from '../calendar/repeatWords'
 import { describeWhen, type Viewpoint } from '../calendar/when'
 import { summaryOf } from '../items'
+import { wordTitle } from '../items/describe'
 import { choiceWords, fieldWords } from '../items/fieldWords'
 import { ItemIcon } from '../items/ItemIcon'
 import { linkedContact } from '../items/linkedContact'
@@ -57,7 +57,7 @@ export function ItemResult({
   return (
     <ResultRow
       leading={<ItemIcon item={item} />}
-      title={titleOf(item)}
+      title={wordTitle(item)}
       summary={summaryFrom(item, searchedOnly)}
       when={summaryFrom(item, dates)}
       lines={lines}

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { radius, useColors, type ToneName } from '../../constants/theme'
+import { size as sizes, radius, useColors, type ToneName } from '../../constants/theme'
 import { initialOf, toneOf } from './avatarLook'
 import { Icon } from './Icon'
 import { Text } from './Text'
@@ -14,7 +14,7 @@ interface AvatarProps {
   tone?: ToneName
 }
 
-export function Avatar({ name, photo, size = 40, tone = toneOf(name) }: AvatarProps): ReactElement {
+export function Avatar({ name, photo, size = sizes.disc, tone = toneOf(name) }: AvatarProps): ReactElement {
   const backgroundColor = useColors().tones[tone].ink
   const initial = initialOf(name)
   return (

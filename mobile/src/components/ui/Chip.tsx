@@ -1,9 +1,13 @@
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 import { radius, space, themedStyles } from '../../constants/theme'
+import { useWidth } from '../../hooks/useWidth'
 import { Icon, type IconName } from './Icon'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
+
+/** Below this width chips are slimmer, so that four fit on a line. */
+const NARROW = 360
 
 interface ChipProps {
   label: string
@@ -24,6 +28,7 @@ export function Chip({
   icon,
 }: ChipProps): ReactElement {
   const styles = useStyles()
+  const isNarrow = useWidth() < NARROW
   const ink = selected ? 'onPrimary' : 'body'
   return (
     <Touchable
@@ -31,7 +36,7 @@ export function Chip({
       aria-label={spokenLabel ?? label}
       aria-checked={role === 'button' ? undefined : selected}
       onPress={() => onPress()}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.chip, isNarrow && styles.slim, selected && styles.selected]}
     >
       {icon && <Icon name={icon} size={16} ink={ink} />}
       <Text variant="label" ink={ink}>
@@ -89,5 +94,6 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  slim: { paddingHorizontal: 10 },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
 }))

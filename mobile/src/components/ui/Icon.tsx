@@ -1,7 +1,7 @@
 import Feather from '@expo/vector-icons/Feather'
 import { memo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { radius, useColors, type InkName, type ToneName } from '../../constants/theme'
+import { size as sizes, radius, useColors, type InkName, type ToneName } from '../../constants/theme'
 
 export type IconName = keyof typeof Feather.glyphMap
 
@@ -19,7 +19,7 @@ export const Icon = memo(function Icon({ name, size = 20, ink = 'title', tone }:
   return <Feather aria-hidden name={name} size={size} color={tone ? colors.tones[tone].ink : colors[ink]} />
 })
 
-export function IconDisc({ name, tone = 'primary', size = 40 }: Omit<IconProps, 'ink'>): ReactElement {
+export function IconDisc({ name, tone = 'primary', size = sizes.disc }: Omit<IconProps, 'ink'>): ReactElement {
   const { tint } = useColors().tones[tone]
   return (
     <View style={[styles.disc, { width: size, height: size, backgroundColor: tint }]}>

@@ -7,6 +7,7 @@ import { joinParts } from '../../../i18n/format'
 import { Badge, ConflictBadge, PendingBadge, Row, Text } from '../../ui'
 import { useOpenOccurrence } from '../occurrenceRoute'
 import { describeRepeat } from '../repeatWords'
+import { splitPlace } from '../splitPlace'
 import type { Viewpoint } from '../when'
 import type { AgendaRow } from './dayGroups'
 import { describeRow } from './rowWords'
@@ -26,7 +27,7 @@ export const OccurrenceRow = memo(function OccurrenceRow({
   const { lead, yours, until, driver, needsRide } = describeRow(occurrence, day, viewpoint)
   const isOn = isGoingAhead(occurrence)
   const repeat = part.repeat && status !== 'dropped' && describeRepeat(part, 'short')
-  const [placeName] = details.location.split(/[,\n]/)
+  const placeName = splitPlace(details.location).name
   const hasNotes = !!recordOf(occurrence, 'visitNotes')?.data.text.trim()
   return (
     <Row
