@@ -24,6 +24,8 @@ interface CardListProps<Value> {
 }
 
 const KEEP_TOP_IN_VIEW = { disabled: true }
+/** FlashList's own choice on a phone. Left alone, a browser draws twice as far. */
+const DRAWN_BEYOND_VIEW = 250
 
 /** A screen's body for any number of rows: it looks like a page of groups, and draws only what is in view. */
 export function CardList<Value>({
@@ -55,6 +57,7 @@ export function CardList<Value>({
         keyExtractor={(line) => (line.type === 'row' ? keyOf(line.row) : `heading/${line.key}`)}
         getItemType={(line) => line.type}
         numColumns={columns}
+        drawDistance={DRAWN_BEYOND_VIEW}
         CellRendererComponent={ListCell}
         overrideItemLayout={(layout, line) => void (layout.span = line.type === 'heading' ? columns : 1)}
         renderItem={renderLine}
