@@ -1,4 +1,4 @@
-import { itemsOfType, memoize, type SectionContent } from '../items'
+import { itemsOfType, memoize, type Item, type SectionContent } from '../items'
 import { addDays, compareDays, type Day } from '../time'
 import type { Occurrence } from './occurrence'
 import type { Part } from './records'
@@ -17,8 +17,8 @@ export interface Walk {
   to?: Day
   direction: Direction
   filter?: OccurrenceFilter
-  /** Rules out whole appointments, which spares building their occurrences for `filter`. */
-  among?: (series: Series) => boolean
+  /** Rules out whole appointments, which spares ordering and building their occurrences for `filter`. */
+  among?: (appointment: Item<'appointment'>) => boolean
 }
 
 interface Stream {
@@ -43,19 +43,22 @@ const layoutOf = memoize((content: SectionContent) => {
 const comesBefore = (first: Day, second: Day, direction: Direction): boolean =>
   direction === 1 ? first < second : first > second
 
-function openStreams(content: SectionContent, { from, to, direction }: Walk): Stream[] {
+function openStreams(content: SectionContent, { from, to, direction, among }: Walk): Stream[] {
   const open = (slots: Stream['slots'], uniform: boolean): Stream => ({ slots, head: slots.next().value, uniform })
   const { singles, repeating } = layoutOf(content)
   const inReach = singles
     .filter(({ day, lastDay }) => (direction === 1 ? lastDay >= from : day <= from))
     .filter(({ day }) => !to || !comesBefore(to, day, direction))
+    .filter(({ appointment }) => !among || among(appointment))
     .sort((first, second) => direction * compareDays(first.day, second.day))
   return [
     open(inReach.values(), false),
-    ...repeating.map(({ series, part }) => {
-      const start = direction === 1 ? addDays(from, -part.timing.extraDays) : from
-      return open(series.plainRepeats(part, start, direction), true)
-    }),
+    ...repeating
+      .filter(({ series }) => !among || among(series.appointment))
+      .map(({ series, part }) => {
+        const start = direction === 1 ? addDays(from, -part.timing.extraDays) : from
+        return open(series.plainRepeats(part, start, direction), true)
+      }),
   ]
 }
 
@@ -64,7 +67,7 @@ function openStreams(content: SectionContent, { from, to, direction }: Walk): St
  * in its own zone. Going forward, those under way on `from` come first.
  */
 export function* expand(content: SectionContent, walk: Walk): Generator<Occurrence, void> {
-  const { to, direction, filter, among } = walk
+  const { to, direction, filter } = walk
   const streams = openStreams(content, walk)
   for (;;) {
     let day: Day | undefined
@@ -73,7 +76,7 @@ export function* expand(content: SectionContent, walk: Walk): Generator<Occurren
     for (const stream of streams) {
       while (stream.head && stream.head.day === day) {
         const { appointment, originalDate, series = seriesOf(content, appointment) } = stream.head
-        const occurrence = (!among || among(series)) && series.occurrenceOn(originalDate)
+        const occurrence = series.occurrenceOn(originalDate)
         const isWanted = occurrence && (!filter || filter(occurrence))
         if (isWanted) yield occurrence
         stream.head = isWanted || !stream.uniform ? stream.slots.next().value : undefined

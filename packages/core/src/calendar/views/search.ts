@@ -86,7 +86,8 @@ export function searchCalendar(
     words.filter((word) => detailsTexts(details, directory).some((text) => holdsWord(text, word)))
   )
   const textsOf = seriesTexts(directory ?? UNLOADED_CONTENT)
-  const mayMatch = (series: Series): boolean => holdsEveryWord(textsOf(series), words)
+  const mayMatch = (appointment: Item<'appointment'>): boolean =>
+    holdsEveryWord(textsOf(seriesOf(content, appointment)), words)
 
   function matchesGoing(direction: Direction): Occurrence[] {
     const isNear = fewOfEach(DATES_PER_SERIES, now, direction)
