@@ -14,10 +14,10 @@ function interfere(network: Network, fate: (count: number) => Promise<Fault | un
   network.fault = (request) => (request.endsWith('/records') ? fate(++count) : undefined)
 }
 
-/** Three batches, or two pages. */
+/** Three batches, and as many pages. */
 async function withLongQueue() {
   const home = await household(server.url)
-  const ids = Array.from({ length: MAX_PAGE_RECORDS + 10 }, home.phone.vault.newId).sort()
+  const ids = Array.from({ length: 2 * MAX_BATCH_WRITES + 10 }, home.phone.vault.newId).sort()
   const edits = ids.map((id) => ({ op: 'put', id, type: 'contact', data: { name: id, category: 'doctor' } }) as const)
   await home.phone.vault.save(home.sectionId, edits)
   return { ...home, ids, waiting: () => ids.filter((id) => home.contactOn(home.phone, id)?.pending) }
@@ -40,6 +40,26 @@ it('keeps the batches and pages that went through before the line dropped, and g
   interfere(tablet.network, () => undefined)
   await syncFully(tablet)
   expect(namesOn(tablet)).toEqual(namesOn(phone))
+})
+
+it('sends an edit while another section is still waiting for its page', async () => {
+  const { phone, tablet } = await household(server.url)
+  const sectionIds = Object.keys(phone.vault.store.getState().sections).sort()
+  const [slowId, editedId] = [sectionIds[0]!, sectionIds.at(-1)!]
+  const task = (id: string) => ({ op: 'put', id, type: 'task', data: { title: 'Call', status: 'open' } }) as const
+  await phone.vault.save(slowId, [task(phone.vault.newId())])
+  await syncFully(phone)
+  const id = tablet.vault.newId()
+  await tablet.vault.save(editedId, [task(id)])
+
+  let letThrough!: (fault: undefined) => void
+  const held = new Promise<undefined>((resolve) => (letThrough = resolve))
+  tablet.network.fault = (request) => (request.includes(slowId) ? held : undefined)
+  const syncing = syncFully(tablet)
+  const isPending = () => tablet.vault.store.getState().contents[editedId]!.entries.get(id)!.pending
+  await expect.poll(isPending, { timeout: 20_000 }).toBe(false)
+  letThrough(undefined)
+  await syncing
 })
 
 it('loses no change to a record whose batch is answered, on its way or next', async () => {

@@ -12,7 +12,7 @@ export const MAX_BLOB_BYTES = MAX_FILE_BYTES + BLOB_OVERHEAD_BYTES
 export const MAX_BATCH_WRITES = 500
 /** A batch or a page is closed once its ciphertext passes this many characters. */
 export const MAX_BATCH_CHARS = 1024 * 1024
-export const MAX_PAGE_RECORDS = 1000
+export const MAX_PAGE_RECORDS = 500
 /** How many earlier write ids a version remembers. */
 export const MAX_BASES = 32
 

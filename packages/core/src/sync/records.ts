@@ -1,4 +1,5 @@
 import { isApiError, type ListedSection } from '@tendfold/api'
+import pLimit from 'p-limit'
 import { zonesWithUnsent } from '../cache'
 import type { Replica, Zone } from '../replica'
 import { pull } from './pull'
@@ -9,6 +10,10 @@ import { syncZones } from './zones'
 /** Each of these means that the section list is out of date, so a new one settles it. */
 const OUTDATED = ['unknown_cursor', 'stale_key', 'stale_access', 'forbidden', 'not_found', 'unknown_account'] as const
 const MAX_ATTEMPTS = 3
+/** So that a long download in one section holds up no edit in another. */
+const SECTIONS_AT_ONCE = 3
+
+const stopsEverything = (error: unknown): boolean => isApiError(error, 'unreachable', 'rate_limited')
 
 async function exchange(replica: Replica, zone: Zone, listed: ListedSection, hasUnsent: boolean): Promise<void> {
   const { cursor, witness } = zone.position
@@ -28,17 +33,15 @@ async function attempt(replica: Replica): Promise<ListedSection[]> {
   const sections = await syncZones(replica)
   const unsent = await zonesWithUnsent(replica.services.database)
   const failures: unknown[] = []
-  for (const listed of sections) {
+  const limit = pLimit(SECTIONS_AT_ONCE)
+  const tryToExchange = async (listed: ListedSection): Promise<void> => {
     const zone = replica.zones.get(listed.id)
-    try {
-      if (zone) await exchange(replica, zone, listed, unsent.has(zone.id))
-    } catch (error) {
-      if (isApiError(error, 'unreachable', 'rate_limited')) throw error
-      // One section's trouble must not hold up the others.
-      failures.push(error)
-    }
+    if (!zone || failures.some(stopsEverything)) return
+    // One section's trouble must not hold up the others.
+    await exchange(replica, zone, listed, unsent.has(zone.id)).catch((error: unknown) => failures.push(error))
   }
-  if (failures.length > 0) throw failures[0]
+  await Promise.all(sections.map((listed) => limit(tryToExchange, listed)))
+  if (failures.length > 0) throw failures.find(stopsEverything) ?? failures[0]
   return sections
 }
 
