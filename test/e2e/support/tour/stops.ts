@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test'
 import { calendar, event, local } from '../../../ics/files'
 import { showRecoveryCode } from '../account'
 import { attach, textFile } from '../attachments'
@@ -13,6 +14,19 @@ const here = async () => {}
 const tap = (role: 'tab' | 'radio' | 'switch' | 'checkbox', name: string | RegExp) => (phone: Phone) =>
   phone.page.getByRole(role, { name }).click()
 const search = (words: string) => (phone: Phone) => phone.page.getByRole('searchbox').fill(words)
+
+/** A list draws a row only as it nears the screen. */
+const scrollAndTap =
+  (name: RegExp) =>
+  async ({ page }: Phone) => {
+    const { width, height } = page.viewportSize()!
+    await page.mouse.move(width / 2, height / 2)
+    await expect(async () => {
+      if ((await button(page, name).count()) === 0) await page.mouse.wheel(0, height / 2)
+      expect(await button(page, name).count()).toBeGreaterThan(0)
+    }).toPass({ timeout: 30_000 })
+    await button(page, name).first().click()
+  }
 
 function chooseCalendarFile(phone: Phone) {
   const text = calendar(
@@ -102,7 +116,7 @@ export const FAMILY_TOUR: Stop[] = [
       ['contact', /^Dr. Priya/, ['edit contact', 'Edit'], ['delete contact', /^Delete/]],
       ['Medical Log', tap('tab', 'Medical'),
         ['fact', /Penicillin/, ['edit fact', 'Edit']],
-        ['medication', /^Lisinopril/,
+        ['medication', scrollAndTap(/^Lisinopril/),
           ['photo', /^Open Label/],
           ['edit medication', 'Edit', ['attach', 'Attach']]]],
       ['Financial Vault', tap('tab', 'Financ'),
