@@ -2,6 +2,7 @@ import {
   fieldsOf,
   findItem,
   KINDS,
+  titleParts,
   type Author,
   type Due,
   type EarlierDose,
@@ -84,8 +85,8 @@ export function lineOf(item: KindItem, field: NamedField, surroundings?: Surroun
 }
 
 /** Unfenced, an Arabic name would turn the dose "1-2 tablets" after it into "tablets 2-1". */
-export function wordTitle({ type, data }: KindItem): string {
-  const parts = KINDS[type].title.map((name) => String(data[name]))
+export function wordTitle(item: KindItem): string {
+  const parts = titleParts(item)
   return (parts.length > 1 ? parts.map(isolate) : parts).join(' ')
 }
 

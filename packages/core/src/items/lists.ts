@@ -15,8 +15,12 @@ import {
 import { foldText } from './matching'
 import type { SectionKind } from './structure'
 
-export function titleOf({ type, data }: KindItem): string {
-  return KINDS[type].title.map((name) => data[name]).join(' ')
+export function titleParts({ type, data }: KindItem): string[] {
+  return KINDS[type].title.map((name) => String(data[name] ?? ''))
+}
+
+export function titleOf(item: KindItem): string {
+  return titleParts(item).join(' ')
 }
 
 export function findKindItem(content: SectionContent, id: string | undefined): KindItem | undefined {
