@@ -1,4 +1,4 @@
-// Draws the mark, a folded leaf that shelters a small sun, into mobile/assets. Run `npx tsx dev/scripts/drawIcons.ts`.
+// Draws the logo, a folded leaf that shelters a small sun, into mobile/assets. Run `npx tsx dev/scripts/drawIcons.ts`.
 import { join } from 'node:path'
 import { chromium } from 'playwright-core'
 import { chromiumOptions } from '../printing/chromium'
@@ -12,7 +12,7 @@ interface Inks {
 interface Picture {
   size: number
   inks: Inks
-  /** The mark's share of the picture's side. */
+  /** The logo's share of the picture's side. */
   scale: number
   ground?: string
 }
@@ -31,7 +31,7 @@ const PICTURES: Record<string, Picture> = {
   'notification-icon': { size: 96, inks: silhouette, scale: 1 },
   splash: { size: 1024, inks: onLight, scale: 0.8 },
   'splash-dark': { size: 1024, inks: onDark, scale: 0.8 },
-  mark: { size: 384, inks: onEither, scale: 1 },
+  logo: { size: 384, inks: onEither, scale: 1 },
 }
 
 function draw({ size, inks, scale, ground = 'none' }: Picture): string {

@@ -1,11 +1,15 @@
 import '@expo/metro-runtime'
+import { ListContext } from '@tendfold/mobile/src/components/layout/slots'
 import { createApp } from '@tendfold/mobile/src/createApp'
 import { registerRootComponent } from 'expo'
 import { exposeControls } from './controls'
 import { Desk } from './frame/Desk'
 import { createBrowserServices } from './standIns'
 import { pageSetup } from './standIns/pageSetup'
+import { PausingList } from './standIns/PausingList'
 import { claimPhone, phoneName } from './standIns/phoneStorage'
+
+const BROWSER_LIST = { List: PausingList }
 
 async function waitForOtherTabs(): Promise<void> {
   const notice = Object.assign(document.createElement('p'), {
@@ -23,7 +27,9 @@ export async function start(serverUrl: string): Promise<void> {
   exposeControls(services)
   registerRootComponent(() => (
     <Desk>
-      <App />
+      <ListContext value={BROWSER_LIST}>
+        <App />
+      </ListContext>
     </Desk>
   ))
 }

@@ -11,6 +11,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { BareScreen, Measured } from './components/layout'
 import { OverlayHost } from './components/overlays/OverlayHost'
 import { PlanProvider } from './components/plan'
+import { SyncSlots } from './components/sync/SyncSlots'
 import { Loading } from './components/ui'
 import { themedStyles } from './constants/theme'
 import { useServices } from './hooks/useServices'
@@ -47,7 +48,9 @@ function Launched(): ReactElement {
   return (
     <SessionContext value={launch.session}>
       <PlanProvider>
-        <RootNavigator />
+        <SyncSlots>
+          <RootNavigator />
+        </SyncSlots>
       </PlanProvider>
     </SessionContext>
   )

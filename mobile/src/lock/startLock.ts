@@ -3,8 +3,8 @@ import { Platform } from 'react-native'
 import type { Services } from '../device/services'
 import { t } from '../i18n'
 import { useSessionStore } from '../stores/sessionStore'
-import { withErrands } from './errands'
-import { afterUnlock } from './handOvers'
+import { afterUnlock } from './afterUnlock'
+import { trackSystemScreens } from './systemScreens'
 
 /** Hears of an open vault before any screen does, so the first frame is already locked. */
 function followSettings(lock: AppLock): void {
@@ -38,10 +38,10 @@ export function startLock(device: Services): { lock: AppLock; services: Services
     unlockReason: t('lock.reasons.unlock'),
   })
   // iOS shows system screens inside the app, so there the background always means that the user has left.
-  const onErrands = Platform.OS === 'ios' ? device : withErrands(device, lock.errand)
+  const tracked = Platform.OS === 'ios' ? device : trackSystemScreens(device, lock.errand)
   const services: Services = {
-    ...onErrands,
-    outside: { ...device.outside, ...afterUnlock(onErrands.outside, lock.whenOpen) },
+    ...tracked,
+    outside: { ...device.outside, ...afterUnlock(tracked.outside, lock.whenOpen) },
   }
   device.lifecycle.onChange(lock.setActivity)
   followSettings(lock)

@@ -3,7 +3,7 @@ import type { VaultState } from '@tendfold/core/vault'
 import { useEffect } from 'react'
 import { useVault } from '../hooks/useVault'
 import { closeSheets } from '../stores/overlayStore'
-import { leaveWithoutAsking } from './leaving'
+import { leaveWithoutAsking } from '../components/form/leaving'
 import { navigationRef } from './routes'
 
 function isGone({ relatives, sections }: VaultState, route: NavigationState['routes'][number]): boolean {

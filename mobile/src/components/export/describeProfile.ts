@@ -16,8 +16,8 @@ import type { Relative, VaultState } from '@tendfold/core/vault'
 import { t } from '../../i18n'
 import { formatDay, joinParts } from '../../i18n/format'
 import { lineOf, wordTitle } from '../items/describe'
-import { cityOf } from '../profile/places'
-import { viewOf } from '../sections'
+import { cityOf } from '../profile/zoneNames'
+import { groupItems } from '../sections/groupItems'
 import { describeCalendar } from './describeCalendar'
 import { conflictLine, type Source } from './source'
 
@@ -51,7 +51,7 @@ function itemEntry(item: KindItem, source: Source, withPasswords: boolean): Repo
 function describeItems(section: SectionKind, source: Source, withPasswords: boolean): ReportGroup[] {
   const now = wallClockAt(source.now, source.timeZone)
   return kindsIn(section)
-    .flatMap((kind) => viewOf(kind).group(sortedItems(source.content, kind), now))
+    .flatMap((kind) => groupItems(kind, sortedItems(source.content, kind), now))
     .map(({ heading, rows }) => ({ heading, entries: rows.map((item) => itemEntry(item, source, withPasswords)) }))
 }
 

@@ -5,7 +5,7 @@ import { AccessibilityInfo, StyleSheet, View, type ScrollView } from 'react-nati
 import { space } from '../../constants/theme'
 import { t } from '../../i18n'
 import { describeError } from '../../i18n/describeError'
-import { leaveWithoutAsking } from '../../navigation/leaving'
+import { leaveWithoutAsking } from './leaving'
 import { Page, Screen } from '../layout'
 import { Button, Callout } from '../ui'
 import { useAskBeforeLeaving } from './useAskBeforeLeaving'

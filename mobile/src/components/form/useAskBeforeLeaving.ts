@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { t } from '../../i18n'
-import { mayLeaveWithoutAsking } from '../../navigation/leaving'
+import { mayLeaveWithoutAsking } from './leaving'
 import { confirm } from '../overlays'
 
 export function useAskBeforeLeaving(changed: boolean, words?: Parameters<typeof confirm>[0]): void {

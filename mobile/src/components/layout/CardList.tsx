@@ -1,13 +1,13 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list'
-import { Activity, useCallback, useMemo, type ReactElement, type ReactNode } from 'react'
+import type { ListRenderItem } from '@shopify/flash-list'
+import { use, useCallback, useMemo, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space } from '../../constants/theme'
 import { useIsWide } from '../../hooks/useWidth'
-import { useSyncRefresh } from '../sync/useSyncRefresh'
 import { ListCell } from './ListCell'
 import { linesOf, ListLine, type Line, type ListGroup } from './ListLine'
 import { usePagePadding } from './Page'
-import { useCoveredList } from './useCoveredList'
+import { ListContext } from './slots'
+import { usePullToRefresh } from './usePullToRefresh'
 
 export type { ListGroup }
 
@@ -41,7 +41,7 @@ export function CardList<Value>({
   const arrangement = useIsWide() ? whenWide : 'stacked'
   const columns = arrangement === 'tiles' ? 2 : 1
   const lines = useMemo(() => linesOf(groups), [groups])
-  const { mode, ...keepingPlace } = useCoveredList(lines)
+  const { List } = use(ListContext)
   const renderLine = useCallback<ListRenderItem<Line<Value>>>(
     ({ item: line }) => (
       <ListLine line={line} arrangement={arrangement}>
@@ -51,27 +51,25 @@ export function CardList<Value>({
     [arrangement, renderRow]
   )
   return (
-    <Activity mode={mode}>
-      <FlashList
-        {...keepingPlace}
-        keyExtractor={(line) => (line.type === 'row' ? keyOf(line.row) : `heading/${line.key}`)}
-        getItemType={(line) => line.type}
-        numColumns={columns}
-        drawDistance={DRAWN_BEYOND_VIEW}
-        CellRendererComponent={ListCell}
-        overrideItemLayout={(layout, line) => void (layout.span = line.type === 'heading' ? columns : 1)}
-        renderItem={renderLine}
-        ListHeaderComponent={<View style={styles.stack}>{header}</View>}
-        ListFooterComponent={<View style={[styles.stack, styles.gap]}>{footer}</View>}
-        ListEmptyComponent={empty}
-        onEndReached={onEndReached}
-        maintainVisibleContentPosition={KEEP_TOP_IN_VIEW}
-        automaticallyAdjustKeyboardInsets
-        keyboardShouldPersistTaps="handled"
-        refreshControl={useSyncRefresh()}
-        contentContainerStyle={usePagePadding(arrangement !== 'stacked')}
-      />
-    </Activity>
+    <List
+      data={lines}
+      keyExtractor={(line) => (line.type === 'row' ? keyOf(line.row) : `heading/${line.key}`)}
+      getItemType={(line) => line.type}
+      numColumns={columns}
+      drawDistance={DRAWN_BEYOND_VIEW}
+      CellRendererComponent={ListCell}
+      overrideItemLayout={(layout, line) => void (layout.span = line.type === 'heading' ? columns : 1)}
+      renderItem={renderLine}
+      ListHeaderComponent={<View style={styles.stack}>{header}</View>}
+      ListFooterComponent={<View style={[styles.stack, styles.gap]}>{footer}</View>}
+      ListEmptyComponent={empty}
+      onEndReached={onEndReached}
+      maintainVisibleContentPosition={KEEP_TOP_IN_VIEW}
+      automaticallyAdjustKeyboardInsets
+      keyboardShouldPersistTaps="handled"
+      refreshControl={usePullToRefresh()}
+      contentContainerStyle={usePagePadding(arrangement !== 'stacked')}
+    />
   )
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode, Ref } from 'react'
 import { ScrollView, StyleSheet, type ViewStyle } from 'react-native'
 import { size, space } from '../../constants/theme'
 import { useWidth } from '../../hooks/useWidth'
-import { useSyncRefresh } from '../sync/useSyncRefresh'
+import { usePullToRefresh } from './usePullToRefresh'
 import { useScreenInsets } from './useScreenInsets'
 
 /** Centers scrolling content in a wide window, and lets its end clear the home bar and the add button. */
@@ -26,7 +26,7 @@ interface PageProps {
 
 /** A screen's scrolling body, with even gaps between its children. */
 export function Page({ children, wide, pullToSync, ref }: PageProps): ReactElement {
-  const refreshControl = useSyncRefresh()
+  const refreshControl = usePullToRefresh()
   return (
     <ScrollView
       ref={ref}

@@ -2,32 +2,28 @@ import type { ReactElement, ReactNode } from 'react'
 import { KeyboardAvoidingView, Platform, View } from 'react-native'
 import { size, space, themedStyles } from '../../constants/theme'
 import { useWidth, WidthContext } from '../../hooks/useWidth'
-import { NoticeBanner } from '../sync/NoticeBanner'
-import { SyncBanner } from '../sync/SyncBanner'
 import { IconButton } from '../ui'
 import { Header, type HeaderProps } from './Header'
+import { useScreenSlots, type BannerProps } from './slots'
 import { useScreenInsets } from './useScreenInsets'
 
-interface ScreenProps extends HeaderProps {
+interface ScreenProps extends HeaderProps, BannerProps {
   /** The screen's one floating add button. */
   add?: { label: string; onPress(): void } | false
-  /** What the banner says offline, on a screen that needs the server. */
-  offlineWords?: string
-  hideNotices?: boolean
   /** A `Page` or a `CardList`. */
   children: ReactNode
 }
 
 export function Screen({ add, offlineWords, hideNotices, children, ...header }: ScreenProps): ReactElement {
   const styles = useStyles()
+  const { Banners } = useScreenSlots()
   const { left, right, bottom } = useScreenInsets()
   const width = useWidth() - left - right
   return (
     // On iOS the scroll view makes room for the keyboard itself.
     <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={styles.screen}>
       <Header {...header} />
-      <SyncBanner offlineWords={offlineWords} />
-      {!hideNotices && <NoticeBanner />}
+      <Banners offlineWords={offlineWords} hideNotices={hideNotices} />
       <View style={[styles.body, { marginLeft: left, marginRight: right }]}>
         <WidthContext value={width}>{children}</WidthContext>
         {add && <IconButton look="filled" icon="plus" {...add} style={[styles.add, { bottom: bottom + space.lg }]} />}

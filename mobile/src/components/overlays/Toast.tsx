@@ -25,7 +25,7 @@ export function Toast({ toast }: { toast: ToastMessage }): ReactElement {
   }, [toast])
 
   return (
-    <View style={[styles.place, { left, right, bottom: bottom + CLEARANCE }]}>
+    <View style={[styles.container, { left, right, bottom: bottom + CLEARANCE }]}>
       <View role="alert" style={styles.toast}>
         <Text variant="label" style={[styles.words, styles.message]}>
           {message}
@@ -48,7 +48,7 @@ export function Toast({ toast }: { toast: ToastMessage }): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  place: { position: 'absolute', paddingHorizontal: space.lg, alignItems: 'center', pointerEvents: 'box-none' },
+  container: { position: 'absolute', paddingHorizontal: space.lg, alignItems: 'center', pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

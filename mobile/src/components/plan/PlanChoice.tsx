@@ -5,15 +5,15 @@ import { t } from '../../i18n'
 import { Badge, Button, Callout, Group, Loading, Row, Text } from '../ui'
 import { SetbackNotice } from './SetbackNotice'
 import type { Checkout } from './useCheckout'
-import { useOffer } from './useOffer'
+import { usePriceList } from './usePriceList'
 
 /** The store's plans and prices, the terms of the chosen one, and Buy. */
 export function PlanChoice({ billing, checkout }: { billing: Billing; checkout: Checkout }): ReactElement {
-  const [offer, retry] = useOffer(billing)
+  const [priceList, retry] = usePriceList(billing)
   const [chosenId, setChosenId] = useState<string>()
 
-  if (offer === 'loading') return <Loading label={t('plan.loadingPrices')} />
-  if (offer === 'failed') {
+  if (priceList === 'loading') return <Loading label={t('plan.loadingPrices')} />
+  if (priceList === 'failed') {
     return (
       <Callout message={t('plan.noPrices')}>
         <Button look="outlined" label={t('common.tryAgain')} onPress={retry} />
@@ -21,14 +21,14 @@ export function PlanChoice({ billing, checkout }: { billing: Billing; checkout: 
     )
   }
 
-  const hasTrial = ({ type }: Product): boolean => type === 'annual' && offer.trialEligible
-  const chosen = offer.products.find(({ id }) => id === chosenId) ?? offer.products[0]
+  const hasTrial = ({ type }: Product): boolean => type === 'annual' && priceList.trialEligible
+  const chosen = priceList.products.find(({ id }) => id === chosenId) ?? priceList.products[0]
   const deal = hasTrial(chosen) ? 'trial' : chosen.type
   return (
     <>
       <View role="radiogroup" aria-label={t('plan.choose')}>
         <Group heading={t('plan.choose')}>
-          {offer.products.map((product) => (
+          {priceList.products.map((product) => (
             <Row
               key={product.id}
               overline={t(`plan.name.${product.type}`)}

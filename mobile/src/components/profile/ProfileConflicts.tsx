@@ -6,7 +6,7 @@ import { t } from '../../i18n'
 import { formatDay } from '../../i18n/format'
 import { ConflictFrame } from '../sync/ConflictFrame'
 import { Row } from '../ui'
-import { cityOf } from './places'
+import { cityOf } from './zoneNames'
 
 function linesOf(profile: ProfileFields): { name: keyof ProfileFields; label: string; words?: string }[] {
   const { displayName, photo, birthDate, timeZone, notes } = profile

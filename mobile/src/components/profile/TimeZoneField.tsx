@@ -6,7 +6,7 @@ import { formatTime, joinParts } from '../../i18n/format'
 import { SheetField, useFormField } from '../form'
 import { showSheet } from '../overlays'
 import { Group, Row, SearchBox, Text } from '../ui'
-import { describeZone, findZones } from './places'
+import { describeZone, findZones } from './zoneNames'
 
 /** A sheet draws all of its rows at once. */
 const MOST_SHOWN = 12

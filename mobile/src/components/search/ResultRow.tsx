@@ -15,7 +15,7 @@ interface ResultRowProps {
   leading: ReactNode
   title: string
   summary?: string
-  /** Dates, which are not searched and so never marked. */
+  /** Dates, which are not searched and so never highlighted. */
   when: string
   /** Those that say why it matched are quoted. */
   lines: SearchedLine[]
@@ -35,7 +35,7 @@ export function ResultRow({
   onPress,
 }: ResultRowProps): ReactElement {
   const styles = useStyles()
-  const marked = (whole: string): ReactNode[] =>
+  const highlighted = (whole: string): ReactNode[] =>
     markMatches(whole, words).map(({ text, matched }, index) =>
       matched ? (
         <Span key={index} style={styles.match}>
@@ -50,13 +50,13 @@ export function ResultRow({
     <Touchable onPress={() => onPress()} style={styles.result}>
       {leading}
       <View style={styles.lines}>
-        <Text variant="title">{marked(title)}</Text>
-        {brief !== '' && <Text variant="caption">{marked(brief)}</Text>}
+        <Text variant="title">{highlighted(title)}</Text>
+        {brief !== '' && <Text variant="caption">{highlighted(brief)}</Text>}
         {when !== '' && <Text variant="caption">{when}</Text>}
         {linesExplaining(`${title}\n${brief}`, lines, words).map(({ label, text }, index) => (
           <Text key={index} variant="caption">
             {t('search.reason', { label })}
-            {marked(text)}
+            {highlighted(text)}
           </Text>
         ))}
         {badge}

@@ -1,7 +1,7 @@
 import type { KindName } from '@tendfold/core/items'
 import { contactView } from './directory/contactView'
 import { documentView } from './documents/documentView'
-import { accountView } from './financial/accountView'
+import { bankAccountView } from './financial/bankAccountView'
 import type { KindView } from './kindView'
 import { factView } from './medical/factView'
 import { medicationView } from './medical/medicationView'
@@ -11,7 +11,7 @@ const VIEWS: { [Name in KindName]: KindView<Name> } = {
   contact: contactView,
   emergencyFact: factView,
   medication: medicationView,
-  account: accountView,
+  account: bankAccountView,
   task: taskView,
   document: documentView,
 }

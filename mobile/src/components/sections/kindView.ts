@@ -1,9 +1,8 @@
-import { groupBy, type Item, type KindFields, type KindName } from '@tendfold/core/items'
+import type { Item, KindFields, KindName } from '@tendfold/core/items'
 import type { WallClock } from '@tendfold/core/time'
 import type { Relative, Vault } from '@tendfold/core/vault'
 import type { ComponentType } from 'react'
 import type { OpenSection } from '../../hooks/useVault'
-import type { ListGroup } from '../layout'
 
 export interface ItemViewProps<Name extends KindName> {
   item: Item<Name>
@@ -27,8 +26,6 @@ type FieldName<Name extends KindName> = Name extends KindName ? keyof KindFields
 /** What a kind of item adds to the list, page and form that are drawn from its declaration. */
 export interface KindView<Name extends KindName> {
   Row: ComponentType<ListedProps<Name>>
-  /** The items come sorted. */
-  group(items: readonly Item<Name>[], now: WallClock): ListGroup<Item<Name>>[]
   /** Under the list: what the family might add next. */
   Suggestions?: ComponentType<{ open: OpenSection }>
   /** Under the page's title: the item's state and actions. */
@@ -40,22 +37,7 @@ export interface KindView<Name extends KindName> {
   /** The fields that `Header` and `Related` tell, which get no row. */
   toldFields?: readonly FieldName<Name>[]
   /** Ready answers for one text field of the form. */
-  offers?: { field: FieldName<Name>; Chips: ComponentType<{ name: string; open: OpenSection }> }
+  quickAnswers?: { field: FieldName<Name>; Chips: ComponentType<{ name: string; open: OpenSection }> }
   /** What else the owner should know before deleting it. */
   deleteWarning?(item: Item<Name>, relative: Relative, vault: Vault): Promise<string[]>
-}
-
-/** Groups in the order of `keys`, in one pass. An item whose key is not among them goes in the last. */
-export function groupsInOrder<Value, Key extends string>(
-  items: readonly Value[],
-  keys: readonly Key[],
-  keyOf: (item: Value) => string,
-  headingOf: (key: Key) => string
-): ListGroup<Value>[] {
-  const known = new Set<string>(keys)
-  const groups = groupBy(items, (item) => {
-    const key = keyOf(item)
-    return known.has(key) ? key : keys.at(-1)
-  })
-  return keys.map((key) => ({ key, heading: headingOf(key), rows: groups.get(key) ?? [] }))
 }

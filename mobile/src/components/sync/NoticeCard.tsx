@@ -10,7 +10,7 @@ import { useDirectory } from '../items/useDirectory'
 import { attempt, toast } from '../overlays'
 import { Button, Group, Wrap } from '../ui'
 import { NoteFrame } from './NoteFrame'
-import { headlineOf, placeOf, unsentWords } from './noticeWords'
+import { headlineOf, sectionWordsOf, unsentWords } from './noticeWords'
 
 interface NoticeCardProps {
   notice: Notice
@@ -28,7 +28,7 @@ function RefusedChange({ notice, item, onDismiss }: NoticeCardProps & { item: It
 
   async function save(): Promise<void> {
     setSaving(true)
-    if (await attempt(saveAsNew(vault, notice.id))) toast(t('notices.savedAsNew', placeOf(notice)))
+    if (await attempt(saveAsNew(vault, notice.id))) toast(t('notices.savedAsNew', sectionWordsOf(notice)))
     setSaving(false)
   }
 
@@ -38,7 +38,7 @@ function RefusedChange({ notice, item, onDismiss }: NoticeCardProps & { item: It
   }
 
   return (
-    <NoteFrame title={headlineOf(notice)} message={t(message, placeOf(notice))}>
+    <NoteFrame title={headlineOf(notice)} message={t(message, sectionWordsOf(notice))}>
       <Group>
         {describeItem(item, { timeZone: relative?.timeZone, directory }).map((line, index) => (
           <ItemLineRow key={index} line={line} />

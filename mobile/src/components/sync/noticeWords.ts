@@ -4,12 +4,12 @@ import { sectionTitle } from '../sharing/words'
 
 const REFUSALS = { viewOnly: 'errors.viewOnly', deleted: 'notices.itemDeleted', lost: 'notices.lost' } as const
 
-export function placeOf({ relativeName, sectionKind }: Notice): { section: string } {
+export function sectionWordsOf({ relativeName, sectionKind }: Notice): { section: string } {
   return { section: sectionTitle(relativeName, sectionKind) }
 }
 
 export function headlineOf(notice: Notice): string {
-  if (notice.type === 'sectionEnded') return t(`notices.${notice.reason}`, placeOf(notice))
+  if (notice.type === 'sectionEnded') return t(`notices.${notice.reason}`, sectionWordsOf(notice))
   return t(REFUSALS[notice.reason])
 }
 

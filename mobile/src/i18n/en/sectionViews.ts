@@ -59,7 +59,7 @@ export const facts = {
   suggested: 'What a hospital asks first',
 } as const
 
-export const accounts = { endsIn: 'Ends\u00a0in\u00a0{{digits}}' } as const
+export const bankAccounts = { endsIn: 'Ends\u00a0in\u00a0{{digits}}' } as const
 
 export const tasks = {
   groups: { overdue: 'Overdue', today: 'Due today', later: 'Coming up', undated: 'Any time', done: 'Done' },

@@ -15,7 +15,7 @@ import { Screen } from '../../components/layout'
 import { Blank, Button, Callout, IconDisc, Touchable } from '../../components/ui'
 import { radius, space, themedStyles } from '../../constants/theme'
 import { t } from '../../i18n'
-import { leaveWithoutAsking } from '../../navigation/leaving'
+import { leaveWithoutAsking } from '../../components/form/leaving'
 import type { ScreenProps } from '../../navigation/routes'
 
 function ShownPage({ bytes, index, total }: { bytes: Uint8Array; index: number; total: number }): ReactElement {

@@ -6,7 +6,7 @@ import { FormScreen, TextField } from '../../components/form'
 import { Button } from '../../components/ui'
 import { useContent, useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
-import { leaveWithoutAsking } from '../../navigation/leaving'
+import { leaveWithoutAsking } from '../../components/form/leaving'
 import type { ScreenProps } from '../../navigation/routes'
 import { MissingItemScreen } from '../items/MissingItemScreen'
 

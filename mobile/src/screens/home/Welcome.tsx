@@ -1,20 +1,20 @@
 import { Image } from 'expo-image'
 import type { ReactElement } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
-import mark from '../../../assets/mark.png'
+import logo from '../../../assets/logo.png'
 import { HaveInvitationButton } from '../../components/sharing'
 import { Blank, Button } from '../../components/ui'
 import { space } from '../../constants/theme'
 import { t } from '../../i18n'
 
-/** Below this height the mark shrinks, so that all three ways in show without scrolling. */
+/** Below this height the logo shrinks, so that all three ways in show without scrolling. */
 const SHORT_WINDOW = 700
 
 export function Welcome({ onAdd, onRestore }: { onAdd(): void; onRestore(): void }): ReactElement {
-  const markStyle = useWindowDimensions().height < SHORT_WINDOW ? styles.smallMark : styles.mark
+  const logoStyle = useWindowDimensions().height < SHORT_WINDOW ? styles.smallLogo : styles.logo
   return (
     <Blank
-      icon={<Image source={mark} accessibilityLabel={t('common.appName')} style={markStyle} />}
+      icon={<Image source={logo} accessibilityLabel={t('common.appName')} style={logoStyle} />}
       title={t('home.emptyTitle')}
       message={t('home.emptyMessage')}
     >
@@ -26,6 +26,6 @@ export function Welcome({ onAdd, onRestore }: { onAdd(): void; onRestore(): void
 }
 
 const styles = StyleSheet.create({
-  mark: { width: 120, height: 120, marginVertical: space.md },
-  smallMark: { width: 56, height: 56 },
+  logo: { width: 120, height: 120, marginVertical: space.md },
+  smallLogo: { width: 56, height: 56 },
 })

@@ -44,7 +44,7 @@ interface ItemFormProps {
 
 function ItemForm({ open, kind, seen, prefill }: ItemFormProps): ReactElement {
   const { section, relative, content } = open
-  const { offers } = viewOf(kind)
+  const { quickAnswers } = viewOf(kind)
   const { clock } = useServices()
   const navigation = useAppNavigation()
   const vault = useVault()
@@ -81,7 +81,7 @@ function ItemForm({ open, kind, seen, prefill }: ItemFormProps): ReactElement {
       {seen && !edited && <Callout title={t('items.goneTitle')} message={t('items.goneWhileEditing')} />}
       {fieldsOf(kind).map((field) => (
         <ItemField key={field.name} field={field} relative={relative} autoFocus={field === firstToFill}>
-          {offers?.field === field.name && <offers.Chips name={field.name} open={open} />}
+          {quickAnswers?.field === field.name && <quickAnswers.Chips name={field.name} open={open} />}
         </ItemField>
       ))}
       <AttachmentsField name="attachments" sectionId={section.id} parentId={id} />

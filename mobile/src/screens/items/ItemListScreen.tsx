@@ -19,9 +19,11 @@ import { memo, useMemo, useState, type ReactElement } from 'react'
 import { UnreadableRow } from '../../components/items'
 import { searchFor } from '../../components/items/fieldWords'
 import { lookOf } from '../../components/items/ItemIcon'
-import { CardList, SectionScreen, type ListGroup } from '../../components/layout'
+import { CardList, type ListGroup } from '../../components/layout'
 import { choose } from '../../components/overlays'
 import { viewOf } from '../../components/sections'
+import { groupItems } from '../../components/sections/groupItems'
+import { SectionScreen } from '../../components/sections/SectionScreen'
 import type { ListedProps } from '../../components/sections/kindView'
 import { ChipChoice, Loading, SearchBox } from '../../components/ui'
 import { useIsMe } from '../../hooks/useIsMe'
@@ -31,7 +33,7 @@ import { useSection, type OpenSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
 import { NothingListed, type ListedSection } from './NothingListed'
-import { useKeptInPlace } from './useKeptInPlace'
+import { useKeptRows } from './useKeptRows'
 
 type Listed = KindItem | UnreadableItem
 
@@ -59,7 +61,7 @@ function ItemList({ open, section }: { open: OpenSection; section: ListedSection
 
   const isMe = useIsMe()
   const askOwnName = useOwnName()
-  const { kept, keep, release } = useKeptInPlace()
+  const { kept, keep, release } = useKeptRows()
 
   const listed = useMemo(
     () =>
@@ -70,7 +72,7 @@ function ItemList({ open, section }: { open: OpenSection; section: ListedSection
     [content, section, kept, filter, now, isMe]
   )
   const groups = useMemo((): ListGroup<Listed>[] => {
-    const byKind = listed.flatMap(({ kind, items }) => viewOf(kind).group(items.filter(searchFor(query, content)), now))
+    const byKind = listed.flatMap(({ kind, items }) => groupItems(kind, items.filter(searchFor(query, content)), now))
     return [...byKind, { key: 'unreadable', rows: query === '' ? unreadableItems(content) : [] }]
   }, [listed, now, query, content])
 
@@ -87,9 +89,9 @@ function ItemList({ open, section }: { open: OpenSection; section: ListedSection
     if (chosen === 'mine') void askOwnName()
   }
 
-  function rowOf(placed: Listed): ReactElement {
-    if (placed.type === 'unreadable') return <UnreadableRow item={placed} canDelete={isOwner} />
-    const item = findKindItem(content, placed.id) ?? placed
+  function rowOf(row: Listed): ReactElement {
+    if (row.type === 'unreadable') return <UnreadableRow item={row} canDelete={isOwner} />
+    const item = findKindItem(content, row.id) ?? row
     return (
       <KindRow
         item={item}

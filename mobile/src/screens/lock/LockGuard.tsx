@@ -23,20 +23,20 @@ function leaveOnBack(): () => void {
   return () => subscription.remove()
 }
 
-function Cover(): ReactElement {
-  const cover = (
+function LockOverlay(): ReactElement {
+  const overlay = (
     <View style={StyleSheet.absoluteFill}>
       <LockScreen />
     </View>
   )
   // iOS presents a PDF's preview and the share sheet above the app's own views.
-  if (Platform.OS !== 'ios') return cover
-  return <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{cover}</FullWindowOverlay>
+  if (Platform.OS !== 'ios') return overlay
+  return <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{overlay}</FullWindowOverlay>
 }
 
 /** Hides its children behind the lock. They stay mounted, so unlocking finds everything as it was. */
 export function LockGuard({ children }: { children: ReactNode }): ReactElement {
-  const covered = useLockState(isCovered)
+  const hasOverlay = useLockState(isCovered)
   const shut = useIsShut()
 
   useEffect(() => (shut ? keepKeyboardClosed() : undefined), [shut])
@@ -52,7 +52,7 @@ export function LockGuard({ children }: { children: ReactNode }): ReactElement {
       >
         {children}
       </View>
-      {covered && <Cover />}
+      {hasOverlay && <LockOverlay />}
     </View>
   )
 }

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import mark from '../../../assets/mark.png'
+import logo from '../../../assets/logo.png'
 import { BareScreen } from '../../components/layout'
 import { attempt } from '../../components/overlays'
 import { Blank, Button } from '../../components/ui'
@@ -9,14 +9,14 @@ import { useLock, useLockState } from '../../hooks/useLock'
 import { t } from '../../i18n'
 import { currentVault } from '../../stores/sessionStore'
 
-function Mark(): ReactElement {
-  return <Image source={mark} accessibilityLabel={t('common.appName')} style={styles.mark} />
+function Logo(): ReactElement {
+  return <Image source={logo} accessibilityLabel={t('common.appName')} style={styles.logo} />
 }
 
 function Locked(): ReactElement {
   const { unlock } = useLock()
   return (
-    <Blank icon={<Mark />} title={t('lock.title')} message={t('lock.message')}>
+    <Blank icon={<Logo />} title={t('lock.title')} message={t('lock.message')}>
       <Button label={t('lock.unlock')} icon="unlock" onPress={unlock} />
     </Blank>
   )
@@ -38,12 +38,12 @@ function PasscodeGone(): ReactElement {
   )
 }
 
-/** With nothing to ask of the user, as in the app switcher, it shows only the mark. */
+/** With nothing to ask of the user, as in the app switcher, it shows only the logo. */
 export function LockScreen(): ReactElement {
   const locked = useLockState((state) => state.locked)
   const passcodeGone = useLockState((state) => state.passcodeGone)
-  const unlocked = passcodeGone ? <PasscodeGone /> : <Mark />
+  const unlocked = passcodeGone ? <PasscodeGone /> : <Logo />
   return <BareScreen>{locked ? <Locked /> : unlocked}</BareScreen>
 }
 
-const styles = StyleSheet.create({ mark: { alignSelf: 'center', width: 120, height: 120 } })
+const styles = StyleSheet.create({ logo: { alignSelf: 'center', width: 120, height: 120 } })

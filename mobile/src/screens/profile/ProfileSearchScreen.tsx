@@ -20,7 +20,7 @@ type Listed = { section: IndexedSection; found?: Found }
 
 function groupOf(section: IndexedSection, query: string, count: number, now: number): ListGroup<Listed> {
   const matches = section.index?.find(query, count + 1, now) ?? []
-  const rows = matches.map((found, place) => (place < count ? { section, found } : { section }))
+  const rows = matches.map((found, position) => (position < count ? { section, found } : { section }))
   return { key: section.kind, heading: t(`sections.${section.kind}.name`), rows }
 }
 

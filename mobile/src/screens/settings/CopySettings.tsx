@@ -22,12 +22,12 @@ export function CopySettings(): ReactElement {
 
   async function changeCalendar(): Promise<void> {
     if ((await chooseCalendar('always')) !== 'denied') return
-    const offer = {
+    const question = {
       title: t('settings.copy.calendar'),
       message: t('deviceCopy.notice.denied'),
       confirmLabel: t('common.openSettings'),
     }
-    if (await confirm(offer)) await outside.openSettings()
+    if (await confirm(question)) await outside.openSettings()
   }
 
   async function turn(section: Section, on: boolean): Promise<void> {

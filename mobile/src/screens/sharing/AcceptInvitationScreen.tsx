@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react'
 import { Page, Screen } from '../../components/layout'
-import { InvitationOffer } from '../../components/sharing/InvitationOffer'
+import { InvitationReview } from '../../components/sharing/InvitationReview'
 import { PasteInvitation } from '../../components/sharing/PasteInvitation'
 import { t } from '../../i18n'
 import { dropInvitation, useInvitationStore } from '../../stores/invitationStore'
@@ -10,7 +10,7 @@ export function AcceptInvitationScreen(): ReactElement {
   useEffect(() => dropInvitation, [])
   return (
     <Screen title={t('invitation.title')} offlineWords={t('sharing.offline')}>
-      <Page>{waiting ? <InvitationOffer key={waiting.arrival} text={waiting.text} /> : <PasteInvitation />}</Page>
+      <Page>{waiting ? <InvitationReview key={waiting.arrival} text={waiting.text} /> : <PasteInvitation />}</Page>
     </Screen>
   )
 }

@@ -4,13 +4,13 @@ import { useServices } from '../../../hooks/useServices'
 import { describeError } from '../../../i18n/describeError'
 import { fileOfScan, pageFrom, turnPage, type ScanPage } from './pages'
 
-interface Draft {
+interface ScanState {
   pages: readonly ScanPage[]
   /** Of the page that is shown, which the actions apply to. */
   index: number
 }
 
-export interface Scan extends Draft {
+export interface Scan extends ScanState {
   busy: boolean
   problem: string | undefined
   select(index: number): void
@@ -26,7 +26,7 @@ export interface Scan extends Draft {
 export function useScan(first: ScanPage, onFinished: (file: NewFile) => void): Scan {
   const services = useServices()
   const { images, pickers } = services
-  const [{ pages, index }, setDraft] = useState<Draft>({ pages: [first], index: 0 })
+  const [{ pages, index }, setScanState] = useState<ScanState>({ pages: [first], index: 0 })
   const [problem, setProblem] = useState<string>()
   const [busy, setBusy] = useState(false)
   const running = useRef(false)
@@ -42,8 +42,8 @@ export function useScan(first: ScanPage, onFinished: (file: NewFile) => void): S
     setBusy(false)
   }
 
-  function place(page: ScanPage | undefined, at: number): void {
-    if (page) setDraft({ pages: [...pages.slice(0, at), page, ...pages.slice(at + 1)], index: at })
+  function putPage(page: ScanPage | undefined, at: number): void {
+    if (page) setScanState({ pages: [...pages.slice(0, at), page, ...pages.slice(at + 1)], index: at })
   }
 
   const others = pages.filter((page) => page !== shown)
@@ -52,15 +52,15 @@ export function useScan(first: ScanPage, onFinished: (file: NewFile) => void): S
     index,
     busy,
     problem,
-    select: (selected) => setDraft((draft) => ({ ...draft, index: selected })),
-    add: () => run(async () => place(await pageFrom(images, await pickers.camera()), pages.length)),
-    retake: () => run(async () => place(await pageFrom(images, await pickers.camera()), index)),
-    turn: () => run(async () => place(shown && (await turnPage(images, shown)), index)),
+    select: (selected) => setScanState((state) => ({ ...state, index: selected })),
+    add: () => run(async () => putPage(await pageFrom(images, await pickers.camera()), pages.length)),
+    retake: () => run(async () => putPage(await pageFrom(images, await pickers.camera()), index)),
+    turn: () => run(async () => putPage(shown && (await turnPage(images, shown)), index)),
     move(by) {
       const to = index + by
-      if (shown) setDraft({ pages: [...others.slice(0, to), shown, ...others.slice(to)], index: to })
+      if (shown) setScanState({ pages: [...others.slice(0, to), shown, ...others.slice(to)], index: to })
     },
-    remove: () => setDraft({ pages: others, index: Math.min(index, others.length - 1) }),
+    remove: () => setScanState({ pages: others, index: Math.min(index, others.length - 1) }),
     finish: () => run(async () => onFinished(await fileOfScan(services, pages))),
   }
 }

@@ -2,7 +2,7 @@ import { endSeriesBefore, isInSeries, nextOccurrences, type Occurrence } from '@
 import type { ReactElement } from 'react'
 import { t } from '../../../i18n'
 import { formatDay } from '../../../i18n/format'
-import { leaveWithoutAsking } from '../../../navigation/leaving'
+import { leaveWithoutAsking } from '../../form/leaving'
 import { useAppNavigation } from '../../../navigation/routes'
 import { showSheet, toast } from '../../overlays'
 import { Button, Text } from '../../ui'

@@ -50,13 +50,13 @@ export function useRide({ open, occurrence, isOver }: Visit): Ride {
 
   async function showChoices(): Promise<void> {
     const choices: Choice<Action>[] = []
-    const offer = (value: Action, icon: Choice<Action>['icon'], title: string): void =>
+    const addChoice = (value: Action, icon: Choice<Action>['icon'], title: string): void =>
       void choices.push({ value, icon, title })
-    if (!isMine && !isOver) offer(take, 'user-check', t('ride.take', { name: open.relative.displayName }))
-    offer(nameSomeone, 'users', t('ride.someoneElse'))
-    if (driver) offer(takeOff, 'user-x', isMine ? t('ride.stepBack') : t('ride.takeOff', { name: driver.name }))
-    if (details.needsRide) offer(markNotNeeded, 'slash', t('ride.notNeeded'))
-    else if (!driver) offer(markNeeded, 'help-circle', t('ride.needed'))
+    if (!isMine && !isOver) addChoice(take, 'user-check', t('ride.take', { name: open.relative.displayName }))
+    addChoice(nameSomeone, 'users', t('ride.someoneElse'))
+    if (driver) addChoice(takeOff, 'user-x', isMine ? t('ride.stepBack') : t('ride.takeOff', { name: driver.name }))
+    if (details.needsRide) addChoice(markNotNeeded, 'slash', t('ride.notNeeded'))
+    else if (!driver) addChoice(markNeeded, 'help-circle', t('ride.needed'))
     const chosen = await choose(t('ride.who'), choices)
     await chosen?.()
   }

@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { space } from '../../../constants/theme'
 import { t } from '../../../i18n'
 import { DayTimeField, type FieldProps } from '../../form'
-import { cityOf } from '../../profile/places'
+import { cityOf } from '../../profile/zoneNames'
 import { Button, Callout, Chip, Wrap } from '../../ui'
 import type { Viewpoint } from '../when'
 

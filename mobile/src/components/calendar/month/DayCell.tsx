@@ -47,7 +47,7 @@ export const DayCell = memo(function DayCell({
         <Text
           ink={isChosen ? 'onPrimary' : isToday ? 'primary' : 'title'}
           maxFontSizeMultiplier={1.4}
-          style={(isToday || isChosen) && styles.marked}
+          style={(isToday || isChosen) && styles.bold}
         >
           {Number(day.slice(8))}
         </Text>
@@ -74,7 +74,7 @@ const useStyles = themedStyles((colors) => ({
   },
   today: { backgroundColor: colors.tones.primary.tint },
   chosen: { backgroundColor: colors.primary },
-  marked: { fontFamily: fonts.black },
+  bold: { fontFamily: fonts.black },
   dots: { position: 'absolute', bottom: 6, flexDirection: 'row', gap: 2 },
   dot: { width: 5, height: 5, borderWidth: 1, borderRadius: radius.pill },
 }))

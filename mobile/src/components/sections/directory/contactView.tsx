@@ -1,14 +1,11 @@
-import { KINDS } from '@tendfold/core/items'
 import type { ReactElement } from 'react'
 import { t } from '../../../i18n'
 import { ItemRow, summaryOf } from '../../items'
 import { callButtonFor, ReachButtons } from '../../items/Reach'
 import { Badge } from '../../ui'
-import { groupsInOrder, type ItemViewProps, type KindView, type ListedProps } from '../kindView'
+import type { ItemViewProps, KindView, ListedProps } from '../kindView'
 import { ContactLinks } from './ContactLinks'
 import { describeReferrers } from './describeReferrers'
-
-const GROUPS = ['emergency', ...KINDS.contact.fields.category.choices] as const
 
 function ContactRow(props: ListedProps<'contact'>): ReactElement {
   const { name, phone, emergencyContact } = props.item.data
@@ -31,13 +28,6 @@ function ContactHeader({ item }: ItemViewProps<'contact'>): ReactElement {
 
 export const contactView: KindView<'contact'> = {
   Row: ContactRow,
-  group: (items) =>
-    groupsInOrder(
-      items,
-      GROUPS,
-      ({ data }) => (data.emergencyContact ? 'emergency' : data.category),
-      (key) => t(`contacts.groups.${key}`)
-    ),
   Header: ContactHeader,
   Related: ContactLinks,
   toldFields: ['emergencyContact'],

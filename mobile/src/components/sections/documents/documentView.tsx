@@ -4,12 +4,9 @@ import type { OpenSection } from '../../../hooks/useVault'
 import { t } from '../../../i18n'
 import { ItemRow, summaryOf } from '../../items'
 import { Badge } from '../../ui'
-import { groupsInOrder, type KindView, type ListedProps } from '../kindView'
+import { USUAL_DOCUMENT_TYPES } from '../groupItems'
+import type { KindView, ListedProps } from '../kindView'
 import { SuggestedItems } from '../SuggestedItems'
-
-/** Those that a hospital asks for come first. */
-const USUAL_TYPES = ['medical_directive', 'power_of_attorney', 'will', 'insurance'] as const
-const GROUPS = [...USUAL_TYPES, 'other'] as const
 
 function DocumentRow(props: ListedProps<'document'>): ReactElement {
   const { item, hasNoFiles } = props
@@ -21,7 +18,7 @@ function DocumentRow(props: ListedProps<'document'>): ReactElement {
 
 function MissingPapers({ open: { content, section } }: { open: OpenSection }): ReactElement {
   const documents = itemsOfType(content, 'document')
-  const suggestions = USUAL_TYPES.map((docType) => ({ docType, title: t(`papers.usual.${docType}`) }))
+  const suggestions = USUAL_DOCUMENT_TYPES.map((docType) => ({ docType, title: t(`papers.usual.${docType}`) }))
     .filter(({ docType, title }) => !documents.some(({ data }) => data.docType === docType || data.title === title))
     .map((prefill) => ({ title: prefill.title, prefill }))
   return (
@@ -31,12 +28,5 @@ function MissingPapers({ open: { content, section } }: { open: OpenSection }): R
 
 export const documentView: KindView<'document'> = {
   Row: DocumentRow,
-  group: (items) =>
-    groupsInOrder(
-      items,
-      GROUPS,
-      ({ data }) => data.docType,
-      (key) => t(`papers.groups.${key}`)
-    ),
   Suggestions: MissingPapers,
 }

@@ -38,7 +38,6 @@ function FirstFacts({ open: { content, section } }: { open: OpenSection }): Reac
 
 export const factView: KindView<'emergencyFact'> = {
   Row: ItemRow,
-  group: (rows) => [{ key: 'facts', heading: t('kinds.emergencyFact.plural'), rows }],
   Suggestions: FirstFacts,
-  offers: { field: 'label', Chips: LabelChips },
+  quickAnswers: { field: 'label', Chips: LabelChips },
 }

@@ -8,10 +8,8 @@ import { formatDay } from '../../../i18n/format'
 import { ItemRow } from '../../items'
 import { StatusBadge } from '../../items/StatusBadge'
 import { Badge, Button, Wrap } from '../../ui'
-import { groupsInOrder, type ItemViewProps, type KindView, type ListedProps } from '../kindView'
+import type { ItemViewProps, KindView, ListedProps } from '../kindView'
 import { EarlierDoses } from './EarlierDoses'
-
-const STAGES = ['taken', 'later', 'stopped'] as const
 
 function dayBadge(what: 'starts' | 'lastDay' | 'since', day: Day | undefined): ReactElement | undefined {
   if (!day) return undefined
@@ -55,13 +53,6 @@ function MedicationHeader({ item, open, now: { day } }: ItemViewProps<'medicatio
 
 export const medicationView: KindView<'medication'> = {
   Row: MedicationRow,
-  group: (items, now) =>
-    groupsInOrder(
-      items,
-      STAGES,
-      ({ data }) => stageOf(data, now.day),
-      (key) => t(`medications.groups.${key}`)
-    ),
   Header: MedicationHeader,
   subtitleFields: ['schedule'],
   Related: EarlierDoses,

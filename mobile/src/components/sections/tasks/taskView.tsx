@@ -1,5 +1,4 @@
-import { passesFilter, type Item } from '@tendfold/core/items'
-import type { WallClock } from '@tendfold/core/time'
+import { passesFilter } from '@tendfold/core/items'
 import type { ReactElement } from 'react'
 import { useIsMe } from '../../../hooks/useIsMe'
 import { t } from '../../../i18n'
@@ -7,19 +6,9 @@ import { joinParts } from '../../../i18n/format'
 import { ItemRow, summaryOf } from '../../items'
 import { StatusBadge } from '../../items/StatusBadge'
 import { Badge, Button, Checkbox } from '../../ui'
-import { groupsInOrder, type ItemViewProps, type KindView, type ListedProps } from '../kindView'
+import type { ItemViewProps, KindView, ListedProps } from '../kindView'
 import { AssigneeChips } from './AssigneeChips'
 import { useTask } from './useTask'
-
-const GROUPS = ['overdue', 'today', 'later', 'undated', 'done'] as const
-
-function groupOf(item: Item<'task'>, now: WallClock): (typeof GROUPS)[number] {
-  const { status, dueAt } = item.data
-  if (status === 'done') return 'done'
-  if (!dueAt) return 'undated'
-  if (passesFilter(item, 'overdue', now)) return 'overdue'
-  return dueAt.day === now.day ? 'today' : 'later'
-}
 
 function TaskRow(props: ListedProps<'task'>): ReactElement {
   const { item, canEdit, keepInPlace } = props
@@ -75,16 +64,9 @@ function TaskHeader({ item, open, now }: ItemViewProps<'task'>): ReactElement {
 
 export const taskView: KindView<'task'> = {
   Row: TaskRow,
-  group: (items, now) =>
-    groupsInOrder(
-      items,
-      GROUPS,
-      (item) => groupOf(item, now),
-      (key) => t(`tasks.groups.${key}`)
-    ),
   Header: TaskHeader,
   // Who and when are the whole of a task, so they get rows.
   subtitleFields: [],
   toldFields: ['doneByName'],
-  offers: { field: 'assigneeName', Chips: AssigneeChips },
+  quickAnswers: { field: 'assigneeName', Chips: AssigneeChips },
 }

@@ -6,19 +6,18 @@ import { ItemRow, summaryOf } from '../../items'
 import { callButtonFor, ReachButtons } from '../../items/Reach'
 import type { ItemViewProps, KindView, ListedProps } from '../kindView'
 
-function AccountRow(props: ListedProps<'account'>): ReactElement {
+function BankAccountRow(props: ListedProps<'account'>): ReactElement {
   const { institution, accountNumber, contactPhone } = props.item.data
   const digits = lastFourOf(accountNumber)
-  const subtitle = joinParts(summaryOf(props.item), digits && t('accounts.endsIn', { digits }))
+  const subtitle = joinParts(summaryOf(props.item), digits && t('bankAccounts.endsIn', { digits }))
   return <ItemRow {...props} row={{ subtitle, after: callButtonFor(institution, contactPhone) }} />
 }
 
-function AccountHeader({ item: { data } }: ItemViewProps<'account'>): ReactElement {
+function BankAccountHeader({ item: { data } }: ItemViewProps<'account'>): ReactElement {
   return <ReachButtons name={data.institution} call={data.contactPhone} site={data.websiteUrl} />
 }
 
-export const accountView: KindView<'account'> = {
-  Row: AccountRow,
-  group: (rows) => [{ key: 'accounts', rows }],
-  Header: AccountHeader,
+export const bankAccountView: KindView<'account'> = {
+  Row: BankAccountRow,
+  Header: BankAccountHeader,
 }

@@ -1,10 +1,10 @@
 import type { AppLock } from '@tendfold/core/lock'
 import type { Outside } from '../device/services'
 
-type HandOvers = Pick<Outside, 'viewFile' | 'shareFile' | 'shareText'>
+type ViewAndShareCalls = Pick<Outside, 'viewFile' | 'shareFile' | 'shareText'>
 
 /** A file or an invitation can become ready after the user has left, and the system would show it above the lock. */
-export function afterUnlock(outside: HandOvers, whenOpen: AppLock['whenOpen']): HandOvers {
+export function afterUnlock(outside: ViewAndShareCalls, whenOpen: AppLock['whenOpen']): ViewAndShareCalls {
   const opened = (): Promise<void> => new Promise((resolve) => whenOpen(resolve))
   return {
     viewFile: (file) => opened().then(() => outside.viewFile(file)),

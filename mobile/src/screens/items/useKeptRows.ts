@@ -4,7 +4,7 @@ import { useAppNavigation } from '../../navigation/routes'
 
 const NONE: readonly KindItem[] = []
 
-interface KeptInPlace {
+interface KeptRows {
   /** Items as they were before the user changed them in the list, which goes on placing them by these versions. */
   kept: readonly KindItem[]
   keep(item: KindItem): void
@@ -12,7 +12,7 @@ interface KeptInPlace {
 }
 
 /** Rows go when the user comes back to the list. On a timer, they would shift under a thumb on its way to the next. */
-export function useKeptInPlace(): KeptInPlace {
+export function useKeptRows(): KeptRows {
   const navigation = useAppNavigation()
   const [kept, setKept] = useState(NONE)
   useEffect(() => navigation.addListener('focus', () => setKept(NONE)), [navigation])

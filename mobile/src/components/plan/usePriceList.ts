@@ -1,14 +1,14 @@
 import type { Billing, Product } from '@tendfold/core/billing'
 import { useEffect, useState } from 'react'
 
-export interface Offer {
+export interface PriceList {
   products: [Product, ...Product[]]
   trialEligible: boolean
 }
 
-type OfferState = Offer | 'loading' | 'failed'
+type PriceListState = PriceList | 'loading' | 'failed'
 
-async function askForOffer(billing: Billing): Promise<OfferState> {
+async function askForPriceList(billing: Billing): Promise<PriceListState> {
   try {
     const [[first, ...others], trialEligible] = await Promise.all([billing.getProducts(), billing.isTrialEligible()])
     return first ? { products: [first, ...others], trialEligible } : 'failed'
@@ -18,10 +18,10 @@ async function askForOffer(billing: Billing): Promise<OfferState> {
 }
 
 /** What the store sells to this user, and how to ask it again. */
-export function useOffer(billing: Billing): [offer: OfferState, retry: () => void] {
-  const [offer, setOffer] = useState<OfferState>('loading')
+export function usePriceList(billing: Billing): [priceList: PriceListState, retry: () => void] {
+  const [priceList, setPriceList] = useState<PriceListState>('loading')
   useEffect(() => {
-    if (offer === 'loading') void askForOffer(billing).then(setOffer)
-  }, [billing, offer])
-  return [offer, () => setOffer('loading')]
+    if (priceList === 'loading') void askForPriceList(billing).then(setPriceList)
+  }, [billing, priceList])
+  return [priceList, () => setPriceList('loading')]
 }

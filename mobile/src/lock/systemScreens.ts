@@ -3,13 +3,13 @@ import type { Services } from '../device/services'
 
 /** Whether a call resolves when its screen closes, or may do so before that has even appeared. */
 type Answers = 'onReturn' | 'early'
-type Errands = { [Name in keyof Services]?: { [Call in keyof NonNullable<Services[Name]>]?: Answers } }
+type SystemScreenCalls = { [Name in keyof Services]?: { [Call in keyof NonNullable<Services[Name]>]?: Answers } }
 
 /**
  * Every call that opens a system screen, which Android reports as the app going to the background. Calls that send the
  * user off to another app, such as a phone call or a map, are true time away and do not belong here.
  */
-const ERRANDS: Errands = {
+const SYSTEM_SCREEN_CALLS: SystemScreenCalls = {
   pickers: { camera: 'onReturn', photoLibrary: 'onReturn', files: 'onReturn' },
   outside: { viewFile: 'early', shareFile: 'early', shareText: 'early' },
   notifier: { requestPermission: 'onReturn' },
@@ -18,15 +18,15 @@ const ERRANDS: Errands = {
   billing: { buy: 'onReturn' },
 }
 
-/** The same services, with each errand run through the lock. */
-export function withErrands(services: Services, errand: AppLock['errand']): Services {
-  const wrapped = Object.entries(ERRANDS).map(([name, calls]) => {
+/** Wraps those calls so that the lock knows a system screen is open, and allows extra time before it locks. */
+export function trackSystemScreens(services: Services, track: AppLock['errand']): Services {
+  const wrapped = Object.entries(SYSTEM_SCREEN_CALLS).map(([name, calls]) => {
     const service: object | undefined = Reflect.get(services, name)
     if (!service) return [name, service]
     const overrides = Object.entries(calls).map(([call, answers]) => [
       call,
       (...args: unknown[]): Promise<unknown> =>
-        errand(() => Reflect.apply(Reflect.get(service, call), service, args), answers === 'early'),
+        track(() => Reflect.apply(Reflect.get(service, call), service, args), answers === 'early'),
     ])
     return [name, Object.assign(Object.create(service), Object.fromEntries(overrides))]
   })

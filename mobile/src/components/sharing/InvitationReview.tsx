@@ -12,7 +12,7 @@ import { ROLE_ICONS, sectionTitle } from './words'
 
 type Step =
   | { name: 'checking' }
-  | { name: 'offered' | 'joining'; offer: InvitationPreview }
+  | { name: 'previewed' | 'joining'; preview: InvitationPreview }
   | { name: 'failed'; error: unknown; retry(): void }
 
 function isWorthRetrying(error: unknown): boolean {
@@ -20,14 +20,14 @@ function isWorthRetrying(error: unknown): boolean {
 }
 
 /** Shows what an invitation is for, and claims it only once the user accepts. */
-export function InvitationOffer({ text }: { text: string }): ReactElement {
+export function InvitationReview({ text }: { text: string }): ReactElement {
   const { sharing } = useVault()
   const navigation = useAppNavigation()
   const [step, setStep] = useState<Step>({ name: 'checking' })
 
   useEffect(() => {
     sharing.preview(text).then(
-      (offer) => setStep({ name: 'offered', offer }),
+      (preview) => setStep({ name: 'previewed', preview }),
       (error: unknown) => setStep({ name: 'failed', error, retry: () => holdInvitation(text) })
     )
   }, [sharing, text])
@@ -42,15 +42,15 @@ export function InvitationOffer({ text }: { text: string }): ReactElement {
     else navigation.replace('ProfileHub', { profileId })
   }
 
-  async function accept(offer: InvitationPreview): Promise<void> {
-    setStep({ name: 'joining', offer })
+  async function accept(preview: InvitationPreview): Promise<void> {
+    setStep({ name: 'joining', preview })
     try {
       const { profileId } = await sharing.accept(text)
       if (isShowing()) showHub(profileId)
-      else toast(t('invitation.joined', { section: sectionTitle(offer.relativeName, offer.sectionKind) }))
+      else toast(t('invitation.joined', { section: sectionTitle(preview.relativeName, preview.sectionKind) }))
     } catch (error) {
       if (!isShowing()) toast(describeError(error))
-      setStep({ name: 'failed', error, retry: () => accept(offer) })
+      setStep({ name: 'failed', error, retry: () => accept(preview) })
     }
   }
 
@@ -64,7 +64,7 @@ export function InvitationOffer({ text }: { text: string }): ReactElement {
     )
   }
 
-  const { relativeName, sectionKind, role, from } = step.offer
+  const { relativeName, sectionKind, role, from } = step.preview
   const section = sectionTitle(relativeName, sectionKind)
   if (step.name === 'joining') return <Loading label={t('invitation.joining', { section })} />
   return (
@@ -77,7 +77,7 @@ export function InvitationOffer({ text }: { text: string }): ReactElement {
       <Group>
         <Row icon={ROLE_ICONS[role]} title={t(`roles.${role}`)} subtitle={t(`invitation.roleHint.${role}`)} />
       </Group>
-      <Button label={t('invitation.accept')} onPress={() => accept(step.offer)} />
+      <Button label={t('invitation.accept')} onPress={() => accept(step.preview)} />
       <Button look="outlined" label={t('common.notNow')} onPress={navigation.goBack} />
     </Blank>
   )

@@ -3,11 +3,11 @@ import type { OpenSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { joinParts } from '../../i18n/format'
 import { useAppNavigation } from '../../navigation/routes'
+import { Screen } from '../layout'
 import { choose, type Choice } from '../overlays'
 import { useOpenShare } from '../sharing/useOpenShare'
 import { sectionTitle } from '../sharing/words'
 import { IconButton } from '../ui'
-import { Screen } from './Screen'
 
 /** A longer name goes after the section's, which it would push out of the header. */
 const LONG_NAME = 20
