@@ -1,9 +1,6 @@
-import { expect, it, vi } from 'vitest'
+import { expect, it } from 'vitest'
 import { describeProfile } from '../../mobile/src/components/export/describeProfile'
 import { appointment, contentOf, item, NEW_YORK, part } from '../calendar/content'
-
-// The other sections' views need React Native, so the browser tests cover them.
-vi.mock('../../mobile/src/components/sections', () => ({}))
 
 const ruth = { displayName: 'Ruth', timeZone: NEW_YORK, sections: { calendar: { id: 'section' } } }
 
