@@ -1,0 +1,71 @@
+import { readFileSync } from 'node:fs'
+import initSqlJs from 'sql.js'
+import { codedError } from './bridge'
+
+let engine
+
+/** The native side hands blobs over as buffers. */
+const toNativeRow = (row) => row.map((value) => (ArrayBuffer.isView(value) ? new Uint8Array(value).buffer : value))
+
+function withNativeErrors(work) {
+  try {
+    return work()
+  } catch (error) {
+    throw codedError('ERR_INTERNAL_SQLITE_ERROR', error.message ?? error)
+  }
+}
+
+export function defineSqlite(bridge) {
+  const databases = new Map()
+
+  class NativeDatabase {
+    constructor(path) {
+      this.path = path
+    }
+    async initAsync() {
+      engine ??= initSqlJs({ wasmBinary: readFileSync(require.resolve('sql.js/dist/sql-wasm.wasm')) })
+      const { Database } = await engine
+      if (!databases.has(this.path)) databases.set(this.path, new Database())
+    }
+    execAsync(sql) {
+      withNativeErrors(() => databases.get(this.path).exec(sql))
+    }
+    prepareAsync(statement, sql) {
+      statement.prepared = withNativeErrors(() => databases.get(this.path).prepare(sql))
+    }
+  }
+
+  class NativeStatement {
+    runAsync(database, primitives, blobs, isPositional) {
+      return withNativeErrors(() => {
+        this.prepared.bind(Object.assign(isPositional ? [] : {}, primitives, blobs))
+        const firstRowValues = this.prepared.step() ? toNativeRow(this.prepared.get()) : []
+        return { firstRowValues, changes: databases.get(database.path).getRowsModified() }
+      })
+    }
+    getAllAsync() {
+      const rows = []
+      while (this.prepared.step()) rows.push(toNativeRow(this.prepared.get()))
+      return rows
+    }
+    getColumnNamesAsync() {
+      return this.prepared.getColumnNames()
+    }
+    finalizeAsync() {
+      this.prepared.free()
+    }
+  }
+
+  bridge.define('ExpoSQLite', {
+    defaultDatabaseDirectory: '/SQLite',
+    bundledExtensions: {},
+    ensureDatabasePathExistsAsync() {},
+    NativeDatabase,
+    NativeStatement,
+  })
+
+  return {
+    /** sql.js closes and reopens a database to export it, which rolls back an open transaction as a killed app would. */
+    closeConnections: () => databases.forEach((database) => database.export()),
+  }
+}
