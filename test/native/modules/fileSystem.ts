@@ -1,11 +1,11 @@
 import { posix } from 'node:path'
+import { reachServer } from '../wire'
 import { codedError, createEmitter } from './bridge'
 import { toPath, toUri } from './disk'
 
 const MAX_NAME_BYTES = 255
 
-/** `send` carries uploads and downloads to the test's own server. */
-export function defineFileSystem(bridge, disk, send) {
+export function defineFileSystem(bridge, disk) {
   const { files, folders } = disk
 
   function requireParent(path) {
@@ -91,17 +91,32 @@ export function defineFileSystem(bridge, disk, send) {
     }
   }
 
-  class FileSystemUploadTask {
+  class NetworkTask {
     constructor() {
       Object.assign(this, createEmitter())
     }
-    async start(url, file, { httpMethod, headers }) {
-      const bytes = disk.read(file.uri)
-      const { status, body } = await send(url, { method: httpMethod, headers, body: bytes })
-      this.emit('progress', { bytesSent: bytes.length, totalBytes: bytes.length })
-      return { status, body: Buffer.from(body).toString(), headers: {} }
-    }
     release() {}
+  }
+
+  class FileSystemUploadTask extends NetworkTask {
+    async start(url, file, { httpMethod, headers }) {
+      const body = disk.read(file.uri)
+      const response = await reachServer(url, { method: httpMethod, headers, body })
+      this.emit('progress', { bytesSent: body.length, totalBytes: body.length })
+      return { status: response.status, body: await response.text(), headers: Object.fromEntries(response.headers) }
+    }
+  }
+
+  class FileSystemDownloadTask extends NetworkTask {
+    async start(url, destination, { headers }) {
+      const response = await reachServer(url, { headers })
+      if (!response.ok) throw codedError('ERR_UNABLE_TO_DOWNLOAD', `HTTP ${response.status}`)
+      const body = new Uint8Array(await response.arrayBuffer())
+      if (body.length > disk.freeBytes) throw codedError('ERR_UNABLE_TO_DOWNLOAD', 'No space left')
+      write(destination.uri, body)
+      this.emit('progress', { bytesWritten: body.length, totalBytes: body.length })
+      return destination.uri
+    }
   }
 
   const members = {
@@ -110,18 +125,10 @@ export function defineFileSystem(bridge, disk, send) {
     get availableDiskSpace() {
       return disk.freeBytes
     },
-    async downloadFileAsync(url, destination, { headers } = {}, uuid) {
-      const { status, body } = await send(url, { method: 'GET', headers })
-      if (status < 200 || status > 299) throw codedError('ERR_UNABLE_TO_DOWNLOAD', `response has status ${status}`)
-      if (destination.exists) throw codedError('ERR_DESTINATION_ALREADY_EXISTS')
-      if (body.length > disk.freeBytes) throw codedError('ERR_UNABLE_TO_DOWNLOAD', 'No space left')
-      write(destination.uri, body)
-      members.emit('downloadProgress', { uuid, data: { bytesWritten: body.length, totalBytes: body.length } })
-      return destination.uri
-    },
     FileSystemFile,
     FileSystemDirectory,
     FileSystemUploadTask,
+    FileSystemDownloadTask,
   }
   bridge.define('FileSystem', members, ['bytes', 'move', 'start'])
 }

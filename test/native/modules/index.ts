@@ -20,18 +20,13 @@ import { defineSecureStore } from './secureStore'
 import { defineSharing } from './sharing'
 import { defineSqlite } from './sqlite'
 
-export type Send = (
-  url: string,
-  request: { method: string; headers?: Record<string, string>; body?: Uint8Array }
-) => Promise<{ status: number; body: Uint8Array }>
-
 /** One phone. `modules` belongs in `globalThis.expo.modules`, and the rest is for tests to watch and steer it with. */
-export function createNativeModules(platform: Platform, send: Send) {
+export function createNativeModules(platform: Platform) {
   const bridge = createBridge(platform)
   const disk = createDisk(bridge)
   const sqlite = defineSqlite(bridge)
   defineCrypto(bridge)
-  defineFileSystem(bridge, disk, send)
+  defineFileSystem(bridge, disk)
 
   return {
     modules: bridge.modules,
@@ -54,7 +49,7 @@ export function createNativeModules(platform: Platform, send: Send) {
     backgroundTask: defineBackgroundTask(bridge),
 
     /** The app is closed. What it stored and scheduled stays for the next launch. */
-    endProcess() {
+    quit() {
       bridge.endProcess()
       sqlite.closeConnections()
     },
