@@ -19,14 +19,18 @@ import { shareRoutes } from './routes/shares'
 import { createTokens } from './services/tokens'
 
 declare module 'fastify' {
-  /** These two are for docs/api.md. It is the client that checks an answer. */
+  /**
+   * `summary` and `answer` are only used to write docs/api.md. The client validates answers, and the server does not.
+   */
   interface FastifySchema {
     summary?: string
     answer?: ZodType
   }
 }
 
-/** A full batch's ciphertext, with room for its ids. Parsed JSON can take thirty times its size. */
+/**
+ * Room for a full batch's ciphertext and ids, and no more, since parsed JSON can take thirty times its size in memory.
+ */
 export const MAX_JSON_BYTES = 2 * MAX_BATCH_CHARS
 /** Long enough for the largest file on a poor connection. */
 const REQUEST_TIMEOUT_MS = 30 * 60_000

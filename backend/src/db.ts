@@ -8,10 +8,13 @@ export type Queryable = Pool | Transaction
 const CONNECT_TIMEOUT_MS = 10_000
 /** Frees a section's lock if the server that holds it vanishes. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000
-/** The system's own delay would leave a query waiting two hours on a database host that has vanished. */
+/** With the operating system's default, a query would wait two hours for a database host that has vanished. */
 const KEEP_ALIVE_DELAY_MS = 10_000
 
-/** pg falls back on `$USER`, which services and containers often lack. */
+/**
+ * Adds this process's user to an address that names none. pg would use `$USER`, which services and containers often
+ * lack.
+ */
 export function withDefaultUser(databaseUrl: string): string {
   const url = new URL(databaseUrl)
   if (url.username || url.searchParams.has('user') || process.env.PGUSER) return databaseUrl
@@ -27,7 +30,8 @@ export function createPool(databaseUrl: string): Pool {
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   })
-  // A dropped connection fails its query and leaves the pool. Unheard, its event would also end the process.
+  // When a connection drops, pg fails its query and takes it out of the pool. It also emits `error`, which would end
+  // the process if nothing listened.
   pool.on('error', () => {})
   pool.on('connect', (client) => client.on('error', () => {}))
   return pool

@@ -1,14 +1,16 @@
 import { type FastifyReply, type FastifyRequest, type FastifyServerOptions, LogController } from 'fastify'
 import type { Deps } from './deps'
 
-/** What pg says, with no code, when the database is out of reach. */
+/**
+ * pg's messages when the database is out of reach. They have no error code and quote no user, so they may be logged.
+ */
 const SAFE_MESSAGES = [
   'Connection terminated unexpectedly',
   'Connection terminated due to connection timeout',
   'timeout exceeded when trying to connect',
 ]
 
-/** Fastify's own two lines have the route in one and the status in the other. */
+/** By default Fastify logs two lines for a request, one with the route and one with the status. This joins them. */
 export class OneLinePerRequest extends LogController {
   override incomingRequest(): void {}
 
@@ -19,7 +21,7 @@ export class OneLinePerRequest extends LogController {
   }
 }
 
-/** A log line is built from chosen fields: addresses, headers and error messages can all quote what a caller sent. */
+/** Logs only the fields named here, because URLs, headers and error messages can all quote what a caller sent. */
 export function loggerOptions({ config, logStream }: Deps): FastifyServerOptions['logger'] {
   return {
     level: config.LOG_LEVEL,

@@ -5,7 +5,10 @@ import type { Pool } from './db'
 
 const MIGRATIONS_DIR = fileURLToPath(new URL('../migrations', import.meta.url))
 
-/** Brings the database up to date, and refuses one that a later release has migrated. Servers take turns. */
+/**
+ * Brings the database up to date, and refuses one that a later release has migrated. Servers that start together
+ * migrate one at a time.
+ */
 export async function migrate(pool: Pool): Promise<void> {
   const dbClient = await pool.connect()
   try {

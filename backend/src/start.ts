@@ -15,7 +15,7 @@ export interface RunningServer {
   stop(): Promise<void>
 }
 
-function blame(setting: keyof Config): (cause: NodeJS.ErrnoException) => never {
+function blameSetting(setting: keyof Config): (cause: NodeJS.ErrnoException) => never {
   return (cause) => {
     throw new Error(`${setting}: ${cause.message || cause.code}`, { cause })
   }
@@ -25,8 +25,8 @@ function blame(setting: keyof Config): (cause: NodeJS.ErrnoException) => never {
 export async function start(config: Config, logStream?: Deps['logStream']): Promise<RunningServer> {
   const pool = createPool(config.DATABASE_URL)
   try {
-    await migrate(pool).catch(blame('DATABASE_URL'))
-    const store = await openFolderStore(config.BLOB_DIR).catch(blame('BLOB_DIR'))
+    await migrate(pool).catch(blameSetting('DATABASE_URL'))
+    const store = await openFolderStore(config.BLOB_DIR).catch(blameSetting('BLOB_DIR'))
     const deps = { config, pool, logStream, store }
     const app = await buildApp(deps)
     const url = await app.listen({ host: config.HOST, port: config.PORT })

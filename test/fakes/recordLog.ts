@@ -32,7 +32,7 @@ export class RecordLog {
       records,
       descendants: records.filter(({ kind }) => kind !== 'deleted'),
       cursor: this.cursor,
-      knowsWitness: this.places.has(batch.witness ?? ''),
+      hasSendersCursor: this.places.has(batch.witness ?? ''),
       knownWriteIds: this.knownWriteIds,
     }
     const { results, changed, learnedWriteIds, contiguous } = decideBatch(snapshot, batch, now)

@@ -27,7 +27,7 @@ import {
   sharesEndedBy,
   sharesLeftBy,
   shareWithRole,
-  zonesOf,
+  sectionsOfNewProfile,
 } from '@tendfold/api'
 import type { BlobFiles } from '@tendfold/core/device'
 import type { ZodType } from 'zod'
@@ -89,7 +89,7 @@ export function createFakeRoutes(now = () => Date.now()): Connect {
       },
       async putProfile(profileId, profile) {
         signIn()
-        const zones = zonesOf(me, profileId, parse(newProfileSchema, profile))
+        const zones = sectionsOfNewProfile(me, profileId, parse(newProfileSchema, profile))
         const existing = sections.get(profileId)
         if (existing && existing.profileId !== profileId) throw new ApiError('bad_request')
         if (existing?.deleted) return

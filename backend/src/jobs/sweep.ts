@@ -13,9 +13,9 @@ const POSTPONE = `UPDATE loose_files SET remove_at = now() + interval '1 hour' W
 type SweepDeps = Pick<Deps, 'pool' | 'store'>
 
 /**
- * Closes expired invitations, and removes the files of deleted blobs and abandoned uploads. It goes by the database's
- * list, never by what the database lacks, so a server pointed at the wrong database destroys nothing. Removing twice
- * is harmless, so servers may overlap.
+ * Closes expired invitations, and removes the files of deleted blobs and abandoned uploads. It removes only files that
+ * `loose_files` lists, never a file that the database does not know, so a server pointed at the wrong database destroys
+ * nothing. Removing a file twice is harmless, so several servers may sweep at once.
  */
 export async function sweep({ pool, store }: SweepDeps, signal?: AbortSignal): Promise<void> {
   let failure: unknown
@@ -28,19 +28,19 @@ export async function sweep({ pool, store }: SweepDeps, signal?: AbortSignal): P
         await store.remove(file)
         removed.push(file.fileId)
       } catch (error) {
-        // One file that will not go must not keep the rest.
+        // Try this file again later, and carry on with the others.
         failure ??= error
         await pool.query(POSTPONE, [file.fileId])
       }
     }
     await pool.query('DELETE FROM loose_files WHERE file_id = ANY($1)', [removed])
   }
-  // After the files, since on a full disk it needs the room that they free.
+  // This comes last because it writes to the database, which on a full disk needs the room that the files freed.
   await closeExpiredInvitations(pool)
   if (failure) throw failure
 }
 
-/** Sweeps now and then every minute. The function that it returns stops it. */
+/** Sweeps at once and after that every minute. Returns a function that stops it. */
 export function scheduleSweep(deps: SweepDeps, log: FastifyBaseLogger): () => Promise<void> {
   const stopper = new AbortController()
   const { signal } = stopper

@@ -10,7 +10,7 @@ declare module 'fastify' {
   }
 }
 
-/** Every route in `scope` needs the JWT of a living account, checked before any body is read. */
+/** Every route in `scope` needs the JWT of an account that is not erased. It is checked before the body is read. */
 export function requireBearer(scope: FastifyInstance, pool: Pool, tokens: Tokens): void {
   scope.decorateRequest('accountId', '')
   scope.addHook('onRequest', async (request) => {

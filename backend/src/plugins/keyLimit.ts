@@ -1,7 +1,10 @@
 import { ApiError } from '@tendfold/api'
 import { type Pool, queryOne } from '../db'
 
-/** Enough for hundreds of relatives. Every sync reads an owner's keys whole, so they cannot share the storage limit. */
+/**
+ * Enough for hundreds of relatives. Every sync reads all of an owner's keys and shares, so they need a far lower limit
+ * than records and files do.
+ */
 const MAX_KEY_MEGABYTES = 8
 
 const KEY_BYTES = `

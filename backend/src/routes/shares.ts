@@ -52,7 +52,7 @@ export const shareRoutes: FastifyPluginAsyncZod<Deps> = async (app, { pool }) =>
     }
   )
 
-  // The claim token travels in a body, since proxies log addresses.
+  // The claim token travels in the body, since proxies log URLs.
   app.post(
     '/invitations/lookup',
     {

@@ -18,12 +18,12 @@ const SECTION = `
     seq, cursor
   FROM sections WHERE id = $1 AND deleted_at IS NULL`
 
-/** The way in to a section for a read. Refuses a stranger, and a role below `needed`. */
+/** Loads a section for reading. Refuses a caller who has no access to it, or a role below `needed`. */
 export function openSection(db: Queryable, accountId: string, sectionId: string, needed: Role): Promise<HeldSection> {
   return admit(db, SECTION, accountId, sectionId, needed)
 }
 
-/** The same for a change: the section and the caller's role stay as they are until the transaction ends. */
+/** Loads and locks a section for writing, so that it and the caller's role cannot change until the transaction ends. */
 export function lockSection(tx: Transaction, accountId: string, sectionId: string, needed: Role): Promise<HeldSection> {
   return admit(tx, `${SECTION} FOR NO KEY UPDATE`, accountId, sectionId, needed)
 }
@@ -32,7 +32,8 @@ async function admit(db: Queryable, sql: string, accountId: string, id: string, 
   const [section] = (await db.query<Omit<HeldSection, 'role'>>(prepared(sql), [id])).rows
   if (!section) throw noSuchSection()
   if (section.ownerId === accountId) return { ...section, role: 'owner' }
-  // A statement of its own: one that had waited for the lock would still see the shares from before its wait.
+  // Read the shares in a second statement. Joined to the first, they would be as they were before it waited for the
+  // lock, and someone removed during that wait would still get in.
   const { rows } = await db.query<{ role: Role }>(
     `SELECT role FROM shares WHERE section_id = $1 AND member_id = $2 AND status = 'accepted'`,
     [id, accountId]

@@ -12,7 +12,10 @@ function accountErased(): ApiError {
   return new ApiError('account_erased', 'This account was erased')
 }
 
-/** What an account holds changes one step at a time, so that nothing is added to a profile or account that is going. */
+/**
+ * Makes changes to an account's profiles and claims wait for one another, so that nothing is added to a profile or
+ * account while it is being deleted.
+ */
 export async function lockAccount(tx: Transaction, accountId: string): Promise<void> {
   const sql = 'SELECT FROM accounts WHERE id = $1 AND erased_at IS NULL FOR NO KEY UPDATE'
   if ((await tx.query(sql, [accountId])).rowCount === 0) throw accountErased()

@@ -9,10 +9,14 @@ import { cursorOf } from './cursors'
 import { overQuota, roomLeft } from './quota'
 import { loadSnapshot, type StoredSnapshot } from './snapshots'
 
-/** Records may pass the owner's limit by this fraction, so that photos which fill it hold up no appointment. */
+/**
+ * Records may pass the owner's storage limit by this fraction, so that appointments still sync when photos have filled
+ * it.
+ */
 const RECORD_HEADROOM = 0.1
 
-// JSON has no bare line break, so the bodies travel as lines, which saves escaping them into an array.
+// The records' JSON is sent as one string with a line for each, which is cheaper than escaping it into an array. That
+// is safe because JSON.stringify writes no line breaks. The `mark` columns hold the batch's id.
 const STORE = `
   WITH changed AS (
     SELECT id, parent_id, write_id, size, kind, body, $3 + place AS seq
@@ -41,7 +45,8 @@ export function writeBatch(
     let snapshot = await loadSnapshot(tx, section, batch)
     let decision = decideBatch(snapshot, batch, now)
     if (decision.conflictCopyIds.length > 0) {
-      // Only now are the copies' ids known, and one of them may be stored already.
+      // The ids of conflict copies are known only after deciding. One may be stored already, so load them and decide
+      // again.
       snapshot = await loadSnapshot(tx, section, batch, decision.conflictCopyIds)
       decision = decideBatch(snapshot, batch, now)
     }
@@ -75,13 +80,13 @@ async function store(
 ): Promise<string | null> {
   const last = changed.at(-1)
   if (!last && learnedWriteIds.length === 0) return section.cursor
-  const mark = randomUUID()
-  const cursor = last ? cursorOf(last.writeId, mark) : section.cursor
+  const batchId = randomUUID()
+  const cursor = last ? cursorOf(last.writeId, batchId) : section.cursor
   const writeIds = changed.map(({ writeId }) => writeId)
-  const placed = new Set(writeIds)
+  const storedWriteIds = new Set(writeIds)
   await tx.query(prepared(STORE), [
     section.id,
-    mark,
+    batchId,
     section.seq,
     changed.map(({ id }) => id),
     changed.map(({ parentId }) => parentId),
@@ -89,7 +94,7 @@ async function store(
     changed.map(sizeOf),
     changed.map(({ kind }) => kind),
     changed.map((record) => JSON.stringify(record)).join('\n'),
-    learnedWriteIds.filter((writeId) => !placed.has(writeId)),
+    learnedWriteIds.filter((writeId) => !storedWriteIds.has(writeId)),
     cursor,
     growth,
   ])

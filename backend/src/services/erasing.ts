@@ -4,7 +4,7 @@ import { lockAccount } from './accounts'
 import { deleteSections } from './profiles'
 import { storeShares, withShares } from './shareRows'
 
-// In order, so that two people who share with each other can be erased at the same moment.
+// Locks in order of id, so that erasing two people who share with each other at the same moment cannot deadlock.
 const LOCK_HELD_SECTIONS = `
   SELECT id, owner_id = $1 AS owned FROM sections
   WHERE deleted_at IS NULL AND id IN (

@@ -18,7 +18,7 @@ const INVITING_SECTION = `
 
 const DELETED_SECTION = 'SELECT FROM sections WHERE id = $1 AND deleted_at IS NOT NULL'
 
-// A section that is busy waits for the next sweep.
+// A section that another transaction has locked is left for the next sweep.
 const CLOSE_EXPIRED = `
   WITH due AS (
     SELECT id FROM sections WHERE id IN (SELECT section_id FROM shares WHERE invite_box IS NOT NULL AND expires_at <= $1)
@@ -49,7 +49,10 @@ export function claimInvitation(pool: Pool, accountId: string, claim: Claim): Pr
   })
 }
 
-/** Drops what an expired invitation's secret could open. Owners' phones follow at their next sync. */
+/**
+ * Deletes the encrypted keys of expired invitations, so that their links open nothing. Owners' phones drop their copies
+ * at their next sync.
+ */
 export async function closeExpiredInvitations(pool: Pool): Promise<void> {
   await pool.query(CLOSE_EXPIRED, [Date.now()])
 }

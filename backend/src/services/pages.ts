@@ -4,16 +4,17 @@ import { openSection } from './access'
 import { cursorOf, cursorParts } from './cursors'
 
 interface PageRow {
-  sinceKnown: boolean
-  witnessKnown: boolean
+  hasSinceCursor: boolean
+  hasSendersCursor: boolean
   newestCursor: string | null
   bodies: string
   /** The page's last change, if later ones remain. */
-  cut: { writeId: string; mark: string } | null
+  lastChange: { writeId: string; batchId: string } | null
 }
 
-// One statement, so the records and the cursor come from one snapshot. It steps along the index until the page is
-// full: given a plain LIMIT, the planner sorts the rest of the section for every page.
+// This is one statement so that the records and the cursor are read at the same moment. It is recursive so that it
+// follows the index one record at a time until the page is full. With a plain LIMIT, PostgreSQL sorts the rest of the
+// section for every page.
 const PAGE = `
   WITH RECURSIVE since AS (
     SELECT max(seq) AS seq FROM writes WHERE section_id = $1 AND id = $2 AND mark = $3
@@ -27,13 +28,13 @@ const PAGE = `
   ), page AS (
     SELECT string_agg(body, ',' ORDER BY seq) AS bodies, max(seq) AS seq FROM taken
   )
-  SELECT since.seq IS NOT NULL AS "sinceKnown",
-    EXISTS (SELECT FROM writes WHERE section_id = $1 AND id = $4 AND mark = $5) AS "witnessKnown",
+  SELECT since.seq IS NOT NULL AS "hasSinceCursor",
+    EXISTS (SELECT FROM writes WHERE section_id = $1 AND id = $4 AND mark = $5) AS "hasSendersCursor",
     s.cursor AS "newestCursor", coalesce(page.bodies, '') AS bodies,
     (
-      SELECT json_build_object('writeId', write_id, 'mark', mark) FROM records
+      SELECT json_build_object('writeId', write_id, 'batchId', mark) FROM records
       WHERE section_id = $1 AND seq > 0 AND seq = page.seq AND page.seq < s.seq
-    ) AS cut
+    ) AS "lastChange"
   FROM sections s, since, page WHERE s.id = $1 AND s.deleted_at IS NULL`
 
 /** A `Page`, as JSON text. */
@@ -44,10 +45,11 @@ export async function readPageJson(
   query: PageQuery
 ): Promise<string> {
   await openSection(db, accountId, sectionId, 'viewer')
-  const { since, witness } = query
-  const [page] = (await db.query<PageRow>(PAGE, [sectionId, ...cursorParts(since), ...cursorParts(witness)])).rows
+  const { since, witness: newestKnownCursor } = query
+  const [page] = (await db.query<PageRow>(PAGE, [sectionId, ...cursorParts(since), ...cursorParts(newestKnownCursor)]))
+    .rows
   if (!page) throw noSuchSection()
-  if ((since && !page.sinceKnown) || (witness && !page.witnessKnown)) throw unknownCursor()
-  const cursor = page.cut ? cursorOf(page.cut.writeId, page.cut.mark) : page.newestCursor
-  return `{"records":[${page.bodies}],"cursor":${JSON.stringify(cursor)},"more":${page.cut !== null}}`
+  if ((since && !page.hasSinceCursor) || (newestKnownCursor && !page.hasSendersCursor)) throw unknownCursor()
+  const cursor = page.lastChange ? cursorOf(page.lastChange.writeId, page.lastChange.batchId) : page.newestCursor
+  return `{"records":[${page.bodies}],"cursor":${JSON.stringify(cursor)},"more":${page.lastChange !== null}}`
 }

@@ -1,9 +1,9 @@
-import { ApiError, type NewProfile, noSuchSection, zonesOf } from '@tendfold/api'
+import { ApiError, type NewProfile, noSuchSection, sectionsOfNewProfile } from '@tendfold/api'
 import { inTransaction, type Pool, type Transaction } from '../db'
 import { lockAccount } from './accounts'
 
 export async function putProfile(pool: Pool, ownerId: string, profileId: string, profile: NewProfile): Promise<void> {
-  const zones = zonesOf(ownerId, profileId, profile)
+  const sections = sectionsOfNewProfile(ownerId, profileId, profile)
   await inTransaction(pool, async (tx) => {
     await lockAccount(tx, ownerId)
     const { rows } = await tx.query<{ deleted: boolean; taken: boolean }>(
@@ -15,9 +15,9 @@ export async function putProfile(pool: Pool, ownerId: string, profileId: string,
     await tx.query(
       `INSERT INTO sections (id, profile_id, owner_id, zone_name, key_id, ring_box)
        SELECT id, $1, $2, "zoneName", "keyId", "ringBox"
-       FROM jsonb_to_recordset($3) AS zone (id uuid, "zoneName" uuid, "keyId" uuid, "ringBox" jsonb)
+       FROM jsonb_to_recordset($3) AS given (id uuid, "zoneName" uuid, "keyId" uuid, "ringBox" jsonb)
        ON CONFLICT DO NOTHING`,
-      [profileId, ownerId, JSON.stringify(zones)]
+      [profileId, ownerId, JSON.stringify(sections)]
     )
   })
 }
@@ -33,7 +33,10 @@ export function deleteProfile(pool: Pool, ownerId: string, profileId: string): P
   })
 }
 
-/** Leaves tombstones of the sections and who held them, and no ciphertext. The caller holds their locks. */
+/**
+ * Deletes all of the sections' ciphertext. Their rows and shares stay, so that members can be told of the deletion. The
+ * caller must have locked the sections.
+ */
 export async function deleteSections(tx: Transaction, ids: string[]): Promise<void> {
   await tx.query(
     `WITH ended AS (

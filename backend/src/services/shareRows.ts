@@ -33,7 +33,7 @@ export async function withShares<Section extends { id: string }>(
   return { ...section, shares: rows.map(({ share }) => share) }
 }
 
-/** The caller holds the section's lock. */
+/** The caller must have locked the section. */
 export async function storeShares(tx: Transaction, sectionId: string, shares: Share[]): Promise<void> {
   await tx.query(STORE, [sectionId, JSON.stringify(shares)])
 }

@@ -48,7 +48,8 @@ export function endShare(pool: Pool, accountId: string, { sectionId, shareId }: 
     const ended = sharesEndedBy(section, accountId, shareId)
     if (ended.length === 0) return
     await storeShares(tx, sectionId, ended)
-    // Only the owner can make the next key, so someone who leaves must not stop the others' writes.
+    // When the owner removes someone, writes stop until the owner's phone sends a new key. When a member leaves they go
+    // on, since the owner may be offline for days.
     if (section.role === 'owner') await tx.query('UPDATE sections SET key_id = NULL WHERE id = $1', [sectionId])
   })
 }

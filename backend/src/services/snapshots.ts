@@ -10,10 +10,10 @@ export interface StoredSnapshot extends SectionSnapshot {
   descendants: SizedLink[]
 }
 
-// LIMIT and OFFSET keep each lookup an index probe. Left to join, the planner takes every section for a small one
-// and reads it whole.
+// `LIMIT 1` here and `OFFSET 0` below make PostgreSQL look each id up in the index. Without them it assumes that the
+// section is small, and reads all of it.
 const TOUCHED = `
-  SELECT EXISTS (SELECT FROM writes WHERE section_id = $1 AND id = $4 AND mark = $5) AS "knowsWitness",
+  SELECT EXISTS (SELECT FROM writes WHERE section_id = $1 AND id = $4 AND mark = $5) AS "hasSendersCursor",
     (
       SELECT concat('[', string_agg(body, ','), ']') FROM unnest($2::uuid[]) AS wanted,
         LATERAL (SELECT body FROM records WHERE section_id = $1 AND id = wanted LIMIT 1) found
@@ -38,13 +38,17 @@ const DESCENDANTS = `
 export async function loadSnapshot(
   tx: Transaction,
   section: HeldSection,
-  { writes, witness }: Batch,
+  { writes, witness: newestKnownCursor }: Batch,
   alsoIds: string[] = []
 ): Promise<StoredSnapshot> {
   const recordIds = new Set([...alsoIds, ...writes.flatMap(({ id, parentId }) => [id, parentId ?? id])])
   const writeIds = new Set(writes.flatMap(({ writeId, bases }) => [writeId, ...bases]))
-  const values = [section.id, [...recordIds], [...writeIds], ...cursorParts(witness)]
-  const found = await queryOne<{ knowsWitness: boolean; records: string; knownWriteIds: string[] }>(tx, TOUCHED, values)
+  const values = [section.id, [...recordIds], [...writeIds], ...cursorParts(newestKnownCursor)]
+  const found = await queryOne<{ hasSendersCursor: boolean; records: string; knownWriteIds: string[] }>(
+    tx,
+    TOUCHED,
+    values
+  )
   const records = JSON.parse(found.records) as WireRecord[]
   return { ...section, ...found, records, descendants: await loadDescendants(tx, section.id, writes) }
 }

@@ -21,7 +21,10 @@ export interface Upload {
   declaredBytes: number
 }
 
-/** Checks, streams with no database connection held, then checks again under the section's lock. */
+/**
+ * Checks access and room, writes the file without holding a database connection, and then checks both again under the
+ * section's lock.
+ */
 export async function uploadBlob(deps: Deps, accountId: string, address: BlobAddress, upload: Upload): Promise<void> {
   const { pool, store, config } = deps
   const section = await openSection(pool, accountId, address.sectionId, 'editor')
@@ -33,16 +36,16 @@ export async function uploadBlob(deps: Deps, accountId: string, address: BlobAdd
   requireRoom(config, upload.declaredBytes, room)
 
   const file = { sectionId: section.id, fileId: randomUUID() }
-  // Noted before its first byte, so that the sweep finds the file wherever this server might stop.
+  // List the file for removal before writing it, so that the sweep cleans it up if this server stops part-way.
   await pool.query(
     `INSERT INTO loose_files (file_id, section_id, remove_at) VALUES ($1, $2, now() + interval '1 day')`,
     [file.fileId, file.sectionId]
   )
   try {
     const size = await store.write(file, withinRoom(config, upload.body, room))
-    await adopt(deps, accountId, { ...file, id: address.id, recordId, size }, earlier)
+    await attachFile(deps, accountId, { ...file, id: address.id, recordId, size }, earlier)
   } finally {
-    // A file that was not adopted counts against nobody's limit, so it must not wait for its day to pass.
+    // If the file is still listed, no blob uses it. It counts against nobody's limit, so have the next sweep remove it.
     await pool.query('UPDATE loose_files SET remove_at = now() WHERE file_id = $1', [file.fileId])
   }
 }
@@ -63,7 +66,7 @@ function requireRoom(config: Config, size: number, room: number): void {
 
 async function* withinRoom(config: Config, body: Readable, room: number): AsyncIterable<Uint8Array> {
   let size = 0
-  // The connection has to outlive a refusal, to carry it.
+  // If the upload is refused part-way, leave the connection open so that the refusal can be sent on it.
   for await (const chunk of body.iterator({ destroyOnReturn: false }) as AsyncIterable<Uint8Array>) {
     size += chunk.length
     requireRoom(config, size, room)
@@ -72,8 +75,16 @@ async function* withinRoom(config: Config, body: Readable, room: number): AsyncI
   if (size === 0) throw new ApiError('bad_request', 'The attachment is empty')
 }
 
-/** Makes a written file the blob's, unless another upload got there first. `lost` is a row whose file is missing. */
-function adopt({ pool, config }: Deps, accountId: string, blob: BlobRow, lost: BlobRow | undefined): Promise<void> {
+/**
+ * Points the blob at the file that was just written, unless another upload got there first. `lost` is the blob's
+ * earlier row, if its file went missing.
+ */
+function attachFile(
+  { pool, config }: Deps,
+  accountId: string,
+  blob: BlobRow,
+  lost: BlobRow | undefined
+): Promise<void> {
   return inTransaction(pool, async (tx) => {
     const section = await lockSection(tx, accountId, blob.sectionId, 'editor')
     await requireRecord(tx, section, blob.recordId)
@@ -81,8 +92,8 @@ function adopt({ pool, config }: Deps, accountId: string, blob: BlobRow, lost: B
     const growth = blob.size - (lost?.size ?? 0)
     requireRoom(config, growth, await roomLeft(tx, config, section.ownerId))
 
-    const claim = await tx.query('DELETE FROM loose_files WHERE file_id = $1 AND remove_at > now()', [blob.fileId])
-    if (claim.rowCount === 0) throw new Error('The upload outlasted its file')
+    const unlisted = await tx.query('DELETE FROM loose_files WHERE file_id = $1 AND remove_at > now()', [blob.fileId])
+    if (unlisted.rowCount === 0) throw new Error('The upload outlasted its file')
     await tx.query(
       `WITH stored AS (
          INSERT INTO blobs (section_id, id, record_id, file_id, size) VALUES ($1, $2, $3, $4, $5)

@@ -18,7 +18,10 @@ export function requireRole(held: Role[], needed: Role): Role {
   throw new ApiError('forbidden', needed === 'owner' ? 'Only the owner can do this' : 'You can only view this section')
 }
 
-/** A section's cover record has the section's own id. Only the owner writes it, or deletes anything. */
+/**
+ * An editor may write anything but a deletion, the section's cover record and that record's children. The cover record
+ * says whom the section is about, and its id is the section's own.
+ */
 export function mayWrite(role: Role, sectionId: string, write: Pick<WireRecord, 'id' | 'parentId' | 'kind'>): boolean {
   if (role !== 'editor') return role === 'owner'
   return write.kind !== 'deleted' && write.id !== sectionId && write.parentId !== sectionId
@@ -32,19 +35,19 @@ export function requireWritable(
   if (!mayWrite(role, sectionId, record)) throw new ApiError('forbidden', 'Only the owner can make this change')
 }
 
-/** A new profile's zones with their ids. */
-export function zonesOf(
+/** The sections that a new profile lists, each with its derived id. */
+export function sectionsOfNewProfile(
   ownerId: string,
   profileId: string,
   profile: NewProfile
 ): (NewProfile['zones'][number] & { id: string })[] {
-  const zones = profile.zones.map((zone) => ({ ...zone, id: sectionIdOf(ownerId, zone.zoneName) }))
-  if (zones.some(({ id }) => id === profileId)) return zones
-  throw new ApiError('bad_request', "A profile's id must be the id of one of its zones")
+  const sections = profile.zones.map((section) => ({ ...section, id: sectionIdOf(ownerId, section.zoneName) }))
+  if (sections.some(({ id }) => id === profileId)) return sections
+  throw new ApiError('bad_request', "A profile's id must be the id of one of its sections")
 }
 
 export function requireShareable(section: { id: string; profileId: string }): void {
-  if (section.id === section.profileId) throw new ApiError('forbidden', "A profile's own zone cannot be shared")
+  if (section.id === section.profileId) throw new ApiError('forbidden', "A profile's own section cannot be shared")
 }
 
 export function checkAccessUpdate(

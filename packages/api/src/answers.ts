@@ -15,7 +15,7 @@ function throwNewerFormat(): never {
   throw new ApiError('newer_format', 'This app is too old for the format that the server sent')
 }
 
-/** Worded exactly as our refusals are, with a code that this version does not have. */
+/** A refusal from a later release of our server: it has the usual shape, and a code that this release does not know. */
 const newerRefusalSchema = z.strictObject({
   code: z.string().refine((code) => /^[a-z_]+$/.test(code) && !(code in REFUSAL_STATUS)),
   message: z.string(),
@@ -24,7 +24,8 @@ const newerRefusalSchema = z.strictObject({
 function readResult<Result>(json: unknown, schema: ZodType<Result>): Result {
   const result = schema.safeParse(json)
   if (result.success) return result.data
-  // Another service's JSON is wrong at its top level. A later version of ours differs only further in.
+  // If the top-level fields are wrong, the answer came from some other service, such as a proxy. If only nested fields
+  // are wrong, it came from a later release of our server.
   return result.error.issues.every(({ path }) => path.length > 1) ? throwNewerFormat() : throwUnreachable()
 }
 

@@ -7,13 +7,14 @@ import type { Role } from './schemas/shares'
 
 export type RecordLink = Pick<WireRecord, 'id' | 'parentId' | 'writeId'>
 
-/** As much of a section as one batch can touch. More does no harm. */
+/** The stored state that `decideBatch` needs for one batch. Including more records or write ids does no harm. */
 export interface SectionSnapshot {
   id: string
   role: Role
   keyId: string | null
   cursor: string | null
-  knowsWitness: boolean
+  /** Whether the section's history holds `batch.witness`, the newest cursor that the sender was given. */
+  hasSendersCursor: boolean
   /** The records that the batch writes, their parents, and any that has one of the decision's `conflictCopyIds`. */
   records: Iterable<WireRecord>
   /** Every live record below one that the batch deletes. */
@@ -26,9 +27,12 @@ export interface BatchDecision {
   results: WriteResult[]
   /** The last version of each record that changed, in the order in which readers get them. */
   changed: WireRecord[]
-  /** The write ids that are no-ops from now on. */
+  /** The write ids to remember, so that a write which is sent again changes nothing. */
   learnedWriteIds: string[]
-  /** The copies that the decision rests on. Any that is stored must be in the snapshot. */
+  /**
+   * The ids of the conflict copies that the decision looked for. If one is stored but was not in the snapshot, the
+   * decision is wrong: load it and decide again.
+   */
   conflictCopyIds: string[]
   contiguous: boolean
 }
@@ -39,31 +43,31 @@ export function unknownCursor(): ApiError {
 
 /** Decides what a whole batch does to a section, or throws its refusal. Changes neither argument. */
 export function decideBatch(section: SectionSnapshot, batch: Batch, now: number): BatchDecision {
-  const draft = new Draft(section, now)
-  const results = batch.writes.map((write) => draft.apply(write))
-  if (batch.witness !== null && !section.knowsWitness) throw unknownCursor()
+  const workingCopy = new WorkingCopy(section, now)
+  const results = batch.writes.map((write) => workingCopy.apply(write))
+  if (batch.witness !== null && !section.hasSendersCursor) throw unknownCursor()
   if (batch.keyId !== section.keyId) throw new ApiError('stale_key', 'The section has a newer key')
-  const changed = [...draft.changed.values()]
-  // A cursor names a write, so two places with one name could send a reader in circles.
+  const changed = [...workingCopy.changed.values()]
+  // A cursor is built from a write id. If two changes had the same one, a reader could get the same page forever.
   if (new Set(changed.map(({ writeId }) => writeId)).size < changed.length) {
     throw new ApiError('bad_request', 'Two records have the same write id')
   }
   return {
     results,
     changed,
-    learnedWriteIds: draft.learnedWriteIds,
-    conflictCopyIds: draft.conflictCopyIds,
-    contiguous: batch.witness === section.cursor && !draft.addedRecords,
+    learnedWriteIds: workingCopy.learnedWriteIds,
+    conflictCopyIds: workingCopy.conflictCopyIds,
+    contiguous: batch.witness === section.cursor && !workingCopy.changedOtherRecords,
   }
 }
 
-/** The section as it would be after the writes so far. */
-class Draft {
+/** A copy of the section in memory, to which a batch's writes are applied one by one. */
+class WorkingCopy {
   readonly changed = new Map<string, WireRecord>()
   readonly learnedWriteIds: string[] = []
   readonly conflictCopyIds: string[] = []
   /** A conflict or a deletion changed records that the sender did not write. */
-  addedRecords = false
+  changedOtherRecords = false
 
   private readonly section: SectionSnapshot
   private readonly now: number
@@ -81,7 +85,8 @@ class Draft {
 
   apply(write: WireRecord): WriteResult {
     const current = this.records.get(write.id)
-    // The stored parent counts, or an editor could reach a child of the cover by naming another parent.
+    // Check the parent that is stored, not the one that the write names. Otherwise an editor could change a child of
+    // the cover record by claiming that it has another parent.
     const { parentId } = current ?? write
     requireWritable(this.section.role, this.section.id, { id: write.id, kind: write.kind, parentId })
     if (current && this.known.has(write.writeId)) return this.resultOf(write, current)
@@ -90,9 +95,10 @@ class Draft {
     const { winner, conflictCopy } = resolveWrite(current, write, this.now)
     for (const writeId of [write.writeId, ...write.bases]) this.learn(writeId)
     if (conflictCopy && !this.findCopy(conflictCopy.id)) {
-      // Ahead of the winner, so that no page gives a reader the one without the other.
+      // Store the losing version first. If a page ends between the two, the reader then never has the winner without
+      // the copy of what it replaced.
       this.store(conflictCopy)
-      this.addedRecords = true
+      this.changedOtherRecords = true
     }
     if (winner !== current) this.store(winner)
     if (winner.kind === 'deleted') this.deleteBelow(winner)
@@ -141,7 +147,7 @@ class Draft {
       for (const { id, writeId: base } of [...(this.liveChildren.get(parentId)?.values() ?? [])]) {
         const writeId = deriveId('cascade', root.writeId, id)
         this.store({ kind: 'deleted', id, parentId, writeId, bases: [base], updatedAt: root.updatedAt })
-        this.addedRecords = true
+        this.changedOtherRecords = true
         parents.push(id)
       }
     }

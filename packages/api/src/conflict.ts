@@ -7,7 +7,10 @@ export interface Resolution {
   conflictCopy?: LiveRecord
 }
 
-/** Its ids follow from the losing write, so every device and server makes the same copy. */
+/**
+ * The record that keeps a write which lost a conflict. Its ids are derived from that write, so every device and server
+ * makes the same copy.
+ */
 export function conflictCopyOf(loser: LiveRecord): LiveRecord {
   const id = deriveId('conflict', loser.writeId)
   return { ...loser, kind: 'conflict', id, parentId: loser.id, writeId: id, bases: [] }

@@ -7,7 +7,7 @@ export const REFUSAL_STATUS = {
   unauthorized: 401,
   /** The caller holds the section, but their role does not allow this. */
   forbidden: 403,
-  /** Also the answer for what exists but is not the caller's to know of. */
+  /** Also given for something that exists but that the caller has no access to, so that they cannot tell it exists. */
   not_found: 404,
   unknown_account: 404,
   unknown_cursor: 409,

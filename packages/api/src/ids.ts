@@ -17,9 +17,12 @@ export function accountIdOf(loginToken: string): string {
   return deriveId('account', loginToken)
 }
 
-/** Derived, so that nobody else can register a section's id, even on a server that was emptied. */
-export function sectionIdOf(ownerId: string, zoneName: string): string {
-  return deriveId('section', ownerId, zoneName)
+/**
+ * Derived from the owner's id, so that no other account can register it, even on a server that was emptied.
+ * `randomName` is sent as `zoneName`.
+ */
+export function sectionIdOf(ownerId: string, randomName: string): string {
+  return deriveId('section', ownerId, randomName)
 }
 
 /** What the server keeps to recognise a claim token. */

@@ -17,7 +17,13 @@ export const MAX_PAGE_RECORDS = 500
 export const MAX_BASES = 32
 
 export const INVITATION_DAYS = 7
-/** Invitations to one section, ended ones included. Each can add a key, and the ring has to fit in one box. */
+/**
+ * Invitations to one section, ended ones included. Ending a share adds a key to the section's key ring, and the whole
+ * ring has to fit in one encrypted value.
+ */
 export const MAX_SHARES = 200
-/** More, so that the lists of a phone and of a restored server can always be joined. */
+/**
+ * Shares in one access list. After a restore, the owner's phone and the server can each hold shares that the other
+ * lacks, so this leaves room for both lists together.
+ */
 export const MAX_LISTED_SHARES = 500

@@ -6,7 +6,10 @@ import type { Claim, Invitation, NewShare, RoleChange, Share } from './schemas/s
 
 const INVITATION_MS = INVITATION_DAYS * 24 * 60 * 60_000
 
-/** A section and its access list. The rules here give the lines to store, or throw a refusal, and change nothing. */
+/**
+ * A section and its shares. The functions in this file change neither: they return the shares to store, or throw a
+ * refusal.
+ */
 export interface SharedSection {
   id: string
   profileId: string
@@ -45,7 +48,10 @@ export function invitedShare(section: SharedSection, given: NewShare, now: numbe
   return unclaimedShare(given, now + INVITATION_MS)
 }
 
-/** Naming the role that a share has still counts, since a phone may yet replay an older choice. */
+/**
+ * Setting the role that a share already has still raises its revision, so that it wins over an older choice which
+ * another of the owner's phones may send later.
+ */
 export function shareWithRole(section: SharedSection, shareId: string, change: RoleChange, now: number): Share {
   const share = requireShare(section, shareId)
   if (share.status === 'removed') throw new ApiError('not_found', 'The share has ended')
@@ -73,7 +79,10 @@ export function sharesEndedBy(section: SharedSection, accountId: string, shareId
   return own
 }
 
-/** The owner's copy of the list, less whatever would undo a removal or reopen an invitation. */
+/**
+ * Takes the shares that the owner's phone sent, except for any change that would undo a removal or reopen an
+ * invitation.
+ */
 export function replayedShares(section: SharedSection, given: Share[], now: number): Share[] {
   const stored = new Map(section.shares.map((share) => [share.id, share]))
   if (stored.size + given.filter(({ id }) => !stored.has(id)).length > MAX_LISTED_SHARES) {
@@ -81,7 +90,8 @@ export function replayedShares(section: SharedSection, given: Share[], now: numb
   }
   return given.map((share) => {
     const current = stored.get(share.id)
-    // A restored server may have ended a share without knowing whom to tell.
+    // After a restore, the server may have ended a share without knowing who had accepted it. Keep the member that the
+    // owner names, so that they are told it has ended.
     if (current?.status === 'removed') return { ...current, memberId: current.memberId ?? share.memberId }
     if (share.status === 'removed') return endedShare(share)
     const isOpen = share.status === 'invited' && !hasExpired(share, now) && current?.inviteBox !== null

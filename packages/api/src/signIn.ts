@@ -43,7 +43,7 @@ export function shareSignIn(requestToken: () => Promise<string>): SignedIn {
   }
 }
 
-/** Both ends are read off the server's clock, so a phone that is set to the wrong day gets the same answer. */
+/** Uses only the two times that the server put in the token, so it is right even if the phone's clock is wrong. */
 function lifetimeOf(token: string): number {
   try {
     const { exp = 0, iat = 0 } = decodeJwt(token)

@@ -47,7 +47,7 @@ export async function openFolderStore(root: string): Promise<BlobStore> {
   }
 }
 
-/** A new name survives a power cut only once its folder is flushed. */
+/** A file that was just created or renamed survives a power cut only once its folder is flushed. */
 async function syncFolder(path: string): Promise<void> {
   if (process.platform === 'win32') return
   const folder = await open(path)

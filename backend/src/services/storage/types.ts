@@ -12,7 +12,7 @@ export interface OpenFile {
 
 /** Where encrypted files live. A key is written once. A missing file is never an error; any other failure rejects. */
 export interface BlobStore {
-  /** Whole or absent, and durable once it resolves with the size. */
+  /** Stores the whole file or nothing. Resolves with its size once it would survive a power cut. */
   write(key: FileKey, chunks: AsyncIterable<Uint8Array>): Promise<number>
   open(key: FileKey): Promise<OpenFile | undefined>
   has(key: FileKey): Promise<boolean>

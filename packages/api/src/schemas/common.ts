@@ -10,7 +10,8 @@ export const secretSchema = z.string().regex(/^[0-9a-f]{64}$/, 'Expected 64 hexa
 export const instantSchema = z.int().min(0)
 
 export const SEALED_VERSION = 1
-// With `=` in the class, V8 checks characters against a table, which is three times as fast on random text.
+// The lookahead is for speed. With `=` in its character class, V8 looks each character up in a table, which checks
+// ciphertext three times as fast.
 const base64Schema = z.string().regex(/^(?=[A-Za-z0-9+/=]+$)[^=]+={0,2}$/, 'Expected base64')
 
 /** AES-256-GCM output in base64. `ct` ends with the tag. */

@@ -12,7 +12,10 @@ const versionFields = {
   updatedAt: instantSchema,
 }
 
-/** A `conflict` holds a losing version of its parent, so it decrypts with the parent's id. */
+/**
+ * A record that is not deleted. One of kind `conflict` holds a version of its parent that lost a conflict, so it
+ * decrypts with the parent's id.
+ */
 export const liveRecordSchema = z.object({
   ...versionFields,
   kind: z.enum(['item', 'conflict']),
@@ -28,15 +31,19 @@ export type Tombstone = z.infer<typeof tombstoneSchema>
 export type WireRecord = z.infer<typeof recordSchema>
 
 /**
- * A place in a section's history: the id of a write, and a random mark that the server gave it. The mark keeps a
- * write that was replayed onto a restored server from passing for its old place.
+ * A position in a section's history: a write's id, and a random id that the server gave to the batch that stored it. A
+ * write that is sent again to a restored server gets a new batch id, so cursors from the lost history stay unknown
+ * there.
  */
 export const cursorSchema = z.string().min(1).max(80)
 
 export const batchSchema = z.object({
-  /** The newest key that the sender holds. Any other than the section's gets `stale_key`. */
+  /** The newest key that the sender holds. If it is not the section's current key, the answer is `stale_key`. */
   keyId: idSchema,
-  /** The newest cursor that the sender was given. One that the server does not know gets `unknown_cursor`. */
+  /**
+   * The newest cursor that the sender was given. A server that does not know it has lost history, as after a restore,
+   * and answers `unknown_cursor`.
+   */
   witness: cursorSchema.nullable(),
   writes: z.array(recordSchema).min(1).max(MAX_BATCH_WRITES, `A batch can hold at most ${MAX_BATCH_WRITES} writes`),
 })
@@ -62,7 +69,12 @@ export const batchResultSchema = z.object({
 })
 export type BatchResult = z.infer<typeof batchResultSchema>
 
-export const pageQuerySchema = z.object({ since: cursorSchema.optional(), witness: cursorSchema.optional() })
+export const pageQuerySchema = z.object({
+  /** The page starts after this cursor, or without it at the beginning. */
+  since: cursorSchema.optional(),
+  /** The newest cursor that the sender was given, checked as it is for a batch. */
+  witness: cursorSchema.optional(),
+})
 export type PageQuery = z.infer<typeof pageQuerySchema>
 
 /** The current version of each record that changed after `since`, oldest change first. */

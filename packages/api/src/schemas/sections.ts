@@ -4,8 +4,9 @@ import { cursorSchema } from './records'
 import { memberRoleSchema, shareSchema } from './shares'
 
 /**
- * Registers a profile's zones; those that exist are left as they are. A zone's id is `sectionIdOf(owner, zoneName)`.
- * The zone whose id is the profile's must be among them, and can never be shared.
+ * Registers a profile's sections, which this request calls `zones`. Those that exist are left as they are. Each one's
+ * id is `sectionIdOf(ownerId, zoneName)`. One of them must have the profile's id: it holds the profile's own details,
+ * and can never be shared.
  */
 export const newProfileSchema = z.object({
   zones: z
@@ -19,19 +20,23 @@ const sectionFields = {
   id: idSchema,
   profileId: idSchema,
   cursor: cursorSchema.nullable(),
-  /** The key that writes must use. Null between a removal and the new key's arrival. */
+  /** The key that writes must use. Null from when the owner ends a share until their phone sends the next key. */
   keyId: idSchema.nullable(),
-  /** The key ring, under the owner's wrapping key or the share's key. */
+  /** All of the section's keys, encrypted with the owner's wrapping key or, for a member, with the share's key. */
   ringBox: sealedSchema,
-  /** Random, and new whenever a blob is stored. Null until the first. */
+  /**
+   * A random value that changes whenever a blob is stored, so a phone knows when to list them again. Null until the
+   * first blob.
+   */
   blobMark: idSchema.nullable(),
 }
 
 export const ownedSectionSchema = z.object({
   ...sectionFields,
   role: z.literal('owner'),
+  /** The random name that the section's id is derived from. */
   zoneName: idSchema,
-  /** Random, and new whenever the key ring or a share changes. */
+  /** A random value that changes whenever the key ring or a share does. */
   accessMark: idSchema,
   /** Ordered by id, removed ones included. */
   shares: z.array(shareSchema),
@@ -46,7 +51,10 @@ export type OwnedSection = z.infer<typeof ownedSectionSchema>
 export type JoinedSection = z.infer<typeof joinedSectionSchema>
 export type ListedSection = OwnedSection | JoinedSection
 
-/** The server's definite word that the caller's hold on a section is over. `shareId` is null for its owner. */
+/**
+ * Says that the caller has lost a section for good. A section that is only missing from the list may have been lost in
+ * a restore. `shareId` is null for its owner.
+ */
 export const endedSectionSchema = z.object({
   sectionId: idSchema,
   shareId: idSchema.nullable(),

@@ -6,34 +6,38 @@ export const memberRoleSchema = z.enum(['editor', 'viewer'])
 export type MemberRole = z.infer<typeof memberRoleSchema>
 export type Role = MemberRole | 'owner'
 
-/** One line of a section's access list. The owner's device keeps it whole, to replay it onto a restored server. */
+/**
+ * One person's invitation or access to a section. The owner's phone keeps every field, so that it can send the share
+ * again to a server that was restored from a backup.
+ */
 export const shareSchema = z.object({
   id: idSchema,
   role: memberRoleSchema,
   /** `removed` is final. */
   status: z.enum(['invited', 'accepted', 'removed']),
-  /** When the role last changed, by the server's clock. A count would start again on a restored server. */
+  /** When the role last changed, by the server's clock. It is a time because a counter would go back in a restore. */
   revision: instantSchema,
-  /** Who the share is for, and the share's key, under the owner's wrapping key. */
+  /** Who the share is for, and the share's key, encrypted with the owner's wrapping key. */
   ownerBox: sealedSchema,
-  /** The section's key ring under the share's key, and the newest key in it. Null once the share ends. */
+  /** The section's key ring, encrypted with the share's key. Null once the share ends. */
   ringBox: sealedSchema.nullable(),
+  /** The newest key in `ringBox`. */
   keyId: idSchema,
-  /** The share's key under the invitation's key. Null once it is claimed, withdrawn or expired. */
+  /** The share's key, encrypted with the invitation's key. Null once it is claimed, withdrawn or expired. */
   inviteBox: sealedSchema.nullable(),
   claimId: idSchema,
   expiresAt: instantSchema,
   memberId: idSchema.nullable(),
-  /** The share's key under the member's wrapping key. */
+  /** The share's key, encrypted with the member's wrapping key. */
   memberBox: sealedSchema.nullable(),
-  /** It was the member who ended it. */
+  /** True if the member ended the share, and not the owner. */
   left: z.boolean(),
 })
 export type Share = z.infer<typeof shareSchema>
 
 /** Sets a section's key ring and upserts its shares in one step. */
 export const accessUpdateSchema = z.object({
-  /** The mark that the update was worked out from. Any other than the section's gets `stale_access`. */
+  /** The section's `accessMark` when the sender last read it. If it has changed since, the answer is `stale_access`. */
   accessMark: idSchema,
   keyId: idSchema,
   ringBox: sealedSchema,
@@ -41,7 +45,7 @@ export const accessUpdateSchema = z.object({
 })
 export type AccessUpdate = z.infer<typeof accessUpdateSchema>
 
-/** A `keyId` other than the section's gets `stale_key`. */
+/** If `keyId` is not the section's current key, the answer is `stale_key`. */
 export const newShareSchema = shareSchema
   .pick({ id: true, role: true, ownerBox: true, keyId: true, claimId: true })
   .extend({ ringBox: sealedSchema, inviteBox: sealedSchema })
@@ -60,7 +64,10 @@ export const lookUpSchema = z.object({ claimToken: secretSchema })
 export const claimSchema = lookUpSchema.extend({
   /** Null if the caller has left since they accepted. */
   memberBox: sealedSchema.nullable(),
-  /** Given when a claim is repeated to a server that forgot it, which then says if the share or the section is over. */
+  /**
+   * Sent only when a phone repeats its claim to a server that has forgotten it. The server can then say that the
+   * section was deleted, or that the share has ended.
+   */
   sectionId: idSchema.optional(),
 })
 export type Claim = z.infer<typeof claimSchema>
