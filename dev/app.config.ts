@@ -8,7 +8,7 @@ function fromMobileFolder(_key: string, value: unknown): unknown {
   return typeof value === 'string' ? value.replace(/^\.\//, '../mobile/') : value
 }
 
-/** The app's own configuration, with the web, and with an id of its own so that it never touches a real install. */
+/** The app's configuration plus the web platform. It has its own app id, so it never touches a real install. */
 export default function devConfig(): ExpoConfig {
   const config = JSON.parse(JSON.stringify(appConfig), fromMobileFolder) as ExpoConfig
   return withoutPush({

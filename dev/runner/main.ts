@@ -61,7 +61,7 @@ async function main(): Promise<void> {
     prefixColors: ['cyan', 'green'],
   })
   void announce(settings)
-  // The half that failed has already said why.
+  // Whichever process failed has already printed why.
   await result.catch(() => (process.exitCode = 1))
   await printService.stop()
 }

@@ -17,7 +17,10 @@ export async function untilAnswering(url: string): Promise<void> {
   while (!(await fetch(url).catch(() => undefined))?.ok) await sleep(250, undefined, { ref: false })
 }
 
-/** Metro builds on the first request, while the page stays blank. It prints any fault itself. */
+/**
+ * Builds the bundle before the page is opened, which would otherwise stay blank while Metro builds. Metro prints any
+ * build error itself.
+ */
 export async function buildAhead(pageUrl: string): Promise<void> {
   const read = (url: URL): Promise<string> =>
     fetch(url)

@@ -4,7 +4,7 @@ import { DEFAULT_APP_PORT, DEFAULT_SERVER_PORT } from '../src/ports'
 export const LOOPBACK = '127.0.0.1'
 export const ROOT = path.resolve(__dirname, '../..')
 
-/** Public, and so good for a server on loopback only. */
+/** Anyone can read this secret, so it is only for a server that listens on loopback. */
 export const DEV_JWT_SECRET = 'tendfold-development-only-signing-secret'
 
 /** Something for the developer to put right. Its message is all that is printed. */

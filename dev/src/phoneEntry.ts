@@ -7,7 +7,7 @@ import { createLocalBilling, NEW_STORE_ACCOUNT, type StoreLedger } from './stand
 
 const LEDGER_NAME = 'dev.storeAccount'
 
-/** Outside the vault, so that a purchase outlives an erased account as a real one does. */
+/** Keeps test purchases outside the vault, so that they survive erasing the account, as real purchases do. */
 function ledgerIn(keyStore: KeyStore): StoreLedger {
   return {
     read: async () => ({ ...NEW_STORE_ACCOUNT, ...JSON.parse((await keyStore.get(LEDGER_NAME)) ?? '{}') }),

@@ -35,7 +35,7 @@ function Launched(): ReactElement {
     if (!waiting) services.lifecycle.ready()
   }, [services, waiting])
 
-  // At launch the splash covers this. It shows while one account gives way to another.
+  // At launch the splash screen hides this spinner. It shows while an account is erased or restored.
   if (launch.phase === 'opening') {
     return (
       <BareScreen>

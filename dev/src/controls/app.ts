@@ -22,7 +22,7 @@ export const appControls = {
   sendToBackground: (): void => setActivity('background'),
   bringToForeground: (): void => setActivity('active'),
   runBackgroundTask,
-  /** The names of the screens on the stack, lowest first, and of all that the app has. */
+  /** Screen names: `open` is the current stack, bottom first, and `all` is every screen that the app has. */
   routes(): { open: string[]; all: string[] } {
     const state = navigationRef.isReady() ? navigationRef.getRootState() : undefined
     return { open: state?.routes.map(({ name }) => name) ?? [], all: state?.routeNames ?? [] }

@@ -10,7 +10,7 @@ export const reminderControls = {
     appControls.bringToForeground()
     reportTap()
   },
-  /** As a tap while the app is closed. Reloads the page. */
+  /** Simulates tapping the reminder while the app is closed. Reloads the page. */
   launchFromReminder(id: string): void {
     recordTap(id)
     location.reload()

@@ -14,7 +14,7 @@ export const sharingControls = {
     appControls.bringToForeground()
     reportLink()
   },
-  /** As a tap while the app is closed. Reloads the page. */
+  /** Simulates tapping the message's link while the app is closed. Reloads the page. */
   launchFromLink(message: string): void {
     recordLink(linkIn(message))
     location.reload()

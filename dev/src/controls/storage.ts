@@ -5,10 +5,13 @@ import { temporaryFiles } from '../standIns/pickers'
 export const storageControls = {
   /** The names of picked files that the app has not discarded. */
   temporaryFiles: (): string[] => Array.from(temporaryFiles.values(), ({ name }) => name),
-  /** Makes it a new phone. Reloads the page. */
+  /** Wipes the simulated phone. Reloads the page. */
   reset: (): void => resetPhone(),
   secureStore: keyStoreState.getState,
-  /** Makes it a new phone whose secure store holds these entries, as iOS's does after a reinstall. Reloads the page. */
+  /**
+   * Wipes the simulated phone but leaves these entries in its secure store, as a reinstall on iOS does. Reloads the
+   * page.
+   */
   resetWithSecureStore(entries: Record<string, string>): void {
     keyStoreState.setState(entries, true)
     resetPhone(KEY_STORE_PART)

@@ -9,7 +9,7 @@ interface Props {
   onTogglePanel(): void
 }
 
-/** The phone's status bar. It lies above the app, so the panel's handle in it covers nothing. */
+/** The phone's status bar. The button for the dev panel is here, where it hides nothing of the app. */
 export function StatusStrip({ panelUnfolded, onTogglePanel }: Props): ReactElement {
   const colors = useColors()
   const minute = usePhoneMinute()

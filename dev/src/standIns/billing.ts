@@ -4,7 +4,10 @@ import { createLocalBilling, NEW_STORE_ACCOUNT, type StoreAccount } from './loca
 import { networkState } from './network'
 import { phoneState } from './phoneStorage'
 
-/** `stalled` holds every answer until the link is set otherwise. `absent` is a release build, from the next launch. */
+/**
+ * How the app store responds. `stalled` delays every answer until another value is set. `absent` means no store at all,
+ * as in a release build, and takes effect at the next launch.
+ */
 export type StoreLink = 'working' | 'stalled' | 'down' | 'absent'
 
 export const storeAccount = phoneState('storeAccount', NEW_STORE_ACCOUNT)

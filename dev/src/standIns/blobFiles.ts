@@ -14,7 +14,7 @@ async function stored(id: string): Promise<ArrayBuffer> {
 }
 
 export const blobFiles: BlobFiles = {
-  // The copy leaves out the rest of a view's backing buffer.
+  // `bytes` may be a view into a larger buffer. `slice` copies just its own part.
   write: (id, bytes) => set(id, bytes.slice().buffer, table),
   read: async (id) => new Uint8Array(await stored(id)),
   remove: (id) => del(id, table),

@@ -24,7 +24,7 @@ import { webCipher } from './webCipher'
 
 export async function createBrowserServices(serverUrl: string): Promise<Services> {
   const [database] = await Promise.all([openJournaledDatabase(), loadEvents()])
-  // A phone rings while the app is closed, so what came due has rung before the app looks.
+  // A phone rings reminders while the app is closed, so ring the overdue ones before the app starts.
   ringDueReminders()
   onClockChange(ringDueReminders)
 

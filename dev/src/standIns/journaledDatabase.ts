@@ -10,7 +10,7 @@ const SNAPSHOT_KEY = 0
 const QUIET_BEFORE_COMPACTING_MS = 250
 const JOURNAL_ALLOWANCE_BYTES = 256 * 1024
 
-/** Holds the database file under key 0, and each transaction since under the next number. */
+/** Key 0 holds the database file. Keys 1, 2 and so on hold the transactions made since it was written. */
 const table = phoneTable('database')
 
 function sizeOf(statements: Statement[]): number {

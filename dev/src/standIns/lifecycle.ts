@@ -3,7 +3,7 @@ import type { Lifecycle } from '@tendfold/mobile/src/device/services'
 import { createStore } from 'zustand/vanilla'
 
 interface LifecycleState {
-  /** As the panel or a test has set it. A hidden page is in the background whatever this says. */
+  /** The state that the panel or a test has chosen. A hidden page counts as in the background whatever this says. */
   chosen: AppActivity
   pageHidden: boolean
   splashGone: boolean

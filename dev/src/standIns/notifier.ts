@@ -4,7 +4,7 @@ import { clock } from './clock'
 import { askPermission, currentPermission } from './permissions'
 import { phoneState } from './phoneStorage'
 
-/** iOS keeps the soonest, and drops the rest without a word. */
+/** iOS keeps only the 64 soonest notifications, and silently drops the rest. */
 const MAX_PENDING = 64
 const RINGS_AT_ONCE_MS = 5000
 

@@ -3,7 +3,7 @@ import { phoneState } from './phoneStorage'
 
 export type PermissionName = 'notifications' | 'calendar' | 'camera' | 'photos'
 
-/** The first two have not been asked yet, and say how the system's prompt will be answered. */
+/** `allowOnAsk` and `denyOnAsk` mean that the app has not asked yet, and say how the prompt will be answered. */
 export type PermissionSetting = 'allowOnAsk' | 'denyOnAsk' | 'granted' | 'denied'
 
 export const permissionState = phoneState<Record<PermissionName, PermissionSetting>>('permissions', {

@@ -3,7 +3,7 @@ import type { Cipher } from '@tendfold/core/device'
 const KEY_BYTES = 32
 const NONCE_BYTES = 12
 
-/** WebCrypto takes any buffer or view, where the phones' cipher takes only a Uint8Array. */
+/** The phones' cipher takes only a Uint8Array. WebCrypto takes any buffer, so this check makes it as strict. */
 function requireBytes(name: string, value: Uint8Array, length?: number): Uint8Array<ArrayBuffer> {
   if (!(value instanceof Uint8Array)) throw new TypeError(`The ${name} must be a Uint8Array`)
   if (length !== undefined && value.length !== length) throw new RangeError(`The ${name} must be ${length} bytes`)

@@ -5,7 +5,7 @@ import { useServices } from './useServices'
 const listeners = new Set<() => void>()
 let ticker: ReturnType<typeof setInterval> | undefined
 
-/** Looks every second, so that a clock that was set, or an app that woke, shows at once. */
+/** Checks every second, so that screens catch up at once when the clock is changed or the app wakes. */
 function subscribe(listener: () => void): () => void {
   listeners.add(listener)
   ticker ??= setInterval(() => listeners.forEach((notify) => notify()), 1000)

@@ -23,7 +23,7 @@ export function useVaultState<Part>(select: (state: VaultState) => Part): Part {
   return useStore(useVault().store, select)
 }
 
-/** Like `useVaultState`, but a screen that is out of view sits changes out, and catches up when it comes back. */
+/** Like `useVaultState`, but a hidden screen is not redrawn. It catches up when it is shown again. */
 export function useVaultStateInView<Part>(select: (state: VaultState) => Part): Part {
   const { store } = useVault()
   const navigation = use(NavigationContext)

@@ -3,7 +3,10 @@ import type { Outside } from '../device/services'
 
 type ViewAndShareCalls = Pick<Outside, 'viewFile' | 'shareFile' | 'shareText'>
 
-/** A file or an invitation can become ready after the user has left, and the system would show it above the lock. */
+/**
+ * Delays viewing and sharing until the app is unlocked. A file or an invitation can become ready after the user has
+ * left, and the system would show it above the lock screen.
+ */
 export function afterUnlock(outside: ViewAndShareCalls, whenOpen: AppLock['whenOpen']): ViewAndShareCalls {
   const opened = (): Promise<void> => new Promise((resolve) => whenOpen(resolve))
   return {

@@ -6,7 +6,9 @@ import { useSessionStore } from '../stores/sessionStore'
 import { afterUnlock } from './afterUnlock'
 import { trackSystemScreens } from './systemScreens'
 
-/** Hears of an open vault before any screen does, so the first frame is already locked. */
+/**
+ * Gives the lock its settings as soon as a vault opens, before any screen draws, so the first frame is already locked.
+ */
 function followSettings(lock: AppLock): void {
   let stopFollowing: (() => void) | undefined
   useSessionStore.subscribe((launch) => {
@@ -22,7 +24,8 @@ function guardScreen(lock: AppLock, { screenPrivacy }: Services): void {
   lock.store.subscribe((state, before) => {
     const isOn = state.policy?.lockEnabled ?? false
     const wasOn = before.policy?.lockEnabled ?? false
-    // Again on each return: there is no window after a launch in the background, and Android may have made a new one.
+    // Hiding the screen is a setting of the app's window, so it is applied again on each return: a launch in the
+    // background has no window, and Android may have made a new one.
     const hasReturned = state.activity === 'active' && before.activity !== 'active'
     if (isOn !== wasOn || (isOn && hasReturned)) screenPrivacy.setHidden(isOn).catch(() => undefined)
     if (isShut(state) && !isShut(before)) void screenPrivacy.closeDialogs()

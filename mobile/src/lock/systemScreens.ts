@@ -1,7 +1,7 @@
 import type { AppLock } from '@tendfold/core/lock'
 import type { Services } from '../device/services'
 
-/** Whether a call resolves when its screen closes, or may do so before that has even appeared. */
+/** `onReturn` resolves when its system screen closes. `early` may resolve before that screen has even appeared. */
 type Answers = 'onReturn' | 'early'
 type SystemScreenCalls = { [Name in keyof Services]?: { [Call in keyof NonNullable<Services[Name]>]?: Answers } }
 

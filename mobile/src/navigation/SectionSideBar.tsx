@@ -11,7 +11,7 @@ import { t } from '../i18n'
 
 type SectionSideBarProps = BottomTabBarProps & { relative: Relative }
 
-/** The section tabs in a wide window. It holds the back button, which so stays in its usual corner. */
+/** The section tabs in a wide window. The back button is here, so that it stays in its usual corner. */
 export function SectionSideBar({ state, navigation, insets, relative }: SectionSideBarProps): ReactElement {
   const styles = useStyles()
   return (

@@ -17,7 +17,10 @@ export type Routes = {
   ItemEdit: { sectionId: string; type: KindName; itemId?: string; prefill?: ItemDraft }
 
   Appointment: { sectionId: string; appointmentId: string; originalDate: Day }
-  /** `day` starts a new one on that day. `move` changes only when one occurrence is; `followUp` starts a new one from it. */
+  /**
+   * `day` starts a new appointment on that day. The mode `move` changes only one occurrence's date and time, and
+   * `followUp` starts a new appointment based on that occurrence.
+   */
   AppointmentEdit: {
     sectionId: string
     appointmentId?: string
@@ -43,7 +46,7 @@ export type Routes = {
 
   Settings: undefined
   ManagePlan: undefined
-  /** Once there is a plan, `next` takes its place. Without one, it closes. */
+  /** Once the user has a plan, the Paywall gives way to the screen `next`, or closes if there is no `next`. */
   Paywall: { next: 'Share' | 'Invite'; sectionId: string } | undefined
   RecoveryCode: undefined
   Restore: undefined

@@ -31,7 +31,10 @@ function enter(launch: Launch): void {
   useSessionStore.setState(launch, true)
 }
 
-/** The account was erased, or gave way to a restored one. Nothing of it may outlast its vault. */
+/**
+ * Runs when the account was erased or replaced by a restored one. It clears what the old one left, and opens a new
+ * session.
+ */
 async function replaceSession(services: Services, { vault, calendar }: Session): Promise<void> {
   enter({ phase: 'opening' })
   closeSheets()
@@ -48,7 +51,7 @@ function startSession(services: Services, vault: Vault): void {
 
   const stopFollowing = services.lifecycle.onChange((activity) => {
     if (activity === 'inactive') return
-    // Timers stop in the background, so a sync that ends there needs a pass of its own.
+    // Timers stop in the background, so update reminders and calendar copies directly once the last sync has ended.
     if (activity === 'background') void vault.pause().then(calendar.reconcile)
     else vault.resume()
     setRegion(services.region())

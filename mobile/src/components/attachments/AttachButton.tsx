@@ -6,7 +6,10 @@ import { Button, Callout } from '../ui'
 import { attachFrom, showAttachMenu } from './picking/attachMenu'
 import { deliver, type Destination, type Problem } from './picking/preparing'
 
-/** In a sheet, since the files that were kept may have pushed the button out of sight. */
+/**
+ * Lists the files that could not be attached. It uses a sheet, since the files that were attached may have pushed the
+ * button off the screen.
+ */
 async function report(problems: Problem[], destination: Destination): Promise<void> {
   if (problems.length === 0) return
   const unsaved = problems.flatMap(({ file }) => file ?? [])
@@ -39,7 +42,7 @@ export function AttachButton({ onBusyChange, ...destination }: AttachButtonProps
   }
 
   async function attach(): Promise<Problem[]> {
-    // Said first, so that nobody scans ten pages for nothing.
+    // Check the limit before opening a picker, so that nobody scans ten pages for nothing.
     if (destination.room <= 0) return [{ message: t('errors.tooManyAttachments') }]
     const answer = await showAttachMenu(services)
     if (!answer) return []

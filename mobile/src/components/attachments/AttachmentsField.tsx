@@ -18,7 +18,7 @@ function UnsavedTile({ unsaved, onRemove }: { unsaved: UnsavedFile; onRemove(): 
   const file = unsaved.file()
   const { kind, fileName, bytes, thumbnail } = file
 
-  // A scan's pages are nowhere else, and one stray tap would cost them all.
+  // Ask first: an unsaved scan exists nowhere else, so one stray tap would lose all its pages.
   async function askToRemove(): Promise<void> {
     const agreed = await confirm({
       title: t('attachments.scan.discardTitle'),
@@ -44,7 +44,7 @@ function UnsavedTile({ unsaved, onRemove }: { unsaved: UnsavedFile; onRemove(): 
 }
 
 interface AttachmentsFieldProps {
-  /** Of a form value that starts as `NO_ATTACHMENT_CHANGES`. */
+  /** The name of the form value that holds the changes. Start that value as `NO_ATTACHMENT_CHANGES`. */
   name: string
   sectionId: string
   parentId: string
@@ -57,7 +57,7 @@ export function AttachmentsField({ name, sectionId, parentId }: AttachmentsField
   const removedIds = new Set(value.removed.map(({ id }) => id))
   const kept = attachmentsOf(useContent(sectionId), parentId).filter(({ id }) => !removedIds.has(id))
 
-  // Files arrive one by one, long after the render whose button asked for them.
+  // Picked files arrive one by one over several renders, so each is added to the latest value, kept in this ref.
   const latest = useRef(value)
   function update(patch: (current: AttachmentChanges) => Partial<AttachmentChanges>): void {
     latest.current = { ...latest.current, ...patch(latest.current) }

@@ -13,7 +13,7 @@ export interface UnsavedFile {
 export interface AttachmentChanges {
   added: readonly UnsavedFile[]
   removed: readonly Item<'attachment'>[]
-  /** Picked files are on their way into `added`. */
+  /** True while picked files are still being processed, and so are not yet in `added`. */
   preparing: boolean
 }
 

@@ -9,7 +9,7 @@ export function isOnPhone(status: BlobStatus | undefined): boolean {
   return status !== undefined && status.state !== 'downloading'
 }
 
-/** Nothing for a file that is both here and on the server. */
+/** A file's upload or download state in words. Undefined once it is both on this phone and on the server. */
 export function describeStatus(status: BlobStatus | undefined): string | undefined {
   if (!status) return t('attachments.state.missing')
   if ('progress' in status)

@@ -6,10 +6,10 @@ import QuickLRU from 'quick-lru'
 /** The cache may hold twice this many, at about 40 KB each. */
 const THUMBNAILS_KEPT = 60
 
-/** A picture's address that holds the picture, so that no plain copy is ever written to the phone. */
+/** A `data:` URI, which lets a picture be shown without writing an unencrypted file to the phone. */
 export const jpegUri = memoize((bytes: Uint8Array): string => `data:image/jpeg;base64,${toBase64(bytes)}`)
 
-/** By blob id. Each vault has its own, emptied whenever a section leaves the phone. */
+/** A vault's cache of thumbnail URIs, by blob id. It is emptied whenever a section is removed from the phone. */
 export const thumbnailsOf = memoize((vault: Vault): QuickLRU<string, string> => {
   const thumbnails = new QuickLRU<string, string>({ maxSize: THUMBNAILS_KEPT })
   vault.store.subscribe(({ sections }, before) => {

@@ -16,7 +16,7 @@ export async function openOutside({ outside }: Services, { fileName: name, mimeT
   await outside.viewFile({ name, mimeType, bytes }).catch(() => toast(t('attachments.cannotOpen', { name })))
 }
 
-/** Opens a photo or scan in the viewer, and any other file in another app. It says itself what went wrong. */
+/** Opens a photo or scan in the viewer, and any other file in another app. It shows any failure to the user itself. */
 export function useOpenAttachment(onBusyChange?: (busy: boolean) => void): (attachment: Item<'attachment'>) => void {
   const vault = useVault()
   const services = useServices()

@@ -6,7 +6,7 @@ interface Result<Value> {
   error?: unknown
 }
 
-/** What `load` gave. It is empty until then, and from the moment that `load` is another function. */
+/** Runs `load` and gives its value or error. The result is empty while it runs, and again whenever `load` changes. */
 export function useResult<Value>(load: (() => Promise<Value>) | undefined): Result<Value> {
   const [settled, setSettled] = useState<Result<Value> & { load: unknown }>()
   useEffect(() => {

@@ -53,7 +53,7 @@ export function describeRepeat({ repeat, timing }: Part, style: Style): string {
   return t('repeats.until', { repeat: words, day: formatDay(ending.day, isSameYear ? 'monthDay' : 'long') })
 }
 
-/** In full, with the end of the whole series in place of the end of the occurrence's own part. */
+/** The repeat in full words. It gives the end of the whole series, even if the occurrence's own part ends sooner. */
 export function describeSeries({ part, appointment }: Occurrence): string {
   const repeat = part.repeat && { ...part.repeat, ending: endingOf(appointment.data.parts) }
   return describeRepeat({ ...part, repeat }, 'full')

@@ -12,7 +12,7 @@ interface CopyRowProps {
   appointmentId: string
 }
 
-/** Takes effect at once. */
+/** The switch that copies one appointment to the phone's calendar. It saves as soon as it is flipped. */
 export function CopyRow({ relative, appointmentId }: CopyRowProps): ReactElement {
   const vault = useVault()
   const copied = useIsCopied(relative.id, appointmentId)

@@ -31,7 +31,10 @@ function askHowMuch(name: string): Promise<CopyChoice | undefined> {
   )
 }
 
-/** One appointment's switch. A refused permission still turns it on, so that allowing it later is all it takes. */
+/**
+ * Whether one appointment is copied to the phone's calendar. It turns on even if calendar permission is refused, so
+ * copying starts as soon as the user allows it.
+ */
 export function CopySwitch({ relative, copied, unsaved, onChoice }: CopySwitchProps): ReactElement {
   const chooseCalendar = useChooseCalendar()
   const calendar = useChosenCalendar()?.title

@@ -13,7 +13,7 @@ const SOURCES = {
 
 export type BlockName = keyof typeof SOURCES
 
-/** Says why a block may not be the whole story. */
+/** Warns that a block of the emergency summary may be incomplete, and says why. */
 export function CoverageNotices({
   name,
   coverage: { held, unreadable },

@@ -44,7 +44,7 @@ export function ContactSummary({ item, hasConflictCopy }: SummaryLine<'contact'>
     <Row
       leading={<Avatar name={name} />}
       title={name}
-      // The number is written out, since with no signal it is dialed from the ward's phone.
+      // The number is shown, so that someone with no signal can dial it from a hospital's phone.
       subtitle={`${who}\n${phone ?? t('emergency.noPhone')}`}
       after={callButtonFor(name, phone)}
       onPress={useOpenItem(item)}

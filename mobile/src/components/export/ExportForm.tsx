@@ -11,7 +11,7 @@ import { useExport } from './useExport'
 
 interface ExportFormProps {
   relative: Relative
-  /** Without it, all are chosen. */
+  /** The section that starts out chosen. Without it, all sections do. */
   section?: SectionKind
   onFinished(finished: FinishedExport): void
 }

@@ -8,7 +8,10 @@ import { describeWhen } from '../calendar/when'
 import { linkedContact } from '../items/linkedContact'
 import { conflictLine, type Source } from './source'
 
-/** Paper is read later. Seen from past the calendar's last day, every date has its year and none is "Today". */
+/**
+ * A PDF is read long after it is made. Wording its dates as if it were the year 3001 gives each one its year, and never
+ * "Today".
+ */
 const LONG_AFTER = Date.UTC(3001, 6)
 
 function whenOf(occurrence: Occurrence, { timeZone }: Source): string {
@@ -52,7 +55,7 @@ function changeLines(visit: Occurrence, source: Source): ReportLine[] {
   const when = whenOf(visit, source)
   const status = statusOf(visit)
   if (status) return visit.status === 'dropped' ? [] : [{ label: status, value: when }]
-  // Who drove to each visit of the past years would fill pages.
+  // Rides to past visits are left out, since years of them would fill pages.
   const pastRide = visit.endAt <= source.now && recordOf(visit, 'ride')
   const usual = occurrenceWith(visit, pastRide ? [pastRide] : [])
   const changes = differences(visit, usual, source)

@@ -8,7 +8,7 @@ export interface Source {
   content: SectionContent
   /** Only for the names of linked contacts. */
   directory: SectionContent | undefined
-  /** The relative's. */
+  /** The relative's time zone. */
   timeZone: string
   now: number
 }

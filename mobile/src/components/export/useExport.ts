@@ -7,7 +7,7 @@ import { useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { makeExport, type ExportChoices, type FinishedExport } from './makeExport'
 
-/** Encrypting holds the thread, so the screen gets time to say so first. */
+/** A pause before each step, so that its progress text is drawn before encrypting blocks the thread. */
 const PAINT_MS = 50
 
 interface Exporter {
@@ -42,7 +42,7 @@ export function useExport(relative: Relative): Exporter {
     async function run(): Promise<FinishedExport> {
       await show(t('exporting.steps.reading'), PAINT_MS)
       const finished = await makeExport({ vault, services, relative }, choices, beforeStep)
-      // A tap on Stop during the last step arrives only now.
+      // The last step blocks the thread. Pause once more, so that a tap on Stop made during it still counts.
       await beforeStep({ name: 'protecting' })
       return finished
     }

@@ -17,7 +17,7 @@ interface DayTimeFieldProps extends FieldProps, Pick<DateInputProps, 'opensAt'> 
   required?: boolean
   /** Shown while it is empty. */
   placeholder?: string
-  /** In place of just storing the value, where other fields follow this one. */
+  /** Called instead of storing the value. Use it when other fields must change along with this one. */
   onChange?: (value: string) => void
 }
 

@@ -22,7 +22,10 @@ interface FormScreenProps<Values> {
   /** Read once, so that a sync never changes a form under the user's hands. */
   initialValues: Values
   validate?: (values: Values) => FormProblems<Values>
-  /** Saves, and gives the way to leave the form; or nothing, to stay on it. If it rejects, the form says why. */
+  /**
+   * Saves, and returns a function that navigates away, or undefined to stay on the form. If it rejects, the form shows
+   * the error.
+   */
   onSave(values: Values): Promise<(() => void) | undefined>
   children: ReactNode
 }
@@ -43,7 +46,7 @@ export function FormScreen<Values extends FormikValues>(props: FormScreenProps<V
   const form = useFormik<Values>({
     initialValues,
     validate: (values) => Object.fromEntries(problemsOf(values)) as FormikErrors<Values>,
-    // Problems show only after a try at saving, and each check draws the whole form again.
+    // Validating redraws the whole form, so it starts only after the first tap on Save, when errors begin to show.
     validateOnChange: hasTried,
     onSubmit: onSave,
   })

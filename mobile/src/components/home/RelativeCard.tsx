@@ -25,7 +25,7 @@ function describeNext(next: Occurrence, viewpoint: Viewpoint): string {
 /** `coming` is the relative's next appointments, earliest first. */
 export function RelativeCard({ relative, coming }: { relative: Relative; coming: Occurrence[] }): ReactElement {
   const viewpoint = useViewpoint(relative)
-  // A stay or an all-day entry must not hide the visits that fall within it.
+  // Pass over a stay or an all-day entry that has already begun, so that it does not hide the visits within it.
   const next =
     coming.find(({ startAt, allDay, timing }) => startAt > viewpoint.now || (!allDay && timing.extraDays === 0)) ??
     coming[0]

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Text } from '../ui'
 
-/** Beyond this, large type is harder to take in, not easier. */
+/** The most characters that are shown in large type. A longer text is easier to read at the usual size. */
 const LONGEST_HEADLINE = 60
 
 /** In an emergency it is "Penicillin" that must catch the eye, not "Allergy". */

@@ -32,7 +32,7 @@ const FIELD_ICONS: Record<FieldType, IconName> = {
 interface ItemDetailsProps {
   item: KindItem
   relative: Relative
-  /** The fields that the page tells elsewhere. */
+  /** The fields that are shown elsewhere on the page, and so get no row here. */
   told: readonly string[]
 }
 

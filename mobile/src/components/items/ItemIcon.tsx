@@ -4,7 +4,7 @@ import { SECTION_ICONS } from '../../constants/sections'
 import type { ToneName } from '../../constants/theme'
 import { Avatar, IconDisc, type IconName } from '../ui'
 
-/** A kind looks like its section, but for an emergency fact, which has to stand out. */
+/** A kind has its section's icon and color, except an emergency fact, which has to stand out. */
 export function lookOf(kind: KindName): { icon: IconName; tone: ToneName } {
   const { section } = KINDS[kind]
   return kind === 'emergencyFact'
@@ -15,7 +15,7 @@ export function lookOf(kind: KindName): { icon: IconName; tone: ToneName } {
 export function ItemIcon({ item, size }: { item: KindItem; size?: number }): ReactElement {
   if (item.type === 'contact') return <Avatar name={item.data.name} size={size} />
   const { icon, tone } = lookOf(item.type)
-  // A tick would read as done.
+  // The Tasks icon is a tick, which would make an open task look done.
   const isOpenTask = item.type === 'task' && item.data.status !== 'done'
   return <IconDisc name={isOpenTask ? 'clipboard' : icon} tone={tone} size={size} />
 }

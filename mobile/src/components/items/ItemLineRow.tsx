@@ -7,7 +7,7 @@ import type { ItemLine } from './describe'
 import { SecretButtons } from './SecretButtons'
 import { useSecret } from './useSecret'
 
-/** Always as long, so that it tells nothing. */
+/** The mask has a fixed length, so that it does not give away the secret's. */
 const MASK = '••••••••'
 
 interface ItemLineRowProps {

@@ -16,7 +16,7 @@ interface NewContactProps {
   onAdd(contact: ItemData<'contact'>): Promise<void>
 }
 
-/** The few fields that reach someone, for a sheet over another form. */
+/** A short form for a new contact, shown in a sheet over another form. */
 export function NewContact({ initialValues, onChange, onAdd }: NewContactProps): ReactElement {
   const [failure, setFailure] = useState<string>()
   const form = useFormik<ItemDraft>({

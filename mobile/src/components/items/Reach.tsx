@@ -39,12 +39,12 @@ function CallButton({ name, phone }: { name: string; phone: string }): ReactElem
   )
 }
 
-/** For a row's `after`. With no number to dial it is nothing, so the row keeps its chevron. */
+/** A call button for a row's `after` prop. Undefined if there is no number to dial, so the row keeps its chevron. */
 export function callButtonFor(name: string, phone = ''): ReactElement | undefined {
   return dialAddress(phone) ? <CallButton name={name} phone={phone} /> : undefined
 }
 
-/** A button for each way of reaching someone whose typed value leads somewhere. */
+/** Buttons to call, text, email and so on. Each shows only if what was typed for it is a usable number or address. */
 export function ReachButtons({ name, ...typed }: { name: string } & Partial<Record<Way, string>>): ReactElement | null {
   const reach = useReach()
   const ways = (Object.keys(WAYS) as Way[]).filter((way) => WAYS[way].addressOf(typed[way] ?? ''))

@@ -23,7 +23,7 @@ export interface ItemLine {
 }
 
 export interface Surroundings {
-  /** For when something was done, which without it goes untold. */
+  /** The zone in which to show an instant, such as when a task was done. Without it, instants are left out. */
   timeZone?: string
   /** Without it, a linked contact goes unnamed. */
   directory?: SectionContent
@@ -84,13 +84,16 @@ export function lineOf(item: KindItem, field: NamedField, surroundings?: Surroun
   }
 }
 
-/** Unfenced, an Arabic name would turn the dose "1-2 tablets" after it into "tablets 2-1". */
+/**
+ * An item's title. Its parts are isolated, or an Arabic name would turn the dose "1-2 tablets" after it into "tablets
+ * 2-1".
+ */
 export function wordTitle(item: KindItem): string {
   const parts = titleParts(item)
   return (parts.length > 1 ? parts.map(isolate) : parts).join(' ')
 }
 
-/** "Cardiologist" makes "Doctor" needless. */
+/** The fields of an item's summary. A contact's relationship ("Cardiologist") replaces its category ("Doctor"). */
 function summaryFields({ type, data }: KindItem): readonly string[] {
   return KINDS[type].summary.filter((name) => name !== 'category' || !data.relationship)
 }

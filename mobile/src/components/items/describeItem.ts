@@ -14,7 +14,7 @@ function tellVisit({ timing, details }: Visit): Told {
   ]
 }
 
-/** What a user wrote in a record that is no declared kind. */
+/** The text of a record that is not one of the `KINDS`, such as an appointment or a question. */
 function tellOther(item: Exclude<Item, KindItem>): Told {
   switch (item.type) {
     case 'appointment':

@@ -3,7 +3,7 @@ import type { Services } from '../../device/services'
 
 type ClipboardServices = Pick<Services, 'clipboard' | 'clock' | 'keyStore' | 'lifecycle'>
 
-/** Stored, since the system may close the app before the minute is up. */
+/** The time of the copy is stored under this key, since the system may close the app before the minute is up. */
 const COPIED_AT = 'tendfold.copied-at'
 
 /** There is one clipboard, so a new copy takes over from the last. */
@@ -25,7 +25,8 @@ function clearAMinuteAfter(copiedAt: number, { clipboard, clock, keyStore, lifec
     clearTimeout(timer)
     stopListening()
   }
-  // A phone may ignore an app that is not in front, so then, and after a failure, it is cleared again on return.
+  // A phone may not let a background app clear the clipboard. In that case, or after a failure, it is cleared again
+  // when the app returns.
   const tryToClear = (): void => void clear().catch(() => undefined)
   const timer = setTimeout(tryToClear, timeLeft())
   const stopListening = lifecycle.onChange((activity) => {
@@ -43,7 +44,7 @@ export async function copyForAMinute(services: ClipboardServices, text: string):
   await services.clipboard.write(text)
 }
 
-/** For launch: goes on with a copy whose minute the app did not live to see out. */
+/** Call at launch. If the app was closed before it could clear a copied secret, this finishes the job. */
 export async function resumeClipboardExpiry(services: ClipboardServices): Promise<void> {
   // If the key store cannot be read, opening the vault says so.
   const copiedAt = await services.keyStore.get(COPIED_AT).catch(() => null)

@@ -1,7 +1,10 @@
 import { createItemSearch, memoize, type FieldProblem, type NamedField } from '@tendfold/core/items'
 import { t } from '../../i18n'
 
-/** The words' own file checks that each field has its label and each choice its name. */
+/**
+ * A field's label, hint or "missing" message, or '' if it has none. The types in `i18n/en/itemKinds.ts` ensure that
+ * every field has a label.
+ */
 export function fieldWords({ kind, name }: NamedField, part: 'label' | 'hint' | 'missing'): string {
   return t(`kinds.${kind}.fields.${name}.${part}`, { defaultValue: '' })
 }
@@ -10,7 +13,7 @@ export function briefWords({ kind, name }: NamedField, value: string): string {
   return t(`kinds.${kind}.fields.${name}.brief`, { defaultValue: '{{value}}', value })
 }
 
-/** A search words a choice for every item. */
+/** Cached, since a search looks up the name of a choice for every item. */
 const namesOfChoices = memoize(
   ({ kind, name, choices = [] }: NamedField) =>
     new Map(choices.map((value) => [value, t(`kinds.${kind}.fields.${name}.choices.${value}`, { defaultValue: '' })]))

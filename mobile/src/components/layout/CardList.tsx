@@ -15,7 +15,7 @@ interface CardListProps<Value> {
   /** One card each. Empty groups are left out. */
   groups: readonly ListGroup<Value>[]
   keyOf(row: Value): string
-  /** Rows are recycled, so they must keep no state of their own. A new function is called for every row in view. */
+  /** Rows are recycled, so they must keep no state of their own. Passing a new function redraws every row in view. */
   renderRow(row: Value): ReactElement
   header?: ReactNode
   footer?: ReactNode
@@ -24,7 +24,10 @@ interface CardListProps<Value> {
 }
 
 const KEEP_TOP_IN_VIEW = { disabled: true }
-/** FlashList's own choice on a phone. Left alone, a browser draws twice as far. */
+/**
+ * How far beyond the screen rows are drawn, in points. It is FlashList's default on a phone, and half of that on the
+ * web.
+ */
 const DRAWN_BEYOND_VIEW = 250
 
 /** A screen's body for any number of rows: it looks like a page of groups, and draws only what is in view. */

@@ -34,7 +34,7 @@ export function Header({ title, left, right }: HeaderProps): ReactElement {
   )
   const [leftWidth, setLeftWidth] = useState(size.target)
   const [rightWidth, setRightWidth] = useState(size.target)
-  // The narrower side is made up to the wider, which keeps the title in the middle until it needs that room.
+  // A spacer pads the narrower side to the width of the wider, which centers the title. It shrinks for a long title.
   const balance = (width: number): ReactElement => <View style={[styles.balance, { maxWidth: Math.max(0, width) }]} />
   return (
     <View style={[styles.header, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>

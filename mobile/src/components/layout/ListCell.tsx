@@ -2,8 +2,8 @@ import { useLayoutEffect, useRef, type ComponentPropsWithRef, type ReactElement 
 import { View } from 'react-native'
 
 /**
- * A cell's size can be reported after the list has shrunk and reused the cell. FlashList throws if that reaches the
- * handler of the cell's former place, so it goes to the present one.
+ * A cell's size can be reported after the list has shrunk and reused the cell for another row. FlashList throws if that
+ * reaches the old row's `onLayout`, so this always calls the latest one.
  */
 export function ListCell({ onLayout, ...props }: ComponentPropsWithRef<typeof View>): ReactElement {
   const latest = useRef(onLayout)

@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
 import { use } from 'react'
 import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context'
 
-/** Tabs at the side report no height. */
+/** True when the section tabs are at the side. The tab bar then reports a height of zero. */
 export function useHasSideBar(): boolean {
   return use(BottomTabBarHeightContext) === 0
 }

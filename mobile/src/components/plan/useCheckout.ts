@@ -11,7 +11,7 @@ export type Setback = Exclude<Outcome, 'bought' | 'restored'>
 
 export interface Checkout {
   running?: Action
-  /** Why the latest action gave no plan, under that action's name. */
+  /** Why the latest Buy or Restore gave no plan, keyed by which of the two it was. */
   setbacks: Partial<Record<Action, Setback>>
   buy(productId: string): void
   restore(): void

@@ -42,7 +42,7 @@ export function PhotoField({ profileId }: { profileId?: string }): ReactElement 
     const choice = await choose(label, choices)
     if (!choice) return
     if (choice === 'remove') return setValue('')
-    // Holds Save back, which would otherwise leave without the photo.
+    // Disables Save while the photo is being prepared, or the profile would be saved without it.
     setSubmitting(true)
     await attempt(takeFrom(choice))
     setSubmitting(false)

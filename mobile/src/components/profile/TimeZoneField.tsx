@@ -8,7 +8,7 @@ import { showSheet } from '../overlays'
 import { Group, Row, SearchBox, Text } from '../ui'
 import { describeZone, findZones } from './zoneNames'
 
-/** A sheet draws all of its rows at once. */
+/** Limited, because a sheet draws all of its rows at once. */
 const MOST_SHOWN = 12
 
 interface ZoneChoicesProps {

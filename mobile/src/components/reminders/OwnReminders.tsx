@@ -22,7 +22,7 @@ export function OwnReminders({ vault, occurrence, onDone }: OwnRemindersProps): 
   const offsets = offsetsFor(occurrence, settings)
   const isOwn = id in settings.ownReminders
 
-  /** With no offsets, it follows the family's again. */
+  /** Stores this person's own reminder times. Called with none, it goes back to the family's. */
   function keep(own?: number[]): void {
     const saving = vault.updateSettings(({ ownReminders: { [id]: earlier, ...others } }) => ({
       ownReminders: own ? { ...others, [id]: own } : others,

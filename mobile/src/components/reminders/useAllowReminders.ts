@@ -3,12 +3,18 @@ import { useSession } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { attempt, confirm } from '../overlays'
 
-/** Shows the system's prompt if it is still unanswered, and sets the reminders that then may ring. Nothing waits for it. */
+/**
+ * Asks for notification permission if the user has not answered yet, and then schedules the reminders. The caller does
+ * not wait for it.
+ */
 export function useAllowReminders(): () => void {
   const { notifier } = useServices()
   const { vault, calendar } = useSession()
 
-  /** Android rings late without a second permission, which has no prompt and which the app cannot read. */
+  /**
+   * Without the exact alarm permission, Android rings late. The app can neither prompt for it nor read it, so it offers
+   * to open the setting.
+   */
   async function offerExactAlarms(): Promise<void> {
     if (!notifier.openExactAlarmSettings || vault.store.getState().settings.exactAlarmsOffered) return
     await vault.updateSettings({ exactAlarmsOffered: true })

@@ -5,7 +5,10 @@ import { t } from '../../i18n'
 import { attempt, confirm } from '../overlays'
 import { useAllowReminders } from './useAllowReminders'
 
-/** Someone who only receives appointments never sets a reminder, so they are asked when the first one arrives. */
+/**
+ * Asks to turn notifications on when the first shared appointment arrives. Someone who only receives appointments never
+ * sets a reminder, and would otherwise never be asked.
+ */
 export function useOfferReminders(): void {
   const { vault, calendar } = useSession()
   const allow = useAllowReminders()

@@ -17,7 +17,7 @@ interface ResultRowProps {
   summary?: string
   /** Dates, which are not searched and so never highlighted. */
   when: string
-  /** Those that say why it matched are quoted. */
+  /** The item's searched lines. Those that explain the match are quoted under the title. */
   lines: SearchedLine[]
   words: QueryWord[]
   badge?: ReactNode

@@ -32,7 +32,10 @@ interface ResultProps {
   viewpoint: Viewpoint
 }
 
-/** Only the chosen fields, since a section's own rows may show the ending of an account number. */
+/**
+ * A summary of the given fields only. The section's own row is not reused, as it may show part of a bank account's
+ * number.
+ */
 function summaryFrom(item: KindItem, fields: NamedField[]): string {
   return summaryOf(
     item,

@@ -9,7 +9,9 @@ import { useOpenShare } from '../sharing/useOpenShare'
 import { sectionTitle } from '../sharing/words'
 import { IconButton } from '../ui'
 
-/** A longer name goes after the section's, which it would push out of the header. */
+/**
+ * A relative's name that is longer than this goes after the section's name, so as not to push that out of the header.
+ */
 const LONG_NAME = 20
 
 interface SectionScreenProps extends Pick<ComponentProps<typeof Screen>, 'add' | 'right' | 'children'> {

@@ -16,7 +16,7 @@ const VIEWS: { [Name in KindName]: KindView<Name> } = {
   document: documentView,
 }
 
-/** Hand the view only items of that kind. */
+/** The kind's view. The types do not check that it is given only items of that kind, so the caller must. */
 export function viewOf(kind: KindName): KindView<KindName> {
   return VIEWS[kind] as KindView<KindName>
 }

@@ -11,7 +11,9 @@ export interface ItemViewProps<Name extends KindName> {
   now: WallClock
 }
 
-/** Nothing here changes with the section's other items, so a row is drawn again only for a change of its own. */
+/**
+ * The props of a list row. None depends on the section's other items, so a row redraws only when its own item changes.
+ */
 export interface ListedProps<Name extends KindName> extends Omit<ItemViewProps<Name>, 'open'> {
   canEdit: boolean
   hasConflictCopy: boolean
@@ -34,7 +36,7 @@ export interface KindView<Name extends KindName> {
   subtitleFields?: readonly FieldName<Name>[]
   /** Under the page's fields. */
   Related?: ComponentType<ItemViewProps<Name>>
-  /** The fields that `Header` and `Related` tell, which get no row. */
+  /** The fields that `Header` and `Related` already show, which get no row. */
   toldFields?: readonly FieldName<Name>[]
   /** Ready answers for one text field of the form. */
   quickAnswers?: { field: FieldName<Name>; Chips: ComponentType<{ name: string; open: OpenSection }> }

@@ -35,7 +35,7 @@ export function InvitationReview({ text }: { text: string }): ReactElement {
   /** The user may have gone back, or opened another invitation, while this one was being claimed. */
   const isShowing = (): boolean => navigation.isFocused() && useInvitationStore.getState().waiting?.text === text
 
-  /** Invitations often come several in a row, and must not pile up one hub on another. */
+  /** Opens the relative's hub without stacking it on another, since invitations often come several in a row. */
   function showHub(profileId: string): void {
     const below = navigation.getState().routes.at(-2)
     if (below?.name === 'ProfileHub') navigation.popTo('ProfileHub', { profileId })

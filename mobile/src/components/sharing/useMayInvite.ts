@@ -2,7 +2,10 @@ import type { SectionKind } from '@tendfold/core/items'
 import { useLock } from '../../hooks/useLock'
 import { t } from '../../i18n'
 
-/** An invitation to the Financial Vault gives away every secret in it, so it takes the check that showing one does. */
+/**
+ * An invitation to the Financial Vault gives away every secret in it, so it needs the same device check as revealing a
+ * secret.
+ */
 export function useMayInvite(): (kind: SectionKind) => Promise<boolean> {
   const { admit } = useLock()
   return async (kind) => kind !== 'financial' || admit(t('lock.reasons.invite'))

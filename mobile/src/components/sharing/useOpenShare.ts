@@ -3,7 +3,10 @@ import { useAppNavigation } from '../../navigation/routes'
 import { useWithPlan } from '../plan'
 import { useIsOffline } from './useIsOffline'
 
-/** Opens the Share sheet. Removing someone never needs a plan, and none is sold while sharing could not follow. */
+/**
+ * Opens the Share screen, through the Paywall if the user has no plan. The Paywall is skipped when the section is
+ * already shared, since removing someone is free, and offline, when nobody could be invited anyway.
+ */
 export function useOpenShare(): (section: Section) => void {
   const navigation = useAppNavigation()
   const withPlan = useWithPlan()

@@ -7,7 +7,7 @@ type Ending = 'remove' | 'withdraw' | 'stop' | 'leave'
 interface SharingChange {
   busy: boolean
   run(change: Promise<unknown>, outcome: string): Promise<void>
-  /** Asks first. `name` is the person's, or the section's. */
+  /** Ends a share, after asking the user. `name` is the person or section that the question names. */
   end(ending: Ending, name: string, change: () => Promise<unknown>): Promise<void>
 }
 

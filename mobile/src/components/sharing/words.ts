@@ -15,7 +15,7 @@ export function sharingOf({ role, participants }: Section): { icon: IconName; la
   return { icon: 'users', label: t('hub.people', { count: participants.length }) }
 }
 
-/** For a row, where no icon explains a bare "1 person". */
+/** Who a section is shared with, in full words, for a row that has no icon to explain a bare "1 person". */
 export function describeSharing(section: Section): string {
   const { label } = sharingOf(section)
   return section.role === 'owner' && section.participants.length > 0

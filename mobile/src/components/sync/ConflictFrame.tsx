@@ -14,7 +14,9 @@ interface ConflictFrameProps {
   copy: Item
   /** Names what was changed twice, on a screen that shows more than one record. */
   title?: string
-  /** Makes the item say what the copy does. A function, where that takes more than one section. */
+  /**
+   * The edit that puts the conflict copy's values back. Pass a function if that has to change more than one section.
+   */
   restore: Edit | (() => Promise<void>)
   restoreLabel?: string
   canEdit: boolean

@@ -9,7 +9,7 @@ interface NoteFrameProps {
   children: ReactNode
 }
 
-/** Something that a sync left for the user to settle. */
+/** The frame of a note that asks the user to settle something after a sync, such as a conflict or a refused change. */
 export function NoteFrame({ title, message, children }: NoteFrameProps): ReactElement {
   return (
     <View role="group" aria-label={title} style={useStyles().note}>

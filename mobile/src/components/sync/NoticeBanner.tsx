@@ -7,7 +7,7 @@ import { Icon, Text, Touchable } from '../ui'
 import { endedWords } from './noticeWords'
 import { useBannerStyles } from './SyncBanner'
 
-/** The way to the notices, until the last is dismissed. */
+/** A banner that opens the Notices screen. It shows until the last notice is dismissed. */
 export function NoticeBanner(): ReactElement | null {
   const styles = useBannerStyles()
   const notices = useVaultState((state) => state.notices)

@@ -32,7 +32,7 @@ function RefusedChange({ notice, item, onDismiss }: NoticeCardProps & { item: It
     setSaving(false)
   }
 
-  // In another app, from which the user can keep it.
+  // Opens the file in another app, from which the user can save it.
   async function openFile(attachment: Item<'attachment'>): Promise<void> {
     await openOutside(services, plainFile(attachment, await vault.readFile(attachment, 'file')))
   }

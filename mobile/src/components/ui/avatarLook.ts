@@ -18,7 +18,7 @@ export function toneOf(name: string, taken: readonly ToneName[] = []): ToneName 
   return [...TONES.slice(own), ...TONES].find((tone) => !taken.includes(tone)) ?? 'primary'
 }
 
-/** Colors for people listed together. One comes again only when all have been used. */
+/** Colors for people listed together. A color repeats only when all have been used. */
 export function distinctTones(names: readonly string[]): ToneName[] {
   const tones: ToneName[] = []
   for (const name of names) tones.push(toneOf(name, tones.slice(1 - TONES.length)))

@@ -10,7 +10,10 @@ function rest(): void {
   setTimeout(() => useIsResting.setState(false), REST_MS)
 }
 
-/** A save can put another button under the thumb, as Resume takes Stop's place. So all that save rest together. */
+/**
+ * After a button that saves is tapped, all such buttons ignore taps for a moment. Otherwise a double tap on Stop would
+ * also hit Resume, which appears where Stop was.
+ */
 export function useTapRest(saves: boolean): { isResting: boolean; rest(): void } {
   return { isResting: useIsResting((isResting) => saves && isResting), rest }
 }

@@ -17,7 +17,7 @@ export function RecoveryCodeScreen({ navigation }: ScreenProps<'RecoveryCode'>):
   const [checking, setChecking] = useState(false)
   const secret = useSecret(code, checkAndFetch)
 
-  // The code opens everything, so it takes the check even with the lock off.
+  // The recovery code opens everything, so showing it needs the device check even when the app lock is off.
   async function checkAndFetch(): Promise<boolean> {
     if ((await lock.check(t('account.code.reason'))) === 'refused') return false
     setCode(await vault.account.recoveryCode())

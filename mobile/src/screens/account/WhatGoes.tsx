@@ -7,7 +7,7 @@ import { listWords } from '../../i18n/listWords'
 
 const ICONS = { owned: 'trash-2', people: 'users', shared: 'log-out' } as const
 
-/** What erasing the account takes, and from whom. */
+/** Lists what erasing the account deletes, and who else loses access to it. */
 export function WhatGoes(): ReactElement {
   const relatives = useVaultState((state) => state.relatives)
   const participants = Object.values(useVaultState((state) => state.sections)).flatMap((each) => each.participants)

@@ -16,7 +16,7 @@ function SavedFile({ attachment, photos }: { attachment: Item<'attachment'>; pho
   const vault = useVault()
   const status = useVaultState((state) => blobStatusOf(state, attachment.data.file.id))
   const here = isOnPhone(status)
-  // A sync renews the record but never its file, and must not undo the reader's zoom.
+  // Keeps the attachment as first opened. A sync replaces the object though never the file, and would reset the zoom.
   const [opened] = useState(attachment)
   const read = useCallback(async () => plainFile(opened, await vault.readFile(opened, 'file')), [vault, opened])
   const { value: file, failed, error } = useResult(here ? read : undefined)
@@ -44,7 +44,7 @@ function SavedFile({ attachment, photos }: { attachment: Item<'attachment'>; pho
   )
 }
 
-/** A route and not a system modal, so that whatever covers the app covers the picture too. */
+/** A route and not a system modal, so that the lock screen hides the picture too. */
 export function ViewerScreen({ route, navigation }: ScreenProps<'Viewer'>): ReactElement {
   const content = useContent(route.params.sectionId)
   const attachment = findItem(content, 'attachment', route.params.attachmentId)

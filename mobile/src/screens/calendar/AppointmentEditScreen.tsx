@@ -74,7 +74,7 @@ function AppointmentForm({ open, opening }: { open: OpenSection; opening: FormOp
 export function AppointmentEditScreen({ route }: ScreenProps<'AppointmentEdit'>): ReactElement | null {
   const { sectionId, appointmentId, originalDate, day, mode } = route.params
   const open = useSection(sectionId)
-  // The version that the form opened on, against which the user's changes are told from those that a sync brings.
+  // The version that the form opened on. Comparing with it separates the user's changes from those that a sync brings.
   const [source, setSource] = useState<Occurrence>()
   const found = source ?? (open && findOccurrence(open.content, appointmentId ?? '', originalDate))
   if (found !== source) setSource(found)

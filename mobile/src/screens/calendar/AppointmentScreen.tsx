@@ -22,7 +22,10 @@ import { t } from '../../i18n'
 import type { ScreenProps } from '../../navigation/routes'
 import { MissingItemScreen } from '../items/MissingItemScreen'
 
-/** Plans are changed at the foot of the page, or in a form over it, and the outcome shows at its head. */
+/**
+ * Scrolls to the top when `plan` changes. A visit is moved or cancelled from the bottom of the page, but the result
+ * shows at the top.
+ */
 function useTopAfterChange(plan: string): RefObject<ScrollView | null> {
   const page = useRef<ScrollView>(null)
   const shown = useRef(plan)
@@ -74,7 +77,7 @@ export function AppointmentScreen({ route, navigation }: ScreenProps<'Appointmen
   const open = useSection(sectionId)
   if (!open) return null
   const occurrence = findOccurrenceOrDropped(open.content, appointmentId, originalDate)
-  // Until the section is whole, a move or a cancellation may be among the records still to come.
+  // Wait until the whole section is decrypted: a record still to come may move or cancel this visit.
   if (!occurrence || !open.content.loaded) return <MissingItemScreen content={open.content} itemId={appointmentId} />
   const edit = (): void => navigation.navigate('AppointmentEdit', route.params)
   const canEdit = open.canEdit && occurrence.status !== 'dropped'

@@ -28,7 +28,7 @@ function OpenCalendar({ open }: { open: OpenSection }): ReactElement {
   function add(): void {
     const day = view === 'month' && !searching ? chosenDay : undefined
     navigation.navigate('AppointmentEdit', { sectionId: open.section.id, day })
-    // Either would hide the new appointment on the way back.
+    // A search or the Past view would hide the new appointment when the user comes back.
     setSearching(false)
     if (view === 'past') setView('upcoming')
   }

@@ -13,7 +13,8 @@ export function VisitNotesEditScreen({ route, navigation }: ScreenProps<'VisitNo
   const { sectionId, appointmentId, originalDate } = route.params
   const vault = useVault()
   const open = useSection(sectionId)
-  // Notes that arrive while the form is open are kept as a conflict copy, since they are not what was seen here.
+  // The save is based on the version that the form opened on, so notes that sync in meanwhile are kept as a conflict
+  // copy.
   const [seen] = useState(() => open && findOccurrenceOrDropped(open.content, appointmentId, originalDate))
   if (!open) return null
   if (!seen) return <MissingItemScreen content={open.content} itemId={appointmentId} />

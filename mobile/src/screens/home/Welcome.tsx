@@ -7,7 +7,7 @@ import { Blank, Button } from '../../components/ui'
 import { space } from '../../constants/theme'
 import { t } from '../../i18n'
 
-/** Below this height the logo shrinks, so that all three ways in show without scrolling. */
+/** Below this height the logo shrinks, so that all three buttons show without scrolling. */
 const SHORT_WINDOW = 700
 
 export function Welcome({ onAdd, onRestore }: { onAdd(): void; onRestore(): void }): ReactElement {

@@ -40,7 +40,7 @@ type Listed = KindItem | UnreadableItem
 async function askWhichKind(kinds: KindName[]): Promise<KindName | undefined> {
   if (kinds.length === 1) return kinds[0]
   const choices = kinds.map((kind) => ({ value: kind, title: t(`kinds.${kind}.name`), ...lookOf(kind) }))
-  // A list leads with the few urgent items, and this question with the kind that is added most.
+  // Reversed: a list shows its few urgent items first, but this menu starts with the kind that is added most.
   return choose(t('itemLists.whatToAdd'), choices.reverse())
 }
 
@@ -85,7 +85,7 @@ function ItemList({ open, section }: { open: OpenSection; section: ListedSection
   function show(chosen: ItemFilter): void {
     release()
     setFilter(chosen)
-    // Without it, tasks that someone else gave to the user would be missed.
+    // The filter needs the user's name, to find tasks that someone else assigned to them by name.
     if (chosen === 'mine') void askOwnName()
   }
 

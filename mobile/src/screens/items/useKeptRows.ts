@@ -5,13 +5,19 @@ import { useAppNavigation } from '../../navigation/routes'
 const NONE: readonly KindItem[] = []
 
 interface KeptRows {
-  /** Items as they were before the user changed them in the list, which goes on placing them by these versions. */
+  /**
+   * Items as they were before the user changed them in the list. The list sorts and filters by these versions, so a
+   * ticked task stays where it was.
+   */
   kept: readonly KindItem[]
   keep(item: KindItem): void
   release(): void
 }
 
-/** Rows go when the user comes back to the list. On a timer, they would shift under a thumb on its way to the next. */
+/**
+ * Keeps changed rows where they are until the user leaves the list and comes back. If they moved on a timer, they would
+ * shift just as the user reaches for the next one.
+ */
 export function useKeptRows(): KeptRows {
   const navigation = useAppNavigation()
   const [kept, setKept] = useState(NONE)

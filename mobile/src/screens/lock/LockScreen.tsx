@@ -25,7 +25,7 @@ function Locked(): ReactElement {
 function PasscodeGone(): ReactElement {
   const { markNoticeRead } = useLock()
 
-  // Saved only now, so that someone who closes the app before reading this is told again.
+  // The lock is turned off only now, so that someone who closes the app before reading this is told again.
   async function carryOn(): Promise<void> {
     await attempt(currentVault().then((vault) => vault.updateSettings({ lockEnabled: false })))
     markNoticeRead()

@@ -24,7 +24,7 @@ export function LockSettings(): ReactElement {
   const lock = useLock()
   const { lockEnabled, lockTimeoutSec } = useVaultState((state) => state.settings)
 
-  // Turning it on takes the check too, so that nobody sets a lock that they cannot open.
+  // Turning the lock on needs the device check too, so that nobody sets a lock that they cannot open.
   async function turn(on: boolean): Promise<void> {
     const outcome = await lock.check(t(on ? 'lock.reasons.turnOn' : 'lock.reasons.turnOff'))
     if (outcome === 'passed') await vault.updateSettings({ lockEnabled: on })

@@ -35,7 +35,7 @@ export function InviteScreen({ route, navigation }: ScreenProps<'Invite'>): Reac
   const section = sectionTitle(open.relative.displayName, kind)
 
   async function invite(values: Invitee): Promise<(() => void) | undefined> {
-    // The invitation says who it is from.
+    // The invitation names its sender, so the user must have given their name.
     if (!(await ownName())) return undefined
     if (!(await mayInvite(kind))) return undefined
     const name = values.name.trim()

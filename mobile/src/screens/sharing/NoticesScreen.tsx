@@ -9,7 +9,7 @@ import { useVault, useVaultState } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import type { ScreenProps } from '../../navigation/routes'
 
-/** A refused import can leave thousands. */
+/** Limited, because an import that the server refuses can leave thousands of notices. */
 const SHOWN_AT_ONCE = 20
 
 export function NoticesScreen({ navigation }: ScreenProps<'Notices'>): ReactElement {

@@ -11,7 +11,10 @@ type MenuAnswer = Source | 'useInterrupted' | 'discardInterrupted'
 
 const SOURCES: Source[] = ['camera', 'photoLibrary', 'scan', 'files']
 
-/** Android hands these over only once, so they wait here until the user takes or discards them. */
+/**
+ * Photos that were picked while Android had closed the app. Android delivers them only once, so they wait here until
+ * the user attaches or discards them.
+ */
 const interrupted: PickedFile[] = []
 
 function interruptedChoices(): Choice<MenuAnswer>[] {
@@ -35,7 +38,7 @@ export async function showAttachMenu(services: Services): Promise<MenuAnswer | u
   return choose<MenuAnswer>(t('attachments.attach'), [...interruptedChoices(), ...SOURCES.map(sourceChoice)])
 }
 
-/** Files whose tags cannot be removed are left out, unless the user wants them all the same. */
+/** Leaves out files whose location tags cannot be removed, unless the user says to attach them anyway. */
 async function askAboutLocation(files: PickedFile[]): Promise<PickedFile[]> {
   const tagged = files.filter(mayKeepLocation)
   if (!tagged[0]) return files

@@ -4,12 +4,12 @@ type Described = Pick<PickedFile, 'name' | 'mimeType'>
 
 /** Formats of one still picture. TIFF, GIF and SVG stay files: a JPEG would lose their other pages or their detail. */
 const PICTURE_FORMAT = /^(image\/)?(jpe?g|jfif|png|hei[cf]|webp|avif|bmp)$/i
-/** What a camera writes that is stored untouched, tags included: TIFF, raw pictures and videos. */
+/** Camera formats that are stored unchanged, so they keep any location tag: TIFF, raw pictures and videos. */
 const TAGGED_FORMAT =
   /^(image\/(tiff|x-.+|jxl)|video\/.+|tiff?|jxl|dng|cr[23w]|nef|nrw|arw|raf|orf|rw2|pef|srw|raw|mov|mp4|m4v|3gp)$/i
-/** It has a letter, so that the end of "Visit 3.14" is none. */
+/** An extension must contain a letter, so that the "14" of "Visit 3.14" is not taken for one. */
 const EXTENSION = /\.(?=\d*[a-z])([a-z\d]{1,8})$/i
-/** Control characters, and the marks that can make a name read backwards. */
+/** Control characters, and the Unicode direction characters that can make a name read backwards. */
 const INVISIBLE = /[\p{Cc}\u202a-\u202e\u2066-\u2069]/gu
 const MAX_STEM_CHARACTERS = 120
 

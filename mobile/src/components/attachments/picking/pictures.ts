@@ -8,9 +8,9 @@ const READABLE_PIXELS = 5_000_000
 const READABLE_QUALITY = 0.8
 const LONGEST_SIDE = 8000
 
-/** The profile's record also holds the notes. */
+/** The photo may fill only half of the profile's record, which also has to hold the notes. */
 export const MAX_PORTRAIT_CHARACTERS = MAX_RECORD_BYTES / 2
-/** The last fits whatever it shows. */
+/** Sizes in pixels, tried in turn until the photo fits. The last is small enough for any picture. */
 const PORTRAIT_SIDES = [400, 280, 200, 100]
 
 export interface Picture {

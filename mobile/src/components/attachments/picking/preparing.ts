@@ -63,7 +63,7 @@ export async function deliver(file: NewFile, destination: Destination): Promise<
   }
 }
 
-/** Adds each file that can be attached, one at a time to spare memory, and discards them all. */
+/** Attaches the files one at a time, to spare memory. Each picker's temporary copy is deleted, attached or not. */
 export async function attachPicked(images: Images, files: PickedFile[], destination: Destination): Promise<Problem[]> {
   const problems: Problem[] = []
   for (const [index, picked] of files.entries()) {

@@ -14,10 +14,10 @@ export function sourceChoice<Value extends Source>(value: Value): Choice<Value> 
   return { value, icon: ICONS[source], title: t(`attachments.source.${source}`), subtitle }
 }
 
-/** For what the camera took, whose own name is a random id. */
+/** Names a photo or scan after the current date and time, since the camera gives it only a random id. */
 export function timedName({ clock }: Services, kind: 'photo' | 'scan', extension: string): string {
   const { day, time } = wallClockAt(clock.now(), clock.timeZone())
-  // A file's name takes plain spaces, which can be typed.
+  // A formatted time can contain non-breaking spaces, which nobody could type when searching for the file.
   const when = `${formatDay(day, 'medium')} ${formatTime(time).replace(':', '.')}`.replace(/\s/g, ' ')
   return `${t(`attachments.kind.${kind}`)} ${when}.${extension}`
 }

@@ -9,7 +9,7 @@ import type { Scan } from './useScan'
 
 const PAGE_WIDTH = 56
 
-/** Every page in small, scrolled so that the chosen one and the one before it are in view. */
+/** Thumbnails of all pages, scrolled so that the chosen one and the one before it are in view. */
 export function PageStrip({ scan: { pages, index, select } }: { scan: Scan }): ReactElement {
   const styles = useStyles()
   const strip = useRef<ScrollView>(null)

@@ -10,12 +10,12 @@ import { timedName } from '../picking/sources'
 import { jpegUri } from '../pictureUris'
 
 export interface ScanPage extends Picture {
-  /** Every turn starts from this, so that turning again costs no sharpness. */
+  /** The picture as it was taken. Every rotation starts from it, so repeated rotations do not blur the page. */
   taken: Picture
   quarterTurns: number
 }
 
-/** Nothing if the camera was cancelled. The camera's file is deleted at once: pages wait in memory. */
+/** Undefined if the camera was cancelled. The camera's file is deleted at once, and the page is kept in memory. */
 export async function pageFrom(images: Images, shot: PickResult): Promise<ScanPage | undefined> {
   if (shot === 'denied') throw new ExplainedError(t('attachments.denied.camera'))
   if (!shot[0]) return undefined
@@ -32,7 +32,10 @@ export async function turnPage(images: Images, page: ScanPage): Promise<ScanPage
   return { ...turned, taken, quarterTurns }
 }
 
-/** `full` when one more page like the largest would not fit, so that it is said before the page is taken. */
+/**
+ * `over` when the scan is too large to attach. `full` when one more page as big as its largest would not fit, so that
+ * the user is told before photographing it.
+ */
 export function limitOf(pages: readonly Picture[]): 'full' | 'over' | undefined {
   const jpegs = pages.map(({ bytes }) => bytes).sort((first, second) => second.length - first.length)
   if (!scanFits(jpegs)) return 'over'

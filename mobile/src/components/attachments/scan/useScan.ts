@@ -6,7 +6,7 @@ import { fileOfScan, pageFrom, turnPage, type ScanPage } from './pages'
 
 interface ScanState {
   pages: readonly ScanPage[]
-  /** Of the page that is shown, which the actions apply to. */
+  /** The index of the page that is shown, which the actions apply to. */
   index: number
 }
 

@@ -17,7 +17,7 @@ export function Opening(): ReactElement {
   return <ActivityIndicator aria-label={t('common.opening')} color={viewerColors.ink} style={styles.opening} />
 }
 
-/** A photo, with the way to its neighbors in `photos`, or a scan page by page. */
+/** Shows a scan page by page, or a photo. With `photos`, the user can step to the previous and next photo. */
 export function FileViewer({ file, photos }: { file: NewFile; photos?: Paging }): ReactElement {
   const services = useServices()
   const [index, setIndex] = useState(0)

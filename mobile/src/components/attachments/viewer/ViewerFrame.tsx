@@ -34,7 +34,7 @@ export function describePosition({ unit, index, total }: Omit<Paging, 'onChange'
   return t(`attachments.viewer.${unit}.position`, { number: index + 1, total })
 }
 
-/** Nothing at either end. */
+/** The action that goes one page back or forward. Undefined when there is no page that way. */
 export function stepTo({ index, total, onChange }: Paging, by: -1 | 1): (() => void) | undefined {
   const next = index + by
   return next >= 0 && next < total ? () => onChange(next) : undefined
@@ -83,7 +83,7 @@ export function ViewerFrame({ title, paging, onOpenOutside, children }: ViewerFr
   )
 }
 
-/** Stands in the frame where there is no picture to show. */
+/** Shown inside the viewer when there is no picture to show. */
 export function ViewerNotice({ children }: { children: ReactNode }): ReactElement {
   return (
     <ScrollView contentContainerStyle={styles.notice}>

@@ -10,7 +10,9 @@ export interface AgendaRow {
   day: Day
 }
 
-/** The relative's day on which it starts or, for a stay that is under way, today. */
+/**
+ * The day to list an occurrence under: its first day on the relative's clock, or today for a stay that is under way.
+ */
 export function listedDay(occurrence: Occurrence, viewpoint: Viewpoint): Day {
   const { firstDay, lastDay } = daysCovered(occurrence, viewpoint.relativeZone)
   if (firstDay === lastDay || occurrence.endAt <= viewpoint.now) return firstDay

@@ -30,7 +30,7 @@ export function useAgenda({ content, section }: OpenSection, view: 'upcoming' | 
   }, [content, headStart, view, viewpoint, count])
 }
 
-/** What a search finds ahead, and then what it finds in the past. */
+/** A search's results: upcoming occurrences first, and then past ones. */
 export function useMatches({ content, relative }: OpenSection, query: string, viewpoint: Viewpoint): Agenda {
   const directory = useDirectory(relative.id)
   const [count, setCount] = useState(PAGE_SIZE)

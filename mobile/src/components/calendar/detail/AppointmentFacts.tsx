@@ -11,7 +11,7 @@ import { Card, Group, GroupHeading, Row, Text } from '../../ui'
 import { splitPlace } from '../splitPlace'
 import type { Visit } from './visit'
 
-/** The place of a video visit is its link. */
+/** Opens the location in the maps app. A location that is a web link, as for a video visit, opens as a link. */
 function PlaceRow({ place }: { place: string }): ReactElement {
   const { outside } = useServices()
   const isLink = /^https?:\/\/\S+$/i.test(place)

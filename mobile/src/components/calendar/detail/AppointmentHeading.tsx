@@ -16,7 +16,8 @@ export function AppointmentHeading(visit: Visit): ReactElement {
   const { relative } = visit.open
   const { day, time, yours } = describeWhen(occurrence, viewpoint)
   const repeats = occurrence.part.repeat !== undefined && occurrence.problem !== 'rule'
-  // A badge that came and went with every tick would move the questions under the user's thumb.
+  // "Waiting to sync" shows only when syncing has a problem. Otherwise the badge would flash each time a question is
+  // ticked, and shift the list under the user's thumb.
   const isStalled = useVaultState((state) => state.syncProblem !== null)
   const struck = !isGoingAhead(occurrence) && styles.struck
   return (

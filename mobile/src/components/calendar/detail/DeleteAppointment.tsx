@@ -9,7 +9,7 @@ import { Button, Text } from '../../ui'
 import { useSaveEdits } from '../../../hooks/useSaveEdits'
 import type { Visit } from './visit'
 
-/** `next` is the series' next visit, from which it could be stopped instead. */
+/** Asks before deleting. Given `next`, the series' next visit, it also offers to stop the series from there on. */
 function askHowToEnd(occurrence: Occurrence, next?: Occurrence): Promise<'stop' | 'delete' | undefined> {
   return showSheet<'stop' | 'delete'>(t('appointment.deleteTitle', { title: occurrence.details.title }), (close) => (
     <>

@@ -27,7 +27,7 @@ export function ReadOnlyQuestion({ question: { data } }: { question: Item<'quest
   )
 }
 
-/** The whole line ticks it off, for one thumb in a consulting room. */
+/** Tapping anywhere on the line ticks the question, which is easier with one hand during a visit. */
 function QuestionRow({ question }: { question: Item<'question'> }): ReactElement {
   const { id, sectionId, data } = question
   const navigation = useAppNavigation()
@@ -53,7 +53,7 @@ function QuestionRow({ question }: { question: Item<'question'> }): ReactElement
   )
 }
 
-/** A deletion from another phone takes the field away, so what was being typed is handed back to be copied. */
+/** If another phone deletes the appointment while a question is being typed, shows that text so it can be copied. */
 function useShownIfDeleted({ id, sectionId }: Item<'appointment'>, text: string): void {
   const { store } = useVault()
   useEffect(() => {

@@ -5,7 +5,7 @@ import { t } from '../../../i18n'
 import { AttachmentStrip } from '../../attachments'
 import type { Visit } from './visit'
 
-/** A one-off has one set of files. A visit of a series has its own, and those that the series' form attached. */
+/** A single appointment has one set of files. A visit in a series shows two: its own, and those of the whole series. */
 export function VisitFiles({ open: { content }, occurrence }: Visit): ReactElement {
   const { appointment, originalDate } = occurrence
   const owner = { sectionId: appointment.sectionId, parentId: appointment.id }

@@ -7,7 +7,7 @@ import { useSaveEdits } from '../../../hooks/useSaveEdits'
 import { whenOnOneLine } from '../when'
 import type { Visit } from './visit'
 
-/** Says how a visit departs from what was planned, with the way back. */
+/** Says that a visit was moved, skipped or cancelled, with a button to undo that. */
 export function VisitState({ open, occurrence, viewpoint }: Visit): ReactElement | null {
   const save = useSaveEdits(open.section.id)
   const { status, moved, ride } = occurrence

@@ -17,7 +17,7 @@ export interface Difference {
 
 export interface Reader {
   viewpoint: Viewpoint
-  /** Someone without it sees no contact. */
+  /** The relative's Directory, for contact names. Undefined if it is not shared with this user. */
   directory: SectionContent | undefined
 }
 
@@ -48,7 +48,10 @@ function wordPart(appointment: Item<'appointment'>, part: Part, reader: Reader):
   return first ? wordOccurrence(first, reader) : []
 }
 
-/** Each part of the copy is held against the kept part for the same date, so that a change to later visits shows too. */
+/**
+ * Lists how the `lost` version of an appointment differs from the `kept` one. A series has a new part from each date on
+ * which it was changed, so each lost part is compared with the kept part that applies on its first day.
+ */
 export function appointmentDifferences(
   kept: Item<'appointment'>,
   lost: Item<'appointment'>,

@@ -7,7 +7,10 @@ export function isAppointmentShown({ appointmentId, originalDate }: Routes['Appo
   return shown?.appointmentId === appointmentId && shown.originalDate === originalDate
 }
 
-/** Opens it over whatever is showing. Taking another appointment's screen would carry off a half-typed question. */
+/**
+ * Opens an appointment on a new screen. Reusing another appointment's screen would carry a half-typed question over to
+ * this one.
+ */
 export function showAppointment(target: Routes['Appointment']): void {
   if (!isAppointmentShown(target)) navigationRef.dispatch(StackActions.push('Appointment', target))
 }

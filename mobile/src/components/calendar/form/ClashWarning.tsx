@@ -11,13 +11,13 @@ interface ClashWarningProps {
   content: SectionContent
   viewpoint: Viewpoint
   edited?: Occurrence
-  /** Only this occurrence can change, so its repeats are not looked at. */
+  /** True when only this occurrence is being changed, so the rest of its series is not checked for clashes. */
   alone: boolean
 }
 
 export function ClashWarning({ content, viewpoint, edited, alone }: ClashWarningProps): ReactElement | null {
   const { values, initialValues } = useFormikContext<AppointmentDraft>()
-  // Without its texts the draft stays the same object, so that typing them searches nothing.
+  // The text fields are blanked, so that typing in them does not run the search for clashes again.
   const withoutTexts = useShallow((draft: AppointmentDraft) => ({ ...draft, title: '', location: '', notes: '' }))
   const when = useDeferredValue(withoutTexts(values))
   const { now } = viewpoint

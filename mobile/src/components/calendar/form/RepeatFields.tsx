@@ -58,7 +58,7 @@ function EndingFields(): ReactElement {
   )
 }
 
-/** One line until the user turns to it, so that a repeat is never in the way of another change. */
+/** The repeat settings. They stay folded to one line until tapped, so they are not in the way of other edits. */
 export function RepeatFields(): ReactElement {
   const { values, initialValues, setValues } = useFormikContext<AppointmentDraft>()
   const { region } = useServices()

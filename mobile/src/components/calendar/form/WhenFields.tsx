@@ -10,7 +10,7 @@ import { cityOf } from '../../profile/zoneNames'
 import { Button, Callout, Chip, Wrap } from '../../ui'
 import type { Viewpoint } from '../when'
 
-/** The end is wider by the button that clears it. Where both do not fit, it goes under the start. */
+/** The end time's field is wider because it has a clear button. If both do not fit on a line, it wraps below. */
 const TIME_WIDTHS = { start: 140, end: 184 }
 
 function field(name: 'day' | 'time' | 'endDay' | 'endTime'): FieldProps {

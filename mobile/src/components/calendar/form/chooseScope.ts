@@ -5,7 +5,7 @@ import { choose } from '../../overlays'
 
 const ICONS = { one: 'calendar', following: 'chevrons-right', all: 'repeat' } as const
 
-/** Asks only when there is a choice. Undefined if the user backs out. */
+/** Asks which visits of a series an edit applies to, if there is a choice. Undefined if the user backs out. */
 export async function chooseScope(
   scopes: EditScope[],
   draft: AppointmentDraft,

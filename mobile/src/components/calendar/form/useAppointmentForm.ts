@@ -34,7 +34,7 @@ export interface FormOpening extends Pick<Routes['AppointmentEdit'], 'day' | 'mo
 
 interface AppointmentForm {
   opened: AppointmentValues
-  /** What it will be saved under. */
+  /** The id that the appointment will be saved under. */
   id: string
   /** Absent when saving adds an appointment. */
   edited?: Occurrence
@@ -63,7 +63,7 @@ export function useAppointmentForm(
   })
   const edited = seen && content.entries.has(seen.appointment.id) ? seen : undefined
   const id = edited?.appointment.id ?? newId
-  // A sync can arrive while the question of scope is open.
+  // Read afresh, since a sync can arrive while the user is choosing which visits to change.
   const latestContent = (): SectionContent => vault.store.getState().contents[section.id] ?? content
 
   async function plan(draft: AppointmentDraft): Promise<Revision | undefined> {

@@ -49,7 +49,7 @@ export function MonthGrid({ byDay, today, chosen, onChoose }: MonthGridProps): R
           </Text>
         ))}
       </View>
-      {/* Keyed by place, so that another month reuses the cells. */}
+      {/* Keyed by position and not by date, so that another month reuses the cells. */}
       {weeks.map((week, line) => (
         <View key={line} style={styles.week}>
           {week.map((day, column) => {

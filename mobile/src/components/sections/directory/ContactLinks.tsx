@@ -11,7 +11,7 @@ import { ItemRow } from '../../items'
 import { Group, Row } from '../../ui'
 import type { ItemViewProps } from '../kindView'
 
-/** A page draws all of its rows at once. */
+/** Limited, because a page draws all of its rows at once. */
 const MOST_SHOWN = 20
 
 function NextAppointment({ item, open: { relative } }: ItemViewProps<'contact'>): ReactElement | null {
@@ -68,7 +68,7 @@ function Prescribed({ item, open: { relative }, now }: ItemViewProps<'contact'>)
   )
 }
 
-/** What the other sections that this user holds say of a contact. */
+/** Lists the items that link to a contact, in the other sections that this user can see. */
 export function ContactLinks(props: ItemViewProps<'contact'>): ReactElement {
   return (
     <>

@@ -9,7 +9,7 @@ import { describeReferrers } from './describeReferrers'
 
 function ContactRow(props: ListedProps<'contact'>): ReactElement {
   const { name, phone, emergencyContact } = props.item.data
-  // For the others, the group's heading tells the category.
+  // Only an emergency contact's row shows its category. The others are already listed under theirs.
   const subtitle = summaryOf(props.item, emergencyContact ? undefined : ['relationship', 'organization'])
   return <ItemRow {...props} row={{ subtitle, after: callButtonFor(name, phone) }} />
 }

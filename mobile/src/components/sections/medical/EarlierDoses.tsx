@@ -8,7 +8,9 @@ import { wordPeriod } from '../../items/describe'
 import { Group, IconButton, Row } from '../../ui'
 import type { ItemViewProps } from '../kindView'
 
-/** Latest first. One can be removed, since a typo that is noticed a day later was never a dose. */
+/**
+ * A medication's earlier doses, latest first. Each can be removed, since correcting a typo a day later also adds one.
+ */
 export function EarlierDoses({ item, open }: ItemViewProps<'medication'>): ReactElement {
   const { earlierDoses = [] } = item.data
   const save = useSaveEdits(item.sectionId)
