@@ -41,7 +41,7 @@ export function startLock(device: Services): { lock: AppLock; services: Services
     unlockReason: t('lock.reasons.unlock'),
   })
   // iOS shows system screens inside the app, so there the background always means that the user has left.
-  const tracked = Platform.OS === 'ios' ? device : trackSystemScreens(device, lock.errand)
+  const tracked = Platform.OS === 'ios' ? device : trackSystemScreens(device, lock.withSystemScreen)
   const services: Services = {
     ...tracked,
     outside: { ...device.outside, ...afterUnlock(tracked.outside, lock.whenOpen) },

@@ -19,7 +19,7 @@ const SYSTEM_SCREEN_CALLS: SystemScreenCalls = {
 }
 
 /** Wraps those calls so that the lock knows a system screen is open, and allows extra time before it locks. */
-export function trackSystemScreens(services: Services, track: AppLock['errand']): Services {
+export function trackSystemScreens(services: Services, track: AppLock['withSystemScreen']): Services {
   const wrapped = Object.entries(SYSTEM_SCREEN_CALLS).map(([name, calls]) => {
     const service: object | undefined = Reflect.get(services, name)
     if (!service) return [name, service]

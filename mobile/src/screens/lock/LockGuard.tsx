@@ -1,4 +1,4 @@
-import { isCovered } from '@tendfold/core/lock'
+import { showsLockScreen } from '@tendfold/core/lock'
 import { useEffect, type ReactElement, type ReactNode } from 'react'
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native'
 import { FullWindowOverlay } from 'react-native-screens'
@@ -36,7 +36,7 @@ function LockOverlay(): ReactElement {
 
 /** Hides its children behind the lock. They stay mounted, so unlocking finds everything as it was. */
 export function LockGuard({ children }: { children: ReactNode }): ReactElement {
-  const hasOverlay = useLockState(isCovered)
+  const hasOverlay = useLockState(showsLockScreen)
   const shut = useIsShut()
 
   useEffect(() => (shut ? keepKeyboardClosed() : undefined), [shut])

@@ -1,6 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { Moment } from './moment'
-import { initialState, isCovered, type AppActivity, type CheckOutcome, type LockPolicy, type LockState } from './state'
+import {
+  initialState,
+  showsLockScreen,
+  type AppActivity,
+  type CheckOutcome,
+  type LockPolicy,
+  type LockState,
+} from './state'
 import { nextState, type LockEvent } from './transitions'
 
 interface LockSetup {
@@ -22,10 +29,10 @@ export interface AppLock {
   /** True at once with the lock off. Otherwise it takes the device check. */
   admit(reason: string): Promise<boolean>
   /** Runs what opens a system screen. With `answersEarly`, that screen may only appear after `open` has resolved. */
-  errand<Result>(open: () => Promise<Result>, answersEarly?: boolean): Promise<Result>
+  withSystemScreen<Result>(open: () => Promise<Result>, answersEarly?: boolean): Promise<Result>
   /** The user has read that the phone has no passcode. */
   markNoticeRead(): void
-  /** Acts now, or as soon as the app is uncovered. Returns how to call it off. */
+  /** Acts now, or as soon as the lock screen has gone. Returns a function that cancels the wait. */
   whenOpen(act: () => void): () => void
 }
 
@@ -58,19 +65,19 @@ export function createAppLock({ activity, now, verify, unlockReason }: LockSetup
     check,
     unlock: () => check(unlockReason),
     admit: async (reason) => !store.getState().policy?.lockEnabled || (await check(reason)) !== 'refused',
-    async errand(open, answersEarly = false) {
-      send({ type: 'errandBegan' })
+    async withSystemScreen(open, answersEarly = false) {
+      send({ type: 'systemScreenBegan' })
       try {
         return await open()
       } finally {
-        send({ type: 'errandEnded', answersEarly })
+        send({ type: 'systemScreenEnded', answersEarly })
       }
     },
     markNoticeRead: () => send({ type: 'noticeRead' }),
     whenOpen(act) {
       const stop = store.subscribe(actIfOpen)
       function actIfOpen(): void {
-        if (isCovered(store.getState())) return
+        if (showsLockScreen(store.getState())) return
         stop()
         act()
       }

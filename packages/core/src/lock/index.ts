@@ -1,2 +1,9 @@
 export { createAppLock, type AppLock } from './createAppLock'
-export { isCovered, isShut, LOCK_TIMEOUTS_SEC, type AppActivity, type CheckOutcome, type LockState } from './state'
+export {
+  showsLockScreen,
+  isShut,
+  LOCK_TIMEOUTS_SEC,
+  type AppActivity,
+  type CheckOutcome,
+  type LockState,
+} from './state'

@@ -31,7 +31,7 @@ export interface LockState {
   /** The device check in progress. */
   check: { hasLeft: boolean } | null
   /** A system screen that the app itself has opened, such as a picker. */
-  errand: (Allowance & { hasLeft: boolean; hasEnded: boolean }) | null
+  systemScreen: (Allowance & { hasLeft: boolean; hasEnded: boolean }) | null
   /** From going to the background until being active again. */
   away: (Allowance & { duringCheck: boolean }) | null
   /** How often the user has left the app. The check's own prompt does not count. */
@@ -46,7 +46,7 @@ export function initialState(activity: AppActivity): LockState {
     promptDue: false,
     passcodeGone: false,
     check: null,
-    errand: null,
+    systemScreen: null,
     away: null,
     departures: 0,
   }
@@ -57,7 +57,7 @@ export function isShut({ locked, passcodeGone }: LockState): boolean {
   return locked || passcodeGone
 }
 
-/** Nothing may show: the app is shut, or may be pictured in the app switcher. */
-export function isCovered(state: LockState): boolean {
+/** True while the app is shut, and also while the app switcher could take a picture of it. */
+export function showsLockScreen(state: LockState): boolean {
   return isShut(state) || (state.policy?.lockEnabled === true && state.activity !== 'active')
 }

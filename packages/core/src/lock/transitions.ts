@@ -2,19 +2,19 @@ import { MINUTE_MS } from '../time'
 import { elapsed, type Moment } from './moment'
 import type { Allowance, AppActivity, CheckOutcome, LockPolicy, LockState } from './state'
 
-/** Long enough to take a photo. Android does not say if the user went on from there to another app. */
-const ERRAND_MS = 2 * MINUTE_MS
-/** Android's share sheet answers first, and only then comes to the front. */
+/** Time for a photo. It is limited, since Android does not say if the user went from a system screen to another app. */
+const SYSTEM_SCREEN_MS = 2 * MINUTE_MS
+/** Android's call to share resolves first, and the share sheet comes to the front up to this much later. */
 const OPENING_LAG_MS = 1500
-/** Android's pickers and passcode screen answer first, and only then give way. */
+/** Android's pickers and passcode screen give their result first, and the app is active up to this much later. */
 const CLOSING_LAG_MS = 5000
 
 export type LockEvent =
   | { type: 'policy'; policy: LockPolicy }
   | { type: 'activity'; activity: AppActivity }
   | { type: 'checkEnded'; outcome: CheckOutcome }
-  | { type: 'errandEnded'; answersEarly: boolean }
-  | { type: 'checkBegan' | 'errandBegan' | 'noticeRead' }
+  | { type: 'systemScreenEnded'; answersEarly: boolean }
+  | { type: 'checkBegan' | 'systemScreenBegan' | 'noticeRead' }
 
 function hasRunOut({ since, lastsMs }: Allowance, now: Moment): boolean {
   return elapsed(since, now) >= lastsMs
@@ -31,14 +31,14 @@ function withPolicy(state: LockState, policy: LockPolicy): LockState {
 }
 
 function leave(state: LockState, now: Moment): LockState {
-  const { check, errand } = state
+  const { check, systemScreen } = state
   if (state.away) return state
-  const isOnErrand = errand !== null && !hasRunOut(errand, now)
+  const isOnSystemScreen = systemScreen !== null && !hasRunOut(systemScreen, now)
   return {
     ...state,
     check: check && { hasLeft: true },
-    errand: isOnErrand && !errand.hasEnded ? { ...errand, hasLeft: true } : null,
-    away: { ...timeAllowed(state, now, isOnErrand ? ERRAND_MS : 0), duringCheck: check !== null },
+    systemScreen: isOnSystemScreen && !systemScreen.hasEnded ? { ...systemScreen, hasLeft: true } : null,
+    away: { ...timeAllowed(state, now, isOnSystemScreen ? SYSTEM_SCREEN_MS : 0), duringCheck: check !== null },
   }
 }
 
@@ -47,7 +47,7 @@ function comeBack(state: LockState, now: Moment): LockState {
   if (!away) return state
   const locked = state.locked || (policy?.lockEnabled === true && hasRunOut(away, now))
   // Otherwise cancelling Android's passcode screen would bring it straight back.
-  const isFromCheck = state.check !== null || (away.duringCheck && elapsed(away.since, now) < ERRAND_MS)
+  const isFromCheck = state.check !== null || (away.duringCheck && elapsed(away.since, now) < SYSTEM_SCREEN_MS)
   return { ...state, away: null, locked, promptDue: locked && !isFromCheck }
 }
 
@@ -72,16 +72,16 @@ function endCheck(state: LockState, outcome: CheckOutcome, now: Moment): LockSta
   }
 }
 
-function endErrand(state: LockState, answersEarly: boolean, now: Moment): LockState {
-  const { errand, away } = state
+function endSystemScreen(state: LockState, answersEarly: boolean, now: Moment): LockState {
+  const { systemScreen, away } = state
   if (answersEarly) {
     const lingering = { since: now, lastsMs: OPENING_LAG_MS, hasLeft: false, hasEnded: true }
-    return { ...state, errand: errand?.hasLeft === false ? lingering : null }
+    return { ...state, systemScreen: systemScreen?.hasLeft === false ? lingering : null }
   }
-  if (!away) return { ...state, errand: null }
+  if (!away) return { ...state, systemScreen: null }
   // The system's screen has closed, so a user who is not back in a moment has gone somewhere else.
   const { lastsMs } = timeAllowed(state, now, elapsed(away.since, now) + CLOSING_LAG_MS)
-  return { ...state, errand: null, away: { ...away, lastsMs: Math.min(away.lastsMs, lastsMs) } }
+  return { ...state, systemScreen: null, away: { ...away, lastsMs: Math.min(away.lastsMs, lastsMs) } }
 }
 
 export function nextState(state: LockState, event: LockEvent, now: Moment): LockState {
@@ -94,10 +94,10 @@ export function nextState(state: LockState, event: LockEvent, now: Moment): Lock
       return { ...state, check: { hasLeft: false }, promptDue: false }
     case 'checkEnded':
       return endCheck(state, event.outcome, now)
-    case 'errandBegan':
-      return { ...state, errand: { since: now, lastsMs: ERRAND_MS, hasLeft: false, hasEnded: false } }
-    case 'errandEnded':
-      return endErrand(state, event.answersEarly, now)
+    case 'systemScreenBegan':
+      return { ...state, systemScreen: { since: now, lastsMs: SYSTEM_SCREEN_MS, hasLeft: false, hasEnded: false } }
+    case 'systemScreenEnded':
+      return endSystemScreen(state, event.answersEarly, now)
     case 'noticeRead':
       return { ...state, passcodeGone: false }
   }

@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest'
-import { isCovered } from '..'
+import { showsLockScreen } from '..'
 import { launch, unlocked } from './lockedPhone'
 
 async function locksAfter(phone, milliseconds) {
@@ -34,10 +34,10 @@ test('a launch in the background is locked, and asks only when the user opens it
 test('being inactive covers the screen, but is no time away', async () => {
   const phone = await unlocked(0)
   await phone.become('inactive')
-  expect(isCovered(phone.state())).toBe(true)
+  expect(showsLockScreen(phone.state())).toBe(true)
   phone.wait(600_000)
   await phone.become('active')
-  expect(isCovered(phone.state())).toBe(false)
+  expect(showsLockScreen(phone.state())).toBe(false)
 })
 
 test.each([
@@ -60,20 +60,20 @@ test.each([
   [120_000, true],
 ])('%i ms in a picker locks: %s', async (away, locks) => {
   const phone = await unlocked(0)
-  expect(await phone.lock.errand(() => locksAfter(phone, away))).toBe(locks)
+  expect(await phone.lock.withSystemScreen(() => locksAfter(phone, away))).toBe(locks)
 })
 
-test('an errand excuses nothing once it is over, or if it never answers', async () => {
+test('a system screen excuses nothing once it is over, or if it never answers', async () => {
   const [over, stuck] = [await unlocked(0), await unlocked(0)]
-  await over.lock.errand(async () => undefined)
-  void stuck.lock.errand(() => new Promise(() => undefined))
+  await over.lock.withSystemScreen(async () => undefined)
+  void stuck.lock.withSystemScreen(() => new Promise(() => undefined))
   stuck.wait(120_000)
   expect([await locksAfter(over, 1), await locksAfter(stuck, 1)]).toEqual([true, true])
 })
 
 test('a share sheet that answers before it appears is excused once', async () => {
   const phone = await unlocked(0)
-  await phone.lock.errand(async () => undefined, true)
+  await phone.lock.withSystemScreen(async () => undefined, true)
   expect([await locksAfter(phone, 100), await locksAfter(phone, 100)]).toEqual([false, true])
 })
 

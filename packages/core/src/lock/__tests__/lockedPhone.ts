@@ -4,14 +4,14 @@ async function settle() {
   for (let turn = 0; turn < 12; turn++) await Promise.resolve()
 }
 
-/** A launch with the lock on. As on Android, the device check is itself an errand. */
+/** A launch with the lock on. As on Android, the device check is itself a system screen. */
 export async function launch(lockTimeoutSec: number, activity: AppActivity = 'active') {
   const clocks = { wall: 1_800_000_000_000, awake: 0 }
   const prompts: ((outcome: CheckOutcome | Promise<CheckOutcome>) => void)[] = []
   const lock = createAppLock({
     activity,
     now: () => ({ ...clocks }),
-    verify: () => lock.errand(() => new Promise((answer) => prompts.push(answer))),
+    verify: () => lock.withSystemScreen(() => new Promise((answer) => prompts.push(answer))),
     unlockReason: 'Unlock',
   })
   lock.setPolicy({ lockEnabled: true, lockTimeoutSec })
