@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs'
 import expo from 'eslint-config-expo/flat.js'
 import { defineConfig, globalIgnores } from 'eslint/config'
 import typescript from 'typescript-eslint'
@@ -14,6 +15,34 @@ const forbidImports = (files, group) => ({
   ignores: ['**/__tests__/**'],
   rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message: 'See docs/architecture.md.' }] }] },
 })
+
+const CORE = `${import.meta.dirname}/packages/core/src`
+/** The core's folders, from the ground up. Each may import only from the floors below its own. */
+const CORE_FLOORS = [
+  ['device', 'errors', 'pacing', 'pdf', 'time'],
+  ['cache', 'crypto', 'items', 'lock'],
+  ['state'],
+  ['replica'],
+  ['sync'],
+  ['sharing'],
+  ['vault'],
+  ['billing', 'calendar', 'emergency'],
+  ['deviceCopy', 'export', 'ics', 'reminders', 'search'],
+  ['watch'],
+]
+
+const upwardImports = readdirSync(CORE)
+  .filter((folder) => folder !== '__tests__')
+  .map((folder) => {
+    const floor = CORE_FLOORS.findIndex((folders) => folders.includes(folder))
+    if (floor < 0) throw new Error(`Give packages/core/src/${folder} a floor in eslint.config.mjs.`)
+    return {
+      target: `${CORE}/${folder}`,
+      from: CORE,
+      except: [folder, ...CORE_FLOORS.slice(0, floor).flat()],
+      message: 'A folder of the core imports only from the floors below it. See docs/architecture.md.',
+    }
+  })
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '**/.data', '**/test-results', '**/playwright-report']),
@@ -54,11 +83,16 @@ export default defineConfig(
   },
   // The dev entry point loads only the half that fits the platform.
   { files: ['dev/index.ts'], rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['Entry$'] }] } },
+  {
+    files: ['packages/core/src/**'],
+    ignores: ['**/__tests__/**'],
+    rules: { 'import/no-restricted-paths': ['error', { zones: upwardImports }] },
+  },
   // Users' text must never reach a log.
   { files: ['packages/**', 'mobile/src/**'], rules: { 'no-console': 'error' } },
   forbidImports(['backend/**'], [...unshipped, ...workspace('mobile'), ...workspace('core')]),
   forbidImports(['packages/api/**'], [...notInApp, ...platforms, ...workspace('mobile'), ...workspace('core')]),
-  forbidImports(['packages/core/**'], [...notInApp, ...platforms, ...workspace('mobile')]),
+  forbidImports(['packages/core/**'], [...notInApp, ...platforms, ...workspace('mobile'), ...workspace('core')]),
   forbidImports(['mobile/index.ts', 'mobile/src/**'], [...notInApp, ...deviceModules, ...coreInternals]),
   forbidImports(['mobile/src/device/**'], notInApp)
 )

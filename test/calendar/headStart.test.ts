@@ -1,4 +1,5 @@
-import { LONG_CALENDAR_RECORDS, nextOccurrences, watchCalendar } from '@tendfold/core/calendar'
+import { LONG_CALENDAR_RECORDS, watchCalendar } from '@tendfold/core/watch'
+import { nextOccurrences } from '@tendfold/core/calendar'
 import { addDays, DAY_MS } from '@tendfold/core/time'
 import { expect, test, vi } from 'vitest'
 import { FakeDeviceCalendar } from '../fakes/deviceCalendar'
@@ -28,7 +29,7 @@ test('a long Calendar shows its true next visits before it is decrypted, and non
   const load = vi.spyOn(vault, 'load').mockResolvedValue()
   const watch = startWatch()
   await watch.reconcile()
-  const early = watch.headStart.getState()[sectionId]!
+  const early = watch.earlyAgenda.getState()[sectionId]!
   expect(vault.store.getState().contents[sectionId]!.loaded).toBe(false)
 
   load.mockRestore()
@@ -38,5 +39,5 @@ test('a long Calendar shows its true next visits before it is decrypted, and non
   expect(early.map(brief)).toEqual(whole.map(brief))
   expect(early.map(brief)).toContain(`${weekly.id}/2027-03-16 skipped`)
   await watch.stop()
-  expect(watch.headStart.getState()).toEqual({})
+  expect(watch.earlyAgenda.getState()).toEqual({})
 })

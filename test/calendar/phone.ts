@@ -1,4 +1,5 @@
-import { findOccurrence, scheduleEdit, watchCalendar, type Part } from '@tendfold/core/calendar'
+import { findOccurrence, scheduleEdit, type Part } from '@tendfold/core/calendar'
+import { watchCalendar } from '@tendfold/core/watch'
 import { findItem } from '@tendfold/core/items'
 import { instantOf, wallClockAt } from '@tendfold/core/time'
 import { change, type Edit, type Settings } from '@tendfold/core/vault'

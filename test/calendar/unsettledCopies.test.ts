@@ -1,7 +1,7 @@
 import { findOccurrence, hasUnsettledCopy } from '@tendfold/core/calendar'
 import { describeCalendar } from '@tendfold/mobile/src/components/export/describeCalendar'
 import { expect, it } from 'vitest'
-import { marksOfParts } from '../../packages/core/src/ics/merge/parts'
+import { marksOfParts } from '@tendfold/core/items'
 import { appointment, contentOf, item, NEW_YORK, part } from './content'
 
 const originalDate = '2027-03-01'

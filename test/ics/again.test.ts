@@ -1,6 +1,6 @@
 import { recordOf, rideEdit, scheduleEdit, visitNotesEdit } from '@tendfold/core/calendar'
-import { isRepeatedImport, saveImport } from '@tendfold/core/ics'
-import { conflictCopiesOf } from '@tendfold/core/items'
+import { saveImport } from '@tendfold/core/ics'
+import { isRepeatedImport, conflictCopiesOf } from '@tendfold/core/items'
 import { expect, onTestFinished, test } from 'vitest'
 import { startServer } from '../support/server'
 import { household, openConnected, syncFully } from '../sync/household'

@@ -1,6 +1,6 @@
 import type { LiveRecord, MemberRole } from '@tendfold/api'
-import { readZones } from '@tendfold/core/cache'
-import { identityOf, parseRecoveryCode, places, Sealer } from '@tendfold/core/crypto'
+import { readSections } from '@tendfold/core/cache'
+import { identityOf, parseRecoveryCode, contexts, Sealer } from '@tendfold/core/crypto'
 import { attachmentsOf, findItem } from '@tendfold/core/items'
 import type { OwnerAccess } from '@tendfold/core/replica'
 import { change } from '@tendfold/core/vault'
@@ -28,17 +28,17 @@ export const apiOf = (device: Device) => device.services.connect(identityOn(devi
 
 /** The keys, and for an owner the access list, that a phone has stored. */
 export async function accessOn(device: Device, sectionId: string) {
-  const zone = (await readZones(device.services.database)).find(({ id }) => id === sectionId)!
-  return (await identityOn(device).wrapper.openJson(places.local(sectionId), zone.access)) as OwnerAccess
+  const section = (await readSections(device.services.database)).find(({ id }) => id === sectionId)!
+  return (await identityOn(device).wrapper.openJson(contexts.local(sectionId), section.access)) as OwnerAccess
 }
 
 /** All that `keys` open of the records that `fetcher` can get from the server, as JSON. */
 export async function readableWith(keys: { key: string }[], fetcher: Device, sectionId: string) {
   const { records } = await apiOf(fetcher).readRecords(sectionId, {})
   const tries = (records.filter(({ kind }) => kind !== 'deleted') as LiveRecord[]).flatMap((record) => {
-    const place = places.record(sectionId, record.kind === 'conflict' ? record.parentId! : record.id)
+    const context = contexts.record(sectionId, record.kind === 'conflict' ? record.parentId! : record.id)
     return keys.map(({ key }) =>
-      new Sealer(fetcher.services.cipher, key).openJson(place, record.sealed).catch(() => [])
+      new Sealer(fetcher.services.cipher, key).openJson(context, record.sealed).catch(() => [])
     )
   })
   return JSON.stringify((await Promise.all(tries)).flat())

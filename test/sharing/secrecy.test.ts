@@ -1,5 +1,5 @@
 import type { JoinedSection } from '@tendfold/api'
-import { openRing, places, Sealer } from '@tendfold/core/crypto'
+import { openRing, contexts, Sealer } from '@tendfold/core/crypto'
 import { expect, test } from 'vitest'
 import { part } from '../calendar/content'
 import { refusalOf } from '../contract/family'
@@ -27,7 +27,7 @@ test('all that a Calendar-only recipient can fetch and decrypt tells nothing of 
   const list = await api.listSections()
   expect(list).toMatchObject({ sections: [{ id: calendarId }], ended: [] })
   const { shareId, memberBox, ringBox } = list.sections[0] as JoinedSection
-  const offer = (await identityOn(ben).wrapper.openJson(places.memberBox(calendarId, shareId), memberBox)) as {
+  const offer = (await identityOn(ben).wrapper.openJson(contexts.memberBox(calendarId, shareId), memberBox)) as {
     key: string
   }
   const ring = await openRing(new Sealer(ben.services.cipher, offer.key), calendarId, ringBox)

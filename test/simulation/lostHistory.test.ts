@@ -1,6 +1,6 @@
 import { rename, rm } from 'node:fs/promises'
 import { join } from 'node:path'
-import { dropZone } from '@tendfold/core/cache'
+import { dropSection } from '@tendfold/core/cache'
 import { conflictCopiesOf, itemsOfType } from '@tendfold/core/items'
 import { expect, test } from 'vitest'
 import { circle, serverForFile, stateOf } from '../sharing/circle'
@@ -126,7 +126,7 @@ test.each(['keeps', 'deletes'])(
   async (does) => {
     const backups = backupsOf(server)
     const [empty, h] = [await backups.take(), await household(server.url)]
-    await h.tablet.services.database.transact(dropZone(h.sectionId))
+    await h.tablet.services.database.transact(dropSection(h.sectionId))
     await h.tablet.relaunch()
     await backups.restore(empty)
     if (does === 'deletes') await h.tablet.vault.deleteProfile(h.profileId)

@@ -59,7 +59,7 @@ describe('restoring', () => {
     await phone.vault.account.erase()
     expect(await refusalOf(code)).toBe('erasedCode')
     expect(fresh.secureStore).toEqual(before)
-    expect(stateOf(fresh).erased).toBe(false)
+    expect(stateOf(fresh).closed).toBe(false)
   })
 
   test.each(['on the phone', 'still on the server'])('is refused with a relative %s', async (where) => {
@@ -115,7 +115,7 @@ describe('erasing', () => {
     const faults = ['replyLost' as const]
     phone.network.fault = (request) => (request === 'DELETE /account' ? faults.pop() : undefined)
     await phone.vault.account.erase()
-    expect(stateOf(phone).erased).toBe(true)
+    expect(stateOf(phone).closed).toBe(true)
   })
 
   test.each([
@@ -138,6 +138,6 @@ describe('erasing', () => {
     await addWalter(tablet)
     await phone.vault.account.erase()
     await syncFully(tablet)
-    expect(stateOf(tablet).erased).toBe(true)
+    expect(stateOf(tablet).closed).toBe(true)
   })
 })

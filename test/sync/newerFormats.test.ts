@@ -37,7 +37,7 @@ test('newer keys purge nothing, and stop a restore before it starts', async () =
 
   const { vault } = await openConnected(server.url)
   await expect(vault.account.restore(await phone.vault.account.recoveryCode())).rejects.toMatchObject(NEWER)
-  expect(vault.store.getState().erased).toBe(false)
+  expect(vault.store.getState().closed).toBe(false)
 })
 
 test('a newer file is kept', async () => {

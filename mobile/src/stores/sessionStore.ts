@@ -1,4 +1,4 @@
-import { watchCalendar, type CalendarWatch } from '@tendfold/core/calendar'
+import { watchCalendar, type CalendarWatch } from '@tendfold/core/watch'
 import { removeForgottenCopies } from '@tendfold/core/deviceCopy'
 import { openVault, type Vault } from '@tendfold/core/vault'
 import { create } from 'zustand'
@@ -57,8 +57,8 @@ function startSession(services: Services, vault: Vault): void {
     setRegion(services.region())
     void calendar.reconcile()
   })
-  const stopWatching = vault.store.subscribe(({ erased }) => {
-    if (!erased) return
+  const stopWatching = vault.store.subscribe(({ closed }) => {
+    if (!closed) return
     stopWatching()
     stopFollowing()
     void replaceSession(services, { vault, calendar })

@@ -1,6 +1,5 @@
-import { unsettledCopiesOf } from '@tendfold/core/calendar'
 import type { ReportLine } from '@tendfold/core/export'
-import type { Item, SectionContent } from '@tendfold/core/items'
+import { conflictCopiesOf, type Item, type SectionContent } from '@tendfold/core/items'
 import { t } from '../../i18n'
 
 /** What one section of a report is worded from. */
@@ -15,6 +14,6 @@ export interface Source {
 
 /** Warns the reader while the family has two versions of any of these. */
 export function conflictLine({ content }: Source, items: Item[]): ReportLine {
-  const isUnsettled = items.some((item) => unsettledCopiesOf(content, item).length > 0)
+  const isUnsettled = items.some((item) => conflictCopiesOf(content, item).length > 0)
   return { label: t('items.conflict.title'), value: isUnsettled ? t('report.conflict') : undefined }
 }

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { Clock } from '../device'
-import type { Vault } from '../vault/vault'
+import type { Vault } from '../vault'
 import type { Billing, Purchase, StoreEntitlement } from './billing'
 import { entitlementSchema, planStatus, type Entitlement } from './entitlement'
 
@@ -32,7 +32,7 @@ export function openPlan({ vault, clock, billing }: { vault: Vault; clock: Clock
     latestQuestion++
     await loaded
     const entitlement = answer && { ...answer, checkedAt: clock.now() }
-    if (entitlement === store.getState().entitlement || vault.store.getState().erased) return
+    if (entitlement === store.getState().entitlement || vault.store.getState().closed) return
     store.setState({ entitlement })
     await vault.writeLocal(CACHE_NAME, entitlement).catch(() => undefined)
   }

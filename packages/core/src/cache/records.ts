@@ -35,54 +35,59 @@ async function select(database: Database, sql: string, params: SqlValue[]): Prom
 
 export async function readRecords(
   database: Database,
-  zoneId: string,
+  sectionId: string,
   ids: string[]
 ): Promise<Map<string, CachedRecord>> {
   if (ids.length === 0) return new Map()
   const sql = `${SELECT} WHERE zone_id = ? AND id IN (SELECT value FROM json_each(?))`
-  return new Map((await select(database, sql, [zoneId, JSON.stringify(ids)])).map((row) => [row.record.id, row]))
+  return new Map((await select(database, sql, [sectionId, JSON.stringify(ids)])).map((row) => [row.record.id, row]))
 }
 
 export function readCovers(database: Database): Promise<CachedRecord[]> {
   return select(database, `${SELECT} WHERE (zone_id, id) IN (SELECT id, id FROM zones)`, [])
 }
 
-export function readAfter(database: Database, zoneId: string, afterId: string, limit: number): Promise<CachedRecord[]> {
-  return select(database, `${SELECT} WHERE zone_id = ? AND id > ? ORDER BY id LIMIT ?`, [zoneId, afterId, limit])
+export function readAfter(
+  database: Database,
+  sectionId: string,
+  afterId: string,
+  limit: number
+): Promise<CachedRecord[]> {
+  return select(database, `${SELECT} WHERE zone_id = ? AND id > ? ORDER BY id LIMIT ?`, [sectionId, afterId, limit])
 }
 
 export function readUnsent(
   database: Database,
-  zoneId: string,
+  sectionId: string,
   afterId: string,
   limit: number
 ): Promise<CachedRecord[]> {
   const sql = `${SELECT} INDEXED BY records_unsent WHERE state <> 'synced' AND zone_id = ? AND id > ? ORDER BY id LIMIT ?`
-  return select(database, sql, [zoneId, afterId, limit])
+  return select(database, sql, [sectionId, afterId, limit])
 }
 
-export async function zonesWithUnsent(database: Database): Promise<Set<string>> {
+export async function sectionsWithUnsent(database: Database): Promise<Set<string>> {
   const sql = "SELECT DISTINCT zone_id FROM records INDEXED BY records_unsent WHERE state <> 'synced'"
   return new Set((await database.query<{ zone_id: string }>(sql)).map((row) => row.zone_id))
 }
 
-export async function countQueued(database: Database, zoneId: string): Promise<number> {
+export async function countQueued(database: Database, sectionId: string): Promise<number> {
   const sql = "SELECT count(*) AS count FROM records WHERE state = 'queued' AND zone_id = ?"
-  return (await database.query<{ count: number }>(sql, [zoneId]))[0]?.count ?? 0
+  return (await database.query<{ count: number }>(sql, [sectionId]))[0]?.count ?? 0
 }
 
 /** The children of these records, their children, and so on. */
-export function readDescendants(database: Database, zoneId: string, ids: string[]): Promise<CachedRecord[]> {
+export function readDescendants(database: Database, sectionId: string, ids: string[]): Promise<CachedRecord[]> {
   const sql = `WITH RECURSIVE family (id) AS (
       SELECT value FROM json_each(?)
       UNION SELECT child.id FROM family CROSS JOIN records child ON child.zone_id = ? AND child.parent_id = family.id
     ) ${SELECT} WHERE zone_id = ? AND parent_id IN (SELECT id FROM family)`
-  return select(database, sql, [JSON.stringify(ids), zoneId, zoneId])
+  return select(database, sql, [JSON.stringify(ids), sectionId, sectionId])
 }
 
-function insertInto(zoneId: string, records: CachedRecord[]): Statement {
+function insertInto(sectionId: string, records: CachedRecord[]): Statement {
   const values = records.flatMap(({ record, state, confirmed }) => [
-    zoneId,
+    sectionId,
     record.id,
     record.parentId,
     state,
@@ -94,29 +99,29 @@ function insertInto(zoneId: string, records: CachedRecord[]): Statement {
   return { sql, rows: [values] }
 }
 
-export function putRecords(zoneId: string, records: CachedRecord[]): Statement[] {
+export function putRecords(sectionId: string, records: CachedRecord[]): Statement[] {
   // Records are read and sent in the order of their ids. Stored in that order, a batch touches few pages.
   const inOrder = [...records].sort((first, second) => (first.record.id < second.record.id ? -1 : 1))
-  return inBatches(inOrder, INSERTED_AT_ONCE).map((batch) => insertInto(zoneId, batch))
+  return inBatches(inOrder, INSERTED_AT_ONCE).map((batch) => insertInto(sectionId, batch))
 }
 
-export function markSynced(zoneId: string, ids: string[]): Statement {
+export function markSynced(sectionId: string, ids: string[]): Statement {
   return {
     sql: `UPDATE records SET state = 'synced', confirmed = NULL
       WHERE zone_id = ? AND id IN (SELECT value FROM json_each(?))`,
-    rows: [[zoneId, JSON.stringify(ids)]],
+    rows: [[sectionId, JSON.stringify(ids)]],
   }
 }
 
-export function dropRecords(zoneId: string, ids: string[]): Statement {
-  return { sql: 'DELETE FROM records WHERE zone_id = ? AND id = ?', rows: ids.map((id) => [zoneId, id]) }
+export function dropRecords(sectionId: string, ids: string[]): Statement {
+  return { sql: 'DELETE FROM records WHERE zone_id = ? AND id = ?', rows: ids.map((id) => [sectionId, id]) }
 }
 
-export function markForReplay(zoneId: string): Statement {
-  return { sql: "UPDATE records SET state = 'replay' WHERE zone_id = ? AND state = 'synced'", rows: [[zoneId]] }
+export function markForReplay(sectionId: string): Statement {
+  return { sql: "UPDATE records SET state = 'replay' WHERE zone_id = ? AND state = 'synced'", rows: [[sectionId]] }
 }
 
 /** What the server was known to have no longer counts once it has lost history. */
-export function forgetConfirmed(zoneId: string): Statement {
-  return { sql: 'UPDATE records SET confirmed = NULL WHERE zone_id = ? AND confirmed IS NOT NULL', rows: [[zoneId]] }
+export function forgetConfirmed(sectionId: string): Statement {
+  return { sql: 'UPDATE records SET confirmed = NULL WHERE zone_id = ? AND confirmed IS NOT NULL', rows: [[sectionId]] }
 }

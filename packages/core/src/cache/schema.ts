@@ -1,5 +1,5 @@
 import type { Database, Statement } from '../device'
-import { VaultError } from '../vault/errors'
+import { VaultError } from '../errors'
 
 /** Each entry takes the cache up one version. Never change one that was released. */
 const MIGRATIONS = [

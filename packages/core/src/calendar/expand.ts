@@ -1,7 +1,6 @@
-import { itemsOfType, memoize, type Item, type SectionContent } from '../items'
+import { itemsOfType, memoize, type Item, type Part, type SectionContent } from '../items'
 import { addDays, compareDays, type Day } from '../time'
 import type { Occurrence } from './occurrence'
-import type { Part } from './records'
 import type { Direction } from './rule'
 import { seriesOf, singlesOf, type Series, type Slot } from './series'
 

@@ -7,15 +7,14 @@ export {
   occurrencesIn,
   pastOccurrences,
 } from './agenda'
-export { daysCovered, isInSeries, occurrenceWith, recordOf } from './occurrence'
+export { daysCovered, hasUnsettledCopy, isInSeries, occurrenceWith, recordOf } from './occurrence'
 export type { Occurrence, OccurrenceRecord } from './occurrence'
 export * from './offsets'
 export { endingOf } from './parts'
 export * from './pattern'
 export * from './questions'
-export type { Details, Part, Repeat, Timing } from './records'
+export type { Details, Part, Repeat, Timing } from '../items'
 export * from './rides'
-export * from './unsettledCopies'
 
 export * from './editing/clashes'
 export * from './editing/draft'
@@ -24,9 +23,7 @@ export { MAX_REPEAT_NUMBER, firstDayOf } from './editing/repeatDraft'
 export * from './editing/seriesEdits'
 export * from './editing/stopSeries'
 
-export { LONG_CALENDAR_RECORDS } from './upkeep/headStart'
-export type { CalendarWords } from './upkeep/held'
-export * from './upkeep/watch'
+export type { CalendarWords } from './heldCalendars'
 
 export * from './views/comingUp'
 export * from './views/month'

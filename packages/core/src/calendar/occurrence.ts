@@ -1,7 +1,16 @@
 import { deriveId } from '@tendfold/api'
-import type { Item } from '../items'
+import {
+  conflictCopiesOf,
+  type Details,
+  type Driver,
+  type Item,
+  type OccurrenceStatus,
+  type Part,
+  type Timing,
+  type ItemType,
+  type SectionContent,
+} from '../items'
 import { addDays, isTimeZone, wallClockAt, type Day } from '../time'
-import type { Details, Driver, OccurrenceStatus, Part, Timing } from './records'
 import { ruleOf } from './rule'
 import { instantsOf } from './timing'
 
@@ -109,4 +118,9 @@ export function daysCovered(occurrence: Occurrence, timeZone: string): { firstDa
   const firstDay = wallClockAt(startAt, timeZone).day
   // One that ends at midnight does not reach into the next day.
   return { firstDay, lastDay: timing.endTime && endAt > startAt ? wallClockAt(endAt - 1, timeZone).day : firstDay }
+}
+
+/** Whether the appointment, or anything recorded for this date, has a conflict copy that the family has yet to settle. */
+export function hasUnsettledCopy(content: SectionContent, { appointment, records }: Occurrence): boolean {
+  return [appointment, ...records].some((item) => conflictCopiesOf<ItemType>(content, item).length > 0)
 }

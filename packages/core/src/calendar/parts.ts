@@ -1,5 +1,5 @@
 import { addDays, type Day } from '../time'
-import { EARLIEST_DAY, type Ending, type Part } from './records'
+import { EARLIEST_DAY, type Ending, type Part } from '../items'
 import { ruleOf } from './rule'
 import { givesDate, soleDateOf } from './series'
 

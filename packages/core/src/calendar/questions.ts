@@ -1,5 +1,4 @@
-import type { Item } from '../items'
-import type { Edit } from '../vault/vault'
+import type { Edit, Item } from '../items'
 import type { Occurrence } from './occurrence'
 
 /** In the order that they were added, the same on every device. Ticking one off leaves it in its place. */

@@ -1,15 +1,9 @@
 import { conflictCopiesOf, itemsOfType, recentNames, type Item, type SectionContent } from '../items'
 import { findOccurrence, isGoingAhead } from './agenda'
 import type { Occurrence } from './occurrence'
-import type { Driver } from './records'
 
 export function earlierDrivers(content: SectionContent): string[] {
   return recentNames(itemsOfType(content, 'ride'), ({ data }) => data.driver?.name)
-}
-
-export function isSameDriver(first: Driver | null, second: Driver | null): boolean {
-  const areNamesakes = first?.accountId && second?.accountId && first.accountId !== second.accountId
-  return !areNamesakes && first?.name.toLowerCase() === second?.name.toLowerCase()
 }
 
 /** Visits still ahead whose ride this person and another settled differently, each with the version that lost. */
@@ -21,7 +15,7 @@ export function contestedRides(
   return itemsOfType(content, 'ride').flatMap((ride) =>
     conflictCopiesOf<'ride'>(content, ride).flatMap((copy) => {
       const isInvolved = [ride, copy].some(({ editedBy }) => editedBy.accountId === accountId)
-      if (!isInvolved || isSameDriver(ride.data.driver, copy.data.driver)) return []
+      if (!isInvolved) return []
       const occurrence = findOccurrence(content, ride.parentId ?? '', ride.data.originalDate)
       return occurrence && isGoingAhead(occurrence) && occurrence.endAt > now ? { occurrence, copy } : []
     })

@@ -1,7 +1,6 @@
-import { groupBy, itemsOfType, memoize, type Item, type SectionContent } from '../items'
+import { groupBy, itemsOfType, memoize, type Item, type Part, type SectionContent } from '../items'
 import { addDays, isTimeZone, type Day } from '../time'
 import { buildOccurrence, recordOf, type Occurrence, type OccurrenceRecord } from './occurrence'
-import type { Part } from './records'
 import { ruleOf, type Direction } from './rule'
 
 /** Where an occurrence lies, known before the slower work of placing it in its time zone. */

@@ -1,16 +1,11 @@
 import { MINUTE_MS, addDays, instantOf, minutesBetween, wallClockAt, type Day } from '../time'
-import type { Part, Timing } from './records'
+import type { Part, Timing } from '../items'
 
 /** For a timed appointment with no end. */
 export const ASSUMED_LENGTH_MS = 60 * MINUTE_MS
 
 /** When a part plans its occurrence with this original date. */
 export const timingOn = (part: Part, date: Day): Timing => (part.repeat ? { ...part.timing, day: date } : part.timing)
-
-/** Its length on the face of the clock. Undefined for an all-day one, and one with no end. */
-export function minutesOf({ day, time, extraDays, endTime }: Timing): number | undefined {
-  return time && endTime ? minutesBetween({ day, time }, { day: addDays(day, extraDays), time: endTime }) : undefined
-}
 
 export function instantsOf({ day, time, extraDays, endTime, timeZone }: Timing): { startAt: number; endAt: number } {
   const startAt = instantOf(day, time ?? '00:00', timeZone)

@@ -1,5 +1,5 @@
 export * from './identity'
 export * from './keyRing'
-export * from './places'
+export * from './contexts'
 export * from './recoveryCode'
 export * from './sealing'

@@ -1,7 +1,7 @@
 import { idSchema, type Sealed } from '@tendfold/api'
 import { z } from 'zod'
 import type { Cipher } from '../device'
-import { places } from './places'
+import { contexts } from './contexts'
 import { randomId, randomKey, type Sealer } from './sealing'
 
 const ringKeySchema = z.looseObject({
@@ -14,7 +14,7 @@ const ringKeySchema = z.looseObject({
 })
 type RingKey = z.infer<typeof ringKeySchema>
 
-const keyRingSchema = z.tuple([ringKeySchema], ringKeySchema)
+export const keyRingSchema = z.tuple([ringKeySchema], ringKeySchema)
 /** Every key that a section has had, newest first. */
 export type KeyRing = z.infer<typeof keyRingSchema>
 
@@ -46,9 +46,9 @@ export function excludeShares(cipher: Cipher, ring: KeyRing, shareIds: string[])
 }
 
 export function sealRing(sealer: Sealer, sectionId: string, ring: KeyRing): Promise<Sealed> {
-  return sealer.sealJson(places.ring(sectionId), ring)
+  return sealer.sealJson(contexts.ring(sectionId), ring)
 }
 
 export async function openRing(sealer: Sealer, sectionId: string, ringBox: Sealed): Promise<KeyRing> {
-  return keyRingSchema.parse(await sealer.openJson(places.ring(sectionId), ringBox))
+  return keyRingSchema.parse(await sealer.openJson(contexts.ring(sectionId), ringBox))
 }

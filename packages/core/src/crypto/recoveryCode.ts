@@ -1,6 +1,6 @@
 import { sha256 } from '@noble/hashes/sha2.js'
 import { base32crockford } from '@scure/base'
-import { VaultError } from '../vault/errors'
+import { VaultError } from '../errors'
 
 export const ROOT_SECRET_BYTES = 20
 const SECRET_CHARS = 32

@@ -30,7 +30,7 @@ export function isNewerBlob(blob: Uint8Array): boolean {
   return version > BLOB_VERSION && version <= LAST_BLOB_VERSION
 }
 
-/** Encrypts under one key. `place` says where a ciphertext belongs, and it opens nowhere else. */
+/** Encrypts under one key. `context` says where a ciphertext belongs, and it opens nowhere else. */
 export class Sealer {
   private readonly cipher: Cipher
   private readonly raw: string
@@ -41,21 +41,21 @@ export class Sealer {
     this.raw = base64Key
   }
 
-  async seal(place: string, plain: Uint8Array): Promise<Sealed> {
-    const { nonce, ciphertext } = await this.encrypt(place, plain)
+  async seal(context: string, plain: Uint8Array): Promise<Sealed> {
+    const { nonce, ciphertext } = await this.encrypt(context, plain)
     return { v: SEALED_VERSION, nonce: fromUint8Array(nonce), ct: fromUint8Array(ciphertext) }
   }
 
-  sealJson(place: string, value: unknown): Promise<Sealed> {
-    return this.seal(place, jsonBytes(value))
+  sealJson(context: string, value: unknown): Promise<Sealed> {
+    return this.seal(context, jsonBytes(value))
   }
 
-  async openJson(place: string, sealed: Sealed): Promise<unknown> {
-    return JSON.parse(decoder.decode(await this.decrypt(place, toUint8Array(sealed.nonce), toUint8Array(sealed.ct))))
+  async openJson(context: string, sealed: Sealed): Promise<unknown> {
+    return JSON.parse(decoder.decode(await this.decrypt(context, toUint8Array(sealed.nonce), toUint8Array(sealed.ct))))
   }
 
-  async sealBlob(place: string, plain: Uint8Array): Promise<Uint8Array> {
-    const { nonce, ciphertext } = await this.encrypt(place, plain)
+  async sealBlob(context: string, plain: Uint8Array): Promise<Uint8Array> {
+    const { nonce, ciphertext } = await this.encrypt(context, plain)
     const blob = new Uint8Array(BLOB_HEADER_BYTES + ciphertext.length)
     blob[0] = BLOB_VERSION
     blob.set(nonce, 1)
@@ -63,20 +63,20 @@ export class Sealer {
     return blob
   }
 
-  openBlob(place: string, blob: Uint8Array): Promise<Uint8Array> {
-    return this.decrypt(place, blob.subarray(1, BLOB_HEADER_BYTES), blob.subarray(BLOB_HEADER_BYTES))
+  openBlob(context: string, blob: Uint8Array): Promise<Uint8Array> {
+    return this.decrypt(context, blob.subarray(1, BLOB_HEADER_BYTES), blob.subarray(BLOB_HEADER_BYTES))
   }
 
   private key(): Promise<AesKey> {
     return (this.imported ??= this.cipher.importKey(toUint8Array(this.raw)))
   }
 
-  private async encrypt(place: string, plain: Uint8Array): Promise<{ nonce: Uint8Array; ciphertext: Uint8Array }> {
+  private async encrypt(context: string, plain: Uint8Array): Promise<{ nonce: Uint8Array; ciphertext: Uint8Array }> {
     const nonce = publicRandomBytes(this.cipher, NONCE_BYTES)
-    return { nonce, ciphertext: await (await this.key()).encrypt(nonce, plain, encoder.encode(place)) }
+    return { nonce, ciphertext: await (await this.key()).encrypt(nonce, plain, encoder.encode(context)) }
   }
 
-  private async decrypt(place: string, nonce: Uint8Array, ciphertext: Uint8Array): Promise<Uint8Array> {
-    return (await this.key()).decrypt(nonce, ciphertext, encoder.encode(place))
+  private async decrypt(context: string, nonce: Uint8Array, ciphertext: Uint8Array): Promise<Uint8Array> {
+    return (await this.key()).decrypt(nonce, ciphertext, encoder.encode(context))
   }
 }

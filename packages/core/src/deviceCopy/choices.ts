@@ -1,4 +1,4 @@
-import type { Vault } from '../vault/vault'
+import type { Vault } from '../vault'
 
 /** What someone chose from one appointment: to copy it alone, all of the relative's, or not this one. */
 export type CopyChoice = 'appointment' | 'relative' | 'off'

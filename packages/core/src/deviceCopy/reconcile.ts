@@ -1,10 +1,9 @@
 import { z } from 'zod'
-import { heldCalendars, type CalendarWords } from '../calendar/upkeep/held'
-import { localMemory } from '../calendar/upkeep/localMemory'
+import { heldCalendars, type CalendarWords } from '../calendar/heldCalendars'
+import { localMemory, type Vault } from '../vault'
 import type { Clock, DeviceCalendar, EventDetails } from '../device'
-import { inSlices, runEvery } from '../pacing'
+import { inSlices, runAllDespiteErrors } from '../pacing'
 import { DAY_MS } from '../time'
-import type { Vault } from '../vault/vault'
 import { makerOf, tagOf } from './marker'
 import { planCopies, type CopyPlan } from './plan'
 import { removeCopies } from './removing'
@@ -59,7 +58,7 @@ export function createDeviceCopy({ vault, deviceCalendar, clock, words }: CopySe
   }
 
   function carryOut(calendarId: string, plan: CopyPlan): Promise<void> {
-    return runEvery([
+    return runAllDespiteErrors([
       ...plan.remove.map((id) => () => deviceCalendar.remove(id)),
       ...plan.update.map((event) => () => deviceCalendar.update(event.id, event)),
       ...plan.create.map((details) => () => deviceCalendar.create(calendarId, details)),
@@ -100,7 +99,7 @@ export function createDeviceCopy({ vault, deviceCalendar, clock, words }: CopySe
     const chosen = writable.filter((id) => isOn && id === state.settings.calendarId)
     // A calendar that is missing stays remembered: it may come back with its account, copies and all.
     const former = [...reaches].filter(([id]) => writable.includes(id) && !chosen.includes(id))
-    await runEvery([...former.map((entry) => () => leave(entry)), ...chosen.map((id) => () => fill(id))])
+    await runAllDespiteErrors([...former.map((entry) => () => leave(entry)), ...chosen.map((id) => () => fill(id))])
     return isOn && chosen.length === 0 ? 'calendarMissing' : 'fine'
   }
 }

@@ -1,7 +1,7 @@
 import type { Clock, DeviceCalendar, KeyStore } from '../device'
-import { runEvery } from '../pacing'
+import { runAllDespiteErrors } from '../pacing'
 import { DAY_MS } from '../time'
-import { FORGOTTEN_ACCOUNT } from '../vault/rootSecret'
+import { FORGOTTEN_ACCOUNT } from '../vault'
 import { makerOf, readMarker } from './marker'
 
 const SEARCHED_EACH_WAY_MS = 2 * 365 * DAY_MS
@@ -14,7 +14,7 @@ export async function removeCopies(
 ): Promise<void> {
   const events = await deviceCalendar.events(calendarId, from, to)
   const own = events.filter(({ notes }) => readMarker(notes)?.maker === maker)
-  await runEvery(own.map((event) => () => deviceCalendar.remove(event.id)))
+  await runAllDespiteErrors(own.map((event) => () => deviceCalendar.remove(event.id)))
 }
 
 /**

@@ -1,11 +1,11 @@
 import { isGoingAhead } from '../calendar/agenda'
 import { expand } from '../calendar/expand'
 import { daysCovered, type Occurrence } from '../calendar/occurrence'
-import type { CalendarWords, HeldCalendar } from '../calendar/upkeep/held'
+import type { CalendarWords, HeldCalendar } from '../calendar/heldCalendars'
 import type { EventDetails, EventSpan } from '../device'
 import { inSlices } from '../pacing'
 import { DAY_MS, addDays, wallClockAt } from '../time'
-import type { Settings } from '../vault/settings'
+import type { Settings } from '../state'
 import { tagOf, writeMarker } from './marker'
 
 /** The longest that six months can be. */

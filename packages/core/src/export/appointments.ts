@@ -1,9 +1,8 @@
 import { byStart } from '../calendar'
 import { buildOccurrence, type Occurrence } from '../calendar/occurrence'
 import { firstDates } from '../calendar/parts'
-import type { Part } from '../calendar/records'
+import { itemsOfType, type Item, type Part, type SectionContent } from '../items'
 import { seriesOf } from '../calendar/series'
-import { itemsOfType, type Item, type SectionContent } from '../items'
 
 /** An appointment told once, however often it repeats. */
 export interface AppointmentOutline {

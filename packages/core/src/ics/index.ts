@@ -1,4 +1,3 @@
-export { isRepeatedImport } from './merge/versions'
 export * from './preview'
 export { IcsError, MAX_ICS_BYTES, checkIcsSize } from './problems'
 export * from './save'

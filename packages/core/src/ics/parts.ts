@@ -1,5 +1,5 @@
 import { firstDates } from '../calendar/parts'
-import type { Part } from '../calendar/records'
+import type { Part } from '../items'
 import { ruleOf } from '../calendar/rule'
 import { givesDate } from '../calendar/series'
 import type { Day } from '../time'

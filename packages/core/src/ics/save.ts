@@ -1,5 +1,6 @@
-import { VaultError } from '../vault/errors'
-import type { Edit, Vault } from '../vault/vault'
+import { VaultError } from '../errors'
+import type { Edit } from '../items'
+import type { Vault } from '../vault'
 import { editsFor } from './merge/edits'
 import { findImported } from './merge/versions'
 import { eachPaced, runStarts } from './pacing'

@@ -1,5 +1,6 @@
 import { groupBy } from './groupBy'
 import type { Entry, Item, ItemType, UnreadableItem } from './item'
+import { rulesOf } from './typeRules'
 
 /** A section's decrypted records. It never changes: an edit makes a new object, so it can key a WeakMap. */
 export interface SectionContent {
@@ -61,7 +62,10 @@ export function losingVersionsOf<Type extends ItemType>(content: SectionContent,
 
 /** The losing versions that say something else. */
 export function conflictCopiesOf<Type extends ItemType>(content: SectionContent, item: Item<Type>): Item<Type>[] {
-  return losingVersionsOf<Type>(content, item).filter((copy) => !sameValue(copy.data, item.data))
+  const { agrees } = rulesOf(item.type)
+  return losingVersionsOf<Type>(content, item).filter(
+    ({ data }) => !sameValue(data, item.data) && !agrees?.(data, item.data)
+  )
 }
 
 /** What is attached to an item, or to one occurrence of it, oldest first. */

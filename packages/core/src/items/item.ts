@@ -1,5 +1,5 @@
-import type { z } from 'zod'
-import { calendarSchemas } from '../calendar/records'
+import { z } from 'zod'
+import { calendarSchemas } from './kinds/appointment'
 import { kindSchemas } from './kinds'
 import { structureSchemas } from './structure'
 
@@ -38,3 +38,24 @@ export interface UnreadableItem extends ItemMeta {
 }
 
 export type Entry = Item | UnreadableItem
+
+export const itemTypeSchema = z.enum(Object.keys(dataSchemas) as ItemType[])
+
+export const authorSchema = z.object({ accountId: z.string(), name: z.string() })
+
+/** Reads back an item that was stored whole, as in a notice. */
+export const itemSchema = z
+  .object({
+    id: z.string(),
+    sectionId: z.string(),
+    parentId: z.string().nullable(),
+    writeId: z.string(),
+    pending: z.boolean(),
+    isConflictCopy: z.boolean(),
+    type: itemTypeSchema,
+    data: z.unknown(),
+    editedBy: authorSchema,
+    editedAt: z.number(),
+  })
+  .refine(({ type, data }) => dataSchemas[type].safeParse(data).success)
+  .transform((item) => item as Item)

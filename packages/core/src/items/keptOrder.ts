@@ -1,6 +1,6 @@
 type Compare<Value> = (first: Value, second: Value) => number
 
-function placeOf<Value>(value: Value, sorted: readonly Value[], from: number, compare: Compare<Value>): number {
+function indexFor<Value>(value: Value, sorted: readonly Value[], from: number, compare: Compare<Value>): number {
   let [low, high] = [from, sorted.length]
   while (low < high) {
     const middle = (low + high) >>> 1
@@ -25,8 +25,8 @@ export function exchange<Value>(
   const merged: Value[] = []
   let next = 0
   for (const value of arrivals) {
-    const place = placeOf(value, kept, next, compare)
-    while (next < place) merged.push(kept[next++] as Value)
+    const index = indexFor(value, kept, next, compare)
+    while (next < index) merged.push(kept[next++] as Value)
     merged.push(value)
   }
   return merged.concat(kept.slice(next))

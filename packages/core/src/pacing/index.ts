@@ -1,5 +1,5 @@
 export * from './inBatches'
 export * from './inSlices'
-export * from './runEvery'
+export * from './runAllDespiteErrors'
 export * from './serially'
 export * from './together'

@@ -1,10 +1,10 @@
 import { findOccurrence, isGoingAhead } from '../calendar/agenda'
 import { occurrenceId, occurrenceKey, type Occurrence } from '../calendar/occurrence'
-import type { CalendarWords, HeldCalendar } from '../calendar/upkeep/held'
+import type { CalendarWords, HeldCalendar } from '../calendar/heldCalendars'
 import type { ScheduledReminder } from '../device'
 import { groupBy, memoize, type SectionContent } from '../items'
 import { MINUTE_MS } from '../time'
-import type { Settings } from '../vault/settings'
+import type { Settings } from '../state'
 import type { Ledger, LedgerEntry } from './ledger'
 import { countedFrom, ringTimesAhead, type RingTimes } from './times'
 

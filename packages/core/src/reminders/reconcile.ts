@@ -1,9 +1,8 @@
-import { heldCalendars, type CalendarWords } from '../calendar/upkeep/held'
-import { localMemory } from '../calendar/upkeep/localMemory'
+import { heldCalendars, type CalendarWords } from '../calendar/heldCalendars'
+import { localMemory, type Vault } from '../vault'
 import type { Clock, Notifier } from '../device'
-import { runEvery } from '../pacing'
+import { runAllDespiteErrors } from '../pacing'
 import { MINUTE_MS } from '../time'
-import type { Vault } from '../vault/vault'
 import { ledgerEntrySchema, reviewLedger, setDoubt, type ReminderTarget } from './ledger'
 import { planReminders, type PlannedReminder } from './plan'
 
@@ -78,7 +77,7 @@ export function createReminders({ vault, notifier, clock, words }: ReminderServi
       if (reminder.entry) ledger.set(reminder.id, named ? { ...reminder.entry, named } : reminder.entry)
       setDoubt(ledger, reminder.id, !mayRing || !isInPlace(reminder))
     }
-    await runEvery([
+    await runAllDespiteErrors([
       // Stored before and after, since the app can be stopped between any two of these steps.
       memory.save,
       ...dismiss.map((id) => () => notifier.dismiss(id)),

@@ -3,7 +3,7 @@ import type { Occurrence } from '../calendar/occurrence'
 import { ALL_DAY_TIME, MAX_REMINDERS, MAX_REMINDER_MINUTES, isOffset } from '../calendar/offsets'
 import type { SectionContent } from '../items'
 import { DAY_MS, MINUTE_MS, instantOf } from '../time'
-import type { Settings } from '../vault/settings'
+import type { Settings } from '../state'
 
 type OwnReminders = Pick<Settings, 'ownReminders'>
 

@@ -1,11 +1,11 @@
 import * as cache from '../cache'
-import { places, randomId } from '../crypto'
+import { contexts, randomId } from '../crypto'
 import type { Statement } from '../device'
 import type { Entry } from '../items'
-import { VaultError } from '../vault/errors'
-import type { Settings } from '../vault/settings'
-import type { Notice, NoticeDetails, VaultState } from '../vault/state'
-import { coverOf, isHeld, type Access, type Replica, type Zone } from './replica'
+import { VaultError } from '../errors'
+import type { Notice, NoticeDetails, Settings, VaultState } from '../state'
+import type { Access } from './access'
+import { coverOf, isHeld, type Replica, type LocalSection } from './replica'
 import { contentOf, relativesOf, statusOf } from './views'
 
 interface RecordChange {
@@ -19,7 +19,7 @@ export class Changeset {
   private readonly replica: Replica
   private readonly statements: Statement[] = []
   private readonly effects: (() => void)[] = []
-  private readonly records = new Map<Zone, Map<string, RecordChange>>()
+  private readonly records = new Map<LocalSection, Map<string, RecordChange>>()
   private readonly blobs = new Map<string, cache.HeldBlob | null>()
   private readonly shown: Partial<VaultState> = {}
   private relativesChanged = false
@@ -37,52 +37,54 @@ export class Changeset {
     this.shown.settings = settings
   }
 
-  putRecord(zone: Zone, cached: cache.CachedRecord, entry: Entry | null): void {
-    this.changesOf(zone).set(cached.record.id, { cached, entry })
-    this.relativesChanged ||= cached.record.id === zone.id && coverOf(zone)?.writeId !== cached.record.writeId
+  putRecord(section: LocalSection, cached: cache.CachedRecord, entry: Entry | null): void {
+    this.changesOf(section).set(cached.record.id, { cached, entry })
+    this.relativesChanged ||= cached.record.id === section.id && coverOf(section)?.writeId !== cached.record.writeId
   }
 
   /** The server has these entries' records just as they are cached. */
-  markSynced(zone: Zone, entries: Entry[]): void {
+  markSynced(section: LocalSection, entries: Entry[]): void {
     const ids = entries.map(({ id }) => id)
-    this.run(cache.markSynced(zone.id, ids))
-    this.changesOf(zone)
-    this.effects.push(() => entries.forEach((entry) => entry.pending && zone.entries.put({ ...entry, pending: false })))
+    this.run(cache.markSynced(section.id, ids))
+    this.changesOf(section)
+    this.effects.push(() =>
+      entries.forEach((entry) => entry.pending && section.entries.put({ ...entry, pending: false }))
+    )
   }
 
-  dropRecord(zone: Zone, id: string): void {
-    this.changesOf(zone).set(id, { cached: null, entry: null })
+  dropRecord(section: LocalSection, id: string): void {
+    this.changesOf(section).set(id, { cached: null, entry: null })
   }
 
   async putBox(name: string, value: unknown): Promise<void> {
-    this.run(cache.putBox(name, await this.replica.identity.wrapper.sealJson(places.local(name), value)))
+    this.run(cache.putBox(name, await this.replica.identity.wrapper.sealJson(contexts.local(name), value)))
   }
 
-  /** Adds the zone if it is new. */
-  async putAccess(zone: Zone, access: Access): Promise<void> {
-    const sealed = await this.replica.identity.wrapper.sealJson(places.local(zone.id), access)
-    this.run(cache.putZone({ id: zone.id, access: sealed, position: zone.position }))
-    this.alterZone(zone, () => {
-      zone.access = access
-      this.replica.zones.set(zone.id, zone)
+  /** Adds the section if it is new. */
+  async putAccess(section: LocalSection, access: Access): Promise<void> {
+    const sealed = await this.replica.identity.wrapper.sealJson(contexts.local(section.id), access)
+    this.run(cache.putSection({ id: section.id, access: sealed, position: section.position }))
+    this.alterSection(section, () => {
+      section.access = access
+      this.replica.sections.set(section.id, section)
     })
   }
 
-  /** Removes the zone with its records and the refused edits kept from it. Its owner remembers that it is deleted. */
-  async dropZone(zone: Zone): Promise<void> {
-    this.statements.push(...cache.dropZone(zone.id))
-    this.alterZone(zone, () => {
-      zone.entries.clear()
-      this.replica.zones.delete(zone.id)
+  /** Removes the section with its records and the refused edits kept from it. Its owner remembers that it is deleted. */
+  async dropSection(section: LocalSection): Promise<void> {
+    this.statements.push(...cache.dropSection(section.id))
+    this.alterSection(section, () => {
+      section.entries.clear()
+      this.replica.sections.delete(section.id)
     })
-    this.dropNotices((notice) => notice.type === 'refused' && notice.item.sectionId === zone.id)
-    if (zone.access.role === 'owner') await this.putAccess(zone, { ...zone.access, deleted: true })
+    this.dropNotices((notice) => notice.type === 'refused' && notice.item.sectionId === section.id)
+    if (section.access.role === 'owner') await this.putAccess(section, { ...section.access, deleted: true })
   }
 
-  moveTo(zone: Zone, position: cache.Position): void {
-    this.run(cache.putPosition(zone.id, position))
-    if (position.complete !== zone.position.complete) this.changesOf(zone)
-    this.effects.push(() => (zone.position = position))
+  moveTo(section: LocalSection, position: cache.Position): void {
+    this.run(cache.putPosition(section.id, position))
+    if (position.complete !== section.position.complete) this.changesOf(section)
+    this.effects.push(() => (section.position = position))
   }
 
   holdBlob(blob: cache.HeldBlob): void {
@@ -93,8 +95,8 @@ export class Changeset {
     this.blobs.set(id, null)
   }
 
-  notify(zone: Zone, details: NoticeDetails): void {
-    const cover = coverOf(zone)?.data
+  notify(section: LocalSection, details: NoticeDetails): void {
+    const cover = coverOf(section)?.data
     if (!cover || cover.kind === 'profile') return
     const id = randomId(this.replica.services.cipher)
     const notice: Notice = { ...details, id, relativeName: cover.displayName, sectionKind: cover.kind }
@@ -124,23 +126,23 @@ export class Changeset {
     })
   }
 
-  private alterZone(zone: Zone, effect: () => void): void {
-    this.changesOf(zone)
+  private alterSection(section: LocalSection, effect: () => void): void {
+    this.changesOf(section)
     this.relativesChanged = true
     this.effects.push(effect)
   }
 
-  private changesOf(zone: Zone): Map<string, RecordChange> {
-    const changes = this.records.get(zone) ?? new Map<string, RecordChange>()
-    this.records.set(zone, changes)
+  private changesOf(section: LocalSection): Map<string, RecordChange> {
+    const changes = this.records.get(section) ?? new Map<string, RecordChange>()
+    this.records.set(section, changes)
     return changes
   }
 
   private recordStatements(): Statement[] {
-    return [...this.records].flatMap(([zone, changes]) => {
+    return [...this.records].flatMap(([section, changes]) => {
       const kept = [...changes.values()].flatMap(({ cached }) => cached ?? [])
       const dropped = [...changes.keys()].filter((id) => !changes.get(id)?.cached)
-      return [...cache.putRecords(zone.id, kept), cache.dropRecords(zone.id, dropped)]
+      return [...cache.putRecords(section.id, kept), cache.dropRecords(section.id, dropped)]
     })
   }
 
@@ -152,14 +154,14 @@ export class Changeset {
   private applyRecords(): Partial<VaultState> {
     if (this.records.size === 0) return {}
     const contents = { ...this.replica.store.getState().contents }
-    for (const [zone, changes] of this.records) {
+    for (const [section, changes] of this.records) {
       for (const [id, { entry }] of changes) {
-        if (entry) zone.entries.put(entry)
-        else zone.entries.delete(id)
+        if (entry) section.entries.put(entry)
+        else section.entries.delete(id)
         this.replica.sweepDue ||= !entry
       }
-      if (isHeld(this.replica, zone)) contents[zone.id] = contentOf(zone)
-      else delete contents[zone.id]
+      if (isHeld(this.replica, section)) contents[section.id] = contentOf(section)
+      else delete contents[section.id]
     }
     return { contents }
   }
@@ -190,7 +192,7 @@ export function storing(work: Promise<void>): Promise<void> {
 /** Works out a change and commits it, with no other change in between. */
 export function alter(replica: Replica, build: (changes: Changeset) => Promise<void> | void): Promise<void> {
   return replica.exclusive(async () => {
-    if (replica.store.getState().erased) throw new VaultError('gone')
+    if (replica.store.getState().closed) throw new VaultError('gone')
     const changes = new Changeset(replica)
     try {
       await build(changes)
@@ -202,11 +204,11 @@ export function alter(replica: Replica, build: (changes: Changeset) => Promise<v
   })
 }
 
-/** Like `alter`, but does nothing if the zone has gone meanwhile. */
+/** Like `alter`, but does nothing if the section has gone meanwhile. */
 export function alterHeld(
   replica: Replica,
-  zone: Zone,
+  section: LocalSection,
   build: (changes: Changeset) => Promise<void> | void
 ): Promise<void> {
-  return alter(replica, (changes) => (isHeld(replica, zone) ? build(changes) : undefined))
+  return alter(replica, (changes) => (isHeld(replica, section) ? build(changes) : undefined))
 }

@@ -2,73 +2,77 @@ import { readAfter, readDescendants, readRecords, type CachedRecord } from '../c
 import type { SectionContent } from '../items'
 import { serially } from '../pacing'
 import { openEntry } from './payload'
-import { isHeld, type Replica, type Zone } from './replica'
+import { isHeld, type Replica, type LocalSection } from './replica'
 import { contentOf } from './views'
 
 /** Few enough that a tap or a save never waits long behind one step. */
 const RECORDS_PER_STEP = 50
 
-export async function decryptInto(replica: Replica, zone: Zone | undefined, cached: CachedRecord): Promise<void> {
-  const entry = zone && (await openEntry(replica, zone, cached))
-  if (entry) zone.entries.put(entry)
+export async function decryptInto(
+  replica: Replica,
+  section: LocalSection | undefined,
+  cached: CachedRecord
+): Promise<void> {
+  const entry = section && (await openEntry(replica, section, cached))
+  if (entry) section.entries.put(entry)
 }
 
-/** Decrypts the next few records of a zone. */
-export function decryptStep(replica: Replica, zone: Zone): Promise<void> {
+/** Decrypts the next few records of a section. */
+export function decryptStep(replica: Replica, section: LocalSection): Promise<void> {
   return replica.exclusive(async () => {
-    if (!isHeld(replica, zone)) zone.decryptedTo = null
-    if (zone.decryptedTo === null) return
-    const rows = await readAfter(replica.services.database, zone.id, zone.decryptedTo, RECORDS_PER_STEP)
-    await Promise.all(rows.map((row) => decryptInto(replica, zone, row)))
-    zone.decryptedTo = rows[RECORDS_PER_STEP - 1]?.record.id ?? null
+    if (!isHeld(replica, section)) section.decryptedTo = null
+    if (section.decryptedTo === null) return
+    const rows = await readAfter(replica.services.database, section.id, section.decryptedTo, RECORDS_PER_STEP)
+    await Promise.all(rows.map((row) => decryptInto(replica, section, row)))
+    section.decryptedTo = rows[RECORDS_PER_STEP - 1]?.record.id ?? null
 
-    // Showing a zone copies it, so show it only each time it has grown fourfold.
+    // Showing a section copies it, so show it only each time it has grown fourfold.
     const { contents } = replica.store.getState()
-    if (zone.decryptedTo === null || zone.entries.size > 4 * (contents[zone.id]?.entries.size ?? 0)) {
-      replica.store.setState({ contents: { ...contents, [zone.id]: contentOf(zone) } })
+    if (section.decryptedTo === null || section.entries.size > 4 * (contents[section.id]?.entries.size ?? 0)) {
+      replica.store.setState({ contents: { ...contents, [section.id]: contentOf(section) } })
     }
   })
 }
 
-/** Decrypts some items, with their children and the cover, apart from the rest of their zone. */
-export function decryptApart(replica: Replica, zone: Zone, ids: string[]): Promise<SectionContent> {
+/** Decrypts some items, with their children and the cover, apart from the rest of their section. */
+export function decryptApart(replica: Replica, section: LocalSection, ids: string[]): Promise<SectionContent> {
   const { database } = replica.services
   return replica.exclusive(async () => {
-    const items = await readRecords(database, zone.id, [zone.id, ...ids])
-    const rows = [...items.values(), ...(await readDescendants(database, zone.id, ids))]
-    const entries = await Promise.all(rows.map((row) => openEntry(replica, zone, row)))
+    const items = await readRecords(database, section.id, [section.id, ...ids])
+    const rows = [...items.values(), ...(await readDescendants(database, section.id, ids))]
+    const entries = await Promise.all(rows.map((row) => openEntry(replica, section, row)))
     return { loaded: false, entries: new Map(entries.flatMap((entry) => (entry ? [[entry.id, entry]] : []))) }
   })
 }
 
 interface Request {
-  zone: Zone
+  section: LocalSection
   isWithdrawn?(): boolean
   resolve(): void
   reject(error: unknown): void
 }
 
-/** Decrypts one zone at a time, step by step, so that a zone that is needed at once can go ahead of the rest. */
+/** Decrypts one section at a time, step by step, so that a section that is needed at once can go ahead of the rest. */
 export class DecryptQueue {
   private requests: Request[] = []
   private hurriedSinceStep = 0
   private readonly worker = serially(() => this.work())
 
-  constructor(private readonly step: (zone: Zone) => Promise<void>) {}
+  constructor(private readonly step: (section: LocalSection) => Promise<void>) {}
 
-  /** For the screen in view. Zones that are asked for together keep their order. */
-  first(zone: Zone): Promise<void> {
-    return zone.decryptedTo === null ? Promise.resolve() : this.insert(this.hurriedSinceStep++, zone)
+  /** For the screen in view. Sections that are asked for together keep their order. */
+  first(section: LocalSection): Promise<void> {
+    return section.decryptedTo === null ? Promise.resolve() : this.insert(this.hurriedSinceStep++, section)
   }
 
   /** For work behind the screens. It also resolves once it is withdrawn. */
-  last(zone: Zone, isWithdrawn?: () => boolean): Promise<void> {
-    return zone.decryptedTo === null ? Promise.resolve() : this.insert(this.requests.length, zone, isWithdrawn)
+  last(section: LocalSection, isWithdrawn?: () => boolean): Promise<void> {
+    return section.decryptedTo === null ? Promise.resolve() : this.insert(this.requests.length, section, isWithdrawn)
   }
 
-  private insert(place: number, zone: Zone, isWithdrawn?: () => boolean): Promise<void> {
+  private insert(index: number, section: LocalSection, isWithdrawn?: () => boolean): Promise<void> {
     return new Promise((resolve, reject) => {
-      this.requests.splice(place, 0, { zone, isWithdrawn, resolve, reject })
+      this.requests.splice(index, 0, { section, isWithdrawn, resolve, reject })
       void this.worker.run()
     })
   }
@@ -81,14 +85,14 @@ export class DecryptQueue {
 
   private async work(): Promise<void> {
     while (this.requests[0]) {
-      const current = this.requests[0].zone
+      const current = this.requests[0].section
       this.hurriedSinceStep = 0
       try {
         await this.step(current)
       } catch (error) {
-        for (const { reject } of this.remove(({ zone }) => zone === current)) reject(error)
+        for (const { reject } of this.remove(({ section }) => section === current)) reject(error)
       }
-      const finished = this.remove(({ zone, isWithdrawn }) => zone.decryptedTo === null || isWithdrawn?.())
+      const finished = this.remove(({ section, isWithdrawn }) => section.decryptedTo === null || isWithdrawn?.())
       for (const { resolve } of finished) resolve()
     }
   }

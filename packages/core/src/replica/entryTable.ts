@@ -1,16 +1,16 @@
 import type { Entry } from '../items'
 
-/** Entries by id. `places` only grows and is shared between versions, each of which has its own `rows`. */
+/** Entries by id. `indexById` only grows and is shared between versions, each of which has its own `rows`. */
 class EntryView implements ReadonlyMap<string, Entry> {
   constructor(
-    protected places = new Map<string, number>(),
+    protected indexById = new Map<string, number>(),
     protected rows: (Entry | undefined)[] = [],
     public size = 0
   ) {}
 
   get(id: string): Entry | undefined {
-    const place = this.places.get(id)
-    return place === undefined ? undefined : this.rows[place]
+    const index = this.indexById.get(id)
+    return index === undefined ? undefined : this.rows[index]
   }
 
   has(id: string): boolean {
@@ -42,29 +42,29 @@ class EntryView implements ReadonlyMap<string, Entry> {
   }
 }
 
-/** A zone's entries. Each change shows a snapshot, which copies one array where a `Map` would hash every id again. */
+/** A section's entries. Each change shows a snapshot, which copies one array where a `Map` would hash every id again. */
 export class EntryTable extends EntryView {
   put(entry: Entry): void {
-    const place = this.places.get(entry.id) ?? this.rows.length
-    if (place === this.rows.length) this.places.set(entry.id, place)
-    if (!this.rows[place]) this.size++
-    this.rows[place] = entry
+    const index = this.indexById.get(entry.id) ?? this.rows.length
+    if (index === this.rows.length) this.indexById.set(entry.id, index)
+    if (!this.rows[index]) this.size++
+    this.rows[index] = entry
   }
 
   delete(id: string): void {
-    const place = this.places.get(id)
-    if (place === undefined || !this.rows[place]) return
-    this.rows[place] = undefined
+    const index = this.indexById.get(id)
+    if (index === undefined || !this.rows[index]) return
+    this.rows[index] = undefined
     this.size--
   }
 
   clear(): void {
-    this.places = new Map()
+    this.indexById = new Map()
     this.rows = []
     this.size = 0
   }
 
   snapshot(): ReadonlyMap<string, Entry> {
-    return new EntryView(this.places, this.rows.slice(), this.size)
+    return new EntryView(this.indexById, this.rows.slice(), this.size)
   }
 }

@@ -1,3 +1,4 @@
+export type * from './access'
 export * from './changeset'
 export { decryptApart } from './decrypting'
 export * from './loading'

@@ -1,11 +1,12 @@
 import type { HeldBlob } from '../cache'
 import type { SectionContent } from '../items'
 import { isTimeZone } from '../time'
-import type { BlobStatus, Participant, Relative, Section, VaultState } from '../vault/state'
-import { coverOf, heldZones, type Access, type Replica, type Zone } from './replica'
+import type { BlobStatus, Participant, Relative, Section, VaultState } from '../state'
+import type { Access } from './access'
+import { coverOf, heldSections, type Replica, type LocalSection } from './replica'
 
-export function contentOf(zone: Zone): SectionContent {
-  return { loaded: zone.decryptedTo === null && zone.position.complete, entries: zone.entries.snapshot() }
+export function contentOf(section: LocalSection): SectionContent {
+  return { loaded: section.decryptedTo === null && section.position.complete, entries: section.entries.snapshot() }
 }
 
 const STORED: BlobStatus = { state: 'stored' }
@@ -23,18 +24,18 @@ function participantsOf(access: Access): Participant[] {
   )
 }
 
-/** Puts relatives together from the covers of their zones. Where covers differ, the newest counts. */
+/** Puts relatives together from the covers of their sections. Where covers differ, the newest counts. */
 export function relativesOf(replica: Replica): Pick<VaultState, 'relatives' | 'sections'> {
-  const covered = heldZones(replica).flatMap((zone) => {
-    const cover = coverOf(zone)
-    return cover ? [{ zone, cover }] : []
+  const covered = heldSections(replica).flatMap((section) => {
+    const cover = coverOf(section)
+    return cover ? [{ section, cover }] : []
   })
   covered.sort((first, second) => first.cover.editedAt - second.cover.editedAt)
 
   const relatives = new Map<string, Relative>()
   const sections: Record<string, Section> = {}
-  for (const { zone, cover } of covered) {
-    const { profileId, role } = zone.access
+  for (const { section, cover } of covered) {
+    const { profileId, role } = section.access
     const { kind, displayName, timeZone, photo, birthDate, notes } = cover.data
     const earlier = relatives.get(profileId)
     const relative: Relative = {
@@ -50,9 +51,9 @@ export function relativesOf(replica: Replica): Pick<VaultState, 'relatives' | 's
     }
     relatives.set(profileId, relative)
     if (kind === 'profile') continue
-    const section = { id: zone.id, profileId, kind, role, participants: participantsOf(zone.access) }
-    sections[zone.id] = section
-    relative.sections[kind] = section
+    const shown = { id: section.id, profileId, kind, role, participants: participantsOf(section.access) }
+    sections[section.id] = shown
+    relative.sections[kind] = shown
   }
   return {
     relatives: [...relatives.values()].sort((first, second) => first.displayName.localeCompare(second.displayName)),

@@ -7,9 +7,8 @@ import {
   type OccurrenceRecord,
   type Part,
 } from '../calendar'
-import { LATEST_DAY } from '../calendar/records'
-import { originalDateOf, recordsByAppointment } from '../calendar/series'
 import {
+  LATEST_DAY,
   foldText,
   groupBy,
   holdsWord,
@@ -21,6 +20,7 @@ import {
   type Searchable,
   type SectionContent,
 } from '../items'
+import { originalDateOf, recordsByAppointment } from '../calendar/series'
 import { inSlices } from '../pacing'
 import { compareDays, wallClockAt, type Day } from '../time'
 import { bestMatches, narrowing, type SectionIndex } from './sectionIndex'

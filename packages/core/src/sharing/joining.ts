@@ -1,14 +1,17 @@
 import { isApiError, type Invitation } from '@tendfold/api'
-import { places } from '../crypto'
+import { contexts } from '../crypto'
 import { alter, coverOf, type Replica } from '../replica'
 import { countUnsent, endClaims, listSections, onceRegistered, purge } from '../sync'
-import { VaultError } from '../vault/errors'
+import { VaultError } from '../errors'
 import { parseInvitationLink } from './link'
-import { offerSchema, splitInvitationSecret, type Offer } from './offer'
-import { catchUp, requireZone, type Online } from './online'
+import { invitationBoxSchema, splitInvitationSecret, type InvitationBox } from './invitationBox'
+import { catchUp, requireSection, type Online } from './online'
 import type { AcceptedInvitation, InvitationPreview } from './sharing'
 
-async function lookUp(replica: Replica, text: string): Promise<Invitation & { offer: Offer; claimToken: string }> {
+async function lookUp(
+  replica: Replica,
+  text: string
+): Promise<Invitation & { contents: InvitationBox; claimToken: string }> {
   const { api, identity, services } = replica
   const { serverName, secret } = parseInvitationLink(text)
   if (serverName !== api.serverName) throw new VaultError('invitationOtherServer')
@@ -17,22 +20,22 @@ async function lookUp(replica: Replica, text: string): Promise<Invitation & { of
 
   const { sectionId, shareId, claimed, box } = invitation
   const opening = claimed
-    ? identity.wrapper.openJson(places.memberBox(sectionId, shareId), box)
-    : sealer.openJson(places.inviteBox(sectionId, shareId), box)
-  const offer = offerSchema.safeParse(await opening.catch(() => null)).data
-  if (!offer) throw new VaultError('invitationDamaged')
+    ? identity.wrapper.openJson(contexts.memberBox(sectionId, shareId), box)
+    : sealer.openJson(contexts.inviteBox(sectionId, shareId), box)
+  const contents = invitationBoxSchema.safeParse(await opening.catch(() => null)).data
+  if (!contents) throw new VaultError('invitationDamaged')
   // The server says so too. Were it to lie, a stranger's keys could take the place of the owner's.
-  if (replica.zones.get(sectionId)?.access.role === 'owner') throw new VaultError('invitationOwn')
-  return { ...invitation, offer, claimToken }
+  if (replica.sections.get(sectionId)?.access.role === 'owner') throw new VaultError('invitationOwn')
+  return { ...invitation, contents, claimToken }
 }
 
 export async function preview({ replica }: Online, text: string): Promise<InvitationPreview> {
-  const { role, offer } = await lookUp(replica, text)
-  return { role, relativeName: offer.relativeName, sectionKind: offer.sectionKind, from: offer.from }
+  const { role, contents } = await lookUp(replica, text)
+  return { role, relativeName: contents.relativeName, sectionKind: contents.sectionKind, from: contents.from }
 }
 
 /** "No longer shared with you" has stopped being true. One that tells of lost changes stays. */
-function dropEndedNotice(replica: Replica, { relativeName, sectionKind }: Offer): Promise<void> {
+function dropEndedNotice(replica: Replica, { relativeName, sectionKind }: InvitationBox): Promise<void> {
   return alter(replica, (changes) =>
     changes.dropNotices(
       (notice) =>
@@ -45,36 +48,36 @@ function dropEndedNotice(replica: Replica, { relativeName, sectionKind }: Offer)
 }
 
 export async function accept({ replica, engine }: Online, text: string): Promise<AcceptedInvitation> {
-  const { profileId, sectionId, shareId, claimed, claimToken, offer } = await lookUp(replica, text)
+  const { profileId, sectionId, shareId, claimed, claimToken, contents } = await lookUp(replica, text)
   if (!claimed) {
-    const memberBox = await replica.identity.wrapper.sealJson(places.memberBox(sectionId, shareId), {
-      ...offer,
+    const memberBox = await replica.identity.wrapper.sealJson(contexts.memberBox(sectionId, shareId), {
+      ...contents,
       claimToken,
     })
     await replica.api.claimInvitation({ claimToken, memberBox })
   }
   await engine.records.run()
-  const zone = replica.zones.get(sectionId)
-  if (!zone?.position.complete || !coverOf(zone)) {
+  const section = replica.sections.get(sectionId)
+  if (!section?.position.complete || !coverOf(section)) {
     throw new VaultError(replica.store.getState().syncProblem === 'device' ? 'storageFailed' : 'offline')
   }
-  await replica.decrypting.first(zone)
-  await dropEndedNotice(replica, offer)
+  await replica.decrypting.first(section)
+  await dropEndedNotice(replica, contents)
   return { profileId, sectionId }
 }
 
 export async function leave(online: Online, sectionId: string): Promise<void> {
   const { replica, engine } = online
-  const zone = requireZone(replica, sectionId)
+  const section = requireSection(replica, sectionId)
   await catchUp(online)
-  if ((await countUnsent(replica, zone)) > 0) {
+  if ((await countUnsent(replica, section)) > 0) {
     await engine.files.settled()
     const { sections } = await listSections(replica)
     const canStillSend = sections.some(({ id, role }) => id === sectionId && role === 'editor')
-    if (canStillSend && (await countUnsent(replica, zone)) > 0) throw new VaultError('unsentChanges')
+    if (canStillSend && (await countUnsent(replica, section)) > 0) throw new VaultError('unsentChanges')
   }
-  if (zone.access.role === 'owner') throw new Error('An owner cannot leave their own section')
-  const address = { sectionId, shareId: zone.access.shareId }
+  if (section.access.role === 'owner') throw new Error('An owner cannot leave their own section')
+  const address = { sectionId, shareId: section.access.shareId }
   await replica.api.endShare(address).catch((error: unknown) => {
     if (!isApiError(error, 'not_found')) throw error
   })

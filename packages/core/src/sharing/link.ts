@@ -1,7 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2.js'
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js'
 import { base32crockford } from '@scure/base'
-import { VaultError } from '../vault/errors'
+import { VaultError } from '../errors'
 
 export const INVITATION_SECRET_BYTES = 20
 const VERSION = 1

@@ -1,7 +1,7 @@
 import { ApiError, type ApiErrorCode } from '@tendfold/api'
-import { isHeld, type Replica, type Zone } from '../replica'
+import { isHeld, type Replica, type LocalSection } from '../replica'
 import type { SyncEngine } from '../sync'
-import { VaultError, type VaultErrorCode } from '../vault/errors'
+import { VaultError, type VaultErrorCode } from '../errors'
 
 export interface Online {
   replica: Replica
@@ -33,8 +33,8 @@ export async function catchUp({ replica, engine }: Online): Promise<void> {
   if (syncProblem === 'device') throw new VaultError('storageFailed')
 }
 
-export function requireZone(replica: Replica, sectionId: string): Zone {
-  const zone = replica.zones.get(sectionId)
-  if (!zone || !isHeld(replica, zone)) throw new VaultError('gone')
-  return zone
+export function requireSection(replica: Replica, sectionId: string): LocalSection {
+  const section = replica.sections.get(sectionId)
+  if (!section || !isHeld(replica, section)) throw new VaultError('gone')
+  return section
 }

@@ -3,22 +3,22 @@ import {
   endedShare,
   isApiError,
   MAX_SHARES,
+  unclaimedShare,
   type MemberRole,
   type NewShare,
   type Share,
   type ShareAddress,
-  unclaimedShare,
 } from '@tendfold/api'
-import { excludeShares, places, randomId, randomKey, Sealer, sealRing } from '../crypto'
-import { alter, coverOf, type OwnerAccess, type Replica, type Zone } from '../replica'
+import { excludeShares, contexts, randomId, randomKey, Sealer, sealRing } from '../crypto'
+import { alter, coverOf, type OwnerAccess, type Replica, type LocalSection } from '../replica'
 import { listSections, mergeShare } from '../sync'
-import { VaultError } from '../vault/errors'
+import { VaultError } from '../errors'
 import { formatInvitationLink, INVITATION_SECRET_BYTES } from './link'
-import { splitInvitationSecret, type Offer } from './offer'
-import { catchUp, requireZone, type Online } from './online'
+import { splitInvitationSecret, type InvitationBox } from './invitationBox'
+import { catchUp, requireSection, type Online } from './online'
 import type { Invitee, NewInvitation } from './sharing'
 
-function requireOwner({ access }: Zone): OwnerAccess {
+function requireOwner({ access }: LocalSection): OwnerAccess {
   if (access.role !== 'owner') throw new VaultError('viewOnly')
   return access
 }
@@ -31,12 +31,12 @@ function keepShares(
   names: OwnerAccess['names'] = {}
 ): Promise<void> {
   return alter(replica, (changes) => {
-    const zone = requireZone(replica, sectionId)
-    const access = requireOwner(zone)
+    const section = requireSection(replica, sectionId)
+    const access = requireOwner(section)
     const shares = new Map(access.shares.map((share) => [share.id, share]))
     for (const line of lines) shares.set(line.id, mergeShare(line, shares.get(line.id) ?? line))
     const endedIds = [...shares.values()].filter(({ status }) => status === 'removed').map(({ id }) => id)
-    return changes.putAccess(zone, {
+    return changes.putAccess(section, {
       ...access,
       shares: [...shares.values()],
       names: { ...access.names, ...names },
@@ -46,27 +46,32 @@ function keepShares(
   })
 }
 
-async function newShare(replica: Replica, zone: Zone, { name, role }: Invitee, secret: Uint8Array): Promise<NewShare> {
-  const { ring, shares } = requireOwner(zone)
-  const cover = coverOf(zone)
+async function newShare(
+  replica: Replica,
+  section: LocalSection,
+  { name, role }: Invitee,
+  secret: Uint8Array
+): Promise<NewShare> {
+  const { ring, shares } = requireOwner(section)
+  const cover = coverOf(section)
   if (!cover || cover.data.kind === 'profile') throw new VaultError('gone')
   // Without its cover on the server, the recipient would get a section with no name.
-  if (zone.position.cursor === null) throw new VaultError('offline')
+  if (section.position.cursor === null) throw new VaultError('offline')
   if (shares.length >= MAX_SHARES) throw new VaultError('tooManyInvitations')
 
   const { cipher } = replica.services
   const [id, key] = [randomId(cipher), randomKey(cipher)]
   const { token, sealer } = splitInvitationSecret(cipher, secret)
   const from = replica.store.getState().settings.ownName
-  const offer: Offer = { key, from, relativeName: cover.data.displayName, sectionKind: cover.data.kind }
+  const contents: InvitationBox = { key, from, relativeName: cover.data.displayName, sectionKind: cover.data.kind }
   return {
     id,
     role,
     keyId: ring[0].id,
     claimId: claimIdOf(token),
-    ownerBox: await replica.identity.wrapper.sealJson(places.ownerBox(zone.id, id), { name: name.trim(), key }),
-    ringBox: await sealRing(new Sealer(cipher, key), zone.id, ring),
-    inviteBox: await sealer.sealJson(places.inviteBox(zone.id, id), offer),
+    ownerBox: await replica.identity.wrapper.sealJson(contexts.ownerBox(section.id, id), { name: name.trim(), key }),
+    ringBox: await sealRing(new Sealer(cipher, key), section.id, ring),
+    inviteBox: await sealer.sealJson(contexts.inviteBox(section.id, id), contents),
   }
 }
 
@@ -74,7 +79,7 @@ export async function invite(online: Online, sectionId: string, invitee: Invitee
   const { replica } = online
   await catchUp(online)
   const secret = replica.services.cipher.randomBytes(INVITATION_SECRET_BYTES)
-  const sent = await newShare(replica, requireZone(replica, sectionId), invitee, secret)
+  const sent = await newShare(replica, requireSection(replica, sectionId), invitee, secret)
   const share = await replica.api.createShare(sectionId, sent).catch(async (error: unknown) => {
     // It may have arrived. Nobody will ever have its link, so the next sync withdraws it.
     if (isApiError(error, 'unreachable')) await keepShares(replica, sectionId, [endedShare(unclaimedShare(sent, 0))])
@@ -87,14 +92,14 @@ export async function invite(online: Online, sectionId: string, invitee: Invitee
 export async function setRole(online: Online, address: ShareAddress, role: MemberRole): Promise<void> {
   const { replica } = online
   await catchUp(online)
-  const seen = requireOwner(requireZone(replica, address.sectionId)).shares.find(({ id }) => id === address.shareId)
+  const seen = requireOwner(requireSection(replica, address.sectionId)).shares.find(({ id }) => id === address.shareId)
   await keepShares(replica, address.sectionId, [await replica.api.setShareRole(address, role, seen?.revision)])
 }
 
 export async function remove({ replica, engine }: Online, sectionId: string, shareIds: string[]): Promise<void> {
   // Asks only whether the server is there. A sync would send what is queued under the key that is about to be retired.
   await listSections(replica)
-  const ending = requireOwner(requireZone(replica, sectionId)).shares.filter(({ id }) => shareIds.includes(id))
+  const ending = requireOwner(requireSection(replica, sectionId)).shares.filter(({ id }) => shareIds.includes(id))
   await keepShares(replica, sectionId, ending.map(endedShare))
   // These shut the door without waiting for a sync under way. If one fails, the access list carries the same news.
   await Promise.allSettled(ending.map(({ id }) => replica.api.endShare({ sectionId, shareId: id })))

@@ -1,6 +1,6 @@
 import { endedShare, type JoinedSection, type OwnedSection, type Share } from '@tendfold/api'
 import { z } from 'zod'
-import { excludedShares, excludeShares, mergeRings, openRing, places, Sealer, sealRing } from '../crypto'
+import { excludedShares, excludeShares, mergeRings, openRing, contexts, Sealer, sealRing } from '../crypto'
 import type { MemberAccess, OwnerAccess, Replica } from '../replica'
 
 const memberBoxSchema = z.object({ key: z.string(), claimToken: z.string().optional() })
@@ -37,7 +37,9 @@ function sameShare(ours: Share, theirs: Share | undefined): boolean {
 
 /** Undefined for a share that this account did not make. */
 async function openOwnerBox({ identity }: Replica, sectionId: string, share: Share): Promise<OwnerBox | undefined> {
-  const opened = await identity.wrapper.openJson(places.ownerBox(sectionId, share.id), share.ownerBox).catch(() => null)
+  const opened = await identity.wrapper
+    .openJson(contexts.ownerBox(sectionId, share.id), share.ownerBox)
+    .catch(() => null)
   return ownerBoxSchema.safeParse(opened).data
 }
 
@@ -89,7 +91,7 @@ export async function ownerAccess(replica: Replica, listed: OwnedSection, ours?:
   }
 }
 
-export function memberMark({ shareId, role, ringBox }: JoinedSection): string {
+export function memberAccessMark({ shareId, role, ringBox }: JoinedSection): string {
   return `${shareId}/${role}/${ringBox.nonce}`
 }
 
@@ -97,7 +99,7 @@ export async function openMemberBox(
   { identity }: Replica,
   { id, shareId, memberBox }: JoinedSection
 ): Promise<z.infer<typeof memberBoxSchema>> {
-  return memberBoxSchema.parse(await identity.wrapper.openJson(places.memberBox(id, shareId), memberBox))
+  return memberBoxSchema.parse(await identity.wrapper.openJson(contexts.memberBox(id, shareId), memberBox))
 }
 
 export async function memberAccess(
@@ -108,5 +110,5 @@ export async function memberAccess(
   const { id, profileId, role, shareId, ringBox } = listed
   const { key } = await openMemberBox(replica, listed)
   const ring = await openRing(new Sealer(replica.services.cipher, key), id, ringBox)
-  return { role, profileId, shareId, ring: mergeRings(ours?.ring ?? ring, ring), mark: memberMark(listed) }
+  return { role, profileId, shareId, ring: mergeRings(ours?.ring ?? ring, ring), mark: memberAccessMark(listed) }
 }

@@ -1,21 +1,24 @@
-import { isApiError, type EndedSection, type JoinedSection, type Sealed, type SectionList } from '@tendfold/api'
+import { isApiError, sealedSchema, type EndedSection, type JoinedSection, type SectionList } from '@tendfold/api'
+import { z } from 'zod'
 import { alter, openBox, type Changeset, type Replica } from '../replica'
 import { openMemberBox } from './access'
 
 /** A share that this person accepted, kept to remind a server that has forgotten it. */
-interface KeptClaim {
-  sectionId: string
-  /** Dropped once it is for the owner to say that the share has ended. */
-  claimToken?: string
+const keptClaimSchema = z.object({
+  sectionId: z.string(),
+  /** Dropped once the owner has ended the share, since the claim is then never repeated. */
+  claimToken: z.string().optional(),
   /** Null once the share has ended. */
-  memberBox: Sealed | null
-}
+  memberBox: sealedSchema.nullable(),
+})
+
+type KeptClaim = z.infer<typeof keptClaimSchema>
 
 const BOX = 'claims'
 
 /** By share id. */
 async function readClaims(replica: Replica): Promise<Record<string, KeptClaim>> {
-  return ((await openBox(replica, BOX)) ?? {}) as Record<string, KeptClaim>
+  return z.record(z.string(), keptClaimSchema).parse((await openBox(replica, BOX)) ?? {})
 }
 
 export async function keepClaim(replica: Replica, changes: Changeset, listed: JoinedSection): Promise<void> {

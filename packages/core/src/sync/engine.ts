@@ -1,7 +1,7 @@
 import { ApiError, isApiError } from '@tendfold/api'
 import { serially, type SerialTask } from '../pacing'
 import type { Replica } from '../replica'
-import type { SyncProblem } from '../vault/state'
+import type { SyncProblem } from '../state'
 import { syncFiles, type Listing, type RemoteBlobs } from './files'
 import { syncRecords } from './records'
 import { sweepFiles } from './sweep'
@@ -57,7 +57,7 @@ export function createSyncEngine(replica: Replica, onErased: () => Promise<void>
   }
 
   const records = serially(async () => {
-    if (replica.store.getState().erased) return
+    if (replica.store.getState().closed) return
     recordProblem = await exchange().then(() => null, problemOf)
     report()
     void sweep.run()

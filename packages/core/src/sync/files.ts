@@ -2,8 +2,8 @@ import { BLOB_OVERHEAD_BYTES, isApiError, MAX_BLOB_BYTES, type BlobAddress, type
 import pLimit from 'p-limit'
 import { itemsOfType, UNLOADED_CONTENT } from '../items'
 import { alter, alterHeld, type Replica } from '../replica'
-import { VaultError } from '../vault/errors'
-import type { BlobStatus } from '../vault/state'
+import { VaultError } from '../errors'
+import type { BlobStatus } from '../state'
 
 const AT_ONCE = 3
 const PROGRESS_STEP = 0.05
@@ -37,30 +37,30 @@ async function remoteIds(replica: Replica, remote: RemoteBlobs, { id, blobMark }
 
 /** Compares the files that a section refers to with those on this phone and on the server. */
 async function plan(replica: Replica, remote: RemoteBlobs, listed: ListedSection): Promise<Transfer[]> {
-  const zone = replica.zones.get(listed.id)
-  if (!zone) return []
+  const section = replica.sections.get(listed.id)
+  if (!section) return []
   const onServer = await remoteIds(replica, remote, listed)
-  await replica.decrypting.last(zone)
+  await replica.decrypting.last(section)
   const transfers: Transfer[] = []
-  const content = replica.store.getState().contents[zone.id] ?? UNLOADED_CONTENT
+  const content = replica.store.getState().contents[section.id] ?? UNLOADED_CONTENT
   for (const item of itemsOfType(content, 'attachment')) {
     const { id: recordId, data, pending } = item
     if (data.removed || pending) continue
     for (const { id, sizeBytes } of data.thumbnail ? [data.thumbnail, data.file] : [data.file]) {
-      const blob = { id, sectionId: zone.id, recordId }
+      const blob = { id, sectionId: section.id, recordId }
       const held = replica.blobs.get(id)
       if (!held) {
         if (onServer.has(id)) transfers.push({ state: 'downloading', blob, sizeBytes })
-      } else if (held.sectionId !== zone.id) {
+      } else if (held.sectionId !== section.id) {
         continue
       } else if (!onServer.has(id) && listed.role !== 'viewer') {
         transfers.push({ state: 'uploading', blob, sizeBytes })
       } else if (!held.uploaded) {
         // A file that a former editor may no longer send stops waiting too. It still goes if they can edit again.
-        await alterHeld(replica, zone, (changes) => {
+        await alterHeld(replica, section, (changes) => {
           changes.holdBlob({ ...held, uploaded: true })
           if (!onServer.has(id) && id === data.file.id)
-            changes.notify(zone, { type: 'refused', reason: 'viewOnly', item })
+            changes.notify(section, { type: 'refused', reason: 'viewOnly', item })
         })
       }
     }

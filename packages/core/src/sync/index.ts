@@ -1,5 +1,5 @@
 export { mergeShare } from './access'
 export { endClaims } from './claims'
 export * from './engine'
-export { listSections, onceRegistered, purge } from './zones'
+export { listSections, onceRegistered, purge } from './sections'
 export * from './unsent'

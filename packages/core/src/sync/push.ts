@@ -2,7 +2,7 @@ import { MAX_BATCH_CHARS, MAX_BATCH_WRITES, type WireRecord, type WriteResult } 
 import { readRecords, readUnsent, type CachedRecord, type Position } from '../cache'
 import type { Entry } from '../items'
 import { together } from '../pacing'
-import { alterHeld, isHeld, underNewestKey, type Replica, type Zone } from '../replica'
+import { alterHeld, isHeld, underNewestKey, type Replica, type LocalSection } from '../replica'
 import { Settlement, withoutRefused } from './settling'
 
 /** A batch that the server has answered. */
@@ -14,8 +14,12 @@ interface Receipt {
   position: Position
 }
 
-async function readBatch({ services }: Replica, zone: Zone, previous: CachedRecord[] = []): Promise<CachedRecord[]> {
-  const unsent = await readUnsent(services.database, zone.id, previous.at(-1)?.record.id ?? '', MAX_BATCH_WRITES)
+async function readBatch(
+  { services }: Replica,
+  section: LocalSection,
+  previous: CachedRecord[] = []
+): Promise<CachedRecord[]> {
+  const unsent = await readUnsent(services.database, section.id, previous.at(-1)?.record.id ?? '', MAX_BATCH_WRITES)
   let chars = 0
   return unsent.filter(({ record }) => {
     const fits = chars < MAX_BATCH_CHARS
@@ -24,61 +28,74 @@ async function readBatch({ services }: Replica, zone: Zone, previous: CachedReco
   })
 }
 
-async function send(replica: Replica, zone: Zone, batch: CachedRecord[], from: Position): Promise<Receipt | null> {
+async function send(
+  replica: Replica,
+  section: LocalSection,
+  batch: CachedRecord[],
+  from: Position
+): Promise<Receipt | null> {
   if (batch.length === 0) return null
-  const keyId = zone.access.ring[0].id
+  const keyId = section.access.ring[0].id
   const writes = await Promise.all(
-    batch.map(({ record, state }) => (state === 'queued' ? underNewestKey(replica, zone, record) : record))
+    batch.map(({ record, state }) => (state === 'queued' ? underNewestKey(replica, section, record) : record))
   )
-  const witness = from.witness ?? from.cursor
-  const { results, cursor, contiguous } = await replica.api.writeRecords(zone.id, { keyId, witness, writes })
-  const caughtUp = contiguous && from.witness === null
-  return { batch, writes, results, position: { ...from, [caughtUp ? 'cursor' : 'witness']: cursor } }
+  const newestKnownCursor = from.lastWriteCursor ?? from.cursor
+  const { results, cursor, contiguous } = await replica.api.writeRecords(section.id, {
+    keyId,
+    witness: newestKnownCursor,
+    writes,
+  })
+  const caughtUp = contiguous && from.lastWriteCursor === null
+  return { batch, writes, results, position: { ...from, [caughtUp ? 'cursor' : 'lastWriteCursor']: cursor } }
 }
 
-function applyReceipt(replica: Replica, zone: Zone, { batch, writes, results, position }: Receipt): Promise<void> {
-  return alterHeld(replica, zone, async (changes) => {
+function applyReceipt(
+  replica: Replica,
+  section: LocalSection,
+  { batch, writes, results, position }: Receipt
+): Promise<void> {
+  return alterHeld(replica, section, async (changes) => {
     // Most writes are taken just as they are stored, and need not be read or written again.
     const taken: Entry[] = []
     const others: { write: WireRecord; result?: WriteResult }[] = []
     writes.forEach((write, index) => {
-      const entry = zone.entries.get(write.id)
+      const entry = section.entries.get(write.id)
       const isAsStored = entry?.writeId === write.writeId && write === batch[index]?.record
       if (isAsStored && results[index]?.outcome === 'current') taken.push(entry)
       else others.push({ write, result: results[index] })
     })
-    changes.markSynced(zone, taken)
+    changes.markSynced(section, taken)
 
-    const settlement = new Settlement(replica, zone, changes)
+    const settlement = new Settlement(replica, section, changes)
     const otherIds = others.map(({ write }) => write.id)
-    const cached = await readRecords(replica.services.database, zone.id, otherIds)
+    const cached = await readRecords(replica.services.database, section.id, otherIds)
     await Promise.all(others.map(({ write, result }) => settlement.settle(write, result, cached.get(write.id))))
     await settlement.dropOrphans()
-    changes.moveTo(zone, position)
+    changes.moveTo(section, position)
   })
 }
 
 /**
- * Sends a zone's queue in batches. While one is on its way, the last one's answer is stored and the next is read.
+ * Sends a section's queue in batches. While one is on its way, the last one's answer is stored and the next is read.
  * Edits that the user's role no longer allows are taken back, with a notice.
  */
-export async function push(replica: Replica, zone: Zone): Promise<void> {
+export async function push(replica: Replica, section: LocalSection): Promise<void> {
   let unapplied: Receipt | null = null
-  let batch = await readBatch(replica, zone)
+  let batch = await readBatch(replica, section)
 
   async function applyAndReadOn(): Promise<CachedRecord[]> {
-    if (unapplied) await applyReceipt(replica, zone, unapplied)
+    if (unapplied) await applyReceipt(replica, section, unapplied)
     unapplied = null
-    return readBatch(replica, zone, batch)
+    return readBatch(replica, section, batch)
   }
 
-  while (batch.length > 0 && isHeld(replica, zone)) {
-    const allowed = await withoutRefused(replica, zone, batch)
-    const sending: Promise<Receipt | null> = send(replica, zone, allowed, (unapplied ?? zone).position)
+  while (batch.length > 0 && isHeld(replica, section)) {
+    const allowed = await withoutRefused(replica, section, batch)
+    const sending: Promise<Receipt | null> = send(replica, section, allowed, (unapplied ?? section).position)
     const [receipt, next] = await together(sending, applyAndReadOn())
     unapplied = receipt
     // Any other outcome can take records out of the queue, so what was read ahead no longer holds.
     batch = receipt?.results.every(({ outcome }) => outcome === 'current') ? next : await applyAndReadOn()
   }
-  if (unapplied) await applyReceipt(replica, zone, unapplied)
+  if (unapplied) await applyReceipt(replica, section, unapplied)
 }

@@ -1,11 +1,11 @@
 import { isApiError, type ListedSection } from '@tendfold/api'
 import pLimit from 'p-limit'
-import { zonesWithUnsent } from '../cache'
-import type { Replica, Zone } from '../replica'
+import { sectionsWithUnsent } from '../cache'
+import type { Replica, LocalSection } from '../replica'
 import { pull } from './pull'
 import { push } from './push'
 import { giveUpReplay, startReplay } from './replay'
-import { syncZones } from './zones'
+import { syncSections } from './sections'
 
 /** Each of these means that the section list is out of date, so a new one settles it. */
 const OUTDATED = ['unknown_cursor', 'stale_key', 'stale_access', 'forbidden', 'not_found', 'unknown_account'] as const
@@ -15,30 +15,35 @@ const SECTIONS_AT_ONCE = 3
 
 const stopsEverything = (error: unknown): boolean => isApiError(error, 'unreachable', 'rate_limited')
 
-async function exchange(replica: Replica, zone: Zone, listed: ListedSection, hasUnsent: boolean): Promise<void> {
-  const { cursor, witness } = zone.position
+async function exchange(
+  replica: Replica,
+  section: LocalSection,
+  listed: ListedSection,
+  hasUnsent: boolean
+): Promise<void> {
+  const { cursor, lastWriteCursor } = section.position
   try {
-    if (listed.cursor !== cursor || witness !== null) await pull(replica, zone)
+    if (listed.cursor !== cursor || lastWriteCursor !== null) await pull(replica, section)
     // Without the section's current key, edits wait for the owner's phone to hand it out.
-    if (hasUnsent && listed.keyId === zone.access.ring[0].id) await push(replica, zone)
-    if (zone.position.witness !== null) await pull(replica, zone)
-    if (hasUnsent) await giveUpReplay(replica, zone)
+    if (hasUnsent && listed.keyId === section.access.ring[0].id) await push(replica, section)
+    if (section.position.lastWriteCursor !== null) await pull(replica, section)
+    if (hasUnsent) await giveUpReplay(replica, section)
   } catch (error) {
-    if (isApiError(error, 'unknown_cursor')) await startReplay(replica, zone)
+    if (isApiError(error, 'unknown_cursor')) await startReplay(replica, section)
     throw error
   }
 }
 
 async function attempt(replica: Replica): Promise<ListedSection[]> {
-  const sections = await syncZones(replica)
-  const unsent = await zonesWithUnsent(replica.services.database)
+  const sections = await syncSections(replica)
+  const unsent = await sectionsWithUnsent(replica.services.database)
   const failures: unknown[] = []
   const limit = pLimit(SECTIONS_AT_ONCE)
   const tryToExchange = async (listed: ListedSection): Promise<void> => {
-    const zone = replica.zones.get(listed.id)
-    if (!zone || failures.some(stopsEverything)) return
+    const section = replica.sections.get(listed.id)
+    if (!section || failures.some(stopsEverything)) return
     // One section's trouble must not hold up the others.
-    await exchange(replica, zone, listed, unsent.has(zone.id)).catch((error: unknown) => failures.push(error))
+    await exchange(replica, section, listed, unsent.has(section.id)).catch((error: unknown) => failures.push(error))
   }
   await Promise.all(sections.map((listed) => limit(tryToExchange, listed)))
   if (failures.length > 0) throw failures.find(stopsEverything) ?? failures[0]

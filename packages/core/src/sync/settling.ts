@@ -1,20 +1,20 @@
 import { conflictCopyOf, mayWrite, type WireRecord, type WriteResult } from '@tendfold/api'
 import { readDescendants, readRecords, type CachedRecord } from '../cache'
-import { alterHeld, openEntry, type Changeset, type Replica, type Zone } from '../replica'
-import type { RefusalReason } from '../vault/state'
+import { alterHeld, openEntry, type Changeset, type Replica, type LocalSection } from '../replica'
+import type { RefusalReason } from '../state'
 
 /** Settles local records against what the server said of them, within one changeset. */
 export class Settlement {
   private readonly replica: Replica
-  private readonly zone: Zone
+  private readonly section: LocalSection
   private readonly changes: Changeset
   private readonly deletedIds: string[] = []
   private readonly receivedIds = new Set<string>()
   private readonly told = new Set<string>()
 
-  constructor(replica: Replica, zone: Zone, changes: Changeset) {
+  constructor(replica: Replica, section: LocalSection, changes: Changeset) {
     this.replica = replica
-    this.zone = zone
+    this.section = section
     this.changes = changes
   }
 
@@ -29,7 +29,7 @@ export class Settlement {
       return this.accept(theirs)
     }
     const waiting = { ...ours, confirmed: theirs }
-    const canWait = state === 'queued' || mayWrite(this.zone.access.role, this.zone.id, record)
+    const canWait = state === 'queued' || mayWrite(this.section.access.role, this.section.id, record)
     // A lost version that we cannot send must not hide a change that was made since.
     const serverIsBehind = record.kind === 'deleted' || record.bases.includes(theirs.writeId)
     if (canWait || serverIsBehind) return this.keep(waiting)
@@ -53,13 +53,13 @@ export class Settlement {
   }
 
   async keep(cached: CachedRecord): Promise<void> {
-    this.changes.putRecord(this.zone, cached, await openEntry(this.replica, this.zone, cached))
+    this.changes.putRecord(this.section, cached, await openEntry(this.replica, this.section, cached))
   }
 
   /** The record, or its parent, was deleted elsewhere. */
   async discard(ours: CachedRecord): Promise<void> {
     this.deletedIds.push(ours.record.id)
-    this.changes.dropRecord(this.zone, ours.record.id)
+    this.changes.dropRecord(this.section, ours.record.id)
     if (ours.state === 'queued') await this.tell(ours, 'deleted')
   }
 
@@ -67,13 +67,13 @@ export class Settlement {
   async revert(ours: CachedRecord): Promise<void> {
     await this.tell(ours, ours.state === 'queued' ? 'viewOnly' : 'lost')
     if (ours.confirmed) await this.accept(ours.confirmed)
-    else this.changes.dropRecord(this.zone, ours.record.id)
+    else this.changes.dropRecord(this.section, ours.record.id)
   }
 
   /** Call last: removes what belonged to the records that went. */
   async dropOrphans(): Promise<void> {
     if (this.deletedIds.length === 0) return
-    const orphans = await readDescendants(this.replica.services.database, this.zone.id, this.deletedIds)
+    const orphans = await readDescendants(this.replica.services.database, this.section.id, this.deletedIds)
     await Promise.all(orphans.map((orphan) => this.discard(orphan)))
   }
 
@@ -87,26 +87,30 @@ export class Settlement {
   }
 
   private async cached(id: string): Promise<CachedRecord | undefined> {
-    return (await readRecords(this.replica.services.database, this.zone.id, [id])).get(id)
+    return (await readRecords(this.replica.services.database, this.section.id, [id])).get(id)
   }
 
   private async tell(ours: CachedRecord, reason: RefusalReason): Promise<void> {
-    if (ours.record.id === this.zone.id || this.told.has(ours.record.id)) return
+    if (ours.record.id === this.section.id || this.told.has(ours.record.id)) return
     this.told.add(ours.record.id)
-    const item = await openEntry(this.replica, this.zone, ours)
+    const item = await openEntry(this.replica, this.section, ours)
     if (!item || item.type === 'unreadable' || item.type === 'dismissed') return
-    if (reason === 'lost' || !item.isConflictCopy) this.changes.notify(this.zone, { type: 'refused', reason, item })
+    if (reason === 'lost' || !item.isConflictCopy) this.changes.notify(this.section, { type: 'refused', reason, item })
   }
 }
 
 /** Takes back the edits that the user's role no longer allows, each with a notice, and gives what may be sent. */
-export async function withoutRefused(replica: Replica, zone: Zone, unsent: CachedRecord[]): Promise<CachedRecord[]> {
-  const allowed = ({ record }: CachedRecord): boolean => mayWrite(zone.access.role, zone.id, record)
+export async function withoutRefused(
+  replica: Replica,
+  section: LocalSection,
+  unsent: CachedRecord[]
+): Promise<CachedRecord[]> {
+  const allowed = ({ record }: CachedRecord): boolean => mayWrite(section.access.role, section.id, record)
   const refusedIds = unsent.filter((ours) => ours.state === 'queued' && !allowed(ours)).map(({ record }) => record.id)
   if (refusedIds.length > 0) {
-    await alterHeld(replica, zone, async (changes) => {
-      const settlement = new Settlement(replica, zone, changes)
-      const refused = await readRecords(replica.services.database, zone.id, refusedIds)
+    await alterHeld(replica, section, async (changes) => {
+      const settlement = new Settlement(replica, section, changes)
+      const refused = await readRecords(replica.services.database, section.id, refusedIds)
       for (const ours of refused.values()) await settlement.revert(ours)
     })
   }

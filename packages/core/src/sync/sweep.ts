@@ -1,6 +1,6 @@
 import { readUnusedBlobs } from '../cache'
 import { alter, type Replica } from '../replica'
-import { blobStatusOf } from '../vault/state'
+import { blobStatusOf } from '../state'
 
 /** Deletes the files that nothing on this phone refers to. A refused attachment keeps its file while its notice shows. */
 export async function sweepFiles(replica: Replica): Promise<void> {

@@ -1,12 +1,12 @@
 import { isApiError } from '@tendfold/api'
 import { formatRecoveryCode, identityOf, parseRecoveryCode } from '../crypto'
-import { heldZones, storing, type Replica } from '../replica'
+import { heldSections, storing, type Replica } from '../replica'
 import { assignCache } from './assignCache'
-import { VaultError, type VaultErrorCode } from './errors'
+import { VaultError, type VaultErrorCode } from '../errors'
 import { restoreProgress, type RestoreProgress } from './restoring'
 import { forgetEverything, keepIncomingSecret, readRootSecret } from './rootSecret'
 
-/** `restore` and `erase` need the server. Once either resolves, the vault is `erased`: open a new one. */
+/** `restore` and `erase` need the server. Once either resolves, the vault is `closed`: open a new one. */
 export interface Account {
   recoveryCode(): Promise<string>
   /** Gives a phone that holds no relatives to the account with this code. Its settings stay. */
@@ -20,11 +20,11 @@ export interface Account {
 /** Runs the last change to a vault's storage. Only the first counts, since the storage is then another account's. */
 function retire(replica: Replica, lastChange: () => Promise<void>): Promise<void> {
   return replica.exclusive(async () => {
-    if (replica.store.getState().erased) return
+    if (replica.store.getState().closed) return
     await lastChange()
-    replica.zones.clear()
+    replica.sections.clear()
     replica.blobs.clear()
-    replica.store.setState({ erased: true, relatives: [], sections: {}, contents: {}, blobs: {}, notices: [] })
+    replica.store.setState({ closed: true, relatives: [], sections: {}, contents: {}, blobs: {}, notices: [] })
   })
 }
 
@@ -44,7 +44,7 @@ async function restore(replica: Replica, code: string, sync: () => Promise<void>
   const secret = parseRecoveryCode(code)
   if (!secret) throw new VaultError('mistypedCode')
   const requireEmptyPhone = (): void => {
-    if (heldZones(replica).length > 0) throw new VaultError('phoneInUse')
+    if (heldSections(replica).length > 0) throw new VaultError('phoneInUse')
   }
   requireEmptyPhone()
 

@@ -1,14 +1,14 @@
 import { deriveId } from '@tendfold/api'
 import { readRecords } from '../cache'
 import type { Replica } from '../replica'
-import { VaultError } from './errors'
-import type { AgreedId } from './vault'
+import { VaultError } from '../errors'
+import type { AgreedId } from '../items'
 
 export async function agreedIds(replica: Replica, sectionId: string, names: string[]): Promise<Map<string, AgreedId>> {
-  const zone = replica.zones.get(sectionId)
-  if (!zone) throw new VaultError('gone')
+  const section = replica.sections.get(sectionId)
+  if (!section) throw new VaultError('gone')
   // The newest key, so that someone who was removed cannot test guesses against later ids.
-  const sectionSecret = deriveId('names', zone.access.ring[0].key)
+  const sectionSecret = deriveId('names', section.access.ring[0].key)
   const found = new Map<string, AgreedId>()
   for (let round = 0, left = names; left.length > 0; round++, left = left.filter((name) => !found.has(name))) {
     const tried = left.map((name) => {
@@ -16,7 +16,7 @@ export async function agreedIds(replica: Replica, sectionId: string, names: stri
       return { name, secret, id: deriveId('id', secret) }
     })
     const ids = tried.map(({ id }) => id)
-    const taken = await replica.exclusive(() => readRecords(replica.services.database, zone.id, ids))
+    const taken = await replica.exclusive(() => readRecords(replica.services.database, section.id, ids))
     for (const { name, ...agreed } of tried) {
       if (taken.get(agreed.id)?.record.kind !== 'deleted') found.set(name, agreed)
     }

@@ -1,7 +1,7 @@
 import { clearCache, putAccountId, putBox } from '../cache'
-import { identityOf, places } from '../crypto'
-import type { Settings } from './settings'
-import type { VaultServices } from './vault'
+import { identityOf, contexts } from '../crypto'
+import type { Settings } from '../state'
+import type { VaultServices } from '../device'
 
 /** Empties the cache and gives it to the account with this secret, in one transaction. */
 export async function assignCache(
@@ -10,6 +10,6 @@ export async function assignCache(
   settings: Partial<Settings>
 ): Promise<void> {
   const { accountId, wrapper } = identityOf(cipher, secret)
-  const sealed = await wrapper.sealJson(places.local('settings'), settings)
+  const sealed = await wrapper.sealJson(contexts.local('settings'), settings)
   await database.transact([...clearCache(), putAccountId(accountId), putBox('settings', sealed)])
 }

@@ -1,10 +1,9 @@
 import { MAX_FILE_BYTES } from '@tendfold/api'
-import { isNewerBlob, places, randomId, randomKey, Sealer } from '../crypto'
-import type { Item, ItemData } from '../items'
-import { alter, storing, type Changeset, type Replica, type Zone } from '../replica'
-import type { Draft } from './drafts'
-import { VaultError } from './errors'
-import type { Attach, NewFile } from './vault'
+import { isNewerBlob, contexts, randomId, randomKey, Sealer } from '../crypto'
+import type { Attach, Item, ItemData, NewFile } from '../items'
+import { alter, storing, type Changeset, type Replica, type LocalSection } from '../replica'
+import type { Write } from './writes'
+import { VaultError } from '../errors'
 
 /** Readers accept a PDF whose header comes anywhere in its first kilobyte. */
 export function isPdf(bytes: Uint8Array): boolean {
@@ -17,7 +16,12 @@ export function checkFile({ bytes, kind }: NewFile): void {
 }
 
 /** Encrypts a file onto the phone. If the save then fails, nothing refers to it and the sweep removes it. */
-export async function storeAttachment(replica: Replica, changes: Changeset, zone: Zone, edit: Attach): Promise<Draft> {
+export async function storeAttachment(
+  replica: Replica,
+  changes: Changeset,
+  section: LocalSection,
+  edit: Attach
+): Promise<Write> {
   const { cipher, files, clock } = replica.services
   const { kind, fileName, mimeType, bytes, thumbnail } = edit.file
   const recordId = randomId(cipher)
@@ -26,8 +30,8 @@ export async function storeAttachment(replica: Replica, changes: Changeset, zone
 
   async function store(plain: Uint8Array): Promise<ItemData<'attachment'>['file']> {
     const id = randomId(cipher)
-    await storing(files.write(id, await sealer.sealBlob(places.blob(id), plain)))
-    changes.holdBlob({ id, sectionId: zone.id, recordId, uploaded: false })
+    await storing(files.write(id, await sealer.sealBlob(contexts.blob(id), plain)))
+    changes.holdBlob({ id, sectionId: section.id, recordId, uploaded: false })
     return { id, sizeBytes: plain.length }
   }
 
@@ -54,7 +58,7 @@ export async function readFile(
   try {
     const blob = await replica.services.files.read(held.id)
     if (isNewerBlob(blob)) throw new VaultError('newerFormat')
-    return await new Sealer(replica.services.cipher, data.key).openBlob(places.blob(held.id), blob)
+    return await new Sealer(replica.services.cipher, data.key).openBlob(contexts.blob(held.id), blob)
   } catch (cause) {
     if (cause instanceof VaultError) throw cause
     // Forgetting a damaged copy makes the next sync fetch the server's.

@@ -1,28 +1,36 @@
-import { unsettledCopiesOf } from '../calendar/unsettledCopies'
 import { randomId } from '../crypto'
-import { losingVersionsOf, UNLOADED_CONTENT, type Item, type ItemType } from '../items'
+import {
+  conflictCopiesOf,
+  losingVersionsOf,
+  rulesOf,
+  UNLOADED_CONTENT,
+  type Edit,
+  type Item,
+  type ItemType,
+} from '../items'
 import type { Replica } from '../replica'
-import type { Draft } from './drafts'
-import type { Edit } from './vault'
+import type { Write } from './writes'
 
-export function dismissalOf({ id, parentId }: Item): Draft {
+export function dismissalOf({ id, parentId }: Item): Write {
   return { id, parentId, type: 'dismissed', fields: {}, seen: {} }
 }
 
 /** A conflict copy that agrees with an item is not shown, and would turn up as a conflict once the item changes. */
-export function dismissAgreeingCopies({ store }: Replica, seen: Item): Draft[] {
+export function dismissAgreeingCopies({ store }: Replica, seen: Item): Write[] {
   const content = store.getState().contents[seen.sectionId] ?? UNLOADED_CONTENT
   if (content.entries.get(seen.id)?.writeId !== seen.writeId) return []
-  const shown = unsettledCopiesOf<ItemType>(content, seen)
+  const shown = conflictCopiesOf<ItemType>(content, seen)
   return losingVersionsOf<ItemType>(content, seen)
     .filter((copy) => !shown.includes(copy))
     .map(dismissalOf)
 }
 
 /** What is saved along with an edit. */
-export function consequencesOf(replica: Replica, edit: Edit): Draft[] {
+export function consequencesOf(replica: Replica, edit: Edit): Write[] {
   if (edit.op === 'change') return dismissAgreeingCopies(replica, edit.seen)
-  if (edit.op !== 'delete' || edit.item.type !== 'medication') return []
+  if (edit.op !== 'delete' || edit.item.type === 'unreadable') return []
+  const type = rulesOf(edit.item.type).deletionTrace
+  if (!type) return []
   const id = randomId(replica.services.cipher)
-  return [{ id, parentId: edit.item.sectionId, type: 'medicationDeleted', fields: {}, seen: null }]
+  return [{ id, parentId: edit.item.sectionId, type, fields: {}, seen: null }]
 }

@@ -1,7 +1,7 @@
 import { randomId } from '../crypto'
 import { UNLOADED_CONTENT } from '../items'
 import { serially } from '../pacing'
-import { alter, coverOf, decryptApart, heldZones, openBox, type Replica, type Zone } from '../replica'
+import { alter, coverOf, decryptApart, heldSections, openBox, type Replica, type LocalSection } from '../replica'
 import { createSharing } from '../sharing'
 import { createSyncEngine } from '../sync'
 import { clearPhone, createAccount } from './account'
@@ -10,14 +10,14 @@ import { readFile } from './attachments'
 import { createProfile, deleteProfile, updateProfile } from './profiles'
 import { createRestoreCheck } from './restoring'
 import { saveEdits } from './saving'
-import { settingsSchema } from './settings'
+import { settingsSchema } from '../state'
 import type { Vault } from './vault'
 
 const POLL_MS = 10_000
 
 /** Reminders and the home screen wait for these. */
-function isUrgent(zone: Zone): boolean {
-  const kind = coverOf(zone)?.data.kind
+function isUrgent(section: LocalSection): boolean {
+  const kind = coverOf(section)?.data.kind
   return kind === 'calendar' || kind === 'tasks'
 }
 
@@ -27,9 +27,9 @@ export function createVault(replica: Replica): Vault {
   let poll: ReturnType<typeof setInterval> | undefined
 
   const decryptAll = serially(async () => {
-    const zones = heldZones(replica).sort((first, second) => Number(isUrgent(second)) - Number(isUrgent(first)))
+    const sections = heldSections(replica).sort((first, second) => Number(isUrgent(second)) - Number(isUrgent(first)))
     const results = await Promise.allSettled(
-      zones.map((zone) => replica.decrypting.last(zone, () => poll === undefined))
+      sections.map((section) => replica.decrypting.last(section, () => poll === undefined))
     )
     if (results.some(({ status }) => status === 'rejected')) replica.store.setState({ syncProblem: 'device' })
   })
@@ -65,12 +65,12 @@ export function createVault(replica: Replica): Vault {
     deleteProfile: (profileId) => thenSync(deleteProfile(replica, profileId)),
 
     async load(sectionId, turn = 'first') {
-      const zone = replica.zones.get(sectionId)
-      if (zone) await replica.decrypting[turn](zone)
+      const section = replica.sections.get(sectionId)
+      if (section) await replica.decrypting[turn](section)
     },
     async peek(sectionId, itemIds) {
-      const zone = replica.zones.get(sectionId)
-      return zone ? decryptApart(replica, zone, itemIds) : UNLOADED_CONTENT
+      const section = replica.sections.get(sectionId)
+      return section ? decryptApart(replica, section, itemIds) : UNLOADED_CONTENT
     },
     save: (sectionId, edits) => thenSync(saveEdits(replica, sectionId, edits)),
     readFile: (attachment, part) => readFile(replica, attachment, part),

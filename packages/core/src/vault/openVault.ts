@@ -3,9 +3,10 @@ import { identityOf, parseRecoveryCode, ROOT_SECRET_BYTES } from '../crypto'
 import { openReplica } from '../replica'
 import { assignCache } from './assignCache'
 import { createVault } from './createVault'
-import { VaultError } from './errors'
+import { VaultError } from '../errors'
 import { forgetEverything, keepRootSecret, readRootSecret, settleIncomingSecret } from './rootSecret'
-import type { Opening, Vault, VaultServices } from './vault'
+import type { Opening, Vault } from './vault'
+import type { VaultServices } from '../device'
 
 async function open(services: VaultServices, secret: Uint8Array): Promise<Vault> {
   return createVault(await openReplica(services, identityOf(services.cipher, secret)))

@@ -1,5 +1,5 @@
 import type { Day } from '../time'
-import type { ProfileFields } from './state'
+import type { ProfileFields } from '../state'
 
 export type ProfileDraft = Required<ProfileFields>
 

@@ -1,16 +1,16 @@
 import { sectionIdOf } from '@tendfold/api'
 import { newRing, randomId } from '../crypto'
 import { SECTION_KINDS, type ItemData } from '../items'
-import { alter, coverOf, emptyZone, heldZones, type Replica, type Zone } from '../replica'
+import { alter, coverOf, emptySection, heldSections, type Replica, type LocalSection } from '../replica'
 import { dismissAgreeingCopies } from './consequences'
-import { queueDrafts, type Draft } from './drafts'
-import { VaultError } from './errors'
-import type { ProfileFields } from './state'
+import { queueWrites, type Write } from './writes'
+import { VaultError } from '../errors'
+import type { ProfileFields } from '../state'
 
 type CoverKind = ItemData<'cover'>['kind']
 
 /** Decides what of a profile goes along with each section when it is shared. */
-function coverDraft(zone: Zone, kind: CoverKind, profile: ProfileFields & { createdAt?: number }): Draft {
+function coverWrite(section: LocalSection, kind: CoverKind, profile: ProfileFields & { createdAt?: number }): Write {
   const { displayName, timeZone, photo, birthDate, notes, createdAt } = profile
   const fields: ItemData<'cover'> = {
     kind,
@@ -20,14 +20,14 @@ function coverDraft(zone: Zone, kind: CoverKind, profile: ProfileFields & { crea
     ...((kind === 'medical' || kind === 'profile') && { birthDate }),
     ...(kind === 'profile' && { notes, createdAt }),
   }
-  return { id: zone.id, parentId: null, type: 'cover', fields, seen: coverOf(zone)?.data ?? null }
+  return { id: section.id, parentId: null, type: 'cover', fields, seen: coverOf(section)?.data ?? null }
 }
 
-function ownZonesOf(replica: Replica, profileId: string): Zone[] {
-  const zones = heldZones(replica).filter((zone) => zone.access.profileId === profileId)
-  if (zones.length === 0) throw new VaultError('gone')
-  if (zones.some((zone) => zone.access.role !== 'owner')) throw new VaultError('viewOnly')
-  return zones
+function ownSectionsOf(replica: Replica, profileId: string): LocalSection[] {
+  const sections = heldSections(replica).filter((section) => section.access.profileId === profileId)
+  if (sections.length === 0) throw new VaultError('gone')
+  if (sections.some((section) => section.access.role !== 'owner')) throw new VaultError('viewOnly')
+  return sections
 }
 
 export async function createProfile(replica: Replica, profile: ProfileFields): Promise<string> {
@@ -39,13 +39,13 @@ export async function createProfile(replica: Replica, profile: ProfileFields): P
   await alter(replica, async (changes) => {
     for (const kind of ['profile', ...SECTION_KINDS] as const) {
       const zoneName = kind === 'profile' ? profileZoneName : randomId(cipher)
-      const zone = emptyZone(
+      const section = emptySection(
         sectionIdOf(accountId, zoneName),
         { role: 'owner', profileId, zoneName, ring: newRing(cipher), mark: null, shares: [], names: {} },
-        { cursor: null, witness: null, complete: true }
+        { cursor: null, lastWriteCursor: null, complete: true }
       )
-      await changes.putAccess(zone, zone.access)
-      await queueDrafts(replica, changes, zone, [coverDraft(zone, kind, { ...profile, createdAt: clock.now() })])
+      await changes.putAccess(section, section.access)
+      await queueWrites(replica, changes, section, [coverWrite(section, kind, { ...profile, createdAt: clock.now() })])
     }
   })
   return profileId
@@ -53,11 +53,11 @@ export async function createProfile(replica: Replica, profile: ProfileFields): P
 
 export function updateProfile(replica: Replica, profileId: string, profile: ProfileFields): Promise<void> {
   return alter(replica, async (changes) => {
-    for (const zone of ownZonesOf(replica, profileId)) {
-      const cover = coverOf(zone)
+    for (const section of ownSectionsOf(replica, profileId)) {
+      const cover = coverOf(section)
       if (!cover) continue
-      await queueDrafts(replica, changes, zone, [
-        coverDraft(zone, cover.data.kind, { ...profile, createdAt: cover.data.createdAt }),
+      await queueWrites(replica, changes, section, [
+        coverWrite(section, cover.data.kind, { ...profile, createdAt: cover.data.createdAt }),
         ...dismissAgreeingCopies(replica, cover),
       ])
     }
@@ -66,6 +66,6 @@ export function updateProfile(replica: Replica, profileId: string, profile: Prof
 
 export function deleteProfile(replica: Replica, profileId: string): Promise<void> {
   return alter(replica, async (changes) => {
-    for (const zone of ownZonesOf(replica, profileId)) await changes.dropZone(zone)
+    for (const section of ownSectionsOf(replica, profileId)) await changes.dropSection(section)
   })
 }

@@ -1,6 +1,6 @@
 import { itemsOfType, memoize, UNLOADED_CONTENT, type SectionContent } from '../items'
 import { serially, type SerialTask } from '../pacing'
-import { alter, heldZones, type Replica, type Zone } from '../replica'
+import { alter, heldSections, type Replica, type LocalSection } from '../replica'
 
 /** A total of no sections means that the server has not listed them yet. */
 export interface RestoreProgress {
@@ -13,16 +13,16 @@ const fileIdsIn = memoize((content: SectionContent): string[] =>
   itemsOfType(content, 'attachment').flatMap(({ data }) => (data.removed ? [] : data.file.id))
 )
 
-function fileIdsOf({ store }: Replica, zone: Zone): string[] {
-  return fileIdsIn(store.getState().contents[zone.id] ?? UNLOADED_CONTENT)
+function fileIdsOf({ store }: Replica, section: LocalSection): string[] {
+  return fileIdsIn(store.getState().contents[section.id] ?? UNLOADED_CONTENT)
 }
 
 export function restoreProgress(replica: Replica): RestoreProgress {
-  const sections = heldZones(replica).filter(({ id, access }) => id !== access.profileId)
+  const sections = heldSections(replica).filter(({ id, access }) => id !== access.profileId)
   const done = sections.filter(({ position }) => position.complete).length
   const files: RestoreProgress = { step: 'files', done: 0, total: 0 }
-  for (const zone of done < sections.length ? [] : sections) {
-    const ids = fileIdsOf(replica, zone)
+  for (const section of done < sections.length ? [] : sections) {
+    const ids = fileIdsOf(replica, section)
     files.total += ids.length
     files.done += ids.filter((id) => replica.blobs.has(id)).length
   }
@@ -31,9 +31,9 @@ export function restoreProgress(replica: Replica): RestoreProgress {
 
 /** A file that the lost phone never sent will not come, so it is not waited for. */
 async function hasFilesToFetch(replica: Replica): Promise<boolean> {
-  for (const zone of heldZones(replica)) {
-    const missing = new Set(fileIdsOf(replica, zone).filter((id) => !replica.blobs.has(id)))
-    if (missing.size > 0 && (await replica.api.listBlobs(zone.id)).some((id) => missing.has(id))) return true
+  for (const section of heldSections(replica)) {
+    const missing = new Set(fileIdsOf(replica, section).filter((id) => !replica.blobs.has(id)))
+    if (missing.size > 0 && (await replica.api.listBlobs(section.id)).some((id) => missing.has(id))) return true
   }
   return false
 }

@@ -1,6 +1,6 @@
 import { clearCache } from '../cache'
 import { formatRecoveryCode, parseRecoveryCode } from '../crypto'
-import type { VaultServices } from './vault'
+import type { VaultServices } from '../device'
 
 const CURRENT = 'tendfold.recovery-code'
 /** The secret of an account that is being restored, until the cache is known to be that account's. */

@@ -1,7 +1,7 @@
-import type { Item } from '../items'
-import { VaultError } from './errors'
-import type { VaultState } from './state'
-import type { Edit, Put, Vault } from './vault'
+import type { Edit, Item, Put } from '../items'
+import { VaultError } from '../errors'
+import type { VaultState } from '../state'
+import type { Vault } from './vault'
 
 function isRemoval({ data }: Item): boolean {
   return data.removed === true

@@ -1,23 +1,22 @@
-import { attachmentsOf, MAX_ATTACHMENTS, type Item } from '../items'
-import { alter, contentOf, isHeld, type Replica, type Zone } from '../replica'
+import { attachmentsOf, MAX_ATTACHMENTS, type Attach, type Edit, type Item } from '../items'
+import { alter, contentOf, isHeld, type Replica, type LocalSection } from '../replica'
 import { checkFile, storeAttachment } from './attachments'
 import { consequencesOf, dismissalOf } from './consequences'
-import { queueDrafts, type Draft } from './drafts'
-import { VaultError } from './errors'
-import type { Attach, Edit } from './vault'
+import { queueWrites, type Write } from './writes'
+import { VaultError } from '../errors'
 
-function changeOf({ id, parentId, type, data }: Item, fields: Record<string, unknown>): Draft {
+function changeOf({ id, parentId, type, data }: Item, fields: Record<string, unknown>): Write {
   return { id, parentId, type, fields, seen: data }
 }
 
-function draftOf(zone: Zone, edit: Exclude<Edit, Attach>): Draft {
+function writeOf(section: LocalSection, edit: Exclude<Edit, Attach>): Write {
   switch (edit.op) {
     case 'put':
       return { id: edit.id, parentId: edit.parentId ?? null, type: edit.type, fields: edit.data, seen: null }
     case 'change':
       return changeOf(edit.seen, edit.patch)
     case 'detach':
-      return zone.access.role === 'owner'
+      return section.access.role === 'owner'
         ? { id: edit.attachment.id, deleted: true }
         : changeOf(edit.attachment, { removed: true })
     case 'dismiss':
@@ -27,8 +26,8 @@ function draftOf(zone: Zone, edit: Exclude<Edit, Attach>): Draft {
   }
 }
 
-function checkAttachments(zone: Zone, edits: Edit[], added: Attach[]): void {
-  const content = contentOf(zone)
+function checkAttachments(section: LocalSection, edits: Edit[], added: Attach[]): void {
+  const content = contentOf(section)
   const detached = new Set(edits.flatMap((edit) => (edit.op === 'detach' ? edit.attachment.id : [])))
   const counts = new Map<string, number>()
   for (const { parentId, occurrenceDate, file } of added) {
@@ -42,25 +41,27 @@ function checkAttachments(zone: Zone, edits: Edit[], added: Attach[]): void {
 }
 
 /** Someone else deleted the file first, which must not hold up the rest of a form. */
-function isAlreadyDetached(zone: Zone, edit: Edit): boolean {
-  return edit.op === 'detach' && !zone.entries.has(edit.attachment.id) && contentOf(zone).loaded
+function isAlreadyDetached(section: LocalSection, edit: Edit): boolean {
+  return edit.op === 'detach' && !section.entries.has(edit.attachment.id) && contentOf(section).loaded
 }
 
 export async function saveEdits(replica: Replica, sectionId: string, edits: Edit[]): Promise<void> {
-  const zone = replica.zones.get(sectionId)
-  if (!zone) throw new VaultError('gone')
+  const section = replica.sections.get(sectionId)
+  if (!section) throw new VaultError('gone')
   const added = edits.filter((edit) => edit.op === 'attach')
-  if (added.length > 0) await replica.decrypting.first(zone)
+  if (added.length > 0) await replica.decrypting.first(section)
 
   await alter(replica, async (changes) => {
-    if (!isHeld(replica, zone)) throw new VaultError('gone')
-    if (added.length > 0) checkAttachments(zone, edits, added)
-    const drafts: Draft[] = []
+    if (!isHeld(replica, section)) throw new VaultError('gone')
+    if (added.length > 0) checkAttachments(section, edits, added)
+    const writes: Write[] = []
     for (const edit of edits) {
-      if (isAlreadyDetached(zone, edit)) continue
-      drafts.push(edit.op === 'attach' ? await storeAttachment(replica, changes, zone, edit) : draftOf(zone, edit))
-      drafts.push(...consequencesOf(replica, edit))
+      if (isAlreadyDetached(section, edit)) continue
+      writes.push(
+        edit.op === 'attach' ? await storeAttachment(replica, changes, section, edit) : writeOf(section, edit)
+      )
+      writes.push(...consequencesOf(replica, edit))
     }
-    await queueDrafts(replica, changes, zone, drafts)
+    await queueWrites(replica, changes, section, writes)
   })
 }

@@ -1,75 +1,8 @@
-import type { Connect } from '@tendfold/api'
 import type { StoreApi } from 'zustand/vanilla'
-import type { BlobFiles, Cipher, Clock, Database, KeyStore } from '../device'
-import type { Entry, Item, ItemData, ItemType, SectionContent } from '../items'
+import type { AgreedId, Edit, Item, SectionContent } from '../items'
 import type { Sharing } from '../sharing'
-import type { Settings } from './settings'
-import type { ProfileFields, VaultState } from './state'
+import type { ProfileFields, Settings, VaultState } from '../state'
 import type { Account } from './account'
-
-export interface VaultServices {
-  cipher: Cipher
-  keyStore: KeyStore
-  database: Database
-  files: BlobFiles
-  clock: Clock
-  connect: Connect
-}
-
-export interface NewFile {
-  kind: ItemData<'attachment'>['kind']
-  fileName: string
-  mimeType: string
-  bytes: Uint8Array
-  /** A small JPEG. */
-  thumbnail?: Uint8Array
-}
-
-/**
- * Adds an item. If the id is taken, as after a double tap or with a derived id, it counts as a change by someone who
- * never saw that item: whatever it overwrites is kept as a conflict copy. For an item in hand, use `change`.
- */
-export type Put = {
-  [Type in ItemType]: { op: 'put'; id: string; parentId?: string; type: Type; data: ItemData<Type> }
-}[ItemType]
-
-/** Build one with `change`. */
-export interface Change {
-  op: 'change'
-  seen: Item
-  patch: Record<string, unknown>
-}
-
-export interface Attach {
-  op: 'attach'
-  parentId: string
-  occurrenceDate?: string
-  file: NewFile
-}
-
-export type Edit =
-  | Put
-  | Change
-  | Attach
-  /** Deletes the file if the user owns the section, and otherwise marks it removed. */
-  | { op: 'detach'; attachment: Item<'attachment'> }
-  | { op: 'dismiss'; conflictCopy: Item }
-  /** Final, for the owner only, and takes the item's children along. */
-  | { op: 'delete'; item: Entry }
-
-/**
- * Changes the fields of `patch` that differ from `seen`, the version that the user was looking at; `undefined` clears
- * one. If someone has changed the same field since, their version is kept as a conflict copy.
- */
-export function change<Seen extends Item>(seen: Seen, patch: Partial<Seen['data']>): Change {
-  return { op: 'change', seen, patch }
-}
-
-export interface AgreedId {
-  id: string
-  /** Agreed on in the same way, for use inside the encrypted item. */
-  secret: string
-}
 
 /**
  * What one person holds on one phone. Only `sync`, `sharing` and `account` wait for the network. Refusals are

@@ -19,15 +19,17 @@ interface Agenda {
 
 export function useAgenda({ content, section }: OpenSection, view: 'upcoming' | 'past', viewpoint: Viewpoint): Agenda {
   const [count, setCount] = useState(PAGE_SIZE)
-  const headStart = useStore(useSession().calendar.headStart, (next) => (content.loaded ? undefined : next[section.id]))
+  const earlyAgenda = useStore(useSession().calendar.earlyAgenda, (next) =>
+    content.loaded ? undefined : next[section.id]
+  )
   return useMemo(() => {
-    if (view === 'upcoming' && headStart?.length) {
-      return { groups: dayGroups(headStart, viewpoint), footnote: t('common.opening') }
+    if (view === 'upcoming' && earlyAgenda?.length) {
+      return { groups: dayGroups(earlyAgenda, viewpoint), footnote: t('common.opening') }
     }
     const nearest = view === 'upcoming' ? nextOccurrences : pastOccurrences
     const found = content.loaded ? nearest(content, viewpoint.now, count) : []
     return { groups: dayGroups(found, viewpoint), onEndReached: () => found.length === count && setCount(count * 2) }
-  }, [content, headStart, view, viewpoint, count])
+  }, [content, earlyAgenda, view, viewpoint, count])
 }
 
 /** A search's results: upcoming occurrences first, and then past ones. */

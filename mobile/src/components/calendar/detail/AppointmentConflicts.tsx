@@ -1,5 +1,5 @@
-import { unsettledCopiesOf, type OccurrenceRecord } from '@tendfold/core/calendar'
-import type { Item } from '@tendfold/core/items'
+import type { OccurrenceRecord } from '@tendfold/core/calendar'
+import { conflictCopiesOf, type Item } from '@tendfold/core/items'
 import { change, type Edit } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { t } from '../../../i18n'
@@ -32,27 +32,27 @@ function conflictsOf(
 ): Conflict[] {
   switch (kept.type) {
     case 'appointment':
-      return unsettledCopiesOf<'appointment'>(content, kept).map((copy) => ({
+      return conflictCopiesOf<'appointment'>(content, kept).map((copy) => ({
         copy,
         restore: change(kept, { parts: copy.data.parts }),
         differences: appointmentDifferences(kept, copy, reader),
       }))
     case 'scheduleChange':
-      return unsettledCopiesOf<'scheduleChange'>(content, kept).map((copy) => ({
+      return conflictCopiesOf<'scheduleChange'>(content, kept).map((copy) => ({
         copy,
         title: t('visit.conflict.scheduleChange'),
         restore: change(kept, { status: copy.data.status, timing: copy.data.timing, details: copy.data.details }),
         differences: scheduleDifferences(occurrence, copy, reader),
       }))
     case 'ride':
-      return unsettledCopiesOf<'ride'>(content, kept).map((copy) => ({
+      return conflictCopiesOf<'ride'>(content, kept).map((copy) => ({
         copy,
         title: t('visit.conflict.ride'),
         restore: change(kept, { driver: copy.data.driver }),
         differences: rideDifferences(copy),
       }))
     case 'visitNotes':
-      return unsettledCopiesOf<'visitNotes'>(content, kept).map((copy) => ({
+      return conflictCopiesOf<'visitNotes'>(content, kept).map((copy) => ({
         copy,
         title: t('visit.conflict.visitNotes'),
         restore: change(kept, { text: `${kept.data.text}\n\n${copy.data.text}`.trim() }),
@@ -60,7 +60,7 @@ function conflictsOf(
         differences: notesDifferences(kept, copy),
       }))
     case 'question':
-      return unsettledCopiesOf<'question'>(content, kept).map((copy) => ({
+      return conflictCopiesOf<'question'>(content, kept).map((copy) => ({
         copy,
         title: t('visit.conflict.question'),
         restore: change(kept, { text: copy.data.text, asked: copy.data.asked, removed: copy.data.removed }),

@@ -1,10 +1,19 @@
-import { MINUTE_MS, addDays, addMinutes, daysBetween, isTime, minutesBetween, wallClockAt } from '../../time'
-import type { Day, Time, WallClock } from '../../time'
-import type { Edit } from '../../vault/vault'
+import {
+  MINUTE_MS,
+  addDays,
+  addMinutes,
+  daysBetween,
+  isTime,
+  minutesBetween,
+  wallClockAt,
+  type Day,
+  type Time,
+  type WallClock,
+} from '../../time'
+import { MAX_EXTRA_DAYS, isCalendarDay, type Edit, type Part } from '../../items'
 import type { Occurrence } from '../occurrence'
 import { offsetsProblem } from '../offsets'
 import { ruleMovedTo } from '../pattern'
-import { MAX_EXTRA_DAYS, isCalendarDay, type Part } from '../records'
 import {
   NO_REPEAT,
   repeatDraftOf,

@@ -1,7 +1,13 @@
-import type { ItemData, ItemType, SectionContent } from '../../items'
-import { change, type Change, type Edit } from '../../vault/vault'
+import {
+  change,
+  type Change,
+  type Driver,
+  type Edit,
+  type ItemData,
+  type ItemType,
+  type SectionContent,
+} from '../../items'
 import { isInSeries, occurrenceId, recordOf, type Occurrence } from '../occurrence'
-import type { Driver } from '../records'
 
 type SchedulePatch = Partial<Pick<ItemData<'scheduleChange'>, 'status' | 'timing' | 'details'>>
 

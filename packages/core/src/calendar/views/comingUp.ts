@@ -1,6 +1,6 @@
 import { passesFilter, sortedItems, type Due, type Item, type SectionContent } from '../../items'
 import { addDays, instantOf, wallClockAt } from '../../time'
-import type { Relative, VaultState } from '../../vault/state'
+import type { Relative, VaultState } from '../../state'
 import { isGoingAhead, nextOccurrences, occurrencesIn } from '../agenda'
 import type { Occurrence } from '../occurrence'
 import { fewOfEach } from './fewOfEach'

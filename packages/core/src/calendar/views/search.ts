@@ -7,6 +7,7 @@ import {
   queryWords,
   searchable,
   UNLOADED_CONTENT,
+  type Details,
   type Item,
   type QueryWord,
   type Searchable,
@@ -15,7 +16,6 @@ import {
 import { inSlices } from '../../pacing'
 import { nearest, occurrencesFrom } from '../agenda'
 import type { Occurrence, OccurrenceRecord } from '../occurrence'
-import type { Details } from '../records'
 import type { Direction } from '../rule'
 import { seriesOf, type Series } from '../series'
 import { fewOfEach } from './fewOfEach'

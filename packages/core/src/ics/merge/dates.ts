@@ -1,13 +1,20 @@
 import { joinNotes } from '../../calendar/editing/carryRecords'
 import { scheduleEdit } from '../../calendar/editing/occurrenceEdits'
 import { recordOf, type Occurrence } from '../../calendar/occurrence'
-import type { OccurrenceStatus, Part, Timing } from '../../calendar/records'
+import {
+  markOf,
+  timingText,
+  TEXT_FIELDS,
+  type Edit,
+  type Marks,
+  type OccurrenceStatus,
+  type Part,
+  type Timing,
+} from '../../items'
 import { timingOn } from '../../calendar/timing'
 import type { Day } from '../../time'
-import type { Edit } from '../../vault/vault'
-import { markOf, timingText, type Marks } from '../marks'
 import type { Caveat } from '../problems'
-import { TEXT_FIELDS, type Texts } from '../read/details'
+import type { Texts } from '../read/details'
 import type { FileDate } from '../read/event'
 
 /** How one date differs from its series. */

@@ -1,10 +1,8 @@
 import { joinNotes } from '../../calendar/editing/carryRecords'
 import { splitAt, withEnding } from '../../calendar/parts'
-import type { Details, Part } from '../../calendar/records'
+import { TEXT_FIELDS, type Details, type Part } from '../../items'
 import { ruleOf } from '../../calendar/rule'
 import { soleDateOf } from '../../calendar/series'
-import { markOf, partTimingText, type Marks } from '../marks'
-import { TEXT_FIELDS } from '../read/details'
 
 const SCHEDULE_FIELDS = ['timing', 'rule', 'ending'] as const
 export const PART_FIELDS = [...SCHEDULE_FIELDS, ...TEXT_FIELDS] as const
@@ -17,19 +15,6 @@ interface FileChanges {
 }
 
 export const isOneOff = (parts: readonly Part[]): boolean => parts.length === 1 && !parts[0]?.repeat
-
-export function marksOfParts(parts: readonly Part[]): Marks {
-  const repeats = parts.flatMap(({ repeat, timing }) => (repeat ? { ...repeat, from: timing.day } : []))
-  const marks: Marks = {
-    timing: markOf(parts.map(partTimingText)),
-    // From another start, the same rule picks other days.
-    rule: markOf(repeats.map(({ rule, from }) => `${rule} ${from}`)),
-    ending: markOf(repeats.map(({ ending }) => (ending?.type === 'count' ? ending.count : ending?.day))),
-    own: markOf(parts.map(({ details }) => [details.reminderMinutes, details.contactId, details.needsRide])),
-  }
-  for (const field of TEXT_FIELDS) marks[field] = markOf([...new Set(parts.map(({ details }) => details[field]))])
-  return marks
-}
 
 /** The part of another version of the appointment that holds sway where this one starts. */
 export function counterpartOf(part: Part, others: readonly Part[]): Part {

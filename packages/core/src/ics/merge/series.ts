@@ -1,12 +1,10 @@
-import type { Part } from '../../calendar/records'
+import { marksOfParts, type ItemData, type Marks, type Part } from '../../items'
 import { soleDateOf } from '../../calendar/series'
-import type { ItemData } from '../../items'
 import type { Day } from '../../time'
-import type { Marks } from '../marks'
 import { nextDateOf, partGiving } from '../parts'
 import type { Caveat } from '../problems'
 import type { FileEvent } from '../read/event'
-import { PART_FIELDS, counterpartOf, isOneOff, marksOfParts, mergeParts, type PartField } from './parts'
+import { PART_FIELDS, counterpartOf, isOneOff, mergeParts, type PartField } from './parts'
 
 /** What a file changes in an appointment that is already here. */
 export type Change = PartField | 'cancelled' | 'dates'

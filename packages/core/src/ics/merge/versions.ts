@@ -1,7 +1,5 @@
-import { groupBy, itemsOfType, memoize, type Item, type SectionContent } from '../../items'
-import type { Marks } from '../marks'
+import { groupBy, itemsOfType, memoize, type Item, type Marks, type SectionContent } from '../../items'
 import { sequenceOf, stampOf, type EventGroup } from '../read/grouping'
-import { marksOfParts } from './parts'
 
 const byImportUid = memoize((content: SectionContent) =>
   groupBy(itemsOfType(content, 'appointment'), ({ data }) => data.importUid)
@@ -24,15 +22,4 @@ export function versionMarks({ main, exceptions, fullName }: EventGroup): Marks 
     stamp: String(Math.max(...events.map(stampOf))),
     topSequence: String(Math.max(...events.map(sequenceOf))),
   }
-}
-
-export function isOlder(file: Marks, stored: Marks = {}): boolean {
-  const gaps = ['sequence', 'stamp', 'topSequence'].map((name) => Number(file[name]) - Number(stored[name]))
-  return (gaps.find(Boolean) ?? 0) < 0
-}
-
-/** When two phones import one file before they sync, the version that loses holds nobody's work. */
-export function isRepeatedImport({ data }: Item<'appointment'>, kept: Item<'appointment'>): boolean {
-  const isUntouched = Object.entries(marksOfParts(data.parts)).every(([field, mark]) => data.imported?.[field] === mark)
-  return isUntouched && !isOlder(kept.data.imported ?? {}, data.imported)
 }

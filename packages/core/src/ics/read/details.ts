@@ -1,5 +1,5 @@
 import { ALL_DAY_TIME, MAX_REMINDERS, isOffset } from '../../calendar/offsets'
-import type { Details, Part, Timing } from '../../calendar/records'
+import { TEXT_FIELDS, type Details, type Part, type Timing } from '../../items'
 import { addDays, addMinutes, minutesBetween, wallClockAt, type WallClock } from '../../time'
 import { keywordOf, propertyOf, valueOf, type Component } from './components'
 import { instantAt, readMoment, type Reading } from './moments'
@@ -7,7 +7,6 @@ import { readTiming } from './timing'
 import { parseDuration } from './values'
 
 /** The details that a file goes on supplying. The others are the family's from the first import on. */
-export const TEXT_FIELDS = ['title', 'location', 'notes'] as const
 type TextField = (typeof TEXT_FIELDS)[number]
 export type Texts = Partial<Pick<Details, TextField>>
 

@@ -1,4 +1,4 @@
-import type { OccurrenceStatus, Part, Timing } from '../../calendar/records'
+import type { OccurrenceStatus, Part, Timing } from '../../items'
 import { addDays, daysBetween, type Day } from '../../time'
 import { checkPartCount, partGiving } from '../parts'
 import { MAX_ICS_EVENTS, Refusal } from '../problems'

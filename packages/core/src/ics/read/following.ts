@@ -1,6 +1,6 @@
 import { splitAt } from '../../calendar/parts'
 import { WEEKDAYS } from '../../calendar/pattern'
-import type { Part } from '../../calendar/records'
+import type { Part } from '../../items'
 import { addDays, daysBetween, type Day } from '../../time'
 import { partGiving } from '../parts'
 import { Refusal } from '../problems'

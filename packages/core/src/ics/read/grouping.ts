@@ -1,5 +1,4 @@
-import { groupBy } from '../../items'
-import { markOf } from '../marks'
+import { groupBy, markOf } from '../../items'
 import { eachPaced } from '../pacing'
 import type { Reason } from '../problems'
 import { keywordOf, propertyOf, valueOf, type Component } from './components'

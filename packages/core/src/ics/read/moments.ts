@@ -1,4 +1,4 @@
-import { EARLIEST_DAY, LATEST_DAY, type Timing } from '../../calendar/records'
+import { EARLIEST_DAY, LATEST_DAY, type Timing } from '../../items'
 import { addDays, instantOf, wallClockAt, type Day, type Time } from '../../time'
 import { Refusal, type Caveat } from '../problems'
 import type { Property } from './components'

@@ -1,6 +1,5 @@
-import { LATEST_DAY, type Part, type Repeat, type Timing } from '../../calendar/records'
+import { LATEST_DAY, minutesOf, type Part, type Repeat, type Timing } from '../../items'
 import { ruleOf } from '../../calendar/rule'
-import { minutesOf } from '../../calendar/timing'
 import { addDays, addMinutes, type Day } from '../../time'
 import { checkPartCount, nextDateOf, partGiving } from '../parts'
 import { Refusal } from '../problems'

@@ -1,4 +1,4 @@
-import { MAX_EXTRA_DAYS, type Timing } from '../../calendar/records'
+import { MAX_EXTRA_DAYS, type Timing } from '../../items'
 import { MINUTE_MS, addDays, addMinutes, daysBetween, wallClockAt } from '../../time'
 import { Refusal } from '../problems'
 import { keywordOf, propertyOf, type Component, type Property } from './components'

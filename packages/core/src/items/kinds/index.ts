@@ -1,20 +1,20 @@
 import type { Field } from '../fields'
 import type { Entry, Item } from '../item'
 import type { SectionKind } from '../structure'
-import { account } from './account'
 import { contact } from './contact'
 import { document } from './document'
 import { emergencyFact } from './emergencyFact'
+import { financialAccount } from './financialAccount'
 import { medication } from './medication'
 import { task } from './task'
 
-export { lastFourOf } from './account'
+export { lastFourOf } from './financialAccount'
 export { doseSince, isStopped, resumeCourse, stageOf, startsLater, stopCourse } from './course'
 export { ITEM_FILTERS, type ItemFilter, type PersonTest } from './declare'
 export { taskProgress } from './task'
 
 /** Every kind of item outside the Calendar. A section lists its kinds in this order. */
-export const KINDS = { contact, emergencyFact, medication, account, task, document }
+export const KINDS = { contact, emergencyFact, medication, account: financialAccount, task, document }
 
 export type KindName = keyof typeof KINDS
 export type KindFields<Name extends KindName> = (typeof KINDS)[Name]['fields']

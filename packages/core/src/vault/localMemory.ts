@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import type { Vault } from '../../vault/vault'
+import type { Vault } from './vault'
 
 /** A map that outlives the app, encrypted. If a save fails, the map stays true and the next save tries again. */
 export interface LocalMemory<Value> {
@@ -11,19 +11,19 @@ export interface LocalMemory<Value> {
 
 export function localMemory<Value>(vault: Vault, name: string, valueSchema: z.ZodType<Value>): LocalMemory<Value> {
   const schema = z.array(z.tuple([z.string(), valueSchema])).catch([])
-  const isErased = (): boolean => vault.store.getState().erased
+  const isClosed = (): boolean => vault.store.getState().closed
   let entries: Map<string, Value> | undefined
   let saved: string | undefined
 
   return {
     async open() {
       if (entries) return entries
-      const stored = schema.parse(isErased() ? [] : await vault.readLocal(name))
+      const stored = schema.parse(isClosed() ? [] : await vault.readLocal(name))
       saved ??= JSON.stringify(stored)
       return (entries ??= new Map(stored as [string, Value][]))
     },
     async save() {
-      if (!entries || isErased()) return
+      if (!entries || isClosed()) return
       const current = [...entries]
       const text = JSON.stringify(current)
       if (text !== saved) await vault.writeLocal(name, current)

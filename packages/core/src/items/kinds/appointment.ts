@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { daySchema, timeSchema } from '../time'
+import { addDays, daySchema, minutesBetween, timeSchema } from '../../time/index'
 
 export const EARLIEST_DAY = '1900-01-01'
 export const LATEST_DAY = '2999-12-31'
@@ -91,6 +91,7 @@ export const calendarSchemas = {
   }),
 }
 
+export type AppointmentData = z.infer<typeof calendarSchemas.appointment>
 export type Timing = z.infer<typeof timingSchema>
 export type Details = z.infer<typeof detailsSchema>
 export type Repeat = z.infer<typeof repeatSchema>
@@ -98,3 +99,14 @@ export type Ending = NonNullable<Repeat['ending']>
 export type Part = z.infer<typeof partSchema>
 export type OccurrenceStatus = z.infer<typeof calendarSchemas.scheduleChange>['status']
 export type Driver = NonNullable<z.infer<typeof calendarSchemas.ride>['driver']>
+
+/** Its length on the face of the clock. Undefined for an all-day one, and one with no end. */
+export function minutesOf({ day, time, extraDays, endTime }: Timing): number | undefined {
+  return time && endTime ? minutesBetween({ day, time }, { day: addDays(day, extraDays), time: endTime }) : undefined
+}
+
+/** Names are compared without case. Two accounts are two people, even if they have one name. */
+export function isSameDriver(first: Driver | null, second: Driver | null): boolean {
+  const areNamesakes = first?.accountId && second?.accountId && first.accountId !== second.accountId
+  return !areNamesakes && first?.name.toLowerCase() === second?.name.toLowerCase()
+}

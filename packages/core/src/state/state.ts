@@ -1,5 +1,6 @@
 import type { ApiErrorCode, MemberRole, Role } from '@tendfold/api'
-import type { Item, SectionContent, SectionKind } from '../items'
+import type { SectionContent, SectionKind } from '../items/index'
+import type { Notice } from './notices'
 import type { Settings } from './settings'
 
 export interface Participant {
@@ -35,16 +36,6 @@ export interface Relative extends ProfileFields {
   sections: Partial<Record<SectionKind, Section>>
 }
 
-/** `lost` is a version that the server took and then lost, and that this person may not send again. */
-export type RefusalReason = 'viewOnly' | 'deleted' | 'lost'
-
-export type NoticeDetails =
-  | { type: 'refused'; reason: RefusalReason; item: Item }
-  | { type: 'sectionEnded'; reason: 'removed' | 'deleted'; unsentChanges: number }
-
-/** Something that the user must be told, kept until they dismiss it. */
-export type Notice = NoticeDetails & { id: string; relativeName: string; sectionKind: SectionKind }
-
 /** A blob with no entry has not reached this phone. `progress` runs from 0 to 1. */
 export type BlobStatus =
   { state: 'stored' | 'waitingToUpload' } | { state: 'uploading' | 'downloading'; progress: number }
@@ -65,8 +56,8 @@ export interface VaultState {
   notices: Notice[]
   settings: Settings
   syncProblem: SyncProblem | null
-  /** The account is erased, or gave way to a restored one. The vault is of no more use: open a new one. */
-  erased: boolean
+  /** The account was erased, or another was restored onto this phone. The vault is of no more use: open a new one. */
+  closed: boolean
 }
 
 export function blobStatusOf({ transfers, blobs }: VaultState, blobId: string): BlobStatus | undefined {

@@ -1,5 +1,5 @@
-import { UNLOADED_CONTENT, type SectionContent } from '../../items'
-import type { VaultState } from '../../vault/state'
+import { UNLOADED_CONTENT, type SectionContent } from '../items/index'
+import type { VaultState } from '../state'
 
 /** A Calendar section that this phone holds. While its content is not `loaded`, nothing about it may be concluded. */
 export interface HeldCalendar {
@@ -19,8 +19,8 @@ export interface CalendarWords {
   openForMore: string
 }
 
-export function heldCalendars({ relatives, contents, erased }: VaultState): HeldCalendar[] {
-  return (erased ? [] : relatives).flatMap(({ id, displayName, sections: { calendar } }) => {
+export function heldCalendars({ relatives, contents, closed }: VaultState): HeldCalendar[] {
+  return (closed ? [] : relatives).flatMap(({ id, displayName, sections: { calendar } }) => {
     if (!calendar) return []
     const content = contents[calendar.id] ?? UNLOADED_CONTENT
     return { profileId: id, sectionId: calendar.id, relativeName: displayName, content }

@@ -1,7 +1,7 @@
 import { optional, required } from '../fields'
 import { declareKind } from './declare'
 
-export const account = declareKind(
+export const financialAccount = declareKind(
   {
     institution: required('name'),
     accountType: optional('line'),

@@ -1,11 +1,10 @@
 import { z } from 'zod'
 import { createStore, type StoreApi } from 'zustand/vanilla'
-import type { Clock } from '../../device'
-import type { Vault } from '../../vault/vault'
-import { nextOccurrences } from '../agenda'
-import type { Occurrence } from '../occurrence'
-import { heldCalendars } from './held'
-import { localMemory } from './localMemory'
+import type { Clock } from '../device/index'
+import { localMemory, type Vault } from '../vault'
+import { nextOccurrences } from '../calendar/agenda'
+import type { Occurrence } from '../calendar/occurrence'
+import { heldCalendars } from '../calendar/heldCalendars'
 
 /** A smaller Calendar is decrypted before anyone can tap their way to it. */
 export const LONG_CALENDAR_RECORDS = 500
@@ -15,14 +14,14 @@ const OCCURRENCES_AHEAD = 30
 const aheadSchema = z.object({ appointmentIds: z.array(z.string()), until: z.number() })
 
 /** Lets a long Calendar show what is next while its history is still being decrypted. */
-export interface HeadStart {
+export interface EarlyAgenda {
   /** The next occurrences, by section id, of calendars that are not `loaded`. For showing only. */
   readonly store: StoreApi<Record<string, Occurrence[]>>
   /** Notes which appointments the next launch should read first. It never rejects. */
   remember(): Promise<void>
 }
 
-export function createHeadStart(vault: Vault, clock: Clock): HeadStart {
+export function createEarlyAgenda(vault: Vault, clock: Clock): EarlyAgenda {
   const memory = localMemory(vault, 'headStart', aheadSchema)
   const store = createStore<Record<string, Occurrence[]>>(() => ({}))
 

@@ -1,5 +1,5 @@
 /** The associated data of everything that is encrypted. It is part of the stored format. */
-export const places = {
+export const contexts = {
   record: (sectionId: string, recordId: string): string => `record/${sectionId}/${recordId}`,
   blob: (blobId: string): string => `blob/${blobId}`,
   ring: (sectionId: string): string => `ring/${sectionId}`,

@@ -1,7 +1,7 @@
 import { isApiError, type Api, type EndedSection, type ListedSection, type SectionList } from '@tendfold/api'
 import { sealRing } from '../crypto'
-import { alter, alterHeld, emptyZone, isHeld, type Access, type OwnerAccess, type Replica } from '../replica'
-import { memberAccess, memberMark, ownerAccess } from './access'
+import { alter, alterHeld, emptySection, isHeld, type Access, type OwnerAccess, type Replica } from '../replica'
+import { memberAccess, memberAccessMark, ownerAccess } from './access'
 import { endClaims, keepClaim, repeatClaims } from './claims'
 import { countUnsent } from './unsent'
 
@@ -24,18 +24,18 @@ export function listSections({ api }: Replica): Promise<SectionList> {
 }
 
 export async function purge(replica: Replica, { sectionId, shareId, reason }: EndedSection): Promise<void> {
-  const zone = replica.zones.get(sectionId)
-  if (!zone || !isHeld(replica, zone)) return
-  const { access } = zone
+  const section = replica.sections.get(sectionId)
+  if (!section || !isHeld(replica, section)) return
+  const { access } = section
   // The end of an earlier share says nothing of a later one that a restored server has yet to hear of.
   if (reason !== 'deleted' && (access.role === 'owner' || access.shareId !== shareId)) return
-  const unsentChanges = await countUnsent(replica, zone)
-  await alterHeld(replica, zone, async (changes) => {
+  const unsentChanges = await countUnsent(replica, section)
+  await alterHeld(replica, section, async (changes) => {
     const ownDoing = access.role === 'owner' || reason === 'left'
     if (!ownDoing || unsentChanges > 0) {
-      changes.notify(zone, { type: 'sectionEnded', reason: reason === 'left' ? 'removed' : reason, unsentChanges })
+      changes.notify(section, { type: 'sectionEnded', reason: reason === 'left' ? 'removed' : reason, unsentChanges })
     }
-    await changes.dropZone(zone)
+    await changes.dropSection(section)
   })
 }
 
@@ -47,8 +47,8 @@ function accessFrom(replica: Replica, listed: ListedSection, ours?: Access): Pro
 
 /** Takes in a section's role, keys and shares, if they are news. */
 async function adopt(replica: Replica, listed: ListedSection): Promise<void> {
-  const known = replica.zones.get(listed.id)
-  if (known?.access.mark === (listed.role === 'owner' ? listed.accessMark : memberMark(listed))) return
+  const known = replica.sections.get(listed.id)
+  if (known?.access.mark === (listed.role === 'owner' ? listed.accessMark : memberAccessMark(listed))) return
   const keysBefore = known?.access.ring.length
   await alter(replica, async (changes) => {
     // Keys that do not open must not keep the other sections from syncing.
@@ -56,7 +56,7 @@ async function adopt(replica: Replica, listed: ListedSection): Promise<void> {
     if (!access) return
     if (listed.role !== 'owner') await keepClaim(replica, changes, listed)
     await changes.putAccess(
-      known ?? emptyZone(listed.id, access, { cursor: null, witness: null, complete: false }),
+      known ?? emptySection(listed.id, access, { cursor: null, lastWriteCursor: null, complete: false }),
       access
     )
   })
@@ -70,18 +70,18 @@ async function adopt(replica: Replica, listed: ListedSection): Promise<void> {
   }
 }
 
-function ownZones({ zones }: Replica): (OwnerAccess & { id: string })[] {
-  return [...zones.values()].flatMap(({ id, access }) => (access.role === 'owner' ? { ...access, id } : []))
+function ownSections({ sections }: Replica): (OwnerAccess & { id: string })[] {
+  return [...sections.values()].flatMap(({ id, access }) => (access.role === 'owner' ? { ...access, id } : []))
 }
 
-/** A profile goes whole, though an emptied server may have been told of only some of its zones. */
+/** A profile goes whole, though an emptied server may have been told of only some of its sections. */
 function deletedAlong(replica: Replica, ended: EndedSection[]): EndedSection[] {
   const deletedIds = new Set(ended.flatMap(({ sectionId, reason }) => (reason === 'deleted' ? sectionId : [])))
-  const unlisted = ownZones(replica).filter(({ id, profileId }) => deletedIds.has(profileId) && !deletedIds.has(id))
+  const unlisted = ownSections(replica).filter(({ id, profileId }) => deletedIds.has(profileId) && !deletedIds.has(id))
   return unlisted.map(({ id }) => ({ sectionId: id, shareId: null, reason: 'deleted' }))
 }
 
-/** Tells the server what it lacks about the zones that this account owns. True if there was anything. */
+/** Tells the server what it lacks about the sections that this account owns. True if there was anything. */
 async function tellServer(replica: Replica, list: SectionList): Promise<boolean> {
   const { api, identity } = replica
   const listed = new Map(list.sections.map((section) => [section.id, section]))
@@ -90,7 +90,7 @@ async function tellServer(replica: Replica, list: SectionList): Promise<boolean>
   const deleted = new Set<string>()
   let updated = false
 
-  for (const { id, access } of [...replica.zones.values()]) {
+  for (const { id, access } of [...replica.sections.values()]) {
     if (access.role !== 'owner' || ended.has(id)) continue
     const section = listed.get(id)
     if (section?.role !== 'owner') {
@@ -109,24 +109,24 @@ async function tellServer(replica: Replica, list: SectionList): Promise<boolean>
     })
   }
   for (const profileId of missing) {
-    const accesses = ownZones(replica).filter((access) => access.profileId === profileId)
+    const accesses = ownSections(replica).filter((access) => access.profileId === profileId)
     if (!accesses.some(({ id }) => id === profileId)) continue
     updated = true
-    const zones = await Promise.all(
+    const sections = await Promise.all(
       accesses.map(async ({ id, zoneName, ring }) => ({
         zoneName,
         keyId: ring[0].id,
         ringBox: await sealRing(identity.wrapper, id, ring),
       }))
     )
-    await api.putProfile(profileId, { zones })
+    await api.putProfile(profileId, { zones: sections })
   }
   for (const profileId of deleted) await api.deleteProfile(profileId)
   return updated || deleted.size > 0
 }
 
 /** Brings this phone and the server to agree on which sections there are, and on their roles, keys and shares. */
-export async function syncZones(replica: Replica): Promise<ListedSection[]> {
+export async function syncSections(replica: Replica): Promise<ListedSection[]> {
   for (let round = 1; ; round++) {
     const list = await repeatClaims(replica, await listSections(replica))
     if (list.changed && round < MAX_ROUNDS) continue

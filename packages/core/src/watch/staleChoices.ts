@@ -1,6 +1,6 @@
-import type { Settings } from '../../vault/settings'
-import type { Vault } from '../../vault/vault'
-import { heldCalendars } from './held'
+import type { Settings } from '../state'
+import type { Vault } from '../vault'
+import { heldCalendars } from '../calendar/heldCalendars'
 
 /**
  * Drops the choices that were made for appointments and relatives that have since gone. Only those among `earlier`
@@ -9,7 +9,7 @@ import { heldCalendars } from './held'
 export async function dropSpentChoices(vault: Vault, earlier: Settings): Promise<void> {
   const state = vault.store.getState()
   const calendars = heldCalendars(state)
-  if (state.erased || calendars.some(({ content }) => !content.loaded)) return
+  if (state.closed || calendars.some(({ content }) => !content.loaded)) return
   const spent = new Set(
     Object.keys({ ...earlier.ownReminders, ...earlier.copyAppointments, ...earlier.copyRelatives }).filter(
       (id) => !calendars.some(({ profileId, content }) => profileId === id || content.entries.has(id))

@@ -11,9 +11,9 @@ import {
   type Changeset,
   type Payload,
   type Replica,
-  type Zone,
+  type LocalSection,
 } from '../replica'
-import { VaultError } from './errors'
+import { VaultError } from '../errors'
 
 /** So that a large import does not hold every record's working bytes together. */
 const ENCRYPTED_AT_ONCE = 100
@@ -21,7 +21,7 @@ const ENCRYPTED_AT_ONCE = 100
 type Fields = Record<string, unknown>
 
 /** One record's part in a save, in the two shapes that every edit comes down to. */
-export type Draft =
+export type Write =
   | { id: string; deleted: true }
   | {
       id: string
@@ -32,11 +32,11 @@ export type Draft =
       /** The fields as the user saw them, or null if they take the record for new. */
       seen: Fields | null
     }
-type LiveDraft = Exclude<Draft, { deleted: true }>
+type ItemWrite = Exclude<Write, { deleted: true }>
 
 /** Lays the user's changes over the current fields, and tells whether that overwrites something they never saw. */
 function mergeFields(
-  { fields, seen }: LiveDraft,
+  { fields, seen }: ItemWrite,
   current: Fields
 ): { data: Fields; changes: boolean; overwrites: boolean } {
   const names = Object.keys(fields).filter(
@@ -80,70 +80,78 @@ function queued(record: WireRecord, previous?: CachedRecord): CachedRecord {
 async function queueItem(
   replica: Replica,
   changes: Changeset,
-  zone: Zone,
-  draft: LiveDraft,
+  section: LocalSection,
+  write: ItemWrite,
   previous?: CachedRecord
 ): Promise<void> {
-  const current = previous && (await openEntry(replica, zone, previous))
-  const sameType = current?.type === draft.type
-  const merged = mergeFields(draft, sameType ? current.data : {})
+  const current = previous && (await openEntry(replica, section, previous))
+  const sameType = current?.type === write.type
+  const merged = mergeFields(write, sameType ? current.data : {})
   if (sameType && !merged.changes) return
   if (merged.overwrites && previous?.record.kind === 'item') {
     const copy = queued(conflictCopyOf(previous.record))
     // After a restore, a version can be current and have a copy already.
-    const exists = (await readRecords(replica.services.database, zone.id, [copy.record.id])).size > 0
-    if (!exists) changes.putRecord(zone, copy, await openEntry(replica, zone, copy))
+    const exists = (await readRecords(replica.services.database, section.id, [copy.record.id])).size > 0
+    if (!exists) changes.putRecord(section, copy, await openEntry(replica, section, copy))
   }
 
-  const { id, parentId, writeId, bases, updatedAt } = nextVersion(replica, draft.id, draft.parentId, previous)
+  const { id, parentId, writeId, bases, updatedAt } = nextVersion(replica, write.id, write.parentId, previous)
   const payload: Payload = {
-    type: draft.type,
+    type: write.type,
     data: JSON.parse(JSON.stringify(merged.data)),
     editedBy: { accountId: replica.identity.accountId, name: replica.store.getState().settings.ownName },
     editedAt: updatedAt,
   }
-  const { keyId, sealed } = await sealPayload(replica, zone, { id, parentId, kind: 'item' }, payload)
+  const { keyId, sealed } = await sealPayload(replica, section, { id, parentId, kind: 'item' }, payload)
   const cached = queued({ id, parentId, writeId, bases, updatedAt, kind: 'item', keyId, sealed }, previous)
-  changes.putRecord(zone, cached, entryOf(metaOf(zone, cached), payload))
+  changes.putRecord(section, cached, entryOf(metaOf(section, cached), payload))
 }
 
-function combineById(drafts: Draft[]): Map<string, Draft> {
-  const byId = new Map<string, Draft>()
-  for (const draft of drafts) {
-    const earlier = byId.get(draft.id)
-    if (!earlier || draft.deleted) byId.set(draft.id, draft)
-    else if (!earlier.deleted) byId.set(draft.id, { ...earlier, fields: { ...earlier.fields, ...draft.fields } })
+function combineById(writes: Write[]): Map<string, Write> {
+  const byId = new Map<string, Write>()
+  for (const write of writes) {
+    const earlier = byId.get(write.id)
+    if (!earlier || write.deleted) byId.set(write.id, write)
+    else if (!earlier.deleted) byId.set(write.id, { ...earlier, fields: { ...earlier.fields, ...write.fields } })
   }
   return byId
 }
 
-/** Encrypts drafts into queued records, or refuses them all. */
-export async function queueDrafts(replica: Replica, changes: Changeset, zone: Zone, drafts: Draft[]): Promise<void> {
+/** Encrypts writes into queued records, or refuses them all. */
+export async function queueWrites(
+  replica: Replica,
+  changes: Changeset,
+  section: LocalSection,
+  writes: Write[]
+): Promise<void> {
   const { database } = replica.services
-  const byId = combineById(drafts)
-  const parentIds = drafts.flatMap((draft) => (draft.deleted ? [] : (draft.parentId ?? [])))
-  const cached = await readRecords(database, zone.id, [...byId.keys(), ...parentIds])
+  const byId = combineById(writes)
+  const parentIds = writes.flatMap((write) => (write.deleted ? [] : (write.parentId ?? [])))
+  const cached = await readRecords(database, section.id, [...byId.keys(), ...parentIds])
   const isLive = (id: string): boolean => (cached.get(id)?.record.kind ?? 'deleted') !== 'deleted'
 
-  async function queue(draft: Draft): Promise<void> {
-    const previous = cached.get(draft.id)
-    const parentId = draft.deleted ? null : draft.parentId
-    if (!mayWrite(zone.access.role, zone.id, { id: draft.id, parentId, kind: draft.deleted ? 'deleted' : 'item' })) {
+  async function queue(write: Write): Promise<void> {
+    const previous = cached.get(write.id)
+    const parentId = write.deleted ? null : write.parentId
+    if (
+      !mayWrite(section.access.role, section.id, { id: write.id, parentId, kind: write.deleted ? 'deleted' : 'item' })
+    ) {
       throw new VaultError('viewOnly')
     }
-    if (draft.deleted) {
-      const tombstone = { ...nextVersion(replica, draft.id, null, previous), kind: 'deleted' as const }
-      if (isLive(draft.id)) changes.putRecord(zone, queued(tombstone, previous), null)
+    if (write.deleted) {
+      const tombstone = { ...nextVersion(replica, write.id, null, previous), kind: 'deleted' as const }
+      if (isLive(write.id)) changes.putRecord(section, queued(tombstone, previous), null)
       return
     }
-    const itemGone = (previous || draft.seen) && !isLive(draft.id)
+    const itemGone = (previous || write.seen) && !isLive(write.id)
     const parentGone = parentId !== null && !isLive(parentId) && !byId.has(parentId)
     if (itemGone || parentGone) throw new VaultError('gone')
-    await queueItem(replica, changes, zone, draft, previous)
+    await queueItem(replica, changes, section, write, previous)
   }
   for (const batch of inBatches([...byId.values()], ENCRYPTED_AT_ONCE)) await Promise.all(batch.map(queue))
 
-  const deletedIds = drafts.filter((draft) => draft.deleted).map((draft) => draft.id)
+  const deletedIds = writes.filter((write) => write.deleted).map((write) => write.id)
   if (deletedIds.length === 0) return
-  for (const { record } of await readDescendants(database, zone.id, deletedIds)) changes.dropRecord(zone, record.id)
+  for (const { record } of await readDescendants(database, section.id, deletedIds))
+    changes.dropRecord(section, record.id)
 }

@@ -1,13 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import { shallow } from 'zustand/vanilla/shallow'
-import { createDeviceCopy, type CopyServices, type CopyStatus } from '../../deviceCopy'
-import { serially, type SerialTask } from '../../pacing'
-import { createReminders, type ReminderServices, type ReminderStatus, type ReminderTarget } from '../../reminders'
-import { MINUTE_MS } from '../../time'
-import type { VaultState } from '../../vault/state'
-import { createHeadStart, type HeadStart } from './headStart'
-import { heldCalendars } from './held'
-import { dropSpentChoices } from './spentChoices'
+import { createDeviceCopy, type CopyServices, type CopyStatus } from '../deviceCopy/index'
+import { serially, type SerialTask } from '../pacing/index'
+import { createReminders, type ReminderServices, type ReminderStatus, type ReminderTarget } from '../reminders/index'
+import { MINUTE_MS } from '../time/index'
+import type { VaultState } from '../state'
+import { createEarlyAgenda, type EarlyAgenda } from './earlyAgenda'
+import { heldCalendars } from '../calendar/heldCalendars'
+import { dropSpentChoices } from './staleChoices'
 
 /** Long enough for the screen to draw a save before a pass takes the thread. */
 const PASS_DELAY_MS = 50
@@ -22,7 +22,7 @@ export interface CalendarStatus {
 
 export interface CalendarWatch {
   readonly status: Pick<StoreApi<CalendarStatus>, 'getState' | 'getInitialState' | 'subscribe'>
-  readonly headStart: HeadStart['store']
+  readonly earlyAgenda: EarlyAgenda['store']
   /**
    * Resolves once the device matches, and never rejects: see `status`. Call it for what the vault does not see: a
    * return to the foreground, a background task, an answer to a permission prompt.
@@ -60,8 +60,8 @@ export function watchCalendar(services: ReminderServices & CopyServices): Calend
   // Queued apart, so that copying hundreds of events never holds up a reminder.
   const remind = reporting('reminders', reminders.reconcile)
   const copy = reporting('copy', createDeviceCopy(services))
-  const headStart = createHeadStart(vault, services.clock)
-  const passes = [remind, copy, serially(headStart.remember)]
+  const earlyAgenda = createEarlyAgenda(vault, services.clock)
+  const passes = [remind, copy, serially(earlyAgenda.remember)]
   const repeats = [setInterval(remind.run, REMINDER_REPEAT_MS), setInterval(copy.run, COPY_REPEAT_MS)]
   const settingsAtLaunch = vault.store.getState().settings
   let tidied: Promise<void> | undefined
@@ -89,7 +89,7 @@ export function watchCalendar(services: ReminderServices & CopyServices): Calend
 
   return {
     status,
-    headStart: headStart.store,
+    earlyAgenda: earlyAgenda.store,
     reconcile,
     targetOf: (reminderId) => reminders.targetOf(reminderId).catch(() => undefined),
     async stop() {

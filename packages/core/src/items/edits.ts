@@ -1,0 +1,56 @@
+import type { Entry, Item, ItemData, ItemType } from './item'
+
+export interface NewFile {
+  kind: ItemData<'attachment'>['kind']
+  fileName: string
+  mimeType: string
+  bytes: Uint8Array
+  /** A small JPEG. */
+  thumbnail?: Uint8Array
+}
+
+/**
+ * Adds an item. If the id is taken, as after a double tap or with a derived id, it counts as a change by someone who
+ * never saw that item: whatever it overwrites is kept as a conflict copy. For an item in hand, use `change`.
+ */
+export type Put = {
+  [Type in ItemType]: { op: 'put'; id: string; parentId?: string; type: Type; data: ItemData<Type> }
+}[ItemType]
+
+/** Build one with `change`. */
+export interface Change {
+  op: 'change'
+  seen: Item
+  patch: Record<string, unknown>
+}
+
+export interface Attach {
+  op: 'attach'
+  parentId: string
+  occurrenceDate?: string
+  file: NewFile
+}
+
+export type Edit =
+  | Put
+  | Change
+  | Attach
+  /** Deletes the file if the user owns the section, and otherwise marks it removed. */
+  | { op: 'detach'; attachment: Item<'attachment'> }
+  | { op: 'dismiss'; conflictCopy: Item }
+  /** Final, for the owner only, and takes the item's children along. */
+  | { op: 'delete'; item: Entry }
+
+/**
+ * Changes the fields of `patch` that differ from `seen`, the version that the user was looking at; `undefined` clears
+ * one. If someone has changed the same field since, their version is kept as a conflict copy.
+ */
+export function change<Seen extends Item>(seen: Seen, patch: Partial<Seen['data']>): Change {
+  return { op: 'change', seen, patch }
+}
+
+export interface AgreedId {
+  id: string
+  /** Agreed on in the same way, for use inside the encrypted item. */
+  secret: string
+}

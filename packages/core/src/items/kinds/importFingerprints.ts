@@ -1,0 +1,53 @@
+import { deriveId } from '@tendfold/api'
+import { instantOf } from '../../time'
+import { minutesOf, type AppointmentData, type Part, type Timing } from './appointment'
+
+/** By field. They are stored with a record, and tell at the next import which fields the file has changed. */
+export type Marks = Record<string, string>
+
+/** Hashing is slow on a phone, so a short value stands for itself. */
+const MAX_PLAIN_LENGTH = 240
+
+/** A short text that differs whenever the value does. */
+export function markOf(value: unknown): string {
+  const text = JSON.stringify(value ?? null)
+  return text.length > MAX_PLAIN_LENGTH ? deriveId('imported', text) : text
+}
+
+/** The same on every clock, since a file's world time is kept in the relative's zone, which may change. */
+export function timingText(timing: Timing): string {
+  const { day, time, extraDays, timeZone } = timing
+  return (time ? [instantOf(day, time, timeZone), minutesOf(timing)] : [day, extraDays]).join(' ')
+}
+
+/** The later dates of a repeat do depend on its zone. */
+export function partTimingText({ timing, repeat }: Part): string {
+  return repeat && timing.time ? `${timingText(timing)} ${timing.timeZone}` : timingText(timing)
+}
+
+/** The details that a calendar file gives. */
+export const TEXT_FIELDS = ['title', 'location', 'notes'] as const
+
+export function marksOfParts(parts: readonly Part[]): Marks {
+  const repeats = parts.flatMap(({ repeat, timing }) => (repeat ? { ...repeat, from: timing.day } : []))
+  const marks: Marks = {
+    timing: markOf(parts.map(partTimingText)),
+    // From another start, the same rule picks other days.
+    rule: markOf(repeats.map(({ rule, from }) => `${rule} ${from}`)),
+    ending: markOf(repeats.map(({ ending }) => (ending?.type === 'count' ? ending.count : ending?.day))),
+    own: markOf(parts.map(({ details }) => [details.reminderMinutes, details.contactId, details.needsRide])),
+  }
+  for (const field of TEXT_FIELDS) marks[field] = markOf([...new Set(parts.map(({ details }) => details[field]))])
+  return marks
+}
+
+export function isOlder(file: Marks, stored: Marks = {}): boolean {
+  const gaps = ['sequence', 'stamp', 'topSequence'].map((name) => Number(file[name]) - Number(stored[name]))
+  return (gaps.find(Boolean) ?? 0) < 0
+}
+
+/** When two phones import one file before they sync, the version that loses holds nobody's work. */
+export function isRepeatedImport(data: AppointmentData, kept: AppointmentData): boolean {
+  const isUntouched = Object.entries(marksOfParts(data.parts)).every(([field, mark]) => data.imported?.[field] === mark)
+  return isUntouched && !isOlder(kept.imported ?? {}, data.imported)
+}

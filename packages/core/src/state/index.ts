@@ -1,0 +1,3 @@
+export * from './notices'
+export * from './settings'
+export * from './state'

@@ -1,0 +1,2 @@
+export { LONG_CALENDAR_RECORDS } from './earlyAgenda'
+export * from './watchCalendar'
