@@ -47,6 +47,12 @@ it('keeps the link that Android hands to an app that is still starting', () => {
   )
 })
 
+it('drops the old link when Android revives the app', () => {
+  expect(generated('android/app/src/main/java/com/tendfold/app/MainActivity.kt')).toContain(
+    'if (savedInstanceState != null || isFromRecents) intent.data = null super.onCreate(null)'
+  )
+})
+
 it('does not mirror its English screens on a right-to-left phone', () => {
   expect(generated('android/app/src/main/res/values/strings.xml')).toMatch(/"ExpoLocalization_supportsRTL"[^>]*>false</)
 })

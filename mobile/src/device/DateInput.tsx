@@ -15,7 +15,7 @@ const EARLIEST_DAY = '1900-01-01'
 
 type PickerProps = Pick<AndroidNativeProps, 'value' | 'timeZoneName' | 'minimumDate'> & Pick<DateInputProps, 'mode'>
 
-/** The spinner reports only changes, so a button takes whatever it shows. */
+/** The iOS spinner reports only when it is turned, so a Done button lets the user accept the date it opened on. */
 function Spinner({ picker, onDone }: { picker: PickerProps; onDone(date: Date): void }): ReactElement {
   const [date, setDate] = useState(picker.value)
   return (

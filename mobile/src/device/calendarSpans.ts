@@ -17,7 +17,7 @@ function systemSpan(allDay: boolean, startAt: number, endAt: number, timeZone: s
 export function toSystemSpan(span: EventSpan, phoneZone: string): SystemSpan {
   if (!span.allDay) return systemSpan(false, span.startAt, span.endAt, span.timeZone)
   const zone = allDayZone(phoneZone)
-  // Android ends at the next midnight, and iOS within the last day.
+  // Android ends an all-day event at the midnight after its last day, and iOS at 23:59 on that day.
   const endAt =
     Platform.OS === 'android' ? instantOf(span.lastDay, '00:00', zone) + DAY_MS : instantOf(span.lastDay, '23:59', zone)
   return systemSpan(true, instantOf(span.firstDay, '00:00', zone), endAt, zone)

@@ -7,7 +7,7 @@ import { clock } from './clock'
 import { hasErrorCode } from './nativeError'
 import { toPermission } from './permission'
 
-/** iOS cuts a query off after four years, without a word. */
+/** iOS silently returns only the first four years of a query, so a long range is read in parts of this length. */
 const IOS_QUERY_MS = 3 * 365 * DAY_MS
 /** Android returns only events that lie wholly inside a query, so it is widened by this much at each end. */
 const ANDROID_MARGIN_MS = 366 * DAY_MS
@@ -39,7 +39,7 @@ async function queryEvents(calendarId: string, from: number, to: number): Promis
 
 async function events(calendarId: string, from: number, to: number): Promise<DeviceEvent[]> {
   const calendar = (await listCalendars()).find(({ id }) => id === calendarId)
-  // iOS drops an unknown id from the query, which is then tied to no calendar.
+  // iOS ignores an unknown calendar id, and could then return the events of other calendars.
   if (!calendar) return []
   if (isHidden(calendar)) throw new Error('The calendar is hidden, so its events cannot be read')
 
@@ -55,7 +55,7 @@ async function events(calendarId: string, from: number, to: number): Promise<Dev
     .filter(({ span }) => overlaps(span, from, to, phoneZone))
 }
 
-/** Every field every time: iOS wipes what an update leaves out. */
+/** Sends every field, changed or not, because iOS wipes any that an update leaves out. */
 function toSystemEvent({ title, location, notes, span }: EventDetails): Partial<Calendar.Event> {
   return { title, location, notes, alarms: [], ...toSystemSpan(span, clock.timeZone()) }
 }

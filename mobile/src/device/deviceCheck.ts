@@ -5,12 +5,13 @@ import type { DeviceCheck } from './services'
 /** Android's passcode screen may answer just after the app is back. */
 const LATE_ANSWER_MS = 1000
 
-// By level, since `isEnrolledAsync` leaves out a phone that has only a passcode.
+// Asks for the security level, because `isEnrolledAsync` says no for a phone that has only a passcode.
 const isAvailable = async (): Promise<boolean> => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE
 
 /**
  * Android drops a prompt that is asked for just as the app leaves the screen. The module then never answers, and
- * refuses every later check until that one is cancelled. Returns how to stop.
+ * refuses every later check until that one is cancelled. So a check that is still open just after the app returns is
+ * cancelled. Returns a function that stops watching.
  */
 function cancelOnReturn(): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined

@@ -6,9 +6,12 @@ import { hasTransparency, onWhiteGround } from './whiteGround'
 import { writeWhole } from './writeWhole'
 
 const ALWAYS_OPAQUE = /^data:image\/jpeg|\.jpe?g$/i
-/** A copy this small shows whether a picture has a transparent ground. */
+/** A picture is shrunk to this many pixels a side before it is searched for transparency. */
 const PROBE_SIDE = 64
-/** Whitening runs in JavaScript and holds up the screen, so it gets no more than about 125 dots an inch of a page. */
+/**
+ * Putting white behind a transparent picture runs in JavaScript and blocks the screen, so the picture is first shrunk
+ * to this size: a full page at about 125 dots an inch.
+ */
 const MAX_WHITENED_PIXELS = 1_500_000
 const AS_PNG: SaveOptions = { format: SaveFormat.PNG }
 
@@ -63,7 +66,7 @@ export const images: Images = {
       if (quarterTurns % 4 !== 0) picture.rotate((quarterTurns % 4) * 90)
       await shrinkToFit(picture, maxSide, transparent ? MAX_WHITENED_PIXELS : Infinity)
       if (!transparent) return encode(picture)
-      // A JPEG would show black ink on black, and the module paints a ground only in a browser.
+      // JPEG turns transparent pixels black, which hides black ink. On a phone the module cannot add a background.
       return withSaved(picture, AS_PNG, ({ bytes }, file) => {
         writeWhole(file, onWhiteGround(bytes))
         return withPicture(file.uri, encode)

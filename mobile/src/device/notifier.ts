@@ -8,7 +8,7 @@ import { t } from '../i18n'
 import { toPermission } from './permission'
 
 const CHANNEL_ID = 'reminders'
-/** A nearer time may be past when the system sees it: iOS then fails, and Android drops it in silence. */
+/** A reminder due sooner than this rings at once. If its time passed on the way, iOS would fail and Android drop it. */
 const SOONEST_MS = 5000
 /** Android 12. Before it every alarm is exact, and there is no such setting to open. */
 const EXACT_ALARM_SETTING_FROM = 31
@@ -20,7 +20,7 @@ function isDue(at: number): boolean {
 async function add({ id, at, title }: ScheduledReminder): Promise<void> {
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    // iOS lists waiting requests without their dates.
+    // The time is also kept in `data`, because iOS lists scheduled notifications without their dates.
     content: { title, sound: true, data: { at } },
     trigger: isDue(at)
       ? { channelId: CHANNEL_ID }
@@ -29,7 +29,7 @@ async function add({ id, at, title }: ScheduledReminder): Promise<void> {
 }
 
 async function replace(reminder: ScheduledReminder): Promise<void> {
-  // One that rings at once would leave Android's earlier alarm waiting.
+  // On Android, a reminder that rings at once does not replace the alarm with the same id, so cancel that first.
   await Notifications.cancelScheduledNotificationAsync(reminder.id)
   await add(reminder)
 }
@@ -66,7 +66,7 @@ async function effectivePermission(answer: Notifications.NotificationPermissions
 
 function onOpen(listener: (id: string) => void): () => void {
   const report = (tap: Notifications.NotificationResponse): void => {
-    // Or the next listener would hear of it again.
+    // The module remembers the last tap. Unless it is cleared, the next listener would open that reminder again.
     Notifications.clearLastNotificationResponse()
     listener(tap.notification.request.identifier)
   }

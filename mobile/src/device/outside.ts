@@ -10,8 +10,13 @@ import type { Outside, PlainFile } from './services'
 import { VIEWER_FOLDER, discardTemporary } from './temporaryFiles'
 import { writeWhole } from './writeWhole'
 
+/**
+ * How long a file stays after the system says that the other app is done. Android answers before that app has read it.
+ * iOS answers when the user cancels one target of the share sheet, which stays open for them to choose another.
+ */
+const KEPT_MS = { android: MINUTE_MS, iosShareSheet: 10 * MINUTE_MS, iosPreview: 0 }
 const GRANT_READ_URI_PERMISSION = 1
-/** At four bytes each, these fit the 255 bytes of a file name. */
+/** A file name may have 255 bytes, and one character can take four. */
 const MAX_NAME_CHARACTERS = 60
 const OPENABLE_ADDRESS = /^(tel|sms|mailto|https?):/i
 
@@ -27,8 +32,7 @@ function safeFileName(name: string): string {
   )
 }
 
-async function viewOnIos(file: File, mimeType: string): Promise<void> {
-  if (mimeType !== 'application/pdf') return shareAsync(file.uri)
+async function previewOnIos(file: File): Promise<void> {
   try {
     await printAsync({ uri: file.uri })
   } catch (error) {
@@ -48,6 +52,7 @@ async function viewOnAndroid(file: File, type: string): Promise<void> {
 /** Puts a file on disk for as long as another app needs it. */
 async function lend(
   { name, mimeType, bytes }: PlainFile,
+  keptMs: number,
   handOver: (file: File, mimeType: string) => Promise<void>
 ): Promise<void> {
   const folder = new Directory(Paths.cache, VIEWER_FOLDER, randomUUID())
@@ -57,16 +62,22 @@ async function lend(
     writeWhole(file, bytes)
     await handOver(file, mimeType)
   } finally {
-    // Android may answer before the other app has read the file.
-    if (Platform.OS === 'android') setTimeout(() => discardTemporary(folder), MINUTE_MS)
+    if (keptMs > 0) setTimeout(() => discardTemporary(folder), keptMs)
     else discardTemporary(folder)
   }
 }
 
 export const outside: Outside = {
-  viewFile: (plain) => lend(plain, Platform.OS === 'android' ? viewOnAndroid : viewOnIos),
+  viewFile(plain) {
+    if (Platform.OS === 'android') return lend(plain, KEPT_MS.android, viewOnAndroid)
+    if (plain.mimeType === 'application/pdf') return lend(plain, KEPT_MS.iosPreview, previewOnIos)
+    return lend(plain, KEPT_MS.iosShareSheet, (file) => shareAsync(file.uri))
+  },
 
-  shareFile: (plain) => lend(plain, (file, mimeType) => shareAsync(file.uri, { mimeType })),
+  shareFile(plain) {
+    const keptMs = Platform.OS === 'android' ? KEPT_MS.android : KEPT_MS.iosShareSheet
+    return lend(plain, keptMs, (file, mimeType) => shareAsync(file.uri, { mimeType }))
+  },
 
   async shareText(message) {
     const { action } = await Share.share({ message })

@@ -7,8 +7,8 @@ interface SystemAnswer {
 }
 
 /**
- * Android says "denied" before it has asked, so only `canAskAgain` tells. It also keeps `granted` for notifications
- * that were switched off afterwards, where asking shows nothing.
+ * Android's `status` is "denied" even before the user was asked, so `canAskAgain` tells the two apart. If the user
+ * allowed notifications and later switched them off, `granted` stays true and asking shows nothing: that is denied.
  */
 export function toPermission({ status, granted, canAskAgain }: SystemAnswer): Permission {
   if (status === 'granted') return 'granted'

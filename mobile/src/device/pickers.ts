@@ -14,7 +14,7 @@ function toPickedFile(uri: string, name?: string | null, mimeType?: string | nul
     uri,
     name: name || file.name,
     mimeType: mimeType || file.type || 'application/octet-stream',
-    // Of the copy itself: some Android providers report no size.
+    // Read from the file, because the picker gets no size from some Android apps.
     sizeBytes: file.size,
     read: () => file.bytes(),
     discard: async () => discardTemporary(file),

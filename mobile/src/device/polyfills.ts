@@ -4,7 +4,7 @@ import 'intl-pluralrules'
 import { getRandomValues } from 'expo-crypto'
 import { supplyTimeZones } from './timeZones'
 
-/** The standard lets a registry never call back. The PDF library uses one only to trim a cache of short names. */
+/** A `FinalizationRegistry` that does nothing, as the standard allows. The PDF library only trims a cache with it. */
 class IdleFinalizationRegistry {
   register(): void {}
 

@@ -4,7 +4,7 @@ import { printToFileAsync } from 'expo-print'
 import pLimit from 'p-limit'
 import { PRINT_FOLDER, discardTemporary } from './temporaryFiles'
 
-/** Each job ends by deleting the folder that they share. */
+/** Jobs run one at a time, because each ends by deleting the folder that all of them print into. */
 const oneAtATime = pLimit(1)
 
 export const printer: Printer = {
@@ -17,7 +17,7 @@ export const printer: Printer = {
         const { uri } = await printToFileAsync({ html, width, height, margins, textZoom: 100 })
         return await new File(uri).bytes()
       } finally {
-        // The file is not encrypted, and a job that fails never tells its name.
+        // The PDF is not encrypted. The whole folder goes, because a failed job does not say which file it left.
         discardTemporary(new Directory(Paths.cache, PRINT_FOLDER))
       }
     }),

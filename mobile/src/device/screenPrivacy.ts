@@ -15,12 +15,12 @@ function onIos(): ScreenPrivacy {
   let isHidden = false
   return {
     async setHidden(hidden) {
-      // Each call would add another observer.
+      // The module adds a native observer each time that it is switched on, so only changes are passed on.
       if (hidden === isHidden) return
       isHidden = hidden
       await (hidden ? enableAppSwitcherProtectionAsync(FULL_BLUR) : disableAppSwitcherProtectionAsync())
     },
-    // Its date pickers are in the app's own sheets.
+    // On iOS the date pickers are in the app's own sheets, which the lock screen already covers.
     closeDialogs: async () => undefined,
   }
 }
@@ -30,7 +30,8 @@ function onAndroid(): ScreenPrivacy {
   let requests = 0
   let heldKey: string | undefined
   return {
-    // The module skips a key that it already holds, even for a new window. So a new key is taken before the old one goes.
+    // The module blocks capture while any key is held, and ignores a request with a key that it already holds, even
+    // if Android has since made a new window. So each request takes a new key, and then releases the old one.
     setHidden: (hidden) =>
       inTurn(async () => {
         const oldKey = heldKey

@@ -49,7 +49,7 @@ export function sweepTemporaryFiles(): void {
   discardInboxCopies()
 }
 
-/** Unlike the sweep, it spares no photo. */
+/** Deletes every temporary file, including the newest Android photo that `sweepTemporaryFiles` keeps. */
 export function deleteTemporaryFiles(): void {
   for (const name of [PHOTO_FOLDER, ...OTHER_FOLDERS]) discardTemporary(new Directory(Paths.cache, name))
   discardInboxCopies()

@@ -1,10 +1,10 @@
 type Formatter = typeof Intl.DateTimeFormat
 type FormatterArguments = [locales?: string | string[], options?: Intl.DateTimeFormatOptions]
 
-/** The locale in which `tzOffset` and `isTimeZone` ask. */
+/** The locale that `tzOffset` and `isTimeZone` pass to `Intl`, by which their requests are recognized. */
 const OFFSET_LOCALE = 'en-US'
 
-/** By version and platform, Hermes refuses `longOffset`, or a zone's newer or older name. */
+/** Test cases for the engine. Some builds of Hermes refuse `longOffset`, or one of a renamed zone's two names. */
 const KNOWN_OFFSETS = [
   ['America/New_York', '2024-01-15', 'GMT-05:00'],
   ['US/Pacific', '2024-07-15', 'GMT-07:00'],

@@ -22,11 +22,11 @@ export function onWhiteGround(png: Uint8Array): Uint8Array {
   const header = Uint32Array.of(bmp.length, 0, BMP_HEADER_BYTES, infoBytes, width, height, planesAndDepth)
   bmp.set([...new TextEncoder().encode('BM'), ...new Uint8Array(header.buffer)])
 
-  // Its rows run upwards, and its colors are blue, green, red.
+  // A BMP stores its rows from the bottom up, and each pixel as blue, green, red.
   for (let row = height - 1, from = 0; row >= 0; row--) {
     for (let column = 0, to = BMP_HEADER_BYTES + row * rowBytes; column < width; column++, from += 4) {
-      const cover = (rgba[from + 3] ?? 0) / OPAQUE
-      for (let color = 2; color >= 0; color--) bmp[to++] = OPAQUE - (OPAQUE - (rgba[from + color] ?? 0)) * cover
+      const opacity = (rgba[from + 3] ?? 0) / OPAQUE
+      for (let color = 2; color >= 0; color--) bmp[to++] = OPAQUE - (OPAQUE - (rgba[from + color] ?? 0)) * opacity
     }
   }
   return bmp

@@ -1,4 +1,10 @@
-import axios, { type AxiosAdapter, type AxiosInstance, type AxiosRequestConfig, isAxiosError } from 'axios'
+import axios, {
+  type AxiosAdapter,
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  isAxiosError,
+} from 'axios'
 import axiosRetry, { exponentialDelay } from 'axios-retry'
 import type { ZodType } from 'zod'
 import { readAnswer, throwUnreachable } from './answers'
@@ -29,10 +35,11 @@ export function createApi({ baseUrl, loginToken, transport, adapter }: ApiOption
   const http = createHttp(baseUrl, adapter)
 
   async function send<Result>(schema: ZodType<Result>, request: AxiosRequestConfig): Promise<Result> {
-    const { status, data } = await http
+    const response = await http
       .request<unknown>(request)
       .catch((error: unknown) => (isAxiosError<unknown>(error) && error.response) || throwUnreachable())
-    return readAnswer({ status, body: data }, schema)
+    if (wasRedirected(response, http.getUri(request))) throwUnreachable()
+    return readAnswer({ status: response.status, body: response.data }, schema)
   }
 
   const signedIn = shareSignIn(async () => {
@@ -113,6 +120,17 @@ export function createApi({ baseUrl, loginToken, transport, adapter }: ApiOption
 
 function sharePath({ sectionId, shareId }: ShareAddress): string {
   return `/sections/${sectionId}/shares/${shareId}`
+}
+
+/**
+ * Only Node obeys `maxRedirects`. A phone follows a redirect unasked, and then tells where it ended up. Our server
+ * never redirects, so that answer is someone else's, and must not be able to confirm a save or erase an account.
+ */
+function wasRedirected(response: AxiosResponse<unknown>, askedUrl: string): boolean {
+  const answeredUrl: string | undefined = response.request?.responseURL
+  if (!answeredUrl) return false
+  const [asked, answered] = [new URL(askedUrl), new URL(answeredUrl)]
+  return asked.origin !== answered.origin || asked.pathname !== answered.pathname
 }
 
 function createHttp(baseURL: string, adapter: AxiosAdapter | undefined): AxiosInstance {

@@ -40,6 +40,7 @@ it('stores a download and reports its size and progress', async () => {
   expect(await files.download('a', request)).toBe(4)
   expect(await files.read('a')).toEqual(bytes)
   expect(request.onProgress.mock.calls.flat()).toEqual([0, 0.5])
+  expect(network.download.mock.lastCall[2]).toMatchObject({ sessionType: 'foreground', headers: request.headers })
 })
 
 it('never shows a download that stops halfway', async () => {

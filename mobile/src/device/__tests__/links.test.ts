@@ -1,4 +1,4 @@
-import { beforeEach, expect, it, vi } from 'vitest'
+import { beforeEach, expect, it, onTestFinished, vi } from 'vitest'
 import { createLinks } from '../links'
 import { Linking, Platform } from './fakes/reactNative'
 
@@ -56,5 +56,26 @@ it('takes the link of each new Android activity', async () => {
   const { unmount } = await mount(links)
   unmount()
   Linking.getInitialURL.mockResolvedValue('tendfold://invite#second')
+  expect((await mount(links)).heard).toEqual(['tendfold://invite#second'])
+})
+
+it('does not repeat a link when Android rebuilds the screens, but does when it is tapped again', async () => {
+  Platform.OS = 'android'
+  vi.setSystemTime(0)
+  onTestFinished(() => void vi.useRealTimers())
+  const links = createLinks()
+  const launched = await mount(links)
+  launched.unmount()
+  const rebuilt = await mount(links)
+  expect(rebuilt.heard).toEqual([])
+
+  open('tendfold://invite#second')
+  Linking.getInitialURL.mockResolvedValue('tendfold://invite#second')
+  rebuilt.unmount()
+  const rebuiltAgain = await mount(links)
+  expect(rebuiltAgain.heard).toEqual([])
+
+  rebuiltAgain.unmount()
+  vi.setSystemTime(10_000)
   expect((await mount(links)).heard).toEqual(['tendfold://invite#second'])
 })

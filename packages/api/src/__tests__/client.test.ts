@@ -107,3 +107,19 @@ it('treats the answers to blob transfers in the same way', async () => {
     await expect(transfer(blob, () => {})).rejects.toMatchObject({ code: 'unreachable' })
   }
 })
+
+it.each([
+  ['https://server.test:443/accounts', 200, DONE, 'done'],
+  ['https://elsewhere.test/accounts', 200, DONE, 'unreachable'],
+  ['https://server.test/moved', 200, DONE, 'unreachable'],
+  ['https://elsewhere.test/accounts', 410, { code: 'account_erased', message: '' }, 'unreachable'],
+])('on a phone, believes only the address that it asked: %s, %i', async (responseURL, status, data, expected) => {
+  const adapter = async (config) => ({ status, data, config, headers: {}, request: { responseURL } })
+  const { api } = await clientFor([], { baseUrl: 'https://server.test', adapter })
+  expect(
+    await api.register().then(
+      () => 'done',
+      ({ code }) => code
+    )
+  ).toBe(expected)
+})

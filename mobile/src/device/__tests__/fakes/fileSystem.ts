@@ -58,7 +58,10 @@ export class Directory extends Entry {
 }
 
 export class File extends Entry {
-  static downloadFileAsync = (url, destination, options) => network.download(url, destination, options)
+  static createDownloadTask = (url, destination, options) => ({
+    downloadAsync: async () => network.download(url, destination, { sessionType: 'background', ...options }),
+    release() {},
+  })
   type = ''
   get size() {
     return files.get(this.uri)?.bytes.length ?? 0
