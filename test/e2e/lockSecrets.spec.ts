@@ -33,6 +33,34 @@ test('with the lock on, showing or copying a secret takes the check, in the form
   }
 })
 
+test('a secret is edited unmasked: after the check, or at once if it is empty', async ({ phone }) => {
+  const { page } = phone
+  const [empty, saved] = [field(page, 'Password'), field(page, 'Account number')]
+  await startInSection(page, 'Financial Vault')
+  await addItem(page, { Institution: 'Harbor Bank', 'Account number': '4471' })
+  await setLock(phone, 300)
+  await button(page, 'Edit').click()
+
+  await empty.click()
+  await expect(empty).toHaveJSProperty('type', 'text')
+  await expect(checkPrompt(phone)).toBeHidden()
+
+  await saved.click()
+  await answerCheck(phone, false)
+  await expect(saved).toHaveJSProperty('type', 'password')
+  await expect(saved).not.toBeFocused()
+
+  await saved.click()
+  await answerCheck(phone, true)
+  await expect(saved).toHaveJSProperty('type', 'text')
+  for (const key of ['End', '0']) await saved.press(key)
+  await expect(saved).toHaveValue('44710')
+
+  await stayAway(phone, 1000)
+  await expect(saved).toHaveJSProperty('type', 'password')
+  await expect(saved).not.toBeFocused()
+})
+
 test('restoring keeps the lock, and erasing takes the check and ends it', async ({ phone, openPhone }) => {
   const { page } = phone
   const old = await openPhone('old')

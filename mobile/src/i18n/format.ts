@@ -24,19 +24,37 @@ export type DayStyle = keyof typeof DAY_STYLES
 let region: Region = { locale: 'en-US', uses24HourClock: false, firstWeekday: 0 }
 const formatters = new Map<string, Intl.DateTimeFormat>()
 
+const GREGORIAN_UTC = { calendar: 'gregory', timeZone: 'UTC' } as const
+/** Puts the day before the month, as the regions that have a calendar of their own do. */
+const FALLBACK_LOCALE = 'en-GB'
+
+/**
+ * Hermes on iOS can ignore the `calendar` option, so that a Thai phone writes 1938 as 2481. Only the Gregorian
+ * calendar writes the year 2222 as one digit four times, whichever script its digits are in.
+ */
+function writesGregorianYears(locale: string): boolean {
+  const year = new Intl.DateTimeFormat(locale, { year: 'numeric', ...GREGORIAN_UTC }).format(new Date('2222-06-15'))
+  return /(.)\1{3}/u.test(year)
+}
+
 export function setRegion(next: Region): void {
-  region = next
+  region = writesGregorianYears(next.locale) ? next : { ...next, locale: FALLBACK_LOCALE }
   formatters.clear()
 }
 
 /** Days and times belong to no zone, so they are both read and written as UTC. */
 function format(name: string, options: Intl.DateTimeFormatOptions, day: string, time: string): string {
-  const formatter = formatters.get(name) ?? new Intl.DateTimeFormat(region.locale, { ...options, timeZone: 'UTC' })
+  const formatter = formatters.get(name) ?? new Intl.DateTimeFormat(region.locale, { ...options, ...GREGORIAN_UTC })
   formatters.set(name, formatter)
   return formatter.format(new Date(`${day}T${time}:00Z`))
 }
 
 const keptOnOneLine = (words: string): string => words.replaceAll(' ', '\u00a0')
+
+/** Stops a line from breaking at the spaces and hyphens inside a number, such as (212) 555-0142. */
+export function keepNumbersWhole(words: string): string {
+  return words.replace(/\d(?:[ ()-]{0,2}\d)+/g, (number) => keptOnOneLine(number).replaceAll('-', '-\u2060'))
+}
 
 /** Words a `YYYY-MM-DD` day as the phone's region does. */
 export function formatDay(day: string, style: DayStyle = 'long'): string {

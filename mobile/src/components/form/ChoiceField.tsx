@@ -27,7 +27,8 @@ export function ChoiceField({
     <Picker
       // Android's open menu is a window above the lock, and closes when its picker is replaced.
       key={String(shut)}
-      aria-label={label}
+      // Android's picker hands on only this name for a label, and drops `aria-label`.
+      accessibilityLabel={label}
       mode="dropdown"
       selectedValue={value}
       onValueChange={(chosen) => setValue(chosen)}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space } from '../../constants/theme'
-import { Icon, Text } from '../ui'
+import { Icon, Text, useAnnounce } from '../ui'
 
 export interface LabelledProps {
   label: string
@@ -13,6 +13,7 @@ export interface LabelledProps {
 
 /** A control with its label above, and its hint or error below. */
 export function Labelled({ label, hint, error, children, ref }: LabelledProps): ReactElement {
+  useAnnounce(error)
   return (
     <View ref={ref} collapsable={false} style={styles.field}>
       <Text variant="label">{label}</Text>

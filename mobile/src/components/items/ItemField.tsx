@@ -1,7 +1,8 @@
 import type { DueDraft, NamedField } from '@tendfold/core/items'
 import type { Relative } from '@tendfold/core/vault'
 import { useField } from 'formik'
-import type { ReactElement, ReactNode } from 'react'
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react'
+import type { TextInput } from 'react-native'
 import { t } from '../../i18n'
 import { ChoiceField, DayTimeField, SwitchField, TextField, useFormField, type FieldProps } from '../form'
 import { Callout } from '../ui'
@@ -11,13 +12,25 @@ import { AS_TYPED, KEYBOARDS } from './keyboards'
 import { SecretButtons } from './SecretButtons'
 import { useSecret } from './useSecret'
 
+/** iOS empties a masked field at the first key. So entering the field shows the secret, and masking it leaves the field. */
 function SecretField(props: FieldProps): ReactElement {
   const { value } = useFormField<string>(props.name)
-  const secret = useSecret(value)
+  // An empty field has nothing to give away, so it takes no device check.
+  const secret = useSecret(value, value === '' ? async () => true : undefined)
+  const input = useRef<TextInput>(null)
+  useEffect(() => {
+    if (!secret.revealed) input.current?.blur()
+  }, [secret.revealed])
+
+  async function revealOrLeave(): Promise<void> {
+    if (!secret.revealed && !(await secret.reveal())) input.current?.blur()
+  }
   return (
     <TextField
       {...props}
       {...AS_TYPED}
+      ref={input}
+      onFocus={revealOrLeave}
       secureTextEntry={!secret.revealed}
       importantForAutofill="no"
       after={<SecretButtons label={props.label} secret={secret} empty={value === ''} />}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { fonts, space } from '../../constants/theme'
+import { useIsCramped } from '../../hooks/useWidth'
 import { t } from '../../i18n'
 import { Text } from '../ui'
 import type { ItemLine } from './describe'
@@ -18,10 +19,11 @@ interface ItemLineRowProps {
 
 function SecretRow({ line: { label, value }, leading }: ItemLineRowProps): ReactElement {
   const secret = useSecret(value)
+  const stacked = useIsCramped()
   return (
-    <View style={[styles.row, styles.beforeButtons]}>
+    <View style={[styles.row, styles.beforeButtons, stacked && styles.stacked]}>
       {leading}
-      <View style={styles.words}>
+      <View style={!stacked && styles.words}>
         <Text variant="caption">{label}</Text>
         {/* Not selectable: the system's own Copy would never clear the clipboard. */}
         <Text variant="title" aria-label={secret.revealed ? undefined : t('items.secret.hidden')}>
@@ -34,7 +36,8 @@ function SecretRow({ line: { label, value }, leading }: ItemLineRowProps): React
 }
 
 /** A label over its value. A secret is masked, with buttons to reveal and copy it. */
-export function ItemLineRow({ line, leading }: ItemLineRowProps): ReactElement {
+export function ItemLineRow({ line, leading: icon }: ItemLineRowProps): ReactElement {
+  const leading = useIsCramped() ? undefined : icon
   if (line.secret && line.value !== '') return <SecretRow line={line} leading={leading} />
   return (
     <View style={styles.row}>
@@ -58,6 +61,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   beforeButtons: { paddingEnd: space.xs },
+  stacked: { flexDirection: 'column', gap: 0 },
   words: { flex: 1 },
   value: { fontFamily: fonts.semibold },
 })

@@ -3,6 +3,7 @@ import type { WallClock } from '@tendfold/core/time'
 import { Fragment, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { size, space } from '../../constants/theme'
+import { useIsCramped } from '../../hooks/useWidth'
 import { ConflictBadge, Icon, PendingBadge, Row, Touchable, Wrap, type RowProps } from '../ui'
 import { summaryOf, wordTitle } from './describe'
 import { FactWords } from './FactWords'
@@ -23,6 +24,7 @@ interface ItemRowProps {
 export function ItemRow({ item, now, hasConflictCopy, row, badge }: ItemRowProps): ReactElement {
   const status = statusOf(item, now)
   const open = useOpenItem(item)
+  const cramped = useIsCramped()
   const badges = [
     (status === 'overdue' || status === 'stopped') && <StatusBadge key="status" status={status} />,
     badge && <Fragment key="own">{badge}</Fragment>,
@@ -34,12 +36,12 @@ export function ItemRow({ item, now, hasConflictCopy, row, badge }: ItemRowProps
     return (
       <Touchable onPress={open} style={styles.fact}>
         <View style={styles.line}>
-          <ItemIcon item={item} />
+          {!cramped && <ItemIcon item={item} />}
           <FactWords fact={item} />
           <Icon name="chevron-right" ink="muted" />
         </View>
         {badges.length > 0 && (
-          <View style={styles.underWords}>
+          <View style={!cramped && styles.underWords}>
             <Wrap>{badges}</Wrap>
           </View>
         )}

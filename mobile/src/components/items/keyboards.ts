@@ -1,4 +1,5 @@
 import type { TextType } from '@tendfold/core/items'
+import { Platform } from 'react-native'
 import type { InputProps } from '../ui'
 
 export const AS_TYPED = {
@@ -14,8 +15,8 @@ export const KEYBOARDS: Record<TextType, Partial<InputProps>> = {
   name: { autoCapitalize: 'words', autoCorrect: false },
   notes: { multiline: true },
   address: { multiline: true, autoCapitalize: 'words' },
-  // The dial pad has no letters for "ext. 3".
-  phone: { ...AS_TYPED, keyboardType: 'numbers-and-punctuation' },
+  // The iOS dial pad has no letters for "ext. 3". Android lacks the other keyboard, and would open on its letters.
+  phone: { ...AS_TYPED, keyboardType: Platform.OS === 'android' ? 'phone-pad' : 'numbers-and-punctuation' },
   email: { ...AS_TYPED, inputMode: 'email' },
   website: { ...AS_TYPED, inputMode: 'url' },
 }

@@ -8,6 +8,8 @@ import { copyForAMinute } from './expiringCopy'
 
 export interface Secret {
   revealed: boolean
+  /** Resolves with whether the secret is now shown. */
+  reveal(): Promise<boolean>
   toggle(): Promise<void>
   copy(): Promise<void>
 }
@@ -29,12 +31,19 @@ export function useSecret(value: string, mayReveal?: () => Promise<boolean>): Se
     [store]
   )
 
+  async function reveal(): Promise<boolean> {
+    const isAllowed = await (mayReveal?.() ?? admit(t('lock.reasons.show')))
+    if (!isAllowed || navigation?.isFocused() === false) return false
+    setRevealed(true)
+    return true
+  }
+
   return {
     revealed,
+    reveal,
     async toggle() {
-      if (revealed) return setRevealed(false)
-      const isAllowed = await (mayReveal?.() ?? admit(t('lock.reasons.show')))
-      if (isAllowed && navigation?.isFocused() !== false) setRevealed(true)
+      if (revealed) setRevealed(false)
+      else await reveal()
     },
     async copy() {
       if (!(await admit(t('lock.reasons.copy')))) return

@@ -1,19 +1,20 @@
 import type { ReactElement, ReactNode } from 'react'
-import { KeyboardAvoidingView, ScrollView } from 'react-native'
+import { ScrollView } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { space, themedStyles } from '../../constants/theme'
+import { AboveKeyboard } from '../ui'
 
 /** A centered page with no header, for when no vault is open. */
 export function BareScreen({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles()
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <AboveKeyboard style={styles.screen}>
       <SafeAreaView style={styles.screen}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
       </SafeAreaView>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   )
 }
 

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react'
-import { KeyboardAvoidingView, Platform, View } from 'react-native'
+import { Platform, View } from 'react-native'
 import { size, space, themedStyles } from '../../constants/theme'
 import { useWidth, WidthContext } from '../../hooks/useWidth'
-import { IconButton } from '../ui'
+import { AboveKeyboard, IconButton } from '../ui'
 import { Header, type HeaderProps } from './Header'
 import { useScreenSlots, type BannerProps } from './slots'
 import { useScreenInsets } from './useScreenInsets'
@@ -21,14 +21,14 @@ export function Screen({ add, offlineWords, hideNotices, children, ...header }: 
   const width = useWidth() - left - right
   return (
     // On iOS the scroll view makes room for the keyboard itself.
-    <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={styles.screen}>
+    <AboveKeyboard enabled={Platform.OS === 'android'} style={styles.screen}>
       <Header {...header} />
       <Banners offlineWords={offlineWords} hideNotices={hideNotices} />
       <View style={[styles.body, { marginLeft: left, marginRight: right }]}>
         <WidthContext value={width}>{children}</WidthContext>
         {add && <IconButton look="filled" icon="plus" {...add} style={[styles.add, { bottom: bottom + space.lg }]} />}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   )
 }
 

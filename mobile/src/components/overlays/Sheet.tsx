@@ -1,12 +1,24 @@
 import { useEffect, useLayoutEffect, useRef, type ReactElement } from 'react'
-import { BackHandler, KeyboardAvoidingView, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+  type Text as NativeText,
+} from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { radius, space, themedStyles } from '../../constants/theme'
 import { useIsShut } from '../../hooks/useLock'
 import { useIsWide } from '../../hooks/useWidth'
 import { t } from '../../i18n'
 import type { OpenSheet } from '../../stores/overlayStore'
-import { IconButton, outOfReach, Text } from '../ui'
+import { AboveKeyboard, IconButton, outOfReach, Text } from '../ui'
+
+/** A new view reaches the screen a moment after React's effects, and a screen reader cannot go to it before then. */
+const READER_FOCUS_DELAY_MS = 100
 
 interface SheetProps {
   sheet: OpenSheet
@@ -29,13 +41,29 @@ function onEscape(cancel: () => void): EscapeProps {
 function TitleBar({ sheet, onTop }: SheetProps): ReactElement {
   const styles = useStyles()
   const bar = useRef<View>(null)
-  // Runs before the content mounts, so a field there can still take the focus.
+  const title = useRef<NativeText>(null)
+  // Moves the keyboard's focus. It runs before the content mounts, so a field there can still take the focus.
   useLayoutEffect(() => {
     if (onTop) bar.current?.focus()
   }, [onTop])
+  // VoiceOver and TalkBack have a focus of their own, which `focus()` does not move.
+  useEffect(() => {
+    if (!onTop || Platform.OS === 'web') return
+    const timer = setTimeout(() => {
+      if (title.current) AccessibilityInfo.sendAccessibilityEvent(title.current, 'focus')
+    }, READER_FOCUS_DELAY_MS)
+    return () => clearTimeout(timer)
+  }, [onTop])
   return (
     <View ref={bar} tabIndex={-1} style={styles.titleBar}>
-      <Text role="heading" variant="heading" numberOfLines={6} maxFontSizeMultiplier={1.4} style={styles.title}>
+      <Text
+        ref={title}
+        role="heading"
+        variant="heading"
+        numberOfLines={6}
+        maxFontSizeMultiplier={1.4}
+        style={styles.title}
+      >
         {sheet.title}
       </Text>
       <IconButton icon="x" label={t('common.close')} onPress={sheet.cancel} />
@@ -60,15 +88,12 @@ export function Sheet({ sheet, onTop }: SheetProps): ReactElement {
   }, [sheet, shut])
 
   return (
-    <KeyboardAvoidingView
-      {...outOfReach(!onTop)}
-      behavior="padding"
-      style={[StyleSheet.absoluteFill, styles.scrim, wide && styles.centered]}
-    >
+    <AboveKeyboard {...outOfReach(!onTop)} style={[StyleSheet.absoluteFill, styles.scrim, wide && styles.centered]}>
       <Pressable aria-hidden tabIndex={-1} onPress={sheet.cancel} style={StyleSheet.absoluteFill} />
       <View
         role="dialog"
         aria-modal
+        accessibilityViewIsModal
         aria-label={sheet.title}
         tabIndex={-1}
         {...onEscape(sheet.cancel)}
@@ -82,7 +107,7 @@ export function Sheet({ sheet, onTop }: SheetProps): ReactElement {
           {sheet.content}
         </ScrollView>
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   )
 }
 

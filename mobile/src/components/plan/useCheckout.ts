@@ -1,6 +1,5 @@
 import type { BuyOutcome, RestoreOutcome } from '@tendfold/core/billing'
 import { useEffect, useState } from 'react'
-import { AccessibilityInfo } from 'react-native'
 import { t } from '../../i18n'
 import { toast } from '../overlays'
 import { usePlan } from './PlanProvider'
@@ -28,9 +27,7 @@ export function useCheckout(): Checkout {
     const outcome = await work
     const succeeded = outcome === 'bought' || outcome === 'restored'
     setState({ setbacks: succeeded ? {} : { [action]: outcome } })
-    const message = t(`plan.outcome.${outcome}`)
-    if (succeeded) toast(message)
-    else AccessibilityInfo.announceForAccessibility(message)
+    if (succeeded) toast(t(`plan.outcome.${outcome}`))
   }
 
   return {

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { space, themedStyles } from '../../constants/theme'
 import { useVaultState } from '../../hooks/useVault'
 import { t } from '../../i18n'
-import { Icon, Text } from '../ui'
+import { Icon, Text, useAnnounceChange } from '../ui'
 
 function wordsFor(problem: SyncProblem): string {
   switch (problem) {
@@ -23,12 +23,14 @@ function wordsFor(problem: SyncProblem): string {
 export function SyncBanner({ offlineWords }: { offlineWords?: string }): ReactElement | null {
   const styles = useBannerStyles()
   const problem = useVaultState((state) => state.syncProblem)
+  const words = problem ? (problem === 'unreachable' && offlineWords) || wordsFor(problem) : undefined
+  useAnnounceChange(words)
   if (!problem) return null
   return (
     <View role="status" style={styles.banner}>
       <Icon name={problem === 'unreachable' ? 'cloud-off' : 'alert-triangle'} size={16} ink="attention" />
       <Text variant="caption" ink="attention" maxFontSizeMultiplier={1.3}>
-        {(problem === 'unreachable' && offlineWords) || wordsFor(problem)}
+        {words}
       </Text>
     </View>
   )

@@ -1,6 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { radius, space, useColors, type ToneName } from '../../constants/theme'
+import { useAnnounce } from './announcements'
 import { Wrap } from './Chip'
 import { Icon, type IconName } from './Icon'
 import { Text } from './Text'
@@ -14,7 +15,7 @@ interface CalloutProps {
   children?: ReactNode
 }
 
-/** An inline notice. */
+/** An inline notice, which a screen reader speaks when it appears. */
 export function Callout({
   title,
   message,
@@ -23,6 +24,7 @@ export function Callout({
   children,
 }: CalloutProps): ReactElement {
   const { ink, tint } = useColors().tones[tone]
+  useAnnounce(title ? `${title}. ${message}` : message)
   return (
     <View role={tone === 'danger' ? 'alert' : 'status'} style={[styles.callout, { backgroundColor: tint }]}>
       <Icon name={icon} tone={tone} />

@@ -1,6 +1,8 @@
 import { Children, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space, type InkName, type ToneName } from '../../constants/theme'
+import { useIsCramped } from '../../hooks/useWidth'
+import { keepNumbersWhole } from '../../i18n/format'
 import { Wrap } from './Chip'
 import { Icon, IconDisc, type IconName } from './Icon'
 import { Text } from './Text'
@@ -27,19 +29,23 @@ export interface RowProps {
   onPress?: () => void
 }
 
+/** With large text on a narrow screen it stacks: `leading` goes above the words, `after` below, and `icon` is left out. */
 export function Row(props: RowProps): ReactElement {
   const { title, titleInk, overline, subtitle, icon, tone, leading, before, after, children, selected, onPress } = props
   const { chevron = onPress !== undefined && !after && selected === undefined } = props
+  const stacked = useIsCramped()
+  const fit = (words: ReactNode): ReactNode => (stacked && typeof words === 'string' ? keepNumbersWhole(words) : words)
   const style = [styles.main, !!before && styles.afterControl, !!after && styles.beforeControl]
   const content = (
     <>
-      {leading ?? (icon && <IconDisc name={icon} tone={tone} />)}
+      {!stacked && (leading ?? (icon && <IconDisc name={icon} tone={tone} />))}
       <View style={styles.words}>
+        {stacked && !!leading && <View style={styles.above}>{leading}</View>}
         {!!overline && <Text variant="caption">{overline}</Text>}
         <Text variant="title" ink={titleInk}>
-          {title}
+          {fit(title)}
         </Text>
-        {!!subtitle && <Text variant="caption">{subtitle}</Text>}
+        {!!subtitle && <Text variant="caption">{fit(subtitle)}</Text>}
         {Children.toArray(children).length > 0 && <Wrap>{children}</Wrap>}
       </View>
       {selected && <Icon name="check" ink="primary" />}
@@ -47,21 +53,24 @@ export function Row(props: RowProps): ReactElement {
     </>
   )
   return (
-    <View style={styles.row}>
-      {!!before && <View style={styles.before}>{before}</View>}
-      {onPress ? (
-        <Touchable
-          role={selected === undefined ? 'button' : 'radio'}
-          aria-checked={selected}
-          onPress={() => onPress()}
-          style={style}
-        >
-          {content}
-        </Touchable>
-      ) : (
-        <View style={style}>{content}</View>
-      )}
-      {!!after && <View style={styles.after}>{after}</View>}
+    <View>
+      <View style={styles.row}>
+        {!!before && <View style={styles.before}>{before}</View>}
+        {onPress ? (
+          <Touchable
+            role={selected === undefined ? 'button' : 'radio'}
+            aria-checked={selected}
+            onPress={() => onPress()}
+            style={style}
+          >
+            {content}
+          </Touchable>
+        ) : (
+          <View style={style}>{content}</View>
+        )}
+        {!!after && !stacked && <View style={styles.after}>{after}</View>}
+      </View>
+      {!!after && stacked && <View style={[styles.after, styles.below]}>{after}</View>}
     </View>
   )
 }
@@ -82,4 +91,6 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: 2 },
   before: { paddingStart: space.sm },
   after: { flexDirection: 'row', alignItems: 'center', gap: space.sm, maxWidth: '50%', paddingEnd: space.md },
+  above: { alignSelf: 'flex-start' },
+  below: { flexWrap: 'wrap', justifyContent: 'flex-end', maxWidth: '100%', paddingBottom: space.md },
 })

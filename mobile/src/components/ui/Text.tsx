@@ -1,4 +1,4 @@
-import { createContext, memo, use, type ReactElement } from 'react'
+import { createContext, memo, use, type ReactElement, type Ref } from 'react'
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
 import { themedStyles, typography, type InkName } from '../../constants/theme'
 
@@ -8,6 +8,7 @@ interface TextProps extends NativeTextProps {
   variant?: Variant
   ink?: InkName
   center?: boolean
+  ref?: Ref<NativeText>
 }
 
 /** How far the phone's text size setting may enlarge the text within. */

@@ -1,3 +1,5 @@
+export * from './AboveKeyboard'
+export * from './announcements'
 export * from './Avatar'
 export * from './Badge'
 export * from './Button'

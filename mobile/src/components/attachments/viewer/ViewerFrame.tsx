@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { radius, size, space, viewerColors } from '../../../constants/theme'
 import { t } from '../../../i18n'
-import { Card, Text, Touchable, type IconName } from '../../ui'
+import { Card, Text, Touchable, useAnnounceChange, type IconName } from '../../ui'
 
 interface ViewerButtonProps {
   icon: IconName
@@ -42,6 +42,7 @@ export function stepTo({ index, total, onChange }: Paging, by: -1 | 1): (() => v
 
 function Pager(paging: Paging): ReactElement {
   const { unit } = paging
+  useAnnounceChange(describePosition(paging))
   return (
     <View style={styles.bar}>
       <ViewerButton icon="chevron-left" label={t(`attachments.viewer.${unit}.previous`)} onPress={stepTo(paging, -1)} />

@@ -1,25 +1,33 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { radius, space, themedStyles } from '../../../constants/theme'
+import { useIsCramped } from '../../../hooks/useWidth'
 import { t } from '../../../i18n'
-import { Button, Chip, Icon, Text, Wrap } from '../../ui'
+import { Button, Chip, Icon, Text, useAnnounceChange, Wrap } from '../../ui'
 import { useRide } from './useRide'
 import type { Visit } from './visit'
+
+function rideWords({ occurrence: { ride }, isOver }: Visit, isMine: boolean): string | undefined {
+  if (ride.state !== 'taken') return isOver || ride.state === 'none' ? undefined : t('ride.needed')
+  if (isMine) return t(isOver ? 'ride.youWent' : 'ride.youAreGoing')
+  return t(isOver ? 'ride.went' : 'ride.going', { name: ride.driver.name })
+}
 
 export function RideBand(visit: Visit): ReactElement | null {
   const { open, occurrence, isOver } = visit
   const styles = useStyles()
   const { isMine, take, nameSomeone, markNotNeeded, showChoices } = useRide(visit)
   const { ride } = occurrence
+  const stacked = useIsCramped()
+  const words = rideWords(visit, isMine)
+  useAnnounceChange(words)
 
   if (ride.state === 'taken') {
-    const mine = t(isOver ? 'ride.youWent' : 'ride.youAreGoing')
-    const theirs = t(isOver ? 'ride.went' : 'ride.going', { name: ride.driver.name })
     return (
-      <View style={[styles.band, styles.taken]}>
+      <View style={[styles.band, styles.taken, stacked && styles.stacked]}>
         <Icon name="user-check" tone="primary" />
-        <Text role="status" variant="title" style={styles.driver}>
-          {isMine ? mine : theirs}
+        <Text role="status" variant="title" style={!stacked && styles.driver}>
+          {words}
         </Text>
         {open.canEdit && (
           <Button look="plain" label={t('ride.change')} spokenLabel={t('ride.changeSpoken')} onPress={showChoices} />
@@ -35,7 +43,7 @@ export function RideBand(visit: Visit): ReactElement | null {
     <>
       <View style={[styles.band, styles.needed]}>
         <Text role="status" variant="title" ink="attention" style={styles.need}>
-          {t('ride.needed')}
+          {words}
         </Text>
         {open.canEdit && (
           <Button label={t('ride.take', { name: open.relative.displayName })} onPress={take} style={styles.take} />
@@ -66,5 +74,6 @@ const useStyles = themedStyles((colors) => ({
   // The words take the spare room, unless the button has a line to itself.
   need: { flexGrow: 1000 },
   take: { flexGrow: 1 },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
   driver: { flex: 1 },
 }))

@@ -7,7 +7,7 @@ import { useServices } from '../../../hooks/useServices'
 import { useWidth } from '../../../hooks/useWidth'
 import { t } from '../../../i18n'
 import { formatDay } from '../../../i18n/format'
-import { Card, IconButton, Text, Touchable } from '../../ui'
+import { Card, IconButton, Text, Touchable, useAnnounceChange } from '../../ui'
 import { DayCell } from './DayCell'
 
 interface MonthGridProps {
@@ -22,6 +22,8 @@ export function MonthGrid({ byDay, today, chosen, onChoose }: MonthGridProps): R
   const weeks = monthWeeks(chosen, useServices().region().firstWeekday)
   // On a narrow phone the card reaches into the page's margins, so that each day stays large enough for a thumb.
   const marginHorizontal = Math.max(-space.lg, Math.min(0, (useWidth() - 7 * size.target) / 2 - space.lg))
+  const month = formatDay(chosen, 'monthYear')
+  useAnnounceChange(month)
 
   function turn(months: number): void {
     const first = monthStart(chosen, months)
@@ -32,7 +34,7 @@ export function MonthGrid({ byDay, today, chosen, onChoose }: MonthGridProps): R
     <Card flush style={[styles.card, { marginHorizontal }]}>
       <View style={styles.bar}>
         <Text role="heading" aria-live="polite" variant="title" maxFontSizeMultiplier={1.4} style={styles.month}>
-          {formatDay(chosen, 'monthYear')}
+          {month}
         </Text>
         <IconButton icon="chevron-left" label={t('agenda.month.previous')} onPress={() => turn(-1)} />
         <Touchable onPress={() => onChoose(today)}>
