@@ -12,6 +12,15 @@ const CHANNEL_ID = 'reminders'
 const SOONEST_MS = 5000
 /** Android 12. Before it every alarm is exact, and there is no such setting to open. */
 const EXACT_ALARM_SETTING_FROM = 31
+const ANSWER_LIMIT_MS = 10_000
+
+/** Android answers through a broadcast, which can be lost. Without a limit, one such call would block all later ones. */
+function answerInTime<Result>(call: Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('The notifications module did not answer')), ANSWER_LIMIT_MS)
+    void call.then(resolve, reject).finally(() => clearTimeout(timer))
+  })
+}
 
 function isDue(at: number): boolean {
   return at - Date.now() < SOONEST_MS
@@ -60,7 +69,7 @@ async function prepareAndroid(): Promise<void> {
 async function effectivePermission(answer: Notifications.NotificationPermissionsStatus): Promise<Permission> {
   const permission = toPermission(answer)
   if (permission !== 'granted' || Platform.OS !== 'android') return permission
-  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID)
+  const channel = await answerInTime(Notifications.getNotificationChannelAsync(CHANNEL_ID))
   return channel?.importance === Notifications.AndroidImportance.NONE ? 'denied' : permission
 }
 
@@ -84,9 +93,9 @@ export function createNotifier(): Notifier {
   /** One call at a time, so that setting alarms again cannot bring back one that was just cancelled. */
   function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
     return queue(async () => {
-      if (!prepared) await prepareAndroid()
+      if (!prepared) await answerInTime(prepareAndroid())
       prepared = true
-      return work()
+      return answerInTime(work())
     })
   }
 
@@ -112,8 +121,9 @@ export function createNotifier(): Notifier {
     schedule: (id, at, title) => inTurn(() => replace({ id, at, title })),
     cancel: (id) => inTurn(() => Notifications.cancelScheduledNotificationAsync(id)),
     scheduled: () => inTurn(listScheduled),
-    delivered: async () => (await Notifications.getPresentedNotificationsAsync()).map((one) => one.request.identifier),
-    dismiss: (id) => Notifications.dismissNotificationAsync(id),
+    delivered: async () =>
+      (await answerInTime(Notifications.getPresentedNotificationsAsync())).map((one) => one.request.identifier),
+    dismiss: (id) => answerInTime(Notifications.dismissNotificationAsync(id)),
     permission: () => inTurn(Notifications.getPermissionsAsync).then(effectivePermission),
     async requestPermission() {
       // Android shows its prompt only once a channel exists. The prompt itself must not hold up the queue.

@@ -53,14 +53,14 @@ async function viewOnAndroid(file: File, type: string): Promise<void> {
 async function lend(
   { name, mimeType, bytes }: PlainFile,
   keptMs: number,
-  handOver: (file: File, mimeType: string) => Promise<void>
+  openInOtherApp: (file: File, mimeType: string) => Promise<void>
 ): Promise<void> {
   const folder = new Directory(Paths.cache, VIEWER_FOLDER, randomUUID())
   try {
     folder.create({ intermediates: true })
     const file = new File(folder, safeFileName(name))
     writeWhole(file, bytes)
-    await handOver(file, mimeType)
+    await openInOtherApp(file, mimeType)
   } finally {
     if (keptMs > 0) setTimeout(() => discardTemporary(folder), keptMs)
     else discardTemporary(folder)

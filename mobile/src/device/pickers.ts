@@ -56,7 +56,8 @@ export const pickers: Pickers = {
   },
 
   async interruptedPhotos() {
-    const result = await ImagePicker.getPendingResultAsync()
+    // The Attach menu waits for this, and must open even if the lost photo cannot be recovered.
+    const result = await ImagePicker.getPendingResultAsync().catch(() => null)
     return result && 'assets' in result ? photosOf(result) : []
   },
 }

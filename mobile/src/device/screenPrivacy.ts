@@ -12,14 +12,16 @@ import type { ScreenPrivacy } from './services'
 const FULL_BLUR = 1
 
 function onIos(): ScreenPrivacy {
+  const inTurn = pLimit(1)
   let isHidden = false
   return {
-    async setHidden(hidden) {
-      // The module adds a native observer each time that it is switched on, so only changes are passed on.
-      if (hidden === isHidden) return
-      isHidden = hidden
-      await (hidden ? enableAppSwitcherProtectionAsync(FULL_BLUR) : disableAppSwitcherProtectionAsync())
-    },
+    setHidden: (hidden) =>
+      inTurn(async () => {
+        // The module adds a native observer each time that it is switched on, so only changes are passed on.
+        if (hidden === isHidden) return
+        await (hidden ? enableAppSwitcherProtectionAsync(FULL_BLUR) : disableAppSwitcherProtectionAsync())
+        isHidden = hidden
+      }),
     // On iOS the date pickers are in the app's own sheets, which the lock screen already covers.
     closeDialogs: async () => undefined,
   }

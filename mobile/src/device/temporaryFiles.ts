@@ -20,20 +20,27 @@ export function discardTemporary(entry: File | Directory): void {
   }
 }
 
+/** Empty for a folder that is missing or cannot be read, so that tidying up never stops the launch or a picker. */
+function contentsOf(folder: Directory): (File | Directory)[] {
+  try {
+    return folder.list()
+  } catch {
+    return []
+  }
+}
+
 /** iOS copies a picked file to an inbox in the app's `tmp` folder. The picker copies that again, and leaves it. */
 export function discardInboxCopies(): void {
   if (Platform.OS !== 'ios') return
-  const temporary = new Directory(Paths.document, '..', 'tmp')
-  if (!temporary.exists) return
-  for (const entry of temporary.list()) {
-    if (entry instanceof Directory && entry.name.endsWith('-Inbox')) entry.list().forEach(discardTemporary)
+  for (const entry of contentsOf(new Directory(Paths.document, '..', 'tmp'))) {
+    if (entry instanceof Directory && entry.name.endsWith('-Inbox')) contentsOf(entry).forEach(discardTemporary)
   }
 }
 
 /** Android may have closed the app behind the camera, in which case the newest photo is still wanted. */
 function staleAndroidPhotos(folder: Directory): File[] {
   const changedAt = (file: File): number => file.lastModified ?? 0
-  const photos = folder.list().filter((entry) => entry instanceof File)
+  const photos = contentsOf(folder).filter((entry) => entry instanceof File)
   const keepFrom = Math.max(Date.now() - DAY_MS, ...photos.map(changedAt))
   return photos.filter((photo) => changedAt(photo) < keepFrom)
 }
@@ -43,7 +50,7 @@ export function sweepTemporaryFiles(): void {
   const photos = new Directory(Paths.cache, PHOTO_FOLDER)
   const leftovers = [
     ...OTHER_FOLDERS.map((name) => new Directory(Paths.cache, name)),
-    ...(Platform.OS === 'android' && photos.exists ? staleAndroidPhotos(photos) : [photos]),
+    ...(Platform.OS === 'android' ? staleAndroidPhotos(photos) : [photos]),
   ]
   leftovers.forEach(discardTemporary)
   discardInboxCopies()

@@ -55,7 +55,7 @@ export function ChoiceField({
             <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} ink="muted" />
           </InputButton>
         ) : (
-          <View style={styles.menuPlace}>{picker}</View>
+          <View style={styles.menuBox}>{picker}</View>
         )}
       </InputFrame>
       {unfolded && picker}
@@ -65,6 +65,6 @@ export function ChoiceField({
 
 const useStyles = themedStyles((colors) => ({
   words: { color: colors.title, fontFamily: fonts.regular, fontSize: typography.body.fontSize },
-  menuPlace: { flex: 1, paddingHorizontal: space.sm },
+  menuBox: { flex: 1, paddingHorizontal: space.sm },
   menu: { minHeight: size.input - 6, borderWidth: 0, backgroundColor: colors.surface },
 }))
