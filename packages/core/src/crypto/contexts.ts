@@ -1,4 +1,7 @@
-/** The associated data of everything that is encrypted. It is part of the stored format. */
+/**
+ * Each ciphertext is bound to a context (the associated data of AES-GCM) that says where it belongs, so that the server
+ * cannot swap two. These texts are part of the stored format.
+ */
 export const contexts = {
   record: (sectionId: string, recordId: string): string => `record/${sectionId}/${recordId}`,
   blob: (blobId: string): string => `blob/${blobId}`,

@@ -7,9 +7,12 @@ import { randomId, randomKey, type Sealer } from './sealing'
 const ringKeySchema = z.looseObject({
   id: idSchema,
   key: z.string(),
-  /** How many shares had ended when it was made. It orders the ring. */
+  /** How many shares had ended when this key was made. The key with the highest rank is the newest. */
   rank: z.int(),
-  /** Those shares, less any that a newer key lists. Being encrypted, this outranks what the server says of them. */
+  /**
+   * The ids of those ended shares, except any that a newer key lists. The list is encrypted, so the phone believes it
+   * over a server that says that a share is still live.
+   */
   excludes: z.array(idSchema),
 })
 type RingKey = z.infer<typeof ringKeySchema>
@@ -30,7 +33,8 @@ export function newRing(cipher: Cipher): KeyRing {
 export function mergeRings(ours: KeyRing, theirs: KeyRing): KeyRing {
   const merged: KeyRing = [...ours, ...theirs.filter((key) => !ours.some(({ id }) => id === key.id))]
   const [newest, ...older] = merged.sort((first, second) => second.rank - first.rank || (first.id < second.id ? -1 : 1))
-  // Were each key to keep its whole list, the ring would grow with the square of the removals.
+  // Each ended share is listed only on the newest key. If every key kept a whole list, 200 removals would store 20,000
+  // ids.
   const listed = new Set(newest.excludes)
   return [newest, ...older.map((key) => ({ ...key, excludes: key.excludes.filter((id) => !listed.has(id)) }))]
 }
@@ -39,7 +43,9 @@ export function excludedShares(ring: KeyRing): Set<string> {
   return new Set(ring.flatMap((key) => key.excludes))
 }
 
-/** Adds a key, unless the newest is already one that no ended share has held. */
+/**
+ * Adds a key that these ended shares never held. If the newest key already excludes them all, the ring stays as it is.
+ */
 export function excludeShares(cipher: Cipher, ring: KeyRing, shareIds: string[]): KeyRing {
   const excludes = [...new Set([...excludedShares(ring), ...shareIds])]
   return excludes.length === ring[0].rank ? ring : mergeRings([newKey(cipher, excludes)], ring)

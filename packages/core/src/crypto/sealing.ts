@@ -6,7 +6,10 @@ import { publicRandomBytes } from './publicRandom'
 
 const KEY_BYTES = 32
 const BLOB_VERSION = 1
-/** Below any byte that text starts with, so that a stray page or most damage is not taken for a format. */
+/**
+ * The highest first byte that counts as a newer file format. Text never starts with so low a byte, so a Wi-Fi login
+ * page is not mistaken for one.
+ */
 const LAST_BLOB_VERSION = 8
 const BLOB_HEADER_BYTES = 1 + NONCE_BYTES
 const encoder = new TextEncoder()
@@ -30,7 +33,7 @@ export function isNewerBlob(blob: Uint8Array): boolean {
   return version > BLOB_VERSION && version <= LAST_BLOB_VERSION
 }
 
-/** Encrypts under one key. `context` says where a ciphertext belongs, and it opens nowhere else. */
+/** Encrypts under one key. A ciphertext opens only with the `context` that it was sealed with: see `contexts`. */
 export class Sealer {
   private readonly cipher: Cipher
   private readonly raw: string

@@ -48,7 +48,8 @@ async function widen(
 export function createDeviceCopy({ vault, deviceCalendar, clock, words }: CopyServices): () => Promise<CopyStatus> {
   const memory = localMemory(vault, 'deviceCopy', reachSchema)
   const maker = makerOf(vault.accountId)
-  // Read at once: if the first sync finds the account erased, this is all that tells where its copies are.
+  // Read now, because if the first sync finds the account erased the cache is cleared, and nothing else says where the
+  // copies are.
   memory.open().catch(() => undefined)
 
   function factsNow(device: string, hasJustSynced: boolean): CopyFacts {

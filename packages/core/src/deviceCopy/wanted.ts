@@ -19,7 +19,10 @@ export interface CopyFacts {
   maker: string
   /** This device's tag in the calendar that it copies to. */
   device: string
-  /** Only then may it overrule the account's other devices. */
+  /**
+   * Only a phone that has just synced may change copies made by the account's other devices, which might otherwise know
+   * better.
+   */
   hasJustSynced: boolean
   calendars: HeldCalendar[]
   settings: CopyChoices & Pick<Settings, 'namesInReminders'>

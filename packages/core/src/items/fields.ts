@@ -80,7 +80,7 @@ export function flag(initial: boolean): Field<z.ZodOptional<z.ZodBoolean>, boole
     type: 'flag',
     schema: z.boolean().optional(),
     toDraft: (stored = initial) => stored,
-    // A mark that starts off is stored only while it is on.
+    // A switch that is off by default is stored only while it is on.
     fromDraft: (draft) => (draft || initial ? draft : undefined),
   }
 }

@@ -45,7 +45,7 @@ function middles<Value>(before: readonly Value[], after: readonly Value[]): [Val
 export function keptOrder<Value extends object>(
   compare: Compare<Value>
 ): (values: readonly Value[]) => readonly Value[] {
-  // Found again through the values at a list's ends, so that it is forgotten when they are.
+  // The last result is kept in a WeakMap under the list's first and last values, so it is freed along with them.
   const results = new WeakMap<Value, { values: readonly Value[]; sorted: readonly Value[] }>()
   return (values) => {
     const ends = [...values.slice(0, 1), ...values.slice(-1)]

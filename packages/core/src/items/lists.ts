@@ -74,7 +74,10 @@ export function passesFilter(
   return filter === undefined || (KINDS[item.type].filters?.[filter]?.(item.data, now, isMe) ?? false)
 }
 
-/** The narrowest filter that lists an item, for a kind that has more than one. */
+/**
+ * An item's status is the narrowest filter that lists it: an open task that is late is "overdue". Kinds with one filter
+ * have none.
+ */
 export function statusOf(item: KindItem, now: WallClock): ItemFilter | undefined {
   if (Object.keys(KINDS[item.type].filters ?? {}).length < 2) return undefined
   return ITEM_FILTERS.filter((filter) => passesFilter(item, filter, now)).pop()

@@ -10,7 +10,10 @@ const blobRefSchema = z.object({ id: idSchema, sizeBytes: z.int().min(0) })
 
 /** The records that hold a section together, as opposed to the items that people add to it. */
 export const structureSchemas = {
-  /** The `profile` cover lives in the zone that cannot be shared, and alone has the notes. */
+  /**
+   * A cover says which section this is, and whose. The `profile` cover lives in the section that cannot be shared, and
+   * alone has the notes.
+   */
   cover: z.looseObject({
     kind: z.enum([...SECTION_KINDS, 'profile']),
     displayName: z.string(),

@@ -23,7 +23,10 @@ export type Ledger = ReadonlyMap<string, LedgerEntry>
 /** Where a tap on a reminder leads. The appointment may have gone since: `findOccurrence` tells. */
 export type ReminderTarget = Pick<LedgerEntry, 'profileId' | 'sectionId' | 'appointmentId' | 'originalDate'>
 
-/** A tap takes a reminder off the screen before the app starts, so the latest spent entries are kept for it. */
+/**
+ * Tapping a reminder removes it from the screen before the app has started. So the latest entries are kept after they
+ * have rung, to tell where the tap leads.
+ */
 const SPENT_ENTRIES_KEPT = 100
 
 /** The Notifier rings what is a few seconds away at once, so a reminder this near may already have rung. */
@@ -43,7 +46,8 @@ export function reviewLedger(
 ): void {
   for (const id of delivered) setDoubt(ledger, id, false)
   const gone = [...ledger].filter(([id]) => !waiting.has(id))
-  // The system lost it, or it rang by a clock that has since been set back.
+  // A reminder that is gone before its time was lost by the system, or rang before the clock was set back. Forgetting
+  // it lets it be set again.
   for (const [id, { at }] of gone) if (at > now + EARLY_RING_MS) ledger.delete(id)
   const spent = gone
     .filter(([id, { startAt }]) => startAt < now && !delivered.includes(id))

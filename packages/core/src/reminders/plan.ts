@@ -41,7 +41,9 @@ export interface ReminderPlan {
   noted: [string, LedgerEntry][]
 }
 
-/** Most candidates do not fit, so only those that do pay for an id. */
+/**
+ * A reminder that may or may not be among the 60 that fit. Working out an id is slow, so only those that fit are built.
+ */
 interface Candidate {
   at: number
   /** These two break ties, so that the same ones fit in every pass. */
@@ -69,7 +71,8 @@ function timesToRing({ startAt, times }: RingTimes, earlier: Earlier[], now: num
   // Android may fire late, and cancelling such a reminder would lose it.
   const overdue = earlier.filter((entry) => entry.isWaiting && entry.at <= now && entry.startAt === startAt)
   if (ahead.length + overdue.length > 0) return [...overdue.map((entry) => entry.at), ...ahead]
-  // Someone who expects it at this time, or sooner, will not miss it.
+  // Every offset has passed, so ring at once, unless an earlier reminder already told the user to expect the visit at
+  // this time or sooner.
   const hasBeenTold = rung.some((entry) => entry.startAt > now && entry.startAt <= startAt)
   return startAt > now && !hasBeenTold ? [now] : []
 }
@@ -100,7 +103,10 @@ function candidatesOf(calendar: HeldCalendar, facts: ReminderFacts, earlier: Map
   })
 }
 
-/** A section that cannot be read yet keeps what it has, though never a name that is no longer allowed. */
+/**
+ * While a Calendar is still being decrypted, its scheduled reminders are left alone, except that names are taken out if
+ * they are no longer allowed.
+ */
 function keptFor({ sectionId }: HeldCalendar, { scheduled, ledger, settings, words }: ReminderFacts): Candidate[] {
   return [...scheduled.values()].flatMap(({ id, at, title }) => {
     const entry = ledger.get(id)
@@ -124,7 +130,10 @@ function mayStayOnScreen(entry: LedgerEntry | undefined, facts: ReminderFacts): 
   return occurrence !== undefined && isGoingAhead(occurrence) && occurrence.endAt + LINGER_MS > facts.now
 }
 
-/** Follows a move to a later time, so that a move back counts as one to an earlier time, and rings. */
+/**
+ * Notes the new start of a visit that was postponed. If 10:00 is moved to 15:00 and then back, the user last expected
+ * 15:00, so the move back must ring.
+ */
 function postponedEntries(facts: ReminderFacts): ReminderPlan['noted'] {
   return [...facts.ledger].flatMap(([id, entry]): ReminderPlan['noted'] => {
     const content = entry.startAt > facts.now ? contentOf(entry, facts) : undefined

@@ -7,7 +7,10 @@ import type { Settings } from '../state'
 
 type OwnReminders = Pick<Settings, 'ownReminders'>
 
-/** An occurrence that comes later in a walk can still ring this much earlier than another starts. */
+/**
+ * How far past the last reminder found the search must go on, since a visit a week later can have a reminder a week
+ * before it.
+ */
 const LOOK_AHEAD_MS = MAX_REMINDER_MINUTES * MINUTE_MS + (ZONE_SPREAD_DAYS + 1) * DAY_MS
 
 export interface RingTimes {

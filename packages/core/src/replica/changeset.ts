@@ -70,7 +70,10 @@ export class Changeset {
     })
   }
 
-  /** Removes the section with its records and the refused edits kept from it. Its owner remembers that it is deleted. */
+  /**
+   * Removes the section, its records and the notices of its refused edits. An owner's phone keeps an empty section
+   * marked as deleted, in order to tell the server.
+   */
   async dropSection(section: LocalSection): Promise<void> {
     this.statements.push(...cache.dropSection(section.id))
     this.alterSection(section, () => {

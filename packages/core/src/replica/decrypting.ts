@@ -26,7 +26,8 @@ export function decryptStep(replica: Replica, section: LocalSection): Promise<vo
     await Promise.all(rows.map((row) => decryptInto(replica, section, row)))
     section.decryptedTo = rows[RECORDS_PER_STEP - 1]?.record.id ?? null
 
-    // Showing a section copies it, so show it only each time it has grown fourfold.
+    // Publishing a section to the store copies all of its entries, so a long one is published only each time it has
+    // grown fourfold.
     const { contents } = replica.store.getState()
     if (section.decryptedTo === null || section.entries.size > 4 * (contents[section.id]?.entries.size ?? 0)) {
       replica.store.setState({ contents: { ...contents, [section.id]: contentOf(section) } })
@@ -65,7 +66,7 @@ export class DecryptQueue {
     return section.decryptedTo === null ? Promise.resolve() : this.insert(this.hurriedSinceStep++, section)
   }
 
-  /** For work behind the screens. It also resolves once it is withdrawn. */
+  /** For background work. It resolves early if `isWithdrawn` says that the caller no longer needs the section. */
   last(section: LocalSection, isWithdrawn?: () => boolean): Promise<void> {
     return section.decryptedTo === null ? Promise.resolve() : this.insert(this.requests.length, section, isWithdrawn)
   }

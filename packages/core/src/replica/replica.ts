@@ -15,7 +15,7 @@ export interface LocalSection {
   access: Access
   position: Position
   readonly entries: EntryTable
-  /** The id up to which the cache is decrypted into `entries`, or null once all of it is. */
+  /** Records are decrypted in the order of their ids. This is the last id done so far, or null once all are done. */
   decryptedTo: string | null
   /** By key id. */
   readonly sealers: Map<string, Sealer>
@@ -30,7 +30,7 @@ export interface Replica {
   readonly sections: Map<string, LocalSection>
   readonly blobs: Map<string, HeldBlob>
   readonly decrypting: DecryptQueue
-  /** Something may have left a file unused. */
+  /** True when a change may have left a file unused, so that the next sweep has to look. */
   sweepDue: boolean
   /** Runs tasks one at a time. A task never waits for the network, so a save never does. */
   exclusive<Result>(task: () => Promise<Result>): Promise<Result>

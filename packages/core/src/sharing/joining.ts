@@ -24,7 +24,8 @@ async function lookUp(
     : sealer.openJson(contexts.inviteBox(sectionId, shareId), box)
   const contents = invitationBoxSchema.safeParse(await opening.catch(() => null)).data
   if (!contents) throw new VaultError('invitationDamaged')
-  // The server says so too. Were it to lie, a stranger's keys could take the place of the owner's.
+  // The server also refuses an owner's own invitation. The phone checks again, since a lying server could otherwise
+  // replace the owner's keys with a stranger's.
   if (replica.sections.get(sectionId)?.access.role === 'owner') throw new VaultError('invitationOwn')
   return { ...invitation, contents, claimToken }
 }
@@ -34,7 +35,10 @@ export async function preview({ replica }: Online, text: string): Promise<Invita
   return { role, relativeName: contents.relativeName, sectionKind: contents.sectionKind, from: contents.from }
 }
 
-/** "No longer shared with you" has stopped being true. One that tells of lost changes stays. */
+/**
+ * Someone who joins again no longer needs the notice "No longer shared with you". It stays if it also tells of changes
+ * that were never sent.
+ */
 function dropEndedNotice(replica: Replica, { relativeName, sectionKind }: InvitationBox): Promise<void> {
   return alter(replica, (changes) =>
     changes.dropNotices(
@@ -83,7 +87,8 @@ export async function leave(online: Online, sectionId: string): Promise<void> {
   })
   const ending = { ...address, reason: 'left' as const }
   await endClaims(replica, [ending])
-  // A sync under way may hold a list from before, and would bring the section back.
+  // Wait for any sync under way. It may have listed the sections before the user left, and would bring this one back
+  // after the purge.
   await engine.records.run()
   await purge(replica, ending)
   await engine.sweep.run()

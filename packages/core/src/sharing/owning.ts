@@ -23,18 +23,18 @@ function requireOwner({ access }: LocalSection): OwnerAccess {
   return access
 }
 
-/** Joins lines into the phone's access list. An ended one brings a new key with it, in the same transaction. */
+/** Stores new or changed shares on this phone. If one has ended, the section gets a new key in the same transaction. */
 function keepShares(
   replica: Replica,
   sectionId: string,
-  lines: Share[],
+  changed: Share[],
   names: OwnerAccess['names'] = {}
 ): Promise<void> {
   return alter(replica, (changes) => {
     const section = requireSection(replica, sectionId)
     const access = requireOwner(section)
     const shares = new Map(access.shares.map((share) => [share.id, share]))
-    for (const line of lines) shares.set(line.id, mergeShare(line, shares.get(line.id) ?? line))
+    for (const share of changed) shares.set(share.id, mergeShare(share, shares.get(share.id) ?? share))
     const endedIds = [...shares.values()].filter(({ status }) => status === 'removed').map(({ id }) => id)
     return changes.putAccess(section, {
       ...access,
@@ -81,7 +81,8 @@ export async function invite(online: Online, sectionId: string, invitee: Invitee
   const secret = replica.services.cipher.randomBytes(INVITATION_SECRET_BYTES)
   const sent = await newShare(replica, requireSection(replica, sectionId), invitee, secret)
   const share = await replica.api.createShare(sectionId, sent).catch(async (error: unknown) => {
-    // It may have arrived. Nobody will ever have its link, so the next sync withdraws it.
+    // The server may have made the invitation although no answer came. Nobody will get its link, so store it as ended,
+    // and the next sync withdraws it.
     if (isApiError(error, 'unreachable')) await keepShares(replica, sectionId, [endedShare(unclaimedShare(sent, 0))])
     throw error
   })
@@ -101,7 +102,8 @@ export async function remove({ replica, engine }: Online, sectionId: string, sha
   await listSections(replica)
   const ending = requireOwner(requireSection(replica, sectionId)).shares.filter(({ id }) => shareIds.includes(id))
   await keepShares(replica, sectionId, ending.map(endedShare))
-  // These shut the door without waiting for a sync under way. If one fails, the access list carries the same news.
+  // Tell the server at once, without waiting for a sync under way. If a call fails, the next sync sends the ended share
+  // with the rest of the list.
   await Promise.allSettled(ending.map(({ id }) => replica.api.endShare({ sectionId, shareId: id })))
   await engine.records.run()
 }

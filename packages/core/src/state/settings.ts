@@ -3,9 +3,9 @@ import { z } from 'zod'
 /** What one person chose on one phone. Stored encrypted, and never synced. */
 export const settingsSchema = z.looseObject({
   ownName: z.string().default(''),
-  /** The user said so, or typed the code on this phone. */
+  /** True once the user has said that they saved the recovery code, or has typed it on this phone. */
   recoveryCodeSaved: z.boolean().default(false),
-  /** The account is older than this phone's cache, and its first download has not ended. */
+  /** True from restoring an account onto this phone until its first download has ended. */
   restoring: z.boolean().default(false),
   lockEnabled: z.boolean().default(false),
   /** How long the app may be away before it locks. */
@@ -14,7 +14,10 @@ export const settingsSchema = z.looseObject({
   defaultReminderMin: z.int().default(60),
   /** This person's own offsets by appointment id, in place of the appointment's. An empty list mutes it. */
   ownReminders: z.record(z.string(), z.array(z.int())).default({}),
-  /** Each is offered once, unprompted. After that, the Calendar's notice and Settings lead to them. */
+  /**
+   * The app suggests allowing reminders, and exact alarms, once each. After that the user finds them in the Calendar
+   * and in Settings.
+   */
   remindersOffered: z.boolean().default(false),
   exactAlarmsOffered: z.boolean().default(false),
   /** The links of invitations made on this phone, by share id, so that one can be sent again. */

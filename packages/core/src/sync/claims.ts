@@ -3,7 +3,7 @@ import { z } from 'zod'
 import { alter, openBox, type Changeset, type Replica } from '../replica'
 import { openMemberBox } from './access'
 
-/** A share that this person accepted, kept to remind a server that has forgotten it. */
+/** A recipient's phone remembers that it accepted or left a share, so that it can tell a server that has forgotten. */
 const keptClaimSchema = z.object({
   sectionId: z.string(),
   /** Dropped once the owner has ended the share, since the claim is then never repeated. */
@@ -29,7 +29,10 @@ export async function keepClaim(replica: Replica, changes: Changeset, listed: Jo
   await changes.putBox(BOX, { ...claims, [listed.shareId]: claim })
 }
 
-/** Unless the person left, nothing asks the server about these shares again, so purge their sections first. */
+/**
+ * Notes that these shares have ended. Purge their sections first: afterwards the phone stops asking the server about
+ * them, so a purge that a crash interrupted would never be tried again.
+ */
 export async function endClaims(replica: Replica, endings: EndedSection[]): Promise<void> {
   if (endings.every(({ shareId }) => shareId === null)) return
   await alter(replica, async (changes) => {
@@ -53,8 +56,9 @@ function endingOf(refusal: unknown): EndedSection['reason'] | undefined {
 }
 
 /**
- * Repeats each acceptance and each leaving that the server has forgotten, and says whether it took any. The list comes
- * back without the shares that are known to have ended, and with the endings that the repeats brought to light.
+ * Tells a server that was restored from a backup about each share that this person has accepted or left since. It
+ * returns the section list without the shares that are known to have ended. `changed` means that the server took
+ * something, so the list must be read again.
  */
 export async function repeatClaims(replica: Replica, list: SectionList): Promise<SectionList & { changed: boolean }> {
   const claims = await readClaims(replica)

@@ -7,7 +7,10 @@ import type { BlobStatus } from '../state'
 
 const AT_ONCE = 3
 const PROGRESS_STEP = 0.05
-/** A section's mark is in the database, so it stays the same when only the server's folder loses files. */
+/**
+ * Files are listed again this often even if the section's `blobMark` is unchanged, because the mark is in the server's
+ * database and does not notice files lost from its folder.
+ */
 const RELIST_MS = 15 * 60_000
 
 interface Transfer {
@@ -56,7 +59,8 @@ async function plan(replica: Replica, remote: RemoteBlobs, listed: ListedSection
       } else if (!onServer.has(id) && listed.role !== 'viewer') {
         transfers.push({ state: 'uploading', blob, sizeBytes })
       } else if (!held.uploaded) {
-        // A file that a former editor may no longer send stops waiting too. It still goes if they can edit again.
+        // The server has the file, or the user is now a viewer and cannot send it. Either way it stops showing as
+        // waiting. It is still sent if they become an editor again.
         await alterHeld(replica, section, (changes) => {
           changes.holdBlob({ ...held, uploaded: true })
           if (!onServer.has(id) && id === data.file.id)
@@ -122,7 +126,8 @@ export async function syncFiles(
     try {
       await move(replica, transfer)
       if (transfer.state === 'uploading') onUploaded(transfer.blob.id)
-      // A server that turns out to have the file keeps its mark, so it would not be listed again.
+      // Uploading a file that the server already had does not change `blobMark`, so no new listing would show that it
+      // is there.
       remote.get(transfer.blob.sectionId)?.ids.add(transfer.blob.id)
     } catch (error) {
       // The server may have lost the file since it was listed.

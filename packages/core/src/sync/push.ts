@@ -94,7 +94,8 @@ export async function push(replica: Replica, section: LocalSection): Promise<voi
     const sending: Promise<Receipt | null> = send(replica, section, allowed, (unapplied ?? section).position)
     const [receipt, next] = await together(sending, applyAndReadOn())
     unapplied = receipt
-    // Any other outcome can take records out of the queue, so what was read ahead no longer holds.
+    // A write that was not simply accepted can take other records out of the queue, so the batch that was read ahead
+    // must be read again.
     batch = receipt?.results.every(({ outcome }) => outcome === 'current') ? next : await applyAndReadOn()
   }
   if (unapplied) await applyReceipt(replica, section, unapplied)

@@ -7,7 +7,7 @@ import { push } from './push'
 import { giveUpReplay, startReplay } from './replay'
 import { syncSections } from './sections'
 
-/** Each of these means that the section list is out of date, so a new one settles it. */
+/** These refusals mean that the phone acted on an outdated section list, so the sync starts again with a new one. */
 const OUTDATED = ['unknown_cursor', 'stale_key', 'stale_access', 'forbidden', 'not_found', 'unknown_account'] as const
 const MAX_ATTEMPTS = 3
 /** So that a long download in one section holds up no edit in another. */

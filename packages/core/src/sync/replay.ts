@@ -21,8 +21,9 @@ export function startReplay(replica: Replica, section: LocalSection): Promise<vo
 }
 
 /**
- * A viewer cannot send what the server lost. If nobody else has in a week, each such version moves into a notice, so
- * that the viewer does not go on trusting what nobody else can see.
+ * After a server restore, a viewer may hold versions that the server lost, and cannot send them back. If no editor has
+ * done so within a week, each moves into a notice, so that the viewer does not go on trusting a dose that nobody else
+ * can see.
  */
 export async function giveUpReplay(replica: Replica, section: LocalSection): Promise<void> {
   if (section.access.role !== 'viewer') return

@@ -27,7 +27,8 @@ export async function purge(replica: Replica, { sectionId, shareId, reason }: En
   const section = replica.sections.get(sectionId)
   if (!section || !isHeld(replica, section)) return
   const { access } = section
-  // The end of an earlier share says nothing of a later one that a restored server has yet to hear of.
+  // Someone can be removed and invited again. A restored server may know only of the first share's end, which must not
+  // purge the second.
   if (reason !== 'deleted' && (access.role === 'owner' || access.shareId !== shareId)) return
   const unsentChanges = await countUnsent(replica, section)
   await alterHeld(replica, section, async (changes) => {
@@ -74,7 +75,10 @@ function ownSections({ sections }: Replica): (OwnerAccess & { id: string })[] {
   return [...sections.values()].flatMap(({ id, access }) => (access.role === 'owner' ? { ...access, id } : []))
 }
 
-/** A profile goes whole, though an emptied server may have been told of only some of its sections. */
+/**
+ * When a profile is deleted, all of its sections go, even those that an emptied server never heard of and so does not
+ * list as deleted.
+ */
 function deletedAlong(replica: Replica, ended: EndedSection[]): EndedSection[] {
   const deletedIds = new Set(ended.flatMap(({ sectionId, reason }) => (reason === 'deleted' ? sectionId : [])))
   const unlisted = ownSections(replica).filter(({ id, profileId }) => deletedIds.has(profileId) && !deletedIds.has(id))

@@ -9,7 +9,7 @@ import { forgetEverything, keepIncomingSecret, readRootSecret } from './rootSecr
 /** `restore` and `erase` need the server. Once either resolves, the vault is `closed`: open a new one. */
 export interface Account {
   recoveryCode(): Promise<string>
-  /** Gives a phone that holds no relatives to the account with this code. Its settings stay. */
+  /** Switches a phone that has no relatives over to the account with this code. The phone keeps its settings. */
   restore(code: string): Promise<void>
   /** How far the first download is, while `settings.restoring`. It changes only when the store does. */
   restoreProgress(): RestoreProgress
@@ -17,8 +17,11 @@ export interface Account {
   erase(): Promise<void>
 }
 
-/** Runs the last change to a vault's storage. Only the first counts, since the storage is then another account's. */
-function retire(replica: Replica, lastChange: () => Promise<void>): Promise<void> {
+/**
+ * Closes the vault after one last change to its storage. A second call does nothing, because by then the storage
+ * belongs to another account.
+ */
+function closeVault(replica: Replica, lastChange: () => Promise<void>): Promise<void> {
   return replica.exclusive(async () => {
     if (replica.store.getState().closed) return
     await lastChange()
@@ -29,7 +32,7 @@ function retire(replica: Replica, lastChange: () => Promise<void>): Promise<void
 }
 
 export function clearPhone(replica: Replica): Promise<void> {
-  return retire(replica, () => forgetEverything(replica.services, replica.identity.accountId))
+  return closeVault(replica, () => forgetEverything(replica.services, replica.identity.accountId))
 }
 
 function refusalOfCode(error: unknown): VaultErrorCode {
@@ -53,11 +56,12 @@ async function restore(replica: Replica, code: string, sync: () => Promise<void>
   } catch (cause) {
     throw new VaultError(refusalOfCode(cause), { cause })
   }
-  // The account that gives way may have relatives that are not here yet, and this phone may hold its only key.
+  // Sync the current account first. It may own relatives that have not been downloaded yet, and replacing it would
+  // throw away their only key.
   await sync()
   if (store.getState().settings.restoring && store.getState().syncProblem) throw new VaultError('codeUnchecked')
 
-  await retire(replica, async () => {
+  await closeVault(replica, async () => {
     requireEmptyPhone()
     const settings = { ...store.getState().settings, restoring: true, recoveryCodeSaved: true }
     await storing(keepIncomingSecret(services, secret))
@@ -75,7 +79,8 @@ export function createAccount(replica: Replica, sync: () => Promise<void>): Acco
     restore: (code) => restore(replica, code, sync),
     restoreProgress: () => restoreProgress(replica),
     async erase() {
-      // If only the reply was lost, the next try or the next sync meets the tombstone.
+      // If the server erased the account but its reply was lost, the next try or the next sync learns of it and clears
+      // the phone.
       await replica.api.eraseAccount().catch((cause: unknown) => {
         throw new VaultError('eraseUnconfirmed', { cause })
       })

@@ -7,7 +7,8 @@ import type { AgreedId } from '../items'
 export async function agreedIds(replica: Replica, sectionId: string, names: string[]): Promise<Map<string, AgreedId>> {
   const section = replica.sections.get(sectionId)
   if (!section) throw new VaultError('gone')
-  // The newest key, so that someone who was removed cannot test guesses against later ids.
+  // The ids derive from the newest key, so that someone who was removed cannot confirm a guessed name by working out
+  // its id.
   const sectionSecret = deriveId('names', section.access.ring[0].key)
   const found = new Map<string, AgreedId>()
   for (let round = 0, left = names; left.length > 0; round++, left = left.filter((name) => !found.has(name))) {

@@ -15,7 +15,10 @@ export function dismissalOf({ id, parentId }: Item): Write {
   return { id, parentId, type: 'dismissed', fields: {}, seen: {} }
 }
 
-/** A conflict copy that agrees with an item is not shown, and would turn up as a conflict once the item changes. */
+/**
+ * A conflict copy that says the same as its item is hidden. It is dismissed when the item is edited, or the edit would
+ * make it differ and show up as a new conflict.
+ */
 export function dismissAgreeingCopies({ store }: Replica, seen: Item): Write[] {
   const content = store.getState().contents[seen.sectionId] ?? UNLOADED_CONTENT
   if (content.entries.get(seen.id)?.writeId !== seen.writeId) return []

@@ -15,7 +15,7 @@ import type { Vault } from './vault'
 
 const POLL_MS = 10_000
 
-/** Reminders and the home screen wait for these. */
+/** Calendars and tasks are decrypted before other sections, because reminders and the home screen wait for them. */
 function isUrgent(section: LocalSection): boolean {
   const kind = coverOf(section)?.data.kind
   return kind === 'calendar' || kind === 'tasks'

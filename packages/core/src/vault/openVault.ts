@@ -39,7 +39,8 @@ export async function openVault(services: VaultServices): Promise<Opening> {
       if (!opensCache(typed)) throw new VaultError('wrongCode')
       await keepRootSecret(services, typed)
       const vault = await open(services, typed)
-      // A full phone must still open. It then only asks the user once more to save the code.
+      // This fails on a phone with no storage left, which must still open. The only cost is that the user is asked
+      // again to save the code.
       await vault.updateSettings({ recoveryCodeSaved: true }).catch(() => undefined)
       return vault
     },

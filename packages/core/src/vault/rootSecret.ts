@@ -20,7 +20,10 @@ export function keepIncomingSecret({ keyStore }: VaultServices, secret: Uint8Arr
   return keyStore.set(INCOMING, formatRecoveryCode(secret))
 }
 
-/** Ends a change of account wherever it stopped: the secret that goes with the cache is the one that stays. */
+/**
+ * Finishes a restore that a crash may have interrupted. Of the old and the incoming secret, it keeps the one that opens
+ * the cache.
+ */
 export async function settleIncomingSecret(
   services: VaultServices,
   opensCache: (secret: Uint8Array) => boolean

@@ -7,7 +7,10 @@ function isRemoval({ data }: Item): boolean {
   return data.removed === true
 }
 
-/** A ride, a move or visit notes cannot be: an occurrence has one of each, and another would displace it. */
+/**
+ * Whether a refused change can be saved as a new item. A ride, a move or visit notes cannot, because a visit has only
+ * one of each.
+ */
 export function canSaveAsNew({ sections, contents }: VaultState, item: Item): boolean {
   const role = sections[item.sectionId]?.role
   if (!role || role === 'viewer' || item.type === 'cover' || isRemoval(item)) return false

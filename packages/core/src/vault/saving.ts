@@ -40,7 +40,7 @@ function checkAttachments(section: LocalSection, edits: Edit[], added: Attach[])
   }
 }
 
-/** Someone else deleted the file first, which must not hold up the rest of a form. */
+/** True if someone else has deleted the file already. The rest of the form must still be saved. */
 function isAlreadyDetached(section: LocalSection, edit: Edit): boolean {
   return edit.op === 'detach' && !section.entries.has(edit.attachment.id) && contentOf(section).loaded
 }

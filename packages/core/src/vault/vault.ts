@@ -15,8 +15,9 @@ export interface Vault {
   readonly sharing: Sharing
   newId(): string
   /**
-   * For each name, an id that every device with the section works out alike and that tells the server nothing. Once
-   * the item with that id is deleted, the name gives another.
+   * Turns each name, such as a calendar event's UID, into an id. Every phone with the section gets the same id, so two
+   * phones that import one file make one item. The server cannot work out the name. Once that item is deleted, the name
+   * gives a new id, because a deleted id can never be used again.
    */
   agreedIds(sectionId: string, names: string[]): Promise<Map<string, AgreedId>>
 
@@ -25,7 +26,10 @@ export interface Vault {
   updateProfile(profileId: string, fields: ProfileFields): Promise<void>
   deleteProfile(profileId: string): Promise<void>
 
-  /** Resolves once a section is decrypted. It goes ahead of the others, unless no screen waits for it: then ask `last`. */
+  /**
+   * Resolves once a section is decrypted. Pass `last` for background work, so that sections on screen are decrypted
+   * first.
+   */
   load(sectionId: string, turn?: 'first' | 'last'): Promise<void>
   /** A few items and their children as they are now, without waiting for their section. The store is left alone. */
   peek(sectionId: string, itemIds: string[]): Promise<SectionContent>

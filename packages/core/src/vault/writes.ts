@@ -20,7 +20,7 @@ const ENCRYPTED_AT_ONCE = 100
 
 type Fields = Record<string, unknown>
 
-/** One record's part in a save, in the two shapes that every edit comes down to. */
+/** What a save does to one record: it deletes the record, or sets some of its fields. */
 export type Write =
   | { id: string; deleted: true }
   | {
@@ -49,7 +49,10 @@ function mergeFields(
   }
 }
 
-/** However long a run of unsent edits grows, it goes on naming the server's version that it began from. */
+/**
+ * The versions that a new write builds on. The list is cut at `MAX_BASES`, but always keeps the server's version, so
+ * that forty offline edits of one item do not look like a conflict.
+ */
 function basesAfter({ record, confirmed }: CachedRecord): string[] {
   const lineage = [record.writeId, ...record.bases]
   const bases = lineage.slice(0, MAX_BASES)
@@ -90,7 +93,8 @@ async function queueItem(
   if (sameType && !merged.changes) return
   if (merged.overwrites && previous?.record.kind === 'item') {
     const copy = queued(conflictCopyOf(previous.record))
-    // After a restore, a version can be current and have a copy already.
+    // A server that was restored from a backup can make a version current again although it already has a conflict
+    // copy.
     const exists = (await readRecords(replica.services.database, section.id, [copy.record.id])).size > 0
     if (!exists) changes.putRecord(section, copy, await openEntry(replica, section, copy))
   }

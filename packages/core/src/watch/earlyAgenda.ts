@@ -10,7 +10,7 @@ import { heldCalendars } from '../calendar/heldCalendars'
 export const LONG_CALENDAR_RECORDS = 500
 const OCCURRENCES_AHEAD = 30
 
-/** `until` is when the last of them starts. Past it, other appointments may fall between theirs. */
+/** The appointments that came next when the app last ran. They are known to be complete only up to `until`. */
 const aheadSchema = z.object({ appointmentIds: z.array(z.string()), until: z.number() })
 
 /** Lets a long Calendar show what is next while its history is still being decrypted. */

@@ -7,11 +7,14 @@ import { MINUTE_MS } from '../time/index'
 import type { VaultState } from '../state'
 import { createEarlyAgenda, type EarlyAgenda } from './earlyAgenda'
 import { heldCalendars } from '../calendar/heldCalendars'
-import { dropSpentChoices } from './staleChoices'
+import { dropStaleChoices } from './staleChoices'
 
 /** Long enough for the screen to draw a save before a pass takes the thread. */
 const PASS_DELAY_MS = 50
-/** Time alone makes room for more reminders and copies, and a pass that failed needs another try. */
+/**
+ * The passes repeat even when nothing changes: reminders that have rung make room for later ones, and a pass that
+ * failed needs another try.
+ */
 const REMINDER_REPEAT_MS = MINUTE_MS
 const COPY_REPEAT_MS = 15 * MINUTE_MS
 
@@ -77,7 +80,7 @@ export function watchCalendar(services: ReminderServices & CopyServices): Calend
     reconciled = inputsOf(vault.store.getState())
     if (isStopped) return
     await Promise.all(passes.map((pass) => pass.run()))
-    await (tidied ??= dropSpentChoices(vault, settingsAtLaunch).catch(() => undefined))
+    await (tidied ??= dropStaleChoices(vault, settingsAtLaunch).catch(() => undefined))
   }
 
   function reconcileSoon(): void {

@@ -22,7 +22,7 @@ export interface KindRules<Name extends string = string, Data = Record<string, u
   order?(data: Data): (string | number)[]
   /** `now` is what the relative's clocks show. Under a filter that is missing here, the kind is not listed. */
   filters?: { [Filter in ItemFilter]?: { test(data: Data, now: WallClock, isMe?: PersonTest): boolean }['test'] }
-  /** The field that the filters go by, which an item's status stands in for. */
+  /** The field that the filters read. Screens show the item's status, such as "Stopped", in its place. */
   statusField?: Name
   /** What else changes when a form is saved. `before` is absent for a new item. */
   revise?(before: Data | undefined, after: Data, today: Day): Partial<Data>
