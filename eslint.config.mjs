@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs'
 import expo from 'eslint-config-expo/flat.js'
 import { defineConfig, globalIgnores } from 'eslint/config'
 import typescript from 'typescript-eslint'
+import { appImportRules } from './mobile/importRules.mjs'
 
 const workspace = (name) => [`@tendfold/${name}`, `@tendfold/${name}/**`, `../**/${name}/src/**`]
 const unshipped = [...workspace('dev'), ...workspace('test'), '../**/dev/**', '../**/test/**']
@@ -94,5 +95,6 @@ export default defineConfig(
   forbidImports(['packages/api/**'], [...notInApp, ...platforms, ...workspace('mobile'), ...workspace('core')]),
   forbidImports(['packages/core/**'], [...notInApp, ...platforms, ...workspace('mobile'), ...workspace('core')]),
   forbidImports(['mobile/index.ts', 'mobile/src/**'], [...notInApp, ...deviceModules, ...coreInternals]),
+  appImportRules,
   forbidImports(['mobile/src/device/**'], notInApp)
 )

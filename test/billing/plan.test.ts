@@ -3,19 +3,19 @@ import { DAY_MS } from '@tendfold/core/time'
 import { expect, test } from 'vitest'
 import {
   createLocalBilling,
-  NEW_STORE_ACCOUNT,
+  NEW_STORE_CUSTOMER,
   newEntitlement,
-  type StoreAccount,
+  type StoreCustomer,
 } from '../../dev/src/standIns/localBilling'
 import { openDevice } from '../support/device'
 
 const ANNUAL = 'sharing.annual'
 const LIFETIME = 'sharing.lifetime'
 
-async function setUp(start: Partial<StoreAccount> = {}) {
+async function setUp(start: Partial<StoreCustomer> = {}) {
   const device = await openDevice()
   const { clock } = device.services
-  const shop = { account: { ...NEW_STORE_ACCOUNT, ...start }, down: false }
+  const shop = { account: { ...NEW_STORE_CUSTOMER, ...start }, down: false }
   const billing = createLocalBilling(
     {
       read: async () => (shop.down ? Promise.reject(new Error('down')) : shop.account),

@@ -1,7 +1,7 @@
 import { subMonths } from 'date-fns'
-import { storeAccount, storeLinkState, type StoreLink } from '../standIns/billing'
+import { storeCustomer, storeLinkState, type StoreLink } from '../standIns/billing'
 import { clock } from '../standIns/clock'
-import { afterSale, newEntitlement, type StoreAccount } from '../standIns/localBilling'
+import { afterSale, newEntitlement, type StoreCustomer } from '../standIns/localBilling'
 import { whileAway } from './app'
 
 const PLANS = {
@@ -12,22 +12,22 @@ const PLANS = {
   lifetime: (now) => ({ held: newEntitlement('lifetime', now) }),
   family: (now) => ({ held: { ...newEntitlement('annual', now), familyShared: true } }),
   elsewhere: (now) => ({ held: newEntitlement('lifetime', now), needsRestore: true }),
-} satisfies Record<string, (now: number) => Partial<StoreAccount>>
+} satisfies Record<string, (now: number) => Partial<StoreCustomer>>
 
 export type GivenPlan = keyof typeof PLANS
 
 export const planControls = {
   /** Sets what the store account holds. The app hears of it at once, unless the store is out of reach. */
   givePlan(plan: GivenPlan = 'annual'): void {
-    whileAway(() => storeAccount.setState({ needsRestore: false, ...PLANS[plan](clock.now()) }))
+    whileAway(() => storeCustomer.setState({ needsRestore: false, ...PLANS[plan](clock.now()) }))
   },
   approvePurchase(): void {
-    const account = storeAccount.getState()
-    const type = account.awaitingApproval
-    if (type) whileAway(() => storeAccount.setState(afterSale(account, type, clock.now())))
+    const customer = storeCustomer.getState()
+    const type = customer.awaitingApproval
+    if (type) whileAway(() => storeCustomer.setState(afterSale(customer, type, clock.now())))
   },
-  setPurchaseAnswer: (purchaseAnswer: StoreAccount['purchaseAnswer']): void =>
-    storeAccount.setState({ purchaseAnswer }),
-  setTrialUsed: (trialUsed: boolean): void => storeAccount.setState({ trialUsed }),
+  setPurchaseAnswer: (purchaseAnswer: StoreCustomer['purchaseAnswer']): void =>
+    storeCustomer.setState({ purchaseAnswer }),
+  setTrialUsed: (trialUsed: boolean): void => storeCustomer.setState({ trialUsed }),
   setStoreLink: (link: StoreLink): void => storeLinkState.setState({ link }),
 }

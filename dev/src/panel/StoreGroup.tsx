@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react'
 import { useStore } from 'zustand'
 import { planControls, type GivenPlan } from '../controls/plan'
-import { storeAccount, storeLinkState, type StoreLink } from '../standIns/billing'
-import type { StoreAccount } from '../standIns/localBilling'
+import { storeCustomer, storeLinkState, type StoreLink } from '../standIns/billing'
+import type { StoreCustomer } from '../standIns/localBilling'
 import { Choice } from './Choice'
 import { Group } from './Group'
 
@@ -13,7 +13,7 @@ const LINKS: Record<StoreLink, string> = {
   absent: 'None, after a reload',
 }
 
-const ANSWERS: Record<StoreAccount['purchaseAnswer'], string> = {
+const ANSWERS: Record<StoreCustomer['purchaseAnswer'], string> = {
   bought: 'Goes through',
   cancelled: 'Is cancelled',
   declined: 'Is declined',
@@ -32,7 +32,7 @@ const PLANS: Record<GivenPlan, string> = {
 
 export function StoreGroup(): ReactElement {
   const { link } = useStore(storeLinkState)
-  const { purchaseAnswer, trialUsed, awaitingApproval } = useStore(storeAccount)
+  const { purchaseAnswer, trialUsed, awaitingApproval } = useStore(storeCustomer)
   const [plan, setPlan] = useState<GivenPlan>('annual')
 
   return (

@@ -1,6 +1,6 @@
 import type { Billing } from '@tendfold/core/billing'
 import { clock } from './clock'
-import { createLocalBilling, NEW_STORE_ACCOUNT, type StoreAccount } from './localBilling'
+import { createLocalBilling, NEW_STORE_CUSTOMER, type StoreCustomer } from './localBilling'
 import { networkState } from './network'
 import { phoneState } from './phoneStorage'
 
@@ -10,19 +10,19 @@ import { phoneState } from './phoneStorage'
  */
 export type StoreLink = 'working' | 'stalled' | 'down' | 'absent'
 
-export const storeAccount = phoneState('storeAccount', NEW_STORE_ACCOUNT)
+export const storeCustomer = phoneState('storeAccount', NEW_STORE_CUSTOMER)
 export const storeLinkState = phoneState<{ link: StoreLink }>('storeLink', { link: 'working' })
 
 const link = (): StoreLink => storeLinkState.getState().link
 
-async function read(): Promise<StoreAccount> {
+async function read(): Promise<StoreCustomer> {
   while (link() === 'stalled') await new Promise((resolve) => setTimeout(resolve, 100))
   if (link() === 'down' || networkState.getState().offline) throw new Error('The store cannot be reached')
-  return storeAccount.getState()
+  return storeCustomer.getState()
 }
 
 export function createBrowserBilling(): Billing | undefined {
   return link() === 'absent'
     ? undefined
-    : createLocalBilling({ read, write: (account) => void storeAccount.setState(account) }, clock)
+    : createLocalBilling({ read, write: (customer) => void storeCustomer.setState(customer) }, clock)
 }

@@ -7,7 +7,7 @@ const PRODUCTS: Record<PlanType, Product> = {
   lifetime: { id: 'sharing.lifetime', type: 'lifetime', price: '$59.99' },
 }
 
-export interface StoreAccount {
+export interface StoreCustomer {
   held: StoreEntitlement | null
   /** The plan was bought on another phone, so this one learns of it only through Restore. */
   needsRestore: boolean
@@ -16,7 +16,7 @@ export interface StoreAccount {
   purchaseAnswer: 'bought' | 'cancelled' | 'declined' | 'pending'
 }
 
-export const NEW_STORE_ACCOUNT: StoreAccount = {
+export const NEW_STORE_CUSTOMER: StoreCustomer = {
   held: null,
   needsRestore: false,
   trialUsed: false,
@@ -26,8 +26,8 @@ export const NEW_STORE_ACCOUNT: StoreAccount = {
 
 export interface StoreLedger {
   /** Rejects when the store is out of reach. */
-  read(): Promise<StoreAccount>
-  write(account: StoreAccount): Promise<void> | void
+  read(): Promise<StoreCustomer>
+  write(customer: StoreCustomer): Promise<void> | void
 }
 
 export function newEntitlement(type: PlanType, now: number, inTrial = false): StoreEntitlement {
@@ -37,12 +37,18 @@ export function newEntitlement(type: PlanType, now: number, inTrial = false): St
 }
 
 export function afterSale(
-  account: StoreAccount,
+  customer: StoreCustomer,
   type: PlanType,
   now: number
-): StoreAccount & { held: StoreEntitlement } {
-  const held = newEntitlement(type, now, type === 'annual' && !account.trialUsed)
-  return { ...account, held, needsRestore: false, awaitingApproval: null, trialUsed: account.trialUsed || held.inTrial }
+): StoreCustomer & { held: StoreEntitlement } {
+  const held = newEntitlement(type, now, type === 'annual' && !customer.trialUsed)
+  return {
+    ...customer,
+    held,
+    needsRestore: false,
+    awaitingApproval: null,
+    trialUsed: customer.trialUsed || held.inTrial,
+  }
 }
 
 /** A store that takes no money. It never renews a plan, so moving the clock lets one lapse. */
@@ -57,13 +63,13 @@ export function createLocalBilling(ledger: StoreLedger, clock: Clock): Billing {
     getProducts: () => ledger.read().then(() => Object.values(PRODUCTS)),
     isTrialEligible: async () => !(await ledger.read()).trialUsed,
     async buy(productId) {
-      const account = await ledger.read()
+      const customer = await ledger.read()
       const product = Object.values(PRODUCTS).find(({ id }) => id === productId)
-      const status = account.purchaseAnswer
+      const status = customer.purchaseAnswer
       if (!product || status === 'declined') throw new Error('The store declined the purchase')
-      if (status === 'pending') await ledger.write({ ...account, awaitingApproval: product.type })
+      if (status === 'pending') await ledger.write({ ...customer, awaitingApproval: product.type })
       if (status !== 'bought') return { status }
-      const sold = afterSale(account, product.type, clock.now())
+      const sold = afterSale(customer, product.type, clock.now())
       await ledger.write(sold)
       return { status, entitlement: sold.held }
     },

@@ -20,7 +20,7 @@ export interface ListedProps<Name extends KindName> extends Omit<ItemViewProps<N
   /** False until the whole section is decrypted. */
   hasNoFiles: boolean
   /** Call it before a change that would move the row or hide it. */
-  keepInPlace(item: Item<Name>): void
+  keepRow(item: Item<Name>): void
 }
 
 type FieldName<Name extends KindName> = Name extends KindName ? keyof KindFields<Name> & string : never

@@ -99,7 +99,7 @@ function ItemList({ open, section }: { open: OpenSection; section: ListedSection
         canEdit={canEdit}
         hasConflictCopy={conflictCopiesOf<KindName>(content, item).length > 0}
         hasNoFiles={content.loaded && attachmentsOf(content, item.id).length === 0}
-        keepInPlace={keep}
+        keepRow={keep}
       />
     )
   }

@@ -20,7 +20,7 @@ interface LockSetup {
 
 export interface AppLock {
   store: StoreApi<LockState>
-  /** The first policy is the launch, and locks the app if the lock is on. */
+  /** The first call comes at launch, and locks the app if the lock is on. */
   setPolicy(policy: LockPolicy): void
   setActivity(activity: AppActivity): void
   /** The only way to the device check. While one is in progress, another is refused. Passing unlocks the app. */
@@ -41,7 +41,7 @@ export function createAppLock({ activity, now, verify, unlockReason }: LockSetup
 
   function send(event: LockEvent): void {
     store.setState(nextState(store.getState(), event, now()), true)
-    // Later, so that all who follow the app's activity hear of this change before the prompt causes the next.
+    // The prompt makes the app inactive again, so it waits until every listener has heard of this change.
     if (store.getState().promptDue) void Promise.resolve().then(promptIfDue)
   }
 

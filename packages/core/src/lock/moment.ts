@@ -7,7 +7,7 @@ export interface Moment {
 /** The network corrects a phone's clock by about this much. */
 const DRIFT_MS = 2000
 
-/** If the clocks disagree it counts as for ever: a short sleep looks just like a long one with the clock set back. */
+/** The time between two moments. It is infinite if the clocks disagree, as the phone's clock may have been set back. */
 export function elapsed(from: Moment, to: Moment): number {
   const wall = to.wall - from.wall
   const awake = to.awake - from.awake

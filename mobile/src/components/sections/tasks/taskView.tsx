@@ -11,7 +11,7 @@ import { AssigneeChips } from './AssigneeChips'
 import { useTask } from './useTask'
 
 function TaskRow(props: ListedProps<'task'>): ReactElement {
-  const { item, canEdit, keepInPlace } = props
+  const { item, canEdit, keepRow } = props
   const { title, assigneeName } = item.data
   const { done, setDone, take } = useTask(item)
   const words = done
@@ -20,7 +20,7 @@ function TaskRow(props: ListedProps<'task'>): ReactElement {
   if (!canEdit) return <ItemRow {...props} row={words} />
 
   function tick(checked: boolean): void {
-    keepInPlace(item)
+    keepRow(item)
     void setDone(checked)
   }
   const before = <Checkbox label={t('tasks.tick', { title })} checked={!!done} onChange={tick} />
