@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs'
 import path from 'node:path'
 
-const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome']
+/** The headless shell comes first: it has no browser window to set up, so it opens a page several times as fast. */
+const COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
 
 function findChromium(): string {
   const chosen = process.env.CHROMIUM_PATH
@@ -21,6 +22,8 @@ export function chromiumOptions(): { executablePath: string; args: string[] } {
       '--disable-sync',
       '--disable-quic',
       '--disable-gpu',
+      // The headless shell would round each letter's width to whole pixels, which no phone does.
+      '--font-render-hinting=none',
     ],
   }
 }

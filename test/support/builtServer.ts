@@ -1,9 +1,9 @@
 import { type ChildProcess, spawn } from 'node:child_process'
 import { randomBytes } from 'node:crypto'
 import { once } from 'node:events'
-import { mkdtemp, rm } from 'node:fs/promises'
+import { mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
-import { join } from 'node:path'
+import { dirname, join, relative } from 'node:path'
 import type { Connect } from '@tendfold/api'
 import { bundleServer } from '../../backend/scripts/bundle'
 import { createDatabase } from './database'
@@ -21,10 +21,28 @@ const TETHER = `data:text/javascript,${encodeURIComponent(`
   process.on('disconnect', () => process.exit(1))
   process.channel.unref()`)}`
 
+let bundle: { entry: string; files: [path: string, bytes: Buffer][] } | undefined
+
+/** Bundles the server once in each process. Later calls write the same files again. */
+async function copyBundleTo(folder: string) {
+  if (!bundle) {
+    const entry = relative(folder, await bundleServer(folder))
+    const found = await readdir(folder, { recursive: true, withFileTypes: true })
+    const paths = found.filter((file) => file.isFile()).map((file) => join(file.parentPath, file.name))
+    bundle = { entry, files: await Promise.all(paths.map(async (path) => [relative(folder, path), await readFile(path)])) }
+  } else {
+    for (const [path, bytes] of bundle.files) {
+      await mkdir(dirname(join(folder, path)), { recursive: true })
+      await writeFile(join(folder, path), bytes)
+    }
+  }
+  return join(folder, bundle.entry)
+}
+
 /** The release bundle, outside the checkout, with an empty database and blob folder for its processes to share. */
 export async function installServer() {
   const folder = await mkdtemp(join(tmpdir(), 'tendfold-server-'))
-  const [entry, database] = await Promise.all([bundleServer(folder), createDatabase()])
+  const [entry, database] = await Promise.all([copyBundleTo(folder), createDatabase()])
   const blobDir = join(folder, 'blobs')
   const settings = {
     ...Object.fromEntries(Object.entries(process.env).filter(([name]) => name.startsWith('PG'))),
