@@ -1,41 +1,84 @@
-import { configDefaults, defineConfig } from 'vitest/config'
+import { readdirSync, readFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { defineConfig } from 'vitest/config'
+import { BaseSequencer, type TestSpecification } from 'vitest/node'
 
-const ZONES = ['America/Los_Angeles', 'Europe/London', 'Asia/Kolkata', 'Pacific/Auckland']
-const CALENDAR_TESTS = [
-  'test/{calendar,ics}/**/*.test.ts',
-  'packages/core/src/{time,calendar,ics,reminders,deviceCopy}/**/*.test.ts',
-]
-/** The core's own tests, and enough others to reach each of its libraries. */
-const HERMES_TESTS = [
-  'test/hermes/*.test.ts',
-  'packages/core/src/**/*.test.ts',
-  'test/calendar/{expand,repeats,reminders,deviceCopy,search}.test.ts',
-  'test/ics/{dates,file}.test.ts',
-  'test/sync/{records,files}.test.ts',
-  'test/sharing/invitations.test.ts',
-  'test/attachments/scan.test.ts',
-  'test/export/*.test.ts',
-]
+const MAIN_TIME_ZONE = 'America/Los_Angeles'
+const OTHER_TIME_ZONES = ['Europe/London', 'Asia/Kolkata', 'Pacific/Auckland']
+
+/** Tests of date arithmetic, whose results must not depend on the time zone that the process is in. */
+const DATE_TESTS = {
+  include: [
+    'packages/core/src/{time,calendar,ics,reminders,deviceCopy}/**/*.test.ts',
+    'mobile/src/components/calendar/__tests__/when.test.ts',
+    'test/calendar/repeats.test.ts',
+  ],
+  // These are about failing devices, damaged files and the order of two people's edits.
+  exclude: ['**/reminderFaults.test.ts', '**/parser.property.test.ts', '**/randomUse/**'],
+}
+
+/** Enough of the core's tests to reach each of its libraries. */
+const HERMES_TESTS = {
+  include: [
+    'packages/core/src/!(calendar|ics|watch)/**/*.test.ts',
+    'packages/core/src/calendar/**/{expand,search}.test.ts',
+    'packages/core/src/ics/**/{dates,file}.test.ts',
+    'mobile/src/components/export/**/*.test.ts',
+    'test/{hermes,export}/*.test.ts',
+    'test/calendar/repeats.test.ts',
+    'test/sync/{records,files}.test.ts',
+    'test/sharing/invitations.test.ts',
+  ],
+  exclude: ['**/processZone.test.ts', '**/reminderFaults.test.ts'],
+}
+
+function testFilesIn(folder: string): string[] {
+  return readdirSync(join(import.meta.dirname, folder), { withFileTypes: true }).flatMap((entry) => {
+    const path = `${folder}/${entry.name}`
+    // Jest runs test/native.
+    if (entry.name === 'node_modules' || path === 'test/native') return []
+    if (entry.isDirectory()) return testFilesIn(path)
+    return path.endsWith('.test.ts') ? [path] : []
+  })
+}
+
+function replacesModulesOrGlobals(file: string): boolean {
+  return /\bvi\.(mock|doMock|resetModules|stubGlobal|stubEnv)\(/.test(
+    readFileSync(join(import.meta.dirname, file), 'utf8')
+  )
+}
+
+const ALL_TESTS = ['packages', 'backend', 'mobile', 'dev', 'test'].flatMap(testFilesIn)
+/** Each of these needs a process to itself. The rest share processes, and so load the core and its libraries once. */
+const ISOLATED_TESTS = ALL_TESTS.filter(replacesModulesOrGlobals)
+
+/** Building the phone bundles takes longer than any other file, so it starts first. */
+class ReleaseFirst extends BaseSequencer {
+  override async sort(files: TestSpecification[]): Promise<TestSpecification[]> {
+    const rank = ({ moduleId }: TestSpecification): number => (moduleId.includes('/test/release/') ? 0 : 1)
+    return (await super.sort(files)).sort((a, b) => rank(a) - rank(b))
+  }
+}
 
 export default defineConfig({
   test: {
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    // A time zone belongs to a process, so threads will not do.
+    pool: 'forks',
+    maxWorkers: '100%',
+    sequence: { sequencer: ReleaseFirst },
     projects: [
+      { name: 'general', include: ISOLATED_TESTS },
       {
-        extends: true,
-        test: {
-          name: 'general',
-          include: ['{packages,backend,mobile,dev,test}/**/*.test.ts'],
-          exclude: [...configDefaults.exclude, ...CALENDAR_TESTS, 'test/hermes/**'],
-        },
+        name: MAIN_TIME_ZONE,
+        env: { TZ: MAIN_TIME_ZONE },
+        isolate: false,
+        include: ALL_TESTS,
+        exclude: [...ISOLATED_TESTS, 'test/hermes/**'],
       },
-      { extends: true, test: { name: 'hermes', include: HERMES_TESTS, setupFiles: ['test/hermes/setup.ts'] } },
-      ...ZONES.map((zone) => ({
-        extends: true as const,
-        // A zone belongs to a process, so threads will not do.
-        test: { name: zone, include: CALENDAR_TESTS, pool: 'forks', env: { TZ: zone } },
-      })),
-    ],
+      ...OTHER_TIME_ZONES.map((name) => ({ name, env: { TZ: name }, isolate: false, ...DATE_TESTS })),
+      { name: 'hermes', setupFiles: ['test/hermes/setup.ts'], ...HERMES_TESTS },
+    ].map((test) => ({ extends: true, test })),
   },
 })

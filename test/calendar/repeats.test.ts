@@ -14,8 +14,15 @@ import {
 } from '@tendfold/core/calendar'
 import { describeRepeat } from '@tendfold/mobile/src/components/calendar/repeatWords'
 import { describe, expect, it } from 'vitest'
-import { NEW_YORK, appointment, contentOf, firstOf, item, part } from './content'
-import { diaryOf } from './diary'
+import {
+  NEW_YORK,
+  appointment,
+  contentOf,
+  firstOf,
+  item,
+  part,
+} from '../../packages/core/src/calendar/__tests__/content'
+import { diaryOf } from '../../packages/core/src/calendar/__tests__/diary'
 
 const now = Date.parse('2027-01-01T12:00Z')
 const draft = (fields: Partial<AppointmentDraft> = {}) => ({

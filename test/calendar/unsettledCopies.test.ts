@@ -2,7 +2,7 @@ import { findOccurrence, hasUnsettledCopy } from '@tendfold/core/calendar'
 import { describeCalendar } from '@tendfold/mobile/src/components/export/describeCalendar'
 import { expect, it } from 'vitest'
 import { marksOfParts } from '@tendfold/core/items'
-import { appointment, contentOf, item, NEW_YORK, part } from './content'
+import { appointment, contentOf, item, NEW_YORK, part } from '../../packages/core/src/calendar/__tests__/content'
 
 const originalDate = '2027-03-01'
 const visit = appointment(part('2027-03-01 09:00'))

@@ -24,7 +24,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest'
 import type { Device } from '../support/device'
 import { startServer, type TestServer } from '../support/server'
 import { household, photo, syncFully } from '../sync/household'
-import { NEW_YORK, part } from './content'
+import { NEW_YORK, part } from '../../packages/core/src/calendar/__tests__/content'
 
 let server: TestServer
 beforeAll(async () => void (server = await startServer()))

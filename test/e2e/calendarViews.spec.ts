@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test'
 import type { Part } from '@tendfold/core/calendar'
-import { NEW_YORK, part } from '../calendar/content'
+import { NEW_YORK, part } from '../../packages/core/src/calendar/__tests__/content'
 import { expect, test, type Phone } from './support'
 import { addAppointment, newYork, openCalendar } from './support/appointments'
 import { button, goBack, heading, mentioning } from './support/screen'

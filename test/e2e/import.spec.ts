@@ -1,4 +1,4 @@
-import { calendar, event, largeCalendar, local } from '../ics/files'
+import { calendar, event, largeCalendar, local } from '../../packages/core/src/ics/__tests__/files'
 import { expect, samplePdf, test, type Phone } from './support'
 import { textFile } from './support/attachments'
 import { button, heading, mentioning, row, shown, startInSection } from './support/screen'

@@ -4,9 +4,9 @@ import { isRepeatedImport, conflictCopiesOf } from '@tendfold/core/items'
 import { expect, onTestFinished, test } from 'vitest'
 import { startServer } from '../support/server'
 import { household, openConnected, syncFully } from '../sync/household'
-import { event, local } from './files'
-import { LATER, START, calendarOn, moved, openCalendar, weekly } from './importing'
-import { in2027 } from './reading'
+import { event, local } from '../../packages/core/src/ics/__tests__/files'
+import { LATER, START, calendarOn, moved, openCalendar, weekly } from '../../packages/core/src/ics/__tests__/importing'
+import { in2027 } from '../../packages/core/src/ics/__tests__/reading'
 
 test('a rescheduled visit keeps all that is the family’s', async () => {
   const ruth = await openCalendar()

@@ -1,7 +1,7 @@
 import type { JoinedSection } from '@tendfold/api'
 import { openRing, contexts, Sealer } from '@tendfold/core/crypto'
 import { expect, test } from 'vitest'
-import { part } from '../calendar/content'
+import { part } from '../../packages/core/src/calendar/__tests__/content'
 import { refusalOf } from '../contract/family'
 import { backupsOf } from '../support/backup'
 import { openConnected, photo, syncFully } from '../sync/household'

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test'
-import { calendar, event, local } from '../../../ics/files'
+import { calendar, event, local } from '../../../../packages/core/src/ics/__tests__/files'
 import { showRecoveryCode } from '../account'
 import { attach, textFile } from '../attachments'
 import { continueUnlocked, lockAndCancel, removePasscode, setLock, tryLockWithoutPasscode } from '../lock'
