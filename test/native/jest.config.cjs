@@ -1,0 +1,30 @@
+const { getAndroidPreset, getIOSPreset } = require('jest-expo/config/getPlatformPreset')
+
+const SOURCE = '\\.[jt]sx?$'
+/** React Native is written in Flow, and Expo's modules expect Expo's own compiler settings. */
+const NEEDS_BABEL = `/node_modules/(react-native/|@react-native|expo).*${SOURCE}`
+
+function project({ transform: { [SOURCE]: babel, ...assets }, watchPlugins: _watch, ...preset }) {
+  const { caller } = babel[1]
+  return {
+    ...preset,
+    testMatch: ['<rootDir>/**/*.native.tsx'],
+    // Without jest-expo's own set-up, whose empty mocks would answer for any module that has no fake here.
+    setupFiles: ['@react-native/jest-preset/jest/setup.js', 'react-native-gesture-handler/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/setup.ts'],
+    transform: {
+      [NEEDS_BABEL]: ['babel-jest', { caller, presets: ['babel-preset-expo'], babelrc: false, configFile: false }],
+      '\\.(m?js|tsx?)$': ['<rootDir>/transform.cjs', { platform: caller.platform }],
+      ...assets,
+    },
+    transformIgnorePatterns: ['/node_modules/(core-js|sql\\.js|react|react-test-renderer|@babel|@testing-library)/'],
+  }
+}
+
+module.exports = {
+  projects: [getIOSPreset(), getAndroidPreset()].map(project),
+  globalSetup: '<rootDir>/startBackend.ts',
+  globalTeardown: '<rootDir>/stopBackend.ts',
+  // The first launch also compiles React Native.
+  testTimeout: 300_000,
+}
