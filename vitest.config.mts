@@ -5,6 +5,8 @@ import { BaseSequencer, type TestSpecification } from 'vitest/node'
 
 const MAIN_TIME_ZONE = 'America/Los_Angeles'
 const OTHER_TIME_ZONES = ['Europe/London', 'Asia/Kolkata', 'Pacific/Auckland']
+/** A time zone belongs to a process, so a pool of threads will not do. */
+const IN_EVERY_PROJECT = { pool: 'forks', testTimeout: 60_000, hookTimeout: 60_000 }
 
 /** Tests of date arithmetic, whose results must not depend on the time zone that the process is in. */
 const DATE_TESTS = {
@@ -62,10 +64,6 @@ class ReleaseFirst extends BaseSequencer {
 
 export default defineConfig({
   test: {
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
-    // A time zone belongs to a process, so threads will not do.
-    pool: 'forks',
     maxWorkers: '100%',
     sequence: { sequencer: ReleaseFirst },
     projects: [
@@ -79,6 +77,6 @@ export default defineConfig({
       },
       ...OTHER_TIME_ZONES.map((name) => ({ name, env: { TZ: name }, isolate: false, ...DATE_TESTS })),
       { name: 'hermes', setupFiles: ['test/hermes/setup.ts'], ...HERMES_TESTS },
-    ].map((test) => ({ extends: true, test })),
+    ].map((test) => ({ test: { ...IN_EVERY_PROJECT, ...test } })),
   },
 })

@@ -29,7 +29,10 @@ async function copyBundleTo(folder: string) {
     const entry = relative(folder, await bundleServer(folder))
     const found = await readdir(folder, { recursive: true, withFileTypes: true })
     const paths = found.filter((file) => file.isFile()).map((file) => join(file.parentPath, file.name))
-    bundle = { entry, files: await Promise.all(paths.map(async (path) => [relative(folder, path), await readFile(path)])) }
+    bundle = {
+      entry,
+      files: await Promise.all(paths.map(async (path) => [relative(folder, path), await readFile(path)])),
+    }
   } else {
     for (const [path, bytes] of bundle.files) {
       await mkdir(dirname(join(folder, path)), { recursive: true })

@@ -26,7 +26,9 @@ function sourcesIn(folder: string): string[] {
 /** A hash of all that decides the build: our sources, the installed packages, Expo's settings and this file. */
 function hashOfInputs() {
   const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_'))
-  const hash = createHash('sha256').update(JSON.stringify(settings)).update(readFileSync(new URL(import.meta.url)))
+  const hash = createHash('sha256')
+    .update(JSON.stringify(settings))
+    .update(readFileSync(new URL(import.meta.url)))
   for (const file of [...['dev', 'mobile', 'packages'].flatMap(sourcesIn), 'node_modules/.package-lock.json']) {
     hash.update(file).update(readFileSync(path.join(ROOT, file)))
   }
