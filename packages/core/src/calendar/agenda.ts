@@ -8,7 +8,7 @@ import { seriesOf, soleDateOf } from './series'
 /** Clocks around the world are up to 26 hours apart, so their dates differ by two at most. */
 export const ZONE_SPREAD_DAYS = 2
 
-/** Days as someone in `timeZone` counts them, usually the relative. `lastDay` is included. */
+/** A range of days in `timeZone`, which is usually the relative's. `lastDay` is included. */
 export interface Period {
   firstDay: Day
   lastDay: Day
@@ -34,7 +34,10 @@ export function occurrencesIn(content: SectionContent, period: Period, filter?: 
     .sort(byStart)
 }
 
-/** Going forward, what is not over at `now`; going back, what is. Lazy, and ordered only by day. */
+/**
+ * Walks away from `now`: forward through the occurrences that have not ended, or back through those that have. They
+ * come lazily and in no set order within a day. `nearest` sorts them.
+ */
 export function* occurrencesFrom(
   content: SectionContent,
   now: number,
@@ -48,7 +51,7 @@ export function* occurrencesFrom(
   }
 }
 
-/** The first `count` of a walk, in exact order. */
+/** Takes the first `count` occurrences from `occurrencesFrom`, and sorts them by the instant at which they start. */
 export function nearest(candidates: Iterable<Occurrence>, count: number, direction: Direction): Occurrence[] {
   const found: Occurrence[] = []
   for (const occurrence of candidates) {
@@ -79,7 +82,7 @@ export function pastOccurrences(
   return nearest(occurrencesFrom(content, now, -1, filter), count, -1)
 }
 
-/** With no date, the appointment's first occurrence, which is all that a one-off has. */
+/** The occurrence with this original date. With no date, the first occurrence: the only one that a one-off has. */
 export function findOccurrence(
   content: SectionContent,
   appointmentId: string,
@@ -92,7 +95,10 @@ export function findOccurrence(
   return seriesOf(content, appointment).occurrenceOn(date)
 }
 
-/** For a date that someone still has open, or reaches by an old reminder, after the series has lost it. */
+/**
+ * Like `findOccurrence`, but a date that the series no longer has comes back with the status `dropped`. Someone may
+ * still have that date on screen, or reach it by an old reminder.
+ */
 export function findOccurrenceOrDropped(
   content: SectionContent,
   appointmentId: string,

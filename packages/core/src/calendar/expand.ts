@@ -5,8 +5,8 @@ import type { Direction } from './rule'
 import { seriesOf, singlesOf, type Series, type Slot } from './series'
 
 /**
- * Chooses occurrences by anything but when they happen: title, status, ride, notes. The untouched repeats of a series
- * are judged by one of them, so that a search through an endless series ends.
+ * Chooses occurrences by title, status, ride or notes, but never by date. Once it refuses a repeat that has no records
+ * of its own, all further such repeats of that part are skipped. That is how a search through an endless series ends.
  */
 export type OccurrenceFilter = (occurrence: Occurrence) => boolean
 
@@ -23,7 +23,7 @@ export interface Walk {
 interface Stream {
   slots: Iterator<Slot, void>
   head: Slot | void
-  /** Its occurrences differ only in their date. */
+  /** Its occurrences differ only in their date, so a filter that refuses one would refuse them all. */
   uniform: boolean
 }
 

@@ -21,7 +21,10 @@ export interface Occurrence {
   /** Unique, and unchanged by a move: a key for lists. */
   key: string
   appointment: Item<'appointment'>
-  /** With the appointment's id, names it in routes and records. It is not the day to show: see `daysCovered`. */
+  /**
+   * The date that its series gave it: still March 2 after a move to March 4. Routes and records identify it by this
+   * date and the appointment's id. For the day to show, see `daysCovered`.
+   */
   originalDate: Day
   /** The part of the series that it comes from, with its repeat. */
   part: Part
@@ -34,9 +37,12 @@ export interface Occurrence {
   startAt: number
   /** When it becomes past. With no `timing.endTime`, a timed one is taken to last an hour: do not show that. */
   endAt: number
-  /** `dropped` is never stored: the series no longer has this date, which is listed for its move, words or files. */
+  /**
+   * `dropped` is never stored. It means that the series no longer has this date, which stays listed because it was
+   * moved or has notes, questions or files.
+   */
   status: OccurrenceStatus | 'dropped'
-  /** Moved apart from its series. */
+  /** It was given a day or time of its own, apart from its series. */
   moved: boolean
   ride: { state: 'none' | 'needed' } | { state: 'taken'; driver: Driver }
   /** The child records that belong to it: see `recordOf`. */
@@ -91,7 +97,7 @@ export function buildOccurrence(
   }
 }
 
-/** How it would be with other records: with none, as its series planned it. */
+/** The same occurrence, rebuilt with other records. Pass none to see it as its series planned it. */
 export function occurrenceWith(occurrence: Occurrence, records: readonly OccurrenceRecord[]): Occurrence {
   const source = { ...occurrence, records, dropped: occurrence.status === 'dropped' }
   return buildOccurrence(source, occurrence.timing.timeZone)
@@ -106,7 +112,10 @@ export function occurrenceKey(appointmentId: string, originalDate: Day): string 
   return `${appointmentId}/${originalDate}`
 }
 
-/** An id that every device with the appointment agrees on, and that tells nobody else its date. */
+/**
+ * The id for an occurrence's ride, notes or schedule record. Two phones that are offline derive the same one, and the
+ * salt stops the server from working out the date from it.
+ */
 export function occurrenceId(purpose: string, { appointment, key }: Occurrence): string {
   return deriveId(purpose, appointment.data.salt, key)
 }

@@ -55,7 +55,7 @@ function splitPart(part: Part, date: Day): Halves {
   }
 }
 
-/** Together the halves give the same occurrences as before. `date` itself goes to `after`. */
+/** Cuts a series in two, and neither loses nor adds an occurrence. `date` itself goes to `after`. */
 export function splitAt(parts: readonly Part[], date: Day): Halves {
   const halves = parts.map((part) => splitPart(part, date))
   return { before: halves.flatMap(({ before }) => before), after: halves.flatMap(({ after }) => after) }
@@ -79,7 +79,7 @@ export function withEnding(parts: readonly Part[], ending: Ending | undefined): 
   return kept.map((part) => (ruleOf(part) ? endedBy(part, { ...ending, count: sizeOf([part]) }) : part))
 }
 
-/** A part that gives one occurrence, named by `originalDate` wherever its timing puts it. */
+/** Makes a part with no repeat. Its occurrence keeps `originalDate`, and so its records, whichever day it falls on. */
 export function singlePart({ repeat, originalDate: former, ...part }: Part, originalDate: Day): Part {
   return part.timing.day === originalDate ? part : { ...part, originalDate }
 }

@@ -1,6 +1,6 @@
 import { addDays, weekdayOf, type Day } from '../time'
 
-/** A repeat that the form can make and the app can word. Weekdays count from 0, Sunday. */
+/** A repeat that is simple enough for the form to edit and for the app to put in words. Weekday 0 is Sunday. */
 export type Pattern = { interval: number } & (
   | { unit: 'day' }
   | { unit: 'week'; weekdays: number[]; weekStart: number }
@@ -18,7 +18,7 @@ const MONTH_WEEKS = [1, 2, 3, 4, -1] as const
 const FREQUENCIES = { day: 'DAILY', week: 'WEEKLY', month: 'MONTHLY', year: 'YEARLY' }
 export const WEEKDAYS = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA']
 export const MONDAY = 1
-/** A plain `BYMONTHDAY=31` would leave the shorter months out. */
+/** How "the 29th, 30th or 31st, or else the month's last day" is written. A plain `BYMONTHDAY=31` would skip April. */
 const LATE_DATES: Record<number, string> = { 29: '28,29;BYSETPOS=-1', 30: '28,29,30;BYSETPOS=-1', 31: '-1' }
 
 const dateOf = (day: Day): number => Number(day.slice(8))
@@ -61,7 +61,10 @@ function readMonthly({ BYDAY, BYMONTHDAY, BYSETPOS }: Clauses, interval: number,
   return late || (date >= 1 && date <= 28) ? { unit: 'month', interval, date } : null
 }
 
-/** Null for a rule that says more than a pattern can. `start` supplies what the rule leaves unsaid. */
+/**
+ * Reads an RRULE as a pattern, or gives null if it is too complex for one. Where the rule names no day, as in a bare
+ * `FREQ=WEEKLY`, the day is taken from `start`.
+ */
 export function readPattern(rule: string, start: Day): Pattern | null {
   const clauses = Object.fromEntries(rule.split(';').map((clause) => clause.split('='))) as Clauses
   const { FREQ, INTERVAL = '1', WKST = 'MO', ...picks } = clauses
@@ -91,7 +94,7 @@ export function patternOn(day: Day, unit: RepeatUnit, weekStart = MONDAY): Patte
   return { unit, interval: 1, month: monthOf(day), date: dateOf(day) }
 }
 
-/** A day can be both the fourth and the last Tuesday of its month. */
+/** Which of its month's Tuesdays (or Mondays…) a day is. February 23, 2027 is both the fourth and the last. */
 export function monthWeeksOf(day: Day): MonthWeek[] {
   const isLast = monthOf(addDays(day, 7)) !== monthOf(day)
   return MONTH_WEEKS.filter((week) => (week === -1 ? isLast : week === Math.ceil(dateOf(day) / 7)))

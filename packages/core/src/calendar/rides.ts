@@ -6,7 +6,7 @@ export function earlierDrivers(content: SectionContent): string[] {
   return recentNames(itemsOfType(content, 'ride'), ({ data }) => data.driver?.name)
 }
 
-/** Visits still ahead whose ride this person and another settled differently, each with the version that lost. */
+/** Coming visits for which this account and another saved different drivers, each with the conflict copy that lost. */
 export function contestedRides(
   content: SectionContent,
   accountId: string,

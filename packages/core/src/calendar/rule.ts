@@ -50,7 +50,9 @@ function pagedRule(source: RRuleTemporal, firstDay: Day, lastDay: Day, pageDays:
     return days
   }
 
-  /** Leaps over a gap of any length, and finds where a counted series ends. */
+  /**
+   * The next page to read, or null when no dates are left. After an empty page, it jumps to the next that has a date.
+   */
   function pageBeyond(number: number, direction: Direction): number | null {
     if (page(number).length > 0) return number + direction
     const start = new Date(origin + number * pageMs)
@@ -85,7 +87,7 @@ export function readRule(firstDay: Day, { rule, ending }: Repeat): Rule | null {
   const end = ending?.type === 'count' ? `COUNT=${ending.count}` : `UNTIL=${compact(lastDay)}`
   return orNull(() => {
     const source = new RRuleTemporal({ rruleString: `DTSTART:${compact(firstDay)}\nRRULE:${rule};${end}` })
-    // It drops a clause whose numbers are all out of range, and would then pick other days.
+    // The library silently drops a clause such as `BYMONTH=13`, and would then pick the wrong days.
     const kept = source.toString()
     if (clauses.some((clause) => clause.startsWith('BY') && !kept.includes(clause.replace(/=.*/, '=')))) return null
     return source.next(new Date(firstDay), true) && pagedRule(source, firstDay, lastDay, pageDays)

@@ -3,7 +3,7 @@ import { addDays, isTimeZone, type Day } from '../time'
 import { buildOccurrence, recordOf, type Occurrence, type OccurrenceRecord } from './occurrence'
 import { ruleOf, type Direction } from './rule'
 
-/** Where an occurrence lies, known before the slower work of placing it in its time zone. */
+/** The day on which an occurrence starts. It is cheap to know, whereas building the occurrence needs time zone work. */
 export interface Slot {
   appointment: Item<'appointment'>
   /** Absent while nothing has needed it: see `singlesOf`. */
@@ -23,7 +23,10 @@ export const givesDate = (part: Part, date: Day): boolean => ruleOf(part)?.inclu
 export const originalDateOf = (record: OccurrenceRecord): Day | undefined =>
   record.type === 'attachment' ? record.data.occurrenceDate : record.data.originalDate
 
-/** Someone's words or file, or a time that was booked apart. A skip or a driver means nothing without the visit. */
+/**
+ * Whether a record keeps its date listed after the series loses that date. Notes, questions, files and a move do. A
+ * skip or a driver does not, since neither means anything without the visit.
+ */
 function outlivesItsDate({ type, data }: OccurrenceRecord): boolean {
   if (type === 'scheduleChange') return !!data.details?.notes || (data.status === 'scheduled' && !!data.timing)
   if (type === 'visitNotes') return data.text !== ''
@@ -32,7 +35,10 @@ function outlivesItsDate({ type, data }: OccurrenceRecord): boolean {
 
 /** An appointment together with its children. It builds each occurrence once, when first asked. */
 export class Series {
-  /** One-offs, and dates with a record of their own. `occurrenceOn` tells whether such a date is still listed. */
+  /**
+   * The dates that are not plain repeats: one-offs, and dates with a record of their own. Some may have left the
+   * series, so ask `occurrenceOn` whether one is still listed.
+   */
   readonly singles: (Slot & { lastDay: Day })[] = []
   private readonly recordsByDate: Map<Day, OccurrenceRecord[]>
   private readonly built = new Map<Day, Occurrence>()
@@ -47,7 +53,8 @@ export class Series {
     const oneOffDates = new Set(parts.filter((part) => !ruleOf(part)).map(soleDateOf))
     const lengthsDiffer = parts.some(({ timing }) => timing.extraDays !== parts[0].timing.extraDays)
     for (const originalDate of new Set([...oneOffDates, ...this.recordsByDate.keys()])) {
-      // Asking the rules about years of history is slow, so ask only where the answer decides the days.
+      // Finding a date's part runs the repeat rules, which is slow over years of history. If all parts last as many
+      // days and the date is no one-off, any part gives the same first and last day.
       const ownPart = lengthsDiffer || oneOffDates.has(originalDate) ? this.partOn(originalDate) : parts[0]
       const part = ownPart ?? this.partNearest(originalDate)
       const isOneOff = ownPart && oneOffDates.has(originalDate) && !ruleOf(ownPart)
@@ -63,7 +70,7 @@ export class Series {
     return occurrence.status !== 'dropped' || occurrence.records.some(outlivesItsDate) ? occurrence : undefined
   }
 
-  /** Any date that the series does not have comes back as dropped, whether or not it is listed. */
+  /** Like `occurrenceOn`, but always gives an occurrence: a date that the series lacks has the status `dropped`. */
   occurrenceOrDropped(originalDate: Day): Occurrence {
     const known = this.built.get(originalDate)
     if (known) return known
@@ -87,7 +94,7 @@ export class Series {
     return this.recordsByDate.get(originalDate) ?? NO_RECORDS
   }
 
-  /** The part that lends a dropped date its title and time: the last to have begun by then. */
+  /** The part from which a dropped date takes its title and time: the last one that starts on or before that date. */
   private partNearest(originalDate: Day): Part {
     const { parts } = this.appointment.data
     return parts.filter((part) => part.timing.day <= originalDate).pop() ?? parts[0]
@@ -119,7 +126,7 @@ const relativeZoneOf = memoize((content: SectionContent): string | undefined => 
 
 const latestSeries = new WeakMap<Item<'appointment'>, Series>()
 
-/** The same object for as long as the appointment and its children are, so an edit expands only its own series. */
+/** Gives the same `Series` until the appointment or one of its records changes, so that an edit rebuilds no other. */
 export function seriesOf(content: SectionContent, appointment: Item<'appointment'>): Series {
   const records = recordsByAppointment(content).get(appointment.id) ?? NO_RECORDS
   const relativeZone = relativeZoneOf(content)
@@ -137,7 +144,9 @@ export function seriesOf(content: SectionContent, appointment: Item<'appointment
   return series
 }
 
-/** A series' `singles`. Most of a long history is one-offs that nobody moved, and these need no series to be placed. */
+/**
+ * The same as `seriesOf(…).singles`, but builds no `Series` for an unmoved one-off. Those make up most of a history.
+ */
 export function singlesOf(content: SectionContent, appointment: Item<'appointment'>): Series['singles'] {
   const { parts } = appointment.data
   const { repeat, timing } = parts[0]

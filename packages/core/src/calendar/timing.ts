@@ -12,7 +12,7 @@ export function instantsOf({ day, time, extraDays, endTime, timeZone }: Timing):
   if (!time) return { startAt, endAt: instantOf(addDays(day, extraDays + 1), '00:00', timeZone) }
   if (!endTime) return { startAt, endAt: startAt + ASSUMED_LENGTH_MS }
   const end = { day: addDays(day, extraDays), time: endTime }
-  // A start that a clock change pushed forward takes its end along.
+  // On the night that clocks skip from 2:00 to 3:00, a visit from 2:30 to 3:15 runs from 3:30 to 4:15.
   const wasPushed = wallClockAt(startAt, timeZone).time !== time
   const endAt = wasPushed
     ? startAt + minutesBetween({ day, time }, end) * MINUTE_MS

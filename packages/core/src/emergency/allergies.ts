@@ -1,6 +1,9 @@
 import { foldText, memoize, type Item } from '../items'
 
-/** No list knows every word for an allergy, so a fact that it misses must still be shown, and nothing denied. */
+/**
+ * Words that suggest an allergy. The list cannot be complete, so never use it to hide a fact, or to say that the
+ * relative has no allergies.
+ */
 const ALLERGY_WORDS = [
   ...['allerg', 'alerg', 'alerj', 'uczul', 'dị ứng', 'аллерг', 'алерг', 'αλλεργ', 'אלרג', 'حساسي', 'آلرژ', 'एलर्जी'],
   ...['アレルギ', '过敏', '過敏', '알레르기', '알러지', 'anaphyla', 'anafila', 'intoleran', 'unverträglich'],

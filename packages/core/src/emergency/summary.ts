@@ -23,7 +23,9 @@ export interface Coverage {
   /** `partial`: still being decrypted, or not all downloaded. */
   held: 'notShared' | 'partial' | 'whole'
   unreadable: number
-  /** What nobody has recorded. Empty unless all of the section was read, since a blank would then prove nothing. */
+  /**
+   * The topics on which nothing is recorded. Empty if any of the section is unread, since they might be in that part.
+   */
   unrecorded: Topic[]
 }
 
@@ -48,7 +50,7 @@ function coverageOf(content: SectionContent | undefined, recorded: [Topic, boole
   return { held: content.loaded ? 'whole' : 'partial', unreadable, unrecorded: lacking.map(([topic]) => topic) }
 }
 
-/** An item belongs if any version of it does: nobody has yet said which is right. */
+/** Lists an item if it or any conflict copy of it `belongs`, because nobody has yet said which version is right. */
 function linesOf<Name extends KindName>(
   kind: Name,
   belongs: (item: Item<Name>) => boolean,
@@ -68,7 +70,9 @@ export function summarizeFacts(medical: SectionContent | undefined): Block<FactL
   return { ...coverageOf(medical, [['allergy', lines.some(({ isAllergy }) => isAllergy)]]), lines }
 }
 
-/** An edit or a deletion changes the list, and so does a start or stop date that comes round by itself. */
+/**
+ * The day on which the medication list last changed: by an edit, a deletion, or the arrival of a start or stop date.
+ */
 function lastChangeOf(medical: SectionContent, now: number, timeZone: string): Day | undefined {
   const medications = itemsOfType(medical, 'medication')
   const edits = [...medications, ...itemsOfType(medical, 'medicationDeleted')]

@@ -8,7 +8,10 @@ const PAPER_TITLES: Record<PaperType, RegExp> = {
   power_of_attorney: /\b(powers?.of.attorney|d?poa|lpa|health.?care proxy)\b/,
 }
 
-/** By its title too, since a form's type starts as "Other" and a living will is easily filed as a will. */
+/**
+ * Goes by the title as well as the chosen type, since the form's type starts as "Other" and a living will is easily
+ * filed as a will.
+ */
 export function isPaper({ data }: Item<'document'>, type: PaperType): boolean {
   return data.docType === type || PAPER_TITLES[type].test(foldText(data.title))
 }

@@ -4,7 +4,7 @@ import { firstDates } from '../calendar/parts'
 import { itemsOfType, type Item, type Part, type SectionContent } from '../items'
 import { seriesOf } from '../calendar/series'
 
-/** An appointment told once, however often it repeats. */
+/** An appointment as an export describes it: once, however often it repeats. */
 export interface AppointmentOutline {
   first: Occurrence
   /** The first visit of each part, as it was planned. */

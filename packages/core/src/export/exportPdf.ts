@@ -8,7 +8,7 @@ import type { Omission, Report, ReportFile, ReportWords } from './report'
 /** The PDF is put together in memory, which takes several times its size. */
 export const MAX_EXPORT_MEGABYTES = 60
 const MEGABYTE = 1024 * 1024
-/** A smaller photo goes in untouched. Encrypting is the slow step, and its time goes by the byte. */
+/** A photo above this size is shrunk first, because encrypting the PDF is slow and takes longer with every byte. */
 const LARGE_PHOTO_BYTES = 400 * 1024
 
 export class ExportTooLarge extends Error {
@@ -27,7 +27,7 @@ export interface ExportJob {
   withFiles: boolean
   printer: Printer
   readFile(attachment: Item<'attachment'>): Promise<Uint8Array>
-  /** To the size that a page can show. */
+  /** Scales a photo down to the size that a page can show. */
   shrinkPhoto(jpeg: Uint8Array): Promise<Uint8Array>
   /** Awaited before each step. Reject to stop the export. */
   beforeStep(step: ExportStep): Promise<void>
@@ -73,7 +73,7 @@ export async function exportPdf(job: ExportJob): Promise<ExportedPdf> {
   // The library is large, and most launches never need it.
   const { Binder } = await import('../pdf/binder')
   const binder = new Binder(paper)
-  // Attachments go first, since the text tells what became of each.
+  // Attachments are added before the text is printed, because the text says which of them could not be included.
   const files: ReportFile[] = []
   let added = 0
   for (const file of wanted) {

@@ -70,7 +70,10 @@ export function reportHtml(report: Report, files: ReportFile[], words: ReportWor
   ])
 }
 
-/** A page of one line for the text, and one for each attachment that follows it. */
+/**
+ * The running headings, each alone on a page: first the one for the report's text, then one for each attachment.
+ * `Binder` stamps them onto the real pages.
+ */
 export function headingsHtml({ heading }: Report, files: ReportFile[], words: ReportWords, paper: Paper): string {
   const captions = files
     .filter(({ fate }) => typeof fate === 'number')

@@ -14,7 +14,7 @@ function sourceOf(content: Content): string {
   return typeof content === 'string' ? escapeHtml(content) : content.source
 }
 
-/** A template in which every string is text, whatever it holds. */
+/** An HTML template that escapes every string put into it. Only other `Markup` goes in as it is. */
 export function markup(tags: TemplateStringsArray, ...contents: Content[]): Markup {
   return { source: tags.map((tag, index) => tag + sourceOf(contents[index])).join('') }
 }

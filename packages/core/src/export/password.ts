@@ -1,7 +1,7 @@
 export const MIN_PASSWORD_CHARACTERS = 8
-/** Readers cut a longer one short, and then cannot open the file. */
+/** PDF readers cut a longer password short, and then cannot open the file. */
 const MAX_PASSWORD_BYTES = 127
-/** Invisible marks and emoji, which some readers drop or refuse. */
+/** Invisible characters and emoji, which some PDF readers drop or refuse. */
 const UNRELIABLE = /\p{C}|[\uFE00-\uFE0F]|[\u{10000}-\u{10FFFF}]/u
 
 export interface PasswordProblems {
@@ -9,7 +9,7 @@ export interface PasswordProblems {
   repeated?: 'different'
 }
 
-/** An accent can be typed as part of its letter or after it. Readers expect the first. */
+/** "é" can be typed as one character, or as "e" and an accent. PDF readers expect the single character. */
 export const asReadersExpect = (password: string): string => password.normalize('NFC')
 
 function problemOf(password: string): PasswordProblems['password'] {

@@ -16,7 +16,7 @@ export interface Report {
 export interface ReportSection {
   title: string
   remarks: string[]
-  /** What should be here and is not. */
+  /** Warnings that some of the section is missing from the export. */
   gaps: string[]
   groups: ReportGroup[]
 }
@@ -38,13 +38,13 @@ export interface ReportEntry {
 export interface ReportLine {
   label: string
   value: string | undefined
-  /** To be copied letter by letter, as an account number is. */
+  /** Printed in a fixed-width font, because someone will copy it letter by letter, as with an account number. */
   secret?: boolean
 }
 
 export type Omission = 'locked' | 'damaged' | 'otherType' | 'notHere' | 'notChosen'
 
-/** An attachment's number among those that follow the text, or why it is not among them. */
+/** An attachment's number in the PDF (1 for the first after the text), or the reason why it was left out. */
 export type FileFate = number | Omission
 
 export interface ReportFile {

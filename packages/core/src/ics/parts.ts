@@ -5,10 +5,10 @@ import { givesDate } from '../calendar/series'
 import type { Day } from '../time'
 import { Refusal } from './problems'
 
-/** More than a record could ever hold. */
+/** An appointment with this many parts would already be too large for one record. */
 const MAX_PARTS = 400
 
-/** Refuses before the work that grows with the square of the number of parts. */
+/** Call it before merging parts, which takes time that grows with the square of their number. */
 export function checkPartCount(count: number): void {
   if (count > MAX_PARTS) throw new Refusal('tooLarge')
 }

@@ -16,18 +16,18 @@ import { groupEvents, type EventGroup } from './read/grouping'
 import { instantAt, type ImportOptions, type Reading } from './read/moments'
 import { zonesOfFile } from './read/zones'
 
-/** An appointment that a file offers. */
+/** An appointment in a file, with what importing it would do. */
 export interface Offer {
   key: string
   state: 'new' | 'changed' | 'same'
   /** As it would be once imported: its next date or, if none is left, its last. */
   occurrence: Occurrence
-  /** The same, as the calendar has it now. */
+  /** For a changed appointment, its next or last date as the calendar has it now. */
   before?: Occurrence
   isOver: boolean
   changes: Change[]
   caveats: Caveat[]
-  /** Whether it is chosen until the user says otherwise. */
+  /** Whether its box starts ticked. */
   isSuggested: boolean
   incoming: Incoming
   /** A calendar that holds only this appointment, as it would be once imported. */
@@ -47,7 +47,7 @@ export interface ImportPreview {
   refused: Refused[]
 }
 
-/** For what a record holds beside its data: its type, its salt and its author. */
+/** Room for what a record holds besides its data: its type, its salt and its author. */
 const ENVELOPE_BYTES = 1024
 const MAX_BYTES_A_CHARACTER = 3
 

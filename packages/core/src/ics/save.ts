@@ -8,7 +8,10 @@ import type { Offer } from './preview'
 
 const RUN_LENGTH = 100
 
-/** Saves all of the offers or none. It merges them anew, since a sync may have come while the preview was open. */
+/**
+ * Saves all of the chosen appointments or none. It merges them again, since a sync may have changed the calendar while
+ * the preview was open.
+ */
 export async function saveImport(vault: Vault, sectionId: string, offers: readonly Offer[]): Promise<void> {
   const content = vault.store.getState().contents[sectionId]
   if (!content) throw new VaultError('gone')

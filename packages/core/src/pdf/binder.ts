@@ -46,8 +46,9 @@ export class Binder {
   }
 
   /**
-   * Heads and numbers every page, and gives their count. `headings` has a page of one line for each part, since only
-   * the printer has fonts for every script. A number's words must be in Latin letters.
+   * Puts a heading and a page number on every page, and returns the number of pages. `headings` is a PDF with one page
+   * for each thing that was added: only the device's printer has fonts for names in every script. The page number is
+   * drawn here, so `wordPage` must give Latin letters.
    */
   async markPages(headings: Uint8Array, wordPage: (page: number, pages: number) => string): Promise<number> {
     const source = await PDF.load(headings)

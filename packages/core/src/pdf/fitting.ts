@@ -6,7 +6,10 @@ interface Size {
   height: number
 }
 
-/** For each clockwise turn: its matrix, and where it puts the page's origin, as shares of the width and height. */
+/**
+ * For each clockwise rotation of a page: the matrix that turns it upright, and how many page widths to the `right` and
+ * page heights `up` it must then move to be back in view.
+ */
 const TURNS = {
   0: { matrix: '1 0 0 1', right: 0, up: 0 },
   90: { matrix: '0 -1 1 0', right: 0, up: 1 },
@@ -17,7 +20,7 @@ const OWN_GEOMETRY = ['CropBox', 'BleedBox', 'TrimBox', 'ArtBox', 'Rotate', 'Use
 
 const numbers = (...values: number[]): string => values.map((value) => value.toFixed(5)).join(' ')
 
-/** The largest place of this shape inside the margins, centered at the top. */
+/** The largest rectangle with the proportions of `size` that fits inside the margins, centered at the top. */
 export function placeOn({ width, height, margin }: Paper, size: Size): Size & { x: number; y: number } {
   const scale = Math.min((width - 2 * margin) / size.width, (height - 2 * margin) / size.height)
   const fitted = { width: size.width * scale, height: size.height * scale }

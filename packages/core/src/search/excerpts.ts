@@ -11,7 +11,10 @@ export interface TextRun {
   matched: boolean
 }
 
-/** The last place in a text that is no further than `place` in its folded form, so accents stay on their letters. */
+/**
+ * Converts an index in `foldText(text)` to the index in `text`. The two differ where folding drops an accent or turns
+ * "ß" into "ss". It takes the last index that fits, so that an accent stays with its letter.
+ */
 function unfoldedPlace(text: string, place: number): number {
   let [low, high] = [0, text.length]
   while (low < high) {
@@ -39,7 +42,7 @@ function matchedSpans(text: string, words: readonly QueryWord[]): Span[] {
     .sort(([first], [second]) => first - second)
 }
 
-/** A text cut where each word of a query first matches it. */
+/** Cuts a text into runs, so that the first match of each query word can be highlighted. */
 export function markMatches(text: string, words: readonly QueryWord[]): TextRun[] {
   const runs: TextRun[] = []
   let done = 0
@@ -62,7 +65,10 @@ export function excerptOf(whole: string, words: readonly QueryWord[]): string {
   return lead + (end < text.length ? `${text.slice(match, end).replace(/[\ud800-\udbff]$/, '')}…` : text.slice(match))
 }
 
-/** The lines that account for the words which the text on show does not. */
+/**
+ * The lines to show under a result so that the user sees why it matched: for each query word that is not already in the
+ * text `shown`, an excerpt of the first line that has it.
+ */
 export function linesExplaining<Line extends { text: string }>(
   shown: string,
   lines: readonly Line[],

@@ -9,12 +9,15 @@ export interface SectionIndex {
   find(query: string, count: number, now: number): Found[]
 }
 
-/** A longer word finds less. A longer number may find more, once its country code is plain. */
+/**
+ * Whether the new query can match only what the earlier one did, as "cardio" does after "card". Phone numbers are the
+ * exception: further digits can reveal a country code, and so match more.
+ */
 function findsNoMore(words: QueryWord[], earlier: QueryWord[]): boolean {
   return earlier.every(({ folded }) => words.some((word) => !word.isInNumber && word.folded.includes(folded)))
 }
 
-/** Filters entries by a query, looking only at the last result while the user types on. */
+/** Makes a function that filters entries by a query. While the user types on, it searches only its last result. */
 export function narrowing<Entry extends { texts: readonly Searchable[] }>(
   entries: Entry[]
 ): (words: QueryWord[]) => Entry[] {
@@ -27,7 +30,7 @@ export function narrowing<Entry extends { texts: readonly Searchable[] }>(
   }
 }
 
-/** The start of the sorted list, without sorting the rest. */
+/** The same as `values.sort(compare).slice(0, count)`, without the cost of sorting them all. */
 function firstInOrder<Value>(
   values: Value[],
   count: number,

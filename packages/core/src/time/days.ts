@@ -49,12 +49,12 @@ export function compareDays(first: Day, second: Day): number {
   return first === second ? 0 : first < second ? -1 : 1
 }
 
-/** Turns the hands of the clock, whatever any time zone does meanwhile. */
+/** Adds minutes, ignoring any change to or from summer time: 1:30 plus 60 is always 2:30. */
 export function addMinutes(wall: WallClock, count: number): WallClock {
   return fromWallMs(toWallMs(wall) + count * MINUTE_MS)
 }
 
-/** On the face of the clock. Negative when `to` comes first. */
+/** Ignores any change to or from summer time. Negative when `to` comes first. */
 export function minutesBetween(from: WallClock, to: WallClock): number {
   return (toWallMs(to) - toWallMs(from)) / MINUTE_MS
 }

@@ -2,7 +2,9 @@ import { tzOffset } from '@date-fns/tz'
 import { DAY_MS, MINUTE_MS, fromWallMs, toWallMs, type Day, type Time, type WallClock } from './days'
 
 const checkedZones = new Map<string, boolean>()
-/** By zone, then by UTC day. Each miss formats a date through Intl, which is slow on a phone. */
+/**
+ * A cache of each zone's offset at midnight UTC, by day. Looking one up goes through Intl, which is slow on a phone.
+ */
 const midnightOffsets = new Map<string, Map<number, number>>()
 
 function lookUpOffset(instant: number, zone: string): number {

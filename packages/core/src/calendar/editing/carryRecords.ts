@@ -12,14 +12,20 @@ export const writtenNotes = (occurrence: Occurrence): string => recordOf(occurre
 export const joinNotes = (ours: string, theirs = ''): string =>
   ours.includes(theirs) ? ours : `${ours}\n\n${theirs}`.trim()
 
-/** The details of a visit that takes over another's date, with what was typed for that date alone. */
+/**
+ * The details of a visit that moves onto another date of its series. What was typed for the moving visit alone wins,
+ * except that if both dates have notes of their own, both are kept.
+ */
 export function detailsOnto(heir: Occurrence, brought: Details): Details {
   const own = detailsBeyond(brought, heir.part.details)
   const { notes } = detailsBeyond(heir.details, heir.part.details)
   return { ...heir.details, ...own, ...(notes && { notes: joinNotes(notes, own.notes) }) }
 }
 
-/** Hands a visit's driver, notes, questions and files to the date that replaces it, and overwrites nothing there. */
+/**
+ * Moves a visit's driver, notes, questions and files to the date that replaces it. If that date already has a driver or
+ * notes, it keeps them.
+ */
 export function handOver(from: Occurrence, to: Occurrence): Edit[] {
   return from.records.flatMap((record): Edit[] => {
     switch (record.type) {
@@ -49,14 +55,16 @@ function carryNeed(from: Occurrence, to: Occurrence): Edit[] {
 function carrySchedule(from: Occurrence, to: Occurrence): Edit[] {
   const own = recordOf(from, 'scheduleChange')?.data
   if (!own) return []
-  // One that only had another time goes to the new day; one that was moved to a day of its own stays there.
+  // Say Tuesdays become Wednesdays. If March 9 only had a later hour, it becomes March 10 at that hour. If it had been
+  // moved to Friday, March 12, it stays there.
   const timing = own.timing?.day === from.originalDate ? { ...own.timing, day: to.originalDate } : own.timing
   return [scheduleEdit(to, { status: own.status, timing, details: own.details })]
 }
 
 /**
- * When Tuesdays become Wednesdays, a skipped week stays skipped and each week keeps its driver and questions. A visit
- * with notes has taken place, so it stays on its day. `settled` are dates that the caller has dealt with.
+ * Moves records from the dates that a series lost to the dates that it gained. When Tuesdays become Wednesdays, the
+ * skip, driver and questions of March 9 go to March 10. A visit with notes has already taken place, so it stays on its
+ * day. Dates in `handled` neither give nor receive records, because the caller has dealt with them.
  */
 export function carryToNewDays(before: Series, after: Series, settled: Day[], heirsOf: Heirs = sameWeekAs): Edit[] {
   const was = (day: Day): boolean => hasDate(before.appointment.data.parts, day)
@@ -75,7 +83,10 @@ export function carryToNewDays(before: Series, after: Series, settled: Day[], he
   })
 }
 
-/** Visits that were moved on the clock that `edited` leaves go along to the new one. */
+/**
+ * A visit that was moved by itself stores its own time zone. When an edit takes the series from New York to Chicago,
+ * this takes the visits that were moved in New York time to Chicago too, at the same hour.
+ */
 export function carryToNewZone(
   series: Series,
   edited: Occurrence,

@@ -6,7 +6,7 @@ import { datesOf, firstDates } from '../parts'
 import { ASSUMED_LENGTH_MS, instantsOf } from '../timing'
 import { partOf, type AppointmentDraft } from './draft'
 
-/** A series is checked this far ahead, and a rare one for a few dates however far off they are. */
+/** A series is checked for clashes this many days ahead. A yearly one is still checked on its next `FEWEST_DATES`. */
 const DAYS_CHECKED = 120
 const FEWEST_DATES = 3
 
@@ -51,7 +51,8 @@ export function findClashes(draft: AppointmentDraft, context: ClashContext): Occ
       lastDay: wallClockAt(endAt, timing.timeZone).day,
       timeZone: timing.timeZone,
     }
-    // One visit can be moved onto another of its own series; the later ones would move along with it.
+    // The edited visit can clash with another visit of its own series. Its later repeats cannot, since they replace the
+    // visits that the series has now.
     const isItself = (other: Occurrence): boolean =>
       day === draft.day && edited ? other.key === edited.key : other.appointment.id === draft.id
     return occurrencesIn(content, period, isGoingAhead).filter(

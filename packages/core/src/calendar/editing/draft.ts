@@ -52,7 +52,7 @@ export interface DraftProblems extends RepeatProblems {
   time?: 'required' | 'invalid'
   /** `tooLong`: more than `MAX_EXTRA_DAYS` after the start. */
   endDay?: 'invalid' | 'endBeforeStart' | 'tooLong'
-  /** `required`: it ends on a later day, at no time. */
+  /** `required`: the user gave a later end day, but no end time. */
   endTime?: 'required' | 'invalid' | 'endBeforeStart'
   reminderMinutes?: 'offsetOutOfRange' | 'tooManyReminders'
 }
@@ -111,7 +111,10 @@ export function draftOf({ appointment, part, timing, details }: Occurrence): App
   }
 }
 
-/** A new one-off with the same people, place and time of day. It starts on the next such weekday still ahead. */
+/**
+ * The form for a follow-up: a new one-off with the same title, contact, place and time of day. It starts on the visit's
+ * weekday, in the first week that puts it after both the visit and the day of `blank`.
+ */
 export function followUpDraft(occurrence: Occurrence, blank: AppointmentDraft): AppointmentDraft {
   const like = {
     ...draftOf(occurrence),
@@ -126,10 +129,13 @@ export function followUpDraft(occurrence: Occurrence, blank: AppointmentDraft): 
   return moveStart(like, { day: addDays(day, 7 * weeksAhead), time })
 }
 
-/** Sets the start's day or time, and takes the end and the repeat's day along. */
+/**
+ * Sets the start's day or time. The end moves by as much, and the repeat follows the day: "every Tuesday" becomes
+ * "every Wednesday". `opened` is the draft that the form opened with.
+ */
 export function moveStart(draft: AppointmentDraft, start: Partial<WallClock>, opened = draft): AppointmentDraft {
   const moved = { ...draft, day: start.day ?? draft.day, time: start.time ?? draft.time }
-  // Going by the draft that the form opened with, a date that is changed and put back leaves the repeat as it was.
+  // Start from the rule that the form opened with, so that changing the date and changing it back restores that rule.
   const { day, rule } = keepsRepeat(draft, opened) ? opened : draft
   if (isCalendarDay(moved.day)) moved.rule = moved.day === day ? rule : ruleMovedTo(rule, moved.day)
   const endDay = draft.endDay || draft.day
@@ -152,7 +158,7 @@ function endProblems({ allDay, day, time, endDay, endTime }: AppointmentDraft): 
   return extraDays === 0 && endTime < time ? { endTime: 'endBeforeStart' } : {}
 }
 
-/** Whether the user left the repeat alone. One that merely followed a new date counts as left alone. */
+/** Whether the user left the repeat's fields alone. A rule that only `moveStart` changed counts as left alone. */
 export function keepsRepeat(draft: AppointmentDraft, opened: AppointmentDraft): boolean {
   const followed = draft.day !== opened.day && isCalendarDay(draft.day) && ruleMovedTo(opened.rule, draft.day)
   const numbers = (each: AppointmentDraft): string =>
@@ -160,7 +166,10 @@ export function keepsRepeat(draft: AppointmentDraft, opened: AppointmentDraft): 
   return [opened.rule, followed].includes(draft.rule) && (draft.rule === '' || numbers(draft) === numbers(opened))
 }
 
-/** With `opened`, the draft that an edit began as, one visit may be moved past the end of its series. */
+/**
+ * For an edit, pass the draft that the form `opened` with. An untouched repeat is then not checked, so that one visit
+ * can move to April 6 although its series ends on March 30.
+ */
 export function validateDraft(draft: AppointmentDraft, opened?: AppointmentDraft): DraftProblems {
   const problems: DraftProblems = {}
   if (!draft.title.trim()) problems.title = 'required'
@@ -194,7 +203,7 @@ export function partOf(draft: AppointmentDraft): Part {
   }
 }
 
-/** What to hand to `vault.save` for a new appointment with no problems. For a change, see `seriesEdits`. */
+/** The edits that save a valid draft as a new appointment. To change an existing one, see `planRevision`. */
 export function draftEdits(draft: AppointmentDraft): Edit[] {
   return [{ op: 'put', id: draft.id, type: 'appointment', data: { salt: draft.salt, parts: [partOf(draft)] } }]
 }

@@ -8,11 +8,11 @@ import { partOf, type AppointmentDraft } from './draft'
 export interface DraftChanges {
   details: Partial<Details>
   day?: Day
-  /** The timing whose start time to take. */
+  /** The form's timing, if the start time changed. Only its `time` is used. */
   start?: Timing
-  /** Comes with each new start, which is on its clock, and also alone. */
+  /** The form's time zone, if either it or the start time changed. */
   timeZone?: string
-  /** The timing whose length to take. */
+  /** The form's timing, if the length changed. Only the distance from its start to its end is used. */
   length?: Timing
   /** Empty when it no longer repeats. */
   rule?: string
@@ -20,7 +20,7 @@ export interface DraftChanges {
   ending?: Ending | null
 }
 
-/** The fields of `details` that `base` does not have just so. */
+/** The fields of `details` whose value is not the same in `base`. */
 export function detailsBeyond(details: Partial<Details>, base: Partial<Details>): Partial<Details> {
   return Object.fromEntries(Object.entries(details).filter(([name, value]) => !shallow(value, base[name])))
 }
@@ -56,7 +56,10 @@ export function collide({ details, ...mine }: DraftChanges, theirs: DraftChanges
   )
 }
 
-/** A new start keeps the timing's own length, and a new length its own start. Its day stays. */
+/**
+ * Applies a changed start time, length or time zone, and never changes the day. A visit from 9:00 to 9:45 whose start
+ * becomes 10:00 ends at 10:45.
+ */
 export function retimed(timing: Timing, changes: DraftChanges): Timing {
   if (!changes.start && !changes.timeZone && !changes.length) return timing
   const { timeZone = timing.timeZone } = changes

@@ -6,7 +6,7 @@ const UNIT_DAYS = { day: 1, week: 7, month: 31, year: 366 }
 const HALF_MONTH_DAYS = 15
 const NEAREST_FIRST = [0, ...Array.from({ length: HALF_MONTH_DAYS }, (_, at) => [at + 1, -at - 1]).flat()]
 
-/** The days that could take the place of one that a series loses, likeliest first. */
+/** Given a date that a series has lost, lists the dates that could replace it, likeliest first. */
 export type Heirs = (lost: Day) => Day[]
 
 export function sameWeekAs(day: Day): Day[] {
@@ -14,7 +14,12 @@ export function sameWeekAs(day: Day): Day[] {
   return NEAREST_FIRST.map((step) => addDays(day, step)).filter((each) => weekStart(each, MONDAY) === monday)
 }
 
-/** Later visits move as far as the edited one did. If it leapt over others, each stays around its own date. */
+/**
+ * Where to look for replacements after one visit moves to `newDay` and its series follows. If a weekly visit goes from
+ * March 2 to March 4, then March 9 is replaced by March 11, or else by another day of its week. If it goes a whole
+ * repeat or more, say to March 18, the distance means nothing for the others, and March 9 looks only in its own week. A
+ * monthly or yearly visit looks half a month each way.
+ */
 export function heirsAfter({ part, originalDate }: Occurrence, newDay = originalDate): Heirs {
   const { unit = 'week', interval = 1 } = readPattern(part.repeat?.rule ?? '', part.timing.day) ?? {}
   const moved = daysBetween(originalDate, newDay)

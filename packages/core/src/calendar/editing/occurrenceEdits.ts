@@ -11,7 +11,7 @@ import { isInSeries, occurrenceId, recordOf, type Occurrence } from '../occurren
 
 type SchedulePatch = Partial<Pick<ItemData<'scheduleChange'>, 'status' | 'timing' | 'details'>>
 
-/** Leaves an occurrence as its series has it. */
+/** The patch that clears a skip, a move and any details of its own, so that an occurrence follows its series again. */
 export const AS_PLANNED: SchedulePatch = { status: 'scheduled', timing: undefined, details: undefined }
 
 function firstRecord<Type extends string>(
@@ -51,13 +51,13 @@ export function visitNotesEdit(occurrence: Occurrence, text: string): Edit {
   return { ...firstRecord(occurrence, 'visitNotes'), data: { originalDate: occurrence.originalDate, text } }
 }
 
-/** An editor cannot delete a record, so taking back its first version leaves it saying nothing. */
+/** Undoing the creation of a record blanks it with these patches, because an editor is not allowed to delete it. */
 const SAYING_NOTHING: Partial<Record<ItemType, Change['patch']>> = {
   scheduleChange: AS_PLANNED,
   ride: { driver: null, needed: undefined },
 }
 
-/** What takes back edits to a schedule, ride or question. `content` is the section just after they were saved. */
+/** The edits that undo changes to a schedule, ride or question. `content` is the section just after they were saved. */
 export function undoEdits(content: SectionContent, edits: readonly Edit[]): Edit[] {
   function revert(id: string, patch: Change['patch'] | undefined): Change[] {
     const seen = content.entries.get(id)

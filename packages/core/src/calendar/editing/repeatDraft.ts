@@ -13,7 +13,7 @@ export interface RepeatDraft {
   every: string
   ends: 'never' | Ending['type']
   until: Day
-  /** Of the whole series, whichever occurrence the form was opened on. */
+  /** How many visits the whole series has, counted from its first even if the form was opened on a later one. */
   count: string
 }
 
@@ -51,7 +51,7 @@ export function repeatOf({ rule, every, ends, until, count, day }: DatedRepeat):
   }
 }
 
-/** The first day that the repeat picks from the draft's own on, which need not be one of the chosen weekdays. */
+/** The date of the first visit. A draft dated Tuesday, March 2 that repeats on Fridays gives March 5. */
 export function firstDayOf(draft: DatedRepeat): Day | undefined {
   const repeat = repeatOf(draft)
   return repeat ? (readRule(draft.day, repeat)?.walk(draft.day, 1).next().value ?? undefined) : draft.day

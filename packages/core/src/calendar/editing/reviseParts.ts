@@ -13,13 +13,16 @@ function revised(part: Part, changes: DraftChanges): Part {
 
 /** The occurrence with the changes made, as a part of its own. */
 export function standalone({ part, timing, details, originalDate }: Occurrence, changes: DraftChanges): Part {
-  // The occurrence's own zone is a stand-in when this device does not know the stored one.
+  // If this device does not know the stored time zone, the occurrence shows another. Keep the stored one.
   const timeZone = isTimeZone(part.timing.timeZone) ? timing.timeZone : part.timing.timeZone
   const placed = { ...part, details, timing: { ...timing, timeZone, day: changes.day ?? timing.day } }
   return singlePart(revised(placed, changes), originalDate)
 }
 
-/** Lays a new rule over the parts from the occurrence on. Each keeps its own time, details and stretch of the year. */
+/**
+ * Puts the parts from this occurrence on under a new rule. Each keeps its own time and details, and starts at about the
+ * same point: if Tuesdays were to be at 14:00 from June, the new Wednesdays are at 14:00 from June too.
+ */
 function onNewDays(after: Part[], occurrence: Occurrence, rule: string, changes: DraftChanges): Part[] {
   const { originalDate } = occurrence
   const from = ({ originalDate: former, ...part }: Part, day: Day): Part => ({
@@ -34,7 +37,8 @@ function onNewDays(after: Part[], occurrence: Occurrence, rule: string, changes:
   let parts = [from(own, start)]
   const isSamePace = ruleMovedTo(own.repeat?.rule ?? '', firstDates(parts, 1)[0] ?? start) === rule
   for (const part of later.filter((each) => ruleOf(each))) {
-    // At the same pace a part takes over after as many visits as before; at another, around the same date.
+    // If visits come as often as before, a later part starts after the same number of them. If not (weekly becomes
+    // daily), it starts near the date on which it used to.
     const earlier = [...datesOf(splitAt(after, part.timing.day).before)].length
     const day = isSamePace
       ? firstDates(parts, earlier + 1).pop()
@@ -49,7 +53,10 @@ function paceOf(part: Part | undefined): string | undefined {
   return pattern ? `${pattern.interval} ${pattern.unit}` : undefined
 }
 
-/** The series' own ending, put off if its last visit has moved past it. `moved` has no ending yet. */
+/**
+ * The ending that a series has after its days move, extended if it would lose its last visit. When Tuesdays until March
+ * 30 become Wednesdays, they run until March 31. `moved` is the parts on their new days, with no ending yet.
+ */
 function endingAfterMove(occurrence: Occurrence, after: Part[], moved: Part[], newDay?: Day): Ending | undefined {
   const ending = endingOf(occurrence.appointment.data.parts)
   if (ending?.type !== 'until' || paceOf(occurrence.part) !== paceOf(moved[0])) return ending
@@ -68,7 +75,10 @@ export interface RevisedParts {
   date: Day
 }
 
-/** New days apply from the occurrence on under either scope, since earlier visits took place when they did. */
+/**
+ * The appointment's parts after a change to "this and following" or to "all". Under either scope a change of days
+ * starts at this occurrence, because earlier visits took place on the days that they did.
+ */
 export function reviseParts(occurrence: Occurrence, changes: DraftChanges, scope: 'following' | 'all'): RevisedParts {
   const { appointment, originalDate, part } = occurrence
   const stored = appointment.data.parts

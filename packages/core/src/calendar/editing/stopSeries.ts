@@ -8,7 +8,7 @@ import { timingOn } from '../timing'
 import { scheduleEdit } from './occurrenceEdits'
 import { standalone } from './reviseParts'
 
-/** The parts that give the visits that take place before this one, wherever any of them was moved from. */
+/** The parts for the visits that start before this one. A moved visit counts by where it is now, not where it began. */
 function partsBefore({ timing, startAt }: Occurrence, series: Series): Part[] {
   const { parts } = series.appointment.data
   let kept = splitAt(parts, timing.day).before
@@ -29,7 +29,7 @@ export function endSeriesBefore(occurrence: Occurrence, content: SectionContent)
   const series = seriesOf(content, appointment)
   const earlier = partsBefore(occurrence, series)
   const [first = standalone(occurrence, { details: {} }), ...rest] = earlier
-  // A moved visit stays listed without its date, unless it is called off.
+  // A moved visit is still listed after the series loses its original date, so it has to be cancelled as well.
   const calledOff = new Set(
     series.singles
       .map(({ originalDate }) => series.occurrenceOrDropped(originalDate))

@@ -5,7 +5,7 @@ import { isGoingAhead, nextOccurrences, occurrencesIn } from '../agenda'
 import type { Occurrence } from '../occurrence'
 import { fewOfEach } from './fewOfEach'
 
-/** Each relative has a share of their own, so that a busy one hides nothing of another's. */
+/** These limits are for each relative, so that one with a busy week does not crowd the others out. */
 const APPOINTMENTS_EACH = 4
 const TASKS_EACH = 3
 const DUE_WITHIN_DAYS = 7
@@ -52,7 +52,7 @@ export function datedContents({ sections, contents }: VaultState): VaultState['c
   return Object.fromEntries(Object.entries(contents).filter(([id, { loaded }]) => loaded && isDated(id)))
 }
 
-/** Every relative's next appointments, one of each series, and their due and overdue tasks, as far as decrypted. */
+/** Every relative's next appointments (one per series) and due or overdue tasks. Unloaded sections are left out. */
 export function comingUp({ relatives, contents }: Pick<VaultState, 'relatives' | 'contents'>, now: number): ComingUp {
   const entries: ComingUp['entries'] = []
   const moreTasks: ComingUp['moreTasks'] = []

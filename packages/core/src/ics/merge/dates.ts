@@ -34,7 +34,10 @@ function marksOf({ status, timing, ...texts }: Departure): Marks {
   return marks
 }
 
-/** Where the file lacks the date's series, `seriesMarks` tell what an earlier file called it. */
+/**
+ * Works out how a date in the file differs from its series. If the file holds the date without its series, its texts
+ * are compared with `seriesFingerprints`, which the last import stored.
+ */
 export function departureOf(given: FileDate, date: Day, series: Part | undefined, seriesMarks: Marks): Departure {
   const departure: Departure = { status: given.status }
   const timing = given.alone?.timing
@@ -46,7 +49,10 @@ export function departureOf(given: FileDate, date: Day, series: Part | undefined
   return departure
 }
 
-/** Nothing, if the file says of this date what it said before. A skip or move of the family's own stays. */
+/**
+ * The edit that applies what the file says about one date, or undefined if the last import said the same. Where the
+ * family skipped or moved that date themselves, their choice stays.
+ */
 export function mergeDate(
   occurrence: Occurrence,
   theirs: Departure,
@@ -58,7 +64,7 @@ export function mergeDate(
   const imported = marksOf(theirs)
   const hasChanged = (field: keyof Departure): boolean => before[field] !== imported[field]
   const changedTexts = TEXT_FIELDS.filter(hasChanged)
-  // A date with a time of its own stays put when its series moves.
+  // When the series moves, write the date's own time again, so that it does not move along.
   const isPlaced = hasChanged('timing') || (seriesMoved && !!theirs.timing)
   const isRescheduled = hasChanged('status') || isPlaced
   if (!isRescheduled && changedTexts.length === 0) return undefined
@@ -76,7 +82,7 @@ export function mergeDate(
   const weCalledOff = ours && ours.status !== 'scheduled' && ours.status !== before.status
   if ((weMoved && theirs.status !== 'cancelled') || (weCalledOff && theirs.status === 'scheduled')) {
     if (isRescheduled) caveats.add('keptOwn')
-    // What only the file called off, the file may put back.
+    // If an earlier file cancelled this date, and the family did not, this file may restore it.
     if (!weCalledOff && theirs.status === 'scheduled') patch.status = theirs.status
   } else {
     const { timing } = theirs

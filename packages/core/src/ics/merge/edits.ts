@@ -23,10 +23,10 @@ export interface Incoming {
 }
 
 export interface Target {
-  /** What an earlier import made of it. */
+  /** The appointment that an earlier import of the same event created, if any. */
   stored?: Item<'appointment'>
   content: SectionContent
-  /** For an appointment that is new. */
+  /** The id and salt to give the appointment if none is `stored`. */
   fresh: AgreedId
 }
 
@@ -70,7 +70,7 @@ function departuresOf(
   schedule: SectionContent
 ): Map<Day, Departure> {
   const departures = new Map<Day, Departure>()
-  // A file with the whole series takes back whatever it no longer says about a date.
+  // If the file holds the whole series, a skip or move that an earlier file made and this one omits is undone.
   for (const entry of parts.length > 0 ? schedule.entries.values() : []) {
     if (entry.type === 'scheduleChange' && entry.data.imported) departures.set(entry.data.originalDate, NO_DEPARTURE)
   }
@@ -84,14 +84,14 @@ function departuresOf(
   return departures
 }
 
-/** A visit that the family called off has been booked anew if the file gives it another start. */
+/** Restores a one-off that the family cancelled, if the file now gives it another start: it has been booked again. */
 function rebooking(before: Occurrence | undefined, { parts }: FileEvent, merged: MergedSeries): Edit[] {
   const [part] = isOneOff(parts) && isOneOff(merged.parts) && merged.changes.includes('timing') ? merged.parts : []
   if (!part || !before || isInSeries(before) || isGoingAhead(before)) return []
   return instantAt(part.timing) === instantAt(before.part.timing) ? [] : [scheduleEdit(before, { status: 'scheduled' })]
 }
 
-/** No edits, if the file says nothing that it has not said before. */
+/** The edits that bring one of a file's appointments into the calendar. None, if the last import said the same. */
 export function editsFor(
   incoming: Incoming,
   { stored, content, fresh }: Target,

@@ -10,13 +10,16 @@ export type PartField = (typeof PART_FIELDS)[number]
 
 interface FileChanges {
   changed: readonly PartField[]
-  /** The family changed the notes too, and their words are never thrown away. */
+  /** Both the file and the family changed the notes, so the file's are added after the family's. */
   joinsNotes: boolean
 }
 
 export const isOneOff = (parts: readonly Part[]): boolean => parts.length === 1 && !parts[0]?.repeat
 
-/** The part of another version of the appointment that holds sway where this one starts. */
+/**
+ * The part among `others` that corresponds to this one: the one-off with the same date, or else the repeating part that
+ * is in force on the day this one starts.
+ */
 export function counterpartOf(part: Part, others: readonly Part[]): Part {
   const repeating = others.filter(({ repeat }) => repeat)
   const sameDate = others.find((other) => !part.repeat && !other.repeat && soleDateOf(other) === soleDateOf(part))
@@ -43,7 +46,10 @@ function mergeSchedule(ours: Part, theirs: Part, changed: readonly PartField[]):
   return merged.repeat && !ruleOf(merged) ? theirs : merged
 }
 
-/** Cuts the file's series where the family changed "this and following", so that each stretch keeps its own edits. */
+/**
+ * Cuts the file's series at each date where the family edited "this and following", so that each piece can be merged
+ * with the family's part for the same dates.
+ */
 function cutLike(theirs: readonly Part[], ours: readonly Part[]): readonly Part[] {
   const [, ...later] = ours.filter(({ repeat }) => repeat)
   return later.reduce((parts, { timing }) => {
@@ -52,7 +58,7 @@ function cutLike(theirs: readonly Part[], ours: readonly Part[]): readonly Part[
   }, theirs)
 }
 
-/** A new time or ending for a series whose days the file left alone. Each of the family's stretches keeps its days. */
+/** Applies the file's new time or ending to the family's repeating parts. Each part keeps the days that it picks. */
 function reviseStretches(stretches: readonly Part[], series: Part, changes: FileChanges): Part[] {
   const taken = changes.changed.filter((field) => field !== 'ending')
   const revised = stretches.map((own) => ({
@@ -62,7 +68,7 @@ function reviseStretches(stretches: readonly Part[], series: Part, changes: File
   return changes.changed.includes('ending') ? withEnding(revised, series.repeat?.ending) : revised
 }
 
-/** Takes the fields that the file `changed` from its parts, and all else from the family's. */
+/** Merges the file's parts (`theirs`) into the family's (`ours`). Only the `changed` fields come from the file. */
 export function mergeParts(ours: readonly Part[], theirs: readonly Part[], changes: FileChanges): Part[] {
   const { changed } = changes
   if (!SCHEDULE_FIELDS.some((field) => changed.includes(field))) {
@@ -77,7 +83,8 @@ export function mergeParts(ours: readonly Part[], theirs: readonly Part[], chang
   function merge(part: Part): Part {
     const own = counterpartOf(part, ours)
     const isSamePart = areSingle || (own.repeat && part.repeat)
-    // Where one stretch gives way to the next, or its share of a count, means nothing once the series has other dates.
+    // In a series that the family cut, a part's ending may only say where the next part starts, or count its own 4 of
+    // 10 visits. Neither holds once the dates change, so the file's ending is taken.
     const isShare = !areSingle && (own !== stretches.at(-1) || own.repeat?.ending?.type === 'count')
     const taken = isShare ? changed.concat('ending') : changed
     const { originalDate, ...merged } = isSamePart ? mergeSchedule(own, part, taken) : part

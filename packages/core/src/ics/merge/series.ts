@@ -19,7 +19,10 @@ export interface MergedSeries {
 
 type Stored = ItemData<'appointment'>
 
-/** A series ends on its next date, which stays in view as cancelled. What has already happened is left alone. */
+/**
+ * Applies a file's cancellation. A series is made to end on its next date, which stays listed as cancelled so that the
+ * family sees what happened. Earlier visits are left alone.
+ */
 function cancel({ parts, imported = {} }: Stored, from: Day | undefined, today: Day): MergedSeries {
   const cancelled = from ?? 'all'
   if (imported.cancelled === cancelled) return { parts, marks: imported, changes: [] }
@@ -31,7 +34,8 @@ function cancel({ parts, imported = {} }: Stored, from: Day | undefined, today: 
     calledOff.push(day)
     return { ...part, repeat: { ...part.repeat, ending: { type: 'until', day } } }
   })
-  // With its ending marked as changed, a file that books it again brings the later dates back.
+  // Store the fingerprint of the shortened ending. If a later file books the series again, its ending then counts as a
+  // change, which brings the later dates back.
   const { ending = '' } = marksOfParts(ended)
   return { parts: ended, marks: { ...imported, ending, cancelled }, changes: ['cancelled'], calledOff }
 }

@@ -34,7 +34,10 @@ const USED_NAMES = new Set([
   ...['ACTION', 'TRIGGER', 'TZOFFSETFROM', 'TZOFFSETTO'],
 ])
 
-/** Unescapes text and leaves the rest as written: the library's own design makes a date of any characters at all. */
+/**
+ * Tells ical.js to unescape text and leave every other value as it was written. Left to its defaults, it would make a
+ * date out of any characters at all.
+ */
 const TEXT_ONLY = {
   ...ICAL.design.icalendar,
   value: { text: (ICAL.design.icalendar.value as { text: unknown }).text },
@@ -45,7 +48,7 @@ export const propertyOf = (component: Component, name: string): Property | undef
 export const valueOf = (component: Component, name: string): string => propertyOf(component, name)?.value ?? ''
 export const keywordOf = (component: Component, name: string): string => valueOf(component, name).toUpperCase()
 
-/** The values of a property that may come many times, each time with a list. */
+/** All the values of a property such as EXDATE, which may come on several lines, each with a comma-separated list. */
 export function listOf(component: Component, name: string): Property[] {
   return (component.properties[name] ?? []).flatMap(({ value, parameters }) =>
     (value.match(/[^,\s]+/g) ?? []).map((each) => ({ value: each, parameters }))

@@ -6,13 +6,13 @@ import { instantAt, readMoment, type Reading } from './moments'
 import { readTiming } from './timing'
 import { parseDuration } from './values'
 
-/** The details that a file goes on supplying. The others are the family's from the first import on. */
+/** The details that a later import can update. Reminders, the contact and the ride are left as the family has them. */
 type TextField = (typeof TEXT_FIELDS)[number]
 export type Texts = Partial<Pick<Details, TextField>>
 
 export const titleOf = (entry: Component): string => valueOf(entry, 'SUMMARY').replace(/\n+/g, ' ')
 
-/** Only those that the event gives. */
+/** The event's title, location and notes. Each is undefined if the event does not give it. */
 export function readTexts(event: Component): Texts {
   const description = propertyOf(event, 'DESCRIPTION')?.value
   const link = valueOf(event, 'URL')

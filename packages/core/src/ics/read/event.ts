@@ -24,7 +24,7 @@ export interface FileEvent {
   parts: Part[]
   /** By original date. */
   dates: Map<Day, FileDate>
-  /** With no date, all that is still to come. */
+  /** Present if the file cancels the appointment: `from` a date on, or without one, every visit still to come. */
   cancels?: { from?: Day }
 }
 
@@ -63,7 +63,7 @@ function readLoneDates(exceptions: Exception[], reading: Reading): FileEvent {
   return { parts: [], dates, cancels: ending && { from: ending.date } }
 }
 
-/** The later dates keep the zone of their series, and whatever text the change leaves unsaid. */
+/** Reads a RANGE=THISANDFUTURE change. It keeps the series' time zone, and any text that the change does not give. */
 function readFollowing(event: Component, { timing, details }: Part, reading: Reading): Part {
   const { title = details.title, location = details.location, notes = details.notes } = readTexts(event)
   return { timing: readTiming(event, reading, timing.timeZone), details: { ...details, title, location, notes } }
@@ -90,7 +90,7 @@ function readSeries(main: Component, others: Component[], reading: Reading): Fil
 
   let parts = written
   const shifts: { from: Day; days: number }[] = []
-  // The file goes on naming dates as the series first had them.
+  // After "this and future" moves Tuesdays to Wednesdays, the file still says March 9 for what is now March 10.
   const shifted = (date: Day): Day => addDays(date, shifts.filter(({ from }) => from <= date).pop()?.days ?? 0)
   for (const { event, date } of exceptions.filter(reachesOn)) {
     const changed = isCancelled(event) ? undefined : readFollowing(event, first, reading)

@@ -7,7 +7,10 @@ import { Refusal } from '../problems'
 import { checkDay } from './moments'
 import { dayRule, parseClauses } from './values'
 
-/** The rule that picks each day of another, some days later. Months differ too much for most such rules to exist. */
+/**
+ * Shifts every date of a rule by the days between `from` and `to`: `BYDAY=TU,TH` one day later is `BYDAY=WE,FR`. Most
+ * monthly and yearly rules are refused, since months differ in length and no rule gives the shifted dates.
+ */
 function shiftRule(rule: string, from: Day, to: Day): string {
   const clauses = parseClauses(rule)
   const filters = [...clauses.keys()].filter((name) => name.startsWith('BY')).join()
@@ -23,7 +26,10 @@ function shiftRule(rule: string, from: Day, to: Day): string {
   return dayRule(clauses)
 }
 
-/** Applies a RANGE=THISANDFUTURE change: from `date` on, every date moves as that one does, or goes if none is given. */
+/**
+ * Applies a RANGE=THISANDFUTURE change. From `date` on, every visit takes the time and details of `changed`, and moves
+ * by as many days. Without `changed`, those visits are removed.
+ */
 export function changeFollowing(parts: Part[], date: Day, changed?: Part): Part[] {
   const { before: earlier, after: following } = splitAt(parts, date)
   if (!changed) return earlier

@@ -8,7 +8,9 @@ import { titleOf } from './details'
 export interface EventGroup {
   /** Empty if the file gives none. */
   uid: string
-  /** Its UID with its start and title, which names it where the UID is missing or is not its own alone. */
+  /**
+   * Made from its UID, start and title. It identifies an event whose UID is missing, or is shared with other events.
+   */
   fullName: string
   hasOwnUid: boolean
   /** Absent when the file holds only single dates of a series. */
@@ -56,7 +58,8 @@ export async function groupEvents(entries: Component[]): Promise<Grouped> {
     const dateOf = (event: Component): string => valueOf(event, 'RECURRENCE-ID')
     const exceptions = firstOfEach(sorted.filter(dateOf), dateOf)
     const whole = sorted.filter((event) => !dateOf(event))
-    // Some booking systems give every event one UID. Only a run of different SEQUENCEs shows versions of one event.
+    // Some booking systems give all their events one UID. Treat them as versions of one event only if no two have the
+    // same SEQUENCE.
     const areVersions = new Set(whole.map(sequenceOf)).size === whole.length
     const mains = firstOfEach(whole, areVersions ? () => 'same' : fullNameOf)
     const series = mains.find((main) => main.properties.RRULE) ?? mains[0]

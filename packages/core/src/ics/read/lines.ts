@@ -5,7 +5,10 @@ const [TAB, LF, CR, SPACE] = [9, 10, 13, 32]
 const HEAD_BYTES = 4096
 const RUN_BYTES = 16 * 1024
 
-/** Done on the bytes, because some programs fold a line in the middle of a character. */
+/**
+ * Joins the long lines that the format breaks ("folds"). It works on bytes, because some programs break a line in the
+ * middle of a character.
+ */
 function unfold(bytes: Uint8Array, lineEnd: number): Uint8Array {
   const joined = new Uint8Array(bytes)
   let length = 0
@@ -21,7 +24,7 @@ function unfold(bytes: Uint8Array, lineEnd: number): Uint8Array {
   return joined.copyWithin(length, from).subarray(0, length + bytes.length - from)
 }
 
-/** So that a PDF or a photo is refused as what it is, and not for its encoding. */
+/** Runs before decoding, so that a PDF or a photo is refused as "not a calendar" and not as "not UTF-8". */
 function checkIsCalendar(bytes: Uint8Array): void {
   const head = String.fromCharCode(...bytes.subarray(0, HEAD_BYTES).filter((byte) => byte > SPACE && byte < 127))
   if (!/BEGIN:VCALENDAR/i.test(head)) throw new IcsError(head || bytes.length > HEAD_BYTES ? 'notACalendar' : 'empty')

@@ -30,7 +30,9 @@ export function checkDay(day: Day): Day {
   return day
 }
 
-/** A time that names no zone is in `usualZone`. A zone on a date alone means nothing. */
+/**
+ * Reads a date or a time. A time that names no zone is taken to be in `usualZone`. A TZID on a bare date is ignored.
+ */
 export function readMoment({ value, parameters }: Property, reading: Reading, usualZone = reading.timeZone): Moment {
   const { day, time, isUtc } = parseDate(value)
   checkDay(day)
@@ -47,11 +49,11 @@ export function inZone(moment: Moment, timeZone: string): Moment {
   return { ...wallClockAt(instantAt(moment), timeZone), timeZone }
 }
 
-/** Where a moment that names one date of a series falls on that series' own clock. */
+/** Converts a moment that picks out one date of a series, such as an EXDATE, to the series' own time zone. */
 function onClockOf(series: Timing, moment: Moment): Moment {
   const local = inZone(moment, series.timeZone)
   if (series.time || !moment.time) return local
-  // Exchange names an all-day date by the instant of its author's midnight.
+  // Exchange writes an all-day date as its author's midnight in UTC: March 2 in Berlin comes as March 1, 23:00.
   const nearestDay = moment.timeZone === 'UTC' && moment.time > '12:00' ? addDays(moment.day, 1) : moment.day
   return { day: local.time === '00:00' ? local.day : nearestDay, timeZone: series.timeZone }
 }

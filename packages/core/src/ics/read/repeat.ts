@@ -24,7 +24,8 @@ function readLastDay(until: string | undefined, timing: Timing, reading: Reading
   const written = parseDate(until)
   if (written.day >= LATEST_DAY) return undefined
   if (!timing.time && written.time && until.endsWith('59Z')) {
-    // The last second of its author's day.
+    // An all-day series may end on the last second of its author's day, given in UTC. Read the midnight that follows,
+    // and step back a day.
     const midnight = addMinutes({ day: written.day, time: written.time }, 1)
     const value = `${midnight.day}T${midnight.time}Z`
     return addDays(readSeriesDate({ value, parameters: {} }, timing, reading).day, -1)

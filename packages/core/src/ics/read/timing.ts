@@ -32,7 +32,7 @@ function spanOf(start: Moment, end: Moment): Pick<Timing, 'extraDays' | 'endTime
   return { extraDays: daysBetween(start.day, day), endTime: time }
 }
 
-/** `end` holds a date or a duration. `shownAs` is the same start, on the clock that it is to be kept on. */
+/** `end` is a DTEND or a DURATION. `shownAs` is the same instant as `start`, in the time zone to store it in. */
 export function timingOf(start: Moment, end: Property | undefined, reading: Reading, shownAs = start): Timing {
   const { day, time, timeZone } = shownAs
   const timing = { day: checkDay(day), ...(time && { time }), extraDays: 0, timeZone }
@@ -44,14 +44,17 @@ export function timingOf(start: Moment, end: Property | undefined, reading: Read
   return timing
 }
 
-/** Nobody wants to edit a visit in UTC. It stays there only in the hour that the relative's clocks show twice. */
+/**
+ * Converts a start in UTC to the relative's time zone. It stays in UTC only if it falls in the hour that repeats when
+ * clocks go back, where the local time would be read as an hour earlier.
+ */
 function onRelativeClock(start: Moment, { timeZone }: Reading): Moment {
   if (start.timeZone !== 'UTC') return start
   const local = inZone(start, timeZone)
   return instantAt(local) === instantAt(start) ? local : start
 }
 
-/** `seriesZone` is for an event that carries on a series, whose clock it must keep. */
+/** Reads an event's start and end. Pass `seriesZone` for an event that continues a series, to keep that time zone. */
 export function readTiming(event: Component, reading: Reading, seriesZone?: string): Timing {
   const written = propertyOf(event, 'DTSTART') ?? propertyOf(event, 'RECURRENCE-ID')
   if (!written) throw new Refusal('noStart')

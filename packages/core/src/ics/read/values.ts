@@ -19,7 +19,7 @@ export function parseDate(text: string): WrittenDate {
   return { day, time: match[4] && `${match[4]}:${match[5]}`, isUtc: !!match[6] }
 }
 
-/** Days count on the calendar and minutes on a stopwatch, which differ when clocks change. */
+/** Keeps days and minutes apart, because `P1D` and `PT24H` differ by an hour on the day that clocks change. */
 export function parseDuration(text: string): { days: number; minutes: number } | undefined {
   if (!DURATION.test(text)) return undefined
   const { weeks, days, hours, minutes, seconds, isNegative } = ICAL.Duration.fromString(text)
@@ -40,7 +40,7 @@ export function parseClauses(text: string): Map<string, string> {
 
 const NOT_ABOUT_DAYS = ['COUNT', 'UNTIL', 'BYHOUR', 'BYMINUTE', 'BYSECOND']
 
-/** The clauses that pick days, as a stored rule has them. */
+/** Writes a rule as it is stored: only the clauses that pick days, with no ending and no time of day. */
 export function dayRule(clauses: Map<string, string>): string {
   const rest = [...clauses]
     .filter(([name]) => name !== 'FREQ' && !NOT_ABOUT_DAYS.includes(name))

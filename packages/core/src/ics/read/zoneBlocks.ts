@@ -5,7 +5,7 @@ import { Refusal } from '../problems'
 import { listOf, valueOf, type Component } from './components'
 import { dayRule, parseClauses, parseDate, type WrittenDate } from './values'
 
-/** What a VTIMEZONE block says about the years from one on. */
+/** The clock changes that a VTIMEZONE block describes, from a given year on. */
 export interface BlockReading {
   /** The instant at which its clocks show a wall time. */
   instantOf(wallMs: number): number
@@ -19,7 +19,7 @@ interface ClockChange {
   to: number
 }
 
-/** Long enough for "the fourth Sunday" and "the last Sunday" to part ways. */
+/** Enough years for "the fourth Sunday" and "the last Sunday" to fall on different dates at least once. */
 const YEARS_COMPARED = 7
 /** Far enough ahead that every zone is on its present rules. */
 const SETTLED_YEAR = 2037
@@ -35,7 +35,7 @@ function parseOffset(text: string): number {
   return (match[1] === '-' ? -1 : 1) * (Number(match[2]) * 60 + Number(match[3])) * MINUTE_MS
 }
 
-/** Outlook starts its rules in 1601, so they are picked up shortly before the year that matters. */
+/** The days on which a yearly clock change falls. Outlook starts its rules in 1601, so skip to just before `year`. */
 function repeatedDays(ruleText: string, firstDay: Day, offset: number, year: number): Day[] {
   const clauses = parseClauses(ruleText)
   if (clauses.get('FREQ') !== 'YEARLY' || clauses.has('COUNT')) throw new Refusal('unknownZone')
@@ -82,7 +82,7 @@ export function readZoneBlock(block: Component, year: number, preferredZone: str
     .sort((first, second) => first.soon - second.soon || first.later - second.later)
 
   return {
-    // A skipped time moves forward and a doubled one is the first, as in every other zone.
+    // As in `time/zones.ts`: a time that clocks skip moves forward, and one that happens twice means the first.
     instantOf: (wallMs) => wallMs - offsetAfter(({ at, from, to }) => at + Math.max(from, to) <= wallMs),
     match: best && { zone: best.zone, isExact: best.soon === 0 },
   }

@@ -6,14 +6,17 @@ import { readZoneBlock, type BlockReading } from './zoneBlocks'
 
 export interface Placed extends WallClock {
   timeZone: string
-  /** The instant is always right. On other days, the file's zone is only `close` to this one, or `unlike` it. */
+  /**
+   * Set when no known time zone is exactly the file's. This instant is still right, but repeats might not be. `close`:
+   * `timeZone` changes its clocks on slightly different dates. `unlike`: nothing fits, and `timeZone` is UTC.
+   */
   fit?: 'close' | 'unlike'
 }
 
 /** Puts a wall time in the IANA zone that a file's TZID stands for. Throws a `Refusal` if there is no telling. */
 export type PlaceInZone = (wall: WallClock, tzid: string) => Placed
 
-/** Engines take "BST" for Bangladesh, and "EST" for a zone with no summer time. */
+/** JavaScript engines take "BST" for Bangladesh, and "EST" for a zone with no summer time. */
 const AMBIGUOUS_NAME = /^(?!UTC|GMT|[CEW]ET)[A-Z]{3}$/i
 
 function zoneNamed(tzid: string): string | undefined {

@@ -2,10 +2,13 @@ import { deriveId } from '@tendfold/api'
 import { instantOf } from '../../time'
 import { minutesOf, type AppointmentData, type Part, type Timing } from './appointment'
 
-/** By field. They are stored with a record, and tell at the next import which fields the file has changed. */
+/**
+ * A fingerprint of each field as a calendar file last gave it. They are stored with the record, so that the next import
+ * can tell the fields that the file changed from those that the family changed.
+ */
 export type Marks = Record<string, string>
 
-/** Hashing is slow on a phone, so a short value stands for itself. */
+/** Hashing is slow on a phone, so a value up to this length is its own fingerprint. */
 const MAX_PLAIN_LENGTH = 240
 
 /** A short text that differs whenever the value does. */
@@ -14,13 +17,16 @@ export function markOf(value: unknown): string {
   return text.length > MAX_PLAIN_LENGTH ? deriveId('imported', text) : text
 }
 
-/** The same on every clock, since a file's world time is kept in the relative's zone, which may change. */
+/**
+ * A timing as text to compare. It names the instant and not the time zone, because a file's UTC time is stored in the
+ * relative's time zone, which may have changed since the last import.
+ */
 export function timingText(timing: Timing): string {
   const { day, time, extraDays, timeZone } = timing
   return (time ? [instantOf(day, time, timeZone), minutesOf(timing)] : [day, extraDays]).join(' ')
 }
 
-/** The later dates of a repeat do depend on its zone. */
+/** For a repeat the time zone counts too, since it decides when the later visits fall once clocks change. */
 export function partTimingText({ timing, repeat }: Part): string {
   return repeat && timing.time ? `${timingText(timing)} ${timing.timeZone}` : timingText(timing)
 }
