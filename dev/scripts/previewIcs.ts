@@ -28,14 +28,18 @@ async function main([file, from = '', to = '', timeZone = '']: string[]): Promis
   const path = resolve(process.env.INIT_CWD ?? '.', file)
   checkIcsSize((await stat(path)).size)
   const options = { timeZone, now: start, defaultReminderMin: 60, untitled: words.untitled }
-  const { offers, refused } = await previewImport(await readFile(path), { loaded: true, entries: new Map() }, options)
+  const { candidates, refused } = await previewImport(
+    await readFile(path),
+    { loaded: true, entries: new Map() },
+    options
+  )
   for (const { title, reason } of refused) console.error(`Not imported: ${title}: ${words.reasons[reason]}`)
-  for (const { occurrence, caveats } of offers) {
+  for (const { occurrence, caveats } of candidates) {
     for (const caveat of caveats) console.error(`Note: ${occurrence.details.title}: ${words.caveats[caveat]}`)
   }
 
   const period = { firstDay: wallClockAt(start, timeZone).day, lastDay: wallClockAt(end, timeZone).day, timeZone }
-  const lines = offers
+  const lines = candidates
     .flatMap(({ result }) => occurrencesIn(result, period, isGoingAhead))
     .filter(({ startAt }) => startAt >= start && startAt < end)
     .sort((first, second) => first.startAt - second.startAt || (first.details.title < second.details.title ? -1 : 1))

@@ -1,7 +1,7 @@
 import { findOccurrence, hasUnsettledCopy } from '@tendfold/core/calendar'
 import { describeCalendar } from '@tendfold/mobile/src/components/export/describeCalendar'
 import { expect, it } from 'vitest'
-import { marksOfParts } from '@tendfold/core/items'
+import { fingerprintsOfParts } from '@tendfold/core/items'
 import { appointment, contentOf, item, NEW_YORK, part } from '../../packages/core/src/calendar/__tests__/content'
 
 const originalDate = '2027-03-01'
@@ -25,7 +25,7 @@ it('flags a ride only when its two versions name different people', () => {
 })
 
 it('takes the same file imported on two phones for no conflict, in lists and on paper', () => {
-  const imported = marksOfParts(visit.data.parts)
+  const imported = fingerprintsOfParts(visit.data.parts)
   const kept = item('appointment', { ...visit.data, imported: { ...imported, stamp: '2' } })
   const untouched = contentOf(kept, copyOf(kept, { imported: { ...imported, stamp: '1' } }))
   const edited = contentOf(kept, copyOf(kept, { parts: [part('2027-03-01 11:00')] }))

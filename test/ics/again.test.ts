@@ -15,8 +15,8 @@ test('a rescheduled visit keeps all that is the family’s', async () => {
   await ruth.edit((part) => [{ ...part, details: { ...part.details, ...own } }])
   await ruth.save(rideEdit(ruth.on('03-01'), { name: 'Dana' }), visitNotesEdit(ruth.on('03-01'), 'Ask about salt'))
 
-  const offer = await ruth.take(event(LATER, 'LOCATION:Room 2'))
-  expect(offer).toMatchObject({ state: 'changed', changes: ['timing', 'location'], caveats: [], isSuggested: true })
+  const candidate = await ruth.take(event(LATER, 'LOCATION:Room 2'))
+  expect(candidate).toMatchObject({ state: 'changed', changes: ['timing', 'location'], caveats: [], isSuggested: true })
   expect(ruth.starts()).toEqual(['03-04 11:00'])
   expect(ruth.on('03-01')).toMatchObject({ details: { ...own, location: 'Room 2' }, ride: { state: 'taken' } })
   expect(recordOf(ruth.on('03-01'), 'visitNotes')?.data.text).toBe('Ask about salt')
@@ -41,8 +41,8 @@ test('the file’s skips and moves come and go, and the family’s stay', async 
     scheduleEdit(ruth.on('03-15'), { status: 'skipped' }),
     scheduleEdit(ruth.on('03-22'), { timing: { ...ruth.on('03-22').timing, time: '16:00' } })
   )
-  const offer = await ruth.take(event(START, weekly(4)), moved('20270322T0900', '20270323T0900'))
-  expect(offer).toMatchObject({ changes: ['dates'], caveats: ['keptOwn'] })
+  const candidate = await ruth.take(event(START, weekly(4)), moved('20270322T0900', '20270323T0900'))
+  expect(candidate).toMatchObject({ changes: ['dates'], caveats: ['keptOwn'] })
   expect(ruth.starts()).toEqual(['03-01 09:00', '03-08 09:00', '03-22 16:00'])
 })
 
@@ -100,12 +100,12 @@ test.each(['UID:', 'UID:shared'])('events with "%s" are told apart by their star
 test('what is over, older or already there under another UID is offered but not chosen', async () => {
   const ruth = await openCalendar()
   await ruth.take(event(LATER, 'SEQUENCE:2'))
-  const offers = await ruth.preview(
+  const candidates = await ruth.preview(
     event('UID:past', 'DTSTART:20270105'),
     event(START, 'SEQUENCE:1'),
     event('UID:twin', LATER)
   )
-  expect(offers.map(({ isSuggested, caveats }) => [isSuggested, ...caveats])).toEqual([
+  expect(candidates.map(({ isSuggested, caveats }) => [isSuggested, ...caveats])).toEqual([
     [false],
     [false, 'older'],
     [false, 'lookalike'],
@@ -115,10 +115,10 @@ test('what is over, older or already there under another UID is offered but not 
 test('the preview saves nothing, and an edit made while it is open is kept', async () => {
   const ruth = await openCalendar()
   await ruth.take(event(START))
-  const offers = await ruth.preview(event(LATER))
+  const candidates = await ruth.preview(event(LATER))
   expect(ruth.starts()).toEqual(['03-01 09:00'])
   await ruth.edit((part) => [{ ...part, details: { ...part.details, location: 'Side door' } }])
-  await saveImport(ruth.vault, ruth.sectionId, offers)
+  await saveImport(ruth.vault, ruth.sectionId, candidates)
   expect([ruth.starts(), ruth.on('03-01').details.location]).toEqual([['03-04 11:00'], 'Side door'])
 })
 

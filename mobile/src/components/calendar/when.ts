@@ -1,4 +1,4 @@
-import { daysCovered, type Occurrence } from '@tendfold/core/calendar'
+import { daysSpanned, type Occurrence } from '@tendfold/core/calendar'
 import { daysBetween, wallClockAt, type Day, type Time, type WallClock } from '@tendfold/core/time'
 import { t } from '../../i18n'
 import { formatDay, formatTime, joinParts } from '../../i18n/format'
@@ -66,7 +66,7 @@ export function describeWhen(occurrence: Occurrence, viewpoint: Viewpoint): When
   const { allDay, timing, startAt, endAt } = occurrence
   const { relativeName, relativeZone, phoneZone } = viewpoint
   if (allDay) {
-    const { firstDay, lastDay } = daysCovered(occurrence, relativeZone)
+    const { firstDay, lastDay } = daysSpanned(occurrence, relativeZone)
     const day = range(describeDay(firstDay, viewpoint), describeDay(lastDay, viewpoint))
     return { day, start: t('when.allDay'), time: t('when.allDay') }
   }

@@ -8,7 +8,7 @@ import { FactWords } from '../items/FactWords'
 import { useOpenItem } from '../items/useOpenItem'
 import { Button, Icon, Text, Touchable } from '../ui'
 import { ConflictFlag } from './ConflictFlag'
-import { CoverageNotices } from './CoverageNotices'
+import { CompletenessNotices } from './CompletenessNotices'
 import { useAddTopic } from './useAddTopic'
 
 function Fact({ item, isAllergy, hasConflictCopy }: FactLine): ReactElement {
@@ -43,7 +43,7 @@ export function FactsBlock({ block, relative }: { block: Block<FactLine>; relati
   return (
     <>
       {panel(true)}
-      <CoverageNotices name="facts" coverage={block} />
+      <CompletenessNotices name="facts" completeness={block} />
       {block.unrecorded.includes('allergy') && (
         <View style={[styles.panel, styles.unrecorded]}>
           <View>

@@ -4,7 +4,7 @@ import type { Section } from '@tendfold/core/vault'
 import { Fragment, useState, type ReactElement } from 'react'
 import { t } from '../../i18n'
 import { Group, GroupHeading, IconButton, Row } from '../ui'
-import { CoverageNotices, type BlockName } from './CoverageNotices'
+import { CompletenessNotices, type BlockName } from './CompletenessNotices'
 import { useAddTopic } from './useAddTopic'
 
 const ROWS_AT_A_TIME = 30
@@ -30,7 +30,7 @@ export function SummaryGroup<Line extends SummaryLine<KindName>>({
   return (
     <>
       <GroupHeading>{heading ?? t(`emergency.blocks.${name}.heading`)}</GroupHeading>
-      <CoverageNotices name={name} coverage={block} />
+      <CompletenessNotices name={name} completeness={block} />
       <Group>
         {block.lines.slice(0, shown).map((line) => (
           <Fragment key={line.item.id}>{renderLine(line)}</Fragment>

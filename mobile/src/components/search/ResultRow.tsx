@@ -1,5 +1,5 @@
 import type { QueryWord } from '@tendfold/core/items'
-import { excerptOf, linesExplaining, markMatches } from '@tendfold/core/search'
+import { excerptOf, linesExplaining, highlightMatches } from '@tendfold/core/search'
 import type { ReactElement, ReactNode } from 'react'
 import { Text as Span, View } from 'react-native'
 import { fonts, space, themedStyles } from '../../constants/theme'
@@ -36,7 +36,7 @@ export function ResultRow({
 }: ResultRowProps): ReactElement {
   const styles = useStyles()
   const highlighted = (whole: string): ReactNode[] =>
-    markMatches(whole, words).map(({ text, matched }, index) =>
+    highlightMatches(whole, words).map(({ text, matched }, index) =>
       matched ? (
         <Span key={index} style={styles.match}>
           {text}

@@ -1,4 +1,5 @@
-import { daysCovered, writtenIn, type Occurrence } from '@tendfold/core/calendar'
+import { daysSpanned, type Occurrence } from '@tendfold/core/calendar'
+import { writtenIn } from '@tendfold/core/search'
 import {
   attachmentsOf,
   fieldsOf,
@@ -78,7 +79,7 @@ export function VisitResult({
   viewpoint,
 }: ResultProps & { occurrence: Occurrence; directory?: SectionContent }): ReactElement {
   const { details, records, part, status, allDay } = occurrence
-  const day = formatDay(daysCovered(occurrence, viewpoint.relativeZone).firstDay, 'medium')
+  const day = formatDay(daysSpanned(occurrence, viewpoint.relativeZone).firstDay, 'medium')
   const when = describeWhen(occurrence, viewpoint)
   const contact = linkedContact(directory, details.contactId)
   const repeat = part.repeat && status !== 'dropped' && describeRepeat(part, 'short')

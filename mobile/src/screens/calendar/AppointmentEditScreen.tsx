@@ -1,4 +1,4 @@
-import { findOccurrence, isOutOfTurn, type Occurrence } from '@tendfold/core/calendar'
+import { findOccurrence, isMovedPastAnother, type Occurrence } from '@tendfold/core/calendar'
 import { useState, type ReactElement } from 'react'
 import { AttachmentsField } from '../../components/attachments'
 import { ClashWarning } from '../../components/calendar/form/ClashWarning'
@@ -54,7 +54,7 @@ function AppointmentForm({ open, opening }: { open: OpenSection; opening: FormOp
       <ClashWarning content={content} viewpoint={viewpoint} edited={edited} alone={isMove} />
       {!isMove && (
         <>
-          {edited && isOutOfTurn(edited) ? (
+          {edited && isMovedPastAnother(edited) ? (
             <Callout tone="neutral" icon="repeat" message={t('appointmentForm.outOfTurn')} />
           ) : (
             <RepeatFields />

@@ -1,7 +1,7 @@
 import { findItem, type SectionContent } from '../items'
 import { addDays, daysBetween, wallClockAt, type Day } from '../time'
 import { expand, type OccurrenceFilter, type Walk } from './expand'
-import { daysCovered, type Occurrence } from './occurrence'
+import { daysSpanned, type Occurrence } from './occurrence'
 import { ruleOf, type Direction } from './rule'
 import { seriesOf, soleDateOf } from './series'
 
@@ -28,7 +28,7 @@ export function occurrencesIn(content: SectionContent, period: Period, filter?: 
   const to = addDays(period.lastDay, ZONE_SPREAD_DAYS)
   return [...expand(content, { from, to, direction: 1, filter })]
     .filter((occurrence) => {
-      const { firstDay, lastDay } = daysCovered(occurrence, period.timeZone)
+      const { firstDay, lastDay } = daysSpanned(occurrence, period.timeZone)
       return firstDay <= period.lastDay && lastDay >= period.firstDay
     })
     .sort(byStart)

@@ -1,4 +1,4 @@
-import { itemsOfType, memoize, type Item, type Part, type SectionContent } from '../items'
+import { itemsOfType, memoize, type Part, type SectionContent } from '../items'
 import { addDays, compareDays, type Day } from '../time'
 import type { Occurrence } from './occurrence'
 import type { Direction } from './rule'
@@ -16,8 +16,8 @@ export interface Walk {
   to?: Day
   direction: Direction
   filter?: OccurrenceFilter
-  /** Rules out whole appointments, which spares ordering and building their occurrences for `filter`. */
-  among?: (appointment: Item<'appointment'>) => boolean
+  /** Walks only these series, which is quicker than building the others' occurrences for `filter` to refuse. */
+  among?: readonly Series[]
 }
 
 interface Stream {
@@ -27,16 +27,22 @@ interface Stream {
   uniform: boolean
 }
 
-const layoutOf = memoize((content: SectionContent) => {
-  const singles: Series['singles'] = []
-  const repeating: { series: Series; part: Part }[] = []
-  for (const appointment of itemsOfType(content, 'appointment')) {
-    for (const single of singlesOf(content, appointment)) singles.push(single)
-    for (const part of appointment.data.parts) {
-      if (part.repeat) repeating.push({ series: seriesOf(content, appointment), part })
-    }
+interface Layout {
+  singles: Series['singles']
+  repeating: { series: Series; part: Part }[]
+}
+
+const repeatsOf = (series: Series): Layout['repeating'] =>
+  series.appointment.data.parts.filter((part) => part.repeat).map((part) => ({ series, part }))
+
+const layoutOf = memoize((content: SectionContent): Layout => {
+  const appointments = itemsOfType(content, 'appointment')
+  return {
+    singles: appointments.flatMap((appointment) => singlesOf(content, appointment)),
+    repeating: appointments
+      .filter(({ data }) => data.parts.some((part) => part.repeat))
+      .flatMap((appointment) => repeatsOf(seriesOf(content, appointment))),
   }
-  return { singles, repeating }
 })
 
 const comesBefore = (first: Day, second: Day, direction: Direction): boolean =>
@@ -44,20 +50,19 @@ const comesBefore = (first: Day, second: Day, direction: Direction): boolean =>
 
 function openStreams(content: SectionContent, { from, to, direction, among }: Walk): Stream[] {
   const open = (slots: Stream['slots'], uniform: boolean): Stream => ({ slots, head: slots.next().value, uniform })
-  const { singles, repeating } = layoutOf(content)
+  const { singles, repeating } = among
+    ? { singles: among.flatMap((series) => series.singles), repeating: among.flatMap(repeatsOf) }
+    : layoutOf(content)
   const inReach = singles
     .filter(({ day, lastDay }) => (direction === 1 ? lastDay >= from : day <= from))
     .filter(({ day }) => !to || !comesBefore(to, day, direction))
-    .filter(({ appointment }) => !among || among(appointment))
     .sort((first, second) => direction * compareDays(first.day, second.day))
   return [
     open(inReach.values(), false),
-    ...repeating
-      .filter(({ series }) => !among || among(series.appointment))
-      .map(({ series, part }) => {
-        const start = direction === 1 ? addDays(from, -part.timing.extraDays) : from
-        return open(series.plainRepeats(part, start, direction), true)
-      }),
+    ...repeating.map(({ series, part }) => {
+      const start = direction === 1 ? addDays(from, -part.timing.extraDays) : from
+      return open(series.plainRepeats(part, start, direction), true)
+    }),
   ]
 }
 

@@ -7,7 +7,7 @@ export {
   occurrencesIn,
   pastOccurrences,
 } from './agenda'
-export { daysCovered, hasUnsettledCopy, isInSeries, occurrenceWith, recordOf } from './occurrence'
+export { daysSpanned, hasUnsettledCopy, isInSeries, occurrenceWith, recordOf } from './occurrence'
 export type { Occurrence, OccurrenceRecord } from './occurrence'
 export * from './offsets'
 export { endingOf } from './parts'
@@ -20,11 +20,11 @@ export * from './editing/clashes'
 export * from './editing/draft'
 export * from './editing/occurrenceEdits'
 export { MAX_REPEAT_NUMBER, firstDayOf } from './editing/repeatDraft'
-export * from './editing/seriesEdits'
+export * from './editing/revision'
+export { isMovedPastAnother, scopesFor, type EditScope } from './editing/scopes'
 export * from './editing/stopSeries'
 
 export type { CalendarWords } from './heldCalendars'
 
 export * from './views/comingUp'
 export * from './views/month'
-export * from './views/search'

@@ -23,7 +23,7 @@ export interface Occurrence {
   appointment: Item<'appointment'>
   /**
    * The date that its series gave it: still March 2 after a move to March 4. Routes and records identify it by this
-   * date and the appointment's id. For the day to show, see `daysCovered`.
+   * date and the appointment's id. For the day to show, see `daysSpanned`.
    */
   originalDate: Day
   /** The part of the series that it comes from, with its repeat. */
@@ -121,7 +121,7 @@ export function occurrenceId(purpose: string, { appointment, key }: Occurrence):
 }
 
 /** The days under which someone in this zone would list it. An all-day one has the same days everywhere. */
-export function daysCovered(occurrence: Occurrence, timeZone: string): { firstDay: Day; lastDay: Day } {
+export function daysSpanned(occurrence: Occurrence, timeZone: string): { firstDay: Day; lastDay: Day } {
   const { allDay, timing, startAt, endAt } = occurrence
   if (allDay) return { firstDay: timing.day, lastDay: addDays(timing.day, timing.extraDays) }
   const firstDay = wallClockAt(startAt, timeZone).day

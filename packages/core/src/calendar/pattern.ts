@@ -1,4 +1,5 @@
 import { addDays, weekdayOf, type Day } from '../time'
+import { splitRule } from './rule'
 
 /** A repeat that is simple enough for the form to edit and for the app to put in words. Weekday 0 is Sunday. */
 export type Pattern = { interval: number } & (
@@ -66,7 +67,7 @@ function readMonthly({ BYDAY, BYMONTHDAY, BYSETPOS }: Clauses, interval: number,
  * `FREQ=WEEKLY`, the day is taken from `start`.
  */
 export function readPattern(rule: string, start: Day): Pattern | null {
-  const clauses = Object.fromEntries(rule.split(';').map((clause) => clause.split('='))) as Clauses
+  const clauses: Clauses = Object.fromEntries(splitRule(rule).map(({ name, value }) => [name, value]))
   const { FREQ, INTERVAL = '1', WKST = 'MO', ...picks } = clauses
   const interval = Number(INTERVAL)
   const usesOnly = (...names: string[]): boolean => Object.keys(picks).every((name) => names.includes(name))

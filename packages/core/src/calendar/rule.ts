@@ -12,14 +12,29 @@ export interface Rule {
   walk(from: Day, direction: Direction): Generator<Day, void>
 }
 
+interface Clause {
+  text: string
+  name: string
+  /** Undefined if the clause has no `=`. */
+  value: string | undefined
+}
+
+/** Splits an RRULE such as `FREQ=WEEKLY;BYDAY=MO` into its clauses, in order. It checks nothing. */
+export function splitRule(rule: string): Clause[] {
+  return rule.split(';').map((text) => {
+    const [name = '', value] = text.split('=')
+    return { text, name, value }
+  })
+}
+
 const DAY_CLAUSE = /^(FREQ|INTERVAL|WKST|BY(DAY|MONTHDAY|YEARDAY|WEEKNO|MONTH|SETPOS))=[A-Z0-9,+-]+$/
 
 /** How many days to ask the library for at a time. Nothing repeats more often than daily. */
 const PAGE_DAYS: Record<string, number> = {
-  'FREQ=DAILY': 32,
-  'FREQ=WEEKLY': 64,
-  'FREQ=MONTHLY': 366,
-  'FREQ=YEARLY': 3660,
+  DAILY: 32,
+  WEEKLY: 64,
+  MONTHLY: 366,
+  YEARLY: 3660,
 }
 
 const compact = (day: Day): string => `${day.replaceAll('-', '')}T000000Z`
@@ -80,16 +95,17 @@ function pagedRule(source: RRuleTemporal, firstDay: Day, lastDay: Day, pageDays:
 
 /** Null for a rule that cannot be read, or that picks no day from `firstDay` on. */
 export function readRule(firstDay: Day, { rule, ending }: Repeat): Rule | null {
-  const clauses = rule.split(';')
-  const pageDays = PAGE_DAYS[clauses.filter((clause) => clause.startsWith('FREQ=')).join()]
-  if (!pageDays || !clauses.every((clause) => DAY_CLAUSE.test(clause))) return null
+  const clauses = splitRule(rule)
+  const frequencies = clauses.filter(({ name }) => name === 'FREQ').map(({ value }) => value)
+  const pageDays = PAGE_DAYS[frequencies.join()]
+  if (!pageDays || !clauses.every(({ text }) => DAY_CLAUSE.test(text))) return null
   const lastDay = ending?.type === 'until' ? ending.day : LATEST_DAY
   const end = ending?.type === 'count' ? `COUNT=${ending.count}` : `UNTIL=${compact(lastDay)}`
   return orNull(() => {
     const source = new RRuleTemporal({ rruleString: `DTSTART:${compact(firstDay)}\nRRULE:${rule};${end}` })
     // The library silently drops a clause such as `BYMONTH=13`, and would then pick the wrong days.
     const kept = source.toString()
-    if (clauses.some((clause) => clause.startsWith('BY') && !kept.includes(clause.replace(/=.*/, '=')))) return null
+    if (clauses.some(({ name }) => name.startsWith('BY') && !kept.includes(`${name}=`))) return null
     return source.next(new Date(firstDay), true) && pagedRule(source, firstDay, lastDay, pageDays)
   })
 }

@@ -119,7 +119,7 @@ export const recordsByAppointment = memoize((content: SectionContent) =>
   )
 )
 
-const relativeZoneOf = memoize((content: SectionContent): string | undefined => {
+export const relativeZoneOf = memoize((content: SectionContent): string | undefined => {
   const zone = itemsOfType(content, 'cover')[0]?.data.timeZone
   return zone && isTimeZone(zone) ? zone : undefined
 })

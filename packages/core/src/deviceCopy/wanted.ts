@@ -1,6 +1,6 @@
 import { isGoingAhead } from '../calendar/agenda'
 import { expand } from '../calendar/expand'
-import { daysCovered, type Occurrence } from '../calendar/occurrence'
+import { daysSpanned, type Occurrence } from '../calendar/occurrence'
 import type { CalendarWords, HeldCalendar } from '../calendar/heldCalendars'
 import type { EventDetails, EventSpan } from '../device'
 import { inSlices } from '../pacing'
@@ -54,7 +54,7 @@ export function copyOf(
     title: named ? words.namedTitle(details.title, relativeName) : details.title,
     location: details.location,
     notes: writeMarker({ appointmentId: appointment.id, originalDate, maker, device, section: tagOf(sectionId) }),
-    span: allDay ? { allDay, ...daysCovered(occurrence, timeZone) } : { allDay, startAt, endAt, timeZone },
+    span: allDay ? { allDay, ...daysSpanned(occurrence, timeZone) } : { allDay, startAt, endAt, timeZone },
   }
 }
 

@@ -19,7 +19,7 @@ import { isDoctor, isPaper, PAPER_TYPES, type PaperType } from './titles'
 export type Topic = 'allergy' | 'medication' | 'emergencyContact' | 'doctor' | PaperType
 
 /** How far a block of the summary can be relied on. */
-export interface Coverage {
+export interface Completeness {
   /** `partial`: still being decrypted, or not all downloaded. */
   held: 'notShared' | 'partial' | 'whole'
   unreadable: number
@@ -29,7 +29,7 @@ export interface Coverage {
   unrecorded: Topic[]
 }
 
-export interface Block<Line> extends Coverage {
+export interface Block<Line> extends Completeness {
   lines: Line[]
 }
 
@@ -43,7 +43,7 @@ export type FactLine = SummaryLine<'emergencyFact'> & { isAllergy: boolean }
 export type MedicationLine = SummaryLine<'medication'> & { state: 'taken' | 'notStarted' | 'stopped' }
 export type PaperLine = SummaryLine<'document'> & { files: Item<'attachment'>[] }
 
-function coverageOf(content: SectionContent | undefined, recorded: [Topic, boolean][]): Coverage {
+function completenessOf(content: SectionContent | undefined, recorded: [Topic, boolean][]): Completeness {
   if (!content) return { held: 'notShared', unreadable: 0, unrecorded: [] }
   const unreadable = unreadableItems(content).length
   const lacking = content.loaded && unreadable === 0 ? recorded.filter(([, isThere]) => !isThere) : []
@@ -67,7 +67,7 @@ export function summarizeFacts(medical: SectionContent | undefined): Block<FactL
   const lines = linesOf('emergencyFact', () => true, medical)
     .map((line) => ({ ...line, isAllergy: speaksOfAllergy(line.item) }))
     .sort((first, second) => Number(second.isAllergy) - Number(first.isAllergy))
-  return { ...coverageOf(medical, [['allergy', lines.some(({ isAllergy }) => isAllergy)]]), lines }
+  return { ...completenessOf(medical, [['allergy', lines.some(({ isAllergy }) => isAllergy)]]), lines }
 }
 
 /**
@@ -101,19 +101,19 @@ export function summarizeMedications(
     return { ...line, state: startsLater(line.item.data, today.day) ? 'notStarted' : 'taken' }
   })
   const lastChanged = medical && lastChangeOf(medical, now, timeZone)
-  return { ...coverageOf(medical, [['medication', lines.length > 0]]), lines, lastChanged }
+  return { ...completenessOf(medical, [['medication', lines.length > 0]]), lines, lastChanged }
 }
 
 /** Emergency contacts, and then the other doctors. */
 export function summarizeContacts(directory: SectionContent | undefined): Block<SummaryLine<'contact'>> {
-  const isMarked = ({ data }: Item<'contact'>): boolean => data.emergencyContact === true
-  const lines = linesOf('contact', (item) => isMarked(item) || isDoctor(item), directory)
-  lines.sort((first, second) => Number(isMarked(second.item)) - Number(isMarked(first.item)))
-  const coverage = coverageOf(directory, [
-    ['emergencyContact', lines.some(({ item }) => isMarked(item))],
+  const isEmergencyContact = ({ data }: Item<'contact'>): boolean => data.emergencyContact === true
+  const lines = linesOf('contact', (item) => isEmergencyContact(item) || isDoctor(item), directory)
+  lines.sort((first, second) => Number(isEmergencyContact(second.item)) - Number(isEmergencyContact(first.item)))
+  const completeness = completenessOf(directory, [
+    ['emergencyContact', lines.some(({ item }) => isEmergencyContact(item))],
     ['doctor', lines.some(({ item }) => isDoctor(item))],
   ])
-  return { ...coverage, lines }
+  return { ...completeness, lines }
 }
 
 /** Directives, and then powers of attorney, each with the latest issued first. */
@@ -129,5 +129,5 @@ export function summarizePapers(documents: SectionContent | undefined): Block<Pa
   const recorded = found.map(({ type, papers }): [Topic, boolean] => [type, papers.length > 0])
   // One paper can be both.
   const eachOnce = new Map(lines.map((line) => [line.item.id, line]))
-  return { ...coverageOf(documents, recorded), lines: [...eachOnce.values()] }
+  return { ...completenessOf(documents, recorded), lines: [...eachOnce.values()] }
 }

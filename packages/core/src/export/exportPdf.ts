@@ -2,7 +2,7 @@ import type { Item } from '../items'
 import type { Paper, Printer } from '../pdf'
 import type { Binder } from '../pdf/binder'
 import { headingsHtml, reportHtml } from './layout'
-import { asReadersExpect, checkPassword } from './password'
+import { normalizePassword, checkPassword } from './password'
 import type { Omission, Report, ReportFile, ReportWords } from './report'
 
 /** The PDF is put together in memory, which takes several times its size. */
@@ -85,8 +85,8 @@ export async function exportPdf(job: ExportJob): Promise<ExportedPdf> {
   await beforeStep({ name: 'printing' })
   await binder.prependPrinted(await printer.toPdf(reportHtml(report, files, words, paper), paper))
   const headings = await printer.toPdf(headingsHtml(report, files, words, paper), paper)
-  const pages = await binder.markPages(headings, words.page)
+  const pages = await binder.addHeadingsAndNumbers(headings, words.page)
 
   await beforeStep({ name: 'protecting' })
-  return { bytes: await binder.seal(asReadersExpect(password), words.maker), pages, files }
+  return { bytes: await binder.seal(normalizePassword(password), words.maker), pages, files }
 }

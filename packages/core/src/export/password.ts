@@ -10,7 +10,7 @@ export interface PasswordProblems {
 }
 
 /** "é" can be typed as one character, or as "e" and an accent. PDF readers expect the single character. */
-export const asReadersExpect = (password: string): string => password.normalize('NFC')
+export const normalizePassword = (password: string): string => password.normalize('NFC')
 
 function problemOf(password: string): PasswordProblems['password'] {
   if ([...password].length < MIN_PASSWORD_CHARACTERS) return 'tooShort'
@@ -20,6 +20,6 @@ function problemOf(password: string): PasswordProblems['password'] {
 }
 
 export function checkPassword(typed: string, repeated: string): PasswordProblems {
-  const password = asReadersExpect(typed)
-  return { password: problemOf(password), repeated: asReadersExpect(repeated) === password ? undefined : 'different' }
+  const password = normalizePassword(typed)
+  return { password: problemOf(password), repeated: normalizePassword(repeated) === password ? undefined : 'different' }
 }

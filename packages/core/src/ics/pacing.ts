@@ -8,6 +8,6 @@ export function eachPaced<Value>(values: Iterable<Value>, visit: (value: Value) 
 }
 
 /** The index at which each batch starts: 0, 100 and 200 for a list of 250 in batches of 100. */
-export function runStarts(length: number, size: number): number[] {
+export function batchStarts(length: number, size: number): number[] {
   return Array.from({ length: Math.ceil(length / size) }, (_, index) => index * size)
 }

@@ -4,20 +4,20 @@ import type { Occurrence } from '../calendar/occurrence'
 import { itemsOfType, memoize, isOlder, type Entry, type Part, type SectionContent } from '../items'
 import { jsonBytes } from '../crypto'
 import { wallClockAt } from '../time'
-import { editsFor, scheduleOf, tryEdits, type Incoming } from './merge/edits'
-import type { Change } from './merge/series'
-import { findImported, importUidOf, versionMarks } from './merge/versions'
+import { editsFor, calendarWithOnly, contentAfter, type Incoming } from './merge/edits'
+import type { ImportChange } from './merge/series'
+import { findImported, importUidOf, versionOf } from './merge/versions'
 import { eachPaced } from './pacing'
-import { Refusal, type Caveat, type Reason } from './problems'
+import { Refusal, type Caveat, type RefusalReason } from './problems'
 import { readComponents, type Component } from './read/components'
 import { titleOf } from './read/details'
 import { readEvent } from './read/event'
 import { groupEvents, type EventGroup } from './read/grouping'
-import { instantAt, type ImportOptions, type Reading } from './read/moments'
+import { instantAt, type ImportOptions, type ReadContext } from './read/moments'
 import { zonesOfFile } from './read/zones'
 
 /** An appointment in a file, with what importing it would do. */
-export interface Offer {
+export interface ImportCandidate {
   key: string
   state: 'new' | 'changed' | 'same'
   /** As it would be once imported: its next date or, if none is left, its last. */
@@ -25,7 +25,7 @@ export interface Offer {
   /** For a changed appointment, its next or last date as the calendar has it now. */
   before?: Occurrence
   isOver: boolean
-  changes: Change[]
+  changes: ImportChange[]
   caveats: Caveat[]
   /** Whether its box starts ticked. */
   isSuggested: boolean
@@ -38,12 +38,12 @@ export interface Refused {
   key: string
   state: 'refused'
   title: string
-  reason: Reason
+  reason: RefusalReason
 }
 
 export interface ImportPreview {
   /** Earliest first. */
-  offers: Offer[]
+  candidates: ImportCandidate[]
   refused: Refused[]
 }
 
@@ -57,11 +57,11 @@ function isTooLarge(entry: Entry): boolean {
   return jsonBytes(entry.data).length > room
 }
 
-const lookOf = ({ timing, details }: Part): string => `${instantAt(timing)} ${details.title.toLowerCase()}`
+const startAndTitleOf = ({ timing, details }: Part): string => `${instantAt(timing)} ${details.title.toLowerCase()}`
 
-const looksIn = memoize(
+const startsAndTitlesIn = memoize(
   (content: SectionContent) =>
-    new Set(itemsOfType(content, 'appointment').flatMap(({ data }) => data.parts.map(lookOf)))
+    new Set(itemsOfType(content, 'appointment').flatMap(({ data }) => data.parts.map(startAndTitleOf)))
 )
 
 function nearestOccurrence(schedule: SectionContent, now: number): Occurrence | undefined {
@@ -72,21 +72,21 @@ function nearestOccurrence(schedule: SectionContent, now: number): Occurrence | 
   )
 }
 
-function offerOf(group: EventGroup, content: SectionContent, today: string, reading: Reading): Offer {
-  const { caveats, now } = reading
+function candidateOf(group: EventGroup, content: SectionContent, today: string, context: ReadContext): ImportCandidate {
+  const { caveats, now } = context
   const key = importUidOf(group)
   const stored = findImported(content, group)
-  const incoming = { group, today, event: readEvent(group, stored?.data.parts[0].timing, reading) }
-  const schedule = scheduleOf(content, stored)
-  const { edits, changes } = editsFor(incoming, { stored, content, fresh: { id: key, secret: key } }, caveats)
-  const result = tryEdits(schedule, edits)
+  const incoming = { group, today, event: readEvent(group, stored?.data.parts[0].timing, context) }
+  const schedule = calendarWithOnly(content, stored)
+  const { edits, changes } = editsFor(incoming, { stored, content, idIfNew: { id: key, secret: key } }, caveats)
+  const result = contentAfter(schedule, edits)
   if (edits.length > 0 && [...result.entries.values()].some(isTooLarge)) throw new Refusal('tooLarge')
   const occurrence = nearestOccurrence(result, now)
   if (!occurrence) throw new Refusal('cancelled')
 
   const state = !stored ? 'new' : edits.length > 0 ? 'changed' : 'same'
-  if (state === 'new' && looksIn(content).has(lookOf(occurrence.part))) caveats.add('lookalike')
-  if (state === 'changed' && isOlder(versionMarks(group), stored?.data.imported)) caveats.add('older')
+  if (state === 'new' && startsAndTitlesIn(content).has(startAndTitleOf(occurrence.part))) caveats.add('lookalike')
+  if (state === 'changed' && isOlder(versionOf(group), stored?.data.imported)) caveats.add('older')
   const isOver = occurrence.endAt <= now
   const isSuggested =
     state === 'new' ? !isOver && !caveats.has('lookalike') : state === 'changed' && !caveats.has('older')
@@ -104,21 +104,24 @@ export async function previewImport(
   const { groups, leftOut } = await groupEvents(entries)
   const placeInZone = zonesOfFile(zoneBlocks, options.timeZone)
   const today = wallClockAt(options.now, options.timeZone).day
-  const { offers, refused }: ImportPreview = { offers: [], refused: [] }
+  const { candidates, refused }: ImportPreview = { candidates: [], refused: [] }
 
-  function refuse(entry: Component | undefined, reason: Reason): void {
+  function refuse(entry: Component | undefined, reason: RefusalReason): void {
     const title = (entry && titleOf(entry)) || options.untitled
     refused.push({ key: `refused ${refused.length}`, state: 'refused', title, reason })
   }
 
   await eachPaced(groups, (group) => {
     try {
-      offers.push(offerOf(group, content, today, { ...options, placeInZone, caveats: new Set() }))
+      candidates.push(candidateOf(group, content, today, { ...options, placeInZone, caveats: new Set() }))
     } catch (error) {
       if (!(error instanceof Refusal)) throw error
       refuse(group.main ?? group.exceptions[0], error.reason)
     }
   })
   for (const { entry, reason } of leftOut) refuse(entry, reason)
-  return { offers: offers.sort((first, second) => first.occurrence.startAt - second.occurrence.startAt), refused }
+  return {
+    candidates: candidates.sort((first, second) => first.occurrence.startAt - second.occurrence.startAt),
+    refused,
+  }
 }

@@ -5,7 +5,7 @@ export type FileProblem =
   'empty' | 'notACalendar' | 'notUtf8' | 'oldFormat' | 'cutOff' | 'noEvents' | 'tooLarge' | 'tooManyEvents'
 
 /** Why one entry of a file cannot be taken. */
-export type Reason =
+export type RefusalReason =
   | 'noStart'
   | 'badDate'
   | 'unknownZone'
@@ -45,7 +45,7 @@ export class IcsError extends Error {
 
 /** One entry cannot be taken. The rest of the file still can. */
 export class Refusal extends Error {
-  constructor(readonly reason: Reason) {
+  constructor(readonly reason: RefusalReason) {
     super(reason)
     this.name = 'Refusal'
   }

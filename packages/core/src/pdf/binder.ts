@@ -50,7 +50,10 @@ export class Binder {
    * for each thing that was added: only the device's printer has fonts for names in every script. The page number is
    * drawn here, so `wordPage` must give Latin letters.
    */
-  async markPages(headings: Uint8Array, wordPage: (page: number, pages: number) => string): Promise<number> {
+  async addHeadingsAndNumbers(
+    headings: Uint8Array,
+    wordPage: (page: number, pages: number) => string
+  ): Promise<number> {
     const source = await PDF.load(headings)
     const count = this.parts.flat().length
     const { margin } = this.paper

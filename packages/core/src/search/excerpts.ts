@@ -43,7 +43,7 @@ function matchedSpans(text: string, words: readonly QueryWord[]): Span[] {
 }
 
 /** Cuts a text into runs, so that the first match of each query word can be highlighted. */
-export function markMatches(text: string, words: readonly QueryWord[]): TextRun[] {
+export function highlightMatches(text: string, words: readonly QueryWord[]): TextRun[] {
   const runs: TextRun[] = []
   let done = 0
   for (const [start, end] of matchedSpans(text, words)) {

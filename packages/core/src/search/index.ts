@@ -1,4 +1,5 @@
-export * from './calendarIndex'
+export { writtenIn } from './calendarIndex'
+export * from './calendarSearch'
 export * from './excerpts'
 export * from './itemIndex'
 export type { Found, SectionIndex } from './sectionIndex'

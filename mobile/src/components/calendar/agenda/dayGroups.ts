@@ -1,4 +1,4 @@
-import { daysCovered, type Occurrence } from '@tendfold/core/calendar'
+import { daysSpanned, type Occurrence } from '@tendfold/core/calendar'
 import { groupBy } from '@tendfold/core/items'
 import type { Day } from '@tendfold/core/time'
 import type { ListGroup } from '../../layout'
@@ -14,7 +14,7 @@ export interface AgendaRow {
  * The day to list an occurrence under: its first day on the relative's clock, or today for a stay that is under way.
  */
 export function listedDay(occurrence: Occurrence, viewpoint: Viewpoint): Day {
-  const { firstDay, lastDay } = daysCovered(occurrence, viewpoint.relativeZone)
+  const { firstDay, lastDay } = daysSpanned(occurrence, viewpoint.relativeZone)
   if (firstDay === lastDay || occurrence.endAt <= viewpoint.now) return firstDay
   const today = todayOf(viewpoint)
   return today < firstDay ? firstDay : today < lastDay ? today : lastDay

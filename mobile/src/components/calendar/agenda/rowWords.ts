@@ -1,4 +1,4 @@
-import { daysCovered, isGoingAhead, type Occurrence } from '@tendfold/core/calendar'
+import { daysSpanned, isGoingAhead, type Occurrence } from '@tendfold/core/calendar'
 import { daysBetween, wallClockAt, type Day } from '@tendfold/core/time'
 import { t } from '../../../i18n'
 import { describeBriefly, describeWhen, type Viewpoint } from '../when'
@@ -25,7 +25,7 @@ function rideWords(occurrence: Occurrence, now: number): Pick<RowWords, 'driver'
 }
 
 export function describeRow(occurrence: Occurrence, day: Day, viewpoint: Viewpoint): RowWords {
-  const { firstDay, lastDay } = daysCovered(occurrence, viewpoint.relativeZone)
+  const { firstDay, lastDay } = daysSpanned(occurrence, viewpoint.relativeZone)
   const end = occurrence.allDay ? { day: lastDay } : wallClockAt(occurrence.endAt, viewpoint.relativeZone)
   const everyDay = {
     ...rideWords(occurrence, viewpoint.now),

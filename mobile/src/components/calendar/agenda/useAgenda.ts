@@ -1,4 +1,5 @@
-import { nextOccurrences, pastOccurrences, prepareCalendarSearch, searchCalendar } from '@tendfold/core/calendar'
+import { nextOccurrences, pastOccurrences } from '@tendfold/core/calendar'
+import { prepareCalendarSearch, searchCalendar } from '@tendfold/core/search'
 import { useEffect, useMemo, useState } from 'react'
 import { useStore } from 'zustand'
 import { useSession, type OpenSection } from '../../../hooks/useVault'

@@ -1,4 +1,4 @@
-import { saveImport, type ImportPreview, type Offer, type Refused } from '@tendfold/core/ics'
+import { saveImport, type ImportPreview, type ImportCandidate, type Refused } from '@tendfold/core/ics'
 import { useMemo, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -11,7 +11,7 @@ import { attempt, toast } from '../../overlays'
 import { useAllowReminders } from '../../reminders/useAllowReminders'
 import { Button, Callout, Icon, Row, Text } from '../../ui'
 import type { Viewpoint } from '../when'
-import { OfferRow } from './OfferRow'
+import { CandidateRow } from './CandidateRow'
 
 interface ImportChoicesProps {
   sectionId: string
@@ -20,13 +20,13 @@ interface ImportChoicesProps {
   viewpoint: Viewpoint
 }
 
-function groupsOf({ offers, refused }: ImportPreview): ListGroup<Offer | Refused>[] {
+function groupsOf({ candidates, refused }: ImportPreview): ListGroup<ImportCandidate | Refused>[] {
   const rowsByKey = {
-    changed: offers.filter(({ state }) => state === 'changed'),
-    new: offers.filter(({ state, isOver }) => state === 'new' && !isOver),
+    changed: candidates.filter(({ state }) => state === 'changed'),
+    new: candidates.filter(({ state, isOver }) => state === 'new' && !isOver),
     refused,
-    past: offers.filter(({ state, isOver }) => state === 'new' && isOver).reverse(),
-    same: offers.filter(({ state }) => state === 'same'),
+    past: candidates.filter(({ state, isOver }) => state === 'new' && isOver).reverse(),
+    same: candidates.filter(({ state }) => state === 'same'),
   }
   return (Object.keys(rowsByKey) as (keyof typeof rowsByKey)[]).map((key) => {
     const rows = rowsByKey[key]
@@ -41,16 +41,16 @@ export function ImportChoices({ sectionId, fileName, preview, viewpoint }: Impor
   const allowReminders = useAllowReminders()
   const paddingBottom = useSafeAreaInsets().bottom + space.md
   const groups = useMemo(() => groupsOf(preview), [preview])
-  const choosable = useMemo(() => preview.offers.filter(({ state }) => state !== 'same'), [preview])
+  const choosable = useMemo(() => preview.candidates.filter(({ state }) => state !== 'same'), [preview])
   const [chosen, setChosen] = useState(() => new Set(choosable.filter(({ isSuggested }) => isSuggested)))
   const [saving, setSaving] = useState(false)
   const allChosen = chosen.size === choosable.length
   const refusedCount = preview.refused.length
 
-  function toggle(offer: Offer): void {
+  function toggle(candidate: ImportCandidate): void {
     setChosen((current) => {
       const next = new Set(current)
-      return next.delete(offer) ? next : next.add(offer)
+      return next.delete(candidate) ? next : next.add(candidate)
     })
   }
 
@@ -75,7 +75,7 @@ export function ImportChoices({ sectionId, fileName, preview, viewpoint }: Impor
               subtitle={t(`calendarImport.reasons.${row.reason}`)}
             />
           ) : (
-            <OfferRow offer={row} viewpoint={viewpoint} chosen={chosen.has(row)} onToggle={() => toggle(row)} />
+            <CandidateRow candidate={row} viewpoint={viewpoint} chosen={chosen.has(row)} onToggle={() => toggle(row)} />
           )
         }
         header={

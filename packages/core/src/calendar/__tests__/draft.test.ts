@@ -5,7 +5,7 @@ import {
   findOccurrence,
   moveStart,
   newDraft,
-  seriesEdits,
+  planRevision,
   validateDraft,
   type AppointmentDraft,
 } from '@tendfold/core/calendar'
@@ -18,7 +18,7 @@ const draft = (fields: Partial<AppointmentDraft> = {}) => ({ ...newDraft(default
 const opened = (seen: Item<'appointment'>) => draftOf(firstOf(seen))
 
 function saved(values: AppointmentDraft, seen?: Item<'appointment'>) {
-  const [edit] = seen ? seriesEdits(values, firstOf(seen), 'all', contentOf(seen)) : draftEdits(values)
+  const [edit] = seen ? planRevision(values, firstOf(seen), 'all', contentOf(seen)).edits : draftEdits(values)
   const data = edit?.op === 'change' ? { ...seen?.data, ...edit.patch } : edit?.op === 'put' && edit.data
   return { ...item('appointment', data as ItemData<'appointment'>), id: values.id }
 }

@@ -1,5 +1,5 @@
 import {
-  daysCovered,
+  daysSpanned,
   findOccurrence,
   nextOccurrences,
   occurrencesIn,
@@ -37,7 +37,7 @@ describe('time zones', () => {
   it('lists an all-day stay under the same days everywhere, and while it is under way', () => {
     const content = contentOf(appointment(part('2027-02-10', { extraDays: 19 })))
     const [stay] = occurrencesIn(content, MARCH)
-    expect(daysCovered(stay!, 'Pacific/Auckland')).toEqual({ firstDay: '2027-02-10', lastDay: '2027-03-01' })
+    expect(daysSpanned(stay!, 'Pacific/Auckland')).toEqual({ firstDay: '2027-02-10', lastDay: '2027-03-01' })
     expect(nextOccurrences(content, NOW, 5)).toEqual([stay])
     expect(pastOccurrences(content, NOW, 5)).toEqual([])
   })

@@ -5,7 +5,7 @@ import {
   moveStart,
   nextOccurrences,
   scopesFor,
-  seriesEdits,
+  planRevision,
   type AppointmentDraft,
   type EditScope,
 } from '@tendfold/core/calendar'
@@ -29,7 +29,7 @@ function seriesOn(phone: Phone, id: string) {
     on,
     scopes: (date: string, fields: Partial<AppointmentDraft>) => scopesFor(draft(date, fields), on(date), content()),
     edit: (date: string, scope: EditScope, fields: Partial<AppointmentDraft>) =>
-      phone.save(sectionId, seriesEdits(draft(date, fields), on(date), scope, content())),
+      phone.save(sectionId, planRevision(draft(date, fields), on(date), scope, content()).edits),
     stop: (date: string) => phone.save(sectionId, endSeriesBefore(on(date), content())),
     rings: () => phone.notifier.waiting.map(({ at }) => clockText(at).slice(5)),
     listed: () =>

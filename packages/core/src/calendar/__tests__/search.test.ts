@@ -1,4 +1,4 @@
-import { searchCalendar } from '@tendfold/core/calendar'
+import { searchCalendar } from '@tendfold/core/search'
 import type { SectionContent } from '@tendfold/core/items'
 import { expect, test } from 'vitest'
 import { appointment, contentOf, item, part } from './content'

@@ -3,11 +3,11 @@ import { change, type Details, type Edit } from '../../items'
 import { recordOf, type Occurrence } from '../occurrence'
 import { hasDate } from '../parts'
 import type { Series } from '../series'
-import { detailsBeyond } from './draftChanges'
-import { sameWeekAs, type Heirs } from './heirs'
+import { differingDetails } from './draftChanges'
+import { sameWeekAs, type ReplacementDates } from './replacementDates'
 import { AS_PLANNED, needsRideEdit, rideEdit, scheduleEdit, visitNotesEdit } from './occurrenceEdits'
 
-export const writtenNotes = (occurrence: Occurrence): string => recordOf(occurrence, 'visitNotes')?.data.text ?? ''
+export const visitNotesOf = (occurrence: Occurrence): string => recordOf(occurrence, 'visitNotes')?.data.text ?? ''
 
 export const joinNotes = (ours: string, theirs = ''): string =>
   ours.includes(theirs) ? ours : `${ours}\n\n${theirs}`.trim()
@@ -16,17 +16,17 @@ export const joinNotes = (ours: string, theirs = ''): string =>
  * The details of a visit that moves onto another date of its series. What was typed for the moving visit alone wins,
  * except that if both dates have notes of their own, both are kept.
  */
-export function detailsOnto(heir: Occurrence, brought: Details): Details {
-  const own = detailsBeyond(brought, heir.part.details)
-  const { notes } = detailsBeyond(heir.details, heir.part.details)
-  return { ...heir.details, ...own, ...(notes && { notes: joinNotes(notes, own.notes) }) }
+export function combinedDetails(replacement: Occurrence, brought: Details): Details {
+  const own = differingDetails(brought, replacement.part.details)
+  const { notes } = differingDetails(replacement.details, replacement.part.details)
+  return { ...replacement.details, ...own, ...(notes && { notes: joinNotes(notes, own.notes) }) }
 }
 
 /**
  * Moves a visit's driver, notes, questions and files to the date that replaces it. If that date already has a driver or
  * notes, it keeps them.
  */
-export function handOver(from: Occurrence, to: Occurrence): Edit[] {
+export function moveRecords(from: Occurrence, to: Occurrence): Edit[] {
   return from.records.flatMap((record): Edit[] => {
     switch (record.type) {
       case 'question':
@@ -38,7 +38,7 @@ export function handOver(from: Occurrence, to: Occurrence): Edit[] {
           ? [rideEdit(to, record.data.driver), rideEdit(from, null)]
           : []
       case 'visitNotes':
-        return record.data.text && !writtenNotes(to)
+        return record.data.text && !visitNotesOf(to)
           ? [visitNotesEdit(to, record.data.text), visitNotesEdit(from, '')]
           : []
       case 'scheduleChange':
@@ -47,7 +47,7 @@ export function handOver(from: Occurrence, to: Occurrence): Edit[] {
   })
 }
 
-function carryNeed(from: Occurrence, to: Occurrence): Edit[] {
+function carryRideNeed(from: Occurrence, to: Occurrence): Edit[] {
   const needed = recordOf(from, 'ride')?.data.needed
   return needed === undefined || to.ride.state === 'taken' ? [] : [needsRideEdit(to, needed)]
 }
@@ -66,20 +66,25 @@ function carrySchedule(from: Occurrence, to: Occurrence): Edit[] {
  * skip, driver and questions of March 9 go to March 10. A visit with notes has already taken place, so it stays on its
  * day. Dates in `handled` neither give nor receive records, because the caller has dealt with them.
  */
-export function carryToNewDays(before: Series, after: Series, settled: Day[], heirsOf: Heirs = sameWeekAs): Edit[] {
+export function carryToNewDays(
+  before: Series,
+  after: Series,
+  handled: Day[],
+  replacementsFor: ReplacementDates = sameWeekAs
+): Edit[] {
   const was = (day: Day): boolean => hasDate(before.appointment.data.parts, day)
   const is = (day: Day): boolean => hasDate(after.appointment.data.parts, day)
-  const taken = new Set(settled)
+  const taken = new Set(handled)
   const lost = before.singles
     .map(({ originalDate }) => originalDate)
     .filter((day) => was(day) && !is(day) && !taken.has(day))
   return lost.sort().flatMap((day) => {
     const from = before.occurrenceOn(day)
-    const heir = heirsOf(day).find((each) => is(each) && !was(each) && !taken.has(each))
-    const to = heir && after.occurrenceOn(heir)
-    if (!from || !to || writtenNotes(from)) return []
+    const replacement = replacementsFor(day).find((each) => is(each) && !was(each) && !taken.has(each))
+    const to = replacement && after.occurrenceOn(replacement)
+    if (!from || !to || visitNotesOf(from)) return []
     taken.add(to.originalDate)
-    return [...carryNeed(from, to), ...handOver(from, to), ...carrySchedule(from, to)]
+    return [...carryRideNeed(from, to), ...moveRecords(from, to), ...carrySchedule(from, to)]
   })
 }
 
@@ -91,12 +96,12 @@ export function carryToNewZone(
   series: Series,
   edited: Occurrence,
   timeZone: string,
-  reachesEarlier: boolean,
-  settled: Day[]
+  affectsEarlier: boolean,
+  handled: Day[]
 ): Edit[] {
   if (timeZone === edited.timing.timeZone) return []
   return series.singles.flatMap(({ originalDate }) => {
-    if (settled.includes(originalDate) || (originalDate < edited.originalDate && !reachesEarlier)) return []
+    if (handled.includes(originalDate) || (originalDate < edited.originalDate && !affectsEarlier)) return []
     const visit = series.occurrenceOrDropped(originalDate)
     const goesAlong = visit.moved && visit.status !== 'dropped' && visit.timing.timeZone === edited.timing.timeZone
     return goesAlong ? scheduleEdit(visit, { timing: { ...visit.timing, timeZone } }) : []

@@ -21,7 +21,7 @@ export interface DraftChanges {
 }
 
 /** The fields of `details` whose value is not the same in `base`. */
-export function detailsBeyond(details: Partial<Details>, base: Partial<Details>): Partial<Details> {
+export function differingDetails(details: Partial<Details>, base: Partial<Details>): Partial<Details> {
   return Object.fromEntries(Object.entries(details).filter(([name, value]) => !shallow(value, base[name])))
 }
 
@@ -38,7 +38,7 @@ export function changesBetween(opened: AppointmentDraft, draft: AppointmentDraft
   const hasNewStart = timing.time !== before.timing.time
   const leftRuleBehind = draft.day !== opened.day && draft.rule !== ruleMovedTo(draft.rule, draft.day)
   return {
-    details: detailsBeyond(details, before.details),
+    details: differingDetails(details, before.details),
     ...(timing.day !== before.timing.day && { day: timing.day }),
     ...(hasNewStart && { start: timing }),
     ...((hasNewStart || timing.timeZone !== before.timing.timeZone) && { timeZone: timing.timeZone }),
@@ -51,7 +51,7 @@ export function changesBetween(opened: AppointmentDraft, draft: AppointmentDraft
 /** Whether two people changed the same thing, so that one's change would replace the other's. */
 export function collide({ details, ...mine }: DraftChanges, theirs: DraftChanges): boolean {
   return (
-    Object.keys(detailsBeyond(details, theirs.details)).some((name) => name in theirs.details) ||
+    Object.keys(differingDetails(details, theirs.details)).some((name) => name in theirs.details) ||
     Object.keys(mine).some((name) => name in theirs)
   )
 }

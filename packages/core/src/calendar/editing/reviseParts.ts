@@ -5,14 +5,14 @@ import { readPattern, ruleMovedTo } from '../pattern'
 import type { Ending, Part } from '../../items'
 import { ruleOf } from '../rule'
 import { retimed, type DraftChanges } from './draftChanges'
-import { heirsAfter } from './heirs'
+import { replacementsAfterMove } from './replacementDates'
 
 function revised(part: Part, changes: DraftChanges): Part {
   return { ...part, timing: retimed(part.timing, changes), details: { ...part.details, ...changes.details } }
 }
 
 /** The occurrence with the changes made, as a part of its own. */
-export function standalone({ part, timing, details, originalDate }: Occurrence, changes: DraftChanges): Part {
+export function asOwnPart({ part, timing, details, originalDate }: Occurrence, changes: DraftChanges): Part {
   // If this device does not know the stored time zone, the occurrence shows another. Keep the stored one.
   const timeZone = isTimeZone(part.timing.timeZone) ? timing.timeZone : part.timing.timeZone
   const placed = { ...part, details, timing: { ...timing, timeZone, day: changes.day ?? timing.day } }
@@ -30,7 +30,7 @@ function onNewDays(after: Part[], occurrence: Occurrence, rule: string, changes:
     timing: { ...part.timing, day },
     repeat: { ...part.repeat, rule, ending: undefined },
   })
-  const own = occurrence.part.repeat ? revised(occurrence.part, changes) : standalone(occurrence, changes)
+  const own = occurrence.part.repeat ? revised(occurrence.part, changes) : asOwnPart(occurrence, changes)
   const staysInStep = occurrence.part.repeat && hasDate([from(own, originalDate)], originalDate)
   const start = changes.day ?? (staysInStep ? originalDate : occurrence.timing.day)
   const later = after.filter((part) => !hasDate([part], originalDate))
@@ -65,7 +65,10 @@ function endingAfterMove(occurrence: Occurrence, after: Part[], moved: Part[], n
   const newLast = firstDates(moved, former.length).pop()
   if (!last || !newLast || newLast <= ending.day || hasDate(moved, last)) return ending
   const formerDays = withEnding(after, undefined)
-  const day = heirsAfter(occurrence, newDay)(last).find((each) => hasDate(moved, each) && !hasDate(formerDays, each))
+  const day = replacementsAfterMove(
+    occurrence,
+    newDay
+  )(last).find((each) => hasDate(moved, each) && !hasDate(formerDays, each))
   return day && day > ending.day ? { ...ending, day } : ending
 }
 
@@ -101,7 +104,7 @@ export function reviseParts(occurrence: Occurrence, changes: DraftChanges, scope
       date: firstDates(parts.slice(0, 1), 1)[0] ?? originalDate,
     }
   }
-  const alone = standalone(occurrence, changes)
+  const alone = asOwnPart(occurrence, changes)
   if (changes.rule === '') return { parts: scope === 'all' ? [alone] : [...before, alone], date: originalDate }
   const others = after.filter((each) => each.repeat || !hasDate([each], originalDate))
   return { parts: [...before, ...others, alone], date: originalDate }

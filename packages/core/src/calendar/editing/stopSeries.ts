@@ -6,7 +6,7 @@ import { hasDate, singlePart, splitAt } from '../parts'
 import { seriesOf, type Series } from '../series'
 import { timingOn } from '../timing'
 import { scheduleEdit } from './occurrenceEdits'
-import { standalone } from './reviseParts'
+import { asOwnPart } from './reviseParts'
 
 /** The parts for the visits that start before this one. A moved visit counts by where it is now, not where it began. */
 function partsBefore({ timing, startAt }: Occurrence, series: Series): Part[] {
@@ -28,7 +28,7 @@ export function endSeriesBefore(occurrence: Occurrence, content: SectionContent)
   const { appointment } = occurrence
   const series = seriesOf(content, appointment)
   const earlier = partsBefore(occurrence, series)
-  const [first = standalone(occurrence, { details: {} }), ...rest] = earlier
+  const [first = asOwnPart(occurrence, { details: {} }), ...rest] = earlier
   // A moved visit is still listed after the series loses its original date, so it has to be cancelled as well.
   const calledOff = new Set(
     series.singles

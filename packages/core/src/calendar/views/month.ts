@@ -1,7 +1,7 @@
 import type { SectionContent } from '../../items'
 import { addDays, daysBetween, weekStart, type Day } from '../../time'
 import { occurrencesIn } from '../agenda'
-import { daysCovered, type Occurrence } from '../occurrence'
+import { daysSpanned, type Occurrence } from '../occurrence'
 
 const WEEK_LENGTH = 7
 
@@ -27,7 +27,7 @@ export function monthOccurrences(content: SectionContent, day: Day, timeZone: st
   const days = daysFrom(period.firstDay, daysBetween(period.firstDay, period.lastDay) + 1)
   const month = new Map(days.map((date): [Day, Occurrence[]] => [date, []]))
   for (const occurrence of occurrencesIn(content, period)) {
-    const { firstDay, lastDay } = daysCovered(occurrence, timeZone)
+    const { firstDay, lastDay } = daysSpanned(occurrence, timeZone)
     for (const date of days) if (date >= firstDay && date <= lastDay) month.get(date)?.push(occurrence)
   }
   return month

@@ -1,4 +1,4 @@
-import { draftOf, seriesEdits } from '@tendfold/core/calendar'
+import { draftOf, planRevision } from '@tendfold/core/calendar'
 import { describe, expect, it, vi } from 'vitest'
 import { createFakeRoutes } from '../../../../../test/fakes/routes'
 import { NEW_YORK, contentOf, firstOf, part } from '../../calendar/__tests__/content'
@@ -35,7 +35,7 @@ describe('a copy', () => {
       for (let round = 1; round <= 5; round++) {
         const seen = phone.appointment(id)
         const draft = { ...draftOf(firstOf(seen)), title: `Scan ${round}` }
-        await phone.save(seen.sectionId, seriesEdits(draft, firstOf(seen), 'all', contentOf(seen)))
+        await phone.save(seen.sectionId, planRevision(draft, firstOf(seen), 'all', contentOf(seen)).edits)
       }
       expect(draftOf(firstOf(phone.appointment(id)))).toMatchObject({ allDay: true, day: '2027-03-09', endDay: '' })
       expect(phone.calendar.eventsIn('home')).toMatchObject([

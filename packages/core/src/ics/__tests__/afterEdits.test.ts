@@ -46,8 +46,8 @@ test('a visit that the family cancelled is on again once the file gives it a new
   await ruth.take(event(START, 'LOCATION:Room 2'))
   await ruth.take(event(START, 'DURATION:PT20M'))
   expect(ruth.starts()).toEqual([])
-  const offer = await ruth.take(event(LATER))
-  expect([ruth.starts(), offer.changes, offer.caveats]).toEqual([['03-04 11:00'], ['timing'], ['replacesOwn']])
+  const candidate = await ruth.take(event(LATER))
+  expect([ruth.starts(), candidate.changes, candidate.caveats]).toEqual([['03-04 11:00'], ['timing'], ['replacesOwn']])
 })
 
 test('a cancelled series takes along a missed visit that was put off, and a new booking brings it back', async () => {

@@ -3,7 +3,7 @@ import {
   findOccurrence,
   isGoingAhead,
   moveStart,
-  seriesEdits,
+  planRevision,
   type EditScope,
   type Part,
 } from '@tendfold/core/calendar'
@@ -30,7 +30,7 @@ export function calendarOn({ vault }: Device) {
   const on = (day: string) => findOccurrence(content(), all()[0]!.id, `2027-${day}`)!
   const clock = { now: options.now, timeZone: options.timeZone }
   const preview = async (...lines: string[]) =>
-    (await previewImport(bytesOf(calendar(...lines)), content(), { ...options, ...clock })).offers
+    (await previewImport(bytesOf(calendar(...lines)), content(), { ...options, ...clock })).candidates
   return {
     vault,
     sectionId,
@@ -46,18 +46,18 @@ export function calendarOn({ vault }: Device) {
     /** As the appointment form would. */
     revise(date: string, scope: EditScope, { day, time }: { day?: string; time?: string }) {
       const draft = moveStart(draftOf(on(date)), { day: day && `2027-${day}`, time })
-      return save(...seriesEdits(draft, on(date), scope, content()))
+      return save(...planRevision(draft, on(date), scope, content()).edits)
     },
     /** Imports a file, and checks that importing it once more writes nothing. */
     async take(...lines: string[]) {
-      const offers = await preview(...lines)
-      await saveImport(vault, sectionId, offers)
+      const candidates = await preview(...lines)
+      await saveImport(vault, sectionId, candidates)
       const saved = content()
       const again = await preview(...lines)
       await saveImport(vault, sectionId, again)
-      expect(again.map(({ state }) => state)).toEqual(offers.map(() => 'same'))
+      expect(again.map(({ state }) => state)).toEqual(candidates.map(() => 'same'))
       expect(content()).toBe(saved)
-      return offers[0]!
+      return candidates[0]!
     },
   }
 }

@@ -72,8 +72,8 @@ test('a mistyped file is refused by name, or gives records that can be stored', 
     const text = typos.reduce((each, [at, cut, put]) => each.slice(0, at) + put + each.slice(at + cut), sound)
     const file = await readBytes(bytesOf(text)).catch((error) => void expect(error).toBeInstanceOf(IcsError))
     if (!file) return
-    expect(file.offers.length + file.refused.length).toBeGreaterThan(0)
-    const records = file.offers.flatMap(({ result }) => [...result.entries.values()]) as Item[]
+    expect(file.candidates.length + file.refused.length).toBeGreaterThan(0)
+    const records = file.candidates.flatMap(({ result }) => [...result.entries.values()]) as Item[]
     for (const { type, data } of records) expect(dataSchemas[type].safeParse(data).error).toBeUndefined()
   })
   await fc.assert(property, { seed: 5546, numRuns: 400 })

@@ -21,14 +21,14 @@ export const startOf = ({ allDay, timing, startAt }: Occurrence) =>
 
 /** What a file would put on an empty calendar in 2027. */
 export async function readBytes(bytes: Uint8Array) {
-  const { offers, refused } = await previewImport(bytes, contentOf(), options)
-  const occurrences = offers.flatMap(({ result }) => in2027(result)).sort(byStart)
+  const { candidates, refused } = await previewImport(bytes, contentOf(), options)
+  const occurrences = candidates.flatMap(({ result }) => in2027(result)).sort(byStart)
   return {
-    offers,
+    candidates,
     occurrences,
     first: occurrences[0]!,
     starts: occurrences.filter(isGoingAhead).map(startOf),
-    caveats: offers.flatMap(({ caveats }) => caveats),
+    caveats: candidates.flatMap(({ caveats }) => caveats),
     refused: refused.map(({ title, reason }) => `${title}: ${reason}`),
   }
 }

@@ -2,11 +2,11 @@ import { joinNotes } from '../../calendar/editing/carryRecords'
 import { scheduleEdit } from '../../calendar/editing/occurrenceEdits'
 import { recordOf, type Occurrence } from '../../calendar/occurrence'
 import {
-  markOf,
+  fingerprintOf,
   timingText,
   TEXT_FIELDS,
   type Edit,
-  type Marks,
+  type Fingerprints,
   type OccurrenceStatus,
   type Part,
   type Timing,
@@ -18,35 +18,41 @@ import type { Texts } from '../read/details'
 import type { FileDate } from '../read/event'
 
 /** How one date differs from its series. */
-export interface Departure extends Texts {
+export interface DateDifference extends Texts {
   status: OccurrenceStatus
   timing?: Timing
 }
 
-export const NO_DEPARTURE: Departure = { status: 'scheduled' }
+export const NO_DIFFERENCE: DateDifference = { status: 'scheduled' }
 
 const isUsual = (timing: Timing, part: Part, date: Day): boolean =>
   timingText(timing) === timingText(timingOn(part, date))
 
-function marksOf({ status, timing, ...texts }: Departure): Marks {
-  const marks: Marks = { status, ...(timing && { timing: timingText(timing) }) }
-  for (const field of TEXT_FIELDS) if (texts[field] !== undefined) marks[field] = markOf(texts[field])
-  return marks
+function fingerprintsOf({ status, timing, ...texts }: DateDifference): Fingerprints {
+  const fingerprints: Fingerprints = { status, ...(timing && { timing: timingText(timing) }) }
+  for (const field of TEXT_FIELDS) if (texts[field] !== undefined) fingerprints[field] = fingerprintOf(texts[field])
+  return fingerprints
 }
 
 /**
  * Works out how a date in the file differs from its series. If the file holds the date without its series, its texts
  * are compared with `seriesFingerprints`, which the last import stored.
  */
-export function departureOf(given: FileDate, date: Day, series: Part | undefined, seriesMarks: Marks): Departure {
-  const departure: Departure = { status: given.status }
+export function differenceOf(
+  given: FileDate,
+  date: Day,
+  series: Part | undefined,
+  seriesFingerprints: Fingerprints
+): DateDifference {
+  const difference: DateDifference = { status: given.status }
   const timing = given.alone?.timing
-  if (timing && !(series && isUsual(timing, series, date))) departure.timing = timing
+  if (timing && !(series && isUsual(timing, series, date))) difference.timing = timing
   for (const field of TEXT_FIELDS) {
     const text = given.texts?.[field]
-    if (series ? text !== series.details[field] : markOf([text]) !== seriesMarks[field]) departure[field] = text
+    if (series ? text !== series.details[field] : fingerprintOf([text]) !== seriesFingerprints[field])
+      difference[field] = text
   }
-  return departure
+  return difference
 }
 
 /**
@@ -55,24 +61,24 @@ export function departureOf(given: FileDate, date: Day, series: Part | undefined
  */
 export function mergeDate(
   occurrence: Occurrence,
-  theirs: Departure,
+  theirs: DateDifference,
   seriesMoved: boolean,
   caveats: Set<Caveat>
 ): Edit | undefined {
   const ours = recordOf(occurrence, 'scheduleChange')?.data
-  const before = ours?.imported ?? marksOf(NO_DEPARTURE)
-  const imported = marksOf(theirs)
-  const hasChanged = (field: keyof Departure): boolean => before[field] !== imported[field]
+  const before = ours?.imported ?? fingerprintsOf(NO_DIFFERENCE)
+  const imported = fingerprintsOf(theirs)
+  const hasChanged = (field: keyof DateDifference): boolean => before[field] !== imported[field]
   const changedTexts = TEXT_FIELDS.filter(hasChanged)
   // When the series moves, write the date's own time again, so that it does not move along.
   const isPlaced = hasChanged('timing') || (seriesMoved && !!theirs.timing)
   const isRescheduled = hasChanged('status') || isPlaced
   if (!isRescheduled && changedTexts.length === 0) return undefined
 
-  const patch: Parameters<typeof scheduleEdit>[1] & { imported: Marks } = { imported }
+  const patch: Parameters<typeof scheduleEdit>[1] & { imported: Fingerprints } = { imported }
   for (const field of changedTexts) {
     const own = ours?.details?.[field]
-    const isContested = own !== undefined && own !== theirs[field] && markOf(own) !== before[field]
+    const isContested = own !== undefined && own !== theirs[field] && fingerprintOf(own) !== before[field]
     if (isContested) caveats.add(field === 'notes' ? 'notesJoined' : 'replacesOwn')
     const text = isContested && field === 'notes' ? joinNotes(own, theirs.notes) : theirs[field]
     patch.details = { ...ours?.details, ...patch.details, [field]: text }

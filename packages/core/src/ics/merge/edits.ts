@@ -10,10 +10,10 @@ import type { Caveat } from '../problems'
 import type { FileEvent } from '../read/event'
 import type { EventGroup } from '../read/grouping'
 import { instantAt } from '../read/moments'
-import { NO_DEPARTURE, departureOf, mergeDate, type Departure } from './dates'
+import { NO_DIFFERENCE, differenceOf, mergeDate, type DateDifference } from './dates'
 import { isOneOff } from './parts'
-import { mergeSeries, type Change, type MergedSeries } from './series'
-import { importUidOf, versionMarks } from './versions'
+import { mergeSeries, type ImportChange, type MergedSeries } from './series'
+import { importUidOf, versionOf } from './versions'
 
 /** One appointment of a file, read and ready to be applied to a calendar. */
 export interface Incoming {
@@ -27,11 +27,11 @@ export interface Target {
   stored?: Item<'appointment'>
   content: SectionContent
   /** The id and salt to give the appointment if none is `stored`. */
-  fresh: AgreedId
+  idIfNew: AgreedId
 }
 
 /** A calendar that holds only one appointment, with its skips and moves. */
-export function scheduleOf(content: SectionContent, stored: Item<'appointment'> | undefined): SectionContent {
+export function calendarWithOnly(content: SectionContent, stored: Item<'appointment'> | undefined): SectionContent {
   const items: Item[] = stored ? [stored, ...childrenOf(content, stored.id, 'scheduleChange')] : []
   return { loaded: true, entries: new Map(items.map((item) => [item.id, item])) }
 }
@@ -40,7 +40,7 @@ const UNSAVED = { sectionId: '', writeId: '', pending: false, isConflictCopy: fa
 const NOBODY = { accountId: '', name: '' }
 
 /** What the content would be once an import's edits were saved. */
-export function tryEdits(content: SectionContent, edits: readonly Edit[]): SectionContent {
+export function contentAfter(content: SectionContent, edits: readonly Edit[]): SectionContent {
   if (edits.length === 0) return content
   const entries = new Map(content.entries)
   for (const edit of edits) {
@@ -64,24 +64,24 @@ function datesMovedTo(schedule: SectionContent, firstDay: Day): Day[] {
   )
 }
 
-function departuresOf(
+function differencesOf(
   { event: { parts, dates, cancels }, today }: Incoming,
   merged: MergedSeries,
   schedule: SectionContent
-): Map<Day, Departure> {
-  const departures = new Map<Day, Departure>()
+): Map<Day, DateDifference> {
+  const differences = new Map<Day, DateDifference>()
   // If the file holds the whole series, a skip or move that an earlier file made and this one omits is undone.
   for (const entry of parts.length > 0 ? schedule.entries.values() : []) {
-    if (entry.type === 'scheduleChange' && entry.data.imported) departures.set(entry.data.originalDate, NO_DEPARTURE)
+    if (entry.type === 'scheduleChange' && entry.data.imported) differences.set(entry.data.originalDate, NO_DIFFERENCE)
   }
   const [sole] = isOneOff(parts) && isOneOff(merged.parts) ? merged.parts : []
   for (const [date, given] of dates) {
     const series = partGiving(parts, date)
-    departures.set(sole && series ? soleDateOf(sole) : date, departureOf(given, date, series, merged.marks))
+    differences.set(sole && series ? soleDateOf(sole) : date, differenceOf(given, date, series, merged.fingerprints))
   }
   const putOff = merged.calledOff && !cancels?.from ? datesMovedTo(schedule, today) : []
-  for (const date of [...(merged.calledOff ?? []), ...putOff]) departures.set(date, { status: 'cancelled' })
-  return departures
+  for (const date of [...(merged.calledOff ?? []), ...putOff]) differences.set(date, { status: 'cancelled' })
+  return differences
 }
 
 /** Restores a one-off that the family cancelled, if the file now gives it another start: it has been booked again. */
@@ -94,9 +94,9 @@ function rebooking(before: Occurrence | undefined, { parts }: FileEvent, merged:
 /** The edits that bring one of a file's appointments into the calendar. None, if the last import said the same. */
 export function editsFor(
   incoming: Incoming,
-  { stored, content, fresh }: Target,
+  { stored, content, idIfNew }: Target,
   caveats = new Set<Caveat>()
-): { edits: Edit[]; changes: Change[] } {
+): { edits: Edit[]; changes: ImportChange[] } {
   const { group, event, today } = incoming
   const merged = mergeSeries(stored?.data, event, today, caveats)
   checkPartCount(merged.parts.length)
@@ -104,19 +104,19 @@ export function editsFor(
   if (!first) return { edits: [], changes: [] }
   const fields: Pick<Item<'appointment'>['data'], 'parts' | 'imported'> = {
     parts: [first, ...rest],
-    imported: { ...merged.marks, ...versionMarks(group) },
+    imported: { ...merged.fingerprints, ...versionOf(group) },
   }
-  const { id } = stored ?? fresh
+  const { id } = stored ?? idIfNew
   const main: Edit = stored
     ? change(stored, fields)
-    : { op: 'put', id, type: 'appointment', data: { salt: fresh.secret, importUid: importUidOf(group), ...fields } }
+    : { op: 'put', id, type: 'appointment', data: { salt: idIfNew.secret, importUid: importUidOf(group), ...fields } }
 
-  const schedule = scheduleOf(content, stored)
-  const departures = [...departuresOf(incoming, merged, schedule)]
-  const withParts = tryEdits(schedule, departures.length > 0 ? [main] : [])
-  const dateEdits = departures.flatMap(([date, departure]) => {
+  const schedule = calendarWithOnly(content, stored)
+  const differences = [...differencesOf(incoming, merged, schedule)]
+  const withParts = contentAfter(schedule, differences.length > 0 ? [main] : [])
+  const dateEdits = differences.flatMap(([date, difference]) => {
     const occurrence = findOccurrence(withParts, id, date)
-    return (occurrence && mergeDate(occurrence, departure, merged.changes.includes('timing'), caveats)) ?? []
+    return (occurrence && mergeDate(occurrence, difference, merged.changes.includes('timing'), caveats)) ?? []
   })
   if (!stored) return { edits: [main, ...dateEdits], changes: [] }
 
@@ -124,8 +124,8 @@ export function editsFor(
   if (dateEdits.length > 0 && !merged.calledOff) changes.add('dates')
   if (changes.size === 0) return { edits: [], changes: [] }
   const revised = seriesOf(content, { ...stored, data: { ...stored.data, ...fields } })
-  const settled = departures.map(([date]) => date)
-  const carried = carryToNewDays(seriesOf(content, stored), revised, settled)
+  const handled = differences.map(([date]) => date)
+  const carried = carryToNewDays(seriesOf(content, stored), revised, handled)
   const rebooked = dateEdits.length > 0 ? [] : rebooking(findOccurrence(schedule, id), event, merged)
   if (rebooked.length > 0) caveats.add('replacesOwn')
   return { edits: [main, ...dateEdits, ...carried, ...rebooked], changes: [...changes] }

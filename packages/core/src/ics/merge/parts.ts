@@ -59,9 +59,9 @@ function cutLike(theirs: readonly Part[], ours: readonly Part[]): readonly Part[
 }
 
 /** Applies the file's new time or ending to the family's repeating parts. Each part keeps the days that it picks. */
-function reviseStretches(stretches: readonly Part[], series: Part, changes: FileChanges): Part[] {
+function reviseRepeatingParts(ourRepeating: readonly Part[], series: Part, changes: FileChanges): Part[] {
   const taken = changes.changed.filter((field) => field !== 'ending')
-  const revised = stretches.map((own) => ({
+  const revised = ourRepeating.map((own) => ({
     ...mergeSchedule(own, series, taken),
     details: mergeDetails(own.details, series.details, changes),
   }))
@@ -78,15 +78,15 @@ export function mergeParts(ours: readonly Part[], theirs: readonly Part[], chang
     }))
   }
   const areSingle = ours.length === 1 && theirs.length === 1
-  const stretches = ours.filter(({ repeat }) => repeat)
+  const ourRepeating = ours.filter(({ repeat }) => repeat)
 
   function merge(part: Part): Part {
     const own = counterpartOf(part, ours)
     const isSamePart = areSingle || (own.repeat && part.repeat)
     // In a series that the family cut, a part's ending may only say where the next part starts, or count its own 4 of
     // 10 visits. Neither holds once the dates change, so the file's ending is taken.
-    const isShare = !areSingle && (own !== stretches.at(-1) || own.repeat?.ending?.type === 'count')
-    const taken = isShare ? changed.concat('ending') : changed
+    const hasPartialEnding = !areSingle && (own !== ourRepeating.at(-1) || own.repeat?.ending?.type === 'count')
+    const taken = hasPartialEnding ? changed.concat('ending') : changed
     const { originalDate, ...merged } = isSamePart ? mergeSchedule(own, part, taken) : part
     const keepsDate = areSingle && !own.repeat && !merged.repeat && soleDateOf(own) !== merged.timing.day
     const details = mergeDetails(own.details, part.details, changes)
@@ -94,8 +94,8 @@ export function mergeParts(ours: readonly Part[], theirs: readonly Part[], chang
   }
 
   const [series, another] = theirs.filter(({ repeat }) => repeat)
-  const keepsDays = series && !another && stretches.length > 1 && !changed.includes('rule')
-  const revised = keepsDays ? reviseStretches(stretches, series, changes) : []
+  const keepsDays = series && !another && ourRepeating.length > 1 && !changed.includes('rule')
+  const revised = keepsDays ? reviseRepeatingParts(ourRepeating, series, changes) : []
   if (revised.length === 0) return cutLike(theirs, ours).map(merge)
   return [...theirs.filter(({ repeat }) => !repeat).map(merge), ...revised]
 }

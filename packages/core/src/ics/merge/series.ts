@@ -1,4 +1,4 @@
-import { marksOfParts, type ItemData, type Marks, type Part } from '../../items'
+import { fingerprintsOfParts, type ItemData, type Fingerprints, type Part } from '../../items'
 import { soleDateOf } from '../../calendar/series'
 import type { Day } from '../../time'
 import { nextDateOf, partGiving } from '../parts'
@@ -7,12 +7,12 @@ import type { FileEvent } from '../read/event'
 import { PART_FIELDS, counterpartOf, isOneOff, mergeParts, type PartField } from './parts'
 
 /** What a file changes in an appointment that is already here. */
-export type Change = PartField | 'cancelled' | 'dates'
+export type ImportChange = PartField | 'cancelled' | 'dates'
 
 export interface MergedSeries {
   parts: Part[]
-  marks: Marks
-  changes: Change[]
+  fingerprints: Fingerprints
+  changes: ImportChange[]
   /** Dates to show as cancelled, because the whole appointment is. */
   calledOff?: Day[]
 }
@@ -25,7 +25,7 @@ type Stored = ItemData<'appointment'>
  */
 function cancel({ parts, imported = {} }: Stored, from: Day | undefined, today: Day): MergedSeries {
   const cancelled = from ?? 'all'
-  if (imported.cancelled === cancelled) return { parts, marks: imported, changes: [] }
+  if (imported.cancelled === cancelled) return { parts, fingerprints: imported, changes: [] }
   const calledOff: Day[] = []
   const ended = parts.map((part): Part => {
     if (!part.repeat && (isOneOff(parts) || part.timing.day >= (from ?? today))) calledOff.push(soleDateOf(part))
@@ -36,19 +36,19 @@ function cancel({ parts, imported = {} }: Stored, from: Day | undefined, today: 
   })
   // Store the fingerprint of the shortened ending. If a later file books the series again, its ending then counts as a
   // change, which brings the later dates back.
-  const { ending = '' } = marksOfParts(ended)
-  return { parts: ended, marks: { ...imported, ending, cancelled }, changes: ['cancelled'], calledOff }
+  const { ending = '' } = fingerprintsOfParts(ended)
+  return { parts: ended, fingerprints: { ...imported, ending, cancelled }, changes: ['cancelled'], calledOff }
 }
 
 function update({ parts, imported = {} }: Stored, theirs: Part[], caveats: Set<Caveat>): MergedSeries {
-  const marks = marksOfParts(theirs)
-  const changes = PART_FIELDS.filter((field) => marks[field] !== imported[field])
-  if (changes.length === 0) return { parts, marks, changes }
-  const ours = marksOfParts(parts)
-  const contested = changes.filter((field) => ours[field] !== imported[field] && ours[field] !== marks[field])
+  const fingerprints = fingerprintsOfParts(theirs)
+  const changes = PART_FIELDS.filter((field) => fingerprints[field] !== imported[field])
+  if (changes.length === 0) return { parts, fingerprints, changes }
+  const ours = fingerprintsOfParts(parts)
+  const contested = changes.filter((field) => ours[field] !== imported[field] && ours[field] !== fingerprints[field])
   for (const field of contested) caveats.add(field === 'notes' ? 'notesJoined' : 'replacesOwn')
   const joinsNotes = contested.includes('notes')
-  return { parts: mergeParts(parts, theirs, { changed: changes, joinsNotes }), marks, changes }
+  return { parts: mergeParts(parts, theirs, { changed: changes, joinsNotes }), fingerprints, changes }
 }
 
 /** A date that the file describes, but that no part gives, becomes a part of its own. */
@@ -69,13 +69,15 @@ export function mergeSeries(
 ): MergedSeries {
   if (!stored || event.parts.length > 0) {
     const theirs = [...partsOutside(event.parts, event), ...event.parts]
-    return stored ? update(stored, theirs, caveats) : { parts: theirs, marks: marksOfParts(theirs), changes: [] }
+    return stored
+      ? update(stored, theirs, caveats)
+      : { parts: theirs, fingerprints: fingerprintsOfParts(theirs), changes: [] }
   }
   if (event.cancels) return cancel(stored, event.cancels.from, today)
   const added = partsOutside(stored.parts, event)
   return {
     parts: [...added, ...stored.parts],
-    marks: stored.imported ?? {},
+    fingerprints: stored.imported ?? {},
     changes: added.length > 0 ? ['dates'] : [],
   }
 }

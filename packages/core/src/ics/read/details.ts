@@ -2,7 +2,7 @@ import { ALL_DAY_TIME, MAX_REMINDERS, isOffset } from '../../calendar/offsets'
 import { TEXT_FIELDS, type Details, type Part, type Timing } from '../../items'
 import { addDays, addMinutes, minutesBetween, wallClockAt, type WallClock } from '../../time'
 import { keywordOf, propertyOf, valueOf, type Component } from './components'
-import { instantAt, readMoment, type Reading } from './moments'
+import { instantAt, readMoment, type ReadContext } from './moments'
 import { readTiming } from './timing'
 import { parseDuration } from './values'
 
@@ -24,7 +24,7 @@ export function readTexts(event: Component): Texts {
   }
 }
 
-function alarmTime(alarm: Component, timing: Timing, reading: Reading): WallClock | undefined {
+function alarmTime(alarm: Component, timing: Timing, context: ReadContext): WallClock | undefined {
   const trigger = propertyOf(alarm, 'TRIGGER')
   if (!trigger) return undefined
   const offset = parseDuration(trigger.value.toUpperCase())
@@ -35,30 +35,30 @@ function alarmTime(alarm: Component, timing: Timing, reading: Reading): WallCloc
     return addMinutes({ ...from, day: addDays(from.day, offset.days) }, offset.minutes)
   }
   try {
-    return wallClockAt(instantAt(readMoment(trigger, reading)), timing.timeZone)
+    return wallClockAt(instantAt(readMoment(trigger, context)), timing.timeZone)
   } catch {
     return undefined
   }
 }
 
-function readReminders(event: Component, timing: Timing, reading: Reading): number[] {
+function readReminders(event: Component, timing: Timing, context: ReadContext): number[] {
   const start = { day: timing.day, time: timing.time ?? ALL_DAY_TIME }
   const offsets = event.children
     .filter((child) => child.name === 'VALARM' && keywordOf(child, 'ACTION') !== 'NONE')
-    .map((alarm) => alarmTime(alarm, timing, reading))
+    .map((alarm) => alarmTime(alarm, timing, context))
     .map((time) => (time ? minutesBetween(time, start) : NaN))
   const asked = [...new Set(offsets)]
   const kept = asked.filter(isOffset).slice(0, MAX_REMINDERS)
-  if (kept.length < asked.length) reading.caveats.add('alarmsLeftOut')
-  return kept.length > 0 ? kept.sort((first, second) => second - first) : [reading.defaultReminderMin]
+  if (kept.length < asked.length) context.caveats.add('alarmsLeftOut')
+  return kept.length > 0 ? kept.sort((first, second) => second - first) : [context.defaultReminderMin]
 }
 
 /** An event by itself, without its repeat. */
-export function readOneOff(event: Component, reading: Reading): Part {
-  const timing = readTiming(event, reading)
-  const { title = reading.untitled, location = '', notes = '' } = readTexts(event)
-  const reminderMinutes = readReminders(event, timing, reading)
-  if (event.doubtfulText) reading.caveats.add('doubtfulText')
-  if (keywordOf(event, 'STATUS') === 'TENTATIVE') reading.caveats.add('tentative')
+export function readOneOff(event: Component, context: ReadContext): Part {
+  const timing = readTiming(event, context)
+  const { title = context.untitled, location = '', notes = '' } = readTexts(event)
+  const reminderMinutes = readReminders(event, timing, context)
+  if (event.doubtfulText) context.caveats.add('doubtfulText')
+  if (keywordOf(event, 'STATUS') === 'TENTATIVE') context.caveats.add('tentative')
   return { timing, details: { title, location, contactId: null, notes, reminderMinutes, needsRide: false } }
 }

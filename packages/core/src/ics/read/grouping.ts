@@ -1,6 +1,6 @@
-import { groupBy, markOf } from '../../items'
+import { groupBy, fingerprintOf } from '../../items'
 import { eachPaced } from '../pacing'
-import type { Reason } from '../problems'
+import type { RefusalReason } from '../problems'
 import { keywordOf, propertyOf, valueOf, type Component } from './components'
 import { titleOf } from './details'
 
@@ -11,7 +11,7 @@ export interface EventGroup {
   /**
    * Made from its UID, start and title. It identifies an event whose UID is missing, or is shared with other events.
    */
-  fullName: string
+  identity: string
   hasOwnUid: boolean
   /** Absent when the file holds only single dates of a series. */
   main?: Component
@@ -21,7 +21,7 @@ export interface EventGroup {
 
 export interface Grouped {
   groups: EventGroup[]
-  leftOut: { entry: Component; reason: Reason }[]
+  leftOut: { entry: Component; reason: RefusalReason }[]
 }
 
 export const methodOf = ({ parent }: Component): string => (parent ? keywordOf(parent, 'METHOD') : '')
@@ -31,12 +31,12 @@ export const stampOf = (event: Component): number => Number(valueOf(event, 'DTST
 const newestFirst = (first: Component, second: Component): number =>
   sequenceOf(second) - sequenceOf(first) || stampOf(second) - stampOf(first)
 
-function fullNameOf(event: Component): string {
+function identityOf(event: Component): string {
   const start = propertyOf(event, 'DTSTART')
-  return markOf([valueOf(event, 'UID'), start?.value, start?.parameters.tzid, titleOf(event)])
+  return fingerprintOf([valueOf(event, 'UID'), start?.value, start?.parameters.tzid, titleOf(event)])
 }
 
-function reasonToLeaveOut(entry: Component): Reason | undefined {
+function reasonToLeaveOut(entry: Component): RefusalReason | undefined {
   if (entry.name !== 'VEVENT') return 'notAnEvent'
   return /^(REPLY|REFRESH|ADD|(DECLINE)?COUNTER)$/.test(methodOf(entry)) ? 'onlyAMessage' : undefined
 }
@@ -61,19 +61,19 @@ export async function groupEvents(entries: Component[]): Promise<Grouped> {
     // Some booking systems give all their events one UID. Treat them as versions of one event only if no two have the
     // same SEQUENCE.
     const areVersions = new Set(whole.map(sequenceOf)).size === whole.length
-    const mains = firstOfEach(whole, areVersions ? () => 'same' : fullNameOf)
+    const mains = firstOfEach(whole, areVersions ? () => 'same' : identityOf)
     const series = mains.find((main) => main.properties.RRULE) ?? mains[0]
     const hasOwnUid = uid !== '' && mains.length < 2
     for (const main of mains) {
-      groups.push({ uid, fullName: fullNameOf(main), hasOwnUid, main, exceptions: main === series ? exceptions : [] })
+      groups.push({ uid, identity: identityOf(main), hasOwnUid, main, exceptions: main === series ? exceptions : [] })
     }
-    if (!series && exceptions[0]) groups.push({ uid, fullName: fullNameOf(exceptions[0]), hasOwnUid, exceptions })
+    if (!series && exceptions[0]) groups.push({ uid, identity: identityOf(exceptions[0]), hasOwnUid, exceptions })
   }
 
   const byUid = groupBy(entries, (entry) => {
     const reason = reasonToLeaveOut(entry)
     if (reason) leftOut.push({ entry, reason })
-    return reason ? null : valueOf(entry, 'UID') || fullNameOf(entry)
+    return reason ? null : valueOf(entry, 'UID') || identityOf(entry)
   })
   await eachPaced(byUid.values(), addGroups)
   return { groups, leftOut }

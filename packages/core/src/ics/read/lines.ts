@@ -1,9 +1,9 @@
-import { eachPaced, runStarts } from '../pacing'
+import { eachPaced, batchStarts } from '../pacing'
 import { IcsError, checkIcsSize } from '../problems'
 
 const [TAB, LF, CR, SPACE] = [9, 10, 13, 32]
 const HEAD_BYTES = 4096
-const RUN_BYTES = 16 * 1024
+const BATCH_BYTES = 16 * 1024
 
 /**
  * Joins the long lines that the format breaks ("folds"). It works on bytes, because some programs break a line in the
@@ -39,14 +39,14 @@ export async function eachLine(file: Uint8Array, visit: (line: string) => void):
 
   function textFrom(start: number): string {
     try {
-      return decoder.decode(bytes.subarray(start, start + RUN_BYTES), { stream: start + RUN_BYTES < bytes.length })
+      return decoder.decode(bytes.subarray(start, start + BATCH_BYTES), { stream: start + BATCH_BYTES < bytes.length })
     } catch {
       throw new IcsError('notUtf8')
     }
   }
 
   let unfinished = ''
-  await eachPaced(runStarts(bytes.length, RUN_BYTES), (start) => {
+  await eachPaced(batchStarts(bytes.length, BATCH_BYTES), (start) => {
     const lines = textFrom(start).split(/[\r\n]+/)
     lines[0] = unfinished + lines[0]
     unfinished = lines.pop() ?? ''

@@ -3,7 +3,7 @@ import { addDays, instantOf, wallClockAt, type Day, type Time } from '../../time
 import { Refusal, type Caveat } from '../problems'
 import type { Property } from './components'
 import { parseDate } from './values'
-import type { PlaceInZone, Placed } from './zones'
+import type { PlaceInZone, ZonedTime } from './zones'
 
 export interface ImportOptions {
   /** The relative's. */
@@ -15,13 +15,13 @@ export interface ImportOptions {
 }
 
 /** What reading one event needs, and where it leaves its caveats. */
-export interface Reading extends ImportOptions {
+export interface ReadContext extends ImportOptions {
   placeInZone: PlaceInZone
   caveats: Set<Caveat>
 }
 
 /** A date, or a time in a zone that this device knows. */
-export interface Moment extends Omit<Placed, 'time'> {
+export interface Moment extends Omit<ZonedTime, 'time'> {
   time?: Time
 }
 
@@ -33,13 +33,17 @@ export function checkDay(day: Day): Day {
 /**
  * Reads a date or a time. A time that names no zone is taken to be in `usualZone`. A TZID on a bare date is ignored.
  */
-export function readMoment({ value, parameters }: Property, reading: Reading, usualZone = reading.timeZone): Moment {
+export function readMoment(
+  { value, parameters }: Property,
+  context: ReadContext,
+  usualZone = context.timeZone
+): Moment {
   const { day, time, isUtc } = parseDate(value)
   checkDay(day)
   const tzid = parameters.tzid?.trim()
   if (!time) return { day, timeZone: usualZone }
   if (isUtc) return { day, time, timeZone: 'UTC' }
-  return tzid ? reading.placeInZone({ day, time }, tzid) : { day, time, timeZone: usualZone }
+  return tzid ? context.placeInZone({ day, time }, tzid) : { day, time, timeZone: usualZone }
 }
 
 export const instantAt = ({ day, time = '00:00', timeZone }: Moment): number => instantOf(day, time, timeZone)
@@ -59,6 +63,6 @@ function onClockOf(series: Timing, moment: Moment): Moment {
 }
 
 /** Reads a property that names one date of a series. */
-export function readSeriesDate(property: Property, series: Timing, reading: Reading): Moment {
-  return onClockOf(series, readMoment(property, reading, series.timeZone))
+export function readSeriesDate(property: Property, series: Timing, context: ReadContext): Moment {
+  return onClockOf(series, readMoment(property, context, series.timeZone))
 }

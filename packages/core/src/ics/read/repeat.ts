@@ -5,7 +5,7 @@ import { checkPartCount, nextDateOf, partGiving } from '../parts'
 import { Refusal } from '../problems'
 import { listOf, valueOf, type Component, type Property } from './components'
 import { readOneOff } from './details'
-import { readSeriesDate, type Reading } from './moments'
+import { readSeriesDate, type ReadContext } from './moments'
 import { timingOf } from './timing'
 import { dayRule, parseClauses, parseDate } from './values'
 
@@ -19,7 +19,7 @@ function checkOnceADay(clauses: Map<string, string>, { time }: Timing): void {
   if (isOtherTime) throw new Refusal('unusualRepeat')
 }
 
-function readLastDay(until: string | undefined, timing: Timing, reading: Reading): Day | undefined {
+function readLastDay(until: string | undefined, timing: Timing, context: ReadContext): Day | undefined {
   if (until === undefined) return undefined
   const written = parseDate(until)
   if (written.day >= LATEST_DAY) return undefined
@@ -28,9 +28,9 @@ function readLastDay(until: string | undefined, timing: Timing, reading: Reading
     // and step back a day.
     const midnight = addMinutes({ day: written.day, time: written.time }, 1)
     const value = `${midnight.day}T${midnight.time}Z`
-    return addDays(readSeriesDate({ value, parameters: {} }, timing, reading).day, -1)
+    return addDays(readSeriesDate({ value, parameters: {} }, timing, context).day, -1)
   }
-  const { day, time } = readSeriesDate({ value: until, parameters: {} }, timing, reading)
+  const { day, time } = readSeriesDate({ value: until, parameters: {} }, timing, context)
   return time && timing.time && time < timing.time ? addDays(day, -1) : day
 }
 
@@ -41,7 +41,7 @@ function readCount(text: string | undefined): number | undefined {
 }
 
 /** A start that the rule does not pick is still the first date, and counts as one (RFC 5545, 3.3.10). */
-function repeatedParts(first: Part, ruleText: string, reading: Reading): Part[] {
+function repeatedParts(first: Part, ruleText: string, context: ReadContext): Part[] {
   const clauses = parseClauses(ruleText)
   checkOnceADay(clauses, first.timing)
   const rule = dayRule(clauses)
@@ -51,36 +51,36 @@ function repeatedParts(first: Part, ruleText: string, reading: Reading): Part[] 
   if (!firstPicked) throw new Refusal('unusualRepeat')
 
   const unpicked = firstPicked === first.timing.day ? [] : [first]
-  const lastDay = readLastDay(clauses.get('UNTIL'), first.timing, reading)
+  const lastDay = readLastDay(clauses.get('UNTIL'), first.timing, context)
   const count = readCount(clauses.get('COUNT'))
   if (count === unpicked.length || (lastDay && lastDay < firstPicked)) return [first]
-  if (unpicked.length > 0) reading.caveats.add('outsideRepeat')
+  if (unpicked.length > 0) context.caveats.add('outsideRepeat')
   const counted = count ? endingWith({ type: 'count', count: count - unpicked.length }) : endless
   if (!ruleOf(counted)) throw new Refusal('unusualRepeat')
   const endsByDate = lastDay && (!count || nextDateOf(counted, addDays(lastDay, 1)))
   return [...unpicked, endsByDate ? endingWith({ type: 'until', day: lastDay }) : counted]
 }
 
-function listedTiming({ value, parameters }: Property, usual: Timing, reading: Reading): Timing {
+function listedTiming({ value, parameters }: Property, usual: Timing, context: ReadContext): Timing {
   const [startText = '', endText] = value.split('/')
-  const start = readSeriesDate({ value: startText, parameters }, usual, reading)
+  const start = readSeriesDate({ value: startText, parameters }, usual, context)
   if (!start.time || !usual.time) return { ...usual, day: start.day }
   const end = endText ?? (usual.endTime && `PT${minutesOf(usual)}M`)
-  return timingOf(start, end ? { value: end, parameters } : undefined, reading)
+  return timingOf(start, end ? { value: end, parameters } : undefined, context)
 }
 
 /** Every date that an event gives: its start, its RRULE and its RDATEs. The repeating part comes last. */
-export function readParts(event: Component, reading: Reading): Part[] {
-  const first = readOneOff(event, reading)
+export function readParts(event: Component, context: ReadContext): Part[] {
+  const first = readOneOff(event, context)
   const ruleText = valueOf(event, 'RRULE')
   const hasOtherRules = event.properties.EXRULE || event.properties.RRULE?.some(({ value }) => value !== ruleText)
   if (hasOtherRules) throw new Refusal('unusualRepeat')
-  const parts = ruleText ? repeatedParts(first, ruleText, reading) : [first]
+  const parts = ruleText ? repeatedParts(first, ruleText, context) : [first]
 
   const listed = listOf(event, 'RDATE')
   checkPartCount(listed.length)
   for (const date of listed) {
-    const timing = listedTiming(date, first.timing, reading)
+    const timing = listedTiming(date, first.timing, context)
     const sameDay = partGiving(parts, timing.day)
     if (!sameDay) parts.push({ ...first, timing })
     else if (sameDay.timing.time !== timing.time) throw new Refusal('tooOften')

@@ -1,4 +1,5 @@
 import ICAL from 'ical.js'
+import { splitRule } from '../../calendar/rule'
 import { isDay, type Day, type Time } from '../../time'
 import { Refusal } from '../problems'
 
@@ -27,11 +28,10 @@ export function parseDuration(text: string): { days: number; minutes: number } |
   return { days: sign * (weeks * 7 + days), minutes: sign * (hours * 60 + minutes + Math.round(seconds / 60)) }
 }
 
-/** The clauses of an RRULE, by name. */
+/** The clauses of a file's RRULE by name, in upper case and without vendors' own. One given twice is refused. */
 export function parseClauses(text: string): Map<string, string> {
   const clauses = new Map<string, string>()
-  for (const clause of text.toUpperCase().replace(/[\s+]/g, '').split(';')) {
-    const [name = '', value = ''] = clause.split('=')
+  for (const { name, value = '' } of splitRule(text.toUpperCase().replace(/[\s+]/g, ''))) {
     if (clauses.has(name)) throw new Refusal('unusualRepeat')
     if (name && !name.startsWith('X-')) clauses.set(name, value)
   }

@@ -6,7 +6,7 @@ import { listOf, valueOf, type Component } from './components'
 import { dayRule, parseClauses, parseDate, type WrittenDate } from './values'
 
 /** The clock changes that a VTIMEZONE block describes, from a given year on. */
-export interface BlockReading {
+export interface ZoneRules {
   /** The instant at which its clocks show a wall time. */
   instantOf(wallMs: number): number
   /** The IANA zone that is most like it. */
@@ -58,7 +58,7 @@ function changesOf(observance: Component, year: number): ClockChange[] {
   return [start, ...repeated, ...listed].map((date) => ({ at: wallMsOf(date) - (date.isUtc ? 0 : from), from, to }))
 }
 
-export function readZoneBlock(block: Component, year: number, preferredZone: string): BlockReading {
+export function readZoneBlock(block: Component, year: number, preferredZone: string): ZoneRules {
   const changes = block.children
     .flatMap((child) => changesOf(child, year))
     .sort((first, second) => second.at - first.at)

@@ -2,9 +2,9 @@ import { findIana } from 'windows-iana'
 import { fromWallMs, instantOf, isTimeZone, toWallMs, type WallClock } from '../../time'
 import { Refusal } from '../problems'
 import { valueOf, type Component } from './components'
-import { readZoneBlock, type BlockReading } from './zoneBlocks'
+import { readZoneBlock, type ZoneRules } from './zoneBlocks'
 
-export interface Placed extends WallClock {
+export interface ZonedTime extends WallClock {
   timeZone: string
   /**
    * Set when no known time zone is exactly the file's. This instant is still right, but repeats might not be. `close`:
@@ -14,7 +14,7 @@ export interface Placed extends WallClock {
 }
 
 /** Puts a wall time in the IANA zone that a file's TZID stands for. Throws a `Refusal` if there is no telling. */
-export type PlaceInZone = (wall: WallClock, tzid: string) => Placed
+export type PlaceInZone = (wall: WallClock, tzid: string) => ZonedTime
 
 /** JavaScript engines take "BST" for Bangladesh, and "EST" for a zone with no summer time. */
 const AMBIGUOUS_NAME = /^(?!UTC|GMT|[CEW]ET)[A-Z]{3}$/i
@@ -30,16 +30,16 @@ function zoneNamed(tzid: string): string | undefined {
 export function zonesOfFile(zoneBlocks: Component[], relativeZone: string): PlaceInZone {
   const blocks = new Map(zoneBlocks.map((block) => [valueOf(block, 'TZID'), block]))
   const named = new Map<string, string | undefined>()
-  const readings = new Map<string, BlockReading>()
+  const knownRules = new Map<string, ZoneRules>()
 
-  function placeByBlock(wall: WallClock, tzid: string): Placed {
+  function placeByBlock(wall: WallClock, tzid: string): ZonedTime {
     const block = blocks.get(tzid)
     if (!block) throw new Refusal('unknownZone')
     const year = wall.day.slice(0, 4)
-    const reading = readings.get(year + tzid) ?? readZoneBlock(block, Number(year), relativeZone)
-    readings.set(year + tzid, reading)
-    const { match } = reading
-    const instant = reading.instantOf(toWallMs(wall))
+    const rules = knownRules.get(year + tzid) ?? readZoneBlock(block, Number(year), relativeZone)
+    knownRules.set(year + tzid, rules)
+    const { match } = rules
+    const instant = rules.instantOf(toWallMs(wall))
     return match && instantOf(wall.day, wall.time, match.zone) === instant
       ? { ...wall, timeZone: match.zone, ...(!match.isExact && { fit: 'close' }) }
       : { ...fromWallMs(instant), timeZone: 'UTC', fit: 'unlike' }

@@ -6,13 +6,13 @@ import { minutesOf, type AppointmentData, type Part, type Timing } from './appoi
  * A fingerprint of each field as a calendar file last gave it. They are stored with the record, so that the next import
  * can tell the fields that the file changed from those that the family changed.
  */
-export type Marks = Record<string, string>
+export type Fingerprints = Record<string, string>
 
 /** Hashing is slow on a phone, so a value up to this length is its own fingerprint. */
 const MAX_PLAIN_LENGTH = 240
 
 /** A short text that differs whenever the value does. */
-export function markOf(value: unknown): string {
+export function fingerprintOf(value: unknown): string {
   const text = JSON.stringify(value ?? null)
   return text.length > MAX_PLAIN_LENGTH ? deriveId('imported', text) : text
 }
@@ -34,26 +34,29 @@ export function partTimingText({ timing, repeat }: Part): string {
 /** The details that a calendar file gives. */
 export const TEXT_FIELDS = ['title', 'location', 'notes'] as const
 
-export function marksOfParts(parts: readonly Part[]): Marks {
+export function fingerprintsOfParts(parts: readonly Part[]): Fingerprints {
   const repeats = parts.flatMap(({ repeat, timing }) => (repeat ? { ...repeat, from: timing.day } : []))
-  const marks: Marks = {
-    timing: markOf(parts.map(partTimingText)),
+  const fingerprints: Fingerprints = {
+    timing: fingerprintOf(parts.map(partTimingText)),
     // From another start, the same rule picks other days.
-    rule: markOf(repeats.map(({ rule, from }) => `${rule} ${from}`)),
-    ending: markOf(repeats.map(({ ending }) => (ending?.type === 'count' ? ending.count : ending?.day))),
-    own: markOf(parts.map(({ details }) => [details.reminderMinutes, details.contactId, details.needsRide])),
+    rule: fingerprintOf(repeats.map(({ rule, from }) => `${rule} ${from}`)),
+    ending: fingerprintOf(repeats.map(({ ending }) => (ending?.type === 'count' ? ending.count : ending?.day))),
+    own: fingerprintOf(parts.map(({ details }) => [details.reminderMinutes, details.contactId, details.needsRide])),
   }
-  for (const field of TEXT_FIELDS) marks[field] = markOf([...new Set(parts.map(({ details }) => details[field]))])
-  return marks
+  for (const field of TEXT_FIELDS)
+    fingerprints[field] = fingerprintOf([...new Set(parts.map(({ details }) => details[field]))])
+  return fingerprints
 }
 
-export function isOlder(file: Marks, stored: Marks = {}): boolean {
+export function isOlder(file: Fingerprints, stored: Fingerprints = {}): boolean {
   const gaps = ['sequence', 'stamp', 'topSequence'].map((name) => Number(file[name]) - Number(stored[name]))
   return (gaps.find(Boolean) ?? 0) < 0
 }
 
 /** When two phones import one file before they sync, the version that loses holds nobody's work. */
 export function isRepeatedImport(data: AppointmentData, kept: AppointmentData): boolean {
-  const isUntouched = Object.entries(marksOfParts(data.parts)).every(([field, mark]) => data.imported?.[field] === mark)
+  const isUntouched = Object.entries(fingerprintsOfParts(data.parts)).every(
+    ([field, fingerprint]) => data.imported?.[field] === fingerprint
+  )
   return isUntouched && !isOlder(kept.imported ?? {}, data.imported)
 }

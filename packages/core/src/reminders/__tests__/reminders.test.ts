@@ -1,4 +1,4 @@
-import { draftOf, moveStart, seriesEdits } from '@tendfold/core/calendar'
+import { draftOf, moveStart, planRevision } from '@tendfold/core/calendar'
 import { describe, expect, it } from 'vitest'
 import { contentOf, firstOf, part, words } from '../../calendar/__tests__/content'
 import { clockText, instant, openPhone, type Phone } from '../../watch/__tests__/phone'
@@ -100,7 +100,7 @@ describe('an appointment whose offsets have all passed', () => {
       const seen = phone.appointment(id)
       const [day, time] = `2027-${start}`.split(' ')
       const draft = moveStart(draftOf(firstOf(seen)), { day, time })
-      await phone.save(seen.sectionId, seriesEdits(draft, firstOf(seen), 'all', contentOf(seen)))
+      await phone.save(seen.sectionId, planRevision(draft, firstOf(seen), 'all', contentOf(seen)).edits)
       await phone.watch.reconcile()
       rings.push(phone.notifier.rung.length)
     }

@@ -1,5 +1,5 @@
 import { createItemSearch, queryWords, titleOf, type Item } from '@tendfold/core/items'
-import { indexCalendar, indexItems, linesExplaining, markMatches, type SectionIndex } from '@tendfold/core/search'
+import { indexCalendar, indexItems, linesExplaining, highlightMatches, type SectionIndex } from '@tendfold/core/search'
 import fc from 'fast-check'
 import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
@@ -111,7 +111,7 @@ test.each([
   ['心臓の薬', '薬', '心臓の[薬]'],
 ])('marks the match in %s', (text, query, marked) => {
   expect(
-    markMatches(text, queryWords(query))
+    highlightMatches(text, queryWords(query))
       .map((run) => (run.matched ? `[${run.text}]` : run.text))
       .join('')
   ).toBe(marked)

@@ -1,6 +1,6 @@
 // Each action is done twice: in the app, through the calls that its screens make, and in the model.
 import { deriveId } from '@tendfold/api'
-import { draftOf, findOccurrence, moveStart, scopesFor, seriesEdits } from '@tendfold/core/calendar'
+import { draftOf, findOccurrence, moveStart, scopesFor, planRevision } from '@tendfold/core/calendar'
 import { part } from '../content'
 import type { Phone } from '../../../watch/__tests__/phone'
 import { MINUTE, dayAfter, pass, revise, utcDay, type Data, type PhoneModel, type Visit } from './model'
@@ -49,7 +49,7 @@ export function actionsOn({ phone, model }: Side, other: Side, server: Data, ste
     }
     const scopes = scopesFor(draft, seen, content)
     const scope = scopes.find((each) => each === wish) ?? scopes.at(-1)!
-    await phone.save(sectionId, seriesEdits(draft, seen, scope, content))
+    await phone.save(sectionId, planRevision(draft, seen, scope, content).edits)
     return scope
   }
 

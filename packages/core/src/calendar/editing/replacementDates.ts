@@ -7,7 +7,7 @@ const HALF_MONTH_DAYS = 15
 const NEAREST_FIRST = [0, ...Array.from({ length: HALF_MONTH_DAYS }, (_, at) => [at + 1, -at - 1]).flat()]
 
 /** Given a date that a series has lost, lists the dates that could replace it, likeliest first. */
-export type Heirs = (lost: Day) => Day[]
+export type ReplacementDates = (lost: Day) => Day[]
 
 export function sameWeekAs(day: Day): Day[] {
   const monday = weekStart(day, MONDAY)
@@ -20,7 +20,7 @@ export function sameWeekAs(day: Day): Day[] {
  * repeat or more, say to March 18, the distance means nothing for the others, and March 9 looks only in its own week. A
  * monthly or yearly visit looks half a month each way.
  */
-export function heirsAfter({ part, originalDate }: Occurrence, newDay = originalDate): Heirs {
+export function replacementsAfterMove({ part, originalDate }: Occurrence, newDay = originalDate): ReplacementDates {
   const { unit = 'week', interval = 1 } = readPattern(part.repeat?.rule ?? '', part.timing.day) ?? {}
   const moved = daysBetween(originalDate, newDay)
   const shift = Math.abs(moved) < UNIT_DAYS[unit] * interval ? moved : 0

@@ -3,7 +3,7 @@ import {
   moveStart,
   rideEdit,
   scheduleEdit,
-  seriesEdits,
+  planRevision,
   visitNotesEdit,
 } from '@tendfold/core/calendar'
 import { describe, expect, it } from 'vitest'
@@ -176,7 +176,7 @@ it('builds on the version that was seen, for a conflict copy, only where it repl
   const seen = diary.on('03-02')
   const drafts = [{ title: 'Mine' }, { notes: 'Mine' }].map((fields) => diary.draft('03-02', fields))
   const { appointment } = diary.edit('03-16', 'following', { title: 'Theirs' })
-  expect(drafts.flatMap((draft) => seriesEdits(draft, seen, 'all', diary.content))).toMatchObject([
+  expect(drafts.flatMap((draft) => planRevision(draft, seen, 'all', diary.content).edits)).toMatchObject([
     { seen: seen.appointment },
     { seen: appointment },
   ])
@@ -188,7 +188,7 @@ describe.each(['one', 'following', 'all'] as const)('a sync while the form was o
     const [seen, draft] = [diary.on('03-09'), diary.draft('03-09', { title: 'Mine' })]
     diary.edit('03-09', 'following', { time: '14:00' })
     diary.apply(scheduleEdit(diary.on('03-09'), { status: 'cancelled' }))
-    diary.apply(...seriesEdits(draft, seen, scope, diary.content))
+    diary.apply(...planRevision(draft, seen, scope, diary.content).edits)
     expect(diary.lines()).toEqual(['03-02 09:00', '03-09 cancelled', '03-16 14:00'])
     expect(diary.on('03-09').details.title).toBe('Mine')
   })
@@ -197,7 +197,7 @@ describe.each(['one', 'following', 'all'] as const)('a sync while the form was o
     const diary = tuesdays(3)
     const [seen, draft] = [diary.on('03-09'), diary.draft('03-09', { notes: 'Fast' })]
     diary.apply(...endSeriesBefore(seen, diary.content))
-    diary.apply(...seriesEdits(draft, seen, scope, diary.content))
+    diary.apply(...planRevision(draft, seen, scope, diary.content).edits)
     expect(diary.all().pop()?.details.notes).toBe('Fast')
   })
 })

@@ -1,4 +1,4 @@
-import type { Coverage } from '@tendfold/core/emergency'
+import type { Completeness } from '@tendfold/core/emergency'
 import type { SectionKind } from '@tendfold/core/items'
 import type { ReactElement } from 'react'
 import { t } from '../../i18n'
@@ -14,12 +14,12 @@ const SOURCES = {
 export type BlockName = keyof typeof SOURCES
 
 /** Warns that a block of the emergency summary may be incomplete, and says why. */
-export function CoverageNotices({
+export function CompletenessNotices({
   name,
-  coverage: { held, unreadable },
+  completeness: { held, unreadable },
 }: {
   name: BlockName
-  coverage: Coverage
+  completeness: Completeness
 }): ReactElement {
   const section = t(`sections.${SOURCES[name]}.name`)
   return (

@@ -1,5 +1,5 @@
 import type { Occurrence } from '@tendfold/core/calendar'
-import type { Offer } from '@tendfold/core/ics'
+import type { ImportCandidate } from '@tendfold/core/ics'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space, useColors } from '../../../constants/theme'
@@ -8,14 +8,14 @@ import { Badge, CheckboxIcon, Icon, Text, Touchable, Wrap } from '../../ui'
 import { describeSeries } from '../repeatWords'
 import { describeWhen, whenOnOneLine, type Viewpoint } from '../when'
 
-interface OfferRowProps {
-  offer: Offer
+interface CandidateRowProps {
+  candidate: ImportCandidate
   viewpoint: Viewpoint
   chosen: boolean
   onToggle(): void
 }
 
-function whenLines({ occurrence, before, isOver }: Offer, viewpoint: Viewpoint): string[] {
+function whenLines({ occurrence, before, isOver }: ImportCandidate, viewpoint: Viewpoint): string[] {
   const inWords = (each: Occurrence): string => whenOnOneLine(each, viewpoint)
   const { part, appointment } = occurrence
   const { day, time } = describeWhen(occurrence, viewpoint)
@@ -26,8 +26,8 @@ function whenLines({ occurrence, before, isOver }: Offer, viewpoint: Viewpoint):
   return [date, time, repeat, was, occurrence.details.location].flatMap((line) => line || [])
 }
 
-export function OfferRow({ offer, viewpoint, chosen, onToggle }: OfferRowProps): ReactElement {
-  const { occurrence, state, changes, caveats } = offer
+export function CandidateRow({ candidate, viewpoint, chosen, onToggle }: CandidateRowProps): ReactElement {
+  const { occurrence, state, changes, caveats } = candidate
   const color = useColors().tones.attention.ink
   const words = (
     <View style={styles.words}>
@@ -35,7 +35,7 @@ export function OfferRow({ offer, viewpoint, chosen, onToggle }: OfferRowProps):
         <Text variant="title" numberOfLines={4}>
           {occurrence.details.title}
         </Text>
-        {whenLines(offer, viewpoint).map((line, index) => (
+        {whenLines(candidate, viewpoint).map((line, index) => (
           <Text key={index} variant="caption" numberOfLines={4}>
             {line}
           </Text>
