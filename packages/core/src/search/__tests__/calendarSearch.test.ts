@@ -1,7 +1,7 @@
 import { searchCalendar } from '@tendfold/core/search'
 import type { SectionContent } from '@tendfold/core/items'
 import { expect, test } from 'vitest'
-import { appointment, contentOf, item, part } from './content'
+import { appointment, contentOf, item, part } from '../../calendar/__tests__/content'
 
 const NOW = Date.parse('2027-01-08T12:00:00-05:00')
 
