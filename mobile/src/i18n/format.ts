@@ -51,9 +51,11 @@ function format(name: string, options: Intl.DateTimeFormatOptions, day: string, 
 
 const keptOnOneLine = (words: string): string => words.replaceAll(' ', '\u00a0')
 
-/** Stops a line from breaking at the spaces and hyphens inside a number, such as (212) 555-0142. */
+/** Stops a line from breaking at the spaces and hyphens inside a number or a dose: (212) 555-0142, or 2.5 mg. */
 export function keepNumbersWhole(words: string): string {
-  return words.replace(/\d(?:[ ()-]{0,2}\d)+/g, (number) => keptOnOneLine(number).replaceAll('-', '-\u2060'))
+  return words.replace(/\b\d(?:[ ()-]{0,2}\d)*(?: (?:mg|mcg|g|ml|iu)\b)?/gi, (number) =>
+    keptOnOneLine(number).replaceAll('-', '-\u2060')
+  )
 }
 
 /** Words a `YYYY-MM-DD` day as the phone's region does. */

@@ -39,4 +39,5 @@ test.each([
 
 test('a line cannot break inside a number, but can around it', () => {
   expect(keepNumbersWhole('Follow-up on (212) 555-0142 today')).toBe('Follow-up on (212)\u00a0555-\u20600142 today')
+  expect(keepNumbersWhole('Vitamin D3 2.5 mg')).toBe('Vitamin D3 2.5\u00a0mg')
 })
