@@ -12,7 +12,7 @@ export function createApp(device: Services): ComponentType {
   const { lock, services } = startLock(device)
   void openSession(services)
   void resumeClipboardExpiry(services)
-  services.lifecycle.runInBackground(catchUp)
+  services.lifecycle.runInBackground(() => catchUp(services))
   return function Tendfold(): ReactElement {
     return (
       <ServicesContext value={services}>

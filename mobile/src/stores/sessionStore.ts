@@ -72,8 +72,8 @@ function startSession(services: Services, vault: Vault): void {
 
 export async function openSession(services: Services): Promise<void> {
   enter({ phase: 'opening' })
-  setRegion(services.region())
   try {
+    setRegion(services.region())
     const opening = await openVault(services)
     if (opening.status === 'ready') return startSession(services, opening.vault)
     const recovery: Recovery = {
@@ -103,7 +103,9 @@ export async function currentVault(): Promise<Vault> {
 }
 
 /** For the background task. The system may stop it at any moment, so reminders do not wait for the network. */
-export async function catchUp(): Promise<void> {
+export async function catchUp(services: Services): Promise<void> {
+  // In the background nobody can tap "Try again", and the system may keep the app running for days.
+  if (useSessionStore.getState().phase === 'failed') await openSession(services)
   const { vault, calendar } = await currentSession()
   await Promise.all([calendar.reconcile(), vault.sync()])
   await calendar.reconcile()
