@@ -34,10 +34,24 @@ export function createBridge(platform: Platform) {
   const calls = []
   let processId = 0
 
+  function arm(name, fault, lasts) {
+    if (!knownFunctions.has(name)) throw new Error(`${platform} has no native function ${name}`)
+    if (fault === 'hang' && knownFunctions.get(name) === callSync) throw new Error(`${name} is synchronous`)
+    const armed = { fault, lasts, wasReached: false }
+    armed.released = new Promise((resolve) => {
+      armed.release = () => {
+        if (armedFaults.get(name) === armed) armedFaults.delete(name)
+        resolve()
+      }
+    })
+    armedFaults.set(name, armed)
+    return armed
+  }
+
   function takeFault(name) {
     calls.push(name)
     const armed = armedFaults.get(name)
-    armedFaults.delete(name)
+    if (!armed?.lasts) armedFaults.delete(name)
     if (armed) armed.wasReached = true
     return armed
   }
@@ -90,14 +104,10 @@ export function createBridge(platform: Platform) {
      * Spoils the next call of a function or method, named as in `ExpoSQLite.runAsync`. A call that hangs goes on as
      * usual after `release()`.
      */
-    once(name: string, fault: Fault) {
-      if (!knownFunctions.has(name)) throw new Error(`${platform} has no native function ${name}`)
-      if (fault === 'hang' && knownFunctions.get(name) === callSync) throw new Error(`${name} is synchronous`)
-      const armed = { fault, wasReached: false }
-      armed.released = new Promise((resolve) => (armed.release = resolve))
-      armedFaults.set(name, armed)
-      return armed
-    },
+    once: (name: string, fault: Fault) => arm(name, fault, false),
+
+    /** The same for every call until `release()`. It suits functions that syncing also calls, at any moment. */
+    untilReleased: (name: string, fault: Fault) => arm(name, fault, true),
 
     endProcess() {
       processId++

@@ -72,5 +72,5 @@ export function defineCalendar(bridge) {
     },
   })
 
-  return { permission, calendars, events: () => [...events.values()] }
+  return { permission, calendars, events: () => [...events.values()], loseAll: () => events.clear() }
 }

@@ -105,6 +105,7 @@ export function defineNotifications(bridge) {
     channels,
     scheduled: soonestFirst,
     shown: () => [...shown.values()],
+    loseAll: () => pending.clear(),
     /** Its time comes. */
     ring,
     /** One that is still waiting counts as having rung. Before a launch, this is the tap that opens the app. */

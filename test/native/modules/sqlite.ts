@@ -17,6 +17,7 @@ function withNativeErrors(work) {
 
 export function defineSqlite(bridge) {
   const databases = new Map()
+  const openStatements = new Set()
 
   class NativeDatabase {
     constructor(path) {
@@ -32,6 +33,7 @@ export function defineSqlite(bridge) {
     }
     prepareAsync(statement, sql) {
       statement.prepared = withNativeErrors(() => databases.get(this.path).prepare(sql))
+      openStatements.add(statement.prepared)
     }
   }
 
@@ -52,6 +54,7 @@ export function defineSqlite(bridge) {
       return this.prepared.getColumnNames()
     }
     finalizeAsync() {
+      openStatements.delete(this.prepared)
       this.prepared.free()
     }
   }
@@ -65,7 +68,12 @@ export function defineSqlite(bridge) {
   })
 
   return {
-    /** sql.js closes and reopens a database to export it, which rolls back an open transaction as a killed app would. */
-    closeConnections: () => databases.forEach((database) => database.export()),
+    /** As when the app is killed: a transaction that was open is undone. */
+    closeConnections() {
+      for (const prepared of openStatements) prepared.free()
+      openStatements.clear()
+      // The savepoint begins a transaction if none is open, so there is always one to roll back.
+      for (const database of databases.values()) database.exec('SAVEPOINT closing; ROLLBACK')
+    },
   }
 }
