@@ -32,6 +32,7 @@ export function createNativeModules(platform: Platform) {
     modules: bridge.modules,
     calls: bridge.calls,
     once: bridge.once,
+    untilReleased: bridge.untilReleased,
     disk,
     keychain: defineSecureStore(bridge),
     notifications: defineNotifications(bridge),
