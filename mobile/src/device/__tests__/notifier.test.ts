@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it, vi } from 'vitest'
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest'
 import { createNotifier } from '../notifier'
 import { AndroidImportance, phone, resetPhone, tap } from './fakes/notifications'
 import { Platform } from './fakes/reactNative'
@@ -25,6 +25,17 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     expect(await notifier.delivered()).toEqual([])
     await notifier.cancel('a')
     expect(phone.alarms.size).toBe(0)
+  })
+
+  it('gives up on a call that never answers, and still sets the reminder behind it', async () => {
+    vi.useFakeTimers()
+    onTestFinished(() => void vi.useRealTimers())
+    phone.answer = new Promise(() => undefined)
+    const notifier = createNotifier()
+    const outcomes = Promise.allSettled([notifier.permission(), notifier.schedule('a', later, 'Title')])
+    await vi.advanceTimersByTimeAsync(10_000)
+    expect(await outcomes).toMatchObject([{ status: 'rejected' }, { status: 'fulfilled' }])
+    expect(phone.alarms.get('a').at).toBe(later)
   })
 
   it('moves a reminder when 64 are waiting', async () => {
