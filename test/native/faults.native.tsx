@@ -2,7 +2,7 @@
 import { expect, it, jest } from '@jest/globals'
 import { type App, launch, platform } from './launch'
 import { createNativeModules } from './modules'
-import { addAppointment, addRelative, attachPhoto, saveForm, startMedication } from './steps'
+import { addRelative, attachPhoto, saveForm, startAppointment, startMedication } from './steps'
 
 const ERRORS = ['refuse', 'fail'] as const
 const FAULTS = [...ERRORS, 'hang'] as const
@@ -147,7 +147,8 @@ it('keeps a form through faults in storing, and what it saved through faults at 
 it('says when a reminder or a calendar copy was not taken, and then makes each once', async () => {
   const app = await launchInto()
   const { notifications, calendar } = app.native
-  await addAppointment(app)
+  await startAppointment(app)
+  await app.tap('Save')
   if (isAndroid) await app.tap('Not now')
   await app.tap('Copy to your phone’s calendar', 'switch')
   await app.tap('Only this appointment')
