@@ -1,4 +1,4 @@
-import { jest } from '@jest/globals'
+import { expect, jest } from '@jest/globals'
 import type * as Routes from '../../mobile/src/navigation/routes'
 import type { App } from './launch'
 import { platform } from './platform'
@@ -10,11 +10,12 @@ export const navigation = () => jest.requireActual<typeof Routes>('../../mobile/
 
 /** Discards any form on the way. */
 export async function goHome(app: App) {
-  if (navigation().canGoBack()) navigation().dispatch({ type: 'POP_TO_TOP' })
+  const labelled = (name: RegExp) => app.screen.queryAllByLabelText(name)[0]
+  const wayOut = () => labelled(/^Discard( scan)?$/) ?? labelled(/^(Close|Back|Cancel)$/)
   await app.until(() => {
-    const [discard] = app.screen.queryAllByLabelText(/^Discard( scan)?$/)
-    if (discard) app.fireEvent.press(discard)
-    app.screen.getByLabelText('Settings')
+    const button = wayOut()
+    if (button) app.fireEvent.press(button)
+    if (button || navigation().canGoBack()) throw new Error('Could not get back to the home screen')
   })
 }
 
@@ -61,9 +62,20 @@ export async function addMedication(app: App, name?: string) {
   await saveForm(app)
 }
 
-export async function addAppointment(app: App, title?: string) {
-  await startAppointment(app, title)
-  await saveForm(app)
+export async function addAppointment(app: App, title?: string, day?: Date) {
+  await startAppointment(app, title, day)
+  await saveAppointment(app)
+}
+
+/** Once Android has allowed notifications, the app offers to open the setting for exact alarms. This declines. */
+export async function saveAppointment(app: App) {
+  const willAsk = platform === 'android' && app.native.notifications.permission.status === 'undetermined'
+  await app.tap('Save')
+  if (willAsk) {
+    await app.until(() => expect(app.native.notifications.permission.status).not.toBe('undetermined'))
+    if (app.native.notifications.permission.status === 'granted') await app.tap('Not now')
+  }
+  await app.find('Edit')
 }
 
 /** In a form. */

@@ -1,0 +1,99 @@
+import { expect, it } from '@jest/globals'
+import { SECTION_KINDS } from '@tendfold/core/items'
+import type { Words } from './hands'
+import { type App, launch } from './launch'
+import { nativeParentsOf } from './nativeParents'
+import { addAppointment, addRelative, attachPhoto, goHome, navigation, saveForm, startMedication } from './steps'
+
+/** A button to tap, or anything else to do. */
+type Step = Words | ((app: App) => unknown)
+
+const hub = ['Ruth']
+const medication = [...hub, /^Medical Log/, /^Lisinopril/]
+const appointment = [/^Cardiology/]
+const scan = [...medication, 'Edit', (app: App) => app.native.photos.willPick(), 'Attach', 'Scan a document']
+const paywall = [...hub, 'Share', 'Medical Log']
+const typeQuestion = (app: App) => app.type('Add a question', 'Can she drive?')
+
+/** For a screen that no tap reaches here: the release sells no plan, and this phone has had no notice. */
+const jumpTo = (route: string) => () => navigation().navigate(route, navigation().getCurrentRoute()!.params)
+const pastPaywall = (route: string) => [...paywall, (app: App) => app.see('Share the care'), jumpTo(route)]
+
+/** The way from the home screen to each route. A new route needs a line here. */
+const WAYS: Record<string, Step[]> = {
+  Profiles: [],
+  ProfileHub: hub,
+  ProfileEdit: [...hub, 'Edit profile'],
+  ProfileSearch: [...hub, /^Search/],
+  EmergencySummary: [...hub, /^Emergency summary/],
+  Export: [...hub, 'Export'],
+  directory: [...hub, /^Directory/],
+  medical: [...hub, /^Medical Log/],
+  financial: [...hub, /^Financial Vault/],
+  calendar: [...hub, /^Calendar/],
+  tasks: [...hub, /^Care Tasks/],
+  documents: [...hub, /^Document Vault/],
+  ItemDetail: medication,
+  ItemEdit: [...medication, 'Edit'],
+  Viewer: [...medication, /^Open .* · /],
+  Scan: scan,
+  Preview: [...scan, /^Enlarge/],
+  Appointment: appointment,
+  AppointmentEdit: [...appointment, 'Edit'],
+  VisitNotesEdit: [...appointment, /^Write visit notes/],
+  QuestionEdit: [...appointment, typeQuestion, 'Add this question', /^Correct or remove/],
+  CalendarImport: [...hub, /^Calendar/, 'More', 'Import a calendar file'],
+  Paywall: paywall,
+  Share: pastPaywall('Share'),
+  Invite: pastPaywall('Invite'),
+  AcceptInvitation: [(app) => app.system.openLink('tendfold://invite#cut')],
+  Notices: [jumpTo('Notices')],
+  Settings: ['Settings'],
+  ManagePlan: ['Settings', /^Manage plan/],
+  RecoveryCode: ['Settings', /^Recovery code/],
+  Restore: ['Settings', 'I have a recovery code'],
+  EraseAccount: ['Settings', 'Erase my account'],
+}
+
+it('opens every screen', async () => {
+  const app = await launch()
+  await addRelative(app)
+  const { routeNames } = navigation().getRootState()
+  const routes = routeNames.flatMap((name) => (name === 'Sections' ? SECTION_KINDS : name))
+  expect(Object.keys(WAYS).sort()).toEqual(routes.sort())
+
+  await addAppointment(app)
+  await goHome(app)
+  await app.tap('Ruth')
+  await startMedication(app)
+  await attachPhoto(app)
+  await saveForm(app)
+
+  const failures: Record<string, string> = {}
+  for (const [route, steps] of Object.entries(WAYS)) {
+    try {
+      await goHome(app)
+      for (const step of steps) await (typeof step === 'function' ? step(app) : app.tap(step))
+      await app.until(() =>
+        expect([navigation().getCurrentRoute()?.name, app.shows('Opening…')]).toEqual([route, false])
+      )
+    } catch (error) {
+      failures[route] = error.message
+    }
+    // A screen that crashes takes the navigator with it.
+    if (!navigation().isReady()) break
+  }
+  expect(failures).toEqual({})
+})
+
+it('leaves the navigation stack in its native parent when a sheet opens', async () => {
+  const app = await launch()
+  await app.tap('Add the first relative')
+  const parentsOfStack = () => nativeParentsOf(app.screen.UNSAFE_getByType('RNSScreenStack'))
+  const before = parentsOfStack()
+  expect(before).not.toEqual([])
+
+  await app.tap('Add a photo')
+  await app.see('Take a photo')
+  expect(parentsOfStack()).toEqual(before)
+})
