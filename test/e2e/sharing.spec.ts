@@ -85,6 +85,8 @@ test('acceptance 5: an editor ticks a task, and the owner sees it after one sync
   await button(sam.page, 'I have an invitation').click()
   await paste(sam.page, await sentMessage(phone))
   await button(sam.page, 'Accept').click()
+  await field(sam.page, 'Your name').fill('Sam')
+  await button(sam.page, 'Save').click()
   await button(sam.page, /^Care Tasks/).click()
   await sam.page.getByRole('checkbox', { name: /Refill/ }).click()
   await expect(button(sam.page, 'Undo')).toBeVisible()
@@ -94,6 +96,7 @@ test('acceptance 5: an editor ticks a task, and the owner sees it after one sync
   await goBack(phone.page)
   await phone.page.getByRole('radio', { name: 'Done' }).click()
   await expect(phone.page.getByRole('checkbox', { name: /Refill/ })).toBeChecked()
+  await expect(row(phone.page, 'Refill')).toContainText('Done by Sam')
 })
 
 test('acceptance 6: Stop sharing takes the Calendar, its reminders and its copies', async ({ phone, openPhone }) => {

@@ -1,7 +1,12 @@
-import type { Vault } from '@tendfold/core/vault'
+import type { Section, Vault } from '@tendfold/core/vault'
 import { askText, attempt } from '../components/overlays'
 import { t } from '../i18n'
 import { useVault } from './useVault'
+
+/** Whether other people see what the user saves in this section, and so need to know the user's name. */
+export function editsWithOthers(section: Section | undefined): boolean {
+  return section?.role === 'editor' || !!section?.participants.some(({ status }) => status === 'accepted')
+}
 
 /** Asks for the user's name and stores it. Undefined if they back out, or it cannot be stored. */
 export async function askOwnName(vault: Vault): Promise<string | undefined> {

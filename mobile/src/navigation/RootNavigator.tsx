@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from 'react'
 import { useContestedRideAlert } from '../components/calendar/detail/useContestedRideAlert'
 import { useOfferReminders } from '../components/reminders/useOfferReminders'
 import { useOpenTappedReminder } from '../components/reminders/useOpenTappedReminder'
+import { useAskMissingName } from '../components/sharing/useAskMissingName'
 import { useOpenInvitationLink } from '../components/sharing/useOpenInvitationLink'
 import { useAnnounceNotices } from '../components/sync/useAnnounceNotices'
 import { useColors, type Colors } from '../constants/theme'
@@ -54,6 +55,7 @@ export function RootNavigator(): ReactElement {
   useOpenInvitationLink()
   useOpenTappedReminder()
   useOfferReminders()
+  useAskMissingName()
   useContestedRideAlert()
   return (
     <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>

@@ -15,8 +15,12 @@ export function invite(owner: Phone, kind: SectionKind, role: MemberRole = 'view
 
 type Share = Awaited<ReturnType<typeof invite>>
 
-/** Makes a real share, through the server, and leaves both phones in step. */
+const nameIfNameless = (phone: Phone, name: string) =>
+  phone.withVault((vault, name) => vault.updateSettings(({ ownName }) => ({ ownName: ownName || name })), name)
+
+/** Makes a real share from Anna to Sam, unless they have other names, and leaves both phones in step. */
 export async function share(owner: Phone, recipient: Phone, kind: SectionKind, role: MemberRole = 'viewer') {
+  await Promise.all([nameIfNameless(owner, 'Anna'), nameIfNameless(recipient, 'Sam')])
   const made = await invite(owner, kind, role)
   await owner.sync()
   await recipient.withVault((vault, link) => vault.sharing.accept(link), made.link)

@@ -1,6 +1,7 @@
 import { VaultError, type InvitationPreview } from '@tendfold/core/vault'
 import { useEffect, useState, type ReactElement } from 'react'
 import { SECTION_ICONS } from '../../constants/sections'
+import { useOwnName } from '../../hooks/useOwnName'
 import { useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { describeError } from '../../i18n/describeError'
@@ -23,6 +24,7 @@ function isWorthRetrying(error: unknown): boolean {
 export function InvitationReview({ text }: { text: string }): ReactElement {
   const { sharing } = useVault()
   const navigation = useAppNavigation()
+  const ownName = useOwnName()
   const [step, setStep] = useState<Step>({ name: 'checking' })
 
   useEffect(() => {
@@ -43,6 +45,7 @@ export function InvitationReview({ text }: { text: string }): ReactElement {
   }
 
   async function accept(preview: InvitationPreview): Promise<void> {
+    if (preview.role === 'editor' && !(await ownName())) return
     setStep({ name: 'joining', preview })
     try {
       const { profileId } = await sharing.accept(text)

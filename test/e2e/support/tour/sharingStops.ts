@@ -1,7 +1,7 @@
 import { connectTo } from '../../../contract/family'
 import { openDevice } from '../../../support/device'
 import type { Phone } from '../phone'
-import { button, row } from '../screen'
+import { button, field, row } from '../screen'
 import { invite } from '../sharing'
 import type { Stop } from './walk'
 
@@ -30,6 +30,8 @@ async function receiveInvitation(phone: Phone) {
 
 async function accept({ page }: Phone) {
   await button(page, 'Accept').click()
+  await field(page, 'Your name').fill('Anna')
+  await button(page, 'Save').click()
   await button(page, 'Leave a section').waitFor()
 }
 

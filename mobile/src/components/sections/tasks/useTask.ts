@@ -1,6 +1,6 @@
 import { taskProgress, type Item } from '@tendfold/core/items'
 import { change } from '@tendfold/core/vault'
-import { useOwnName } from '../../../hooks/useOwnName'
+import { editsWithOthers, useOwnName } from '../../../hooks/useOwnName'
 import { useSaveEdits } from '../../../hooks/useSaveEdits'
 import { useServices } from '../../../hooks/useServices'
 import { useVault } from '../../../hooks/useVault'
@@ -10,7 +10,7 @@ import { wordAuthor, wordInstant } from '../../items/describe'
 interface Task {
   /** In words. Absent while the task is open. */
   done?: { by: string; when?: string }
-  setDone(done: boolean): Promise<unknown>
+  setDone(done: boolean): Promise<void>
   take(): Promise<void>
 }
 
@@ -26,9 +26,11 @@ export function useTask(item: Item<'task'>): Task {
   })
   return {
     done: status === 'done' ? describeDone() : undefined,
-    setDone(done) {
+    async setDone(done) {
+      // The others would otherwise read "Done by someone else".
+      if (done && editsWithOthers(store.getState().sections[item.sectionId]) && !(await ownName())) return
       const progress = taskProgress(done, clock.now(), { accountId, name: store.getState().settings.ownName })
-      return save([change(item, progress)], t(done ? 'tasks.finished' : 'tasks.reopened'))
+      await save([change(item, progress)], t(done ? 'tasks.finished' : 'tasks.reopened'))
     },
     async take() {
       const assigneeName = await ownName()
