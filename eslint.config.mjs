@@ -24,7 +24,7 @@ const CORE_FLOORS = [
   ['cache', 'crypto', 'items', 'lock'],
   ['state'],
   ['replica'],
-  ['sync'],
+  ['history', 'sync'],
   ['sharing'],
   ['vault'],
   ['billing', 'calendar', 'emergency'],
