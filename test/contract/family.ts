@@ -98,6 +98,8 @@ export async function family(connect: Connect) {
     setAccess,
     write: (writes: WireRecord[], by = owner, witness: string | null = null) =>
       by.api.writeRecords(sectionId, { keyId, witness, writes }),
+    writeUnlessStale: (writes: WireRecord[], witness: string | null = null) =>
+      owner.api.writeRecords(sectionId, { keyId, witness, writes, refuseStale: true }),
     read: (since?: string | null, by = owner) => by.api.readRecords(sectionId, { since: since ?? undefined }),
     async invite() {
       const claimToken = randomBytes(32).toString('hex')

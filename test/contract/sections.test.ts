@@ -8,7 +8,7 @@ describeBoth((connect) => {
     const { api } = unregistered(connect)
     expect(await refusalOf(api.listSections())).toBe('unknown_account')
     await Promise.all([api.register(), api.register()])
-    expect(await api.listSections()).toEqual({ sections: [], ended: [] })
+    expect(await api.listSections()).toEqual({ sections: [], ended: [], now: expect.any(Number) })
   })
 
   it('lists the zones of a new profile, and leaves them alone when it is sent again', async () => {
@@ -38,6 +38,7 @@ describeBoth((connect) => {
     const { cursor } = await f.write([item()])
     const common = { id: f.sectionId, profileId: f.profileId, keyId: f.keyId, cursor, blobMark: null }
     expect(await api.listSections()).toEqual({
+      now: expect.any(Number),
       sections: [{ ...common, role: 'viewer', shareId: id, ringBox, memberBox }],
       ended: [],
     })
@@ -58,6 +59,7 @@ describeBoth((connect) => {
       new Set([f.profileId, f.sectionId].map((sectionId) => ({ sectionId, shareId: null, reason: 'deleted' })))
     )
     expect(await editor.api.listSections()).toEqual({
+      now: expect.any(Number),
       sections: [],
       ended: [{ sectionId: f.sectionId, shareId: editor.share.id, reason: 'deleted' }],
     })
@@ -126,6 +128,7 @@ describeBoth((connect) => {
     await f.setAccess([member.share])
     expect((await f.listed()).shares).toEqual([invited, removed].sort((a, b) => (a.id < b.id ? -1 : 1)))
     expect(await member.api.listSections()).toEqual({
+      now: expect.any(Number),
       sections: [],
       ended: [{ sectionId: f.sectionId, shareId: removed.id, reason: 'removed' }],
     })

@@ -56,6 +56,30 @@ describeBoth((connect) => {
     expect((await f.read()).records).toEqual(order === 'first' ? [copy, newer] : [newer, copy])
   })
 
+  it('refuses a write whose base has moved on, when asked to, and takes the merged one', async () => {
+    const f = await family(connect)
+    const [record, other] = [item(), item()]
+    const [theirs, ours] = [edit(record), edit(record, { updatedAt: 9000 })]
+    await f.write([record, theirs])
+    const stale = { outcome: 'stale', current: theirs }
+    expect((await f.writeUnlessStale([ours, other, ours])).results).toEqual([stale, CURRENT, stale])
+    expect((await f.read()).records).toEqual([theirs, other])
+
+    const merged = edit(theirs, { bases: [theirs.writeId, ours.writeId] })
+    expect((await f.writeUnlessStale([merged, merged, ours])).results).toEqual([CURRENT, CURRENT, supersededBy(merged)])
+    expect((await f.read()).records).toEqual([other, merged])
+  })
+
+  it('refuses a deletion, when asked to, until its sender has read everything', async () => {
+    const f = await family(connect)
+    const record = item()
+    const [child, deletion] = [item({ parentId: record.id }), tombstone(record)]
+    const [before, after] = [await f.write([record]), await f.write([child])]
+    expect((await f.writeUnlessStale([deletion], before.cursor)).results).toMatchObject([{ outcome: 'stale' }])
+    expect((await f.read()).records).toEqual([record, child])
+    expect((await f.writeUnlessStale([deletion], after.cursor)).results).toEqual([CURRENT])
+  })
+
   it('does not bring back a conflict copy that was deleted before its conflict is replayed', async () => {
     const f = await family(connect)
     const winner = item({ updatedAt: 3000 })

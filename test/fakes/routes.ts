@@ -85,7 +85,7 @@ export function createFakeRoutes(now = () => Date.now()): Connect {
       async listSections() {
         signIn()
         for (const section of sections.values()) closeExpiredInvitations(section, now())
-        return structuredClone(listFor(me, [...sections.values()]))
+        return structuredClone(listFor(me, [...sections.values()], now()))
       },
       async putProfile(profileId, profile) {
         signIn()

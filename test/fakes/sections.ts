@@ -33,8 +33,8 @@ export function acceptedShares(section: Section, accountId: string) {
   return section.shares.filter(({ memberId, status }) => memberId === accountId && status === 'accepted')
 }
 
-export function listFor(accountId: string, sections: Section[]) {
-  const list: SectionList = { sections: [], ended: [] }
+export function listFor(accountId: string, sections: Section[], now: number) {
+  const list: SectionList = { sections: [], ended: [], now }
   for (const section of sections) {
     const { id, profileId, keyId, blobMark, ringBox, zoneName, accessMark, deleted } = section
     const common = { id, profileId, keyId, blobMark, cursor: section.records.cursor }

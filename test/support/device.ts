@@ -1,6 +1,7 @@
 import { ApiError, type Api, type Connect } from '@tendfold/api'
 import { openVault, type Vault, type VaultServices } from '@tendfold/core/vault'
 import initSqlJs from 'sql.js'
+import { withServerClock } from '../../dev/src/standIns/serverClock'
 import { createSqlJsDatabase } from '../../dev/src/standIns/sqlJsDatabase'
 import { webCipher } from '../../dev/src/standIns/webCipher'
 import { createMemoryFiles } from '../fakes/memoryFiles'
@@ -11,6 +12,8 @@ export interface DeviceOptions {
   timeZone?: string
   /** Without it, no server ever answers. */
   connect?: Connect
+  /** What the server's clock shows. Without it, the server agrees with `device.now`. */
+  serverClock?: () => number
   /** Makes this a second device of the same account. */
   sameAccountAs?: Device
 }
@@ -41,7 +44,7 @@ export async function openDevice(options: DeviceOptions = {}): Promise<Device> {
     database: createSqlJsDatabase(sqlite),
     files: createMemoryFiles(),
     clock: { now: () => device.now, timeZone: () => device.timeZone },
-    connect: options.connect ?? noServer,
+    connect: options.connect ? withServerClock(options.connect, options.serverClock ?? (() => device.now)) : noServer,
     keyStore: {
       get: async (name) => secureStore.get(name) ?? null,
       set: async (name, value) => void secureStore.set(name, value),

@@ -29,6 +29,7 @@ const SECTION_LIST = `
   SELECT to_json(ARRAY(SELECT to_json(owned) FROM owned UNION ALL SELECT to_json(joined) FROM joined)) AS sections,
     to_json(ARRAY(SELECT to_json(ended) FROM ended)) AS ended`
 
-export function listSections(pool: Pool, accountId: string): Promise<SectionList> {
-  return queryOne<SectionList>(pool, prepared(SECTION_LIST), [accountId])
+export async function listSections(pool: Pool, accountId: string): Promise<SectionList> {
+  const list = await queryOne<Omit<SectionList, 'now'>>(pool, prepared(SECTION_LIST), [accountId])
+  return { ...list, now: Date.now() }
 }

@@ -20,6 +20,7 @@ import { pickers, temporaryFiles } from './pickers'
 import { printer } from './printer'
 import { region } from './region'
 import { screenPrivacy } from './screenPrivacy'
+import { withServerClock } from './serverClock'
 import { webCipher } from './webCipher'
 
 export async function createBrowserServices(serverUrl: string): Promise<Services> {
@@ -34,7 +35,10 @@ export async function createBrowserServices(serverUrl: string): Promise<Services
     database,
     files: blobFiles,
     clock,
-    connect: (loginToken, transport) => createApi({ baseUrl: serverUrl, loginToken, transport, adapter: phoneNetwork }),
+    connect: withServerClock(
+      (loginToken, transport) => createApi({ baseUrl: serverUrl, loginToken, transport, adapter: phoneNetwork }),
+      clock.now
+    ),
     notifier,
     deviceCalendar,
     pickers,

@@ -43,7 +43,7 @@ export function unknownCursor(): ApiError {
 
 /** Decides what a whole batch does to a section, or throws its refusal. Changes neither argument. */
 export function decideBatch(section: SectionSnapshot, batch: Batch, now: number): BatchDecision {
-  const workingCopy = new WorkingCopy(section, now)
+  const workingCopy = new WorkingCopy(section, batch, now)
   const results = batch.writes.map((write) => workingCopy.apply(write))
   if (batch.witness !== null && !section.hasSendersCursor) throw unknownCursor()
   if (batch.keyId !== section.keyId) throw new ApiError('stale_key', 'The section has a newer key')
@@ -70,13 +70,15 @@ class WorkingCopy {
   changedOtherRecords = false
 
   private readonly section: SectionSnapshot
+  private readonly batch: Batch
   private readonly now: number
   private readonly known: Set<string>
   private readonly records = new Map<string, WireRecord>()
   private readonly liveChildren = new Map<string, Map<string, RecordLink>>()
 
-  constructor(section: SectionSnapshot, now: number) {
+  constructor(section: SectionSnapshot, batch: Batch, now: number) {
     this.section = section
+    this.batch = batch
     this.now = now
     this.known = new Set(section.knownWriteIds)
     for (const record of section.records) this.records.set(record.id, record)
@@ -91,6 +93,7 @@ class WorkingCopy {
     requireWritable(this.section.role, this.section.id, { id: write.id, kind: write.kind, parentId })
     if (current && this.known.has(write.writeId)) return this.resultOf(write, current)
     if (write.kind !== 'deleted' && (this.isDeleted(write.id) || this.isDeleted(parentId))) return { outcome: 'gone' }
+    if (current && this.batch.refuseStale && this.isStale(write, current)) return { outcome: 'stale', current }
 
     const { winner, conflictCopy } = resolveWrite(current, write, this.now)
     for (const writeId of [write.writeId, ...write.bases]) this.learn(writeId)
@@ -103,6 +106,14 @@ class WorkingCopy {
     if (winner !== current) this.store(winner)
     if (winner.kind === 'deleted') this.deleteBelow(winner)
     return this.resultOf(write, winner)
+  }
+
+  private isStale(write: WireRecord, current: WireRecord): boolean {
+    if (current.kind === 'deleted') return false
+    // A deletion takes the record's children along, so its sender must have read those too.
+    return write.kind === 'deleted'
+      ? this.batch.witness !== this.section.cursor
+      : !write.bases.includes(current.writeId)
   }
 
   private findCopy(id: string): WireRecord | undefined {

@@ -8,7 +8,7 @@ import { createApi, DONE } from '..'
 
 type Reply = [status: number, body: unknown] | 'drop'
 
-const EMPTY = { sections: [], ended: [] }
+const EMPTY = { sections: [], ended: [], now: 0 }
 const EXPIRED: Reply = [401, { code: 'unauthorized', message: 'Expired' }]
 const id = randomUUID()
 const blob = { id, sectionId: id, recordId: id }

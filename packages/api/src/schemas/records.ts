@@ -45,6 +45,12 @@ export const batchSchema = z.object({
    * and answers `unknown_cursor`.
    */
   witness: cursorSchema.nullable(),
+  /**
+   * Asks the server to refuse each write that was made without knowing the latest: one whose `bases` lack the record's
+   * current version, or a deletion while `witness` is not the section's newest cursor. Without this, the newest
+   * `updatedAt` wins and the loser becomes a conflict copy.
+   */
+  refuseStale: z.boolean().optional(),
   writes: z.array(recordSchema).min(1).max(MAX_BATCH_WRITES, `A batch can hold at most ${MAX_BATCH_WRITES} writes`),
 })
 export type Batch = z.infer<typeof batchSchema>
@@ -56,6 +62,8 @@ export const writeResultSchema = z.discriminatedUnion('outcome', [
   z.object({ outcome: z.literal('superseded'), current: recordSchema, copy: recordSchema.optional() }),
   /** The write was not taken, because the record or its parent is deleted. */
   z.object({ outcome: z.literal('gone') }),
+  /** The write was not taken, as `refuseStale` asked. The sender can catch up, and write again. */
+  z.object({ outcome: z.literal('stale'), current: recordSchema }),
 ])
 export type WriteResult = z.infer<typeof writeResultSchema>
 

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { idSchema, sealedSchema } from './common'
+import { idSchema, instantSchema, sealedSchema } from './common'
 import { cursorSchema } from './records'
 import { memberRoleSchema, shareSchema } from './shares'
 
@@ -65,6 +65,8 @@ export type EndedSection = z.infer<typeof endedSectionSchema>
 export const sectionListSchema = z.object({
   sections: z.array(z.discriminatedUnion('role', [ownedSectionSchema, joinedSectionSchema])),
   ended: z.array(endedSectionSchema),
+  /** The server's clock, from which a phone learns how far its own is off. */
+  now: instantSchema,
 })
 export type SectionList = z.infer<typeof sectionListSchema>
 

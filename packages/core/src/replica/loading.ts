@@ -19,9 +19,10 @@ export async function openBox(
 
 /** Opens the working copy, decrypting only covers, so that launch does not grow with the data. */
 export async function openReplica(services: VaultServices, identity: Identity): Promise<Replica> {
-  const [settings, notices, cachedSections, covers, blobs] = await Promise.all([
+  const [settings, notices, clockError, cachedSections, covers, blobs] = await Promise.all([
     openBox({ services, identity }, 'settings'),
     openBox({ services, identity }, 'notices'),
+    openBox({ services, identity }, 'clockError'),
     cache.readSections(services.database),
     cache.readCovers(services.database),
     cache.readBlobs(services.database),
@@ -39,6 +40,7 @@ export async function openReplica(services: VaultServices, identity: Identity): 
     sections: new Map(sections.map((section) => [section.id, section])),
     blobs: new Map(blobs.map((blob) => [blob.id, blob])),
     sweepDue: true,
+    clockError: Number(clockError ?? 0),
     exclusive: pLimit(1),
     decrypting: new DecryptQueue((section) => decryptStep(replica, section)),
     store: createStore<VaultState>(() => ({

@@ -32,8 +32,15 @@ export interface Replica {
   readonly decrypting: DecryptQueue
   /** True when a change may have left a file unused, so that the next sweep has to look. */
   sweepDue: boolean
+  /** How far this phone's clock was ahead of the server's when they were last compared, in milliseconds. */
+  clockError: number
   /** Runs tasks one at a time. A task never waits for the network, so a save never does. */
   exclusive<Result>(task: () => Promise<Result>): Promise<Result>
+}
+
+/** The time for an edit. It follows the server's clock, so that a phone whose own is fast does not win every dispute. */
+export function serverNow({ services, clockError }: Replica): number {
+  return Math.max(0, Math.floor(services.clock.now() - clockError))
 }
 
 export function emptySection(id: string, access: Access, position: Position): LocalSection {

@@ -76,5 +76,5 @@ export async function repeatClaims(replica: Replica, list: SectionList): Promise
       if (reason) ended.push({ sectionId, shareId, reason })
     }
   }
-  return { sections, ended, changed }
+  return { ...list, sections, ended, changed }
 }
