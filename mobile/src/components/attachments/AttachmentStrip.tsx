@@ -33,7 +33,9 @@ export function AttachmentStrip({
   const attachButton = open.canEdit && (
     <AttachButton
       room={MAX_ATTACHMENTS - attachments.length}
-      add={(file) => vault.save(sectionId, [{ op: 'attach', parentId, occurrenceDate, file }])}
+      add={async (file) => {
+        await vault.save(sectionId, [{ op: 'attach', parentId, occurrenceDate, file }])
+      }}
     />
   )
   return (

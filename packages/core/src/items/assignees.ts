@@ -1,7 +1,8 @@
 import { itemsOfType, type SectionContent } from './content'
-import type { Author, Item } from './item'
+import type { Item } from './item'
 import type { PersonTest } from './kinds'
 import { foldText } from './matching'
+import type { Author } from './merge'
 
 const wordsOf = (name: string): string[] =>
   foldText(name)

@@ -1,5 +1,7 @@
 import { groupBy } from './groupBy'
 import type { Entry, Item, ItemType, UnreadableItem } from './item'
+import { dataWithCopy } from './merge/copies'
+import { sameValue } from './sameValue'
 import { rulesOf } from './typeRules'
 
 /** A section's decrypted records. It never changes: an edit makes a new object, so it can key a WeakMap. */
@@ -50,22 +52,18 @@ export function childrenOf<Type extends ItemType>(content: SectionContent, paren
   return children.filter((child) => child.type === type && !child.isConflictCopy) as Item<Type>[]
 }
 
-export function sameValue(first: unknown, second: unknown): boolean {
-  return first === second || (typeof first !== 'string' && JSON.stringify(first) === JSON.stringify(second))
-}
-
-/** The versions of an item that lost to another, and that nobody has dismissed. */
+/** An item's conflict copies that nobody has dismissed, as they are stored. */
 export function losingVersionsOf<Type extends ItemType>(content: SectionContent, item: Item<Type>): Item<Type>[] {
   const children = byParent(content).get(item.id) ?? NONE
   return children.filter((child) => child.type === item.type && child.isConflictCopy) as Item<Type>[]
 }
 
-/** The losing versions that say something else. */
+/** The conflict copies that say something else, each with the data that the item would have if it had won. */
 export function conflictCopiesOf<Type extends ItemType>(content: SectionContent, item: Item<Type>): Item<Type>[] {
   const { agrees } = rulesOf(item.type)
-  return losingVersionsOf<Type>(content, item).filter(
-    ({ data }) => !sameValue(data, item.data) && !agrees?.(data, item.data)
-  )
+  return losingVersionsOf<Type>(content, item)
+    .map((copy) => ({ ...copy, data: dataWithCopy(item.type, item, copy) }))
+    .filter(({ data }) => !sameValue(data, item.data) && !agrees?.(data, item.data))
 }
 
 /** What is attached to an item, or to one occurrence of it, oldest first. */

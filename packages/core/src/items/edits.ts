@@ -1,4 +1,5 @@
 import type { Entry, Item, ItemData, ItemType } from './item'
+import type { Fields } from './merge'
 
 export interface NewFile {
   kind: ItemData<'attachment'>['kind']
@@ -38,15 +39,28 @@ export type Edit =
   /** Deletes the file if the user owns the section, and otherwise marks it removed. */
   | { op: 'detach'; attachment: Item<'attachment'> }
   | { op: 'dismiss'; conflictCopy: Item }
+  /** Undoes a dismissal. */
+  | { op: 'reopen'; conflictCopy: Item }
   /** Final, for the owner only, and takes the item's children along. */
   | { op: 'delete'; item: Entry }
 
 /**
  * Changes the fields of `patch` that differ from `seen`, the version that the user was looking at; `undefined` clears
- * one. If someone has changed the same field since, their version is kept as a conflict copy.
+ * one. If someone has changed the same field since, their value is kept as a conflict copy.
  */
 export function change<Seen extends Item>(seen: Seen, patch: Partial<Seen['data']>): Change {
   return { op: 'change', seen, patch }
+}
+
+/** Makes an item read as another version of it does. Whatever others have changed since `seen` is merged as usual. */
+export function putBack(seen: Item, { data }: { data: Fields }): Change {
+  const cleared = Object.fromEntries(Object.keys(seen.data).map((name) => [name, undefined]))
+  return { op: 'change', seen, patch: { ...cleared, ...data } }
+}
+
+export interface Saved {
+  /** The edits that take the save back, and leave alone what anyone changes meanwhile. New items stay. */
+  undo: Edit[]
 }
 
 export interface AgreedId {

@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { calendarSchemas } from './kinds/appointment'
 import { kindSchemas } from './kinds'
+import { authorshipSchema, type Authorship } from './merge/version'
 import { structureSchemas } from './structure'
 
 /** What each type of record may hold once decrypted. Every schema keeps the fields that it does not know. */
@@ -17,19 +18,13 @@ export interface ItemMeta {
   writeId: string
   /** Saved on this phone, and not yet on the server. */
   pending: boolean
-  /** A losing version of its parent. */
+  /** What lost when two people changed its parent. */
   isConflictCopy: boolean
-}
-
-export interface Author {
-  accountId: string
-  /** Empty if they have not given one. */
-  name: string
 }
 
 /** A decrypted record. It never changes: an edit makes a new object, so it can key a WeakMap. */
 export type Item<Type extends ItemType = ItemType> = {
-  [Each in Type]: ItemMeta & { type: Each; data: ItemData<Each>; editedBy: Author; editedAt: number }
+  [Each in Type]: ItemMeta & Authorship & { type: Each; data: ItemData<Each> }
 }[Type]
 
 /** A record that failed to decrypt or parse, or whose type this version does not know. */
@@ -40,8 +35,6 @@ export interface UnreadableItem extends ItemMeta {
 export type Entry = Item | UnreadableItem
 
 export const itemTypeSchema = z.enum(Object.keys(dataSchemas) as ItemType[])
-
-export const authorSchema = z.object({ accountId: z.string(), name: z.string() })
 
 /** Reads back an item that was stored whole, as in a notice. */
 export const itemSchema = z
@@ -54,8 +47,7 @@ export const itemSchema = z
     isConflictCopy: z.boolean(),
     type: itemTypeSchema,
     data: z.unknown(),
-    editedBy: authorSchema,
-    editedAt: z.number(),
+    ...authorshipSchema.shape,
   })
   .refine(({ type, data }) => dataSchemas[type].safeParse(data).success)
   .transform((item) => item as Item)

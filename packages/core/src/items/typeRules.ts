@@ -1,21 +1,30 @@
 import type { ItemData, ItemType } from './item'
-import { isSameDriver } from './kinds/appointment'
-import { isRepeatedImport } from './kinds/importFingerprints'
+import { KIND_NAMES, KINDS, type KindName } from './kinds'
+import { calendarRules } from './kinds/calendarRules'
+import type { MergeRules } from './merge/rules'
+import type { Fields } from './merge/version'
 
-/** What saving needs to know of a type of record, so that the vault never tests for a type's name. */
-export interface TypeRules<Data = Record<string, unknown>> {
-  /** Whether a losing version that differs as stored still leaves the family nothing to settle. */
-  agrees?(lost: Data, kept: Data): boolean
+/** What saving and merging need to know of a type of record, so that neither ever tests for a type's name. */
+export interface TypeRules<Data = Fields> extends MergeRules<Data> {
   /** The type of a record that is added to the section's cover when an item is deleted. */
   deletionTrace?: ItemType
 }
 
-const TYPE_RULES: { [Type in ItemType]?: TypeRules<ItemData<Type>> } = {
-  appointment: { agrees: isRepeatedImport },
-  ride: { agrees: (lost, kept) => isSameDriver(lost.driver, kept.driver) },
-  medication: { deletionTrace: 'medicationDeleted' },
+export type RulesByType = { [Type in ItemType]?: TypeRules<ItemData<Type>> }
+
+function rulesOfKind(name: KindName): TypeRules {
+  const kind = KINDS[name]
+  return { isSound: (data) => !Object.values(kind.check?.(data) ?? {}).some(Boolean), ...kind }
 }
 
+const TYPE_RULES = {
+  ...Object.fromEntries(KIND_NAMES.map((name) => [name, rulesOfKind(name)])),
+  ...calendarRules,
+  medication: { ...rulesOfKind('medication'), deletionTrace: 'medicationDeleted' },
+  // Every cover repeats a part of the profile's, where the owner settles a dispute once for all of them.
+  cover: { agrees: ({ kind }: Fields) => kind !== 'profile' },
+} as Partial<Record<ItemType, TypeRules>>
+
 export function rulesOf(type: ItemType): TypeRules {
-  return (TYPE_RULES[type] ?? {}) as TypeRules
+  return TYPE_RULES[type] ?? {}
 }

@@ -2,16 +2,11 @@ import { MAX_RECORD_BYTES, type LiveRecord, type WireRecord } from '@tendfold/ap
 import { z } from 'zod'
 import type { CachedRecord } from '../cache'
 import { jsonBytes, contexts, Sealer } from '../crypto'
-import { authorSchema, dataSchemas, itemTypeSchema, type Entry, type ItemMeta } from '../items'
+import { authorshipSchema, dataSchemas, itemTypeSchema, type Entry, type Item, type ItemMeta } from '../items'
 import { VaultError } from '../errors'
 import type { Replica, LocalSection } from './replica'
 
-const payloadSchema = z.object({
-  type: itemTypeSchema,
-  data: z.unknown(),
-  editedBy: authorSchema,
-  editedAt: z.number().min(0).max(8e15),
-})
+const payloadSchema = authorshipSchema.extend({ type: itemTypeSchema, data: z.unknown() })
 /** What a record holds once decrypted. */
 export type Payload = z.infer<typeof payloadSchema>
 
@@ -66,12 +61,15 @@ export function metaOf(section: LocalSection, { record, state }: CachedRecord): 
 }
 
 /** Throws if the payload is not what its type declares. */
-export function entryOf(meta: ItemMeta, plain: unknown): Entry {
+export function entryOf(meta: ItemMeta, plain: unknown): Item {
   const { id, sectionId, parentId, writeId, pending, isConflictCopy } = meta
-  const { type, data: fields, editedBy, editedAt } = payloadSchema.parse(plain)
+  const { type, data: fields, editedBy, editedAt, stamps, disputed } = payloadSchema.parse(plain)
   const data = dataSchemas[type].parse(fields)
   // Spelled out, because every record passes through here and a second spread is slow.
-  return { id, sectionId, parentId, writeId, pending, isConflictCopy, type, data, editedBy, editedAt } as Entry
+  const item = { id, sectionId, parentId, writeId, pending, isConflictCopy, type, data, editedBy, editedAt } as Item
+  if (stamps) item.stamps = stamps
+  if (disputed) item.disputed = disputed
+  return item
 }
 
 /** Null for a deletion. */

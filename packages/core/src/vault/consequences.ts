@@ -1,6 +1,7 @@
 import { randomId } from '../crypto'
 import {
   conflictCopiesOf,
+  findItem,
   losingVersionsOf,
   rulesOf,
   UNLOADED_CONTENT,
@@ -19,12 +20,13 @@ export function dismissalOf({ id, parentId }: Item): Write {
  * A conflict copy that says the same as its item is hidden. It is dismissed when the item is edited, or the edit would
  * make it differ and show up as a new conflict.
  */
-export function dismissAgreeingCopies({ store }: Replica, seen: Item): Write[] {
-  const content = store.getState().contents[seen.sectionId] ?? UNLOADED_CONTENT
-  if (content.entries.get(seen.id)?.writeId !== seen.writeId) return []
-  const shown = conflictCopiesOf<ItemType>(content, seen)
-  return losingVersionsOf<ItemType>(content, seen)
-    .filter((copy) => !shown.includes(copy))
+export function dismissAgreeingCopies({ store }: Replica, { sectionId, type, id }: Item): Write[] {
+  const content = store.getState().contents[sectionId] ?? UNLOADED_CONTENT
+  const item = findItem(content, type, id)
+  if (!item) return []
+  const shownIds = conflictCopiesOf<ItemType>(content, item).map((copy) => copy.id)
+  return losingVersionsOf<ItemType>(content, item)
+    .filter((copy) => !shownIds.includes(copy.id))
     .map(dismissalOf)
 }
 

@@ -1,7 +1,8 @@
-import { attachmentsOf, MAX_ATTACHMENTS, type Attach, type Edit, type Item } from '../items'
-import { alter, contentOf, isHeld, type Replica, type LocalSection } from '../replica'
+import { attachmentsOf, MAX_ATTACHMENTS, type Attach, type Edit, type Item, type Saved } from '../items'
+import { alter, contentOf, isHeld, reopenCopy, type Replica, type LocalSection } from '../replica'
 import { checkFile, storeAttachment } from './attachments'
 import { consequencesOf, dismissalOf } from './consequences'
+import { undoOf } from './undo'
 import { queueWrites, type Write } from './writes'
 import { VaultError } from '../errors'
 
@@ -9,7 +10,7 @@ function changeOf({ id, parentId, type, data }: Item, fields: Record<string, unk
   return { id, parentId, type, fields, seen: data }
 }
 
-function writeOf(section: LocalSection, edit: Exclude<Edit, Attach>): Write {
+function writeOf(section: LocalSection, edit: Exclude<Edit, { op: 'attach' | 'reopen' }>): Write {
   switch (edit.op) {
     case 'put':
       return { id: edit.id, parentId: edit.parentId ?? null, type: edit.type, fields: edit.data, seen: null }
@@ -45,23 +46,25 @@ function isAlreadyDetached(section: LocalSection, edit: Edit): boolean {
   return edit.op === 'detach' && !section.entries.has(edit.attachment.id) && contentOf(section).loaded
 }
 
-export async function saveEdits(replica: Replica, sectionId: string, edits: Edit[]): Promise<void> {
+export async function saveEdits(replica: Replica, sectionId: string, edits: Edit[]): Promise<Saved> {
   const section = replica.sections.get(sectionId)
   if (!section) throw new VaultError('gone')
   const added = edits.filter((edit) => edit.op === 'attach')
   if (added.length > 0) await replica.decrypting.first(section)
 
+  let undo: Edit[] = []
   await alter(replica, async (changes) => {
     if (!isHeld(replica, section)) throw new VaultError('gone')
     if (added.length > 0) checkAttachments(section, edits, added)
     const writes: Write[] = []
     for (const edit of edits) {
       if (isAlreadyDetached(section, edit)) continue
-      writes.push(
-        edit.op === 'attach' ? await storeAttachment(replica, changes, section, edit) : writeOf(section, edit)
-      )
+      if (edit.op === 'reopen') await reopenCopy(replica, changes, section, edit.conflictCopy)
+      else if (edit.op === 'attach') writes.push(await storeAttachment(replica, changes, section, edit))
+      else writes.push(writeOf(section, edit))
       writes.push(...consequencesOf(replica, edit))
     }
-    await queueWrites(replica, changes, section, writes)
+    undo = undoOf(edits, await queueWrites(replica, changes, section, writes))
   })
+  return { undo }
 }

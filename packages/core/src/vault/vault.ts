@@ -1,5 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla'
-import type { AgreedId, Edit, Item, SectionContent } from '../items'
+import type { AgreedId, Edit, Item, Saved, SectionContent } from '../items'
 import type { Sharing } from '../sharing'
 import type { ProfileFields, Settings, VaultState } from '../state'
 import type { Account } from './account'
@@ -34,7 +34,7 @@ export interface Vault {
   /** A few items and their children as they are now, without waiting for their section. The store is left alone. */
   peek(sectionId: string, itemIds: string[]): Promise<SectionContent>
   /** Stores all of the edits or none. The store shows them by the time it resolves. */
-  save(sectionId: string, edits: Edit[]): Promise<void>
+  save(sectionId: string, edits: Edit[]): Promise<Saved>
   readFile(attachment: Item<'attachment'>, part: 'file' | 'thumbnail'): Promise<Uint8Array>
 
   updateSettings(patch: Partial<Settings> | ((current: Settings) => Partial<Settings>)): Promise<void>

@@ -1,15 +1,25 @@
-import { conflictCopyOf, MAX_BASES, mayWrite, type WireRecord } from '@tendfold/api'
+import { mayWrite } from '@tendfold/api'
 import { readDescendants, readRecords, type CachedRecord } from '../cache'
 import { randomId } from '../crypto'
-import { sameValue, type ItemType } from '../items'
+import {
+  merge,
+  revisedVersion,
+  rulesOf,
+  sameValue,
+  type Fields,
+  type Item,
+  type ItemType,
+  type Merged,
+  type Stamp,
+} from '../items'
 import { inBatches } from '../pacing'
 import {
-  entryOf,
-  metaOf,
+  serverNow,
+  nextVersion,
   openEntry,
-  sealPayload,
+  queued,
+  queueMerged,
   type Changeset,
-  type Payload,
   type Replica,
   type LocalSection,
 } from '../replica'
@@ -17,8 +27,6 @@ import { VaultError } from '../errors'
 
 /** So that a large import does not hold every record's working bytes together. */
 const ENCRYPTED_AT_ONCE = 100
-
-type Fields = Record<string, unknown>
 
 /** What a save does to one record: it deletes the record, or sets some of its fields. */
 export type Write =
@@ -34,50 +42,21 @@ export type Write =
     }
 type ItemWrite = Exclude<Write, { deleted: true }>
 
-/** Lays the user's changes over the current fields, and tells whether that overwrites something they never saw. */
-function mergeFields(
-  { fields, seen }: ItemWrite,
-  current: Fields
-): { data: Fields; changes: boolean; overwrites: boolean } {
-  const names = Object.keys(fields).filter(
-    (name) => !sameValue(fields[name], seen?.[name]) && !sameValue(fields[name], current[name])
-  )
-  return {
-    data: { ...current, ...Object.fromEntries(names.map((name) => [name, fields[name]])) },
-    changes: names.length > 0,
-    overwrites: names.some((name) => !sameValue(current[name], seen?.[name])),
-  }
+/** An item as a save found it, and as it left it. `before` is absent for a new one. */
+export interface Written {
+  before?: Item
+  after: Item
 }
 
-/**
- * The versions that a new write builds on. The list is cut at `MAX_BASES`, but always keeps the server's version, so
- * that forty offline edits of one item do not look like a conflict.
- */
-function basesAfter({ record, confirmed }: CachedRecord): string[] {
-  const lineage = [record.writeId, ...record.bases]
-  const bases = lineage.slice(0, MAX_BASES)
-  if (confirmed && lineage.indexOf(confirmed.writeId) >= MAX_BASES) bases[MAX_BASES - 1] = confirmed.writeId
-  return bases
-}
+/** Drops the fields that are undefined, at any depth. */
+const asStored = (fields: Fields): Fields => JSON.parse(JSON.stringify(fields))
 
-function nextVersion(
-  { services }: Replica,
-  id: string,
-  parentId: string | null,
-  previous?: CachedRecord
-): Omit<WireRecord, 'kind'> {
-  return {
-    id,
-    parentId: previous ? previous.record.parentId : parentId,
-    writeId: randomId(services.cipher),
-    bases: previous ? basesAfter(previous) : [],
-    updatedAt: Math.max(0, Math.floor(services.clock.now())),
-  }
-}
-
-function queued(record: WireRecord, previous?: CachedRecord): CachedRecord {
-  const confirmed = previous?.state === 'synced' ? previous.record : (previous?.confirmed ?? null)
-  return { record, state: 'queued', confirmed }
+/** Merges what the user changed with what the item has become since they saw it. Where both did, the user wins. */
+function mergeInto(current: Item, { type, fields, seen }: ItemWrite): Merged {
+  const { editedBy } = current
+  const start = seen ?? rulesOf(type).blank?.(current.data)
+  const data = start ? asStored({ ...start, ...fields }) : { ...current.data, ...asStored(fields) }
+  return merge(type, start && { data: start, editedBy, editedAt: 0 }, { data, editedBy, editedAt: Infinity }, current)
 }
 
 async function queueItem(
@@ -86,29 +65,25 @@ async function queueItem(
   section: LocalSection,
   write: ItemWrite,
   previous?: CachedRecord
-): Promise<void> {
+): Promise<Written | undefined> {
+  const { id, parentId, type, fields, seen } = write
+  const queue = (merged: Merged): Promise<Item> =>
+    queueMerged(replica, changes, section, { id, parentId, type, previous }, merged)
+  const by = { accountId: replica.identity.accountId, name: replica.store.getState().settings.ownName }
+  const at = serverNow(replica)
+
   const current = previous && (await openEntry(replica, section, previous))
-  const sameType = current?.type === write.type
-  const merged = mergeFields(write, sameType ? current.data : {})
-  if (sameType && !merged.changes) return
-  if (merged.overwrites && previous?.record.kind === 'item') {
-    const copy = queued(conflictCopyOf(previous.record))
-    // A server that was restored from a backup can make a version current again although it already has a conflict
-    // copy.
-    const exists = (await readRecords(replica.services.database, section.id, [copy.record.id])).size > 0
-    if (!exists) changes.putRecord(section, copy, await openEntry(replica, section, copy))
+  if (current?.type === 'unreadable' && seen) throw new VaultError('newerFormat')
+  const before = current && current.type !== 'unreadable' ? current : undefined
+  if (before?.type !== type) {
+    return { before, after: await queue({ version: { data: asStored(fields), editedBy: by, editedAt: at }, lost: [] }) }
   }
 
-  const { id, parentId, writeId, bases, updatedAt } = nextVersion(replica, write.id, write.parentId, previous)
-  const payload: Payload = {
-    type: write.type,
-    data: JSON.parse(JSON.stringify(merged.data)),
-    editedBy: { accountId: replica.identity.accountId, name: replica.store.getState().settings.ownName },
-    editedAt: updatedAt,
-  }
-  const { keyId, sealed } = await sealPayload(replica, section, { id, parentId, kind: 'item' }, payload)
-  const cached = queued({ id, parentId, writeId, bases, updatedAt, kind: 'item', keyId, sealed }, previous)
-  changes.putRecord(section, cached, entryOf(metaOf(section, cached), payload))
+  const { version, lost } = mergeInto(before, write)
+  if (sameValue(version.data, before.data)) return undefined
+  // The id only has to tell this save from the other saves of one item, so a short one will do.
+  const stamp: Stamp = { by, at, id: randomId(replica.services.cipher).slice(0, 8) }
+  return { before, after: await queue({ version: revisedVersion(type, before, asStored(version.data), stamp), lost }) }
 }
 
 function combineById(writes: Write[]): Map<string, Write> {
@@ -121,18 +96,19 @@ function combineById(writes: Write[]): Map<string, Write> {
   return byId
 }
 
-/** Encrypts writes into queued records, or refuses them all. */
+/** Encrypts writes into queued records, or refuses them all. Gives the items that changed, by id. */
 export async function queueWrites(
   replica: Replica,
   changes: Changeset,
   section: LocalSection,
   writes: Write[]
-): Promise<void> {
+): Promise<Map<string, Written>> {
   const { database } = replica.services
   const byId = combineById(writes)
   const parentIds = writes.flatMap((write) => (write.deleted ? [] : (write.parentId ?? [])))
   const cached = await readRecords(database, section.id, [...byId.keys(), ...parentIds])
   const isLive = (id: string): boolean => (cached.get(id)?.record.kind ?? 'deleted') !== 'deleted'
+  const written = new Map<string, Written>()
 
   async function queue(write: Write): Promise<void> {
     const previous = cached.get(write.id)
@@ -150,12 +126,14 @@ export async function queueWrites(
     const itemGone = (previous || write.seen) && !isLive(write.id)
     const parentGone = parentId !== null && !isLive(parentId) && !byId.has(parentId)
     if (itemGone || parentGone) throw new VaultError('gone')
-    await queueItem(replica, changes, section, write, previous)
+    const item = await queueItem(replica, changes, section, write, previous)
+    if (item) written.set(write.id, item)
   }
   for (const batch of inBatches([...byId.values()], ENCRYPTED_AT_ONCE)) await Promise.all(batch.map(queue))
 
   const deletedIds = writes.filter((write) => write.deleted).map((write) => write.id)
-  if (deletedIds.length === 0) return
+  if (deletedIds.length === 0) return written
   for (const { record } of await readDescendants(database, section.id, deletedIds))
     changes.dropRecord(section, record.id)
+  return written
 }

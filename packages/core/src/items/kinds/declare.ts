@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import type { Day, WallClock } from '../../time'
 import type { Field, FieldProblem } from '../fields'
+import type { MergeRules } from '../merge/rules'
 import type { SectionKind } from '../structure'
 
 /** In the order that a list offers them. */
@@ -13,7 +14,10 @@ export type PersonTest = (name: string | undefined, accountId?: string) => boole
 type FieldSet = Record<string, Field>
 type SchemaOf<Fields extends FieldSet> = z.ZodObject<{ [Name in keyof Fields]: Fields[Name]['schema'] }, z.core.$loose>
 
-export interface KindRules<Name extends string = string, Data = Record<string, unknown>> {
+export interface KindRules<Name extends string = string, Data = Record<string, unknown>> extends MergeRules<
+  Data,
+  Name
+> {
   section: SectionKind
   /** The fields that name an item, and those of its one-line summary. Never a secret. */
   title: readonly Name[]

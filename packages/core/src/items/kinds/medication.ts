@@ -1,6 +1,7 @@
 import { doses, flag, internal, optional, required } from '../fields'
 import { isStopped, reviseCourse } from './course'
 import { declareKind } from './declare'
+import { combineDosing } from './dosing'
 
 export const medication = declareKind(
   {
@@ -22,6 +23,11 @@ export const medication = declareKind(
     summary: ['schedule', 'purpose'],
     statusField: 'active',
     filters: { active: (data, now) => !isStopped(data, now.day), stopped: (data, now) => isStopped(data, now.day) },
+    together: [
+      ['dose', 'schedule', 'earlierDoses', 'doseEnteredOn'],
+      ['active', 'stopDate'],
+    ],
+    combine: { dose: combineDosing },
     revise: reviseCourse,
     check: ({ startDate, stopDate }) =>
       startDate && stopDate && stopDate < startDate ? { stopDate: 'stopBeforeStart' } : {},

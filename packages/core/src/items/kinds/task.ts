@@ -33,7 +33,15 @@ export const task = declareKind(
     title: ['title'],
     summary: ['assigneeName', 'dueAt'],
     order: ({ doneAt = 0, dueAt }) => [-doneAt, deadlineOf(dueAt)],
-    revise: (before, after) => (before?.assigneeName === after.assigneeName ? {} : { assigneeId: undefined }),
+    // Another name is another person, unless the form has said whose it is.
+    revise: (before, after) =>
+      before && before.assigneeName !== after.assigneeName && before.assigneeId === after.assigneeId
+        ? { assigneeId: undefined }
+        : {},
+    together: [
+      ['assigneeName', 'assigneeId'],
+      ['status', 'doneAt', 'doneByName', 'doneById'],
+    ],
     statusField: 'status',
     filters: {
       open: ({ status }) => status !== 'done',

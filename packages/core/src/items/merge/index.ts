@@ -1,0 +1,5 @@
+export { changedGroups, groupKeyOf } from './groups'
+export * from './merge'
+export type * from './rules'
+export { firstStampOf, revisedVersion, stampOf } from './stamps'
+export * from './version'

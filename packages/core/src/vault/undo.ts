@@ -1,0 +1,19 @@
+import { putBack, rulesOf, type Edit } from '../items'
+import type { Written } from './writes'
+
+function undoOfWrite({ before, after }: Written): Edit[] {
+  if (before) return before.isConflictCopy ? [] : [putBack(after, before)]
+  if (after.type === 'attachment') return [{ op: 'detach', attachment: after }]
+  const data = rulesOf(after.type).blank?.(after.data)
+  return data ? [putBack(after, { data })] : []
+}
+
+/** What takes back a save, given its edits and the items that they changed. */
+export function undoOf(edits: Edit[], written: Map<string, Written>): Edit[] {
+  // Only the copies that the user dismissed come back, and not the hidden ones that went along with an edit.
+  const reopened = edits.flatMap((edit): Edit[] => {
+    const conflictCopy = edit.op === 'dismiss' && written.get(edit.conflictCopy.id)?.before
+    return conflictCopy ? [{ op: 'reopen', conflictCopy }] : []
+  })
+  return [...[...written.values()].flatMap(undoOfWrite), ...reopened]
+}
