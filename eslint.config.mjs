@@ -28,6 +28,7 @@ const CORE_FLOORS = [
   ['sharing'],
   ['vault'],
   ['billing', 'calendar', 'emergency'],
+  ['alerts'],
   ['deviceCopy', 'export', 'ics', 'reminders', 'search'],
   ['watch'],
 ]

@@ -1,9 +1,11 @@
+import { showChangeAlert } from '@tendfold/core/alerts'
 import { watchCalendar, type CalendarWatch } from '@tendfold/core/watch'
 import { removeForgottenCopies } from '@tendfold/core/deviceCopy'
 import { openVault, type Vault } from '@tendfold/core/vault'
 import { create } from 'zustand'
 import type { Services } from '../device/services'
 import { t } from '../i18n'
+import { alertWords } from '../i18n/alertWords'
 import { calendarWords } from '../i18n/calendarWords'
 import { setRegion } from '../i18n/format'
 import { closeSheets, toast, useOverlayStore } from './overlayStore'
@@ -109,5 +111,8 @@ export async function catchUp(services: Services): Promise<void> {
   const { vault, calendar } = await currentSession()
   await Promise.all([calendar.reconcile(), vault.sync()])
   await calendar.reconcile()
+  // With the app on screen, Home already says what changed. If the alert fails, the next background task tries again.
+  const isAway = services.lifecycle.current() !== 'active'
+  if (isAway) await showChangeAlert({ ...services, vault }, alertWords).catch(() => undefined)
   await vault.filesSettled()
 }

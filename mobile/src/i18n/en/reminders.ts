@@ -3,6 +3,13 @@ export const notification = {
   private: 'Upcoming appointment',
   named: '{{title}} – {{name}}',
   openForMore: 'Open Tendfold to keep your reminders coming',
+  changes: {
+    private_one: 'Something important has changed',
+    private_other: '{{count, number}} important things have changed',
+    named_one: '{{authors}} made an important change for {{relatives}}',
+    named_other: '{{authors}} made {{count, number}} important changes for {{relatives}}',
+    someone: 'Someone',
+  },
 } as const
 
 export const reminders = {

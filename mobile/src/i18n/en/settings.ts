@@ -8,6 +8,9 @@ export const settings = {
     namesOff: 'Off: they say only “Upcoming appointment”.',
     namesOn: 'Your phone’s lock screen shows the title and the relative’s name. Calendar copies show the name too.',
     usual: 'Default reminder',
+    changes: 'Notify me of important changes',
+    changesHint:
+      'When someone changes a medication, moves or cancels a visit in the next week, or gives you a task or ride.',
     exact: 'Ring on time',
     exactHint: 'Allow “Alarms & reminders”, or this phone may ring late.',
   },

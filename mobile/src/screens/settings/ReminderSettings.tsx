@@ -3,6 +3,7 @@ import { attempt } from '../../components/overlays'
 import { chooseOffset } from '../../components/reminders/chooseOffset'
 import { describeOffsets } from '../../components/reminders/offsetWords'
 import { ReminderNotice } from '../../components/reminders/ReminderNotice'
+import { useChangeAlerts } from '../../components/reminders/useChangeAlerts'
 import { Group, Row, SwitchRow } from '../../components/ui'
 import { useServices } from '../../hooks/useServices'
 import { useVault, useVaultState } from '../../hooks/useVault'
@@ -12,6 +13,10 @@ export function ReminderSettings(): ReactElement {
   const vault = useVault()
   const { openExactAlarmSettings } = useServices().notifier
   const { namesInReminders, defaultReminderMin } = useVaultState((state) => state.settings)
+  const sharesAnything = useVaultState(({ sections }) =>
+    Object.values(sections).some(({ role, participants }) => role !== 'owner' || participants.length > 0)
+  )
+  const changeAlerts = useChangeAlerts()
 
   async function changeDefault(): Promise<void> {
     const minutes = await chooseOffset({ title: t('settings.reminders.usual'), current: defaultReminderMin })
@@ -34,6 +39,15 @@ export function ReminderSettings(): ReactElement {
           subtitle={describeOffsets([defaultReminderMin])}
           onPress={changeDefault}
         />
+        {sharesAnything && (
+          <SwitchRow
+            icon="activity"
+            title={t('settings.reminders.changes')}
+            subtitle={t('settings.reminders.changesHint')}
+            value={changeAlerts.isOn}
+            onChange={(on) => attempt(changeAlerts.setOn(on))}
+          />
+        )}
         {openExactAlarmSettings && (
           <Row
             icon="clock"

@@ -1,5 +1,6 @@
 export * from './account'
 export * from './blobs'
+export * from './journal'
 export * from './records'
 export * from './schema'
 export * from './sections'

@@ -14,6 +14,14 @@ const MIGRATIONS = [
     `CREATE TABLE blobs (id TEXT PRIMARY KEY, zone_id TEXT NOT NULL, record_id TEXT NOT NULL,
       uploaded INTEGER NOT NULL)`,
   ],
+  [
+    `CREATE TABLE journal (id INTEGER PRIMARY KEY AUTOINCREMENT, zone_id TEXT NOT NULL, record_id TEXT,
+      written_at INTEGER NOT NULL, is_news INTEGER NOT NULL, seen_with INTEGER, body TEXT NOT NULL)`,
+    'CREATE INDEX journal_by_record ON journal (zone_id, record_id)',
+    'CREATE INDEX journal_by_age ON journal (written_at)',
+    'CREATE INDEX journal_unseen ON journal (id) WHERE is_news AND seen_with IS NULL',
+    'CREATE INDEX journal_seen ON journal (id) WHERE seen_with IS NOT NULL',
+  ],
 ]
 
 function once(sql: string): Statement {
@@ -29,5 +37,5 @@ export async function migrateCache(database: Database): Promise<void> {
 }
 
 export function clearCache(): Statement[] {
-  return ['account', 'boxes', 'zones', 'records', 'blobs'].map((table) => once(`DELETE FROM ${table}`))
+  return ['account', 'boxes', 'zones', 'records', 'blobs', 'journal'].map((table) => once(`DELETE FROM ${table}`))
 }

@@ -1,2 +1,3 @@
 export type * from './history'
 export * from './news'
+export * from './createHistory'

@@ -1,3 +1,4 @@
+import { CHANGE_ALERT_ID } from '../alerts'
 import { heldCalendars, type CalendarWords } from '../calendar/heldCalendars'
 import { localMemory, type Vault } from '../vault'
 import type { Clock, Notifier } from '../device'
@@ -33,7 +34,7 @@ export function createReminders({ vault, notifier, clock, words }: ReminderServi
       memory.open(),
       notifier.permission(),
       notifier.scheduled(),
-      notifier.delivered(),
+      notifier.delivered().then((ids) => ids.filter((id) => id !== CHANGE_ALERT_ID)),
     ])
     const now = clock.now()
     const state = vault.store.getState()

@@ -5,6 +5,7 @@ import type { Entry } from '../items'
 import { VaultError } from '../errors'
 import type { Notice, NoticeDetails, Settings, VaultState } from '../state'
 import type { Access } from './access'
+import { memberRows, versionRows } from './journaling'
 import { coverOf, isHeld, type Replica, type LocalSection } from './replica'
 import { contentOf, relativesOf, statusOf } from './views'
 
@@ -18,6 +19,8 @@ interface RecordChange {
 export class Changeset {
   private readonly replica: Replica
   private readonly statements: Statement[] = []
+  private readonly journalRows: cache.NewJournalRow[] = []
+  private readonly journalErasures: Statement[] = []
   private readonly effects: (() => void)[] = []
   private readonly records = new Map<LocalSection, Map<string, RecordChange>>()
   private readonly blobs = new Map<string, cache.HeldBlob | null>()
@@ -56,6 +59,11 @@ export class Changeset {
     this.changesOf(section).set(id, { cached: null, entry: null })
   }
 
+  /** Takes every version of these records out of the journal, for a deletion that is final. */
+  forgetHistory(section: LocalSection, recordIds: string[]): void {
+    this.journalErasures.push(cache.dropRowsOfRecords(section.id, recordIds))
+  }
+
   async putBox(name: string, value: unknown): Promise<void> {
     this.run(cache.putBox(name, await this.replica.identity.wrapper.sealJson(contexts.local(name), value)))
   }
@@ -63,6 +71,7 @@ export class Changeset {
   /** Adds the section if it is new. */
   async putAccess(section: LocalSection, access: Access): Promise<void> {
     const sealed = await this.replica.identity.wrapper.sealJson(contexts.local(section.id), access)
+    this.journalRows.push(...(await memberRows(this.replica, section, access)))
     this.run(cache.putSection({ id: section.id, access: sealed, position: section.position }))
     this.alterSection(section, () => {
       section.access = access
@@ -71,11 +80,12 @@ export class Changeset {
   }
 
   /**
-   * Removes the section, its records and the notices of its refused edits. An owner's phone keeps an empty section
-   * marked as deleted, in order to tell the server.
+   * Removes the section, its records, its journal and the notices of its refused edits. An owner's phone keeps an
+   * empty section marked as deleted, in order to tell the server.
    */
   async dropSection(section: LocalSection): Promise<void> {
     this.statements.push(...cache.dropSection(section.id))
+    this.journalErasures.push(cache.dropJournalOf(section.id))
     this.alterSection(section, () => {
       section.entries.clear()
       this.replica.sections.delete(section.id)
@@ -118,8 +128,8 @@ export class Changeset {
     if (this.shown.notices) await this.putBox('notices', this.shown.notices)
     const statements = [...this.statements, ...this.recordStatements(), ...this.blobStatements()]
     const effective = statements.filter(({ rows }) => rows.length > 0)
-    if (effective.length === 0) return
-    await storing(this.replica.services.database.transact(effective))
+    if (effective.length + this.journalErasures.length === 0) return
+    await storing(this.storeWithJournal(effective))
     for (const effect of this.effects) effect()
     this.replica.store.setState({
       ...this.shown,
@@ -127,6 +137,23 @@ export class Changeset {
       ...this.applyBlobs(),
       ...(this.relativesChanged && relativesOf(this.replica)),
     })
+  }
+
+  /** A journal that is damaged or full must not stop the change itself, which is then stored without it. */
+  private async storeWithJournal(statements: Statement[]): Promise<void> {
+    const { database } = this.replica.services
+    const journal = [...(await this.journalAdditions().catch(() => [])), ...this.journalErasures]
+    if (journal.length === 0) return database.transact(statements)
+    return database.transact([...statements, ...journal]).catch(() => database.transact(statements))
+  }
+
+  private async journalAdditions(): Promise<Statement[]> {
+    const ofSections = [...this.records].map(([section, changes]) => {
+      const versions = [...changes.values()].flatMap(({ cached, entry }) => (cached ? { cached, entry } : []))
+      return versionRows(this.replica, section, versions)
+    })
+    const rows = [this.journalRows, ...(await Promise.all(ofSections))].flat()
+    return cache.appendToJournal(rows, this.replica.services.clock.now())
   }
 
   private alterSection(section: LocalSection, effect: () => void): void {

@@ -1,6 +1,7 @@
 export type * from './access'
 export * from './changeset'
 export { decryptApart } from './decrypting'
+export { openNote, type JournalNote } from './journaling'
 export * from './loading'
 export * from './payload'
 export * from './queueing'

@@ -11,6 +11,8 @@ export const settingsSchema = z.looseObject({
   /** How long the app may be away before it locks. */
   lockTimeoutSec: z.int().min(0).default(60),
   namesInReminders: z.boolean().default(false),
+  /** Whether a background sync may show a notification for other people's urgent changes. */
+  changeAlerts: z.boolean().default(true),
   defaultReminderMin: z.int().default(60),
   /** This person's own offsets by appointment id, in place of the appointment's. An empty list mutes it. */
   ownReminders: z.record(z.string(), z.array(z.int())).default({}),

@@ -1,4 +1,5 @@
 import { randomId } from '../crypto'
+import { createHistory } from '../history'
 import { UNLOADED_CONTENT } from '../items'
 import { serially } from '../pacing'
 import { alter, coverOf, decryptApart, heldSections, openBox, type Replica, type LocalSection } from '../replica'
@@ -25,6 +26,7 @@ export function createVault(replica: Replica): Vault {
   const engine = createSyncEngine(replica, () => clearPhone(replica))
   const restoreCheck = createRestoreCheck(replica, engine.files)
   let poll: ReturnType<typeof setInterval> | undefined
+  const history = createHistory(replica, () => poll !== undefined)
 
   const decryptAll = serially(async () => {
     const sections = heldSections(replica).sort((first, second) => Number(isUrgent(second)) - Number(isUrgent(first)))
@@ -55,6 +57,7 @@ export function createVault(replica: Replica): Vault {
   return {
     account: createAccount(replica, sync),
     accountId: replica.identity.accountId,
+    history,
     store: replica.store,
     sharing: createSharing({ replica, engine }),
     newId: () => randomId(replica.services.cipher),
@@ -93,6 +96,7 @@ export function createVault(replica: Replica): Vault {
     filesSettled,
     resume() {
       poll ??= setInterval(sync, POLL_MS)
+      void history.refresh()
       void decryptAll.run()
       void sync()
     },

@@ -1,4 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla'
+import type { History } from '../history'
 import type { AgreedId, Edit, Item, Saved, SectionContent } from '../items'
 import type { Sharing } from '../sharing'
 import type { ProfileFields, Settings, VaultState } from '../state'
@@ -11,6 +12,7 @@ import type { Account } from './account'
 export interface Vault {
   readonly account: Account
   readonly accountId: string
+  readonly history: History
   readonly store: Pick<StoreApi<VaultState>, 'getState' | 'getInitialState' | 'subscribe'>
   readonly sharing: Sharing
   newId(): string

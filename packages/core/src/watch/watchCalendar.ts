@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import { shallow } from 'zustand/vanilla/shallow'
+import { withdrawChangeAlert } from '../alerts'
 import { createDeviceCopy, type CopyServices, type CopyStatus } from '../deviceCopy/index'
 import { serially, type SerialTask } from '../pacing/index'
 import { createReminders, type ReminderServices, type ReminderStatus, type ReminderTarget } from '../reminders/index'
@@ -64,7 +65,9 @@ export function watchCalendar(services: ReminderServices & CopyServices): Calend
   const remind = reporting('reminders', reminders.reconcile)
   const copy = reporting('copy', createDeviceCopy(services))
   const earlyAgenda = createEarlyAgenda(vault, services.clock)
-  const passes = [remind, copy, serially(earlyAgenda.remember)]
+  // If it fails, the next pass tries again.
+  const tidyAlert = serially(() => withdrawChangeAlert(services).catch(() => undefined))
+  const passes = [remind, copy, tidyAlert, serially(earlyAgenda.remember)]
   const repeats = [setInterval(remind.run, REMINDER_REPEAT_MS), setInterval(copy.run, COPY_REPEAT_MS)]
   const settingsAtLaunch = vault.store.getState().settings
   let tidied: Promise<void> | undefined
@@ -88,6 +91,7 @@ export function watchCalendar(services: ReminderServices & CopyServices): Calend
   }
 
   const unsubscribe = vault.store.subscribe(reconcileSoon)
+  const stopFollowingNews = vault.history.store.subscribe(() => void tidyAlert.run())
   reconcileSoon()
 
   return {
@@ -97,6 +101,7 @@ export function watchCalendar(services: ReminderServices & CopyServices): Calend
     targetOf: (reminderId) => reminders.targetOf(reminderId).catch(() => undefined),
     async stop() {
       unsubscribe()
+      stopFollowingNews()
       for (const repeat of repeats) clearInterval(repeat)
       const last = isBehind() ? reconcile() : Promise.all(passes.map((pass) => pass.settled()))
       isStopped = true

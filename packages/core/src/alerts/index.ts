@@ -1,0 +1,2 @@
+export * from './changeAlert'
+export { occurrenceBefore } from './visitChanges'

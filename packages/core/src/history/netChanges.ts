@@ -1,0 +1,45 @@
+import type { Item } from '../items'
+import type { VersionEntry } from './entries'
+
+/** Where a run of entries took a record, whatever it passed through on the way. */
+export interface NetChange extends Pick<VersionEntry, 'at' | 'before' | 'after'> {
+  entryIds: number[]
+}
+
+/** A restored item has a new id, and remembers its first. */
+const firstIdOf = ({ id, data }: Item): unknown => data.firstId ?? id
+
+/** An item that was deleted and then restored has not gone, and is not new. */
+function joinRestored(changes: NetChange[]): NetChange[] {
+  const deletions = new Map(
+    changes.flatMap((change) => (change.before && !change.after ? [[firstIdOf(change.before), change] as const] : []))
+  )
+  const undone = new Set<NetChange>()
+  const joined = changes.map((change) => {
+    const deletion = !change.before && change.after && deletions.get(firstIdOf(change.after))
+    if (!deletion) return change
+    undone.add(deletion)
+    return { ...change, before: deletion.before, entryIds: [...deletion.entryIds, ...change.entryIds] }
+  })
+  return joined.filter((change) => !undone.has(change))
+}
+
+/**
+ * Joins the entries of each record, given oldest first. A run ends where the user changed the record themselves, so
+ * that the next one starts from what they saved.
+ */
+export function netChangesOf(entries: VersionEntry[]): NetChange[] {
+  const runs: NetChange[] = []
+  const latestRuns = new Map<string, NetChange>()
+  for (const { id, recordId, at, before, after } of entries) {
+    const run = latestRuns.get(recordId)
+    if (run && run.after?.writeId === before?.writeId) {
+      Object.assign(run, { at, after }).entryIds.push(id)
+    } else {
+      const started = { entryIds: [id], at, before, after }
+      runs.push(started)
+      latestRuns.set(recordId, started)
+    }
+  }
+  return joinRestored(runs)
+}

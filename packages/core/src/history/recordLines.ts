@@ -1,0 +1,75 @@
+import {
+  changedGroups,
+  conflictCopiesOf,
+  firstStampOf,
+  groupBy,
+  rulesOf,
+  stampOf,
+  type Author,
+  type Item,
+  type ItemType,
+} from '../items'
+import { newsRulesOf } from '../items/newsRules'
+import type { NetChange } from './netChanges'
+import type { DisputeNews, RecordNews } from './news'
+
+/** What the lines of one section need to know of the present. */
+export interface Present {
+  profileId: string
+  sectionId: string
+  accountId: string
+  owner(): Author
+  /** The records that the journal's entries are about, and their parents, if they still exist. */
+  content: { loaded: false; entries: ReadonlyMap<string, Item> }
+}
+
+const UNKNOWN_AUTHOR: Author = { accountId: '', name: '' }
+
+type Common = Pick<RecordNews, 'key' | 'profileId' | 'sectionId' | 'entryIds' | 'item'>
+
+/** One line for each other person whose change is part of `after`. */
+function changedLines(common: Common, before: Item, after: Item, { accountId }: Present): RecordNews[] {
+  const { bookkeeping = [] } = rulesOf(after.type)
+  const told = changedGroups(before, after).filter((group) => group !== 'firstId' && !bookkeeping.includes(group))
+  return [...groupBy(told, (group) => stampOf(after, group).by.accountId)]
+    .filter(([authorId]) => authorId !== accountId)
+    .map(([authorId, groups]) => {
+      const stamps = groups.map((group) => stampOf(after, group))
+      const { by, at } = stamps.reduce((latest, stamp) => (stamp.at > latest.at ? stamp : latest))
+      return { ...common, key: `${common.key}/${authorId}`, type: 'changed', by, at, before, after, groups }
+    })
+}
+
+function disputeLines(common: Common, copyId: string, record: Item, { accountId, content }: Present): DisputeNews[] {
+  const copy = conflictCopiesOf<ItemType>(content, record).find(({ id }) => id === copyId)
+  if (!copy) return []
+  const groups = changedGroups(copy, record)
+  const stamps = groups.flatMap((group) => [stampOf(copy, group), stampOf(record, group)])
+  const other = stamps.find(({ by }) => by.accountId !== accountId)
+  if (!other || !stamps.some(({ by }) => by.accountId === accountId)) return []
+  const at = Math.max(...stamps.map((stamp) => stamp.at))
+  return [{ ...common, type: 'dispute', by: other.by, at, record, copy, groups }]
+}
+
+/** What there is to tell of a net change: nothing if it came to nothing, or if its item has gone since. */
+export function linesOf({ entryIds, at, before, after }: NetChange, present: Present): (RecordNews | DisputeNews)[] {
+  const { profileId, sectionId, accountId } = present
+  const items = present.content.entries
+  const record = after ? items.get(after.isConflictCopy ? (after.parentId ?? '') : after.id) : before
+  const item = record?.parentId ? items.get(record.parentId) : record
+  if (!record || !item) return []
+  const common = { key: String(entryIds[0]), profileId, sectionId, entryIds, item }
+
+  if (after?.isConflictCopy) return disputeLines(common, after.id, record, present)
+  if (newsRulesOf(record.type).isNews?.(before?.data, (after ?? record).data) === false) return []
+  if (before && after) return changedLines(common, before, after, present)
+  // A child that an editor took off was told of then. Neither its deletion nor its late arrival is news.
+  if ((after ?? record).data.removed === true) return []
+  if (after) {
+    const added = firstStampOf(after)
+    return added.by.accountId === accountId ? [] : [{ ...common, ...added, type: 'added', before: null, after }]
+  }
+  // The owner's phone also deletes what an editor took off an item, so a child's deletion may not be the owner's doing.
+  const by = record.parentId ? UNKNOWN_AUTHOR : present.owner()
+  return [{ ...common, type: 'deleted', by, at, before: record, after: null }]
+}

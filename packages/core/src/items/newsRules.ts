@@ -1,0 +1,39 @@
+import type { ItemData, ItemType } from './item'
+import type { PersonTest } from './kinds'
+import { sameValue } from './sameValue'
+
+/** How What changed treats a type of record. `before` is absent for a new one. */
+export interface NewsRules<Data = Record<string, unknown>> {
+  /** Without it, every change is news. */
+  isNews?(before: Data | undefined, after: Data): boolean
+  /** The changes that a file brought are told in one line. */
+  isImport?(before: Data | undefined, after: Data): boolean
+  /** Whether a phone in a pocket shows a notification for it. `after` is absent for a deletion. */
+  isUrgent?(before: Data | undefined, after: Data | undefined, isMe: PersonTest): boolean
+}
+
+const NEVER_NEWS: NewsRules = { isNews: () => false }
+
+const FROM_CALENDAR_FILES: NewsRules<{ imported?: unknown }> = {
+  isImport: (before, after) => after.imported !== undefined && !sameValue(before?.imported, after.imported),
+}
+
+function urgentOnceMine<Data>(isMine: (data: Data, isMe: PersonTest) => boolean): NewsRules<Data> {
+  return { isUrgent: (before, after, isMe) => !!after && isMine(after, isMe) && !(before && isMine(before, isMe)) }
+}
+
+const NEWS_RULES: { [Type in ItemType]?: NewsRules<ItemData<Type>> } = {
+  appointment: FROM_CALENDAR_FILES,
+  scheduleChange: FROM_CALENDAR_FILES,
+  ride: urgentOnceMine(({ driver }, isMe) => !!driver && isMe(driver.name, driver.accountId)),
+  task: urgentOnceMine(
+    ({ status, assigneeName, assigneeId }, isMe) => status !== 'done' && isMe(assigneeName, assigneeId)
+  ),
+  medication: { isUrgent: () => true },
+  medicationDeleted: NEVER_NEWS,
+  dismissed: NEVER_NEWS,
+}
+
+export function newsRulesOf(type: ItemType): NewsRules {
+  return (NEWS_RULES[type] ?? {}) as NewsRules
+}
