@@ -1,13 +1,13 @@
-import type { Entry } from '@tendfold/core/items'
+import { textsOf, type Field } from './fields'
 import type { Phone } from './phone'
-
-export const FIELDS = ['name', 'organization', 'notes'] as const
 
 /** Something that a person saved: a text that occurs once in the story, as a field's value or a file's name. */
 export interface Saved {
   text: string
   author: Phone
   itemId: string
+  /** Absent for a file. */
+  field?: Field
   /** The text that its author saw in the field. */
   over?: string
   bytes?: { file: Uint8Array; thumbnail?: Uint8Array }
@@ -26,11 +26,6 @@ export interface Invited {
   accepted?: boolean
   /** `tried` if the person who ended it got no answer. */
   ended?: 'tried' | 'done'
-}
-
-export function textsOf(entry: Entry): string[] {
-  if (entry.type === 'attachment') return [entry.data.fileName]
-  return entry.type === 'contact' ? FIELDS.flatMap((field) => entry.data[field] ?? []) : []
 }
 
 /** What people did, saw and were told. It is written from the screens' side, and knows nothing of how sync works. */

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util'
-import { textsOf, type Saved } from './ledger'
+import { textIn, textsOf } from './fields'
+import type { Ledger, Saved } from './ledger'
 import type { Phone } from './phone'
 import type { World } from './world'
 
@@ -23,7 +24,13 @@ function* disagreements(world: World) {
   for (const { name, state } of world.phones) if (state.syncProblem) yield `${name} reports ${state.syncProblem}`
 }
 
-function* lostEdits({ entriesOn, ledger, owners, phones }: World) {
+/** Two edits of this field were made over the same text, so one of them did not see the other. */
+function isDisputed(ledger: Ledger, { itemId, field }: Saved) {
+  const seen = ledger.saved.filter((each) => each.itemId === itemId && each.field === field).map(({ over }) => over)
+  return new Set(seen).size < seen.length
+}
+
+function* lostEdits({ entriesOn, ledger, owners, phones, sectionId }: World) {
   const shown = new Set(entriesOn(owners[0]).flatMap(textsOf))
   const heldBy = (some: readonly Phone[], text: string) => some.some((phone) => ledger.held.get(phone)!.has(text))
   const successors = ({ text }: Saved) => ledger.saved.filter(({ over }) => over === text)
@@ -39,17 +46,28 @@ function* lostEdits({ entriesOn, ledger, owners, phones }: World) {
   const isExplained = (saved: Saved): boolean =>
     ledger.handedBack.has(saved.text) || saved.countedUnsent || noCopyLeft(saved) || successors(saved).some(isExplained)
 
+  /** The field holds this text, or one that someone wrote over it knowingly. */
+  const stands = (saved: Saved): boolean =>
+    textIn(owners[0].state.contents[sectionId]!.entries.get(saved.itemId), saved.field!) === saved.text ||
+    successors(saved).some(stands)
+
   for (const saved of ledger.saved) {
     // Nothing excuses the loss of what has reached an owner.
-    if (!tookEffect(saved) && (heldBy(owners, saved.text) || !isExplained(saved))) yield `${saved.text} is lost`
+    if (!heldBy(owners, saved.text) && isExplained(saved)) continue
+    if (!tookEffect(saved)) yield `${saved.text} is lost`
+    const mustStand = saved.field && !ledger.deletedIds.has(saved.itemId) && !isDisputed(ledger, saved)
+    if (mustStand && !stands(saved)) yield `${saved.text} is not current, though nobody else touched its field`
   }
 }
 
 function* needlessCopies({ entriesOn, ledger, owners }: World) {
-  for (const copy of entriesOn(owners[0]).filter(({ type, isConflictCopy }) => type === 'contact' && isConflictCopy)) {
+  for (const copy of entriesOn(owners[0]).filter(({ type, isConflictCopy }) => type !== 'attachment' && isConflictCopy)) {
     const edits = ledger.saved.filter(({ itemId, bytes }) => itemId === copy.parentId && !bytes)
     const alone = edits.every(({ author, text }) => author === edits[0]!.author && !ledger.handedBack.has(text))
     if (alone) yield `${copy.parentId} has a conflict copy, though one device made every edit`
+    const isPlain = (saved: Saved) =>
+      !saved.beforeRestore && !saved.countedUnsent && !ledger.handedBack.has(saved.text) && !isDisputed(ledger, saved)
+    if (edits.every(isPlain)) yield `${copy.parentId} has a conflict copy, though no field was disputed`
   }
 }
 

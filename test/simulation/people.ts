@@ -1,40 +1,49 @@
-import type { MemberRole } from '@tendfold/api'
-import type { Item } from '@tendfold/core/items'
-import { change } from '@tendfold/core/vault'
-import { FIELDS, textsOf, type Invited } from './ledger'
+import { MAX_BATCH_CHARS, type MemberRole } from '@tendfold/api'
+import type { Item, ItemType } from '@tendfold/core/items'
+import { changeOf, dataWith, EDITED_TYPES, FIELDS, textsOf } from './fields'
+import type { Invited } from './ledger'
 import type { Phone } from './phone'
 import type { World } from './world'
 
-function pickItem<Type extends 'contact' | 'attachment'>(world: World, phone: Phone, type: Type, copy = false) {
-  const items = world.entriesOn(phone).filter((entry) => entry.type === type && entry.isConflictCopy === copy)
+function pickItem<Type extends ItemType>(world: World, phone: Phone, types: Type[], copy = false) {
+  const items = world.entriesOn(phone).filter((entry) => types.includes(entry.type) && entry.isConflictCopy === copy)
   return world.dice.pick(items) as Item<Type> | undefined
 }
 
-export async function add({ ledger, log, newText, sectionId }: World, author: Phone) {
-  const [id, text] = [author.vault.newId(), newText(author)]
-  await author.vault.save(sectionId, [{ op: 'put', id, type: 'contact', data: { name: text, category: 'doctor' } }])
+export async function add({ dice, ledger, log, newText, sectionId }: World, author: Phone) {
+  const [id, type, text] = [author.vault.newId(), dice.pick(EDITED_TYPES)!, newText(author)]
+  await author.vault.save(sectionId, [{ op: 'put', id, type, data: dataWith(type, text) }])
   log(`  saved ${text} as ${id}`)
-  ledger.saved.push({ text, author, itemId: id })
+  ledger.saved.push({ text, author, itemId: id, field: FIELDS[type][0] })
+}
+
+/** Makes the queue three batches long. Ids are random, so the story's other edits fall in any of the three. */
+export async function fillQueue({ ledger, sectionId }: World, author: Phone) {
+  const data = { docType: 'other', notes: 'x'.repeat(60_000) }
+  const ids = Array.from({ length: Math.ceil((1.6 * MAX_BATCH_CHARS) / data.notes.length) }, author.vault.newId)
+  await author.vault.save(sectionId, ids.map((id) => ({ op: 'put', id, type: 'document', data: { ...data, title: id } })))
+  for (const id of ids) ledger.saved.push({ text: id, author, itemId: id })
 }
 
 export function openForm(world: World, phone: Phone) {
-  const item = pickItem(world, phone, 'contact')
+  const item = pickItem(world, phone, EDITED_TYPES)
   if (item) world.forms.set(phone, item)
 }
 
 export async function edit(world: World, author: Phone) {
-  const seen = world.forms.get(author) ?? pickItem(world, author, 'contact')
+  const seen = world.forms.get(author) ?? pickItem(world, author, EDITED_TYPES)
   world.forms.delete(author)
   if (!seen) return
-  const [field, text] = [world.dice.pick(FIELDS)!, world.newText(author)]
-  await author.vault.save(world.sectionId, [change(seen, { [field]: text })])
-  world.log(`  saved ${text} over ${seen.data[field]} in ${seen.id}`)
-  world.ledger.saved.push({ text, author, itemId: seen.id, over: seen.data[field] })
+  const field = world.dice.pick(FIELDS[seen.type])!
+  const [text, over] = [field === 'time' ? world.newTime() : world.newText(author), textIn(seen, field)]
+  await author.vault.save(world.sectionId, [changeOf(seen, field, text)])
+  world.log(`  saved ${text} over ${over} as the ${field} of ${seen.id}`)
+  world.ledger.saved.push({ text, author, itemId: seen.id, field, over })
 }
 
 export async function attach(world: World, author: Phone) {
   const { dice, ledger, sectionId } = world
-  const item = pickItem(world, author, 'contact')
+  const item = pickItem(world, author, EDITED_TYPES)
   if (!item) return
   const text = world.newText(author)
   const [bytes, thumbnail] = [dice.bytes(1 + dice.below(3000)), dice.chance(0.3) ? dice.bytes(100) : undefined]
@@ -51,21 +60,21 @@ function noteDiscarded({ ledger, owners, log }: World, phone: Phone, item: Item)
 }
 
 export async function detach(world: World, phone: Phone) {
-  const attachment = pickItem(world, phone, 'attachment')
+  const attachment = pickItem(world, phone, ['attachment'])
   if (!attachment) return
   await phone.vault.save(world.sectionId, [{ op: 'detach', attachment }])
   noteDiscarded(world, phone, attachment)
 }
 
 export async function dismissCopy(world: World, phone: Phone) {
-  const conflictCopy = pickItem(world, phone, 'contact', true)
+  const conflictCopy = pickItem(world, phone, EDITED_TYPES, true)
   if (!conflictCopy) return
   await phone.vault.save(world.sectionId, [{ op: 'dismiss', conflictCopy }])
   noteDiscarded(world, phone, conflictCopy)
 }
 
 export async function deleteItem(world: World, owner: Phone) {
-  const item = pickItem(world, owner, 'contact')
+  const item = pickItem(world, owner, EDITED_TYPES)
   if (!item) return
   await owner.vault.save(world.sectionId, [{ op: 'delete', item }])
   noteDiscarded(world, owner, item)

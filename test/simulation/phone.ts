@@ -4,6 +4,7 @@ import type { BlobFiles, Cipher } from '@tendfold/core/device'
 import { openVault, type Vault, type VaultServices } from '@tendfold/core/vault'
 import axios, { type AxiosAdapter } from 'axios'
 import type { Database } from 'sql.js'
+import { withServerClock } from '../../dev/src/standIns/serverClock'
 import { createSqlJsDatabase } from '../../dev/src/standIns/sqlJsDatabase'
 import { createMemoryFiles } from '../fakes/memoryFiles'
 import type { Dice } from './dice'
@@ -98,7 +99,7 @@ export class Phone {
       files,
       cipher: seededCipher(this.dice),
       clock: { now: () => this.now, timeZone: () => 'America/New_York' },
-      connect: (loginToken, transport) => createApi({ baseUrl: 'http://localhost', loginToken, transport, adapter }),
+      connect: withServerClock((loginToken, transport) => createApi({ baseUrl: 'http://localhost', loginToken, transport, adapter }), () => this.wire.serverTime),
       database: {
         query: (sql, params) => whileAlive(() => database.query(sql, params)),
         transact: (statements) => {

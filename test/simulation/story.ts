@@ -1,5 +1,5 @@
+import { textsOf } from './fields'
 import type { Host } from './host'
-import { textsOf } from './ledger'
 import { judge } from './oracle'
 import * as people from './people'
 import type { Phone } from './phone'
@@ -18,6 +18,7 @@ type Event = [
 const EVENTS = {
   sync: [26, 'phones', (_, phone) => phone.vault.sync()],
   add: [4, 'phones', people.add],
+  fillQueue: [0.2, 'phones', people.fillQueue],
   edit: [26, 'phones', people.edit],
   openForm: [4, 'phones', people.openForm],
   attach: [5, 'phones', people.attach],
@@ -74,6 +75,7 @@ async function trouble(world: World) {
     begin(act(world, actor))
     await wire.move(dice.pick([0, 2, 6, 30])!)
 
+    wire.serverTime += 1000
     for (const phone of phones) {
       phone.now += 1000
       if (!phone.alive || dice.chance(0.005)) await world.restart(phone)
@@ -104,6 +106,7 @@ async function ending(world: World) {
   await world.wire.drain()
   await calm(world)
   world.log('eight days pass')
+  world.wire.serverTime += 8 * DAY
   for (const phone of world.phones) phone.now += 8 * DAY
   await calm(world)
   for (const phone of world.phones) world.log(`${phone.name} shows ${world.entriesOn(phone).map(textsOf).join(' | ')}`)

@@ -26,6 +26,8 @@ type Move = () => Promise<unknown> | void
 export class Wire {
   faultRate = 0
   served = 0
+  /** What phones are told that the server's clock shows. */
+  serverTime = 0
   onServed: (request: Request, reply: Reply) => void = () => {}
   private readonly moves: Move[] = []
   /** Requests whose senders have given up on them. */

@@ -2,6 +2,7 @@ import type { Entry, Item } from '@tendfold/core/items'
 import { VaultError } from '@tendfold/core/vault'
 import initSqlJs from 'sql.js'
 import { createDice } from './dice'
+import type { EditedType } from './fields'
 import type { Backup, Host } from './host'
 import { Ledger } from './ledger'
 import { Phone } from './phone'
@@ -17,6 +18,7 @@ export async function createWorld(host: Host, seed: number, log: (line: string) 
   await host.restore(host.empty)
   const dice = createDice(`story ${seed}`)
   const wire = new Wire(host, dice, log)
+  wire.serverTime = START
   const ledger = new Ledger()
   const { Database } = await initSqlJs()
   const phoneOf = (name: string, secureStore = new Map<string, string>()) =>
@@ -43,8 +45,9 @@ export async function createWorld(host: Host, seed: number, log: (line: string) 
     ...{ host, dice, wire, ledger, log, owners, members, phones, profileId, sectionId, surprises },
     backups: [] as Backup[],
     /** The item as it was when each person opened its form. */
-    forms: new Map<Phone, Item<'contact'>>(),
+    forms: new Map<Phone, Item<EditedType>>(),
     newText: (phone: Phone) => `${phone.name}-${++texts}`,
+    newTime: () => new Date(++texts * 60_000).toISOString().slice(11, 16),
     entriesOn: (phone: Phone): Entry[] =>
       [...(phone.state.contents[sectionId]?.entries.values() ?? [])].sort((a, b) => (a.id < b.id ? -1 : 1)),
     /** Lets work run beside the story. The app may refuse it with a message, but fail in no other way. */
