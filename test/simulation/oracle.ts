@@ -61,7 +61,9 @@ function* lostEdits({ entriesOn, ledger, owners, phones, sectionId }: World) {
 }
 
 function* needlessCopies({ entriesOn, ledger, owners }: World) {
-  for (const copy of entriesOn(owners[0]).filter(({ type, isConflictCopy }) => type !== 'attachment' && isConflictCopy)) {
+  for (const copy of entriesOn(owners[0]).filter(
+    ({ type, isConflictCopy }) => type !== 'attachment' && isConflictCopy
+  )) {
     const edits = ledger.saved.filter(({ itemId, bytes }) => itemId === copy.parentId && !bytes)
     const alone = edits.every(({ author, text }) => author === edits[0]!.author && !ledger.handedBack.has(text))
     if (alone) yield `${copy.parentId} has a conflict copy, though one device made every edit`

@@ -1,6 +1,6 @@
 import { MAX_BATCH_CHARS, type MemberRole } from '@tendfold/api'
 import type { Item, ItemType } from '@tendfold/core/items'
-import { changeOf, dataWith, EDITED_TYPES, FIELDS, textsOf } from './fields'
+import { changeOf, dataWith, EDITED_TYPES, FIELDS, textIn, textsOf } from './fields'
 import type { Invited } from './ledger'
 import type { Phone } from './phone'
 import type { World } from './world'
@@ -21,7 +21,10 @@ export async function add({ dice, ledger, log, newText, sectionId }: World, auth
 export async function fillQueue({ ledger, sectionId }: World, author: Phone) {
   const data = { docType: 'other', notes: 'x'.repeat(60_000) }
   const ids = Array.from({ length: Math.ceil((1.6 * MAX_BATCH_CHARS) / data.notes.length) }, author.vault.newId)
-  await author.vault.save(sectionId, ids.map((id) => ({ op: 'put', id, type: 'document', data: { ...data, title: id } })))
+  await author.vault.save(
+    sectionId,
+    ids.map((id) => ({ op: 'put', id, type: 'document', data: { ...data, title: id } }))
+  )
   for (const id of ids) ledger.saved.push({ text: id, author, itemId: id })
 }
 

@@ -99,7 +99,10 @@ export class Phone {
       files,
       cipher: seededCipher(this.dice),
       clock: { now: () => this.now, timeZone: () => 'America/New_York' },
-      connect: withServerClock((loginToken, transport) => createApi({ baseUrl: 'http://localhost', loginToken, transport, adapter }), () => this.wire.serverTime),
+      connect: withServerClock(
+        (loginToken, transport) => createApi({ baseUrl: 'http://localhost', loginToken, transport, adapter }),
+        () => this.wire.serverTime
+      ),
       database: {
         query: (sql, params) => whileAlive(() => database.query(sql, params)),
         transact: (statements) => {

@@ -149,7 +149,7 @@ describe('conflicts', () => {
     await edit(phone, { notes: 'Mornings' })
     const opened = contactOn(phone)
     tablet.now += 60_000
-    await edit(tablet, { phone: '555 0111' })
+    await edit(tablet, { notes: 'Afternoons' })
     await syncFully(tablet, phone)
 
     await phone.vault.save(sectionId, [change(opened, { email: 'desk@clinic.example' })])

@@ -25,6 +25,12 @@ interface RecordRow {
 const INSERTED_AT_ONCE = 100
 const SELECT = 'SELECT record, state, confirmed FROM records'
 
+const QUEUE_PARTS = {
+  all: '',
+  conflictCopies: "AND parent_id IS NOT NULL AND json_extract(record, '$.kind') = 'conflict'",
+}
+export type QueuePart = keyof typeof QUEUE_PARTS
+
 async function select(database: Database, sql: string, params: SqlValue[]): Promise<CachedRecord[]> {
   return (await database.query<RecordRow>(sql, params)).map((row) => ({
     record: JSON.parse(row.record) as WireRecord,
@@ -60,9 +66,11 @@ export function readUnsent(
   database: Database,
   sectionId: string,
   afterId: string,
-  limit: number
+  limit: number,
+  part: QueuePart = 'all'
 ): Promise<CachedRecord[]> {
-  const sql = `${SELECT} INDEXED BY records_unsent WHERE state <> 'synced' AND zone_id = ? AND id > ? ORDER BY id LIMIT ?`
+  const sql = `${SELECT} INDEXED BY records_unsent
+    WHERE state <> 'synced' AND zone_id = ? AND id > ? ${QUEUE_PARTS[part]} ORDER BY id LIMIT ?`
   return select(database, sql, [sectionId, afterId, limit])
 }
 

@@ -1,5 +1,5 @@
 import { MAX_BATCH_CHARS, MAX_BATCH_WRITES, type WireRecord, type WriteResult } from '@tendfold/api'
-import { readRecords, readUnsent, type CachedRecord, type Position } from '../cache'
+import { readRecords, readUnsent, type CachedRecord, type Position, type QueuePart } from '../cache'
 import type { Entry } from '../items'
 import { together } from '../pacing'
 import { alterHeld, isHeld, underNewestKey, type Replica, type LocalSection } from '../replica'
@@ -17,9 +17,16 @@ interface Receipt {
 async function readBatch(
   { services }: Replica,
   section: LocalSection,
+  part: QueuePart,
   previous: CachedRecord[] = []
 ): Promise<CachedRecord[]> {
-  const unsent = await readUnsent(services.database, section.id, previous.at(-1)?.record.id ?? '', MAX_BATCH_WRITES)
+  const unsent = await readUnsent(
+    services.database,
+    section.id,
+    previous.at(-1)?.record.id ?? '',
+    MAX_BATCH_WRITES,
+    part
+  )
   let chars = 0
   return unsent.filter(({ record }) => {
     const fits = chars < MAX_BATCH_CHARS
@@ -43,6 +50,7 @@ async function send(
   const { results, cursor, contiguous } = await replica.api.writeRecords(section.id, {
     keyId,
     witness: newestKnownCursor,
+    refuseStale: true,
     writes,
   })
   const caughtUp = contiguous && from.lastWriteCursor === null
@@ -75,28 +83,49 @@ function applyReceipt(
   })
 }
 
-/**
- * Sends a section's queue in batches. While one is on its way, the last one's answer is stored and the next is read.
- * Edits that the user's role no longer allows are taken back, with a notice.
- */
-export async function push(replica: Replica, section: LocalSection): Promise<void> {
+/** While one batch is on its way, the last one's answer is stored and the next is read. Resolves as `push` does. */
+async function sendBatches(
+  replica: Replica,
+  section: LocalSection,
+  part: QueuePart,
+  first: CachedRecord[]
+): Promise<boolean> {
   let unapplied: Receipt | null = null
-  let batch = await readBatch(replica, section)
+  let batch = first
+  let isDone = true
 
   async function applyAndReadOn(): Promise<CachedRecord[]> {
     if (unapplied) await applyReceipt(replica, section, unapplied)
     unapplied = null
-    return readBatch(replica, section, batch)
+    return readBatch(replica, section, part, batch)
   }
 
   while (batch.length > 0 && isHeld(replica, section)) {
     const allowed = await withoutRefused(replica, section, batch)
-    const sending: Promise<Receipt | null> = send(replica, section, allowed, (unapplied ?? section).position)
+    const { position }: { position: Position } = unapplied ?? section
+    // A deletion waits while the server has news that this phone has not read.
+    const ready = allowed.filter(({ record }) => record.kind !== 'deleted' || position.lastWriteCursor === null)
+    const sending: Promise<Receipt | null> = send(replica, section, ready, position)
     const [receipt, next] = await together(sending, applyAndReadOn())
     unapplied = receipt
+    if (ready.length < allowed.length || receipt?.results.some(({ outcome }) => outcome === 'stale')) isDone = false
     // A write that was not simply accepted can take other records out of the queue, so the batch that was read ahead
     // must be read again.
     batch = receipt?.results.every(({ outcome }) => outcome === 'current') ? next : await applyAndReadOn()
   }
   if (unapplied) await applyReceipt(replica, section, unapplied)
+  return isDone
+}
+
+/**
+ * Sends a section's queue. Edits that the user's role no longer allows are taken back, with a notice. It resolves with
+ * false if someone else wrote meanwhile, so that a merged version or a deletion is still to be sent.
+ */
+export async function push(replica: Replica, section: LocalSection): Promise<boolean> {
+  const first = await readBatch(replica, section, 'all')
+  const beyond = await readUnsent(replica.services.database, section.id, first.at(-1)?.record.id ?? '', 1)
+  if (beyond.length === 0) return sendBatches(replica, section, 'all', first)
+  // The line can drop between two batches, and a value must not be replaced on the server before its copy is there.
+  await sendBatches(replica, section, 'conflictCopies', await readBatch(replica, section, 'conflictCopies'))
+  return sendBatches(replica, section, 'all', await readBatch(replica, section, 'all'))
 }

@@ -15,6 +15,14 @@ const SECTIONS_AT_ONCE = 3
 
 const stopsEverything = (error: unknown): boolean => isApiError(error, 'unreachable', 'rate_limited')
 
+/** Each round follows someone else's write. What is left after the last goes with the next sync. */
+async function pushAndCatchUp(replica: Replica, section: LocalSection): Promise<void> {
+  for (let round = 0, isDone = false; !isDone && round < MAX_ATTEMPTS; round++) {
+    isDone = await push(replica, section)
+    if (section.position.lastWriteCursor !== null) await pull(replica, section)
+  }
+}
+
 async function exchange(
   replica: Replica,
   section: LocalSection,
@@ -25,8 +33,7 @@ async function exchange(
   try {
     if (listed.cursor !== cursor || lastWriteCursor !== null) await pull(replica, section)
     // Without the section's current key, edits wait for the owner's phone to hand it out.
-    if (hasUnsent && listed.keyId === section.access.ring[0].id) await push(replica, section)
-    if (section.position.lastWriteCursor !== null) await pull(replica, section)
+    if (hasUnsent && listed.keyId === section.access.ring[0].id) await pushAndCatchUp(replica, section)
     if (hasUnsent) await giveUpReplay(replica, section)
   } catch (error) {
     if (isApiError(error, 'unknown_cursor')) await startReplay(replica, section)

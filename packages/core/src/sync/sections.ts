@@ -3,6 +3,7 @@ import { sealRing } from '../crypto'
 import { alter, alterHeld, emptySection, isHeld, type Access, type OwnerAccess, type Replica } from '../replica'
 import { memberAccess, memberAccessMark, ownerAccess } from './access'
 import { endClaims, keepClaim, repeatClaims } from './claims'
+import { checkClock } from './clock'
 import { countUnsent } from './unsent'
 
 /** Enough to register a profile, replay its shares, delete it and see the result. */
@@ -132,7 +133,10 @@ async function tellServer(replica: Replica, list: SectionList): Promise<boolean>
 /** Brings this phone and the server to agree on which sections there are, and on their roles, keys and shares. */
 export async function syncSections(replica: Replica): Promise<ListedSection[]> {
   for (let round = 1; ; round++) {
-    const list = await repeatClaims(replica, await listSections(replica))
+    const askedAt = replica.services.clock.now()
+    const answer = await listSections(replica)
+    if (round === 1) await checkClock(replica, askedAt, answer.now)
+    const list = await repeatClaims(replica, answer)
     if (list.changed && round < MAX_ROUNDS) continue
     list.ended.push(...deletedAlong(replica, list.ended))
     const live = new Set(list.sections.map(({ id }) => id))

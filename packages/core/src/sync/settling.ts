@@ -1,7 +1,9 @@
-import { conflictCopyOf, mayWrite, type WireRecord, type WriteResult } from '@tendfold/api'
+import { mayWrite, type LiveRecord, type WireRecord, type WriteResult } from '@tendfold/api'
 import { readDescendants, readRecords, type CachedRecord } from '../cache'
-import { alterHeld, openEntry, type Changeset, type Replica, type LocalSection } from '../replica'
+import { alterHeld, openEntry, queueMerged, type Changeset, type Replica, type LocalSection } from '../replica'
 import type { RefusalReason } from '../state'
+import { handBack } from './handingBack'
+import { chooseWhole, mergeRecords, rebased } from './merging'
 
 /** Settles local records against what the server said of them, within one changeset. */
 export class Settlement {
@@ -9,7 +11,6 @@ export class Settlement {
   private readonly section: LocalSection
   private readonly changes: Changeset
   private readonly deletedIds: string[] = []
-  private readonly receivedIds = new Set<string>()
   private readonly told = new Set<string>()
 
   constructor(replica: Replica, section: LocalSection, changes: Changeset) {
@@ -20,30 +21,25 @@ export class Settlement {
 
   /** Takes in a version that was read from the server. */
   async receive(theirs: WireRecord, ours?: CachedRecord): Promise<void> {
-    this.receivedIds.add(theirs.id)
     if (!ours || ours.state === 'synced') return this.accept(theirs)
-    const { record, state } = ours
-    if (theirs.writeId === record.writeId || theirs.bases.includes(record.writeId)) return this.accept(theirs)
-    if (theirs.kind === 'deleted') {
-      await this.discard(ours)
-      return this.accept(theirs)
-    }
-    const waiting = { ...ours, confirmed: theirs }
-    const canWait = state === 'queued' || mayWrite(this.section.access.role, this.section.id, record)
-    // A lost version that we cannot send must not hide a change that was made since.
-    const serverIsBehind = record.kind === 'deleted' || record.bases.includes(theirs.writeId)
-    if (canWait || serverIsBehind) return this.keep(waiting)
-    return (await this.serverHas(conflictCopyOf(record).id)) ? this.accept(theirs) : this.revert(waiting)
+    // A key that was made moments ago comes with the next section list. The server then refuses our write, and the
+    // two versions are merged at that point.
+    const lacksKey = theirs.kind !== 'deleted' && !this.section.access.ring.some(({ id }) => id === theirs.keyId)
+    if (lacksKey && this.maySend(ours)) return this.keep({ ...ours, confirmed: theirs })
+    return this.reconcile(theirs, ours)
   }
 
   /** Takes in the server's answer to a write. */
   async settle(sent: WireRecord, result?: WriteResult, ours?: CachedRecord): Promise<void> {
     if (!ours || !result) return
     if (result.outcome === 'gone') return this.discard(ours)
-    if (result.outcome === 'superseded' && result.copy) await this.acceptIfNew(result.copy)
+    if (result.outcome === 'stale') return this.reconcile(result.current, ours)
+    if (result.outcome === 'superseded' && result.copy) {
+      await this.keepIfNew({ record: result.copy, state: 'synced', confirmed: null })
+    }
     const current = result.outcome === 'current' ? sent : result.current
     const editedSince = ours.record.writeId !== sent.writeId
-    return editedSince ? this.keep({ ...ours, confirmed: current }) : this.accept(current)
+    return editedSince ? this.reconcile(current, { ...ours, confirmed: sent }) : this.accept(current)
   }
 
   /** The server's version becomes ours. */
@@ -64,9 +60,9 @@ export class Settlement {
   }
 
   /** The user may not send this version, so the server's version comes back. */
-  async revert(ours: CachedRecord): Promise<void> {
+  async revert(ours: CachedRecord, current = ours.confirmed): Promise<void> {
     await this.tell(ours, ours.state === 'queued' ? 'viewOnly' : 'lost')
-    if (ours.confirmed) await this.accept(ours.confirmed)
+    if (current) await this.accept(current)
     else this.changes.dropRecord(this.section, ours.record.id)
   }
 
@@ -77,13 +73,42 @@ export class Settlement {
     await Promise.all(orphans.map((orphan) => this.discard(orphan)))
   }
 
-  /** The losing version must stay on this phone as its copy, or a restored server could take the only one with it. */
-  private async acceptIfNew(copy: WireRecord): Promise<void> {
-    if (!(await this.cached(copy.id))) await this.accept(copy)
+  /** Settles an unsent record against the server's version of it. */
+  private async reconcile(theirs: WireRecord, ours: CachedRecord): Promise<void> {
+    const { record } = ours
+    if (theirs.writeId === record.writeId || theirs.bases.includes(record.writeId)) return this.accept(theirs)
+    if (theirs.kind === 'deleted') {
+      await this.discard(ours)
+      return this.accept(theirs)
+    }
+    const serverIsBehind = record.kind === 'deleted' || record.bases.includes(theirs.writeId)
+    return serverIsBehind ? this.keep({ ...ours, confirmed: theirs }) : this.join(theirs, ours)
   }
 
-  private async serverHas(id: string): Promise<boolean> {
-    return (await this.cached(id))?.state === 'synced' || this.receivedIds.has(id)
+  /** Neither version is known to build on the other. */
+  private async join(theirs: LiveRecord, ours: CachedRecord): Promise<void> {
+    const { replica, changes, section } = this
+    const merged = await mergeRecords(replica, section, ours, theirs)
+    if (merged?.addsNothing) return this.accept(theirs)
+    // A version that we cannot send must not hide a change that was made since.
+    if (!this.maySend(ours)) return this.revert(ours, theirs)
+    if (merged) {
+      const target = { ...theirs, type: merged.type, previous: rebased(ours, theirs) }
+      await queueMerged(replica, changes, section, target, merged)
+    } else {
+      const { kept, copy } = chooseWhole(replica, ours, theirs)
+      if (copy) await this.keepIfNew(copy)
+      await this.keep(kept)
+    }
+  }
+
+  private maySend({ record }: CachedRecord): boolean {
+    return mayWrite(this.section.access.role, this.section.id, record)
+  }
+
+  /** A losing version must stay on this phone as its copy, or a restored server could take the only one with it. */
+  private async keepIfNew(copy: CachedRecord): Promise<void> {
+    if (!(await this.cached(copy.record.id))) await this.keep(copy)
   }
 
   private async cached(id: string): Promise<CachedRecord | undefined> {
@@ -93,9 +118,8 @@ export class Settlement {
   private async tell(ours: CachedRecord, reason: RefusalReason): Promise<void> {
     if (ours.record.id === this.section.id || this.told.has(ours.record.id)) return
     this.told.add(ours.record.id)
-    const item = await openEntry(this.replica, this.section, ours)
-    if (!item || item.type === 'unreadable' || item.type === 'dismissed') return
-    if (reason === 'lost' || !item.isConflictCopy) this.changes.notify(this.section, { type: 'refused', reason, item })
+    const change = await handBack(this.replica, this.section, ours)
+    if (change) this.changes.notify(this.section, { type: 'refused', reason, item: change.item })
   }
 }
 

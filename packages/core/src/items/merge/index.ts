@@ -1,5 +1,6 @@
+export { dataWithCopy } from './copies'
 export { changedGroups, groupKeyOf } from './groups'
 export * from './merge'
 export type * from './rules'
-export { firstStampOf, revisedVersion, stampOf } from './stamps'
+export { firstStampOf, revisedVersion, stampIdOf, stampOf } from './stamps'
 export * from './version'

@@ -30,21 +30,21 @@ export function packStamps(previous: Authorship, stamps: [key: string, stamp: St
   return { [OTHER_GROUPS]: shared, ...Object.fromEntries(stamps.filter(([, stamp]) => !sameValue(stamp, shared))) }
 }
 
-function idOf({ id, by, at }: Stamp): string {
+export function stampIdOf({ id, by, at }: Stamp): string {
   return id ?? `${by.accountId.slice(0, 8)}@${at}`
 }
 
 export function shareFirstWrite(first: Authorship, second: Authorship): boolean {
-  return idOf(firstStampOf(first)) === idOf(firstStampOf(second))
+  return stampIdOf(firstStampOf(first)) === stampIdOf(firstStampOf(second))
 }
 
 /** Whether `later` is known to have been written over `earlier`, directly or not. */
 export function replaces(later: Stamp, earlier: Stamp): boolean {
-  return later.replaced?.some(({ id }) => id === idOf(earlier)) ?? false
+  return later.replaced?.some(({ id }) => id === stampIdOf(earlier)) ?? false
 }
 
 export function isOrReplaces(later: Stamp, earlier: Stamp): boolean {
-  return idOf(later) === idOf(earlier) || replaces(later, earlier)
+  return stampIdOf(later) === stampIdOf(earlier) || replaces(later, earlier)
 }
 
 /** Whether `earlier` dates from the part of its group's history that `later` no longer remembers. */
@@ -53,7 +53,7 @@ export function outlasts({ replaced = [] }: Stamp, earlier: Stamp): boolean {
 }
 
 function stampOver(previous: Stamp, stamp: Stamp): Stamp {
-  const replaced = [{ id: idOf(previous), at: previous.at }, ...(previous.replaced ?? [])].slice(0, MAX_REPLACED)
+  const replaced = [{ id: stampIdOf(previous), at: previous.at }, ...(previous.replaced ?? [])].slice(0, MAX_REPLACED)
   return { ...stamp, at: Math.max(stamp.at, previous.at + 1), replaced }
 }
 
