@@ -47,6 +47,8 @@ const WAYS: Record<string, Step[]> = {
   Share: pastPaywall('Share'),
   Invite: pastPaywall('Invite'),
   AcceptInvitation: [(app) => app.system.openLink('tendfold://invite#cut')],
+  WhatChanged: [jumpTo('WhatChanged')],
+  EarlierVersions: [...medication, 'Edit', (app) => app.type('Schedule', 'At night'), saveForm, 'Earlier versions'],
   Notices: [jumpTo('Notices')],
   Settings: ['Settings'],
   ManagePlan: ['Settings', /^Manage plan/],

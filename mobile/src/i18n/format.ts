@@ -70,6 +70,9 @@ export function formatTime(time: string): string {
   return keptOnOneLine(format('time', { hour: 'numeric', minute: '2-digit', hourCycle }, '2000-01-01', time))
 }
 
+/** For words that were made for the middle of a sentence, when they start a line. */
+export const capitalize = (words: string): string => words.charAt(0).toUpperCase() + words.slice(1)
+
 /** Joins the parts of a line that are present. */
 export function joinParts(...parts: (string | false | null | undefined)[]): string {
   return parts.flatMap((part) => (part ? isolate(part) : [])).join(' · ')

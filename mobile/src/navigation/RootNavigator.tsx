@@ -20,6 +20,8 @@ import { ImportScreen } from '../screens/calendar/ImportScreen'
 import { QuestionEditScreen } from '../screens/calendar/QuestionEditScreen'
 import { VisitNotesEditScreen } from '../screens/calendar/VisitNotesEditScreen'
 import { ExportScreen } from '../screens/export/ExportScreen'
+import { EarlierVersionsScreen } from '../screens/history/EarlierVersionsScreen'
+import { WhatChangedScreen } from '../screens/history/WhatChangedScreen'
 import { ProfilesScreen } from '../screens/home/ProfilesScreen'
 import { ItemDetailScreen } from '../screens/items/ItemDetailScreen'
 import { ItemEditScreen } from '../screens/items/ItemEditScreen'
@@ -76,6 +78,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Share" component={ShareScreen} />
         <Stack.Screen name="AcceptInvitation" component={AcceptInvitationScreen} />
         <Stack.Screen name="Notices" component={NoticesScreen} />
+        <Stack.Screen name="WhatChanged" component={WhatChangedScreen} />
+        <Stack.Screen name="EarlierVersions" component={EarlierVersionsScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="ManagePlan" component={ManagePlanScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />

@@ -43,6 +43,9 @@ export type Routes = {
   /** The invitation itself is a secret, so it waits in `invitationStore`. */
   AcceptInvitation: undefined
   Notices: undefined
+  WhatChanged: undefined
+  /** For an appointment, `originalDate` names the visit whose own versions are listed too. */
+  EarlierVersions: { sectionId: string; itemId: string; originalDate?: Day }
 
   Settings: undefined
   ManagePlan: undefined

@@ -13,6 +13,8 @@ import { describeRow } from '../calendar/agenda/rowWords'
 import { useOpenOccurrence } from '../calendar/occurrenceRoute'
 import { useViewpoint } from '../calendar/useViewpoint'
 import { describeBriefly, todayOf } from '../calendar/when'
+import { useMovedFrom } from '../history/useMovedFrom'
+import { useHasUnseen } from '../history/useUnseen'
 import { useOpenItem } from '../items/useOpenItem'
 import { Badge, ConflictBadge, Group, Row, Text } from '../ui'
 
@@ -22,6 +24,7 @@ function AppointmentRow({ entry: { relative, occurrence } }: { entry: ComingAppo
   const { start, yours, until, driver, needsRide } = describeRow(occurrence, day, viewpoint)
   const isThisWeek = daysBetween(todayOf(viewpoint), day) < 7
   const year = day.slice(0, 4)
+  const movedFrom = useMovedFrom(occurrence, viewpoint)
   const hasConflict = useVaultStateInView(({ contents }) => {
     const content = contents[occurrence.appointment.sectionId]
     return !!content && hasUnsettledCopy(content, occurrence)
@@ -41,8 +44,10 @@ function AppointmentRow({ entry: { relative, occurrence } }: { entry: ComingAppo
       }
       title={occurrence.details.title}
       subtitle={joinParts(relative.displayName, start, yours, until, driver)}
+      unseen={useHasUnseen(occurrence.appointment.id, occurrence)}
       onPress={useOpenOccurrence(occurrence)}
     >
+      {movedFrom !== undefined && <Badge label={movedFrom} tone="attention" />}
       {needsRide && <Badge label={t('ride.needed')} tone="attention" />}
       {hasConflict && <ConflictBadge />}
     </Row>
@@ -66,6 +71,7 @@ function TaskRow({ entry: { relative, task, due, overdue } }: { entry: ComingTas
           </Text>
         </>
       }
+      unseen={useHasUnseen(task.id)}
       onPress={useOpenItem(task)}
     />
   )

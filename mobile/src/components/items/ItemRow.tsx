@@ -4,7 +4,8 @@ import { Fragment, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { size, space } from '../../constants/theme'
 import { useIsCramped } from '../../hooks/useWidth'
-import { ConflictBadge, Icon, PendingBadge, Row, Touchable, Wrap, type RowProps } from '../ui'
+import { useHasUnseen } from '../history/useUnseen'
+import { ConflictBadge, Icon, PendingBadge, Row, Touchable, UnseenDot, Wrap, type RowProps } from '../ui'
 import { summaryOf, wordTitle } from './describe'
 import { FactWords } from './FactWords'
 import { ItemIcon } from './ItemIcon'
@@ -24,6 +25,7 @@ interface ItemRowProps {
 export function ItemRow({ item, now, hasConflictCopy, row, badge }: ItemRowProps): ReactElement {
   const status = statusOf(item, now)
   const open = useOpenItem(item)
+  const unseen = useHasUnseen(item.id)
   const cramped = useIsCramped()
   const badges = [
     (status === 'overdue' || status === 'stopped') && <StatusBadge key="status" status={status} />,
@@ -38,7 +40,7 @@ export function ItemRow({ item, now, hasConflictCopy, row, badge }: ItemRowProps
         <View style={styles.line}>
           {!cramped && <ItemIcon item={item} />}
           <FactWords fact={item} />
-          <Icon name="chevron-right" ink="muted" />
+          {unseen ? <UnseenDot /> : <Icon name="chevron-right" ink="muted" />}
         </View>
         {badges.length > 0 && (
           <View style={!cramped && styles.underWords}>
@@ -49,7 +51,14 @@ export function ItemRow({ item, now, hasConflictCopy, row, badge }: ItemRowProps
     )
   }
   return (
-    <Row leading={<ItemIcon item={item} />} title={wordTitle(item)} subtitle={summaryOf(item)} onPress={open} {...row}>
+    <Row
+      leading={<ItemIcon item={item} />}
+      title={wordTitle(item)}
+      subtitle={summaryOf(item)}
+      unseen={unseen}
+      onPress={open}
+      {...row}
+    >
       {badges}
     </Row>
   )

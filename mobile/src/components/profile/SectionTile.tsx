@@ -10,8 +10,9 @@ import { useVaultStateInView } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { joinParts } from '../../i18n/format'
 import { useAppNavigation } from '../../navigation/routes'
+import { useUnseen } from '../history/useUnseen'
 import { sharingOf } from '../sharing/words'
-import { Card, Icon, IconDisc, Text, Touchable } from '../ui'
+import { Card, Icon, IconDisc, Text, Touchable, UnseenDot } from '../ui'
 
 function countsOf({ kind }: Section, relative: Relative, content: SectionContent, now: number): string {
   const today = kind === 'calendar' ? countToday(relative, content, now) : 0
@@ -31,10 +32,12 @@ export function SectionTile({ section, relative }: { section: Section; relative:
   const name = t(`sections.${kind}.name`)
   const count = content?.loaded ? countsOf(section, relative, content, now) : t('common.opening')
   const sharing = sharingOf(section)
+  const unseen = useUnseen((lines) => lines.filter((line) => line.sectionId === id && 'by' in line).length)
+  const changes = unseen > 0 && t('news.count', { count: unseen })
   return (
     <Card flush style={styles.card}>
       <Touchable
-        aria-label={`${name}, ${count}, ${sharing.label}`}
+        aria-label={[name, count, changes, sharing.label].filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('Sections', { profileId, screen: kind })}
         style={styles.tile}
       >
@@ -48,6 +51,14 @@ export function SectionTile({ section, relative }: { section: Section; relative:
         <View>
           <Text variant="title">{name}</Text>
           <Text variant="caption">{count}</Text>
+          {changes !== false && (
+            <View style={styles.changes}>
+              <UnseenDot />
+              <Text variant="caption" ink="primary">
+                {changes}
+              </Text>
+            </View>
+          )}
         </View>
       </Touchable>
     </Card>
@@ -64,5 +75,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.xs,
   },
+  changes: { flexDirection: 'row', alignItems: 'center', gap: 2, marginStart: -space.xs },
   sharing: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 })

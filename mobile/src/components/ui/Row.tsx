@@ -7,6 +7,7 @@ import { Wrap } from './Chip'
 import { Icon, IconDisc, type IconName } from './Icon'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
+import { UnseenDot } from './UnseenDot'
 
 export interface RowProps {
   title: string
@@ -26,6 +27,8 @@ export interface RowProps {
   /** Makes the row one choice of several, ticked or not. */
   selected?: boolean
   chevron?: boolean
+  /** Someone else has changed it since the user last looked. A dot takes the chevron's place. */
+  unseen?: boolean
   onPress?: () => void
 }
 
@@ -49,7 +52,7 @@ export function Row(props: RowProps): ReactElement {
         {Children.toArray(children).length > 0 && <Wrap>{children}</Wrap>}
       </View>
       {selected && <Icon name="check" ink="primary" />}
-      {chevron && <Icon name="chevron-right" ink="muted" />}
+      {props.unseen ? <UnseenDot /> : chevron && <Icon name="chevron-right" ink="muted" />}
     </>
   )
   return (

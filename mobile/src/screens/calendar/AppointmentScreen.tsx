@@ -13,6 +13,8 @@ import { VisitPlans } from '../../components/calendar/detail/VisitPlans'
 import { useViewpoint } from '../../components/calendar/useViewpoint'
 import { CopyNotice } from '../../components/deviceCopy/CopyNotice'
 import { useIsCopied } from '../../components/deviceCopy/useCopyState'
+import { EarlierVersionsButton } from '../../components/history/EarlierVersionsButton'
+import { UnseenChanges } from '../../components/history/UnseenChanges'
 import { LastChanged } from '../../components/items/LastChanged'
 import { Columns, Page, Screen } from '../../components/layout'
 import { ReminderNotice } from '../../components/reminders/ReminderNotice'
@@ -55,6 +57,7 @@ function AppointmentPage({ open, occurrence }: { open: OpenSection; occurrence: 
           <AppointmentHeading {...visit} />
           {problem && <Callout message={t(`visit.problem.${problem}`, { name: relative.displayName })} />}
           <AppointmentConflicts {...visit} />
+          <UnseenChanges itemId={appointment.id} visit={occurrence} />
           {isAhead && <ReminderNotice />}
           {isAhead && isCopied && <CopyNotice />}
           <AppointmentFacts {...visit} />
@@ -65,6 +68,7 @@ function AppointmentPage({ open, occurrence }: { open: OpenSection; occurrence: 
           <VisitFiles {...visit} />
           {open.canEdit && <VisitPlans {...visit} />}
           <LastChanged item={appointment} parts={occurrence.records} />
+          <EarlierVersionsButton item={appointment} visit={occurrence} />
           {open.isOwner && <DeleteAppointment {...visit} />}
         </>
       </Columns>

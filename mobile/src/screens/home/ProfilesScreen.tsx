@@ -2,6 +2,7 @@ import { comingUp, datedContents, type Occurrence } from '@tendfold/core/calenda
 import { useMemo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useShallow } from 'zustand/react/shallow'
+import { NewsCard, SeenNewsButton } from '../../components/history/NewsCard'
 import { ComingUpGroup } from '../../components/home/ComingUpGroup'
 import { RelativeCard } from '../../components/home/RelativeCard'
 import { Columns, Page, Screen } from '../../components/layout'
@@ -61,6 +62,7 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactEl
               {relatives.map((relative) => (
                 <RelativeCard key={relative.id} relative={relative} coming={appointmentsOf(relative.id)} />
               ))}
+              <NewsCard />
               <ReminderNotice />
               <SaveCodeCard />
             </>
@@ -77,6 +79,7 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactEl
             </>
           </Columns>
         )}
+        <SeenNewsButton />
         {!isNew && <HaveInvitationButton look="plain" />}
       </Page>
     </Screen>

@@ -2,6 +2,8 @@ import { childrenOf, conflictCopiesOf, findKindItem, KINDS, type KindName } from
 import { wallClockAt } from '@tendfold/core/time'
 import type { ReactElement } from 'react'
 import { AttachmentStrip } from '../../components/attachments'
+import { EarlierVersionsButton } from '../../components/history/EarlierVersionsButton'
+import { UnseenChanges } from '../../components/history/UnseenChanges'
 import { ConflictNote } from '../../components/items/ConflictNote'
 import { ItemDetails } from '../../components/items/ItemDetails'
 import { ItemHeading } from '../../components/items/ItemHeading'
@@ -56,6 +58,7 @@ export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'
               {Header && <Header {...shown} />}
             </ItemHeading>
             {!wide && conflicts}
+            <UnseenChanges itemId={itemId} />
             <ItemDetails item={item} relative={open.relative} told={[...subtitleFields, ...toldFields]} />
           </>
           <>
@@ -63,6 +66,7 @@ export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'
             {Related && <Related {...shown} />}
             <AttachmentStrip sectionId={sectionId} parentId={itemId} />
             <LastChanged item={item} parts={childrenOf(open.content, itemId, 'attachment')} />
+            <EarlierVersionsButton item={item} />
             {open.isOwner && (
               <Button
                 look="danger"

@@ -15,6 +15,7 @@ async function openShareSheet(phone: Phone) {
 }
 
 let makeViewOnly: () => Promise<unknown>
+let addContactAsOwner: () => Promise<unknown>
 
 async function receiveInvitation(phone: Phone) {
   const serverUrl = await phone.page.evaluate(() => window.simulatedPhoneSetup!.serverUrl!)
@@ -24,6 +25,9 @@ async function receiveInvitation(phone: Phone) {
   const sectionId = vault.store.getState().relatives[0]!.sections.directory!.id
   const { shareId, link } = await vault.sharing.invite(sectionId, { name: 'Anna', role: 'editor' })
   makeViewOnly = () => vault.sharing.setRole(sectionId, shareId, 'viewer')
+  const data = { name: 'Dr. Wilhelmina Featherstonehaugh', category: 'doctor' }
+  addContactAsOwner = () =>
+    vault.save(sectionId, [{ op: 'put', id: vault.newId(), type: 'contact', data }]).then(vault.sync)
   await phone.openLink(link)
   await button(phone.page, 'Accept').waitFor()
 }
@@ -47,6 +51,12 @@ async function haveChangeRefused(phone: Phone) {
   await phone.sync()
 }
 
+async function receiveChange(phone: Phone) {
+  await addContactAsOwner()
+  await phone.sync()
+  await row(phone.page, 'Leo added').waitFor()
+}
+
 /** From the sample family's home screen. They put the phone online and give it a plan, so they come last. */
 // prettier-ignore
 export const SHARING_STOPS: Stop[] = [
@@ -62,4 +72,5 @@ export const SHARING_STOPS: Stop[] = [
     ['shared hub', accept,
       ['section to leave', 'Leave a section', ['leave', /^Directory/]],
       ['refused change', haveChangeRefused, ['notices', /not saved$/, ['dismiss notice', 'Dismiss']]]]],
+  ['home with a change', receiveChange, ['what changed', /Leo added/, ['changed item', /^Dr. Wilhelmina/]]],
 ]

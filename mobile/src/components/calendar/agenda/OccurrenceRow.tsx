@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native'
 import { fonts } from '../../../constants/theme'
 import { t } from '../../../i18n'
 import { joinParts } from '../../../i18n/format'
+import { useMovedFrom } from '../../history/useMovedFrom'
+import { useHasUnseen } from '../../history/useUnseen'
 import { Badge, ConflictBadge, PendingBadge, Row, Text } from '../../ui'
 import { useOpenOccurrence } from '../occurrenceRoute'
 import { describeRepeat } from '../repeatWords'
@@ -28,6 +30,7 @@ export const OccurrenceRow = memo(function OccurrenceRow({
   const isOn = isGoingAhead(occurrence)
   const repeat = part.repeat && status !== 'dropped' && describeRepeat(part, 'short')
   const placeName = splitPlace(details.location).name
+  const movedFrom = useMovedFrom(occurrence, viewpoint)
   const hasNotes = !!recordOf(occurrence, 'visitNotes')?.data.text.trim()
   return (
     <Row
@@ -47,13 +50,15 @@ export const OccurrenceRow = memo(function OccurrenceRow({
       titleInk={isOn ? 'title' : 'muted'}
       subtitle={[joinParts(yours, until, repeat, driver), isOn && placeName].filter(Boolean).join('\n')}
       chevron={false}
+      unseen={useHasUnseen(occurrence.appointment.id, occurrence)}
       onPress={useOpenOccurrence(occurrence)}
     >
       {status !== 'scheduled' && (
         <Badge label={t(`visit.status.${status}`)} tone={status === 'cancelled' ? 'danger' : 'neutral'} />
       )}
       {needsRide && <Badge label={t('ride.needed')} tone="attention" />}
-      {moved && isOn && <Badge label={t('visit.state.moved')} tone="neutral" icon="corner-up-right" />}
+      {movedFrom !== undefined && <Badge label={movedFrom} tone="attention" />}
+      {moved && isOn && !movedFrom && <Badge label={t('visit.state.moved')} tone="neutral" icon="corner-up-right" />}
       {hasNotes && <Badge label={t('visitNotes.heading')} icon="file-text" />}
       {hasConflict && <ConflictBadge />}
       {pending && <PendingBadge />}

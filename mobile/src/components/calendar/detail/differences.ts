@@ -21,20 +21,28 @@ export interface Reader {
   directory: SectionContent | undefined
 }
 
-function wordOccurrence(occurrence: Occurrence, { viewpoint, directory }: Reader): Difference[] {
+/** All that a visit says, each line with the key of the merge group that it comes from. */
+export function wordOccurrence(
+  occurrence: Occurrence,
+  { viewpoint, directory }: Reader
+): (Difference & { key: string })[] {
   const { details, part, status } = occurrence
   const contact = linkedContact(directory, details.contactId)
   return [
-    { label: t('appointment.fields.title'), words: details.title },
-    { label: t('visit.conflict.status'), words: t(`visit.status.${status}`) },
-    { label: t('appointment.fields.when'), words: whenOnOneLine(occurrence, viewpoint) },
-    { label: t('visit.conflict.repeat'), words: part.repeat && describeRepeat(part, 'full') },
-    { label: t('appointment.fields.location'), words: details.location },
-    { label: t('appointment.fields.contactId'), words: contact?.data.name },
-    { label: t('ride.label'), words: t(details.needsRide ? 'ride.needed' : 'ride.notNeeded') },
-    { label: t('appointment.fields.reminderMinutes'), words: describeOffsets(details.reminderMinutes) },
-    { label: t('appointment.fields.notes'), words: details.notes },
-  ].map(({ label, words }) => ({ label, words: words || t('items.notSet') }))
+    { key: 'title', label: t('appointment.fields.title'), words: details.title },
+    { key: 'status', label: t('visit.conflict.status'), words: t(`visit.status.${status}`) },
+    { key: 'timing', label: t('appointment.fields.when'), words: whenOnOneLine(occurrence, viewpoint) },
+    { key: 'repeat', label: t('visit.conflict.repeat'), words: part.repeat && describeRepeat(part, 'full') },
+    { key: 'location', label: t('appointment.fields.location'), words: details.location },
+    { key: 'contactId', label: t('appointment.fields.contactId'), words: contact?.data.name },
+    { key: 'needsRide', label: t('ride.label'), words: t(details.needsRide ? 'ride.needed' : 'ride.notNeeded') },
+    {
+      key: 'reminderMinutes',
+      label: t('appointment.fields.reminderMinutes'),
+      words: describeOffsets(details.reminderMinutes),
+    },
+    { key: 'notes', label: t('appointment.fields.notes'), words: details.notes },
+  ].map(({ words, ...line }) => ({ ...line, words: words || t('items.notSet') }))
 }
 
 const differing = (kept: Difference[], lost: Difference[]): Difference[] =>

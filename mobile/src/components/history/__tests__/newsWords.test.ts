@@ -1,0 +1,96 @@
+import { changedGroups } from '@tendfold/core/items'
+import { expect, it } from 'vitest'
+import { describeNews, summarizeNews } from '../newsWords'
+
+const timeZone = 'America/New_York'
+/** A Friday. */
+const now = Date.parse('2027-01-08T09:00:00-05:00')
+const reader = {
+  viewpoint: { now, relativeName: 'Ruth', relativeZone: timeZone, phoneZone: timeZone },
+  directory: undefined,
+}
+const by = { accountId: 'maria', name: 'Maria' }
+
+const record = (type, data) => ({ id: type, type, data })
+const added = (after, item = after) => ({ type: 'added', by, at: now, item, before: null, after })
+
+function changed(before, patch, parent?) {
+  const after = { ...before, data: { ...before.data, ...patch } }
+  return { type: 'changed', by, at: now, item: parent ?? after, before, after, groups: changedGroups(before, after) }
+}
+
+function told(line) {
+  const { title, details } = describeNews(line, reader, 'Calendar')
+  return [title, ...details].filter(Boolean).join(' | ').replace(/\s/g, ' ')
+}
+
+const medication = record('medication', { name: 'Furosemide', dose: '40 mg' })
+const account = record('account', { institution: 'Harbor Bank', accountNumber: '4471', password: 'lilac' })
+const task = record('task', { title: 'Groceries', status: 'open' })
+const timing = { day: '2027-01-14', time: '10:30', extraDays: 0, timeZone }
+const details = { title: 'Cardiology', location: '', contactId: null, notes: '', reminderMinutes: [], needsRide: false }
+const oneOff = record('appointment', { salt: 's', parts: [{ timing, details }] })
+const weekly = { timing, details, repeat: { rule: 'FREQ=WEEKLY;BYDAY=TH' } }
+const series = record('appointment', { salt: 's', parts: [weekly] })
+const ofVisit = (type, data) => record(type, { originalDate: '2027-01-21', ...data })
+const split = [
+  { ...weekly, repeat: { ...weekly.repeat, ending: { type: 'until', day: '2027-01-27' } } },
+  { ...weekly, timing: { ...timing, day: '2027-01-28', time: '09:00' } },
+]
+const LONG_NOTE = 'Take it with a full glass of water. '.repeat(4)
+
+it.each([
+  [changed(medication, { dose: '60 mg', earlierDoses: [{ dose: '40 mg' }] }), 'Furosemide: 40 mg → 60 mg'],
+  [changed(medication, { active: false, stopDate: '2027-01-08' }), 'Furosemide: stopped | Stop date: Jan 8, 2027'],
+  [changed(medication, { active: true, notes: 'With food' }), 'Furosemide was changed | Notes: With food'],
+  [added(medication), 'Furosemide 40 mg was added'],
+  [{ type: 'deleted', by, item: medication, before: medication, after: null }, 'Furosemide 40 mg was deleted'],
+  [changed(account, { accountNumber: '9', password: undefined }), 'Harbor Bank: new account number, password removed'],
+  [added(account), 'Harbor Bank was added'],
+  [changed(task, { status: 'done', doneAt: now, doneByName: 'Maria' }), 'Groceries: done'],
+  [added(oneOff), 'Cardiology was added | Thursday 10:30 AM'],
+  [
+    changed(oneOff, { parts: [{ details, timing: { ...timing, time: '14:30' } }] }),
+    'Cardiology was moved | Thursday 10:30 AM → 2:30 PM',
+  ],
+  [
+    changed(oneOff, { parts: [{ details, timing: { ...timing, day: '2027-02-01' }, originalDate: timing.day }] }),
+    'Cardiology was moved | Thursday 10:30 AM → February 1 10:30 AM',
+  ],
+  [
+    changed(oneOff, { parts: [{ timing, details: { ...details, location: 'Suite 4' } }] }),
+    'Cardiology was changed | Thursday 10:30 AM | Place: Suite 4',
+  ],
+  [
+    changed(series, { parts: split }),
+    'Cardiology was moved | January 28 10:30 AM → 9:00 AM | This holds for other visits in the series too',
+  ],
+  [added(ofVisit('scheduleChange', { status: 'cancelled' }), series), 'Cardiology was cancelled | January 21 10:30 AM'],
+  [
+    changed(ofVisit('ride', { driver: { name: 'Sam' } }), { driver: null }, series),
+    'Cardiology: Nobody is going | January 21 10:30 AM',
+  ],
+  [
+    changed(ofVisit('visitNotes', { text: LONG_NOTE }), { text: `${LONG_NOTE}\nNo salt.` }, series),
+    'Cardiology: visit notes changed | …No salt. | January 21 10:30 AM',
+  ],
+  [
+    added(ofVisit('question', { text: 'Can she fly?' }), series),
+    'Cardiology: new question | Can she fly? | January 21 10:30 AM',
+  ],
+  [
+    changed(record('attachment', { fileName: 'Label.jpg' }), { removed: true }, medication),
+    'Furosemide: attachment removed | Label.jpg',
+  ],
+  [{ type: 'import', by, itemIds: ['a', 'b'] }, '2 items were imported | Calendar'],
+  [{ type: 'left', name: 'Ben' }, 'Ben left | Calendar'],
+])('words line %#', (line, words) => expect(told(line)).toBe(words))
+
+it('tells only of what the line’s author changed', () => {
+  const merged = changed(medication, { dose: '60 mg', notes: 'With food' })
+  expect(told({ ...merged, groups: ['notes'] })).toBe('Furosemide was changed | Notes: With food')
+})
+
+it('does not say that an appointment was added when only a question was', () => {
+  expect(summarizeNews(added(ofVisit('question', { text: 'Can she fly?' }), series))).toBe('Maria changed Cardiology')
+})

@@ -1,0 +1,70 @@
+import type { News, RecordNews } from '@tendfold/core/history'
+import { isKindItem, titleParts, type Item } from '@tendfold/core/items'
+import { t } from '../../i18n'
+import type { Reader } from '../calendar/detail/differences'
+import { summaryOf, wordTitle } from '../items/describe'
+import { labelled, quote } from './compare'
+import { describeItemChange } from './itemNews'
+import { describeVisitNews } from './visitNews'
+
+export interface NewsWords {
+  title: string
+  /** Short lines under the title. */
+  details: string[]
+}
+
+/** Who did it, for the start of a line. A deletion carries no name, but only the owner can delete. */
+export function whoDid(line: News): string {
+  return ('by' in line ? line.by.name : line.name) || t(line.type === 'deleted' ? 'news.owner' : 'news.someone')
+}
+
+/** What an item is called, without its dose or the like. */
+export function nameOf(item: Item): string {
+  if (isKindItem(item)) return titleParts(item)[0] ?? ''
+  if (item.type === 'cover') return t('news.profile', { name: item.data.displayName })
+  return item.type === 'appointment' ? (item.data.parts.at(-1)?.details.title ?? '') : ''
+}
+
+function describeRecordNews(line: RecordNews, reader: Reader): NewsWords {
+  const { item } = line
+  const record = line.after ?? line.before
+  const name = nameOf(item)
+  if (record.type === 'attachment') {
+    const event = line.after && !record.data.removed ? 'added' : 'removed'
+    return { title: labelled(name, t(`news.file.${event}`)), details: [quote(record.data.fileName)] }
+  }
+  if (isKindItem(record)) {
+    if (line.type !== 'changed')
+      return { title: t(`news.item.${line.type}`, { name: wordTitle(record) }), details: [quote(summaryOf(record))] }
+    if (isKindItem(line.before)) return describeItemChange(line.before, record, line.groups, reader)
+  }
+  const ofVisit = item.type === 'appointment' ? describeVisitNews(line, item, reader) : undefined
+  return ofVisit ?? { title: t(`news.item.${record.id === item.id ? line.type : 'changed'}`, { name }), details: [] }
+}
+
+/** One line of What changed, in plain words. It never holds a secret's value. */
+export function describeNews(line: News, reader: Reader, sectionNames: string): NewsWords {
+  switch (line.type) {
+    case 'joined':
+    case 'left':
+      return { title: t(`news.member.${line.type}`, { name: whoDid(line) }), details: [sectionNames] }
+    case 'import':
+      return { title: t('news.imported', { count: line.itemIds.length }), details: [sectionNames] }
+    case 'dispute':
+      return {
+        title: t('news.item.dispute', { name: nameOf(line.item) }),
+        details: [t('news.item.disputeHint', { who: whoDid(line) })],
+      }
+    default:
+      return describeRecordNews(line, reader)
+  }
+}
+
+/** "Maria changed Furosemide", for the row on the home screen. */
+export function summarizeNews(line: News): string {
+  const who = whoDid(line)
+  if (!('by' in line)) return t(`news.member.${line.type}`, { name: who })
+  if (line.type === 'import') return t('news.did.import', { who })
+  const isOfChild = line.type !== 'dispute' && (line.after ?? line.before).id !== line.item.id
+  return t(`news.did.${isOfChild ? 'changed' : line.type}`, { who, name: nameOf(line.item) })
+}
