@@ -27,4 +27,8 @@ test('a profile’s notes that lost to another device’s are shown, and can be 
   await button(page, 'Use this version').click()
   await expect(note).toBeHidden()
   await expect(shown(page, 'Key under the mat')).toBeVisible()
+
+  await button(page, 'Undo').click()
+  await expect(note).toContainText(/Your version.*Key under the mat/)
+  await expect(shown(page, 'Naps after lunch')).toBeVisible()
 })

@@ -13,7 +13,7 @@ interface ConflictNoteProps {
   open: OpenSection
 }
 
-/** Shows where a conflict copy (the edit that lost when two people changed an item) differs from the item. */
+/** Shows where a conflict copy (what lost when two people changed the same field) differs from the item. */
 export function ConflictNote({ item, copy, open: { relative, canEdit } }: ConflictNoteProps): ReactElement {
   const surroundings = { timeZone: relative.timeZone, directory: useDirectory(relative.id) }
   return (

@@ -1,5 +1,5 @@
 import { conflictCopiesOf, findItem } from '@tendfold/core/items'
-import type { ProfileFields, Relative } from '@tendfold/core/vault'
+import { editProfile, type ProfileFields, type Relative } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { useContent, useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
@@ -19,14 +19,14 @@ function linesOf(profile: ProfileFields): { name: keyof ProfileFields; label: st
   ]
 }
 
-/** The versions of a profile that lost to an edit on another of its owner's devices. */
+/** The changes to a profile that lost to an edit on another of its owner's devices. */
 export function ProfileConflicts({ relative: { id, owned } }: { relative: Relative }): ReactElement[] {
   const vault = useVault()
   const content = useContent(owned ? id : undefined)
   const cover = findItem(content, 'cover', id)
   if (!cover) return []
   return conflictCopiesOf<'cover'>(content, cover).map((copy) => (
-    <ConflictFrame key={copy.id} copy={copy} restore={() => vault.updateProfile(id, copy.data)} canEdit>
+    <ConflictFrame key={copy.id} copy={copy} restore={() => editProfile(vault, id, cover.data, copy.data)} canEdit>
       {linesOf(copy.data)
         .filter(({ name }) => copy.data[name] !== cover.data[name])
         .map(({ name, label, words }) => (

@@ -2,6 +2,7 @@ import type { Item } from '@tendfold/core/items'
 import type { Edit } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
+import { showOutcome, useSaveEdits } from '../../hooks/useSaveEdits'
 import { useServices } from '../../hooks/useServices'
 import { useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
@@ -15,9 +16,10 @@ interface ConflictFrameProps {
   /** Names what was changed twice, on a screen that shows more than one record. */
   title?: string
   /**
-   * The edit that puts the conflict copy's values back. Pass a function if that has to change more than one section.
+   * The edit that puts the conflict copy's values back. If that has to change more than one section, pass a function
+   * that does so and gives its own undo.
    */
-  restore: Edit | (() => Promise<void>)
+  restore: Edit | (() => Promise<(() => Promise<void>) | undefined>)
   restoreLabel?: string
   canEdit: boolean
   /** A row for each field that differs. */
@@ -38,10 +40,17 @@ export function ConflictFrame({
   const author = accountId === vault.accountId ? 'yours' : name ? 'by' : 'unnamed'
   const when = wordInstant(copy.editedAt, useServices().clock.timeZone())
   const differs = children.length > 0
-  const settle = (...edits: Edit[]): Promise<boolean> =>
-    attempt(vault.save(copy.sectionId, [...edits, { op: 'dismiss', conflictCopy: copy }]))
-  const adopt = async (): Promise<boolean> =>
-    typeof restore === 'function' ? (await attempt(restore())) && settle() : settle(restore)
+  const save = useSaveEdits(copy.sectionId)
+  const dismissal: Edit = { op: 'dismiss', conflictCopy: copy }
+  const dismiss = (): Promise<boolean> => save([dismissal], t('items.conflict.dismissed'))
+
+  async function adopt(): Promise<unknown> {
+    if (typeof restore !== 'function') return save([restore, dismissal], t('items.conflict.used'))
+    const undoRestoring = await restore()
+    const { undo } = await vault.save(copy.sectionId, [dismissal])
+    // The copy comes back first, so that its value is never gone from both places.
+    return showOutcome(t('items.conflict.used'), () => vault.save(copy.sectionId, undo).then(undoRestoring))
+  }
 
   const message = differs ? t(`items.conflict.${author}`, { name, when }) : t('items.conflict.same')
   return (
@@ -49,8 +58,10 @@ export function ConflictFrame({
       <Group>{children}</Group>
       {canEdit && (
         <Wrap>
-          {differs && <Button label={restoreLabel} savesAtOnce onPress={adopt} style={styles.answer} />}
-          <Button look="outlined" label={t('common.dismiss')} savesAtOnce onPress={settle} style={styles.answer} />
+          {differs && (
+            <Button label={restoreLabel} savesAtOnce onPress={() => attempt(adopt())} style={styles.answer} />
+          )}
+          <Button look="outlined" label={t('common.dismiss')} savesAtOnce onPress={dismiss} style={styles.answer} />
         </Wrap>
       )}
     </NoteFrame>

@@ -27,6 +27,7 @@ export const form = {
   discardMessage: 'What you entered here has not been saved.',
   discardTitle: 'Leave without saving?',
   keepEditing: 'Keep editing',
+  saved: 'Changes saved',
 } as const
 
 export const errors = {

@@ -21,6 +21,7 @@ import { ItemField } from '../../components/items/ItemField'
 import { itemProblems } from '../../components/items/itemProblems'
 import { viewOf } from '../../components/sections'
 import { Callout } from '../../components/ui'
+import { useOfferUndo } from '../../hooks/useSaveEdits'
 import { useServices } from '../../hooks/useServices'
 import { useSection, useVault, type OpenSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
@@ -48,6 +49,7 @@ function ItemForm({ open, kind, seen, prefill }: ItemFormProps): ReactElement {
   const { clock } = useServices()
   const navigation = useAppNavigation()
   const vault = useVault()
+  const offerUndo = useOfferUndo(section.id)
   const [newId] = useState(() => vault.newId())
   const [initialValues] = useState<Values>({
     ...itemDraftOf(kind, seen?.data),
@@ -62,7 +64,8 @@ function ItemForm({ open, kind, seen, prefill }: ItemFormProps): ReactElement {
     const data = revisedData(kind, seen?.data, draftIn(values), wallClockAt(clock.now(), relative.timeZone).day)
     const files = attachmentEdits(values.attachments, id)
     if (edited) {
-      await vault.save(section.id, [change(edited, data), ...files])
+      const saved = await vault.save(section.id, [change(edited, data), ...files])
+      if (saved.undo.length > 0) offerUndo(saved, t('form.saved'))
       return navigation.goBack
     }
     const put = { op: 'put', id, type: kind, data: { ...seen?.data, ...data } } as Put

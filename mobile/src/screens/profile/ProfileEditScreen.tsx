@@ -1,11 +1,19 @@
 import { wallClockAt } from '@tendfold/core/time'
-import { checkProfile, profileDraftOf, profileOf, type ProfileDraft, type Relative } from '@tendfold/core/vault'
+import {
+  checkProfile,
+  editProfile,
+  profileDraftOf,
+  profileOf,
+  type ProfileDraft,
+  type Relative,
+} from '@tendfold/core/vault'
 import { useState, type ReactElement } from 'react'
 import { DayTimeField, FormScreen, TextField, type FormProblems } from '../../components/form'
 import { askText, attempt, toast } from '../../components/overlays'
 import { PhotoField } from '../../components/profile/PhotoField'
 import { TimeZoneField } from '../../components/profile/TimeZoneField'
 import { Button } from '../../components/ui'
+import { showOutcome } from '../../hooks/useSaveEdits'
 import { useServices } from '../../hooks/useServices'
 import { useRelative, useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
@@ -16,8 +24,7 @@ export function ProfileEditScreen({ route, navigation }: ScreenProps<'ProfileEdi
   const vault = useVault()
   const { clock } = useServices()
   const relative = useRelative(profileId)
-  const current = profileDraftOf(relative ?? { displayName: '', timeZone: clock.timeZone() })
-  const [opened] = useState(current)
+  const [seen] = useState(relative ?? { displayName: '', timeZone: clock.timeZone() })
 
   function validate(draft: ProfileDraft): FormProblems<ProfileDraft> {
     const { displayName, birthDate } = checkProfile(draft, wallClockAt(clock.now(), clock.timeZone()).day)
@@ -28,9 +35,10 @@ export function ProfileEditScreen({ route, navigation }: ScreenProps<'ProfileEdi
   }
 
   async function save(draft: ProfileDraft): Promise<() => void> {
-    const profile = profileOf(draft, opened, current)
+    const profile = profileOf(draft)
     if (profileId) {
-      await vault.updateProfile(profileId, profile)
+      const undo = await editProfile(vault, profileId, seen, profile)
+      if (undo) showOutcome(t('form.saved'), undo)
       return navigation.goBack
     }
     const created = await vault.createProfile(profile)
@@ -54,7 +62,7 @@ export function ProfileEditScreen({ route, navigation }: ScreenProps<'ProfileEdi
   return (
     <FormScreen
       title={t(profileId ? 'profile.editTitle' : 'profile.newTitle')}
-      initialValues={opened}
+      initialValues={profileDraftOf(seen)}
       validate={validate}
       onSave={save}
     >

@@ -2,6 +2,7 @@ import type { Day } from '../time'
 import type { DraftValue, FieldProblem } from './fields'
 import type { ItemData } from './item'
 import { fieldsOf, KINDS, type KindItem, type KindName, type NamedField } from './kinds'
+import { sameValue } from './sameValue'
 
 /** An item as its form holds it, by field name. */
 export type ItemDraft = Record<string, DraftValue>
@@ -21,6 +22,15 @@ export function itemDataOf<Name extends KindName>(kind: Name, draft: ItemDraft):
   return Object.fromEntries(values) as ItemData<Name>
 }
 
+/**
+ * The fields that the user left alone, as they are stored. A form would tidy them, as by filling in a default, and that
+ * would count as a change against whoever really changed them meanwhile.
+ */
+function untouchedFields(kind: KindName, before: KindItem['data'], draft: ItemDraft): Record<string, unknown> {
+  const untouched = fieldsOf(kind).filter((field) => sameValue(field.toDraft(before[field.name]), draft[field.name]))
+  return Object.fromEntries(untouched.map(({ name }) => [name, before[name]]))
+}
+
 /** What a form saves: the draft, and whatever the kind's rules make follow from it. `before` is absent for a new item. */
 export function revisedData(
   kind: KindName,
@@ -28,7 +38,7 @@ export function revisedData(
   draft: ItemDraft,
   today: Day
 ): KindItem['data'] {
-  const data = itemDataOf(kind, draft)
+  const data = { ...itemDataOf(kind, draft), ...(before && untouchedFields(kind, before, draft)) }
   return { ...data, ...KINDS[kind].revise?.(before, data, today) }
 }
 

@@ -64,7 +64,7 @@ export function createVault(replica: Replica): Vault {
     agreedIds: (sectionId, names) => agreedIds(replica, sectionId, names),
 
     createProfile: (fields) => thenSync(createProfile(replica, fields)),
-    updateProfile: (profileId, fields) => thenSync(updateProfile(replica, profileId, fields)),
+    updateProfile: (profileId, fields, seen) => thenSync(updateProfile(replica, profileId, fields, seen)),
     deleteProfile: (profileId) => thenSync(deleteProfile(replica, profileId)),
 
     async load(sectionId, turn = 'first') {

@@ -1,5 +1,7 @@
+import { sameValue } from '../items'
 import type { Day } from '../time'
 import type { ProfileFields } from '../state'
+import type { Vault } from './vault'
 
 export type ProfileDraft = Required<ProfileFields>
 
@@ -25,14 +27,26 @@ export function checkProfile({ displayName, birthDate }: ProfileDraft, today: Da
   }
 }
 
-/** Only what the user changed since `opened` replaces `current`, which another device may have changed meanwhile. */
-export function profileOf(draft: ProfileDraft, opened: ProfileDraft, current: ProfileDraft): ProfileFields {
-  const pick = (name: keyof ProfileDraft): string => (draft[name] === opened[name] ? current[name] : draft[name].trim())
+export function profileOf({ displayName, timeZone, photo, birthDate, notes }: ProfileDraft): ProfileFields {
   return {
-    displayName: pick('displayName'),
-    timeZone: pick('timeZone'),
-    photo: pick('photo') || undefined,
-    birthDate: pick('birthDate') || undefined,
-    notes: pick('notes') || undefined,
+    displayName: displayName.trim(),
+    timeZone,
+    photo: photo || undefined,
+    birthDate: birthDate || undefined,
+    notes: notes.trim() || undefined,
   }
+}
+
+/** Saves what differs between `seen` and `profile`. Gives the function that undoes that, unless nothing changed. */
+export async function editProfile(
+  vault: Vault,
+  profileId: string,
+  seen: ProfileFields,
+  profile: ProfileFields
+): Promise<(() => Promise<void>) | undefined> {
+  const shown = (): ProfileFields | undefined => vault.store.getState().relatives.find(({ id }) => id === profileId)
+  const before = shown()
+  await vault.updateProfile(profileId, profile, seen)
+  const after = shown()
+  return before && !sameValue(before, after) ? () => vault.updateProfile(profileId, before, after) : undefined
 }

@@ -10,9 +10,9 @@ import type { ProfileFields } from '../state'
 type CoverKind = ItemData<'cover'>['kind']
 
 /** Decides what of a profile goes along with each section when it is shared. */
-function coverWrite(section: LocalSection, kind: CoverKind, profile: ProfileFields & { createdAt?: number }): Write {
-  const { displayName, timeZone, photo, birthDate, notes, createdAt } = profile
-  const fields: ItemData<'cover'> = {
+function coverData(kind: CoverKind, profile: ProfileFields, createdAt?: number): ItemData<'cover'> {
+  const { displayName, timeZone, photo, birthDate, notes } = profile
+  return {
     kind,
     displayName,
     timeZone,
@@ -20,7 +20,10 @@ function coverWrite(section: LocalSection, kind: CoverKind, profile: ProfileFiel
     ...((kind === 'medical' || kind === 'profile') && { birthDate }),
     ...(kind === 'profile' && { notes, createdAt }),
   }
-  return { id: section.id, parentId: null, type: 'cover', fields, seen: coverOf(section)?.data ?? null }
+}
+
+function coverWrite(section: LocalSection, fields: ItemData<'cover'>, seen: ItemData<'cover'> | null): Write {
+  return { id: section.id, parentId: null, type: 'cover', fields, seen }
 }
 
 function ownSectionsOf(replica: Replica, profileId: string): LocalSection[] {
@@ -45,19 +48,25 @@ export async function createProfile(replica: Replica, profile: ProfileFields): P
         { cursor: null, lastWriteCursor: null, complete: true }
       )
       await changes.putAccess(section, section.access)
-      await queueWrites(replica, changes, section, [coverWrite(section, kind, { ...profile, createdAt: clock.now() })])
+      await queueWrites(replica, changes, section, [coverWrite(section, coverData(kind, profile, clock.now()), null)])
     }
   })
   return profileId
 }
 
-export function updateProfile(replica: Replica, profileId: string, profile: ProfileFields): Promise<void> {
+export function updateProfile(
+  replica: Replica,
+  profileId: string,
+  profile: ProfileFields,
+  seen?: ProfileFields
+): Promise<void> {
   return alter(replica, async (changes) => {
     for (const section of ownSectionsOf(replica, profileId)) {
       const cover = coverOf(section)
       if (!cover) continue
+      const { kind } = cover.data
       await queueWrites(replica, changes, section, [
-        coverWrite(section, cover.data.kind, { ...profile, createdAt: cover.data.createdAt }),
+        coverWrite(section, coverData(kind, profile), coverData(kind, seen ?? cover.data)),
         ...dismissAgreeingCopies(replica, cover),
       ])
     }

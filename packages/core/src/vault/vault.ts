@@ -25,7 +25,8 @@ export interface Vault {
 
   /** Makes a profile with six empty, private sections, and gives its id. */
   createProfile(fields: ProfileFields): Promise<string>
-  updateProfile(profileId: string, fields: ProfileFields): Promise<void>
+  /** Changes the fields that differ from `seen`, the profile as the user saw it. Without `seen`, it sets them all. */
+  updateProfile(profileId: string, fields: ProfileFields, seen?: ProfileFields): Promise<void>
   deleteProfile(profileId: string): Promise<void>
 
   /**

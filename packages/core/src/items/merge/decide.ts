@@ -49,5 +49,8 @@ export function decide(group: Sides<Stamped>, combine?: NonNullable<MergeRules['
   if (combined) return { ...take(combined.author), value: combined.value }
   const loser = otherSide(newer)
   const wasNeverSet = !base && group[loser].value === undefined && !group[loser].stamp.id
-  return wasNeverSet ? take(newer) : { ...take(newer), loser }
+  if (wasNeverSet) return take(newer)
+  // The winner of a tie is dated later, so that it wins again if the two ever meet the other way round.
+  const { value, stamp } = group[newer]
+  return { value, stamp: { ...stamp, at: Math.max(stamp.at, group[loser].stamp.at + 1) }, loser }
 }
