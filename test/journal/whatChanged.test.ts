@@ -61,7 +61,7 @@ test('a file is told under its item, and not at all if it came with a new one', 
   await sam.edit(added.id, { notes: 'At night' })
   await sam.send({ op: 'attach', parentId: id, file: photo() })
   expect(await ann.told()).toEqual(['Sam added attachment', 'Maria added medication'])
-  expect(await ann.unseen()).toMatchObject([{ item: { id } }, { item: { id: added.id } }])
+  expect(await ann.unseen()).toMatchObject([{ item: { id } }, { item: { id: added.id }, alsoBy: [{ name: 'Sam' }] }])
 })
 
 test('a deletion is one line that names the owner and the item', async () => {

@@ -33,6 +33,11 @@ export const reminders = {
     title: 'Be reminded of {{name}}’s appointments?',
     message: 'This phone can ring before each one. You can change or mute any of them, just for yourself.',
   },
+  changesOffer: {
+    title: 'Be notified of important changes?',
+    accept: 'Allow notifications',
+    decline: 'No, thanks',
+  },
   atStart: 'At the start',
   before: '{{lengths}} before',
   beforeAndAtStart: '{{lengths}} before, and at the start',

@@ -23,8 +23,9 @@ interface ItemLine extends Line {
  * fields that they changed: `before` and `after` may also differ in what someone else changed.
  */
 export type RecordNews = ItemLine &
+  /** `alsoBy` are the others who have changed it since, so that `after` is their work too. */
   (
-    | { type: 'added'; before: null; after: Item }
+    | { type: 'added'; before: null; after: Item; alsoBy: Author[] }
     | { type: 'changed'; before: Item; after: Item; groups: string[] }
     | { type: 'deleted'; before: Item; after: null }
   )

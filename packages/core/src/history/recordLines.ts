@@ -40,6 +40,17 @@ function changedLines(common: Common, before: Item, after: Item, { accountId }: 
     })
 }
 
+function addedLines(common: Common, after: Item, present: Present): RecordNews[] {
+  const { by, at } = firstStampOf(after)
+  const laterAuthors = new Map(Object.values(after.stamps ?? {}).map((stamp) => [stamp.by.accountId, stamp.by]))
+  laterAuthors.delete(by.accountId)
+  // One person may have moved a visit and another cancelled it. From a blank record, each deed can be told apart.
+  const blank = laterAuthors.size > 0 && rulesOf(after.type).blank?.(after.data)
+  if (blank) return changedLines(common, { ...after, data: blank } as Item, after, present)
+  if (by.accountId === present.accountId) return []
+  return [{ ...common, type: 'added', by, at, before: null, after, alsoBy: [...laterAuthors.values()] }]
+}
+
 function disputeLines(common: Common, copyId: string, record: Item, { accountId, content }: Present): DisputeNews[] {
   const copy = conflictCopiesOf<ItemType>(content, record).find(({ id }) => id === copyId)
   if (!copy) return []
@@ -53,7 +64,7 @@ function disputeLines(common: Common, copyId: string, record: Item, { accountId,
 
 /** What there is to tell of a net change: nothing if it came to nothing, or if its item has gone since. */
 export function linesOf({ entryIds, at, before, after }: NetChange, present: Present): (RecordNews | DisputeNews)[] {
-  const { profileId, sectionId, accountId } = present
+  const { profileId, sectionId } = present
   const items = present.content.entries
   const record = after ? items.get(after.isConflictCopy ? (after.parentId ?? '') : after.id) : before
   const item = record?.parentId ? items.get(record.parentId) : record
@@ -65,10 +76,7 @@ export function linesOf({ entryIds, at, before, after }: NetChange, present: Pre
   if (before && after) return changedLines(common, before, after, present)
   // A child that an editor took off was told of then. Neither its deletion nor its late arrival is news.
   if ((after ?? record).data.removed === true) return []
-  if (after) {
-    const added = firstStampOf(after)
-    return added.by.accountId === accountId ? [] : [{ ...common, ...added, type: 'added', before: null, after }]
-  }
+  if (after) return addedLines(common, after, present)
   // The owner's phone also deletes what an editor took off an item, so a child's deletion may not be the owner's doing.
   const by = record.parentId ? UNKNOWN_AUTHOR : present.owner()
   return [{ ...common, type: 'deleted', by, at, before: record, after: null }]

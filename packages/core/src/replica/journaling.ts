@@ -2,7 +2,7 @@ import type { Sealed } from '@tendfold/api'
 import { z } from 'zod'
 import { readRecords, type CachedRecord, type NewJournalRow } from '../cache'
 import { contexts } from '../crypto'
-import { authorSchema, changedGroups, firstStampOf, groupBy, stampOf, type Entry, type Item } from '../items'
+import { authorSchema, changedGroups, firstStampOf, groupBy, sameValue, stampOf, type Entry, type Item } from '../items'
 import { newsRulesOf } from '../items/newsRules'
 import type { Access } from './access'
 import { openEntry } from './payload'
@@ -57,8 +57,14 @@ function isByOthers({ identity }: Replica, section: LocalSection, before: Entry 
   // Only an owner deletes.
   if (!after) return before !== null && section.access.role !== 'owner'
   if (newsRulesOf(after.type).isNews?.(before?.data, after.data) === false) return false
-  const stamps = before ? changedGroups(before, after).map((key) => stampOf(after, key)) : [firstStampOf(after)]
+  const stamps = before
+    ? changedGroups(before, after).map((key) => stampOf(after, key))
+    : [firstStampOf(after), ...Object.values(after.stamps ?? {})]
   return stamps.some(({ by }) => by.accountId !== identity.accountId)
+}
+
+function saysTheSame(first: Entry | null, second: Entry | null): boolean {
+  return !!first && !!second && 'data' in first && 'data' in second && sameValue(first.data, second.data)
 }
 
 function isImportedItem(entry: Entry | null): entry is Item {
@@ -91,7 +97,9 @@ export async function versionRows(
     const before = previous?.record ?? null
     if (before && (before.kind !== 'item' || before.writeId === cached.record.writeId)) continue
     const hasArrived = serverVersionOf(cached) !== serverVersionOf(previous)
-    const earlier = hasArrived && previous ? await openEntry(replica, section, previous) : null
+    const earlier = previous ? await openEntry(replica, section, previous) : null
+    // A queued edit is stored again when only its time is corrected.
+    if (!hasArrived && saysTheSame(earlier, entry)) continue
     const isNews = entry?.isConflictCopy || (hasArrived && isByOthers(replica, section, earlier, entry))
     if (isNews && !before && isImportedItem(entry)) imported.push(entry)
     // An item that the user adds needs no row: the row of its first change keeps that version.
