@@ -14,7 +14,6 @@ import {
   rideEdit,
   scheduleEdit,
   planRevision,
-  undoEdits,
   visitNotesEdit,
   type Occurrence,
 } from '@tendfold/core/calendar'
@@ -176,9 +175,9 @@ test.each<[string, (visit: Occurrence, content: SectionContent) => Edit[]]>([
   const state = ({ status, startAt, moved, ride } = visitOn(phone)) => ({ status, startAt, moved, ride })
   const before = state()
   const edits = editsFor(visitOn(phone), contentOn(phone))
-  await save(phone, ...edits)
+  const { undo } = await save(phone, ...edits)
   expect(state()).not.toEqual(before)
-  await save(phone, ...undoEdits(contentOn(phone), edits))
+  await save(phone, ...undo)
   expect(state()).toEqual(before)
 })
 

@@ -1,4 +1,4 @@
-import { recordOf, rideEdit, scheduleEdit, visitNotesEdit } from '@tendfold/core/calendar'
+import { draftOf, planRevision, recordOf, rideEdit, scheduleEdit, visitNotesEdit } from '@tendfold/core/calendar'
 import { saveImport } from '@tendfold/core/ics'
 import { isRepeatedImport, conflictCopiesOf } from '@tendfold/core/items'
 import { expect, onTestFinished, test } from 'vitest'
@@ -144,4 +144,25 @@ test('two devices that import one file offline end with one appointment, which c
   expect((await calendarOn(replacement).take(file)).state).toBe('new')
   await syncFully(replacement, tablet)
   expect([there.starts(), there.on('03-08').ride.state]).toEqual([['03-08 09:00'], 'none'])
+})
+
+test('a file’s new time that loses to a move made by hand is kept as a conflict copy', async () => {
+  const ruth = await openCalendar()
+  await ruth.take(event(START, 'LOCATION:Room 1'))
+  const seen = ruth.on('03-01')
+  await ruth.take(event(LATER, 'LOCATION:Room 2'))
+  await ruth.save(...planRevision({ ...draftOf(seen), time: '08:00' }, seen, 'one', ruth.content()).edits)
+  expect([ruth.starts(), ruth.on('03-01').details.location]).toEqual([['03-01 08:00'], 'Room 2'])
+  expect(conflictCopiesOf<'appointment'>(ruth.content(), ruth.all()[0]!)).toMatchObject([
+    { data: { parts: [{ timing: { day: '2027-03-04', time: '11:00' } }] } },
+  ])
+})
+
+test('Undo takes back what an import overwrote, and leaves a series that it added with its skips', async () => {
+  const ruth = await openCalendar()
+  await ruth.take(event(START))
+  const added = event('UID:other', local('DTSTART', '20270405T0900'), weekly(2), local('EXDATE', '20270405T0900'))
+  const { undo } = await saveImport(ruth.vault, ruth.sectionId, await ruth.preview(event(LATER), added))
+  await ruth.save(...undo)
+  expect(ruth.starts()).toEqual(['03-01 09:00', '04-12 09:00'])
 })

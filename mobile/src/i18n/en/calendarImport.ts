@@ -8,6 +8,7 @@ export const calendarImport = {
   chooseAnother: 'Choose another file',
   reading: 'Reading the file…',
   untitled: 'Appointment with no title',
+  partlyUndone: 'The changed appointments are as they were. The new ones stay.',
   notSaved: 'Nothing is saved yet.',
   nothingNew: 'This file has nothing to add or change.',
   tickAll: 'Select all',

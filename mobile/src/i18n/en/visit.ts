@@ -104,6 +104,7 @@ export const questions = {
   label: 'Question',
   required: 'Write the question, or remove it.',
   remove: 'Remove this question',
+  saved: 'The question is saved.',
   removed: 'The question was removed.',
   state: { asked: 'Asked', open: 'Not asked yet', removed: 'Removed' },
 } as const
@@ -113,5 +114,6 @@ export const visitNotes = {
   write: 'Write visit notes',
   writeHint: 'What was said, and what happens next',
   edit: 'Edit visit notes',
+  saved: 'The notes are saved.',
   hint: 'Everyone who has {{name}}’s Calendar can read these.',
 } as const

@@ -1,10 +1,10 @@
 import { findItem } from '@tendfold/core/items'
 import { change } from '@tendfold/core/vault'
 import { useState, type ReactElement } from 'react'
-import { useSaveEdits } from '../../hooks/useSaveEdits'
+import { useOfferUndo, useSaveEdits } from '../../hooks/useSaveEdits'
 import { FormScreen, TextField } from '../../components/form'
 import { Button } from '../../components/ui'
-import { useContent, useVault } from '../../hooks/useVault'
+import { useContent, useSection, useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { leaveWithoutAsking } from '../../components/form/leaving'
 import type { ScreenProps } from '../../navigation/routes'
@@ -15,11 +15,13 @@ export function QuestionEditScreen({ route, navigation }: ScreenProps<'QuestionE
   const vault = useVault()
   const content = useContent(sectionId)
   const saveEdits = useSaveEdits(sectionId)
+  const offerUndo = useOfferUndo(sectionId)
+  const isOwner = useSection(sectionId)?.isOwner
   const [seen] = useState(() => findItem(content, 'question', questionId))
   if (!seen) return <MissingItemScreen content={content} itemId={questionId} />
 
   const save = async ({ text }: { text: string }): Promise<() => void> => {
-    await vault.save(sectionId, [change(seen, { text: text.trim() })])
+    offerUndo(await vault.save(sectionId, [change(seen, { text: text.trim() })]), t('questions.saved'))
     return navigation.goBack
   }
 
@@ -27,7 +29,7 @@ export function QuestionEditScreen({ route, navigation }: ScreenProps<'QuestionE
     // A second tap, while the form slides away, would close the appointment too.
     if (!navigation.isFocused()) return
     leaveWithoutAsking(navigation.goBack)
-    void saveEdits([change(seen, { removed: true })], t('questions.removed'))
+    void saveEdits([isOwner ? { op: 'delete', item: seen } : change(seen, { removed: true })], t('questions.removed'))
   }
 
   return (

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react'
 import { ReadOnlyQuestion } from '../../components/calendar/detail/Questions'
 import { FormScreen, TextField } from '../../components/form'
 import { Group, Text } from '../../components/ui'
+import { useOfferUndo } from '../../hooks/useSaveEdits'
 import { useSection, useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { formatDay, joinParts } from '../../i18n/format'
@@ -13,24 +14,23 @@ export function VisitNotesEditScreen({ route, navigation }: ScreenProps<'VisitNo
   const { sectionId, appointmentId, originalDate } = route.params
   const vault = useVault()
   const open = useSection(sectionId)
+  const offerUndo = useOfferUndo(sectionId)
   // The save is based on the version that the form opened on, so notes that sync in meanwhile are kept as a conflict
   // copy.
   const [seen] = useState(() => open && findOccurrenceOrDropped(open.content, appointmentId, originalDate))
   if (!open) return null
   if (!seen) return <MissingItemScreen content={open.content} itemId={appointmentId} />
 
+  const opened = recordOf(seen, 'visitNotes')?.data.text ?? ''
   const save = async ({ text }: { text: string }): Promise<() => void> => {
-    if (text.trim() !== '' || recordOf(seen, 'visitNotes'))
-      await vault.save(sectionId, [visitNotesEdit(seen, text.trim())])
+    if (text.trim() === opened) return navigation.goBack
+    const saved = await vault.save(sectionId, [visitNotesEdit(seen, text.trim())])
+    if (opened !== '') offerUndo(saved, t('visitNotes.saved'))
     return navigation.goBack
   }
 
   return (
-    <FormScreen
-      title={t('visitNotes.heading')}
-      initialValues={{ text: recordOf(seen, 'visitNotes')?.data.text ?? '' }}
-      onSave={save}
-    >
+    <FormScreen title={t('visitNotes.heading')} initialValues={{ text: opened }} onSave={save}>
       <Text variant="title">{joinParts(seen.details.title, formatDay(seen.timing.day))}</Text>
       <TextField
         name="text"

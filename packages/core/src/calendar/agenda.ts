@@ -2,8 +2,8 @@ import { findItem, type SectionContent } from '../items'
 import { addDays, daysBetween, wallClockAt, type Day } from '../time'
 import { expand, type OccurrenceFilter, type Walk } from './expand'
 import { daysSpanned, type Occurrence } from './occurrence'
-import { ruleOf, type Direction } from './rule'
-import { seriesOf, soleDateOf } from './series'
+import { ruleOf, soleDateOf, type Direction } from '../items/series'
+import { seriesOf } from './series'
 
 /** Clocks around the world are up to 26 hours apart, so their dates differ by two at most. */
 export const ZONE_SPREAD_DAYS = 2

@@ -7,10 +7,10 @@ export {
   occurrencesIn,
   pastOccurrences,
 } from './agenda'
-export { daysSpanned, hasUnsettledCopy, isInSeries, occurrenceWith, recordOf } from './occurrence'
+export { daysSpanned, hasUnsettledCopy, hasUsualTime, isInSeries, occurrenceWith, recordOf } from './occurrence'
 export type { Occurrence, OccurrenceRecord } from './occurrence'
 export * from './offsets'
-export { endingOf } from './parts'
+export { endingOf } from '../items/series'
 export * from './pattern'
 export * from './questions'
 export type { Details, Part, Repeat, Timing } from '../items'

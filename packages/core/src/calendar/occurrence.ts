@@ -11,7 +11,7 @@ import {
   type SectionContent,
 } from '../items'
 import { addDays, isTimeZone, wallClockAt, type Day } from '../time'
-import { ruleOf } from './rule'
+import { hasDate, ruleOf } from '../items/series'
 import { instantsOf } from './timing'
 
 export type OccurrenceRecord = Item<'scheduleChange' | 'ride' | 'visitNotes' | 'question' | 'attachment'>
@@ -106,6 +106,11 @@ export function occurrenceWith(occurrence: Occurrence, records: readonly Occurre
 export function isInSeries({ appointment }: Occurrence): boolean {
   const { parts } = appointment.data
   return parts.length > 1 || parts[0].repeat !== undefined
+}
+
+/** False once its series has lost its original date, so that a moved visit has nowhere to be moved back to. */
+export function hasUsualTime({ appointment, originalDate }: Occurrence): boolean {
+  return hasDate(appointment.data.parts, originalDate)
 }
 
 export function occurrenceKey(appointmentId: string, originalDate: Day): string {

@@ -1,7 +1,7 @@
 import { groupBy, itemsOfType, memoize, type Item, type Part, type SectionContent } from '../items'
 import { addDays, isTimeZone, type Day } from '../time'
 import { buildOccurrence, recordOf, type Occurrence, type OccurrenceRecord } from './occurrence'
-import { ruleOf, type Direction } from './rule'
+import { firstDates, givesDate, hasDate, ruleOf, soleDateOf, withEnding, type Direction } from '../items/series'
 
 /** The day on which an occurrence starts. It is cheap to know, whereas building the occurrence needs time zone work. */
 export interface Slot {
@@ -15,11 +15,6 @@ export interface Slot {
 const RECORD_TYPES = ['scheduleChange', 'ride', 'visitNotes', 'question', 'attachment'] as const
 const NO_RECORDS: readonly OccurrenceRecord[] = []
 
-/** The original date of a part that gives one occurrence. */
-export const soleDateOf = (part: Part): Day => part.originalDate ?? part.timing.day
-
-export const givesDate = (part: Part, date: Day): boolean => ruleOf(part)?.includes(date) ?? soleDateOf(part) === date
-
 export const originalDateOf = (record: OccurrenceRecord): Day | undefined =>
   record.type === 'attachment' ? record.data.occurrenceDate : record.data.originalDate
 
@@ -31,6 +26,16 @@ function outlivesItsDate({ type, data }: OccurrenceRecord): boolean {
   if (type === 'scheduleChange') return !!data.details?.notes || (data.status === 'scheduled' && !!data.timing)
   if (type === 'visitNotes') return data.text !== ''
   return (type === 'question' || type === 'attachment') && !data.removed
+}
+
+/**
+ * Whether a visit is still booked although its series lacks its original date. One that was moved has a time of its own,
+ * so new days for the series do not call it off. Only stopping the series before both its dates does.
+ */
+function staysBooked(parts: readonly Part[], records: readonly OccurrenceRecord[]): boolean {
+  const own = recordOf({ records }, 'scheduleChange')?.data
+  if (!own?.timing || own.status !== 'scheduled' || !parts.some((part) => ruleOf(part))) return false
+  return firstDates(parts, 1, own.timing.day).length > 0 || !hasDate(withEnding(parts, undefined), own.originalDate)
 }
 
 /** An appointment together with its children. It builds each occurrence once, when first asked. */
@@ -77,7 +82,8 @@ export class Series {
     const ownPart = this.partOn(originalDate)
     const part = ownPart ?? this.partNearest(originalDate)
     const source = { appointment: this.appointment, originalDate, part, records: this.recordsOn(originalDate) }
-    const occurrence = buildOccurrence({ ...source, dropped: !ownPart }, this.relativeZone)
+    const dropped = !ownPart && !staysBooked(this.appointment.data.parts, source.records)
+    const occurrence = buildOccurrence({ ...source, dropped }, this.relativeZone)
     this.built.set(originalDate, occurrence)
     return occurrence
   }

@@ -1,6 +1,6 @@
 import { byStart } from '../calendar'
 import { buildOccurrence, type Occurrence } from '../calendar/occurrence'
-import { firstDates } from '../calendar/parts'
+import { firstDates } from '../items/series'
 import { itemsOfType, type Item, type Part, type SectionContent } from '../items'
 import { seriesOf } from '../calendar/series'
 

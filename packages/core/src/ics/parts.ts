@@ -1,7 +1,5 @@
-import { firstDates } from '../calendar/parts'
+import { firstDates, givesDate, ruleOf } from '../items/series'
 import type { Part } from '../items'
-import { ruleOf } from '../calendar/rule'
-import { givesDate } from '../calendar/series'
 import type { Day } from '../time'
 import { Refusal } from './problems'
 

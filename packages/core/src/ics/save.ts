@@ -1,5 +1,5 @@
 import { VaultError } from '../errors'
-import type { Edit } from '../items'
+import type { Edit, Saved } from '../items'
 import type { Vault } from '../vault'
 import { editsFor } from './merge/edits'
 import { findImported } from './merge/versions'
@@ -10,13 +10,13 @@ const BATCH_LENGTH = 100
 
 /**
  * Saves all of the chosen appointments or none. It merges them again, since a sync may have changed the calendar while
- * the preview was open.
+ * the preview was open. Undo takes back what the import overwrote, and leaves the appointments that it added whole.
  */
 export async function saveImport(
   vault: Vault,
   sectionId: string,
   candidates: readonly ImportCandidate[]
-): Promise<void> {
+): Promise<Saved> {
   const content = vault.store.getState().contents[sectionId]
   if (!content) throw new VaultError('gone')
   const edits: Edit[] = []
@@ -32,5 +32,8 @@ export async function saveImport(
       edits.push(...editsFor(incoming, { stored, content, idIfNew }).edits)
     })
   }
-  if (edits.length > 0) await vault.save(sectionId, edits)
+  const { undo } = edits.length > 0 ? await vault.save(sectionId, edits) : { undo: [] }
+  return {
+    undo: undo.filter((edit) => edit.op === 'change' && content.entries.has(edit.seen.parentId ?? edit.seen.id)),
+  }
 }

@@ -1,6 +1,7 @@
 import { groupBy } from './groupBy'
 import type { Entry, Item, ItemType, UnreadableItem } from './item'
 import { dataWithCopy } from './merge/copies'
+import { memoize } from './memoize'
 import { sameValue } from './sameValue'
 import { rulesOf } from './typeRules'
 
@@ -12,15 +13,6 @@ export interface SectionContent {
 }
 
 export const UNLOADED_CONTENT: SectionContent = { loaded: false, entries: new Map() }
-
-/** Remembers a function's result for as long as its argument lives. */
-export function memoize<Key extends object, Value>(compute: (key: Key) => Value): (key: Key) => Value {
-  const results = new WeakMap<Key, Value>()
-  return (key) => {
-    if (!results.has(key)) results.set(key, compute(key))
-    return results.get(key) as Value
-  }
-}
 
 function groupEntries(keyOf: (entry: Entry) => string | null): (content: SectionContent) => Map<string, Entry[]> {
   return memoize((content) => groupBy(content.entries.values(), keyOf))

@@ -1,5 +1,6 @@
 import type { WallClock } from '../time'
-import { findItem, itemsOfType, memoize, type SectionContent } from './content'
+import { findItem, itemsOfType, type SectionContent } from './content'
+import { memoize } from './memoize'
 import type { Item } from './item'
 import { exchange, keptOrder } from './keptOrder'
 import {

@@ -1,4 +1,5 @@
-import { itemsOfType, memoize, UNLOADED_CONTENT, type SectionContent } from './content'
+import { itemsOfType, UNLOADED_CONTENT, type SectionContent } from './content'
+import { memoize } from './memoize'
 import { TEXT_TYPES, type FieldType } from './fields'
 import { groupBy } from './groupBy'
 import type { Item } from './item'

@@ -1,5 +1,5 @@
 import type { OccurrenceRecord } from '@tendfold/core/calendar'
-import { conflictCopiesOf, type Item } from '@tendfold/core/items'
+import { conflictCopiesOf, putBack, type Item } from '@tendfold/core/items'
 import { change, type Edit } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { t } from '../../../i18n'
@@ -34,21 +34,21 @@ function conflictsOf(
     case 'appointment':
       return conflictCopiesOf<'appointment'>(content, kept).map((copy) => ({
         copy,
-        restore: change(kept, { parts: copy.data.parts }),
+        restore: putBack(kept, copy),
         differences: appointmentDifferences(kept, copy, reader),
       }))
     case 'scheduleChange':
       return conflictCopiesOf<'scheduleChange'>(content, kept).map((copy) => ({
         copy,
         title: t('visit.conflict.scheduleChange'),
-        restore: change(kept, { status: copy.data.status, timing: copy.data.timing, details: copy.data.details }),
+        restore: putBack(kept, copy),
         differences: scheduleDifferences(occurrence, copy, reader),
       }))
     case 'ride':
       return conflictCopiesOf<'ride'>(content, kept).map((copy) => ({
         copy,
         title: t('visit.conflict.ride'),
-        restore: change(kept, { driver: copy.data.driver }),
+        restore: putBack(kept, copy),
         differences: rideDifferences(copy),
       }))
     case 'visitNotes':
@@ -63,7 +63,7 @@ function conflictsOf(
       return conflictCopiesOf<'question'>(content, kept).map((copy) => ({
         copy,
         title: t('visit.conflict.question'),
-        restore: change(kept, { text: copy.data.text, asked: copy.data.asked, removed: copy.data.removed }),
+        restore: putBack(kept, copy),
         differences: questionDifferences(kept, copy),
       }))
     case 'attachment':

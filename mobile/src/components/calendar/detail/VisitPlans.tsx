@@ -1,17 +1,9 @@
-import {
-  endSeriesBefore,
-  findOccurrence,
-  isGoingAhead,
-  isInSeries,
-  moveBackEdit,
-  scheduleEdit,
-} from '@tendfold/core/calendar'
+import { endSeriesBefore, isGoingAhead, isInSeries, scheduleEdit } from '@tendfold/core/calendar'
 import type { ReactElement } from 'react'
-import { useVault } from '../../../hooks/useVault'
 import { t } from '../../../i18n'
 import { formatDay } from '../../../i18n/format'
 import { useAppNavigation } from '../../../navigation/routes'
-import { confirm, toast } from '../../overlays'
+import { confirm } from '../../overlays'
 import { Group, Row } from '../../ui'
 import { useSaveEdits } from '../../../hooks/useSaveEdits'
 import { routeTo } from '../occurrenceRoute'
@@ -19,7 +11,6 @@ import type { Visit } from './visit'
 
 export function VisitPlans({ open, occurrence }: Visit): ReactElement {
   const navigation = useAppNavigation()
-  const { store } = useVault()
   const save = useSaveEdits(open.section.id)
   const isOn = isGoingAhead(occurrence)
   const repeats = isInSeries(occurrence) && occurrence.status !== 'dropped'
@@ -28,17 +19,6 @@ export function VisitPlans({ open, occurrence }: Visit): ReactElement {
     navigation.navigate('AppointmentEdit', { ...routeTo(occurrence), mode })
   const callOff = (status: 'skipped' | 'cancelled'): Promise<boolean> =>
     save([scheduleEdit(occurrence, { status })], t(`visit.plans.${status}`))
-
-  function move(): void {
-    openForm('move')
-    const stopListening = navigation.addListener('focus', () => {
-      stopListening()
-      const content = store.getState().contents[open.section.id]
-      const after = content && findOccurrence(content, occurrence.appointment.id, occurrence.originalDate)
-      if (!after || after.startAt === occurrence.startAt) return
-      toast(t('visit.plans.moved'), { label: t('common.undo'), onPress: () => save([moveBackEdit(after, occurrence)]) })
-    })
-  }
 
   async function stop(): Promise<void> {
     const isSure = await confirm({
@@ -53,7 +33,7 @@ export function VisitPlans({ open, occurrence }: Visit): ReactElement {
   return (
     <Group heading={t('visit.plans.heading')}>
       <Row icon="plus-circle" title={t('visit.plans.followUp')} onPress={() => openForm('followUp')} />
-      {isOn && <Row icon="corner-up-right" title={t('visit.plans.move')} onPress={move} />}
+      {isOn && <Row icon="corner-up-right" title={t('visit.plans.move')} onPress={() => openForm('move')} />}
       {isOn && repeats && (
         <Row
           icon="skip-forward"

@@ -1,4 +1,4 @@
-import { isInSeries, occurrenceWith, scheduleEdit } from '@tendfold/core/calendar'
+import { hasUsualTime, isInSeries, occurrenceWith, scheduleEdit } from '@tendfold/core/calendar'
 import type { ReactElement } from 'react'
 import { t } from '../../../i18n'
 import { formatDay } from '../../../i18n/format'
@@ -55,7 +55,9 @@ export function VisitState({ open, occurrence, viewpoint }: Visit): ReactElement
       title={t('visit.state.moved')}
       message={t('visit.state.movedFrom', { when: planned })}
     >
-      {open.canEdit && <Button look="outlined" label={t('visit.state.moveBack')} savesAtOnce onPress={moveBack} />}
+      {open.canEdit && hasUsualTime(occurrence) && (
+        <Button look="outlined" label={t('visit.state.moveBack')} savesAtOnce onPress={moveBack} />
+      )}
     </Callout>
   )
 }

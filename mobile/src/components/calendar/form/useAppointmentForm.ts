@@ -14,11 +14,13 @@ import { saveCopyChoice, type CopyChoice } from '@tendfold/core/deviceCopy'
 import type { SectionContent } from '@tendfold/core/items'
 import { useState } from 'react'
 import { useVault, type OpenSection } from '../../../hooks/useVault'
+import { t } from '../../../i18n'
 import { useAppNavigation, type Routes } from '../../../navigation/routes'
 import { attachmentEdits, NO_ATTACHMENT_CHANGES, type AttachmentChanges } from '../../attachments'
 import { useAllowReminders } from '../../reminders/useAllowReminders'
 import { useViewpoint } from '../useViewpoint'
 import { chooseScope } from './chooseScope'
+import { useOfferUndoOfEdit } from './useOfferUndoOfEdit'
 
 export interface AppointmentValues extends AppointmentDraft {
   /** Empty for none. */
@@ -50,6 +52,7 @@ export function useAppointmentForm(
   const navigation = useAppNavigation()
   const vault = useVault()
   const allowReminders = useAllowReminders()
+  const offerUndo = useOfferUndoOfEdit(section.id)
   const { now, relativeZone } = useViewpoint(relative)
   const seen = mode === 'followUp' ? undefined : source
   const [{ opened, newId }] = useState(() => {
@@ -81,9 +84,11 @@ export function useAppointmentForm(
     if (!revision) return undefined
     // Stored first, so that an appointment kept out of the phone's calendar is never there, even for a moment.
     if (copy) await saveCopyChoice(vault, relative.id, id, copy)
-    await vault.save(section.id, [...revision.edits, ...files])
+    const { undo } = await vault.save(section.id, [...revision.edits, ...files])
     if (values.reminderMinutes.length > 0) allowReminders()
     const target = { sectionId: section.id, appointmentId: id, originalDate: revision.originalDate }
+    const outcome = t(mode === 'move' ? 'visit.plans.moved' : 'appointmentForm.saved')
+    if (edited) offerUndo({ undo, outcome, shown: target, formerDate: edited.originalDate })
     return () => (seen ? navigation.popTo('Appointment', target) : navigation.replace('Appointment', target))
   }
 

@@ -1,4 +1,5 @@
 import { saveImport, type ImportPreview, type ImportCandidate, type Refused } from '@tendfold/core/ics'
+import type { Saved } from '@tendfold/core/items'
 import { useMemo, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -54,10 +55,18 @@ export function ImportChoices({ sectionId, fileName, preview, viewpoint }: Impor
     })
   }
 
+  function announce({ undo }: Saved): void {
+    const addsAny = [...chosen].some(({ state }) => state === 'new')
+    async function takeBack(): Promise<void> {
+      if ((await attempt(vault.save(sectionId, undo))) && addsAny) toast(t('calendarImport.partlyUndone'))
+    }
+    const action = undo.length > 0 ? { label: t('common.undo'), onPress: takeBack } : undefined
+    toast(t('calendarImport.saved', { count: chosen.size }), action)
+  }
+
   async function save(): Promise<void> {
     setSaving(true)
-    if (!(await attempt(saveImport(vault, sectionId, [...chosen])))) return setSaving(false)
-    toast(t('calendarImport.saved', { count: chosen.size }))
+    if (!(await attempt(saveImport(vault, sectionId, [...chosen]).then(announce)))) return setSaving(false)
     if (navigation.isFocused()) navigation.goBack()
     if ([...chosen].some(({ state, isOver }) => state === 'new' && !isOver)) allowReminders()
   }

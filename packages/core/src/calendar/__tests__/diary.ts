@@ -9,13 +9,14 @@ import {
   type EditScope,
   type Part,
 } from '@tendfold/core/calendar'
-import type { Item } from '@tendfold/core/items'
+import { merge, type Item } from '@tendfold/core/items'
 import type { Edit } from '@tendfold/core/vault'
 import { NEW_YORK, appointment, contentOf, item } from './content'
 
 /** One appointment in memory, edited as the form edits it. Days are "MM-DD" in 2027. */
 export function diaryOf(first: Part, ...rest: Part[]) {
   const series = appointment(first, ...rest)
+  let saves = 0
   const diary = {
     content: contentOf(series),
     on: (day: string) => findOccurrence(diary.content, series.id, `2027-${day}`)!,
@@ -32,13 +33,14 @@ export function diaryOf(first: Part, ...rest: Part[]) {
     apply(...edits: Edit[]) {
       const entries = new Map(diary.content.entries)
       for (const edit of edits) {
-        if (edit.op === 'put') entries.set(edit.id, { ...item(edit.type, edit.data, series), id: edit.id })
-        if (edit.op !== 'change') continue
-        const current = entries.get(edit.seen.id) as Item
-        entries.set(current.id, {
-          ...current,
-          data: item(current.type, { ...current.data, ...edit.patch }).data,
-        } as Item)
+        if (edit.op !== 'put' && edit.op !== 'change') continue
+        const seen = edit.op === 'change' ? edit.seen : undefined
+        const { id, type, data } =
+          edit.op === 'put' ? edit : { ...edit.seen, data: { ...edit.seen.data, ...edit.patch } }
+        const written = { ...item(type, data, series), id, editedAt: ++saves }
+        const current = entries.get(id) as Item | undefined
+        const merged = current ? item(type, merge(type, seen, written, current).version.data) : written
+        entries.set(id, { ...(current ?? written), data: merged.data } as Item)
       }
       diary.content = { loaded: true, entries }
     },

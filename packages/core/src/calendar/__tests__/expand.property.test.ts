@@ -65,7 +65,9 @@ function model(spec: Spec, id: string) {
     const last = first + extraDays
     found.push({
       key: `${id}/${dayAt(number)}`,
-      status: !isPicked ? 'dropped' : change?.movedTo === null ? 'skipped' : 'scheduled',
+      status: change?.movedTo === null ? 'skipped' : 'scheduled',
+      number,
+      isPicked,
       allDay: !time,
       first,
       last,
@@ -73,7 +75,13 @@ function model(spec: Spec, id: string) {
       endAt: time ? instantOf(dayAt(last), '23:30', timeZone) : instantOf(dayAt(last + 1), '00:00', timeZone),
     })
   }
-  return found
+  // A moved visit stays booked, unless there is no series at all or it stops before both of the visit's dates.
+  const lastPicked = found.findLast(({ isPicked }) => isPicked)?.number
+  const isDropped = ({ number, isPicked, first }) =>
+    !isPicked && (spec.kind === 'once' || lastPicked === undefined || (picks(spec, number) && first > lastPicked))
+  return found.map(({ number, isPicked, ...visit }) =>
+    isDropped({ number, isPicked, ...visit }) ? { ...visit, status: 'dropped' } : visit
+  )
 }
 
 function recordsOf({ kind, start, every, weekdays, time, extraDays, timeZone, ending, extent, changes }: Spec) {

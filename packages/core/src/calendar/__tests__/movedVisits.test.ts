@@ -104,16 +104,46 @@ it('keeps a date listed for the notes that its own form gave it', async () => {
   expect(series.on('03-16').details.notes).toBe('Bring the scan')
 })
 
-it('still lists a visit that was moved offline while another phone gave its series new days', async () => {
-  const connect = createFakeRoutes(() => instant('2027-03-01 08:00'))
-  const here = await fourTuesdays({}, { connect })
-  await here.phone.sync()
-  const tablet = await openPhone({ connect, sameAccountAs: here.phone.device })
-  await tablet.sync()
-  await here.edit('03-09', 'following', { day: '03-10' })
-  await seriesOn(tablet, here.id).edit('03-16', 'one', { day: '03-19' })
-  for (const phone of [here.phone, tablet, here.phone]) await phone.sync()
-  expect(here.listed().slice(2)).toEqual(['03-17 scheduled', '03-19 dropped', '03-24 scheduled'])
+describe('a visit that is moved offline', () => {
+  async function movedWhile(day: string, act: (series: ReturnType<typeof seriesOn>) => Promise<void>) {
+    const connect = createFakeRoutes(() => instant('2027-03-01 08:00'))
+    const here = await fourTuesdays({}, { connect })
+    await here.phone.sync()
+    const there = await openPhone({ connect, sameAccountAs: here.phone.device })
+    await there.sync()
+    await act(here)
+    await seriesOn(there, here.id).edit('03-16', 'one', { day })
+    for (const phone of [here.phone, there, here.phone]) await phone.sync()
+    return [here, seriesOn(there, here.id)] as const
+  }
+  const toWednesdays = (series) => series.edit('03-09', 'following', { day: '03-10' })
+
+  it.each([
+    ['03-19', ['03-17', '03-19', '03-24']],
+    ['03-26', ['03-17', '03-24', '03-26']],
+  ])('to %s is booked, and rings, though another phone gave its series new days', async (day, days) => {
+    for (const series of await movedWhile(day, toWednesdays)) {
+      expect(series.listed().slice(2)).toEqual(days.map((each) => `${each} scheduled`))
+      expect(series.rings().slice(2)).toEqual(days.map((each) => `${each} 09:00`))
+    }
+  })
+
+  it('can then be moved again, and stopped with its series', async () => {
+    const [series] = await movedWhile('03-19', toWednesdays)
+    expect(series.scopes('03-16', { time: '14:00' })).toEqual(['one'])
+    await series.edit('03-16', 'one', { time: '14:00' })
+    expect(series.rings().slice(2)).toEqual(['03-17 09:00', '03-19 14:00', '03-24 09:00'])
+    await series.stop('03-17')
+    expect(series.rings()).toEqual(['03-02 09:00', '03-10 09:00'])
+  })
+
+  it.each([
+    ['03-19', '03-02 03-09'],
+    ['03-05', '03-02 03-05 03-09'],
+  ])('to %s, while another phone stops the series from it, leaves %s ringing', async (day, left) => {
+    const [series] = await movedWhile(day, (here) => here.stop('03-16'))
+    expect(series.rings().join(' ').replaceAll(' 09:00', '')).toBe(left)
+  })
 })
 
 describe("once the relative's time zone is put right", () => {

@@ -6,6 +6,7 @@ import {
   planRevision,
   visitNotesEdit,
 } from '@tendfold/core/calendar'
+import { merge } from '@tendfold/core/items'
 import { describe, expect, it } from 'vitest'
 import { part, type PartFields } from './content'
 import { diaryOf } from './diary'
@@ -171,15 +172,17 @@ it('leaves the repeat alone when a date is changed and put back', () => {
   expect(moveStart(moveStart(opened, { day: '2027-03-01' }, opened), { day: '2027-02-28' }, opened)).toEqual(opened)
 })
 
-it('builds on the version that was seen, for a conflict copy, only where it replaces a synced change', () => {
+it('builds on the version that was seen, so that only a synced change which it replaces is lost', () => {
   const diary = tuesdays(3)
   const seen = diary.on('03-02')
   const drafts = [{ title: 'Mine' }, { notes: 'Mine' }].map((fields) => diary.draft('03-02', fields))
   const { appointment } = diary.edit('03-16', 'following', { title: 'Theirs' })
-  expect(drafts.flatMap((draft) => planRevision(draft, seen, 'all', diary.content).edits)).toMatchObject([
-    { seen: seen.appointment },
-    { seen: appointment },
-  ])
+  const losses = drafts.map((draft) => {
+    const [edit] = planRevision(draft, seen, 'all', diary.content).edits
+    const mine = { ...edit.seen, data: { ...edit.seen.data, ...edit.patch }, editedAt: 1 }
+    return merge('appointment', edit.seen, mine, appointment).lost.flatMap(({ disputed }) => disputed)
+  })
+  expect(losses).toEqual([['title'], []])
 })
 
 describe.each(['one', 'following', 'all'] as const)('a sync while the form was open, saved for %s', (scope) => {

@@ -1,7 +1,7 @@
 import type { Day } from '../../time'
 import { change, type Details, type Edit } from '../../items'
 import { recordOf, type Occurrence } from '../occurrence'
-import { hasDate } from '../parts'
+import { hasDate } from '../../items/series'
 import type { Series } from '../series'
 import { differingDetails } from './draftChanges'
 import { sameWeekAs, type ReplacementDates } from './replacementDates'

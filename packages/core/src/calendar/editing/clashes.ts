@@ -2,7 +2,7 @@ import type { SectionContent } from '../../items'
 import { daysBetween, wallClockAt, type Day } from '../../time'
 import { isGoingAhead, occurrencesIn } from '../agenda'
 import type { Occurrence } from '../occurrence'
-import { datesOf, firstDates } from '../parts'
+import { datesOf, firstDates } from '../../items/series'
 import { ASSUMED_LENGTH_MS, instantsOf } from '../timing'
 import { partOf, type AppointmentDraft } from './draft'
 

@@ -48,14 +48,6 @@ export function changesBetween(opened: AppointmentDraft, draft: AppointmentDraft
   }
 }
 
-/** Whether two people changed the same thing, so that one's change would replace the other's. */
-export function collide({ details, ...mine }: DraftChanges, theirs: DraftChanges): boolean {
-  return (
-    Object.keys(differingDetails(details, theirs.details)).some((name) => name in theirs.details) ||
-    Object.keys(mine).some((name) => name in theirs)
-  )
-}
-
 /**
  * Applies a changed start time, length or time zone, and never changes the day. A visit from 9:00 to 9:45 whose start
  * becomes 10:00 ends at 10:45.

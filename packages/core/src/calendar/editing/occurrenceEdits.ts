@@ -1,13 +1,5 @@
-import {
-  change,
-  type Change,
-  type Driver,
-  type Edit,
-  type ItemData,
-  type ItemType,
-  type SectionContent,
-} from '../../items'
-import { isInSeries, occurrenceId, recordOf, type Occurrence } from '../occurrence'
+import { change, type Driver, type Edit, type ItemData } from '../../items'
+import { occurrenceId, recordOf, type Occurrence } from '../occurrence'
 
 type SchedulePatch = Partial<Pick<ItemData<'scheduleChange'>, 'status' | 'timing' | 'details'>>
 
@@ -49,30 +41,4 @@ export function visitNotesEdit(occurrence: Occurrence, text: string): Edit {
   const seen = recordOf(occurrence, 'visitNotes')
   if (seen) return change(seen, { text })
   return { ...firstRecord(occurrence, 'visitNotes'), data: { originalDate: occurrence.originalDate, text } }
-}
-
-/** Undoing the creation of a record blanks it with these patches, because an editor is not allowed to delete it. */
-const SAYING_NOTHING: Partial<Record<ItemType, Change['patch']>> = {
-  scheduleChange: AS_PLANNED,
-  ride: { driver: null, needed: undefined },
-}
-
-/** The edits that undo changes to a schedule, ride or question. `content` is the section just after they were saved. */
-export function undoEdits(content: SectionContent, edits: readonly Edit[]): Edit[] {
-  function revert(id: string, patch: Change['patch'] | undefined): Change[] {
-    const seen = content.entries.get(id)
-    return patch && seen && seen.type !== 'unreadable' ? [{ op: 'change', seen, patch }] : []
-  }
-  return edits.flatMap((edit) => {
-    if (edit.op === 'put') return revert(edit.id, SAYING_NOTHING[edit.type])
-    if (edit.op !== 'change') return []
-    return revert(edit.seen.id, Object.fromEntries(Object.keys(edit.patch).map((name) => [name, edit.seen.data[name]])))
-  })
-}
-
-/** Puts a visit back at the time that it had in `before`. A one-off is moved in the appointment itself. */
-export function moveBackEdit(occurrence: Occurrence, before: Occurrence): Edit {
-  if (isInSeries(occurrence)) return scheduleEdit(occurrence, { timing: before.moved ? before.timing : undefined })
-  const { appointment, part, originalDate } = occurrence
-  return change(appointment, { parts: [{ ...part, originalDate, timing: before.timing }] })
 }

@@ -1,8 +1,7 @@
 import type { Day } from '../../time'
-import { endingOf } from '../parts'
+import { endingOf, readRule, ruleOf } from '../../items/series'
 import { readPattern, writeRule } from '../pattern'
 import { isCalendarDay, type Ending, type Part, type Repeat } from '../../items'
-import { readRule, ruleOf } from '../rule'
 
 export const MAX_REPEAT_NUMBER = 999
 

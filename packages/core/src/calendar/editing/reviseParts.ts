@@ -1,9 +1,8 @@
 import { addDays, daysBetween, isTimeZone, type Day } from '../../time'
 import type { Occurrence } from '../occurrence'
-import { datesOf, endingOf, firstDates, hasDate, singlePart, splitAt, withEnding } from '../parts'
+import { datesOf, endingOf, firstDates, hasDate, ruleOf, singlePart, splitAt, withEnding } from '../../items/series'
 import { readPattern, ruleMovedTo } from '../pattern'
 import type { Ending, Part } from '../../items'
-import { ruleOf } from '../rule'
 import { retimed, type DraftChanges } from './draftChanges'
 import { replacementsAfterMove } from './replacementDates'
 

@@ -1,7 +1,7 @@
 import { findItem, type SectionContent } from '../../items'
 import { findOccurrence } from '../agenda'
-import type { Occurrence } from '../occurrence'
-import { firstDates, hasDate, splitAt } from '../parts'
+import { hasUsualTime, type Occurrence } from '../occurrence'
+import { firstDates, isOneOff, splitAt } from '../../items/series'
 import { seriesOf } from '../series'
 import { draftOf, keepsRepeat, type AppointmentDraft } from './draft'
 import { changesBetween } from './draftChanges'
@@ -16,9 +16,8 @@ export function latestVersionOf(seen: Occurrence, content: SectionContent): Occu
   return seriesOf(content, appointment).occurrenceOrDropped(seen.originalDate)
 }
 
-export function isOneOff({ appointment, originalDate }: Occurrence): boolean {
-  const { parts } = appointment.data
-  return parts.length === 1 && !parts[0].repeat && hasDate(parts, originalDate)
+export function isOnlyVisit(occurrence: Occurrence): boolean {
+  return isOneOff(occurrence.appointment.data.parts) && hasUsualTime(occurrence)
 }
 
 /**
@@ -39,11 +38,12 @@ export function scopesFor(draft: AppointmentDraft, seen: Occurrence, content: Se
   const { before, after } = splitAt(parts, occurrence.originalDate)
   const isFirst = before.length === 0
   const affectsEarlier = Object.keys(details).length > 0 || !!start || !!timeZone || !!length
-  if (isOneOff(occurrence)) return ['all']
+  if (isOnlyVisit(occurrence)) return ['all']
   if (!keepsRepeat(draft, opened)) {
     if (isFirst || (rule === undefined && !day && !affectsEarlier)) return ['all']
     return affectsEarlier || rule === '' ? ['following', 'all'] : ['following']
   }
+  if (!hasUsualTime(seen)) return ['one']
   if (isMovedPastAnother(occurrence)) return affectsEarlier && !day ? ['one', 'all'] : ['one']
   const canApplyToSeries = day ? firstDayOf(draft) === day && firstDates(before, 1, day).length === 0 : affectsEarlier
   // If the visit of March 9 was moved away, restarting the series on March 9 would undo that move.

@@ -1,5 +1,5 @@
 import type { OccurrenceFilter } from '../expand'
-import type { Direction } from '../rule'
+import type { Direction } from '../../items/series'
 
 /**
  * A filter that passes the `count` occurrences of each appointment nearest to `now`. It refuses the rest, which ends

@@ -1,8 +1,6 @@
 import { joinNotes } from '../../calendar/editing/carryRecords'
-import { splitAt, withEnding } from '../../calendar/parts'
+import { ruleOf, soleDateOf, splitAt, withEnding } from '../../items/series'
 import { TEXT_FIELDS, type Details, type Part } from '../../items'
-import { ruleOf } from '../../calendar/rule'
-import { soleDateOf } from '../../calendar/series'
 
 const SCHEDULE_FIELDS = ['timing', 'rule', 'ending'] as const
 export const PART_FIELDS = [...SCHEDULE_FIELDS, ...TEXT_FIELDS] as const
@@ -13,8 +11,6 @@ interface FileChanges {
   /** Both the file and the family changed the notes, so the file's are added after the family's. */
   joinsNotes: boolean
 }
-
-export const isOneOff = (parts: readonly Part[]): boolean => parts.length === 1 && !parts[0]?.repeat
 
 /**
  * The part among `others` that corresponds to this one: the one-off with the same date, or else the repeating part that

@@ -1,10 +1,10 @@
 import { fingerprintsOfParts, type ItemData, type Fingerprints, type Part } from '../../items'
-import { soleDateOf } from '../../calendar/series'
+import { isOneOff, soleDateOf } from '../../items/series'
 import type { Day } from '../../time'
 import { nextDateOf, partGiving } from '../parts'
 import type { Caveat } from '../problems'
 import type { FileEvent } from '../read/event'
-import { PART_FIELDS, counterpartOf, isOneOff, mergeParts, type PartField } from './parts'
+import { PART_FIELDS, counterpartOf, mergeParts, type PartField } from './parts'
 
 /** What a file changes in an appointment that is already here. */
 export type ImportChange = PartField | 'cancelled' | 'dates'

@@ -1,4 +1,4 @@
-import { splitAt } from '../../calendar/parts'
+import { splitAt } from '../../items/series'
 import { WEEKDAYS } from '../../calendar/pattern'
 import type { Part } from '../../items'
 import { addDays, daysBetween, type Day } from '../../time'

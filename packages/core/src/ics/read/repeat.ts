@@ -1,5 +1,5 @@
 import { LATEST_DAY, minutesOf, type Part, type Repeat, type Timing } from '../../items'
-import { ruleOf } from '../../calendar/rule'
+import { ruleOf } from '../../items/series'
 import { addDays, addMinutes, type Day } from '../../time'
 import { checkPartCount, nextDateOf, partGiving } from '../parts'
 import { Refusal } from '../problems'

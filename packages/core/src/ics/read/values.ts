@@ -1,5 +1,5 @@
 import ICAL from 'ical.js'
-import { splitRule } from '../../calendar/rule'
+import { splitRule } from '../../items/series'
 import { isDay, type Day, type Time } from '../../time'
 import { Refusal } from '../problems'
 

@@ -34,6 +34,14 @@ export function partTimingText({ timing, repeat }: Part): string {
 /** The details that a calendar file gives. */
 export const TEXT_FIELDS = ['title', 'location', 'notes'] as const
 
+/** The fingerprints of what a file says about an appointment, each with the group in which that field merges. */
+export const GROUP_OF_FINGERPRINT = {
+  timing: 'timing',
+  rule: 'repeat',
+  ending: 'repeat',
+  ...Object.fromEntries(TEXT_FIELDS.map((field) => [field, field])),
+}
+
 export function fingerprintsOfParts(parts: readonly Part[]): Fingerprints {
   const repeats = parts.flatMap(({ repeat, timing }) => (repeat ? { ...repeat, from: timing.day } : []))
   const fingerprints: Fingerprints = {
@@ -58,5 +66,8 @@ export function isRepeatedImport(data: AppointmentData, kept: AppointmentData): 
   const isUntouched = Object.entries(fingerprintsOfParts(data.parts)).every(
     ([field, fingerprint]) => data.imported?.[field] === fingerprint
   )
-  return isUntouched && !isOlder(kept.imported ?? {}, data.imported)
+  const isSameFile = Object.keys(GROUP_OF_FINGERPRINT).every(
+    (field) => data.imported?.[field] === kept.imported?.[field]
+  )
+  return isUntouched && (isSameFile || isOlder(data.imported ?? {}, kept.imported))
 }

@@ -1,6 +1,7 @@
 import { RRuleTemporal } from 'rrule-temporal'
-import { memoize, LATEST_DAY, type Part, type Repeat } from '../items'
-import { DAY_MS, addDays, daysBetween, type Day } from '../time'
+import { DAY_MS, addDays, daysBetween, type Day } from '../../time'
+import { LATEST_DAY, type Part, type Repeat } from '../kinds/appointment'
+import { memoize } from '../memoize'
 
 /** 1 goes forward in time, and -1 back. */
 export type Direction = 1 | -1

@@ -1,7 +1,13 @@
-import { addDays, type Day } from '../time'
-import { EARLIEST_DAY, type Ending, type Part } from '../items'
+import { addDays, type Day } from '../../time'
+import { EARLIEST_DAY, type Ending, type Part } from '../kinds/appointment'
 import { ruleOf } from './rule'
-import { givesDate, soleDateOf } from './series'
+
+/** The original date of a part that gives one occurrence. */
+export const soleDateOf = (part: Part): Day => part.originalDate ?? part.timing.day
+
+export const isOneOff = (parts: readonly Part[]): boolean => parts.length === 1 && !parts[0]?.repeat
+
+export const givesDate = (part: Part, date: Day): boolean => ruleOf(part)?.includes(date) ?? soleDateOf(part) === date
 
 /** The original dates that the parts give, in order and each once. It may never end. */
 export function* datesOf(parts: readonly Part[], from: Day = EARLIEST_DAY): Generator<Day, void> {
@@ -27,11 +33,11 @@ export function hasDate(parts: readonly Part[], date: Day): boolean {
   return parts.some((part) => givesDate(part, date))
 }
 
-function endedBy(part: Part, ending: Ending | undefined): Part {
+export function endedBy(part: Part, ending: Ending | undefined): Part {
   return { ...part, repeat: part.repeat && { ...part.repeat, ending } }
 }
 
-const sizeOf = (parts: readonly Part[]): number => [...datesOf(parts)].length
+export const sizeOf = (parts: readonly Part[]): number => [...datesOf(parts)].length
 const lastRepeating = (parts: readonly Part[]): Part | undefined => parts.filter((part) => ruleOf(part)).pop()
 
 interface Halves {
