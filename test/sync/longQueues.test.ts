@@ -81,3 +81,17 @@ it('loses no change to a record whose batch is answered, on its way or next', as
   // With the cover and Dr. Mehta, and no conflict copy.
   expect(contentOn(tablet).entries.size).toBe(ids.length - deleted.length + 2)
 })
+
+it('sends the copy of a value before the edit that beat it, in case the line drops between their batches', async () => {
+  const { phone, tablet, sectionId, contactOn, contentOn } = await withLongQueue()
+  // The lowest id there is, so that the edit is in the first batch.
+  const id = '00000000-0000-0000-0000-000000000000'
+  const put = (name: string) => [{ op: 'put', id, type: 'contact', data: { name, category: 'doctor' } } as const]
+  await tablet.vault.save(sectionId, put('Older'))
+  phone.now += 1000
+  await phone.vault.save(sectionId, put('Newer'))
+  interfere(phone.network, (count) => (count > 2 ? 'loginPage' : undefined))
+  await syncFully(tablet, phone, tablet)
+  const copies = [...contentOn(tablet).entries.values()].filter(({ isConflictCopy }) => isConflictCopy)
+  expect([contactOn(tablet, id), ...copies]).toMatchObject([{ data: { name: 'Older' } }, { data: { name: 'Older' } }])
+})
