@@ -77,6 +77,18 @@ describe.each(readdirSync(FROZEN).filter((name) => /^\d/.test(name)))('what vers
     expect(await restored(connect, facts.recoveryCode)).toEqual({ ...synced, ...Object.fromEntries(sent) })
   })
 
+  it('merges what the phone had queued with a change that was made since', async () => {
+    const connect = await thawServer()
+    const [id, { sectionId, data }] = Object.entries(queued).find(([, { type }]) => type === 'contact')
+    const phone = await thawPhone(connect)
+    const tablet = await openDevice({ now, connect, sameAccountAs: phone })
+    const contact = () => tablet.vault.store.getState().contents[sectionId].entries.get(id)
+    await syncFully(tablet)
+    await tablet.vault.save(sectionId, [{ op: 'change', seen: contact(), patch: { phone: '555 0199' } }])
+    await syncFully(tablet, phone, tablet)
+    expect(contact().data).toEqual({ ...data, phone: '555 0199' })
+  })
+
   it('lets the open invitation be accepted', async () => {
     const guest = await openDevice({ now, connect: await thawServer() })
     await guest.vault.sharing.accept(facts.invitation.link)
