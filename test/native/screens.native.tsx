@@ -27,6 +27,7 @@ const WAYS: Record<string, Step[]> = {
   ProfileSearch: [...hub, /^Search/],
   EmergencySummary: [...hub, /^Emergency summary/],
   Export: [...hub, 'Export'],
+  RecentlyDeleted: [...hub, 'Recently deleted'],
   directory: [...hub, /^Directory/],
   medical: [...hub, /^Medical Log/],
   financial: [...hub, /^Financial Vault/],

@@ -1,5 +1,6 @@
 import { rm } from 'node:fs/promises'
 import { attachmentsOf } from '@tendfold/core/items'
+import { DAY_MS } from '@tendfold/core/time'
 import { blobStatusOf } from '@tendfold/core/vault'
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest'
 import { startServer, type TestServer } from '../support/server'
@@ -9,7 +10,7 @@ let server: TestServer
 beforeAll(async () => void (server = await startServer()))
 afterAll(() => server.stop())
 
-test('a file is sent once, reaches the other device, and goes with its item', async () => {
+test('a file is sent once, reaches the other device, and goes 30 days after its item', async () => {
   const { phone, tablet, contactId, contentOn, attach, remove } = await household(server.url)
   await attach(phone, photo())
   await Promise.all([phone.vault.sync(), phone.vault.sync().then(phone.vault.sync)])
@@ -21,6 +22,8 @@ test('a file is sent once, reaches the other device, and goes with its item', as
   expect(await tablet.vault.readFile(attachment!, 'thumbnail')).toEqual(photo().thumbnail)
 
   await remove(phone)
+  await syncFully(phone, tablet)
+  for (const device of [phone, tablet]) device.now += 30 * DAY_MS
   await syncFully(phone, tablet)
   expect([await phone.services.files.list(), await tablet.services.files.list()]).toEqual([[], []])
 })

@@ -1,5 +1,5 @@
 import { attachmentsOf, itemsOfType } from '@tendfold/core/items'
-import { canSaveAsNew, saveAsNew } from '@tendfold/core/vault'
+import { saveAgain, standingOf } from '@tendfold/core/vault'
 import { expect, onTestFinished, test } from 'vitest'
 import { startServer } from '../support/server'
 import { household, photo, syncFully } from './household'
@@ -7,17 +7,20 @@ import { household, photo, syncFully } from './household'
 test('a change to a deleted item is saved as new together with its refused file', async () => {
   const server = await startServer()
   onTestFinished(() => server.stop())
-  const { phone, tablet, contactId, contentOn, edit, attach, remove } = await household(server.url)
+  const { phone, tablet, sectionId, contactId, contentOn, edit, attach, remove } = await household(server.url)
   await edit(tablet, { name: 'Dr. Priya Mehta' })
   await attach(tablet, photo())
   await remove(phone)
   await syncFully(phone, tablet)
 
   const state = tablet.vault.store.getState()
-  const savable = state.notices.filter((notice) => notice.type === 'refused' && canSaveAsNew(state, notice.item))
+  const savable = state.notices.filter(
+    (notice) =>
+      notice.type === 'refused' && standingOf(state.sections[sectionId], contentOn(tablet), notice.item).action
+  )
   expect(state.notices).toHaveLength(2)
   expect(savable).toMatchObject([{ item: { type: 'contact' } }])
-  await saveAsNew(tablet.vault, savable[0]!.id)
+  await saveAgain(tablet.vault, savable[0]!.id)
   await syncFully(tablet, phone)
 
   expect(tablet.vault.store.getState().notices).toEqual([])

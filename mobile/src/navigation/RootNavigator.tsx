@@ -31,6 +31,7 @@ import { EmergencySummaryScreen } from '../screens/profile/EmergencySummaryScree
 import { ProfileEditScreen } from '../screens/profile/ProfileEditScreen'
 import { ProfileHubScreen } from '../screens/profile/ProfileHubScreen'
 import { ProfileSearchScreen } from '../screens/profile/ProfileSearchScreen'
+import { RecentlyDeletedScreen } from '../screens/profile/RecentlyDeletedScreen'
 import { SettingsScreen } from '../screens/settings/SettingsScreen'
 import { AcceptInvitationScreen } from '../screens/sharing/AcceptInvitationScreen'
 import { InviteScreen } from '../screens/sharing/InviteScreen'
@@ -66,6 +67,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="ProfileHub" component={ProfileHubScreen} />
         <Stack.Screen name="ProfileSearch" component={ProfileSearchScreen} />
         <Stack.Screen name="EmergencySummary" component={EmergencySummaryScreen} />
+        <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
         <Stack.Screen name="Sections" component={SectionTabs} />
         <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
         <Stack.Screen name="Appointment" component={AppointmentScreen} />

@@ -11,6 +11,7 @@ export type Routes = {
   ProfileSearch: { profileId: string }
   EmergencySummary: { profileId: string }
   Export: { profileId: string; section?: SectionKind }
+  RecentlyDeleted: { profileId: string; section?: SectionKind }
   Sections: { profileId: string; screen: SectionKind }
 
   ItemDetail: { sectionId: string; itemId: string }

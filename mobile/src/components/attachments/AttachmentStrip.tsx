@@ -2,9 +2,9 @@ import { attachmentsOf, MAX_ATTACHMENTS } from '@tendfold/core/items'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space } from '../../constants/theme'
+import { useSaveEdits } from '../../hooks/useSaveEdits'
 import { useSection, useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
-import { attempt } from '../overlays'
 import { GroupHeading } from '../ui'
 import { AttachButton } from './AttachButton'
 import { AttachmentTile } from './AttachmentTile'
@@ -26,6 +26,7 @@ export function AttachmentStrip({
   heading,
 }: AttachmentStripProps): ReactElement | null {
   const vault = useVault()
+  const save = useSaveEdits(sectionId)
   const open = useSection(sectionId)
   const attachments = open ? attachmentsOf(open.content, parentId, occurrenceDate) : []
   if (!open || (!open.canEdit && attachments.length === 0)) return null
@@ -45,7 +46,8 @@ export function AttachmentStrip({
         {attachments.map((attachment) => {
           const removal = {
             warning: t('attachments.removeNow'),
-            remove: () => attempt(vault.save(sectionId, [{ op: 'detach', attachment }])),
+            remove: () =>
+              save([{ op: 'detach', attachment }], t('attachments.removed', { name: attachment.data.fileName })),
           }
           return (
             <AttachmentTile key={attachment.id} attachment={attachment} removal={open.canEdit ? removal : undefined} />

@@ -1,4 +1,4 @@
-import { findItem, itemDraftOf, sortedItems, type Item, type ItemDraft } from '@tendfold/core/items'
+import { findLinked, itemDraftOf, sortedItems, type Item, type ItemDraft } from '@tendfold/core/items'
 import { useRef, useState, type ReactElement } from 'react'
 import { useRelative, useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
@@ -109,7 +109,7 @@ export function ContactField({ name, label, hint, profileId, onChosen }: Contact
     else if (answer && 'newName' in answer) await add(answer.newName)
     else if (answer) link(answer.id, answer.data)
   }
-  const chosen = findItem(directory, 'contact', value)?.data.name
+  const chosen = findLinked(directory, 'contact', value)?.data.name
   const unchosen = value === '' ? 'items.link.choose' : 'items.link.deleted'
   const words = chosen ?? t(directory.loaded ? unchosen : 'common.opening')
   return (

@@ -1,4 +1,4 @@
-import { fieldsOf, findItem, KINDS, type FieldType, type KindItem, type NamedField } from '@tendfold/core/items'
+import { fieldsOf, findLinked, KINDS, type FieldType, type KindItem, type NamedField } from '@tendfold/core/items'
 import type { Relative } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { useServices } from '../../hooks/useServices'
@@ -48,7 +48,7 @@ export function ItemDetails({ item, relative, told }: ItemDetailsProps): ReactEl
     if (line.value === '' || inHeading.includes(field.name)) return null
     if (field.type === 'contact') {
       if (!directory?.loaded) return null
-      const contact = findItem(directory, 'contact', String(item.data[field.name]))
+      const contact = findLinked(directory, 'contact', String(item.data[field.name]))
       if (contact) {
         return <LinkedContactRow key={field.name} contact={contact} label={line.label} />
       }

@@ -5,7 +5,7 @@ import { IconButton, Row } from '../ui'
 import { useDeleteItem } from './useDeleteItem'
 
 export function UnreadableRow({ item, canDelete }: { item: UnreadableItem; canDelete: boolean }): ReactElement {
-  const deleteItem = useDeleteItem()
+  const deleteItem = useDeleteItem(item.sectionId)
   return (
     <Row
       icon="alert-triangle"

@@ -1,6 +1,6 @@
 import {
   fieldsOf,
-  findItem,
+  findLinked,
   KINDS,
   titleParts,
   type Author,
@@ -70,7 +70,7 @@ function wordValue(item: KindItem, field: NamedField, { timeZone, directory }: S
       return ''
     case 'contact':
       if (!directory?.loaded) return t('items.link.unnamed')
-      return findItem(directory, 'contact', String(value))?.data.name ?? t('items.link.deleted')
+      return findLinked(directory, 'contact', String(value))?.data.name ?? t('items.link.deleted')
     default:
       return String(value)
   }

@@ -1,8 +1,10 @@
-import { fieldsOf, isKindItem, type Item, type KindItem } from '@tendfold/core/items'
+import { fieldsOf, isKindItem, isTakenOff, type Item, type KindItem } from '@tendfold/core/items'
+import type { UnsentChange } from '@tendfold/core/vault'
 import { t } from '../../i18n'
-import { lineOf, wordDayAndTime, type ItemLine, type Surroundings } from './describe'
+import { formatDay } from '../../i18n/format'
+import { lineOf, wordDayAndTime, wordTitle, type ItemLine, type Surroundings } from './describe'
 
-type Told = [label: string, value: string | undefined][]
+type Told = [label: string, value: string | false | undefined][]
 type Visit = Pick<Item<'scheduleChange'>['data'], 'timing' | 'details'>
 
 function tellVisit({ timing, details }: Visit): Told {
@@ -14,20 +16,37 @@ function tellVisit({ timing, details }: Visit): Told {
   ]
 }
 
-/** The text of a record that is not one of the `KINDS`, such as an appointment or a question. */
+/**
+ * The text of a record that is not one of the `KINDS`, such as an appointment or a question. Any field may be missing:
+ * see `describeUnsent`.
+ */
 function tellOther(item: Exclude<Item, KindItem>): Told {
+  const status = t('visit.conflict.status')
+  const removal = isTakenOff(item) && t('questions.state.removed')
   switch (item.type) {
     case 'appointment':
       return item.data.parts.flatMap(tellVisit)
     case 'scheduleChange':
-      return tellVisit(item.data)
-    case 'ride':
-      return [[t('items.other.ride'), item.data.driver?.name]]
+      return [[status, item.data.status && t(`visit.status.${item.data.status}`)], ...tellVisit(item.data)]
+    case 'ride': {
+      const { driver, needed } = item.data
+      return [
+        [t('items.other.ride'), driver === null ? t('ride.nobody') : driver?.name],
+        [t('ride.label'), needed !== undefined && t(needed ? 'ride.needed' : 'ride.notNeeded')],
+      ]
+    }
     case 'visitNotes':
+      return [[t('items.other.visitNotes'), item.data.text]]
     case 'question':
-      return [[t(`items.other.${item.type}`), item.data.text]]
+      return [
+        [t('items.other.question'), item.data.text],
+        [status, removal || (item.data.asked && t('questions.state.asked'))],
+      ]
     case 'attachment':
-      return [[t('items.other.attachment'), item.data.fileName]]
+      return [
+        [t('items.other.attachment'), item.data.fileName],
+        [status, removal],
+      ]
     case 'cover':
       return [
         [t('profile.name'), item.data.displayName],
@@ -44,6 +63,27 @@ function tellOther(item: Exclude<Item, KindItem>): Told {
 export function describeItem(item: Item, surroundings?: Surroundings): ItemLine[] {
   const lines = isKindItem(item)
     ? fieldsOf(item.type).map((field) => lineOf(item, field, surroundings))
-    : tellOther(item).map(([label, value = '']) => ({ label, value, secret: false }))
+    : tellOther(item).map(([label, value]) => ({ label, value: value || '', secret: false }))
   return lines.filter(({ value }) => value !== '')
+}
+
+/** The lines of a change that holds only the fields that the user entered. */
+export function describeUnsent(unsent: UnsentChange): ItemLine[] {
+  return describeItem(unsent as Item)
+}
+
+/** What to call any record in a list or a sentence. */
+export function nameOf(item: Item): string {
+  return isKindItem(item) ? wordTitle(item) : (describeItem(item)[0]?.value ?? '')
+}
+
+/** The original date of the visit that a record belongs to, if it belongs to one. */
+export function visitDayOf({ data }: Pick<Item, 'data'> | UnsentChange): string | undefined {
+  const day = data.originalDate ?? data.occurrenceDate
+  return typeof day === 'string' ? day : undefined
+}
+
+export function wordVisitDay(record: Pick<Item, 'data'> | UnsentChange): string | undefined {
+  const day = visitDayOf(record)
+  return day && formatDay(day, 'medium')
 }

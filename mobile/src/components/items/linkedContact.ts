@@ -1,9 +1,9 @@
-import { findItem, type Item, type SectionContent } from '@tendfold/core/items'
+import { findLinked, type Item, type SectionContent } from '@tendfold/core/items'
 
 /** Undefined if there is no link, the contact was deleted, or the user does not hold the Directory. */
 export function linkedContact(
   directory: SectionContent | undefined,
   contactId: string | null | undefined
 ): Item<'contact'> | undefined {
-  return directory && findItem(directory, 'contact', contactId ?? '')
+  return directory && findLinked(directory, 'contact', contactId ?? '')
 }

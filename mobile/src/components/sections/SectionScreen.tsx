@@ -30,14 +30,16 @@ export function SectionScreen({
 }: SectionScreenProps): ReactElement {
   const openShare = useOpenShare()
   const navigation = useAppNavigation()
-  const exportPdf = (): void => navigation.navigate('Export', { profileId: relative.id, section: section.kind })
+  const scope = { profileId: relative.id, section: section.kind }
+  const ownerActions: typeof more = [
+    { icon: 'printer', title: t('exporting.openSection'), value: () => navigation.navigate('Export', scope) },
+    { icon: 'trash-2', title: t('recentlyDeleted.title'), value: () => navigation.navigate('RecentlyDeleted', scope) },
+  ]
   const { displayName } = relative
   const sectionName = t(`sections.${section.kind}.name`)
   const title =
     displayName.length > LONG_NAME ? joinParts(sectionName, displayName) : sectionTitle(displayName, section.kind)
-  const menu: typeof more = isOwner
-    ? [...more, { icon: 'printer', title: t('exporting.openSection'), value: exportPdf }]
-    : more
+  const menu = isOwner ? [...more, ...ownerActions] : more
   const openMenu = async (): Promise<void> => (await choose(sectionName, menu))?.()
   const controls = (
     <>

@@ -1,8 +1,14 @@
-import type { Notice } from '@tendfold/core/vault'
+import type { Notice, RefusalNotice } from '@tendfold/core/vault'
 import { t } from '../../i18n'
 import { sectionTitle } from '../sharing/words'
+import { wordAuthor } from '../items/describe'
 
-const REFUSALS = { viewOnly: 'errors.viewOnly', deleted: 'notices.itemDeleted', lost: 'notices.lost' } as const
+const REFUSALS = {
+  viewOnly: 'errors.viewOnly',
+  deleted: 'notices.itemDeleted',
+  deletedHere: 'notices.deletedHere',
+  lost: 'notices.lost',
+} as const
 
 export function sectionWordsOf({ relativeName, sectionKind }: Notice): { section: string } {
   return { section: sectionTitle(relativeName, sectionKind) }
@@ -11,6 +17,12 @@ export function sectionWordsOf({ relativeName, sectionKind }: Notice): { section
 export function headlineOf(notice: Notice): string {
   if (notice.type === 'sectionEnded') return t(`notices.${notice.reason}`, sectionWordsOf(notice))
   return t(REFUSALS[notice.reason])
+}
+
+export function messageOf(notice: RefusalNotice, ownAccountId: string): string {
+  const words = { ...sectionWordsOf(notice), name: wordAuthor(notice.item.editedBy, ownAccountId) }
+  if (notice.reason === 'deletedHere') return t('notices.inRecentlyDeleted', words)
+  return t(notice.reason === 'lost' ? 'notices.onlyHere' : 'notices.notSaved', words)
 }
 
 /** How many changes went with these sections, if any did. */

@@ -16,7 +16,7 @@ export const items = {
   reopen: 'Reopen',
   deleteTitle: 'Delete “{{title}}”?',
   deleteMessage:
-    'This item and its attachments will be deleted for you and for everyone you share with. This cannot be undone.',
+    'This item and its attachments will be deleted for you and for everyone you share with. You can restore it from Recently deleted for 30 days.',
   deleted: 'Deleted.',
   goneTitle: 'This was deleted',
   goneMessage: 'It was deleted on another device while you had it open.',
@@ -35,6 +35,8 @@ export const items = {
     subtitle: 'It is damaged, or from a newer version of Tendfold. Try updating the app.',
     delete: 'Delete the item that cannot be opened',
     deleteTitle: 'Delete this item without reading it?',
+    deleteMessage:
+      'It will be deleted for you and for everyone you share with. This phone cannot restore what it cannot open.',
   },
   conflict: {
     title: 'Conflict copy',

@@ -48,9 +48,9 @@ export const visit = {
   deletion: {
     series: 'Delete the whole series',
     message:
-      'It will be deleted for everyone, with its visit notes, questions, attachments, reminders and calendar copies. This cannot be undone.',
+      'It will be deleted for everyone, with its visit notes, questions, attachments, reminders and calendar copies. You can restore it from Recently deleted for 30 days.',
     seriesMessage:
-      'Every visit, past ones too, will be deleted for everyone, with all visit notes, questions and attachments. This cannot be undone.',
+      'Every visit, past ones too, will be deleted for everyone, with all visit notes, questions and attachments. You can restore it from Recently deleted for 30 days.',
     stopHint: 'Stopping it from {{day}} keeps the earlier visits and all notes.',
     stopInstead: 'Stop the series instead',
   },

@@ -23,7 +23,7 @@ import { MissingItemScreen } from './MissingItemScreen'
 export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'>): ReactElement | null {
   const { sectionId, itemId } = route.params
   const open = useSection(sectionId)
-  const deleteItem = useDeleteItem()
+  const deleteItem = useDeleteItem(sectionId)
   const vault = useVault()
   const minute = useNow()
   const wide = useIsWide()

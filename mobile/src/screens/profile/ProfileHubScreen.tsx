@@ -20,6 +20,7 @@ export function ProfileHubScreen({ route, navigation }: ScreenProps<'ProfileHub'
   const edit = (): void => navigation.navigate('ProfileEdit', { profileId })
   const search = (): void => navigation.navigate('ProfileSearch', { profileId })
   const exportPdf = (): void => navigation.navigate('Export', { profileId })
+  const openDeleted = (): void => navigation.navigate('RecentlyDeleted', { profileId })
   const actions = (
     <>
       <IconButton icon="search" label={t('search.title')} onPress={search} />
@@ -60,6 +61,9 @@ export function ProfileHubScreen({ route, navigation }: ScreenProps<'ProfileHub'
               <Text selectable>{relative.notes}</Text>
             </Card>
           </>
+        )}
+        {relative.owned && (
+          <Button look="plain" icon="trash-2" label={t('recentlyDeleted.title')} onPress={openDeleted} />
         )}
       </Page>
     </Screen>

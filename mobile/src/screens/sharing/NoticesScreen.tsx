@@ -12,6 +12,10 @@ import type { ScreenProps } from '../../navigation/routes'
 /** Limited, because an import that the server refuses can leave thousands of notices. */
 const SHOWN_AT_ONCE = 20
 
+function isOnlyCopy(notice: Notice): boolean {
+  return notice.type === 'refused' ? notice.reason !== 'deletedHere' : !!notice.unsent?.length
+}
+
 export function NoticesScreen({ navigation }: ScreenProps<'Notices'>): ReactElement {
   const vault = useVault()
   const notices = useVaultState((state) => state.notices)
@@ -28,7 +32,7 @@ export function NoticesScreen({ navigation }: ScreenProps<'Notices'>): ReactElem
       confirmLabel: t('common.dismiss'),
       destructive: true,
     }
-    if (chosen.some(({ type }) => type === 'refused') && !(await confirm(question))) return
+    if (chosen.some(isOnlyCopy) && !(await confirm(question))) return
     await attempt(vault.dismissNotice(...chosen.map(({ id }) => id)))
   }
 

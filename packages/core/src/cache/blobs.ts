@@ -23,9 +23,10 @@ export function dropBlobs(ids: string[]): Statement {
   return { sql: 'DELETE FROM blobs WHERE id = ?', rows: ids.map((id) => [id]) }
 }
 
-/** Blobs whose record is deleted or gone. */
+/** Blobs whose record is deleted or gone, and is not kept in Recently deleted. */
 export function readUnusedBlobs(database: Database): Promise<Pick<HeldBlob, 'id' | 'recordId'>[]> {
   return database.query(`SELECT blobs.id, blobs.record_id AS recordId FROM blobs
     LEFT JOIN records ON records.zone_id = blobs.zone_id AND records.id = blobs.record_id
-    WHERE records.id IS NULL OR json_extract(records.record, '$.kind') = 'deleted'`)
+    WHERE (records.id IS NULL OR json_extract(records.record, '$.kind') = 'deleted')
+      AND NOT EXISTS (SELECT 1 FROM deleted WHERE zone_id = blobs.zone_id AND id = blobs.record_id)`)
 }

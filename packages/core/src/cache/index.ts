@@ -1,6 +1,7 @@
 export * from './account'
 export * from './blobs'
 export * from './journal'
+export * from './deleted'
 export * from './records'
 export * from './schema'
 export * from './sections'

@@ -21,6 +21,10 @@ const MIGRATIONS = [
     'CREATE INDEX journal_by_age ON journal (written_at)',
     'CREATE INDEX journal_unseen ON journal (id) WHERE is_news AND seen_with IS NULL',
     'CREATE INDEX journal_seen ON journal (id) WHERE seen_with IS NOT NULL',
+    `CREATE TABLE deleted (zone_id TEXT NOT NULL, id TEXT NOT NULL, parent_id TEXT, record TEXT NOT NULL,
+      confirmed TEXT, root_id TEXT NOT NULL, deleted_at INTEGER NOT NULL, PRIMARY KEY (zone_id, id))`,
+    'CREATE INDEX deleted_by_root ON deleted (zone_id, root_id)',
+    'CREATE INDEX deleted_by_age ON deleted (deleted_at)',
   ],
 ]
 
@@ -37,5 +41,7 @@ export async function migrateCache(database: Database): Promise<void> {
 }
 
 export function clearCache(): Statement[] {
-  return ['account', 'boxes', 'zones', 'records', 'blobs', 'journal'].map((table) => once(`DELETE FROM ${table}`))
+  return ['account', 'boxes', 'zones', 'records', 'blobs', 'journal', 'deleted'].map((table) =>
+    once(`DELETE FROM ${table}`)
+  )
 }

@@ -60,5 +60,6 @@ export function dropSection(sectionId: string): Statement[] {
   return [
     { sql: 'DELETE FROM zones WHERE id = ?', rows: [[sectionId]] },
     { sql: 'DELETE FROM records WHERE zone_id = ?', rows: [[sectionId]] },
+    { sql: 'DELETE FROM deleted WHERE zone_id = ?', rows: [[sectionId]] },
   ]
 }

@@ -1,5 +1,5 @@
-import { deriveId } from '@tendfold/api'
 import {
+  visitRecordId,
   conflictCopiesOf,
   type Details,
   type Driver,
@@ -121,8 +121,8 @@ export function occurrenceKey(appointmentId: string, originalDate: Day): string 
  * The id for an occurrence's ride, notes or schedule record. Two phones that are offline derive the same one, and the
  * salt stops the server from working out the date from it.
  */
-export function occurrenceId(purpose: string, { appointment, key }: Occurrence): string {
-  return deriveId(purpose, appointment.data.salt, key)
+export function occurrenceId(purpose: string, { appointment, originalDate }: Occurrence): string {
+  return visitRecordId(purpose, appointment, originalDate)
 }
 
 /** The days under which someone in this zone would list it. An all-day one has the same days everywhere. */

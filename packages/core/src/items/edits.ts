@@ -41,8 +41,10 @@ export type Edit =
   | { op: 'dismiss'; conflictCopy: Item }
   /** Undoes a dismissal. */
   | { op: 'reopen'; conflictCopy: Item }
-  /** Final, for the owner only, and takes the item's children along. */
+  /** For the owner only. It takes the item's children along, to Recently deleted. */
   | { op: 'delete'; item: Entry }
+  /** Brings back the record that was deleted with this id, and all that went with it, under new ids. */
+  | { op: 'restore'; id: string }
 
 /**
  * Changes the fields of `patch` that differ from `seen`, the version that the user was looking at; `undefined` clears

@@ -5,6 +5,7 @@ import type { Entry } from '../items'
 import { VaultError } from '../errors'
 import type { Notice, NoticeDetails, Settings, VaultState } from '../state'
 import type { Access } from './access'
+import { choicesFollowing, keepingDeleted } from './deletions'
 import { memberRows, versionRows } from './journaling'
 import { coverOf, isHeld, type Replica, type LocalSection } from './replica'
 import { contentOf, relativesOf, statusOf } from './views'
@@ -126,7 +127,10 @@ export class Changeset {
 
   async commit(): Promise<void> {
     if (this.shown.notices) await this.putBox('notices', this.shown.notices)
-    const statements = [...this.statements, ...this.recordStatements(), ...this.blobStatements()]
+    const settings = choicesFollowing(this.records, this.shown.settings ?? this.replica.store.getState().settings)
+    if (settings) await this.putSettings(settings)
+    const keeping = keepingDeleted(this.records, this.replica.services.clock.now())
+    const statements = [...this.statements, ...keeping, ...this.recordStatements(), ...this.blobStatements()]
     const effective = statements.filter(({ rows }) => rows.length > 0)
     if (effective.length + this.journalErasures.length === 0) return
     await storing(this.storeWithJournal(effective))

@@ -1,7 +1,7 @@
 import type { OccurrenceRecord } from '../calendar'
 import { originalDateOf, recordsByAppointment } from '../calendar/series'
 import {
-  findItem,
+  findLinked,
   foldText,
   groupBy,
   itemsOfType,
@@ -55,7 +55,7 @@ const detailsText = memoize(({ title = '', location = '', notes = '' }: Partial<
 const contactText = memoize((contact: Item<'contact'>) => searchable(contact.data.name))
 
 export function detailsTexts(details: Partial<Details> = {}, directory?: SectionContent): Searchable[] {
-  const contact = directory && findItem(directory, 'contact', details.contactId ?? '')
+  const contact = directory && findLinked(directory, 'contact', details.contactId ?? '')
   return contact ? [detailsText(details), contactText(contact)] : [detailsText(details)]
 }
 

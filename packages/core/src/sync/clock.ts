@@ -1,8 +1,16 @@
 import { MAX_BATCH_WRITES } from '@tendfold/api'
 import { readUnsent, sectionsWithUnsent, type CachedRecord } from '../cache'
 import { sameValue, versionOf } from '../items'
-import { alter, heldSections, openBox, queueMerged, type Changeset, type LocalSection, type Replica } from '../replica'
-import { openVersion } from './merging'
+import {
+  alter,
+  heldSections,
+  openBox,
+  queueMerged,
+  openVersion,
+  type Changeset,
+  type LocalSection,
+  type Replica,
+} from '../replica'
 import { retimed } from './retiming'
 
 /** Clocks that are this close count as agreeing. */

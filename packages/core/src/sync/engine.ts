@@ -17,7 +17,12 @@ function problemOf(error: unknown): SyncProblem {
   return error instanceof ApiError ? error.code : 'device'
 }
 
-export function createSyncEngine(replica: Replica, onErased: () => Promise<void>): SyncEngine {
+/** `tidy` follows each exchange of records, and resolves with whether it saved anything that must be sent too. */
+export function createSyncEngine(
+  replica: Replica,
+  onErased: () => Promise<void>,
+  tidy: () => Promise<boolean>
+): SyncEngine {
   const remote: RemoteBlobs = new Map()
   let listing: Listing = { sections: [], uploadedSince: new Set() }
   let nextUploads = new Set<string>()
@@ -50,6 +55,7 @@ export function createSyncEngine(replica: Replica, onErased: () => Promise<void>
       nextUploads = new Set()
       listing = { uploadedSince: nextUploads, sections: await syncRecords(replica) }
       void files.run()
+      if (await tidy()) await exchange()
     } catch (error) {
       if (!isApiError(error, 'account_erased')) throw error
       await onErased()

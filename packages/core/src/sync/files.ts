@@ -1,9 +1,12 @@
 import { BLOB_OVERHEAD_BYTES, isApiError, MAX_BLOB_BYTES, type BlobAddress, type ListedSection } from '@tendfold/api'
 import pLimit from 'p-limit'
-import { itemsOfType, UNLOADED_CONTENT } from '../items'
+import type { HeldBlob } from '../cache'
+import { formerIdsOf, itemsOfType, UNLOADED_CONTENT, type Item } from '../items'
 import { alter, alterHeld, type Replica } from '../replica'
 import { VaultError } from '../errors'
 import type { BlobStatus } from '../state'
+import { blobsOf, filesAwaitingDeletion } from './deletions'
+import { refusalOf } from './unsent'
 
 const AT_ONCE = 3
 const PROGRESS_STEP = 0.05
@@ -38,18 +41,38 @@ async function remoteIds(replica: Replica, remote: RemoteBlobs, { id, blobMark }
   return ids
 }
 
+/** Whether a blob is still noted as waiting, or as belonging to the deleted record that this one restores. */
+function isUnsettled(held: HeldBlob | undefined, attachment: Item<'attachment'>): boolean {
+  return !!held && (!held.uploaded || formerIdsOf(attachment).includes(held.recordId))
+}
+
 /** Compares the files that a section refers to with those on this phone and on the server. */
 async function plan(replica: Replica, remote: RemoteBlobs, listed: ListedSection): Promise<Transfer[]> {
   const section = replica.sections.get(listed.id)
   if (!section) return []
-  const onServer = await remoteIds(replica, remote, listed)
   await replica.decrypting.last(section)
-  const transfers: Transfer[] = []
   const content = replica.store.getState().contents[section.id] ?? UNLOADED_CONTENT
-  for (const item of itemsOfType(content, 'attachment')) {
-    const { id: recordId, data, pending } = item
-    if (data.removed || pending) continue
-    for (const { id, sizeBytes } of data.thumbnail ? [data.thumbnail, data.file] : [data.file]) {
+  const attachments = itemsOfType(content, 'attachment').filter(({ data, pending }) => !data.removed && !pending)
+  const deleted = (await replica.exclusive(() => filesAwaitingDeletion(replica, section))).map(
+    (each) => each.attachment
+  )
+  const doomedIds = new Set(deleted.flatMap(blobsOf).map(({ id }) => id))
+  // A restored attachment keeps its blobs' ids, and deleting them did not change `blobMark`. So a listing from before
+  // the deletion would say that the server has them.
+  const isRestoring = attachments.some(
+    (item) => item.data.firstId && blobsOf(item).some(({ id }) => isUnsettled(replica.blobs.get(id), item))
+  )
+  if (isRestoring) remote.delete(section.id)
+  const onServer = await remoteIds(replica, remote, listed)
+  const transfers: Transfer[] = []
+  for (const item of deleted) {
+    for (const { id, sizeBytes } of blobsOf(item).filter(({ id }) => onServer.has(id) && !replica.blobs.has(id))) {
+      transfers.push({ state: 'downloading', blob: { id, sectionId: section.id, recordId: item.id }, sizeBytes })
+    }
+  }
+  for (const item of attachments) {
+    const { id: recordId, data } = item
+    for (const { id, sizeBytes } of blobsOf(item).filter(({ id }) => !doomedIds.has(id))) {
       const blob = { id, sectionId: section.id, recordId }
       const held = replica.blobs.get(id)
       if (!held) {
@@ -58,13 +81,13 @@ async function plan(replica: Replica, remote: RemoteBlobs, listed: ListedSection
         continue
       } else if (!onServer.has(id) && listed.role !== 'viewer') {
         transfers.push({ state: 'uploading', blob, sizeBytes })
-      } else if (!held.uploaded) {
+      } else if (isUnsettled(held, item)) {
         // The server has the file, or the user is now a viewer and cannot send it. Either way it stops showing as
         // waiting. It is still sent if they become an editor again.
-        await alterHeld(replica, section, (changes) => {
-          changes.holdBlob({ ...held, uploaded: true })
-          if (!onServer.has(id) && id === data.file.id)
-            changes.notify(section, { type: 'refused', reason: 'viewOnly', item })
+        await alterHeld(replica, section, async (changes) => {
+          changes.holdBlob({ ...blob, uploaded: true })
+          if (!held.uploaded && !onServer.has(id) && id === data.file.id)
+            changes.notify(section, await refusalOf(replica, section, { item }, 'viewOnly'))
         })
       }
     }

@@ -1,7 +1,6 @@
 import { readRecords, type CachedRecord } from '../cache'
 import { dataWithCopy, sameValue, type Item } from '../items'
-import { openEntry, type LocalSection, type Replica } from '../replica'
-import { openVersion } from './merging'
+import { openEntry, openVersion, type LocalSection, type Replica } from '../replica'
 
 /** A change that could not be sent. */
 export interface HandedBack {

@@ -1,5 +1,7 @@
 export { mergeShare } from './access'
 export { endClaims } from './claims'
+export { blobsOf } from './deletions'
 export * from './engine'
 export { listSections, onceRegistered, purge } from './sections'
+export { DELETED_KEPT_MS, forgetDeleted } from './sweep'
 export * from './unsent'

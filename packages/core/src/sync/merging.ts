@@ -1,22 +1,12 @@
 import { MAX_BASES, resolveWrite, type LiveRecord, type WireRecord } from '@tendfold/api'
 import type { CachedRecord } from '../cache'
-import { merge, sameValue, type Item, type ItemType, type Merged } from '../items'
-import { openEntry, serverNow, type LocalSection, type Replica } from '../replica'
+import { merge, sameValue, type ItemType, type Merged } from '../items'
+import { openVersion, serverNow, type LocalSection, type Replica } from '../replica'
 
 export interface MergedRecord extends Merged {
   type: ItemType
   /** The server's version already holds everything that ours does. */
   addsNothing: boolean
-}
-
-/** Undefined for a deletion, and for a record that this phone cannot read. */
-export async function openVersion(
-  replica: Replica,
-  section: LocalSection,
-  record: WireRecord | null | undefined
-): Promise<Item | undefined> {
-  const entry = record && (await openEntry(replica, section, { record, state: 'synced', confirmed: null }))
-  return entry && entry.type !== 'unreadable' ? entry : undefined
 }
 
 /** Merges an unsent record with the server's version. Undefined unless both can be read, and are of one type. */

@@ -3,6 +3,7 @@ import { readRecords, readUnsent, type CachedRecord, type Position, type QueuePa
 import type { Entry } from '../items'
 import { together } from '../pacing'
 import { alterHeld, isHeld, underNewestKey, type Replica, type LocalSection } from '../replica'
+import { withoutEarlyDeletions } from './deletions'
 import { Settlement, withoutRefused } from './settling'
 
 /** A batch that the server has answered. */
@@ -103,8 +104,7 @@ async function sendBatches(
   while (batch.length > 0 && isHeld(replica, section)) {
     const allowed = await withoutRefused(replica, section, batch)
     const { position }: { position: Position } = unapplied ?? section
-    // A deletion waits while the server has news that this phone has not read.
-    const ready = allowed.filter(({ record }) => record.kind !== 'deleted' || position.lastWriteCursor === null)
+    const ready = await withoutEarlyDeletions(replica, section, allowed, position)
     const sending: Promise<Receipt | null> = send(replica, section, ready, position)
     const [receipt, next] = await together(sending, applyAndReadOn())
     unapplied = receipt

@@ -4,7 +4,7 @@ import { alter, alterHeld, emptySection, isHeld, type Access, type OwnerAccess, 
 import { memberAccess, memberAccessMark, ownerAccess } from './access'
 import { endClaims, keepClaim, repeatClaims } from './claims'
 import { checkClock } from './clock'
-import { countUnsent } from './unsent'
+import { countUnsent, unsentFields } from './unsent'
 
 /** Enough to register a profile, replay its shares, delete it and see the result. */
 const MAX_ROUNDS = 5
@@ -35,7 +35,13 @@ export async function purge(replica: Replica, { sectionId, shareId, reason }: En
   await alterHeld(replica, section, async (changes) => {
     const ownDoing = access.role === 'owner' || reason === 'left'
     if (!ownDoing || unsentChanges > 0) {
-      changes.notify(section, { type: 'sectionEnded', reason: reason === 'left' ? 'removed' : reason, unsentChanges })
+      const unsent = await unsentFields(replica, section)
+      changes.notify(section, {
+        type: 'sectionEnded',
+        reason: reason === 'left' ? 'removed' : reason,
+        unsentChanges,
+        unsent,
+      })
     }
     await changes.dropSection(section)
   })

@@ -1,9 +1,18 @@
 import { mayWrite, type LiveRecord, type WireRecord, type WriteResult } from '@tendfold/api'
 import { readDescendants, readRecords, type CachedRecord } from '../cache'
-import { alterHeld, openEntry, queueMerged, type Changeset, type Replica, type LocalSection } from '../replica'
+import {
+  alterHeld,
+  openEntry,
+  openVersion,
+  queueMerged,
+  type Changeset,
+  type Replica,
+  type LocalSection,
+} from '../replica'
 import type { RefusalReason } from '../state'
 import { handBack } from './handingBack'
 import { chooseWhole, mergeRecords, rebased } from './merging'
+import { hasUnsentFile, refusalOf } from './unsent'
 
 /** Settles local records against what the server said of them, within one changeset. */
 export class Settlement {
@@ -56,7 +65,7 @@ export class Settlement {
   async discard(ours: CachedRecord): Promise<void> {
     this.deletedIds.push(ours.record.id)
     this.changes.dropRecord(this.section, ours.record.id)
-    if (ours.state === 'queued') await this.tell(ours, 'deleted')
+    if (ours.state === 'queued' || (await this.takesOnlyCopyOfFile(ours))) await this.tell(ours, 'deleted')
   }
 
   /** The user may not send this version, so the server's version comes back. */
@@ -102,6 +111,12 @@ export class Settlement {
     }
   }
 
+  /** On the owner's phone, such a file stays in Recently deleted. */
+  private async takesOnlyCopyOfFile(ours: CachedRecord): Promise<boolean> {
+    const { replica, section } = this
+    return section.access.role !== 'owner' && hasUnsentFile(replica, await openVersion(replica, section, ours.record))
+  }
+
   private maySend({ record }: CachedRecord): boolean {
     return mayWrite(this.section.access.role, this.section.id, record)
   }
@@ -119,7 +134,7 @@ export class Settlement {
     if (ours.record.id === this.section.id || this.told.has(ours.record.id)) return
     this.told.add(ours.record.id)
     const change = await handBack(this.replica, this.section, ours)
-    if (change) this.changes.notify(this.section, { type: 'refused', reason, item: change.item })
+    if (change) this.changes.notify(this.section, await refusalOf(this.replica, this.section, change, reason))
   }
 }
 

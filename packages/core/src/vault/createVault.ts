@@ -8,6 +8,8 @@ import { createSyncEngine } from '../sync'
 import { clearPhone, createAccount } from './account'
 import { agreedIds } from './agreedIds'
 import { readFile } from './attachments'
+import { createRecentlyDeleted } from './deleted/recentlyDeleted'
+import { tidyAfterSync } from './deleted/tidying'
 import { createProfile, deleteProfile, updateProfile } from './profiles'
 import { createRestoreCheck } from './restoring'
 import { saveEdits } from './saving'
@@ -23,7 +25,11 @@ function isUrgent(section: LocalSection): boolean {
 }
 
 export function createVault(replica: Replica): Vault {
-  const engine = createSyncEngine(replica, () => clearPhone(replica))
+  const engine = createSyncEngine(
+    replica,
+    () => clearPhone(replica),
+    () => tidyAfterSync(vault)
+  )
   const restoreCheck = createRestoreCheck(replica, engine.files)
   let poll: ReturnType<typeof setInterval> | undefined
   const history = createHistory(replica, () => poll !== undefined)
@@ -54,10 +60,11 @@ export function createVault(replica: Replica): Vault {
     await engine.sweep.settled()
   }
 
-  return {
+  const vault: Vault = {
     account: createAccount(replica, sync),
     accountId: replica.identity.accountId,
     history,
+    recentlyDeleted: createRecentlyDeleted(replica, thenSync),
     store: replica.store,
     sharing: createSharing({ replica, engine }),
     newId: () => randomId(replica.services.cipher),
@@ -107,4 +114,5 @@ export function createVault(replica: Replica): Vault {
       await filesSettled()
     },
   }
+  return vault
 }

@@ -2,6 +2,7 @@ import { attachmentsOf, MAX_ATTACHMENTS, type Attach, type Edit, type Item, type
 import { alter, contentOf, isHeld, reopenCopy, type Replica, type LocalSection } from '../replica'
 import { checkFile, storeAttachment } from './attachments'
 import { consequencesOf, dismissalOf } from './consequences'
+import { restoreDeleted } from './deleted/restoring'
 import { undoOf } from './undo'
 import { queueWrites, type Write } from './writes'
 import { VaultError } from '../errors'
@@ -10,7 +11,7 @@ function changeOf({ id, parentId, type, data }: Item, fields: Record<string, unk
   return { id, parentId, type, fields, seen: data }
 }
 
-function writeOf(section: LocalSection, edit: Exclude<Edit, { op: 'attach' | 'reopen' }>): Write {
+function writeOf(section: LocalSection, edit: Exclude<Edit, { op: 'attach' | 'reopen' | 'restore' }>): Write {
   switch (edit.op) {
     case 'put':
       return { id: edit.id, parentId: edit.parentId ?? null, type: edit.type, fields: edit.data, seen: null }
@@ -27,12 +28,11 @@ function writeOf(section: LocalSection, edit: Exclude<Edit, { op: 'attach' | 're
   }
 }
 
-function checkAttachments(section: LocalSection, edits: Edit[], added: Attach[]): void {
+function checkRoom(section: LocalSection, edits: Edit[], added: Pick<Attach, 'parentId' | 'occurrenceDate'>[]): void {
   const content = contentOf(section)
   const detached = new Set(edits.flatMap((edit) => (edit.op === 'detach' ? edit.attachment.id : [])))
   const counts = new Map<string, number>()
-  for (const { parentId, occurrenceDate, file } of added) {
-    checkFile(file)
+  for (const { parentId, occurrenceDate } of added) {
     const owner = `${parentId}/${occurrenceDate}`
     const before =
       counts.get(owner) ?? attachmentsOf(content, parentId, occurrenceDate).filter(({ id }) => !detached.has(id)).length
@@ -50,21 +50,28 @@ export async function saveEdits(replica: Replica, sectionId: string, edits: Edit
   const section = replica.sections.get(sectionId)
   if (!section) throw new VaultError('gone')
   const added = edits.filter((edit) => edit.op === 'attach')
-  if (added.length > 0) await replica.decrypting.first(section)
+  if (added.length > 0 || edits.some(({ op }) => op === 'restore')) await replica.decrypting.first(section)
 
   let undo: Edit[] = []
   await alter(replica, async (changes) => {
     if (!isHeld(replica, section)) throw new VaultError('gone')
-    if (added.length > 0) checkAttachments(section, edits, added)
+    for (const { file } of added) checkFile(file)
+    if (added.length > 0) checkRoom(section, edits, added)
     const writes: Write[] = []
     for (const edit of edits) {
       if (isAlreadyDetached(section, edit)) continue
+      if (edit.op === 'restore') {
+        const item = await restoreDeleted(replica, changes, section, edit.id)
+        if (item?.type === 'attachment') checkRoom(section, edits, [{ ...item.data, parentId: item.parentId ?? '' }])
+        continue
+      }
       if (edit.op === 'reopen') await reopenCopy(replica, changes, section, edit.conflictCopy)
       else if (edit.op === 'attach') writes.push(await storeAttachment(replica, changes, section, edit))
       else writes.push(writeOf(section, edit))
       writes.push(...consequencesOf(replica, edit))
     }
-    undo = undoOf(edits, await queueWrites(replica, changes, section, writes))
+    const deletedIds = writes.flatMap((write) => (write.deleted ? write.id : []))
+    undo = undoOf(edits, await queueWrites(replica, changes, section, writes), deletedIds)
   })
   return { undo }
 }

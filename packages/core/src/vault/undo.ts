@@ -8,12 +8,13 @@ function undoOfWrite({ before, after }: Written): Edit[] {
   return data ? [putBack(after, { data })] : []
 }
 
-/** What takes back a save, given its edits and the items that they changed. */
-export function undoOf(edits: Edit[], written: Map<string, Written>): Edit[] {
+/** What takes back a save, given its edits, the items that they changed and the records that they deleted. */
+export function undoOf(edits: Edit[], written: Map<string, Written>, deletedIds: string[]): Edit[] {
   // Only the copies that the user dismissed come back, and not the hidden ones that went along with an edit.
   const reopened = edits.flatMap((edit): Edit[] => {
     const conflictCopy = edit.op === 'dismiss' && written.get(edit.conflictCopy.id)?.before
     return conflictCopy ? [{ op: 'reopen', conflictCopy }] : []
   })
-  return [...[...written.values()].flatMap(undoOfWrite), ...reopened]
+  const restored = deletedIds.map((id): Edit => ({ op: 'restore', id }))
+  return [...[...written.values()].flatMap(undoOfWrite), ...reopened, ...restored]
 }

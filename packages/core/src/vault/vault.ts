@@ -4,6 +4,7 @@ import type { AgreedId, Edit, Item, Saved, SectionContent } from '../items'
 import type { Sharing } from '../sharing'
 import type { ProfileFields, Settings, VaultState } from '../state'
 import type { Account } from './account'
+import type { RecentlyDeleted } from './deleted/recentlyDeleted'
 
 /**
  * What one person holds on one phone. Only `sync`, `sharing` and `account` wait for the network. Refusals are
@@ -13,6 +14,7 @@ export interface Vault {
   readonly account: Account
   readonly accountId: string
   readonly history: History
+  readonly recentlyDeleted: RecentlyDeleted
   readonly store: Pick<StoreApi<VaultState>, 'getState' | 'getInitialState' | 'subscribe'>
   readonly sharing: Sharing
   newId(): string

@@ -3,7 +3,7 @@ import type { Vault } from '../vault'
 import { heldCalendars } from '../calendar/heldCalendars'
 
 /**
- * Forgets the reminder and copy choices of appointments and relatives that no longer exist. Only choices that were
+ * Forgets the reminder and copy choices of appointments and relatives that are gone for good. Only choices that were
  * there at launch (`earlier`) are dropped, because a form stores its choice just before it saves the appointment.
  */
 export async function dropStaleChoices(vault: Vault, earlier: Settings): Promise<void> {
@@ -16,6 +16,7 @@ export async function dropStaleChoices(vault: Vault, earlier: Settings): Promise
     )
   )
   if (stale.size === 0) return
+  for (const id of await vault.recentlyDeleted.mayReturn([...stale])) stale.delete(id)
   const kept = <Choice>(choices: Record<string, Choice>): Record<string, Choice> =>
     Object.fromEntries(Object.entries(choices).filter(([id]) => !stale.has(id)))
   await vault.updateSettings(({ ownReminders, copyAppointments, copyRelatives }) => ({

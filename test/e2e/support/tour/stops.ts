@@ -57,6 +57,17 @@ async function overwriteAccount(phone: Phone) {
   await phone.page.getByRole('group', { name: 'Conflict copy' }).waitFor()
 }
 
+async function deleteAccount(phone: Phone) {
+  await phone.withVault(async (vault) => {
+    const [sectionId, id] = [vault.store.getState().relatives[0]!.sections.financial!.id, vault.newId()]
+    const data = { institution: 'Harbor Bank', accountNumber: '4471' }
+    await vault.save(sectionId, [{ op: 'put', id, type: 'account', data }])
+    await vault.save(sectionId, [{ op: 'delete', item: vault.store.getState().contents[sectionId]!.entries.get(id)! }])
+  })
+  await button(phone.page, 'Recently deleted').click()
+  await button(phone.page, /^Harbor Bank/).waitFor()
+}
+
 async function addRelative(phone: Phone) {
   await phone.withVault((vault) => vault.createProfile({ displayName: 'Ruth', timeZone: 'America/New_York' }))
 }
@@ -73,6 +84,8 @@ export const EMPTY_TOUR: Stop[] = [
   ['home, nothing coming', addRelative],
   ['empty hub', /^Ruth/,
     ['empty summary', /^Emergency summary/],
+    ['nothing deleted', 'Recently deleted'],
+    ['recently deleted', deleteAccount, ['deleted item', /^Harbor Bank/]],
     ['empty Directory', /^Directory/,
       ['new contact', /^Add an? /, ['new contact, refused', 'Save']],
       ['empty Medical Log', tap('tab', 'Medical'),

@@ -4,7 +4,7 @@ import { t } from '../../../i18n'
 import { formatDay } from '../../../i18n/format'
 import { leaveWithoutAsking } from '../../form/leaving'
 import { useAppNavigation } from '../../../navigation/routes'
-import { showSheet, toast } from '../../overlays'
+import { showSheet } from '../../overlays'
 import { Button, Text } from '../../ui'
 import { useSaveEdits } from '../../../hooks/useSaveEdits'
 import type { Visit } from './visit'
@@ -36,7 +36,7 @@ export function DeleteAppointment({ open, occurrence, viewpoint }: Visit): React
     if (answer === 'stop' && next) await save(endSeriesBefore(next, open.content), t('visit.plans.stopped'))
     if (answer !== 'delete') return
     leaveWithoutAsking(navigation.goBack)
-    if (await save([{ op: 'delete', item: appointment }])) toast(t('appointment.deleted', { title: details.title }))
+    await save([{ op: 'delete', item: appointment }], t('appointment.deleted', { title: details.title }))
   }
 
   const label = t(repeats ? 'visit.deletion.series' : 'appointment.delete')

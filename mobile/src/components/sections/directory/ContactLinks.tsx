@@ -1,5 +1,5 @@
 import { isGoingAhead, nextOccurrences } from '@tendfold/core/calendar'
-import { conflictCopiesOf, isStopped, prescribedBy } from '@tendfold/core/items'
+import { conflictCopiesOf, idsOf, isStopped, prescribedBy } from '@tendfold/core/items'
 import { useMemo, type ReactElement } from 'react'
 import { useContent } from '../../../hooks/useVault'
 import { t } from '../../../i18n'
@@ -24,9 +24,9 @@ function NextAppointment({ item, open: { relative } }: ItemViewProps<'contact'>)
       calendar,
       viewpoint.now,
       1,
-      (visit) => visit.details.contactId === item.id && isGoingAhead(visit)
+      (visit) => idsOf(item).has(visit.details.contactId) && isGoingAhead(visit)
     )[0]
-  }, [calendar, viewpoint.now, item.id])
+  }, [calendar, viewpoint.now, item])
   if (!next) return null
   return (
     <Group heading={t('contacts.nextAppointment')}>
@@ -44,9 +44,9 @@ function Prescribed({ item, open: { relative }, now }: ItemViewProps<'contact'>)
   const navigation = useAppNavigation()
   const medical = useContent(relative.sections.medical?.id)
   const medications = useMemo(() => {
-    const all = prescribedBy(medical, item.id)
+    const all = prescribedBy(medical, item)
     return [false, true].flatMap((stopped) => all.filter(({ data }) => isStopped(data, now.day) === stopped))
-  }, [medical, item.id, now.day])
+  }, [medical, item, now.day])
   const count = medications.length - MOST_SHOWN
   return (
     <Group

@@ -23,12 +23,12 @@ async function wholeContent(vault: Vault, section: Section | undefined): Promise
 
 /** Sentences that name the medications and appointments that refer to a contact. */
 export async function describeReferrers(
-  { id }: Item<'contact'>,
+  contact: Item<'contact'>,
   { sections }: Relative,
   vault: Vault
 ): Promise<string[]> {
-  const medications = prescribedBy(await wholeContent(vault, sections.medical), id).map(wordTitle)
-  const appointments = appointmentTitlesWith(await wholeContent(vault, sections.calendar), id)
+  const medications = prescribedBy(await wholeContent(vault, sections.medical), contact).map(wordTitle)
+  const appointments = appointmentTitlesWith(await wholeContent(vault, sections.calendar), contact)
   const sentences: string[] = []
   if (medications.length > 0) sentences.push(t('contacts.inMedications', { titles: listOf(medications) }))
   if (appointments.length > 0) sentences.push(t('contacts.inAppointments', { titles: listOf(appointments) }))

@@ -30,6 +30,11 @@ export function packStamps(previous: Authorship, stamps: [key: string, stamp: St
   return { [OTHER_GROUPS]: shared, ...Object.fromEntries(stamps.filter(([, stamp]) => !sameValue(stamp, shared))) }
 }
 
+/** A version's stamps, spelled out so that they stay the same under another `editedBy`. */
+export function keptStampsOf(version: Authorship): Record<string, Stamp> {
+  return packStamps(version, Object.entries(version.stamps ?? {}))
+}
+
 export function stampIdOf({ id, by, at }: Stamp): string {
   return id ?? `${by.accountId.slice(0, 8)}@${at}`
 }

@@ -1,0 +1,92 @@
+import { VaultError } from '../errors'
+import {
+  followId,
+  idUnder,
+  isTakenOff,
+  putBack,
+  UNLOADED_CONTENT,
+  type Edit,
+  type Item,
+  type Put,
+  type SectionContent,
+} from '../items'
+import type { RefusalNotice, Section } from '../state'
+import type { Vault } from './vault'
+
+/** Where a refused change stands now. */
+export interface Standing {
+  /** The item that it was meant for, as it is today. */
+  current?: Item
+  /** What that item belongs to. */
+  parent?: Item
+  /** What `saveAgain` would do, if the user may. */
+  action?: 'apply' | 'saveAsNew'
+}
+
+export function standingOf(section: Section | undefined, content: SectionContent, item: Item): Standing {
+  const parent = followId(content, item.parentId ?? '')
+  const current =
+    (item.isConflictCopy ? parent : followId(content, item.id)) ??
+    followId(content, (parent && idUnder(parent, item)) ?? '')
+  const role = section?.role ?? 'viewer'
+  if (role === 'viewer' || item.id === item.sectionId || item.isConflictCopy) return { current, parent }
+  // Until the section is decrypted, an item that exists could be taken for deleted, and be added a second time.
+  if (!content.loaded) return { current, parent }
+  if (current || (parent && !isTakenOff(item))) return { current, parent, action: 'apply' }
+  return { parent, action: item.parentId === null ? 'saveAsNew' : undefined }
+}
+
+export async function readStanding(vault: Vault, item: Item): Promise<Standing> {
+  await vault.load(item.sectionId)
+  const { sections, contents } = vault.store.getState()
+  return standingOf(sections[item.sectionId], contents[item.sectionId] ?? UNLOADED_CONTENT, item)
+}
+
+/** Merges the refused fields into the item, as if they had just been saved from a form that was open all along. */
+function applyTo(current: Item, { item, before }: RefusalNotice): Edit {
+  const { id, parentId } = current
+  const { firstId } = current.data
+  if (!before)
+    return { op: 'put', id, parentId: parentId ?? undefined, type: item.type, data: { ...item.data, firstId } } as Put
+  const seen = { ...before, id, parentId, data: { ...before.data, firstId } } as Item
+  return putBack(seen, { data: { ...item.data, firstId } })
+}
+
+async function addUnder(vault: Vault, parent: Pick<Item, 'id' | 'data'>, item: Item): Promise<Edit> {
+  if (item.type !== 'attachment') {
+    const id = idUnder(parent, item) ?? vault.newId()
+    return { op: 'put', id, parentId: parent.id, type: item.type, data: { ...item.data, firstId: undefined } } as Put
+  }
+  const { kind, fileName, mimeType, occurrenceDate } = item.data
+  const bytes = await vault.readFile(item, 'file')
+  const thumbnail = item.data.thumbnail && (await vault.readFile(item, 'thumbnail'))
+  return { op: 'attach', parentId: parent.id, occurrenceDate, file: { kind, fileName, mimeType, bytes, thumbnail } }
+}
+
+async function addAsNew(vault: Vault, item: Item, children: Item[]): Promise<Edit[]> {
+  // Neither a link nor a later import must take the new item for the old one.
+  const { firstId, salt, importUid, imported, ...fields } = item.data
+  const data = salt === undefined ? fields : { ...fields, salt: vault.newId() }
+  const put = { op: 'put', id: vault.newId(), type: item.type, data } as Put
+  const added = children.filter((child) => !isTakenOff(child)).map((child) => addUnder(vault, put, child))
+  return [put, ...(await Promise.all(added))]
+}
+
+/**
+ * Saves a refused change again, and ends its notice. It goes to its item if that exists. Otherwise it makes a new one,
+ * along with the refused changes that belonged to it.
+ */
+export async function saveAgain(vault: Vault, noticeId: string): Promise<void> {
+  const refused = vault.store.getState().notices.filter((notice) => notice.type === 'refused')
+  const notice = refused.find(({ id }) => id === noticeId)
+  if (!notice) throw new VaultError('gone')
+  const { item } = notice
+  const { current, parent, action } = await readStanding(vault, item)
+  if (!action) throw new VaultError('gone')
+
+  const along = action === 'saveAsNew' ? refused.filter((other) => other.item.parentId === item.id) : []
+  const children = along.map((other) => other.item)
+  const edit = current ? applyTo(current, notice) : parent && (await addUnder(vault, parent, item))
+  await vault.save(item.sectionId, edit ? [edit] : await addAsNew(vault, item, children))
+  await vault.dismissNotice(noticeId, ...along.map(({ id }) => id))
+}
