@@ -30,16 +30,13 @@ test('what an aide changed is on Home, in the list, on tiles and on rows, until 
   await maria.send()
 
   await expect(shown(page, /^Moved from 2:30\sPM$/)).toBeVisible()
-  // SHOT home
   await button(page, /^Ruth/).first().click()
   await expect(button(page, /^Calendar,/)).toContainText('2 changes')
-  // SHOT hub
   await button(page, /^Medical Log,.* 1 change/).click()
   await expect(row(page, 'Apixaban').getByRole('img', DOT)).toBeVisible()
   await expect(page.getByRole('img', DOT)).toHaveCount(1)
   await row(page, 'Apixaban').click()
   await expect(shown(page, 'Apixaban: 2.5 mg → 5 mg')).toBeVisible()
-  // SHOT item
   await goBack(page)
   await expect(page.getByRole('img', DOT)).toHaveCount(0)
 
@@ -55,7 +52,6 @@ test('what an aide changed is on Home, in the list, on tiles and on rows, until 
   await expect(row(page, 'Apixaban')).toBeVisible()
   await expect(page.getByRole('img', DOT)).toHaveCount(4)
   expect(await page.content()).not.toMatch(/new-Secret|lilac-Teapot/)
-  // SHOT list
   await row(page, 'was moved').click()
   await expect(heading(page, 'Cardiology follow-up')).toBeVisible()
   await goBack(page, 2)
@@ -73,7 +69,6 @@ test('a blanked password is masked in Earlier versions, and can be put back', as
   await row(page, 'Harbor Savings Bank: password removed').click()
   await button(page, 'Earlier versions').click()
   await expect(page.getByRole('group')).toContainText('Saved by you')
-  // SHOT versions
   await expectPasswordBehindCheck(phone, page.getByRole('group'), 'lilac-Teapot-61')
 
   await phone.setDeviceCheck('pass')
