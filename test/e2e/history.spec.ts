@@ -101,3 +101,22 @@ test('alone there is no news, and a viewer reads only versions since joining', a
   await expect(sam.page.getByRole('group')).toHaveText([/555 010 0101/])
   await expect(button(sam.page, /^Put this back/)).toHaveCount(0)
 })
+
+test('an appointment that was moved as a whole says so, and its earlier time can be put back', async ({
+  phone,
+  server,
+}) => {
+  const { page } = phone
+  const maria = await shareWithMaria(phone, server.url, ['calendar'])
+  const [part] = maria.find('calendar', 'appointment', 'Cardiology follow-up').data.parts
+  const parts = [{ ...part, timing: { ...part.timing, time: '11:00' } }]
+  await maria.edit('calendar', 'appointment', 'Cardiology follow-up', { parts })
+  await maria.send()
+  await row(page, 'Moved from 2:30').click()
+  await expect(shown(page, 'Cardiology follow-up was moved')).toBeVisible()
+  await button(page, 'Earlier versions').click()
+  await expect(page.getByRole('group')).toContainText(/2:30\sPM – 3:15\sPM/)
+  await button(page, /^Put this back/).click()
+  await expect(shown(page, /^2:30\sPM – 3:15\sPM$/)).toBeVisible()
+  await expect(shown(page, 'Cardiology follow-up was moved')).toBeHidden()
+})

@@ -1,7 +1,6 @@
 import type { Occurrence } from '@tendfold/core/calendar'
 import { useState, type ReactElement } from 'react'
 import { useShallow } from 'zustand/react/shallow'
-import { t } from '../../i18n'
 import { Group } from '../ui'
 import { NewsRow } from './NewsRow'
 import { linesAbout, useSeenOnClosing, useUnseen } from './useUnseen'
@@ -14,7 +13,7 @@ export function UnseenChanges({ itemId, visit }: { itemId: string; visit?: Occur
   const lines = isShown ? unseen : []
   useSeenOnClosing(lines)
   return (
-    <Group heading={t('news.unseen')}>
+    <Group>
       {/* A dispute is on the page already, as its conflict copy. */}
       {lines.map((line) => line.type !== 'dispute' && <NewsRow key={line.key} line={line} place="item" />)}
     </Group>

@@ -1,5 +1,5 @@
 // Says how two versions of a record differ, for What changed and Earlier versions.
-import { fieldsOf, groupKeyOf, type KindItem, type NamedField } from '@tendfold/core/items'
+import { differingFields, groupKeyOf, type KindItem, type NamedField } from '@tendfold/core/items'
 import { t } from '../../i18n'
 import { lineOf, type ItemLine, type Surroundings } from '../items/describe'
 
@@ -21,13 +21,16 @@ export function changedFields(
   surroundings: Surroundings,
   groups?: readonly string[]
 ): ChangedField[] {
-  return fieldsOf(after.type).flatMap((field) => {
-    if (groups && !groups.includes(groupKeyOf(after.type, field.name))) return []
-    // Comparing drafts makes a switch that was never set the same as its default.
-    const [former, present] = [before, after].map(({ data }) => JSON.stringify(field.toDraft(data[field.name])))
-    if (former === present || field.type === 'internal') return []
-    return { ...lineOf(after, field, surroundings), former: lineOf(before, field, surroundings).value, field }
-  })
+  // A switch that was never set reads as its default, and not as left empty.
+  const shown = (item: KindItem, field: NamedField): ItemLine => {
+    const line = lineOf(item, field, surroundings)
+    return field.type === 'flag'
+      ? { ...line, value: t(field.toDraft(item.data[field.name]) ? 'items.yes' : 'items.no') }
+      : line
+  }
+  return differingFields(after, before)
+    .filter(({ name }) => !groups || groups.includes(groupKeyOf(after.type, name)))
+    .map((field) => ({ ...shown(after, field), former: shown(before, field).value, field }))
 }
 
 /** A long text on one short line. Given the text that it replaced, it starts at the first word that differs. */

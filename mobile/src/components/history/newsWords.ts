@@ -1,6 +1,7 @@
 import type { News, RecordNews } from '@tendfold/core/history'
 import { isKindItem, titleParts, type Item } from '@tendfold/core/items'
 import { t } from '../../i18n'
+import { listWords } from '../../i18n/listWords'
 import type { Reader } from '../calendar/detail/differences'
 import { summaryOf, wordTitle } from '../items/describe'
 import { labelled, quote } from './compare'
@@ -13,9 +14,16 @@ export interface NewsWords {
   details: string[]
 }
 
-/** Who did it, for the start of a line. A deletion carries no name, but only the owner can delete. */
+/** Who did it, for the start of a line. A new item is also the work of those who have changed it since. */
 export function whoDid(line: News): string {
-  return ('by' in line ? line.by.name : line.name) || t(line.type === 'deleted' ? 'news.owner' : 'news.someone')
+  const people = 'by' in line ? [line.by, ...(line.type === 'added' ? line.alsoBy : [])] : [line]
+  return listWords(people.map(({ name }) => name || t('news.someone')))
+}
+
+/** What happened to the line's item. Whatever happens to one of its children is a change to it. */
+function deedOf({ type, item, before, after }: RecordNews): RecordNews['type'] | 'restored' {
+  if ((after ?? before).id !== item.id) return 'changed'
+  return type === 'added' && item.data.firstId !== undefined ? 'restored' : type
 }
 
 /** What an item is called, without its dose or the like. */
@@ -35,11 +43,11 @@ function describeRecordNews(line: RecordNews, reader: Reader): NewsWords {
   }
   if (isKindItem(record)) {
     if (line.type !== 'changed')
-      return { title: t(`news.item.${line.type}`, { name: wordTitle(record) }), details: [quote(summaryOf(record))] }
+      return { title: t(`news.item.${deedOf(line)}`, { name: wordTitle(record) }), details: [quote(summaryOf(record))] }
     if (isKindItem(line.before)) return describeItemChange(line.before, record, line.groups, reader)
   }
   const ofVisit = item.type === 'appointment' ? describeVisitNews(line, item, reader) : undefined
-  return ofVisit ?? { title: t(`news.item.${record.id === item.id ? line.type : 'changed'}`, { name }), details: [] }
+  return { title: t(`news.item.${deedOf(line)}`, { name }), details: [], ...ofVisit }
 }
 
 /** One line of What changed, in plain words. It never holds a secret's value. */
@@ -65,6 +73,5 @@ export function summarizeNews(line: News): string {
   const who = whoDid(line)
   if (!('by' in line)) return t(`news.member.${line.type}`, { name: who })
   if (line.type === 'import') return t('news.did.import', { who })
-  const isOfChild = line.type !== 'dispute' && (line.after ?? line.before).id !== line.item.id
-  return t(`news.did.${isOfChild ? 'changed' : line.type}`, { who, name: nameOf(line.item) })
+  return t(`news.did.${line.type === 'dispute' ? line.type : deedOf(line)}`, { who, name: nameOf(line.item) })
 }

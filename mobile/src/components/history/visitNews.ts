@@ -90,11 +90,13 @@ function wordRide({ driver, needed }: Item<'ride'>['data'], hadDriver: boolean):
   return t(needed ? 'ride.needed' : 'ride.notNeeded')
 }
 
-/** What one person did to an appointment, or to one of its visits. Undefined for a record that any item can have. */
-export function describeVisitNews(line: RecordNews, appointment: Appointment, reader: Reader): NewsWords | undefined {
-  const { before, after } = line
-  const visit = after && visitOf(after.type === 'appointment' ? after : appointment, after, line.at, before)
-  if (!after || !visit) return undefined
+/** What one person did to an appointment, or to one of its visits. It gives no title where any item's would do. */
+export function describeVisitNews(line: RecordNews, appointment: Appointment, reader: Reader): Partial<NewsWords> {
+  const { before } = line
+  const record = line.after ?? line.before
+  const isDeleted = line.type === 'deleted'
+  const visit = visitOf(record.type === 'appointment' ? record : appointment, record, line.at, before)
+  if (!visit) return {}
   const name = visit.details.title
   const when = capitalize(wordStart(visit, reader.viewpoint))
   const isTold = (key: string): boolean => line.type !== 'changed' || line.groups.includes(key)
@@ -103,11 +105,12 @@ export function describeVisitNews(line: RecordNews, appointment: Appointment, re
     details: [...more, when],
   })
 
-  switch (after.type) {
+  if (isDeleted && record.type !== 'question') return { details: [when] }
+  switch (record.type) {
     case 'appointment': {
       const former =
         before?.type === 'appointment' && findOccurrenceOrDropped(alone(before), before.id, visit.originalDate)
-      if (!former) return { title: t('news.item.added', { name }), details: [when] }
+      if (!former) return { details: [when] }
       // When a one-off becomes a series, or the other way round, the merge keeps the repeat in the group `timing`.
       const repeatKey = isInSeries(former) === isInSeries(visit) ? 'repeat' : 'timing'
       const isOfPlan = (key: string): boolean => key !== 'status' && isTold(key === 'repeat' ? repeatKey : key)
@@ -116,21 +119,22 @@ export function describeVisitNews(line: RecordNews, appointment: Appointment, re
     }
     case 'scheduleChange': {
       const former = occurrenceWith(visit, before?.type === 'scheduleChange' ? [before] : [])
-      return describePlanChange(former, occurrenceWith(visit, [after]), isTold, reader)
+      return describePlanChange(former, occurrenceWith(visit, [record]), isTold, reader)
     }
     case 'ride':
-      return tell(wordRide(after.data, !!before?.data.driver))
+      return tell(wordRide(record.data, !!before?.data.driver))
     case 'visitNotes': {
       const former = before?.type === 'visitNotes' ? before.data.text : ''
-      const event = after.data.text === '' ? 'removed' : former === '' ? 'added' : 'changed'
-      return tell(t(`news.visitNotes.${event}`), quote(after.data.text, former))
+      const event = record.data.text === '' ? 'removed' : former === '' ? 'added' : 'changed'
+      return tell(t(`news.visitNotes.${event}`), quote(record.data.text, former))
     }
     case 'question': {
-      const { text, asked, removed } = after.data
-      const event = removed ? 'removed' : !before ? 'added' : asked && !before.data.asked ? 'asked' : 'changed'
+      const { text, asked, removed } = record.data
+      const event =
+        removed || isDeleted ? 'removed' : !before ? 'added' : asked && !before.data.asked ? 'asked' : 'changed'
       return tell(t(`news.question.${event}`), quote(text))
     }
     default:
-      return undefined
+      return {}
   }
 }

@@ -6,6 +6,7 @@ import { wordPastDay } from '../../components/history/dayWords'
 import { NewsRow } from '../../components/history/NewsRow'
 import { useSeenOnClosing, useUnseen } from '../../components/history/useUnseen'
 import { CardList, Screen, type ListGroup } from '../../components/layout'
+import { ChangeAlertOffer } from '../../components/reminders/ChangeAlertOffer'
 import { Blank, Loading } from '../../components/ui'
 import { useNow } from '../../hooks/useNow'
 import { useServices } from '../../hooks/useServices'
@@ -66,6 +67,7 @@ export function WhatChangedScreen(): ReactElement {
         groups={groups}
         keyOf={({ line, place }) => `${place}/${line.key}`}
         renderRow={renderRow}
+        footer={<ChangeAlertOffer />}
         onEndReached={() => seen?.next !== undefined && setCount(seen.news.length * 2)}
         empty={seen ? <Blank icon="bell" title={t('news.emptyTitle')} message={t('news.emptyMessage')} /> : <Loading />}
       />

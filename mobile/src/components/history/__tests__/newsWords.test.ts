@@ -12,7 +12,8 @@ const reader = {
 const by = { accountId: 'maria', name: 'Maria' }
 
 const record = (type, data) => ({ id: type, type, data })
-const added = (after, item = after) => ({ type: 'added', by, at: now, item, before: null, after })
+const added = (after, item = after) => ({ type: 'added', by, at: now, item, before: null, after, alsoBy: [] })
+const deleted = (before, item = before) => ({ type: 'deleted', by, at: now, item, before, after: null })
 
 function changed(before, patch, parent?) {
   const after = { ...before, data: { ...before.data, ...patch } }
@@ -44,10 +45,20 @@ it.each([
   [changed(medication, { active: false, stopDate: '2027-01-08' }), 'Furosemide: stopped | Stop date: Jan 8, 2027'],
   [changed(medication, { active: true, notes: 'With food' }), 'Furosemide was changed | Notes: With food'],
   [added(medication), 'Furosemide 40 mg was added'],
-  [{ type: 'deleted', by, item: medication, before: medication, after: null }, 'Furosemide 40 mg was deleted'],
+  [deleted(medication), 'Furosemide 40 mg was deleted'],
   [changed(account, { accountNumber: '9', password: undefined }), 'Harbor Bank: new account number, password removed'],
   [added(account), 'Harbor Bank was added'],
   [changed(task, { status: 'done', doneAt: now, doneByName: 'Maria' }), 'Groceries: done'],
+  [
+    changed(record('contact', { name: 'Dana', emergencyContact: true }), { emergencyContact: undefined }),
+    'Dana was changed | Emergency contact: Yes → No',
+  ],
+  [deleted(oneOff), 'Cardiology was deleted | Thursday 10:30 AM'],
+  [added(record('appointment', { ...oneOff.data, firstId: 'first' })), 'Cardiology was restored | Thursday 10:30 AM'],
+  [
+    deleted(ofVisit('question', { text: 'Can she fly?' }), series),
+    'Cardiology: question removed | Can she fly? | January 21 10:30 AM',
+  ],
   [added(oneOff), 'Cardiology was added | Thursday 10:30 AM'],
   [
     changed(oneOff, { parts: [{ details, timing: { ...timing, time: '14:30' } }] }),
@@ -89,6 +100,10 @@ it.each([
 it('tells only of what the line’s author changed', () => {
   const merged = changed(medication, { dose: '60 mg', notes: 'With food' })
   expect(told({ ...merged, groups: ['notes'] })).toBe('Furosemide was changed | Notes: With food')
+})
+
+it('names everyone who had a hand in a new item', () => {
+  expect(summarizeNews({ ...added(medication), alsoBy: [{ name: 'Sam' }] })).toBe('Maria and Sam added Furosemide')
 })
 
 it('does not say that an appointment was added when only a question was', () => {
