@@ -1,10 +1,11 @@
 import { occurrenceBefore } from '@tendfold/core/alerts'
 import { rideEdit, scheduleEdit } from '@tendfold/core/calendar'
+import { putBack, restoredIdOf } from '@tendfold/core/items'
 import { change } from '@tendfold/core/vault'
 import { expect, test } from 'vitest'
 import { part } from '../../packages/core/src/calendar/__tests__/content'
 import { shareSection } from '../sharing/share'
-import { photo } from '../sync/household'
+import { photo, syncFully } from '../sync/household'
 import { brief, family, FUROSEMIDE } from './family'
 
 const doses = (before: string, after: string) => ({
@@ -37,6 +38,16 @@ test('a change that was taken back, and an item that came and went, are no news'
   await ann.send(mistake).then(sam.unseen)
   await ann.send({ op: 'delete', item: ann.item(mistake.id) })
   expect(await sam.told()).toEqual([])
+})
+
+test('after a merge, each field is credited to whoever changed it', async () => {
+  const { ann, maria, sam, known } = await family('medical')
+  const id = await known('medication', FUROSEMIDE)
+  await maria.edit(id, { dose: '60 mg' })
+  await sam.send(change(sam.item(id), { notes: 'With food' }))
+  expect(await ann.told()).toEqual(['Sam changed notes', 'Maria changed dose'])
+  expect(await sam.told()).toEqual(['Maria changed dose'])
+  expect(await maria.told()).toEqual(['Sam changed notes'])
 })
 
 test('both authors, and nobody else, are told of a dispute until it is settled', async () => {
@@ -121,4 +132,30 @@ test('the driver is told that a visit was moved, and from when', async () => {
   const unseen = await sam.unseen()
   expect(unseen.map(brief)).toEqual(['Ann added scheduleChange'])
   expect(occurrenceBefore(sam.visit(id, '2027-03-09'), unseen)?.timing.time).toBe('10:30')
+})
+
+test('of a visit that one person moved and another cancelled, each is credited with their own part', async () => {
+  const { ann, maria, sam, known } = await family('calendar')
+  const id = await known('appointment', { salt: 'salt', parts: [part('2027-03-02 10:30', { rule: 'FREQ=WEEKLY' })] })
+  await ann.editVisit(id, '2027-03-09', (visit) => scheduleEdit(visit, { timing: { ...visit.timing, time: '14:30' } }))
+  await maria.editVisit(id, '2027-03-09', (visit) => scheduleEdit(visit, { status: 'cancelled' }))
+  expect(await sam.told()).toEqual(['Maria changed status', 'Ann changed timing'])
+})
+
+test('a restored item is news only to someone who saw it go, and keeps its earlier versions', async () => {
+  const { ann, maria, sam, known } = await family('medical')
+  const id = await known('medication', FUROSEMIDE)
+  await maria.send(change(maria.item(id), { dose: '60 mg' }), { op: 'attach', parentId: id, file: photo() })
+  for (const { device, look } of [maria, ann, sam]) await syncFully(device).then(look)
+  await ann.send({ op: 'delete', item: ann.item(id) })
+  await syncFully(ann.device, ann.device)
+  expect([await maria.told(), await sam.told()]).toEqual([['Ann deleted medication'], ['Ann deleted medication']])
+  await maria.look()
+  await ann.send({ op: 'restore', id })
+  expect([await maria.told(), await sam.told()]).toEqual([['Ann added medication'], []])
+
+  const restored = sam.item(restoredIdOf(id))
+  const [earlier] = await sam.device.vault.history.earlierVersions(restored)
+  await sam.save(putBack(restored, earlier!))
+  expect(sam.item(restored.id).data).toMatchObject({ dose: '40 mg', firstId: id })
 })

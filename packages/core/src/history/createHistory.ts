@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla'
 import { markRowsSeen, readRowsOfRecords, readSeenRows, readUnseenRows, type JournalRow } from '../cache'
-import { sameValue, type Item } from '../items'
+import { formerIdsOf, sameValue, type Item } from '../items'
 import { serially } from '../pacing'
 import { alter, type Replica } from '../replica'
 import { openRows } from './entries'
@@ -35,11 +35,15 @@ async function readSeen(replica: Replica, from: number): Promise<SeenPage> {
 async function readEarlierVersions<Held extends Item>(replica: Replica, item: Held): Promise<Held[]> {
   const section = replica.sections.get(item.sectionId)
   if (!section) return []
-  const rows = await readRowsOfRecords(replica.services.database, section.id, [item.id])
+  const rows = await readRowsOfRecords(replica.services.database, section.id, [...formerIdsOf(item), item.id])
   const versions = (await openRows(replica, section, rows)).flatMap((entry) =>
     'before' in entry && entry.before?.type === item.type ? (entry.before as Held) : []
   )
-  return versions.filter(({ data }, index) => !sameValue(data, (versions[index - 1] ?? item).data))
+  // A version from before the item was deleted and restored must be put back under the id that it has now.
+  const { id, parentId } = item
+  return versions
+    .map((version) => ({ ...version, id, parentId, data: { ...version.data, firstId: item.data.firstId } }))
+    .filter(({ data }, index, all) => !sameValue(data, (all[index - 1] ?? item).data))
 }
 
 /** `isOnScreen` is false in the background, where nobody would see the news being kept up to date. */

@@ -24,6 +24,14 @@ function joinRestored(changes: NetChange[]): NetChange[] {
   return joined.filter((change) => !undone.has(change))
 }
 
+/** The children that came back along with their item have nothing of their own to tell. */
+function withoutRestoredChildren(changes: NetChange[]): NetChange[] {
+  const restoredIds = new Set(changes.flatMap(({ before, after }) => (!before && after?.data.firstId ? after.id : [])))
+  return changes.filter(
+    ({ after }) => !(after?.parentId && restoredIds.has(after.id) && restoredIds.has(after.parentId))
+  )
+}
+
 /**
  * Joins the entries of each record, given oldest first. A run ends where the user changed the record themselves, so
  * that the next one starts from what they saved.
@@ -41,5 +49,5 @@ export function netChangesOf(entries: VersionEntry[]): NetChange[] {
       latestRuns.set(recordId, started)
     }
   }
-  return joinRestored(runs)
+  return joinRestored(withoutRestoredChildren(runs))
 }

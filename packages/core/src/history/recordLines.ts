@@ -40,7 +40,14 @@ function changedLines(common: Common, before: Item, after: Item, { accountId }: 
     })
 }
 
+/** Only an owner restores, and the fields of what comes back keep their old authors. */
+function restoredLines(common: Common, after: Item, { accountId, owner }: Present): RecordNews[] {
+  if (owner().accountId === accountId) return []
+  return [{ ...common, type: 'added', by: owner(), at: after.editedAt, before: null, after, alsoBy: [] }]
+}
+
 function addedLines(common: Common, after: Item, present: Present): RecordNews[] {
+  if (after.data.firstId) return restoredLines(common, after, present)
   const { by, at } = firstStampOf(after)
   const laterAuthors = new Map(Object.values(after.stamps ?? {}).map((stamp) => [stamp.by.accountId, stamp.by]))
   laterAuthors.delete(by.accountId)

@@ -59,7 +59,7 @@ function isByOthers({ identity }: Replica, section: LocalSection, before: Entry 
   if (newsRulesOf(after.type).isNews?.(before?.data, after.data) === false) return false
   const stamps = before
     ? changedGroups(before, after).map((key) => stampOf(after, key))
-    : [firstStampOf(after), ...Object.values(after.stamps ?? {})]
+    : [{ by: after.editedBy }, ...Object.values(after.stamps ?? {})]
   return stamps.some(({ by }) => by.accountId !== identity.accountId)
 }
 
