@@ -118,13 +118,16 @@ it('takes a reminder off the screen an hour after its appointment is over', asyn
   expect(phone.notifier.showing).toEqual([])
 })
 
-it('forgets the choices for a deleted appointment at the next launch that can read every Calendar', async () => {
+it('forgets the choices for an appointment deleted 30 days ago, at the next launch that can read every Calendar', async () => {
   const phone = await openPhone()
   const [kept, gone] = [await phone.add(part('2027-03-02')), await phone.add(part('2027-03-03'))]
   const ownReminders = { [kept]: [], [gone]: [5] }
   const settings = () => phone.device.vault.store.getState().settings
   await phone.set({ ownReminders, copyAppointments: { [gone]: false } })
   await phone.remove(gone)
+  await phone.relaunch()
+  expect(settings().ownReminders).toEqual(ownReminders)
+  await phone.waitUntil('2027-04-01 08:00')
   await phone.relaunch(() => vi.spyOn(phone.device.vault, 'load').mockRejectedValue(new Error('Cannot read')))
   expect(settings().ownReminders).toEqual(ownReminders)
   await phone.relaunch()
