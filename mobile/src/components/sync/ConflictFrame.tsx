@@ -48,8 +48,11 @@ export function ConflictFrame({
     if (typeof restore !== 'function') return save([restore, dismissal], t('items.conflict.used'))
     const undoRestoring = await restore()
     const { undo } = await vault.save(copy.sectionId, [dismissal])
-    // The copy comes back first, so that its value is never gone from both places.
-    return showOutcome(t('items.conflict.used'), () => vault.save(copy.sectionId, undo).then(undoRestoring))
+    return showOutcome(t('items.conflict.used'), async () => {
+      // In this order, because an edit dismisses any copy that says the same as its item.
+      await undoRestoring?.()
+      await vault.save(copy.sectionId, undo)
+    })
   }
 
   const message = differs ? t(`items.conflict.${author}`, { name, when }) : t('items.conflict.same')
