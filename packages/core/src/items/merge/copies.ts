@@ -5,15 +5,15 @@ import { groupKeyOf, splitVersions } from './groups'
 import type { Fields, Version } from './version'
 
 /**
- * Blanks all but the disputed groups, as far as the type's schema allows. Otherwise a dispute about a note would keep
+ * Blanks all but the disputed group, as far as the type's schema allows. Otherwise a dispute about a note would keep
  * the password of that day readable, even to someone who is invited after it was changed.
  */
-export function disputedAlone(type: ItemType, data: Fields, disputed: string[]): Fields {
+export function disputedAlone(type: ItemType, data: Fields, key: string): Fields {
   // A type that splits itself needs the rest in order to find the groups again.
   if (rulesOf(type).split) return data
   const schemas: Record<string, z.ZodType> = dataSchemas[type].shape
   const fields = Object.entries(data).flatMap(([name, value]) => {
-    if (disputed.includes(groupKeyOf(type, name))) return [[name, value]]
+    if (groupKeyOf(type, name) === key) return [[name, value]]
     const schema = schemas[name]
     if (!schema || schema.safeParse(undefined).success) return []
     return [[name, schema.safeParse('').success ? '' : value]]
@@ -24,7 +24,7 @@ export function disputedAlone(type: ItemType, data: Fields, disputed: string[]):
 /** What an item would say if its conflict copy had won: the disputed groups from the copy, and the rest as it is now. */
 export function dataWithCopy(type: ItemType, item: Version, { data, disputed }: Version): Fields {
   if (!disputed) return data
-  const { keys, ours, theirs, ownKey, join } = splitVersions(type, { base: data, ours: data, theirs: item.data })
-  const groups = keys.map((key) => [key, disputed.includes(ownKey('ours', key)) ? ours[key] : theirs[key]])
+  const { keys, ours, theirs, join } = splitVersions(type, { base: data, ours: data, theirs: item.data })
+  const groups = keys.map((key) => [key, disputed.includes(key) ? ours[key] : theirs[key]])
   return join(Object.fromEntries(groups))
 }

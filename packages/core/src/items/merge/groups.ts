@@ -5,8 +5,7 @@ import { splitByField } from './fieldGroups'
 import type { Groups, Side, Sides, Split } from './rules'
 import type { Fields } from './version'
 
-/** A split with every default filled in. */
-export interface Grouped extends Sides<Groups>, Required<Omit<Split, keyof Sides<Groups>>> {
+export interface Grouped extends Split {
   /** Every group that either side has. */
   keys: string[]
 }
@@ -24,7 +23,7 @@ export function splitVersions(type: ItemType, versions: Sides<Fields>): Grouped 
   }
 
   const keys = Object.keys({ ...split.theirs, ...split.ours })
-  return { ownKey: (_side, key) => key, subjectOf: (key) => key, ...split, keys, join }
+  return { ...split, keys, join }
 }
 
 /** The keys of the groups in which two versions of one item differ. */

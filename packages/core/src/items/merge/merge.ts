@@ -1,6 +1,5 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js'
 import { MAX_RECORD_BYTES } from '@tendfold/api'
-import { groupBy } from '../groupBy'
 import { dataSchemas, type ItemType } from '../item'
 import { rulesOf } from '../typeRules'
 import { disputedAlone } from './copies'
@@ -26,7 +25,7 @@ function mergeGroups(type: ItemType, versions: Sides<Version>): Merged {
   const split = splitVersions(type, { base: base?.data, ours: ours.data, theirs: theirs.data })
   const groupIn = (side: Side | 'base', version: Version, key: string): Stamped => ({
     value: split[side]?.[key],
-    stamp: stampOf(version, split.ownKey(side, key)),
+    stamp: stampOf(version, key),
   })
 
   const decisions = withStampedKeys(split.keys, ours, theirs).map((key) => {
@@ -37,16 +36,11 @@ function mergeGroups(type: ItemType, versions: Sides<Version>): Merged {
     split.join(Object.fromEntries(groups.map(({ key, value }) => [key, value])))
   const data = join(decisions)
 
-  const losses = decisions.flatMap(({ key, loser }) => {
+  const lost = decisions.flatMap(({ key, loser }): Version[] => {
     if (!loser || bookkeeping.includes(key) || agrees?.(versions[loser].data, data)) return []
-    return { key, loser, ...groupIn(loser, versions[loser], key) }
-  })
-  const disputes = groupBy(losses, ({ key, loser }) => `${loser} ${split.subjectOf(key)}`)
-  const lost = [...disputes.values()].map((groups): Version => {
-    const disputed = groups.map(({ key }) => key)
-    const { stamp } = groups.reduce((latest, each) => (each.stamp.at > latest.stamp.at ? each : latest))
-    const hadItWon = join([...decisions, ...groups])
-    return { data: disputedAlone(type, hadItWon, disputed), editedBy: stamp.by, editedAt: stamp.at, disputed }
+    const { value, stamp } = groupIn(loser, versions[loser], key)
+    const hadItWon = join([...decisions, { key, value }])
+    return [{ data: disputedAlone(type, hadItWon, key), editedBy: stamp.by, editedAt: stamp.at, disputed: [key] }]
   })
 
   const [{ editedBy, editedAt }] = newestFirst(ours, theirs)

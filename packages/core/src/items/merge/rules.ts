@@ -14,10 +14,6 @@ export type Groups = Record<string, unknown>
 
 export interface Split<Data = Fields> extends Sides<Groups> {
   join(groups: Groups): Data
-  /** The key under which one version knows a group, if that differs, as for a part that only the other side split off. */
-  ownKey?(side: Side | 'base', key: string): string
-  /** Lost groups with one subject share a conflict copy, such as the title in each part of a series. */
-  subjectOf?(key: string): string
 }
 
 /** One value that keeps what both sides did to a group, and the side that counts as its author. */

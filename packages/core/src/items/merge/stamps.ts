@@ -64,9 +64,9 @@ function stampOver(previous: Stamp, stamp: Stamp): Stamp {
 
 /** The version that follows `previous` when someone saves `data`. Each group that they changed gets their stamp. */
 export function revisedVersion(type: ItemType, previous: Version, data: Fields, stamp: Stamp): Version {
-  const { keys, ours, theirs, ownKey } = splitVersions(type, { base: previous.data, ours: data, theirs: previous.data })
+  const { keys, ours, theirs } = splitVersions(type, { base: previous.data, ours: data, theirs: previous.data })
   const stamps = withStampedKeys(keys, previous).map((key): [string, Stamp] => {
-    const before = stampOf(previous, ownKey('theirs', key))
+    const before = stampOf(previous, key)
     return [key, sameValue(ours[key], theirs[key]) ? before : stampOver(before, stamp)]
   })
   return { data, editedBy: stamp.by, editedAt: stamp.at, stamps: packStamps(previous, stamps) }
