@@ -20,7 +20,7 @@ export async function add({ dice, ledger, log, newText, sectionId }: World, auth
 /** Makes the queue three batches long. Ids are random, so the story's other edits fall in any of the three. */
 export async function fillQueue({ ledger, sectionId }: World, author: Phone) {
   const data = { docType: 'other', notes: 'x'.repeat(60_000) }
-  const ids = Array.from({ length: Math.ceil((1.6 * MAX_BATCH_CHARS) / data.notes.length) }, author.vault.newId)
+  const ids = Array.from({ length: Math.ceil((2 * MAX_BATCH_CHARS) / data.notes.length) }, author.vault.newId)
   await author.vault.save(
     sectionId,
     ids.map((id) => ({ op: 'put', id, type: 'document', data: { ...data, title: id } }))
