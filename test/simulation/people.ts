@@ -18,7 +18,10 @@ export async function add({ dice, ledger, log, newText, sectionId }: World, auth
 }
 
 /** Makes the queue three batches long. Ids are random, so the story's other edits fall in any of the three. */
-export async function fillQueue({ ledger, sectionId }: World, author: Phone) {
+export async function fillQueue({ dice, ledger, log, phones, sectionId }: World) {
+  const author = dice.pick(phones.filter(({ state }) => (state.sections[sectionId]?.role ?? 'viewer') !== 'viewer'))
+  if (!author) return
+  log(`${author.name}: fillQueue`)
   const data = { docType: 'other', notes: 'x'.repeat(60_000) }
   const ids = Array.from({ length: Math.ceil((2 * MAX_BATCH_CHARS) / data.notes.length) }, author.vault.newId)
   await author.vault.save(

@@ -6,6 +6,8 @@ import type { Phone } from './phone'
 import { createWorld, DAY, START, type World } from './world'
 
 const STEPS = 70
+/** A long queue is slow to play, so only one story in this many has one. */
+const LONG_QUEUE_EVERY = 5
 const MAX_CALM_ROUNDS = 10
 const CLOCKS = [0, START - 400 * DAY, START - DAY, START, START + DAY, Date.parse('2999-01-01')]
 
@@ -18,7 +20,6 @@ type Event = [
 const EVENTS = {
   sync: [26, 'phones', (_, phone) => phone.vault.sync()],
   add: [4, 'phones', people.add],
-  fillQueue: [0.2, 'phones', people.fillQueue],
   edit: [26, 'phones', people.edit],
   openForm: [4, 'phones', people.openForm],
   attach: [5, 'phones', people.attach],
@@ -67,7 +68,9 @@ async function trouble(world: World) {
   const { backups, begin, dice, host, log, phones, wire } = world
   wire.faultRate = dice.pick([0.03, 0.1, 0.25])!
   const restoreRate = dice.pick([0, 0.03, 0.06, 0.06])!
+  const longQueueStep = world.seed % LONG_QUEUE_EVERY === 0 ? dice.below(STEPS / 2) : undefined
   for (let step = 0; step < STEPS; step++) {
+    if (step === longQueueStep) begin(people.fillQueue(world))
     const name = dice.weighted(WEIGHTS) as keyof typeof EVENTS
     const [, who, act]: Event = EVENTS[name]
     const actor = dice.pick(world[who])!

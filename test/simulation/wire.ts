@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises'
+import { MAX_BATCH_CHARS } from '@tendfold/api'
 import type { Dice } from './dice'
 import type { Host } from './host'
 
@@ -86,6 +87,7 @@ export class Wire {
   }
 }
 
-function describe({ from, method, url }: Request) {
-  return `${from} ${method} ${new URL(url).pathname.replace(/-[-0-9a-f]{27}/g, '')}`
+function describe({ from, method, url, payload = '' }: Request) {
+  const size = payload.length > MAX_BATCH_CHARS ? ' (a full batch)' : ''
+  return `${from} ${method} ${new URL(url).pathname.replace(/-[-0-9a-f]{27}/g, '')}${size}`
 }

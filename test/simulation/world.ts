@@ -42,7 +42,7 @@ export async function createWorld(host: Host, seed: number, log: (line: string) 
   const surprises: unknown[] = []
   let texts = 0
   return {
-    ...{ host, dice, wire, ledger, log, owners, members, phones, profileId, sectionId, surprises },
+    ...{ seed, host, dice, wire, ledger, log, owners, members, phones, profileId, sectionId, surprises },
     backups: [] as Backup[],
     /** The item as it was when each person opened its form. */
     forms: new Map<Phone, Item<EditedType>>(),
