@@ -37,6 +37,22 @@ test('a series starts on its first chosen weekday, and asks which to change', as
   await expect(button(page, /Therapy/)).toHaveCount(3)
 })
 
+test('undoing a series’ new day shows the visit on its former day', async ({ phone: { page } }) => {
+  await button(page, 'Add an appointment').click()
+  await fillFields(page, { Title: 'Dialysis', Date: '2027-01-14', Starts: '08:00' })
+  await button(page, /^Repeat:/).click()
+  await pick(page, 'Weekly')
+  await saveAppointment(page)
+  await button(page, 'Edit').click()
+  await fillFields(page, { Date: '2027-01-15' })
+  await button(page, 'Save').click()
+  await button(page, /All of them/).click()
+  await expect(mentioning(page, 'Friday, January 15')).toBeVisible()
+  await button(page, 'Undo').click()
+  await expect(mentioning(page, 'Thursday, January 14')).toBeVisible()
+  await expect(mentioning(page, 'No longer in the series')).toHaveCount(0)
+})
+
 test('a visit that was put off to the end leaves the repeat alone, and is stopped alone', async ({
   phone: { page },
 }) => {
