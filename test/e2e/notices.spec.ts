@@ -42,6 +42,31 @@ test('an editor made a viewer gets the item back, and can read what they typed',
   await expect(mentioning(page, 'not saved')).toHaveCount(0)
 })
 
+test('a refused cancellation names the visit and what still holds, and can be saved again', async ({
+  phone,
+  openPhone,
+}) => {
+  const sam = await openPhone('sam')
+  const { page } = sam
+  await bookTherapy(phone)
+  const made = await share(phone, sam, 'calendar', 'editor')
+  await sam.setOffline(true)
+  for (const name of ['Not now', /^Tue 12 Physical therapy/, /^Cancel this visit/]) await button(page, name).click()
+  await expect(button(page, 'Put it back')).toBeVisible()
+  await setRole(phone, made, 'viewer')
+  await reconnect(sam)
+
+  await button(page, '1 change was not saved').click()
+  const note = page.getByRole('group', { name: 'You can only view this section' })
+  await expect(note).toContainText(
+    /Physical therapy · Jan\s12,\s2027 at 10:00.*Cancelled.*What still holds.*Going ahead/
+  )
+  await setRole(phone, made, 'editor')
+  await sam.sync()
+  await button(page, 'Save it again').click()
+  await expect(button(page, 'Put it back')).toBeVisible()
+})
+
 test('a change to a deleted item can be saved as new', async ({ phone, openPhone }) => {
   const sam = await openPhone('sam')
   const { page } = sam
@@ -88,7 +113,10 @@ test('only the tab of the section that goes is closed, with how many changes wer
   )
   expect((await sam.routes()).open).toEqual(['Profiles', 'ProfileHub'])
   await row(page, '2 sections').click()
+  await expect(shown(page, 'Use the side door.')).toBeVisible()
+  await expect(mentioning(page, 'Dana')).toHaveCount(0)
   await button(page, 'Dismiss all').click()
+  await page.getByRole('dialog').getByRole('button', { name: 'Dismiss' }).click()
   await expect(button(page, /, \d+ items?/)).toHaveText([/Document Vault/])
 })
 

@@ -1,7 +1,8 @@
 import { findOccurrence, scheduleEdit, visitNotesEdit } from '@tendfold/core/calendar'
 import { findItem, itemsOfType, ownWordsIn } from '@tendfold/core/items'
-import { change, saveAgain } from '@tendfold/core/vault'
+import { change, saveAgain, standingOf } from '@tendfold/core/vault'
 import { expect, test } from 'vitest'
+import { describeRefusal } from '../../mobile/src/components/sync/describeRefusal'
 import { item, part } from '../../packages/core/src/calendar/__tests__/content'
 import type { Device } from '../support/device'
 import { openConnected, photo, syncFully } from '../sync/household'
@@ -42,7 +43,7 @@ test('a dose that was refused applies to the existing medication once Ben can ed
   expect(stateOf(ben).notices).toEqual([])
 })
 
-test('a refused cancellation, visit note and file know their appointment, and can be saved again', async () => {
+test('a refused cancellation, visit note and file name the visit and what holds, and can be saved again', async () => {
   const data = { salt: 'salt', parts: [part('2027-03-01 10:00')] }
   const { ann, ben, sectionId, id, makeBen, contentOn } = await sharedItem('calendar', 'appointment', data)
   const visit = findOccurrence(contentOn(ben), id)!
@@ -55,6 +56,18 @@ test('a refused cancellation, visit note and file know their appointment, and ca
   expect(stateOf(ben).notices).toMatchObject(
     Array(3).fill({ parent: { id, data: { parts: [{ details: { title: 'Cardiology' } }] } } })
   )
+  for (const notice of stateOf(ben).notices) {
+    const standing = standingOf(stateOf(ben).sections[sectionId], contentOn(ben), notice.item)
+    const { subject, entered, holding } = describeRefusal(notice, standing, contentOn(ben))
+    expect(subject).toMatch(/^Cardiology · Mar\s1,\s2027 at 10:00/)
+    expect([...entered, ...holding].map(({ value }) => value)).toEqual(
+      {
+        scheduleChange: ['Cancelled', 'Going ahead'],
+        visitNotes: ['The office called', 'None'],
+        attachment: ['label.jpg', 'None'],
+      }[notice.item.type]
+    )
+  }
   await makeBen('editor')
   for (const notice of stateOf(ben).notices) await saveAgain(ben.vault, notice.id)
   await syncFully(ben, ann)
