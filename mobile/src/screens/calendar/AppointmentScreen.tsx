@@ -57,7 +57,7 @@ function AppointmentPage({ open, occurrence }: { open: OpenSection; occurrence: 
           <AppointmentHeading {...visit} />
           {problem && <Callout message={t(`visit.problem.${problem}`, { name: relative.displayName })} />}
           <AppointmentConflicts {...visit} />
-          <UnseenChanges itemId={appointment.id} visit={occurrence} />
+          <UnseenChanges item={appointment} visit={occurrence} />
           {isAhead && <ReminderNotice />}
           {isAhead && isCopied && <CopyNotice />}
           <AppointmentFacts {...visit} />

@@ -58,7 +58,7 @@ export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'
               {Header && <Header {...shown} />}
             </ItemHeading>
             {!wide && conflicts}
-            <UnseenChanges itemId={itemId} />
+            <UnseenChanges item={item} />
             <ItemDetails item={item} relative={open.relative} told={[...subtitleFields, ...toldFields]} />
           </>
           <>
