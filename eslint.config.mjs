@@ -21,6 +21,7 @@ const CORE = `${import.meta.dirname}/packages/core/src`
 /** The core's folders, from the ground up. Each may import only from the floors below its own. */
 const CORE_FLOORS = [
   ['device', 'errors', 'pacing', 'pdf', 'time'],
+  ['repeats'],
   ['cache', 'crypto', 'items', 'lock'],
   ['state'],
   ['replica'],
@@ -28,7 +29,7 @@ const CORE_FLOORS = [
   ['sharing'],
   ['vault'],
   ['billing', 'calendar', 'emergency'],
-  ['alerts'],
+  ['alerts', 'schedule'],
   ['deviceCopy', 'export', 'ics', 'reminders', 'search'],
   ['watch'],
 ]

@@ -1,17 +1,14 @@
 import { randomUUID } from 'node:crypto'
 import {
   findClashes,
-  firstDayOf,
   followUpDraft,
   newDraft,
   nextOccurrences,
   partOf,
-  patternOn,
-  readPattern,
   validateDraft,
-  writeRule,
   type AppointmentDraft,
 } from '@tendfold/core/calendar'
+import { firstDayOf, patternOn, readPattern, writeRule } from '@tendfold/core/repeats'
 import { describeRepeat } from '@tendfold/mobile/src/components/calendar/repeatWords'
 import { describe, expect, it } from 'vitest'
 import {

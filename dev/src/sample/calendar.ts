@@ -1,5 +1,6 @@
 import { findOccurrence, questionEdit, rideEdit, scheduleEdit, visitNotesEdit } from '@tendfold/core/calendar'
-import type { Details, Occurrence, Repeat, Timing } from '@tendfold/core/calendar'
+import type { Details, Occurrence, Timing } from '@tendfold/core/calendar'
+import type { Repeat } from '@tendfold/core/repeats'
 import { weekdayOf } from '@tendfold/core/time'
 import type { Edit } from '@tendfold/core/vault'
 import type { ContactIds } from './directory'

@@ -1,4 +1,5 @@
-import { endingOf, readPattern, type Occurrence, type Part, type Pattern } from '@tendfold/core/calendar'
+import { endingOf, type Occurrence, type Part } from '@tendfold/core/calendar'
+import { readPattern, type Pattern } from '@tendfold/core/repeats'
 import { addDays, isDay } from '@tendfold/core/time'
 import { t } from '../../i18n'
 import { formatDay, type DayStyle } from '../../i18n/format'

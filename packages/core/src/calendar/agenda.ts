@@ -2,7 +2,8 @@ import { findItem, type SectionContent } from '../items'
 import { addDays, daysBetween, wallClockAt, type Day } from '../time'
 import { expand, type OccurrenceFilter, type Walk } from './expand'
 import { daysSpanned, type Occurrence } from './occurrence'
-import { ruleOf, soleDateOf, type Direction } from '../items/series'
+import { ruleOf, soleDateOf } from '../items/series'
+import type { Direction } from '../repeats'
 import { seriesOf } from './series'
 
 /** Clocks around the world are up to 26 hours apart, so their dates differ by two at most. */

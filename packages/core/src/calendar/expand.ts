@@ -1,7 +1,7 @@
 import { itemsOfType, memoize, type Part, type SectionContent } from '../items'
 import { addDays, compareDays, type Day } from '../time'
 import type { Occurrence } from './occurrence'
-import type { Direction } from '../items/series'
+import type { Direction } from '../repeats'
 import { seriesOf, singlesOf, type Series, type Slot } from './series'
 
 /**

@@ -1,7 +1,8 @@
 import { groupBy, itemsOfType, memoize, type Item, type Part, type SectionContent } from '../items'
 import { addDays, isTimeZone, type Day } from '../time'
 import { buildOccurrence, recordOf, type Occurrence, type OccurrenceRecord } from './occurrence'
-import { firstDates, givesDate, hasDate, ruleOf, soleDateOf, withEnding, type Direction } from '../items/series'
+import { firstDates, givesDate, hasDate, ruleOf, soleDateOf, withEnding } from '../items/series'
+import type { Direction } from '../repeats'
 
 /** The day on which an occurrence starts. It is cheap to know, whereas building the occurrence needs time zone work. */
 export interface Slot {

@@ -5,7 +5,6 @@ import {
   foldText,
   groupBy,
   itemsOfType,
-  LATEST_DAY,
   memoize,
   searchable,
   UNLOADED_CONTENT,
@@ -16,8 +15,8 @@ import {
   type Searchable,
   type SectionContent,
 } from '../items'
+import { LATEST_DAY, type Day } from '../time'
 import { inSlices } from '../pacing'
-import type { Day } from '../time'
 import { narrowing } from './sectionIndex'
 
 /** An appointment, or one date of it that has records, with all the text that could make it match. */

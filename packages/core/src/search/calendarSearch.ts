@@ -1,6 +1,6 @@
 import { isGoingAhead, type Occurrence } from '../calendar'
 import { nearest, occurrencesFrom } from '../calendar/agenda'
-import type { Direction } from '../items/series'
+import type { Direction } from '../repeats'
 import { relativeZoneOf, Series, seriesOf } from '../calendar/series'
 import { fewOfEach } from '../calendar/views/fewOfEach'
 import {

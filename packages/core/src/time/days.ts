@@ -17,6 +17,13 @@ export const DAY_MS = 86_400_000
 export const daySchema = z.iso.date()
 export const timeSchema = z.iso.time({ precision: -1 })
 
+export const EARLIEST_DAY = '1900-01-01'
+export const LATEST_DAY = '2999-12-31'
+
+/** A day on which something can be planned. */
+export const calendarDaySchema = daySchema.refine((day) => day >= EARLIEST_DAY && day <= LATEST_DAY)
+export const isCalendarDay = (text: string): boolean => calendarDaySchema.safeParse(text).success
+
 export function isDay(text: string): boolean {
   return daySchema.safeParse(text).success
 }

@@ -1,4 +1,4 @@
-import { monthWeeksOf, patternOn, writeRule, type Pattern } from '@tendfold/core/calendar'
+import { monthWeeksOf, patternOn, writeRule, type Pattern } from '@tendfold/core/repeats'
 import { weekdayOf, type Day } from '@tendfold/core/time'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'

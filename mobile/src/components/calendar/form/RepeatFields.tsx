@@ -1,14 +1,5 @@
-import {
-  REPEAT_UNITS,
-  firstDayOf,
-  keepsRepeat,
-  partOf,
-  patternOn,
-  readPattern,
-  validateDraft,
-  writeRule,
-  type AppointmentDraft,
-} from '@tendfold/core/calendar'
+import { keepsRepeat, partOf, validateDraft, type AppointmentDraft } from '@tendfold/core/calendar'
+import { REPEAT_UNITS, firstDayOf, patternOn, readPattern, writeRule } from '@tendfold/core/repeats'
 import { useFormikContext } from 'formik'
 import { useState, type ReactElement } from 'react'
 import { useServices } from '../../../hooks/useServices'

@@ -1,4 +1,5 @@
-import { MAX_REPEAT_NUMBER, validateDraft, type AppointmentDraft } from '@tendfold/core/calendar'
+import { validateDraft, type AppointmentDraft } from '@tendfold/core/calendar'
+import { MAX_REPEAT_NUMBER } from '@tendfold/core/repeats'
 import { t } from '../../../i18n'
 import type { FormProblems } from '../../form'
 

@@ -1,7 +1,6 @@
 import {
   draftEdits,
   draftOf,
-  firstDayOf,
   followUpDraft,
   newDraft,
   planRevision,
@@ -10,6 +9,7 @@ import {
   type Occurrence,
   type Revision,
 } from '@tendfold/core/calendar'
+import { firstDayOf } from '@tendfold/core/repeats'
 import { saveCopyChoice, type CopyChoice } from '@tendfold/core/deviceCopy'
 import type { SectionContent } from '@tendfold/core/items'
 import { useState } from 'react'

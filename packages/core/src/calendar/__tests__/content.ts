@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
-import { findOccurrence, type Details, type Part, type Repeat, type Timing } from '@tendfold/core/calendar'
+import { findOccurrence, type Details, type Part, type Timing } from '@tendfold/core/calendar'
+import type { Repeat } from '../../repeats'
 import { dataSchemas, type Item, type ItemData, type ItemType, type SectionContent } from '@tendfold/core/items'
 
 export const NEW_YORK = 'America/New_York'

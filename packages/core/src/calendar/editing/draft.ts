@@ -1,8 +1,10 @@
+import { MAX_EXTRA_DAYS, type Edit, type Part } from '../../items'
 import {
   MINUTE_MS,
   addDays,
   addMinutes,
   daysBetween,
+  isCalendarDay,
   isTime,
   minutesBetween,
   wallClockAt,
@@ -10,18 +12,18 @@ import {
   type Time,
   type WallClock,
 } from '../../time'
-import { MAX_EXTRA_DAYS, isCalendarDay, type Edit, type Part } from '../../items'
 import type { Occurrence } from '../occurrence'
 import { offsetsProblem } from '../offsets'
-import { ruleMovedTo } from '../pattern'
+import { endingOf } from '../../items/series'
 import {
   NO_REPEAT,
   repeatDraftOf,
   repeatOf,
   repeatProblems,
+  ruleMovedTo,
   type RepeatDraft,
   type RepeatProblems,
-} from './repeatDraft'
+} from '../../repeats'
 
 /** The values of the appointment form. Days and times are on the clocks of `timeZone`. */
 export interface AppointmentDraft extends RepeatDraft {
@@ -107,7 +109,7 @@ export function draftOf({ appointment, part, timing, details }: Occurrence): App
     notes,
     reminderMinutes,
     needsRide,
-    ...repeatDraftOf(part, appointment.data.parts),
+    ...repeatDraftOf(part.repeat && { ...part.repeat, ending: endingOf(appointment.data.parts) }, part.timing.day),
   }
 }
 

@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow'
 import { addMinutes, daysBetween, type Day } from '../../time'
-import { ruleMovedTo } from '../pattern'
-import { minutesOf, type Details, type Ending, type Timing } from '../../items'
+import { ruleMovedTo, type Ending } from '../../repeats'
+import { minutesOf, type Details, type Timing } from '../../items'
 import { partOf, type AppointmentDraft } from './draft'
 
 /** What a user changed in the form. Whatever is absent stays as each occurrence has it. */

@@ -1,6 +1,6 @@
 import { addDays, daysBetween, weekStart, type Day } from '../../time'
 import type { Occurrence } from '../occurrence'
-import { MONDAY, readPattern } from '../pattern'
+import { MONDAY, readPattern } from '../../repeats'
 
 const UNIT_DAYS = { day: 1, week: 7, month: 31, year: 366 }
 const HALF_MONTH_DAYS = 15

@@ -1,8 +1,8 @@
 import { addDays, daysBetween, isTimeZone, type Day } from '../../time'
 import type { Occurrence } from '../occurrence'
 import { datesOf, endingOf, firstDates, hasDate, ruleOf, singlePart, splitAt, withEnding } from '../../items/series'
-import { readPattern, ruleMovedTo } from '../pattern'
-import type { Ending, Part } from '../../items'
+import { readPattern, ruleMovedTo, type Ending } from '../../repeats'
+import type { Part } from '../../items'
 import { retimed, type DraftChanges } from './draftChanges'
 import { replacementsAfterMove } from './replacementDates'
 

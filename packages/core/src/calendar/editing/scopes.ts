@@ -5,7 +5,7 @@ import { firstDates, isOneOff, splitAt } from '../../items/series'
 import { seriesOf } from '../series'
 import { draftOf, keepsRepeat, type AppointmentDraft } from './draft'
 import { changesBetween } from './draftChanges'
-import { firstDayOf } from './repeatDraft'
+import { firstDayOf } from '../../repeats'
 
 /** Which visits of a series an edit applies to. */
 export type EditScope = 'one' | 'following' | 'all'

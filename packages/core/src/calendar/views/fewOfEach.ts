@@ -1,5 +1,5 @@
 import type { OccurrenceFilter } from '../expand'
-import type { Direction } from '../../items/series'
+import type { Direction } from '../../repeats'
 
 /**
  * A filter that passes the `count` occurrences of each appointment nearest to `now`. It refuses the rest, which ends

@@ -1,5 +1,5 @@
 import { splitAt } from '../../items/series'
-import { WEEKDAYS } from '../../calendar/pattern'
+import { WEEKDAYS } from '../../repeats'
 import type { Part } from '../../items'
 import { addDays, daysBetween, type Day } from '../../time'
 import { partGiving } from '../parts'

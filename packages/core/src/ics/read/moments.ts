@@ -1,5 +1,5 @@
-import { EARLIEST_DAY, LATEST_DAY, type Timing } from '../../items'
-import { addDays, instantOf, wallClockAt, type Day, type Time } from '../../time'
+import { type Timing } from '../../items'
+import { EARLIEST_DAY, LATEST_DAY, addDays, instantOf, wallClockAt, type Day, type Time } from '../../time'
 import { Refusal, type Caveat } from '../problems'
 import type { Property } from './components'
 import { parseDate } from './values'

@@ -1,5 +1,5 @@
 import ICAL from 'ical.js'
-import { splitRule } from '../../items/series'
+import { splitRule } from '../../repeats'
 import { isDay, type Day, type Time } from '../../time'
 import { Refusal } from '../problems'
 

@@ -1,5 +1,5 @@
 import { WINDOWS_TO_IANA_MAP } from 'windows-iana'
-import { readRule } from '../../items/series'
+import { readRule } from '../../repeats'
 import { MINUTE_MS, fromWallMs, isTimeZone, toWallMs, wallClockAt, type Day } from '../../time'
 import { Refusal } from '../problems'
 import { listOf, valueOf, type Component } from './components'

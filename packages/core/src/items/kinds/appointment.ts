@@ -1,12 +1,8 @@
 import { z } from 'zod'
-import { addDays, daySchema, minutesBetween, timeSchema } from '../../time/index'
+import { repeatSchema } from '../../repeats'
+import { addDays, calendarDaySchema, minutesBetween, timeSchema } from '../../time/index'
 
-export const EARLIEST_DAY = '1900-01-01'
-export const LATEST_DAY = '2999-12-31'
 export const MAX_EXTRA_DAYS = 366
-
-const calendarDaySchema = daySchema.refine((day) => day >= EARLIEST_DAY && day <= LATEST_DAY)
-export const isCalendarDay = (text: string): boolean => calendarDaySchema.safeParse(text).success
 
 /** When something happens, on the clocks of its own zone. */
 const timingSchema = z.looseObject({
@@ -27,18 +23,6 @@ const detailsSchema = z.looseObject({
   notes: z.string(),
   reminderMinutes: z.array(z.int()),
   needsRide: z.boolean(),
-})
-
-const repeatSchema = z.looseObject({
-  /** An RRULE that picks days, with no ending of its own, such as `FREQ=WEEKLY;BYDAY=MO,WE,FR`. */
-  rule: z.string(),
-  /** Absent when it never ends. `until` is included, and `count` counts this part alone, skipped days too. */
-  ending: z
-    .discriminatedUnion('type', [
-      z.looseObject({ type: z.literal('until'), day: calendarDaySchema }),
-      z.looseObject({ type: z.literal('count'), count: z.int().min(1) }),
-    ])
-    .optional(),
 })
 
 const partSchema = z.looseObject({
@@ -94,8 +78,6 @@ export const calendarSchemas = {
 export type AppointmentData = z.infer<typeof calendarSchemas.appointment>
 export type Timing = z.infer<typeof timingSchema>
 export type Details = z.infer<typeof detailsSchema>
-export type Repeat = z.infer<typeof repeatSchema>
-export type Ending = NonNullable<Repeat['ending']>
 export type Part = z.infer<typeof partSchema>
 export type OccurrenceStatus = z.infer<typeof calendarSchemas.scheduleChange>['status']
 export type Driver = NonNullable<z.infer<typeof calendarSchemas.ride>['driver']>

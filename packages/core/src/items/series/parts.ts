@@ -1,5 +1,6 @@
-import { addDays, type Day } from '../../time'
-import { EARLIEST_DAY, type Ending, type Part } from '../kinds/appointment'
+import { type Part } from '../kinds/appointment'
+import { EARLIEST_DAY, addDays, type Day } from '../../time'
+import type { Ending } from '../../repeats'
 import { ruleOf } from './rule'
 
 /** The original date of a part that gives one occurrence. */

@@ -1,7 +1,7 @@
-import type { Day } from '../../time'
-import { endingOf, readRule, ruleOf } from '../../items/series'
-import { readPattern, writeRule } from '../pattern'
-import { isCalendarDay, type Ending, type Part, type Repeat } from '../../items'
+import { isCalendarDay, type Day } from '../time'
+import { readPattern, writeRule } from './pattern'
+import type { Ending, Repeat } from './repeat'
+import { readRule } from './rule'
 
 export const MAX_REPEAT_NUMBER = 999
 
@@ -25,12 +25,13 @@ export interface RepeatProblems {
 
 export const NO_REPEAT: RepeatDraft = { rule: '', every: '1', ends: 'never', until: '', count: '10' }
 
-export function repeatDraftOf(part: Part, parts: readonly Part[]): RepeatDraft {
-  if (!part.repeat) return NO_REPEAT
-  const pattern = ruleOf(part) && readPattern(part.repeat.rule, part.timing.day)
-  const ending = endingOf(parts)
+/** `day` is where the repeat starts. */
+export function repeatDraftOf(repeat: Repeat | undefined, day: Day): RepeatDraft {
+  if (!repeat) return NO_REPEAT
+  const { rule, ending } = repeat
+  const pattern = readRule(day, { rule }) && readPattern(rule, day)
   return {
-    rule: pattern ? writeRule({ ...pattern, interval: 1 }) : part.repeat.rule,
+    rule: pattern ? writeRule({ ...pattern, interval: 1 }) : rule,
     every: String(pattern?.interval ?? 1),
     ends: ending?.type ?? 'never',
     until: ending?.type === 'until' ? ending.day : '',

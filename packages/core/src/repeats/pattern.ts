@@ -1,5 +1,5 @@
 import { addDays, weekdayOf, type Day } from '../time'
-import { splitRule } from '../items/series'
+import { splitRule } from './rule'
 
 /** A repeat that is simple enough for the form to edit and for the app to put in words. Weekday 0 is Sunday. */
 export type Pattern = { interval: number } & (

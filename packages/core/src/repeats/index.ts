@@ -1,0 +1,4 @@
+export * from './draft'
+export * from './pattern'
+export * from './repeat'
+export * from './rule'
