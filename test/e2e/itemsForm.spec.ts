@@ -52,7 +52,7 @@ test('a secret is masked until revealed, masks again on leaving, and is never fo
     await expect(shown(page, 'Tulip 42')).toBeVisible()
   }
   await startInSection(page, 'Financial Vault')
-  await addItem(page, { Institution: 'Harbor Bank', 'Account number': '00447100', Password: ' Tulip 42 ' })
+  await addItem(page, { Institution: 'Harbor Bank', 'Account number': '00447100', Password: ' Tulip 42 ' }, 'Account')
   await expect(body).not.toContainText(/Tulip|00447100/)
   await reveal()
   await expect(body).not.toContainText('00447100')

@@ -56,7 +56,7 @@ for (const [answer, kept] of [
   test(`a conflict copy shows what differs, masked, and "${answer}" settles it`, async ({ phone, server }) => {
     const { page } = phone
     await startInSection(page, 'Financial Vault')
-    await addItem(page, { Institution: 'Harbor Bank', 'Account number': '4471', Password: 'first' })
+    await addItem(page, { Institution: 'Harbor Bank', 'Account number': '4471', Password: 'first' }, 'Account')
     const tablet = await openTablet(phone, server.url)
     const account = await receive(tablet, 'account')
     await phone.setOffline(true)

@@ -11,7 +11,7 @@ test('with the lock on, showing or copying a secret takes the check, in the form
     await answerCheck(phone, passed)
   }
   await startInSection(page, 'Financial Vault')
-  await addItem(page, { Institution: 'Harbor Bank', 'Account number': '00447100', Password: 'Tulip42' })
+  await addItem(page, { Institution: 'Harbor Bank', 'Account number': '00447100', Password: 'Tulip42' }, 'Account')
   await setLock(phone, 300)
 
   await press('Show: Password', false)
@@ -37,7 +37,7 @@ test('a secret is edited unmasked: after the check, or at once if it is empty', 
   const { page } = phone
   const [empty, saved] = [field(page, 'Password'), field(page, 'Account number')]
   await startInSection(page, 'Financial Vault')
-  await addItem(page, { Institution: 'Harbor Bank', 'Account number': '4471' })
+  await addItem(page, { Institution: 'Harbor Bank', 'Account number': '4471' }, 'Account')
   await setLock(phone, 300)
   await button(page, 'Edit').click()
 

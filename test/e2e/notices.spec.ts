@@ -128,7 +128,7 @@ test('an edit that a restored server lost becomes a notice, with its secret behi
   const sam = await openPhone('sam')
   const { page } = sam
   await startInSection(phone.page, 'Financial Vault')
-  await addItem(phone.page, { Institution: 'Harbor Bank', 'Account number': '4471', Password: 'first' })
+  await addItem(phone.page, { Institution: 'Harbor Bank', 'Account number': '4471', Password: 'first' }, 'Account')
   await share(phone, sam, 'financial')
 
   const pool = createPool(server.databaseUrl)

@@ -12,7 +12,7 @@ test('a deleted item comes back with Undo and from Recently deleted, until Delet
     await expect(shown(page, 'No accounts yet')).toBeVisible()
   }
   await startInSection(page, 'Financial Vault')
-  await addItem(page, { Institution: 'Harbor Bank', 'Account number': '4471', Password: 'Tulip42' })
+  await addItem(page, { Institution: 'Harbor Bank', 'Account number': '4471', Password: 'Tulip42' }, 'Account')
   await goBack(page)
   await deleteAccount()
   await button(page, 'Undo').click()

@@ -4,7 +4,7 @@ import { openDevice, type Device } from '../../support/device'
 import type { Phone } from './phone'
 import { button, fillFields } from './screen'
 
-/** From a list. `kind` answers the Medical Log's question. */
+/** From a list. `kind` answers the question of a section that has several kinds. */
 export async function openNewItem(page: Page, kind?: string) {
   await button(page, /^Add an? /).click()
   if (kind) await button(page, kind).click()

@@ -23,6 +23,7 @@ const FIELD_ICONS: Record<FieldType, IconName> = {
   due: 'calendar',
   instant: 'clock',
   contact: 'user',
+  account: 'credit-card',
   internal: 'info',
   doses: 'rotate-ccw',
   choice: 'tag',

@@ -1,11 +1,12 @@
 import type { DueDraft, NamedField } from '@tendfold/core/items'
-import type { Relative } from '@tendfold/core/vault'
 import { useField } from 'formik'
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react'
 import type { TextInput } from 'react-native'
+import type { OpenSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { ChoiceField, DayTimeField, SwitchField, TextField, useFormField, type FieldProps } from '../form'
 import { Callout } from '../ui'
+import { AccountField } from './AccountField'
 import { ContactField } from './ContactField'
 import { choiceWords, fieldWords } from './fieldWords'
 import { AS_TYPED, KEYBOARDS } from './keyboards'
@@ -61,14 +62,19 @@ function KindChoiceField({ field, ...props }: FieldProps & { field: NamedField }
 
 interface ItemFieldProps {
   field: NamedField
-  relative: Relative
+  open: OpenSection
   autoFocus: boolean
   /** Ready answers, under a text field. */
   children?: ReactNode
 }
 
 /** The control for one declared field. */
-export function ItemField({ field, relative, autoFocus, children }: ItemFieldProps): ReactElement | null {
+export function ItemField({
+  field,
+  open: { relative, content },
+  autoFocus,
+  children,
+}: ItemFieldProps): ReactElement | null {
   if (field.setByAction) return null
   const props = { name: field.name, label: fieldWords(field, 'label'), hint: fieldWords(field, 'hint') }
   switch (field.type) {
@@ -86,6 +92,8 @@ export function ItemField({ field, relative, autoFocus, children }: ItemFieldPro
       return <DayTimeField {...props} mode="date" required={field.required} />
     case 'due':
       return <DueField {...props} relativeName={relative.displayName} />
+    case 'account':
+      return <AccountField {...props} content={content} />
     case 'contact':
       return <ContactField {...props} profileId={relative.id} />
     default:

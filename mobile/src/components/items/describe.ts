@@ -1,4 +1,5 @@
 import {
+  dueOf,
   fieldsOf,
   findLinked,
   KINDS,
@@ -9,11 +10,13 @@ import {
   type KindItem,
   type NamedField,
   type SectionContent,
+  type StoredDue,
 } from '@tendfold/core/items'
 import { wallClockAt } from '@tendfold/core/time'
 import { t } from '../../i18n'
 import { isolate } from '../../i18n/direction'
 import { formatDay, formatTime, joinParts } from '../../i18n/format'
+import { wordAccount } from './accountWords'
 import { briefWords, choiceWords, fieldWords } from './fieldWords'
 
 export interface ItemLine {
@@ -27,6 +30,8 @@ export interface Surroundings {
   timeZone?: string
   /** Without it, a linked contact goes unnamed. */
   directory?: SectionContent
+  /** The item's own section. Without it, a linked account goes unnamed. */
+  content?: SectionContent
 }
 
 export function wordDayAndTime({ day, time }: Pick<Due, 'day' | 'time'>): string {
@@ -50,7 +55,7 @@ export function wordPeriod(dose: EarlierDose): string {
 }
 
 /** A field's value in the user's words, or '' when it is not set. A secret comes as it is: mask it. */
-function wordValue(item: KindItem, field: NamedField, { timeZone, directory }: Surroundings = {}): string {
+function wordValue(item: KindItem, field: NamedField, { timeZone, directory, content }: Surroundings = {}): string {
   const value = item.data[field.name]
   if (value === undefined || value === '') return ''
   switch (field.type) {
@@ -61,7 +66,9 @@ function wordValue(item: KindItem, field: NamedField, { timeZone, directory }: S
     case 'day':
       return formatDay(String(value), 'medium')
     case 'due':
-      return wordDayAndTime(value as Due)
+      return wordDayAndTime(dueOf(value as StoredDue) as Due)
+    case 'account':
+      return wordAccount(String(value), content)
     case 'instant':
       return timeZone ? wordInstant(Number(value), timeZone) : ''
     case 'doses':
@@ -90,7 +97,10 @@ export function lineOf(item: KindItem, field: NamedField, surroundings?: Surroun
  */
 export function wordTitle(item: KindItem): string {
   const parts = titleParts(item)
-  return (parts.length > 1 ? parts.map(isolate) : parts).join(' ')
+  const title = (parts.length > 1 ? parts.map(isolate) : parts).join(' ')
+  const field = fieldsOf(item.type).find(({ followsTitle }) => followsTitle)
+  const detail = field && wordValue(item, field)
+  return detail ? t('items.titleAndDetail', { title, detail }) : title
 }
 
 /** The fields of an item's summary. A contact's relationship ("Cardiologist") replaces its category ("Doctor"). */

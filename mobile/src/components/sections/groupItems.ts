@@ -48,7 +48,8 @@ const GROUPINGS: { [Name in KindName]: Grouping<Name> } = {
       ({ data }) => stageOf(data, now.day),
       (key) => t(`medications.groups.${key}`)
     ),
-  account: (rows) => [{ key: 'accounts', rows }],
+  bill: (rows) => [{ key: 'bills', heading: t('kinds.bill.plural'), rows }],
+  account: (rows) => [{ key: 'accounts', heading: t('kinds.account.plural'), rows }],
   task: (items, now) =>
     groupsInOrder(
       items,
@@ -59,7 +60,7 @@ const GROUPINGS: { [Name in KindName]: Grouping<Name> } = {
   document: (items) =>
     groupsInOrder(
       items,
-      [...USUAL_DOCUMENT_TYPES, 'other'],
+      [...USUAL_DOCUMENT_TYPES, 'identity', 'other'],
       ({ data }) => data.docType,
       (key) => t(`papers.groups.${key}`)
     ),

@@ -2,6 +2,7 @@ import type { KindName } from '@tendfold/core/items'
 import { contactView } from './directory/contactView'
 import { documentView } from './documents/documentView'
 import { bankAccountView } from './financial/bankAccountView'
+import { billView } from './financial/billView'
 import type { KindView } from './kindView'
 import { factView } from './medical/factView'
 import { medicationView } from './medical/medicationView'
@@ -11,6 +12,7 @@ const VIEWS: { [Name in KindName]: KindView<Name> } = {
   contact: contactView,
   emergencyFact: factView,
   medication: medicationView,
+  bill: billView,
   account: bankAccountView,
   task: taskView,
   document: documentView,

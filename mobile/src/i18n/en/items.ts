@@ -28,6 +28,9 @@ export const items = {
     badEmail: 'Enter one email address, such as name@example.com.',
     badWebsite: 'Enter a web address, such as bank.example.',
     badDate: 'That is not a real date. Choose it again.',
+    badRepeat: 'Check how it repeats.',
+    repeatWithoutDate: 'Choose the date that it starts on, or turn off the repeat.',
+    expiryBeforeIssue: 'The expiry date cannot be before the date issued.',
     stopBeforeStart: 'The stop date cannot be before the start date.',
   },
   unreadable: {
@@ -56,6 +59,15 @@ export const items = {
     copied: 'Copied. The clipboard clears in 60 seconds.',
   },
   other: { ride: 'Driver', visitNotes: 'Visit notes', question: 'Question', attachment: 'File' },
+  titleAndDetail: '{{title}}, {{detail}}',
+  addField: 'Add a field: {{label}}',
+  repeatFrom: '{{repeat}}, from {{day}}',
+  accountLink: {
+    none: 'No account',
+    choose: 'Choose an account',
+    deleted: 'An account that was deleted',
+    unnamed: 'An account in the Financial Vault',
+  },
   link: {
     none: 'No one',
     choose: 'Choose from the Directory',

@@ -79,6 +79,7 @@ export const papers = {
     power_of_attorney: 'Powers of attorney',
     will: 'Wills',
     insurance: 'Insurance',
+    identity: 'Identity papers',
     other: 'Other papers',
   },
   usual: {

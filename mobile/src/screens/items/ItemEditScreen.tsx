@@ -83,7 +83,7 @@ function ItemForm({ open, kind, seen, prefill }: ItemFormProps): ReactElement {
     >
       {seen && !edited && <Callout title={t('items.goneTitle')} message={t('items.goneWhileEditing')} />}
       {fieldsOf(kind).map((field) => (
-        <ItemField key={field.name} field={field} relative={relative} autoFocus={field === firstToFill}>
+        <ItemField key={field.name} field={field} open={open} autoFocus={field === firstToFill}>
           {quickAnswers?.field === field.name && <quickAnswers.Chips name={field.name} open={open} />}
         </ItemField>
       ))}

@@ -1,19 +1,25 @@
 import { z } from 'zod'
-import { daySchema, isDay, isTime, timeSchema } from '../time'
+import { daySchema, isDay } from '../time'
+import type { DueDraft } from './due'
 import { looksLikeEmail, looksLikePhone, looksLikeWebsite } from './formats'
 
 /** What people type freely, and can search for. */
 export const TEXT_TYPES = ['line', 'name', 'notes', 'address', 'phone', 'email', 'website'] as const
 export type TextType = (typeof TEXT_TYPES)[number]
-type StringType = TextType | 'secret' | 'day' | 'contact' | 'internal'
+type StringType = TextType | 'secret' | 'day' | 'contact' | 'account' | 'internal'
 export type FieldType = StringType | 'choice' | 'flag' | 'due' | 'instant' | 'doses'
 
-export type FieldProblem = 'missing' | 'badPhone' | 'badEmail' | 'badWebsite' | 'badDate' | 'stopBeforeStart'
+export type FieldProblem =
+  | 'missing'
+  | 'badPhone'
+  | 'badEmail'
+  | 'badWebsite'
+  | 'badDate'
+  | 'badRepeat'
+  | 'repeatWithoutDate'
+  | 'stopBeforeStart'
+  | 'expiryBeforeIssue'
 
-export interface DueDraft {
-  day: string
-  time: string
-}
 /** A value as a form holds it. Empty text means "not set". */
 export type DraftValue = string | boolean | DueDraft
 
@@ -24,6 +30,12 @@ export interface Field<Schema extends z.ZodType = z.ZodType, Draft extends Draft
   required?: boolean
   /** Changed by a button, such as "Mark as done", and not in the form. */
   setByAction?: boolean
+  /** While it is empty, the form offers it as a small button, since most items do without. */
+  isFolded?: boolean
+  /** Written after the item's title, as in "Electricity, $140". */
+  followsTitle?: boolean
+  /** For a due date: the form asks for no time of day. */
+  isDayOnly?: boolean
   choices?: readonly string[]
   toDraft(stored: z.infer<Schema> | undefined): Draft
   fromDraft(draft: Draft): z.infer<Schema> | undefined
@@ -83,18 +95,6 @@ export function flag(initial: boolean): Field<z.ZodOptional<z.ZodBoolean>, boole
     // A switch that is off by default is stored only while it is on.
     fromDraft: (draft) => (draft || initial ? draft : undefined),
   }
-}
-
-const dueSchema = z.looseObject({ day: daySchema, time: timeSchema.optional() })
-/** A day, and perhaps a time, on the relative's clocks. */
-export type Due = z.infer<typeof dueSchema>
-
-export const due: Field<z.ZodOptional<typeof dueSchema>, DueDraft> = {
-  type: 'due',
-  schema: dueSchema.optional(),
-  toDraft: (stored) => ({ ...stored, day: stored?.day ?? '', time: stored?.time ?? '' }),
-  fromDraft: (draft) => (draft.day === '' ? undefined : { ...draft, time: draft.time || undefined }),
-  check: ({ day, time }) => (day === '' || (isDay(day) && (time === '' || isTime(time))) ? undefined : 'badDate'),
 }
 
 const LATEST_INSTANT = Date.UTC(9999, 0)

@@ -3,14 +3,14 @@ import type { Item } from './item'
 import { fieldsOf, isKindItem } from './kinds'
 
 /** Secrets, and what the app fills in from the rest of the section. */
-const WITHHELD_TYPES: FieldType[] = ['secret', 'contact', 'doses', 'internal']
+const WITHHELD_TYPES: FieldType[] = ['secret', 'contact', 'account', 'doses', 'internal']
 /** A file's key, and the salt of an appointment's ids. */
 const WITHHELD_NAMES = ['key', 'salt']
 
-/** A day with its time is one value, as is a list of plain values. */
+/** A day with its time and repeat is one value, as is a list of plain values. */
 function hasParts(value: unknown): value is object {
   if (Array.isArray(value)) return value.some(hasParts)
-  return typeof value === 'object' && value !== null && !('day' in value)
+  return typeof value === 'object' && value !== null && !('day' in value) && !('from' in value && 'repeat' in value)
 }
 
 function valuesIn(data: object): string[] {

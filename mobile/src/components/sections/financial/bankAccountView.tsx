@@ -1,15 +1,12 @@
-import { lastFourOf } from '@tendfold/core/items'
 import type { ReactElement } from 'react'
-import { t } from '../../../i18n'
-import { joinParts } from '../../../i18n/format'
-import { ItemRow, summaryOf } from '../../items'
+import { ItemRow } from '../../items'
+import { describeAccount } from '../../items/accountWords'
 import { callButtonFor, ReachButtons } from '../../items/Reach'
 import type { ItemViewProps, KindView, ListedProps } from '../kindView'
 
 function BankAccountRow(props: ListedProps<'account'>): ReactElement {
-  const { institution, accountNumber, contactPhone } = props.item.data
-  const digits = lastFourOf(accountNumber)
-  const subtitle = joinParts(summaryOf(props.item), digits && t('bankAccounts.endsIn', { digits }))
+  const { institution, contactPhone } = props.item.data
+  const subtitle = describeAccount(props.item)
   return <ItemRow {...props} row={{ subtitle, after: callButtonFor(institution, contactPhone) }} />
 }
 

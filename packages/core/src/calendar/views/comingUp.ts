@@ -1,4 +1,4 @@
-import { passesFilter, sortedItems, type Due, type Item, type SectionContent } from '../../items'
+import { dueOf, passesFilter, sortedItems, type Due, type Item, type SectionContent } from '../../items'
 import { addDays, instantOf, wallClockAt } from '../../time'
 import type { Relative, VaultState } from '../../state'
 import { isGoingAhead, nextOccurrences, occurrencesIn } from '../agenda'
@@ -37,7 +37,7 @@ function tasksOf(relative: Relative, content: SectionContent, now: number): Comi
   const clock = wallClockAt(now, relative.timeZone)
   const lastDay = addDays(clock.day, DUE_WITHIN_DAYS)
   return sortedItems(content, 'task').flatMap((task) => {
-    const due = task.data.dueAt
+    const due = dueOf(task.data.dueAt)
     if (!due || due.day > lastDay || !passesFilter(task, 'open', clock)) return []
     const at = instantOf(due.day, due.time ?? '23:59', relative.timeZone)
     return { type: 'task', key: task.id, relative, at, task, due, overdue: passesFilter(task, 'overdue', clock) }

@@ -1,6 +1,7 @@
 import type { Field } from '../fields'
 import type { Entry, Item } from '../item'
 import type { SectionKind } from '../structure'
+import { bill } from './bill'
 import { contact } from './contact'
 import { document } from './document'
 import { emergencyFact } from './emergencyFact'
@@ -14,7 +15,7 @@ export { ITEM_FILTERS, type ItemFilter, type PersonTest } from './declare'
 export { taskProgress } from './task'
 
 /** Every kind of item outside the Calendar. A section lists its kinds in this order. */
-export const KINDS = { contact, emergencyFact, medication, account: financialAccount, task, document }
+export const KINDS = { contact, emergencyFact, medication, bill, account: financialAccount, task, document }
 
 export type KindName = keyof typeof KINDS
 export type KindFields<Name extends KindName> = (typeof KINDS)[Name]['fields']

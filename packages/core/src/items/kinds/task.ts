@@ -1,26 +1,29 @@
 import type { WallClock } from '../../time'
-import { choice, due, instant, internal, optional, required, type Due } from '../fields'
+import { due, dueOf, type Due } from '../due'
+import { choice, instant, internal, optional, required } from '../fields'
+import { assigneeFields, reviseAssignee } from './assignee'
 import { declareKind } from './declare'
 
 /** Both sort after any real value. */
 const END_OF_DAY = '24:00'
 const NEVER = 'never'
 
+const REOPENED: Progress = { status: 'open', doneAt: undefined, doneByName: undefined, doneById: undefined }
+
 function deadlineOf(dueAt: Due | undefined): string {
   return dueAt ? `${dueAt.day} ${dueAt.time ?? END_OF_DAY}` : NEVER
 }
 
 function isPast(dueAt: Due | undefined, now: WallClock): boolean {
-  if (!dueAt) return false
+  // Whether a repeating task is late depends on its ticks, which only the schedule reads.
+  if (!dueAt || dueAt.repeat) return false
   return dueAt.day === now.day ? (dueAt.time ?? END_OF_DAY) < now.time : dueAt.day < now.day
 }
 
 export const task = declareKind(
   {
     title: required('line'),
-    assigneeName: optional('name'),
-    /** The account of someone who took the task in their own name. */
-    assigneeId: internal,
+    ...assigneeFields,
     dueAt: due,
     status: { ...choice(['open', 'done'], 'open'), setByAction: true },
     doneAt: instant,
@@ -32,12 +35,9 @@ export const task = declareKind(
     section: 'tasks',
     title: ['title'],
     summary: ['assigneeName', 'dueAt'],
-    order: ({ doneAt = 0, dueAt }) => [-doneAt, deadlineOf(dueAt)],
-    // Another name is another person, unless the form has said whose it is.
-    revise: (before, after) =>
-      before && before.assigneeName !== after.assigneeName && before.assigneeId === after.assigneeId
-        ? { assigneeId: undefined }
-        : {},
+    order: ({ doneAt = 0, dueAt }) => [-doneAt, deadlineOf(dueOf(dueAt))],
+    // A repeating task is done date by date, so giving a finished task a repeat reopens it.
+    revise: (before, after) => ({ ...reviseAssignee(before, after), ...(after.dueAt?.repeat && REOPENED) }),
     together: [
       ['assigneeName', 'assigneeId'],
       ['status', 'doneAt', 'doneByName', 'doneById'],
@@ -48,7 +48,7 @@ export const task = declareKind(
       mine: ({ status, assigneeName, assigneeId }, _now, isMe) =>
         status !== 'done' && !!isMe?.(assigneeName, assigneeId),
       done: ({ status }) => status === 'done',
-      overdue: ({ status, dueAt }, now) => status !== 'done' && isPast(dueAt, now),
+      overdue: ({ status, dueAt }, now) => status !== 'done' && isPast(dueOf(dueAt), now),
     },
   }
 )
@@ -57,7 +57,5 @@ type Progress = { status: string; doneAt?: number; doneByName?: string; doneById
 
 /** The change that finishes or reopens a task. */
 export function taskProgress(done: boolean, now: number, by?: { accountId: string; name: string }): Progress {
-  return done
-    ? { status: 'done', doneAt: now, doneByName: by?.name || undefined, doneById: by?.accountId }
-    : { status: 'open', doneAt: undefined, doneByName: undefined, doneById: undefined }
+  return done ? { status: 'done', doneAt: now, doneByName: by?.name || undefined, doneById: by?.accountId } : REOPENED
 }
