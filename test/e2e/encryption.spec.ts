@@ -26,6 +26,7 @@ const ITEMS: [tab: string, values: Record<string, string>, kind?: string][] = [
       Username: 'rweissberg38',
       Password: 'lilac-Teapot-61',
     },
+    'Account',
   ],
 ]
 

@@ -54,7 +54,8 @@ const CASES: Case[] = [
   {
     name: 'account',
     section: 'Financial Vault',
-    empty: 'No accounts yet',
+    kind: 'Account',
+    empty: 'No accounts or bills yet',
     values: { Institution: 'Harbor Bank', 'Account number': '0044 7100', Website: 'bank.example' },
     title: 'Harbor Bank',
     details: ['bank.example', '••••••••'],

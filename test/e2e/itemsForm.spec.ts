@@ -75,5 +75,5 @@ test('a secret is masked until revealed, masks again on leaving, and is never fo
 
   await button(page, 'Back').click()
   await page.getByRole('searchbox').fill('tulip')
-  await expect(heading(page, 'No accounts match')).toBeVisible()
+  await expect(heading(page, 'No accounts or bills match')).toBeVisible()
 })

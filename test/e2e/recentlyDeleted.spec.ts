@@ -9,7 +9,7 @@ test('a deleted item comes back with Undo and from Recently deleted, until Delet
     await row(page, 'Harbor Bank').click()
     await button(page, /^Delete/).click()
     await sheet.getByRole('button', { name: 'Delete', exact: true }).click()
-    await expect(shown(page, 'No accounts yet')).toBeVisible()
+    await expect(shown(page, 'No accounts or bills yet')).toBeVisible()
   }
   await startInSection(page, 'Financial Vault')
   await addItem(page, { Institution: 'Harbor Bank', 'Account number': '4471', Password: 'Tulip42' }, 'Account')

@@ -69,7 +69,7 @@ test('Financial Vault: tell accounts apart, and call or visit the bank', async (
   const page = await openSample(phone, 'Financial Vault')
   await expect(row(page, 'Harbor Savings')).toContainText('Checking · Ends in 3058')
   await page.getByRole('searchbox').fill('3058')
-  await expect(heading(page, 'No accounts match')).toBeVisible()
+  await expect(heading(page, 'No accounts or bills match')).toBeVisible()
   await button(page, 'Clear the search').click()
   await button(page, 'Call Harbor Savings Bank').click()
   await row(page, 'Harbor Savings').click()

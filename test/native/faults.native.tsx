@@ -212,7 +212,7 @@ it('lets nobody in when the device check goes wrong, and hides the app again aft
 })
 
 it('says when a password was not copied or a PDF was not made or sent, and can try again', async () => {
-  const app = await launchInto(/^Financial Vault/, /^Add an? /)
+  const app = await launchInto(/^Financial Vault/, /^Add an? /, 'Account')
   const { native } = app
   await app.type('Institution', 'Harbor Bank')
   await app.type('Account number', '00447100')

@@ -116,12 +116,12 @@ export const itemLists = {
     noMatch: 'No medications or facts match',
   },
   financial: {
-    add: 'Add an account',
-    addFirst: 'Add the first account',
-    search: 'Search accounts',
-    emptyTitle: 'No accounts yet',
-    emptyMessage: 'Keep {{name}}’s accounts and sign-ins here. Numbers and passwords stay hidden until you tap.',
-    noMatch: 'No accounts match',
+    add: 'Add an account or bill',
+    addFirst: 'Add the first account or bill',
+    search: 'Search accounts and bills',
+    emptyTitle: 'No accounts or bills yet',
+    emptyMessage: 'Keep {{name}}’s accounts, sign-ins and bills here. Numbers and passwords stay hidden until you tap.',
+    noMatch: 'No accounts or bills match',
   },
   tasks: {
     add: 'Add a task',

@@ -9,6 +9,7 @@ describe('validation', () => {
     ['medication', ['name', 'dose']],
     ['emergencyFact', ['label', 'value']],
     ['account', ['institution', 'accountNumber']],
+    ['bill', ['payee']],
     ['task', ['title']],
     ['document', ['title']],
   ] as const)('a %s needs %j, and spaces do not count', (kind, names) => {
