@@ -34,7 +34,7 @@ test('an appointment takes up to three reminders, from presets or typed in', asy
   await expect(button(page, 'Add a reminder')).toBeHidden()
   await saveAppointment(page, THERAPY)
 
-  await expect(mentioning(page, '1 day, 1 hour and 8 minutes before')).toBeVisible()
+  await expect(mentioning(page, '1 day before, 1 hour before and 8 minutes before')).toBeVisible()
   await expect
     .poll(async () => (await phone.scheduledReminders()).map(({ at }) => at))
     .toEqual(['2027-01-11T10:00', '2027-01-12T09:00', '2027-01-12T09:52'].map(newYork))

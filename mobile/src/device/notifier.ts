@@ -85,6 +85,12 @@ function onOpen(listener: (id: string) => void): () => void {
   return () => subscription.remove()
 }
 
+/**
+ * React Native's `performance.now()` counts from when the phone started. It stands still in deep sleep, so the answer
+ * can be too late but never too early.
+ */
+const switchedOnAt = (): number => Date.now() - performance.now()
+
 export function createNotifier(): Notifier {
   const isAndroid = Platform.OS === 'android'
   const queue = pLimit(1)
@@ -133,6 +139,7 @@ export function createNotifier(): Notifier {
       )
     },
     onOpen,
+    ...(isAndroid && { switchedOnAt }),
     ...(isAndroid && Number(Platform.Version) >= EXACT_ALARM_SETTING_FROM && { openExactAlarmSettings }),
   }
 }

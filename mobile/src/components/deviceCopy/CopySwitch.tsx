@@ -38,7 +38,8 @@ function askHowMuch(name: string): Promise<CopyChoice | undefined> {
 export function CopySwitch({ relative, copied, unsaved, onChoice }: CopySwitchProps): ReactElement {
   const chooseCalendar = useChooseCalendar()
   const calendar = useChosenCalendar()?.title
-  const isWorking = useCopyStatus() === 'fine' && calendar !== undefined
+  const status = useCopyStatus()
+  const isWorking = status === 'fine' && calendar !== undefined
   const outcome = isWorking
     ? t(unsaved ? 'deviceCopy.willCopyTo' : 'deviceCopy.copiedTo', { calendar })
     : t('deviceCopy.notCopied')
@@ -53,7 +54,7 @@ export function CopySwitch({ relative, copied, unsaved, onChoice }: CopySwitchPr
     <SwitchRow
       icon="calendar"
       title={t('deviceCopy.switch')}
-      subtitle={copied && outcome}
+      subtitle={status === 'stranded' ? t('deviceCopy.oldCopiesRemain') : copied && outcome}
       value={copied}
       onChange={(on) => attempt(turn(on))}
     />

@@ -4,9 +4,15 @@ import { useEffect, useState } from 'react'
 import { useStore } from 'zustand'
 import { useServices } from '../../hooks/useServices'
 import { useSession, useVaultState } from '../../hooks/useVault'
+import { t } from '../../i18n'
 
 export function useCopyStatus(): CopyStatus {
   return useStore(useSession().calendar.status, (state) => state.copy)
+}
+
+/** A message which says that copies are removed, followed by a warning while they cannot be. */
+export function useWithCopyWarning(message: string): string {
+  return useCopyStatus() === 'stranded' ? `${message} ${t('deviceCopy.oldCopiesRemain')}` : message
 }
 
 export function useIsCopied(profileId: string, appointmentId: string): boolean {

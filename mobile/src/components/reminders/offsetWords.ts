@@ -14,14 +14,14 @@ export function earliestFirst(offsets: readonly number[]): number[] {
   return [...new Set(offsets)].sort((first, second) => second - first)
 }
 
-/** "1 day and 1 hour before" */
+/** "1 day before and 1 hour before". Each has its own "before", or the two would read as one length of time. */
 export function describeOffsets(offsets: readonly number[]): string {
   if (offsets.length === 0) return t('reminders.none')
   const earlier = earliestFirst(offsets)
     .filter((minutes) => minutes > 0)
-    .map(describeLength)
+    .map((minutes) => t('reminders.before', { length: describeLength(minutes) }))
   if (earlier.length === 0) return t('reminders.atStart')
-  return t(offsets.includes(0) ? 'reminders.beforeAndAtStart' : 'reminders.before', { lengths: listWords(earlier) })
+  return offsets.includes(0) ? t('reminders.beforeAndAtStart', { earlier: earlier.join(', ') }) : listWords(earlier)
 }
 
 /** A typed amount in minutes. "1.5" and "1,5" are one and a half; "1,440" could be read two ways, so it is refused. */

@@ -71,6 +71,14 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     expect(opened).toEqual(['launch', 'running', 'again'])
   })
 
+  it('tells when the phone was switched on, on Android only', () => {
+    const uptime = vi.spyOn(performance, 'now').mockReturnValue(60_000)
+    const clock = vi.spyOn(Date, 'now').mockReturnValue(later)
+    const switchedOnAt = createNotifier().switchedOnAt?.()
+    for (const spy of [uptime, clock]) spy.mockRestore()
+    expect(switchedOnAt).toBe(os === 'android' ? later - 60_000 : undefined)
+  })
+
   it('offers the exact alarm setting on Android only', () => {
     expect('openExactAlarmSettings' in createNotifier()).toBe(os === 'android')
   })
@@ -117,7 +125,10 @@ describe('on Android alone', () => {
 
   it('names its channel, and has it vibrate', async () => {
     await createNotifier().scheduled()
-    expect(phone.channels.get('reminders')).toMatchObject({ name: 'Appointment reminders', enableVibrate: true })
+    expect(phone.channels.get('reminders')).toMatchObject({
+      name: 'Reminders and important changes',
+      enableVibrate: true,
+    })
   })
 
   it('makes its channel before asking, and counts a blocked channel as denied', async () => {

@@ -11,9 +11,13 @@ export const deviceCopy = {
   copiedTo: 'Copied to “{{calendar}}”',
   willCopyTo: 'Goes to “{{calendar}}” when you save',
   notCopied: 'Not copied yet',
+  oldCopiesRemain: 'Old copies remain in your phone’s calendar until you allow access to it.',
   noCalendars: 'This phone has no calendar that takes new events. Add one in its calendar app, then try again.',
   notice: {
     title: 'Not copied to your phone’s calendar',
+    strandedTitle: 'Old copies remain in your phone’s calendar',
+    stranded:
+      'Tendfold no longer has permission to use the calendar, so it cannot add, change or remove copies. Allow full access in Settings.',
     denied:
       'Tendfold does not have permission to use the calendar. Allow full access in Settings. Your appointments are safe here.',
     calendarMissing: 'No calendar is chosen, or the one you chose is no longer on this phone.',

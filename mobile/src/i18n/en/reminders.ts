@@ -1,5 +1,5 @@
 export const notification = {
-  channel: 'Appointment reminders',
+  channel: 'Reminders and important changes',
   private: 'Upcoming appointment',
   named: '{{title}} – {{name}}',
   openForMore: 'Open Tendfold to keep your reminders coming',
@@ -29,6 +29,11 @@ export const reminders = {
     mute: 'Mute on this phone',
     useFamily: 'Use the family’s reminders',
   },
+  form: {
+    own: 'These do not ring for you, because you have set your own on this phone: {{offsets}}.',
+    muted: 'These do not ring for you, because you have muted this appointment on this phone.',
+    onlyMine: 'As you chose in Settings, these ring for you only if you go to the visit or it needs a ride.',
+  },
   offer: {
     title: 'Be reminded of {{name}}’s appointments?',
     message: 'This phone can ring before each one. You can change or mute any of them, just for yourself.',
@@ -39,8 +44,8 @@ export const reminders = {
     decline: 'No, thanks',
   },
   atStart: 'At the start',
-  before: '{{lengths}} before',
-  beforeAndAtStart: '{{lengths}} before, and at the start',
+  before: '{{length}} before',
+  beforeAndAtStart: '{{earlier}}, and at the start',
   length: {
     minutes_one: '{{count, number}} minute',
     minutes_other: '{{count, number}} minutes',

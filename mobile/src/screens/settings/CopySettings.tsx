@@ -3,7 +3,7 @@ import type { Section } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { CopyNotice } from '../../components/deviceCopy/CopyNotice'
 import { useChooseCalendar } from '../../components/deviceCopy/useChooseCalendar'
-import { useChosenCalendar } from '../../components/deviceCopy/useCopyState'
+import { useChosenCalendar, useWithCopyWarning } from '../../components/deviceCopy/useCopyState'
 import { attempt, confirm } from '../../components/overlays'
 import { Group, Row, SwitchRow } from '../../components/ui'
 import { useServices } from '../../hooks/useServices'
@@ -18,6 +18,7 @@ export function CopySettings(): ReactElement {
   const { copyRelatives, calendarId } = useVaultState((state) => state.settings)
   const chosen = useChosenCalendar()
   const chooseCalendar = useChooseCalendar()
+  const footnote = useWithCopyWarning(t('settings.copy.footnote'))
   const unnamed = t(calendarId === null ? 'settings.copy.noneChosen' : 'settings.copy.unavailable')
 
   async function changeCalendar(): Promise<void> {
@@ -42,7 +43,7 @@ export function CopySettings(): ReactElement {
 
   return (
     <>
-      <Group heading={t('settings.copy.heading')} footnote={t('settings.copy.footnote')}>
+      <Group heading={t('settings.copy.heading')} footnote={footnote}>
         <Row
           icon="calendar"
           title={t('settings.copy.calendar')}

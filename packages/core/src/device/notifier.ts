@@ -22,6 +22,8 @@ export interface Notifier {
   requestPermission(): Promise<Permission>
   /** Also reports the tap that started the app. Returns how to stop listening. */
   onOpen(listener: (id: string) => void): () => void
+  /** When the phone last started. Present where reminders that fall due while it is off are dropped, as on Android. */
+  switchedOnAt?: () => number
   /** Present where ringing on time needs a system setting that the app cannot read, as on Android. */
   openExactAlarmSettings?: () => Promise<void>
 }

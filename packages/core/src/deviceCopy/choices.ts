@@ -1,7 +1,16 @@
+import type { Settings } from '../state'
 import type { Vault } from '../vault'
 
 /** What someone chose from one appointment: to copy it alone, all of the relative's, or not this one. */
 export type CopyChoice = 'appointment' | 'relative' | 'off'
+
+/** The choice that a follow-up starts with. A visit that was kept out of the phone's calendar keeps it out too. */
+export function inheritedCopyChoice(
+  { copyAppointments }: Pick<Settings, 'copyAppointments'>,
+  appointmentId: string
+): CopyChoice | null {
+  return copyAppointments[appointmentId] === false ? 'off' : null
+}
 
 export function saveCopyChoice(
   vault: Vault,

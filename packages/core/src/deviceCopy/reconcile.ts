@@ -9,8 +9,11 @@ import { planCopies, type CopyPlan } from './plan'
 import { removeCopies } from './removing'
 import { boundsOf, isAnythingCopied, wantedCopies, type CopyFacts } from './wanted'
 
-/** `denied` and `calendarMissing` (none chosen, or the chosen one is gone) come only while some copying is on. */
-export type CopyStatus = 'fine' | 'denied' | 'calendarMissing' | 'failed'
+/**
+ * `denied` and `calendarMissing` (none chosen, or the chosen one is gone) come only while some copying is on.
+ * `stranded` means that permission was withdrawn after copies were made, so they can be neither changed nor removed.
+ */
+export type CopyStatus = 'fine' | 'denied' | 'stranded' | 'calendarMissing' | 'failed'
 
 export interface CopyServices {
   vault: Vault
@@ -94,7 +97,7 @@ export function createDeviceCopy({ vault, deviceCalendar, clock, words }: CopySe
     const state = vault.store.getState()
     const isOn = isAnythingCopied(heldCalendars(state), state.settings)
     if (!isOn && reaches.size === 0) return 'fine'
-    if ((await deviceCalendar.permission()) !== 'granted') return isOn ? 'denied' : 'fine'
+    if ((await deviceCalendar.permission()) !== 'granted') return reaches.size > 0 ? 'stranded' : 'denied'
 
     const writable = (await deviceCalendar.calendars()).map(({ id }) => id)
     const chosen = writable.filter((id) => isOn && id === state.settings.calendarId)

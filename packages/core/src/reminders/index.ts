@@ -1,4 +1,5 @@
 export type { ReminderTarget } from './ledger'
+export * from './ownReminders'
 export * from './plan'
 export * from './reconcile'
 export { offsetsFor } from './times'

@@ -14,7 +14,9 @@ export const settingsSchema = z.looseObject({
   /** Whether a background sync may show a notification for other people's urgent changes. */
   changeAlerts: z.boolean().default(true),
   defaultReminderMin: z.int().default(60),
-  /** This person's own offsets by appointment id, in place of the appointment's. An empty list mutes it. */
+  /** Whether visits ring only if this person goes to them or they still need a ride. */
+  onlyMyVisits: z.boolean().default(false),
+  /** This person's own offsets by item id, in place of the usual ones. An empty list mutes it. */
   ownReminders: z.record(z.string(), z.array(z.int())).default({}),
   /**
    * The app suggests allowing reminders, and exact alarms, once each. After that the user finds them in the Calendar

@@ -5,8 +5,9 @@ test.each([
   [[], 'No reminders'],
   [[0], 'At the start'],
   [[90], '90 minutes before'],
-  [[60, 1440], '1 day and 1 hour before'],
-  [[1, 10_080, 2880], '1 week, 2 days and 1 minute before'],
+  [[15, 60], '1 hour before and 15 minutes before'],
+  [[60, 1440], '1 day before and 1 hour before'],
+  [[1, 10_080, 2880], '1 week before, 2 days before and 1 minute before'],
   [[0, 120], '2 hours before, and at the start'],
 ])('the offsets %j read "%s"', (offsets, words) => {
   expect(describeOffsets(offsets)).toBe(words)

@@ -133,7 +133,7 @@ describe('the choice', () => {
     const { phone } = await openCopying()
     phone.calendar.access = 'denied'
     await phone.add(part('2027-03-05'))
-    expect(phone.status()).toEqual({ reminders: 'fine', copy: 'denied' })
+    expect(phone.status()).toEqual({ reminders: 'fine', copy: 'stranded' })
     phone.calendar.access = 'granted'
     const removed = phone.calendar.writable.splice(0)
     await phone.watch.reconcile()
@@ -141,6 +141,24 @@ describe('the choice', () => {
     phone.calendar.writable = removed
     await phone.watch.reconcile()
     expect([phone.status().copy, ...starts(phone)]).toEqual(['fine', '03-02 10:00', '03-05'])
+  })
+})
+
+describe('once permission is withdrawn', () => {
+  it.each([
+    ['a move', (phone, id) => phone.edit(id, part('2027-03-04 15:00')), ['03-04 15:00']],
+    ['a deletion', (phone, id) => phone.remove(id), []],
+    ['switching off', (phone) => phone.set({ copyRelatives: {} }), []],
+    ['losing the section', (phone) => phone.device.vault.deleteProfile(phone.relative().id), []],
+  ])('old copies are said to remain after %s, until access is allowed', async (_, act, expected) => {
+    const { phone, id } = await openCopying()
+    phone.calendar.access = 'denied'
+    await act(phone, id)
+    await phone.relaunch()
+    expect([phone.status().copy, starts(phone)]).toEqual(['stranded', ['03-02 10:00']])
+    phone.calendar.access = 'granted'
+    await phone.watch.reconcile()
+    expect([phone.status().copy, starts(phone)]).toEqual(['fine', expected])
   })
 })
 
