@@ -19,8 +19,8 @@ export function statusOf(blob: HeldBlob): BlobStatus {
 function participantsOf(access: Access): Participant[] {
   if (access.role !== 'owner') return []
   const oldestFirst = [...access.shares].sort((first, second) => first.expiresAt - second.expiresAt)
-  return oldestFirst.flatMap(({ id, role, status, expiresAt }) =>
-    status === 'removed' ? [] : [{ shareId: id, name: access.names[id] ?? '', role, status, expiresAt }]
+  return oldestFirst.flatMap(({ id, memberId: accountId, role, status, expiresAt }) =>
+    status === 'removed' ? [] : [{ shareId: id, accountId, name: access.names[id] ?? '', role, status, expiresAt }]
   )
 }
 

@@ -5,6 +5,8 @@ import type { Settings } from './settings'
 
 export interface Participant {
   shareId: string
+  /** Null until they accept. */
+  accountId: string | null
   name: string
   role: MemberRole
   status: 'invited' | 'accepted'
