@@ -5,9 +5,11 @@ export const settings = {
   reminders: {
     heading: 'Reminders',
     names: 'Show names in reminders',
-    namesOff: 'Off: they say only “Upcoming appointment”.',
+    namesOff: 'Off: they name nobody and nothing, as in “Upcoming appointment”.',
     namesOn: 'Your phone’s lock screen shows the title and the relative’s name. Calendar copies show the name too.',
     usual: 'Default reminder',
+    onlyMyVisits: 'Only visits that I go to or that need a ride',
+    onlyMyVisitsHint: 'Other visits stay silent on this phone, unless you set your own reminders for them.',
     changes: 'Notify me of important changes',
     changesHint:
       'When someone changes a medication, moves or cancels a visit in the next week, or gives you a task or ride.',

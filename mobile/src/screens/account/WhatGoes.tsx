@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react'
+import { useWithCopyWarning } from '../../components/deviceCopy/useCopyState'
 import { Group, Row } from '../../components/ui'
 import { useVaultState } from '../../hooks/useVault'
 import { t } from '../../i18n'
@@ -17,6 +18,7 @@ export function WhatGoes(): ReactElement {
     shared: relatives.filter(({ owned }) => !owned).map(({ displayName }) => displayName),
   }
   const losses = (['owned', 'people', 'shared'] as const).filter((loss) => names[loss].length > 0)
+  const devicesDetail = useWithCopyWarning(t('account.erase.devicesDetail'))
   return (
     <Group heading={t('account.erase.whatGoes')} footnote={t('account.erase.plan')}>
       {losses.map((loss) => (
@@ -32,7 +34,7 @@ export function WhatGoes(): ReactElement {
         icon="smartphone"
         tone="neutral"
         title={t('account.erase.devices')}
-        subtitle={t('account.erase.devicesDetail')}
+        subtitle={devicesDetail}
       />
     </Group>
   )
