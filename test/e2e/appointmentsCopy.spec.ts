@@ -108,3 +108,28 @@ test('a form that is discarded turns no copying on', async ({ phone }) => {
   await expect(page.getByRole('switch', { name: COPY_SWITCH })).not.toBeChecked()
   expect(await copiesOn(phone)).toEqual([])
 })
+
+test('a follow-up to a visit that is kept out stays out, and copies out of reach are said to remain', async ({ phone }) => {
+  const { page } = phone
+  const copySwitch = page.getByRole('switch', { name: COPY_SWITCH })
+  await addAppointment(page, { Title: 'Eye exam', Date: '2027-01-11' })
+  await copySwitch.click()
+  await button(page, /All of Ruth’s appointments/).click()
+  await page.getByRole('radio', { name: 'Family' }).click()
+  await goBack(page)
+  await addAppointment(page, CARDIOLOGY)
+  await copySwitch.click()
+  await expect(copySwitch).not.toBeChecked()
+  await button(page, /Book a follow-up/).click()
+  await saveAppointment(page, { Date: '2027-02-12' })
+  await expect.poll(phone.scheduledReminders).toHaveLength(3)
+  await expect(copySwitch).not.toBeChecked()
+  expect(await copiesOn(phone)).toMatchObject([{ title: 'Eye exam' }])
+
+  await phone.sendToBackground()
+  await phone.setPermission('calendar', 'denied')
+  await phone.bringToForeground()
+  await expect(mentioning(page, 'Old copies remain in your phone’s calendar until')).toBeVisible()
+  await button(page, 'Delete appointment').click()
+  await expect(page.getByRole('dialog')).toContainText('Old copies remain')
+})

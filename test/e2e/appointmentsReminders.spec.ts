@@ -80,3 +80,21 @@ test('Settings name the reminders already set, and give new appointments their r
   await addAppointment(page, { Title: 'Eye exam', Date: '2027-01-14' })
   await expect(mentioning(page, '2 hours before')).toBeVisible()
 })
+
+test('the form says that own reminders replace the family’s, and can go back to those', async ({ phone }) => {
+  const { page } = phone
+  await addAppointment(page, THERAPY)
+  await button(page, /Reminders on this phone/).click()
+  await button(page, 'Mute on this phone').click()
+  await button(page, 'Done').click()
+  await button(page, 'Edit').click()
+  await button(page, 'Add a reminder').click()
+  await button(page, '1 day before').click()
+  await expect(mentioning(page, 'These do not ring for you')).toBeVisible()
+  await button(page, 'Use the family’s reminders').click()
+  await expect(mentioning(page, 'These do not ring for you')).toBeHidden()
+  await saveAppointment(page)
+  await expect
+    .poll(async () => (await phone.scheduledReminders()).map(({ at }) => at))
+    .toEqual(['2027-01-11T10:00', '2027-01-12T09:00'].map(newYork))
+})

@@ -12,10 +12,11 @@ import { t } from '../../i18n'
 export function ReminderSettings(): ReactElement {
   const vault = useVault()
   const { openExactAlarmSettings } = useServices().notifier
-  const { namesInReminders, defaultReminderMin } = useVaultState((state) => state.settings)
+  const { namesInReminders, defaultReminderMin, onlyMyVisits } = useVaultState((state) => state.settings)
   const sharesAnything = useVaultState(({ sections }) =>
     Object.values(sections).some(({ role, participants }) => role !== 'owner' || participants.length > 0)
   )
+  const holdsCalendar = useVaultState(({ relatives }) => relatives.some(({ sections }) => sections.calendar))
   const changeAlerts = useChangeAlerts()
 
   async function changeDefault(): Promise<void> {
@@ -39,6 +40,15 @@ export function ReminderSettings(): ReactElement {
           subtitle={describeOffsets([defaultReminderMin])}
           onPress={changeDefault}
         />
+        {holdsCalendar && (sharesAnything || onlyMyVisits) && (
+          <SwitchRow
+            icon="user-check"
+            title={t('settings.reminders.onlyMyVisits')}
+            subtitle={t('settings.reminders.onlyMyVisitsHint')}
+            value={onlyMyVisits}
+            onChange={(on) => attempt(vault.updateSettings({ onlyMyVisits: on }))}
+          />
+        )}
         {sharesAnything && (
           <SwitchRow
             icon="activity"
