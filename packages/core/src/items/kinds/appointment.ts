@@ -23,6 +23,8 @@ const detailsSchema = z.looseObject({
   notes: z.string(),
   reminderMinutes: z.array(z.int()),
   needsRide: z.boolean(),
+  /** Part of everyday life, such as an aide's shift. It gives no overlap warning, and is never a relative's "Next". */
+  routine: z.boolean().optional(),
 })
 
 const partSchema = z.looseObject({
