@@ -37,6 +37,16 @@ function tellOther(item: Exclude<Item, KindItem>): Told {
     }
     case 'visitNotes':
       return [[t('items.other.visitNotes'), item.data.text]]
+    case 'turn':
+      return [
+        [
+          status,
+          item.data.status === 'skipped'
+            ? t('visit.status.skipped')
+            : item.data.status && t(`itemLists.filters.${item.data.status}`),
+        ],
+        [t('kinds.task.fields.assigneeName.label'), item.data.takenBy?.name],
+      ]
     case 'question':
       return [
         [t('items.other.question'), item.data.text],

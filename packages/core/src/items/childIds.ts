@@ -8,6 +8,8 @@ export function visitRecordId(purpose: string, appointment: Parent, originalDate
   return deriveId(purpose, String(appointment.data.salt), `${appointment.id}/${originalDate}`)
 }
 
+export const turnIdOf = (parent: Parent, originalDate: string): string => visitRecordId('turn', parent, originalDate)
+
 function onePerVisit({ type, data }: Item, appointment: Parent): string {
   return visitRecordId(type, appointment, String(data.originalDate))
 }
@@ -16,6 +18,7 @@ const DERIVED_IDS: Partial<Record<ItemType, typeof onePerVisit>> = {
   scheduleChange: onePerVisit,
   ride: onePerVisit,
   visitNotes: onePerVisit,
+  turn: ({ data }, parent) => turnIdOf(parent, String(data.originalDate)),
 }
 
 /** The id that a child must have under this parent. Undefined for a type whose ids are free, such as a file. */

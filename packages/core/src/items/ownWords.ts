@@ -1,6 +1,6 @@
 import type { FieldType } from './fields'
 import type { Item } from './item'
-import { fieldsOf, isKindItem } from './kinds'
+import { KINDS, fieldsOf, isKindItem } from './kinds'
 
 /** Secrets, and what the app fills in from the rest of the section. */
 const WITHHELD_TYPES: FieldType[] = ['secret', 'contact', 'account', 'doses', 'internal']
@@ -31,7 +31,9 @@ function without(known: Set<string>, data: object): object {
  */
 export function ownWordsIn(item: Item, before?: Item): Record<string, unknown> {
   const withheld = isKindItem(item)
-    ? fieldsOf(item.type).flatMap(({ type, name }) => (WITHHELD_TYPES.includes(type) ? name : []))
+    ? fieldsOf(item.type)
+        .flatMap(({ type, name }) => (WITHHELD_TYPES.includes(type) ? name : []))
+        .concat(KINDS[item.type].bookkeeping ?? [])
     : WITHHELD_NAMES
   const entered = without(new Set(valuesIn(before?.data ?? {})), item.data)
   return Object.fromEntries(Object.entries(entered).filter(([name]) => !withheld.includes(name)))

@@ -1,6 +1,8 @@
 import type { ItemData, ItemType } from './item'
 import { KIND_NAMES, KINDS, type KindName } from './kinds'
 import { calendarRules } from './kinds/calendarRules'
+import { hasTurns } from './kinds/dates'
+import { turnRules } from './kinds/turn'
 import type { MergeRules } from './merge/rules'
 import type { Fields } from './merge/version'
 
@@ -8,18 +10,25 @@ import type { Fields } from './merge/version'
 export interface TypeRules<Data = Fields> extends MergeRules<Data> {
   /** The type of a record that is added to the section's cover when an item is deleted. */
   deletionTrace?: ItemType
+  /** Whether the ids of its children derive from dates, which a `salt` must then keep from the server. */
+  needsSalt?(data: Data): boolean
 }
 
 export type RulesByType = { [Type in ItemType]?: TypeRules<ItemData<Type>> }
 
 function rulesOfKind(name: KindName): TypeRules {
   const kind = KINDS[name]
-  return { isSound: (data) => !Object.values(kind.check?.(data) ?? {}).some(Boolean), ...kind }
+  return {
+    isSound: (data) => !Object.values(kind.check?.(data) ?? {}).some(Boolean),
+    needsSalt: (data) => hasTurns(kind.dates?.(data)),
+    ...kind,
+  }
 }
 
 const TYPE_RULES = {
   ...Object.fromEntries(KIND_NAMES.map((name) => [name, rulesOfKind(name)])),
   ...calendarRules,
+  turn: turnRules,
   medication: { ...rulesOfKind('medication'), deletionTrace: 'medicationDeleted' },
   // Every cover repeats a part of the profile's, where the owner settles a dispute once for all of them.
   cover: { agrees: ({ kind }: Fields) => kind !== 'profile' },

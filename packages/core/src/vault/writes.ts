@@ -1,4 +1,4 @@
-import { mayWrite } from '@tendfold/api'
+import { deriveId, mayWrite } from '@tendfold/api'
 import { readDescendants, readRecords, type CachedRecord } from '../cache'
 import { randomId } from '../crypto'
 import {
@@ -59,6 +59,12 @@ function mergeInto(current: Item, { type, fields, seen }: ItemWrite): Merged {
   return merge(type, start && { data: start, editedBy, editedAt: 0 }, { data, editedBy, editedAt: Infinity }, current)
 }
 
+/** An item keeps its salt for good. A new one derives from the section's key, so that two phones make the same. */
+function salted(section: LocalSection, { id, type }: ItemWrite, data: Fields, before?: Item): Fields {
+  if (data.salt || !(before?.data.salt || rulesOf(type).needsSalt?.(data))) return data
+  return { ...data, salt: before?.data.salt ?? deriveId('salt', section.access.ring[0].key, id) }
+}
+
 async function queueItem(
   replica: Replica,
   changes: Changeset,
@@ -76,14 +82,16 @@ async function queueItem(
   if (current?.type === 'unreadable' && seen) throw new VaultError('newerFormat')
   const before = current && current.type !== 'unreadable' ? current : undefined
   if (before?.type !== type) {
-    return { before, after: await queue({ version: { data: asStored(fields), editedBy: by, editedAt: at }, lost: [] }) }
+    const data = salted(section, write, asStored(fields))
+    return { before, after: await queue({ version: { data, editedBy: by, editedAt: at }, lost: [] }) }
   }
 
   const { version, lost } = mergeInto(before, write)
-  if (sameValue(version.data, before.data)) return undefined
+  const data = salted(section, write, asStored(version.data), before)
+  if (sameValue(data, before.data)) return undefined
   // The id only has to tell this save from the other saves of one item, so a short one will do.
   const stamp: Stamp = { by, at, id: randomId(replica.services.cipher).slice(0, 8) }
-  return { before, after: await queue({ version: revisedVersion(type, before, asStored(version.data), stamp), lost }) }
+  return { before, after: await queue({ version: revisedVersion(type, before, data, stamp), lost }) }
 }
 
 function combineById(writes: Write[]): Map<string, Write> {

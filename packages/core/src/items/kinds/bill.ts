@@ -1,6 +1,7 @@
-import { due } from '../due'
+import { due, dueOf } from '../due'
 import { flag, optional, required } from '../fields'
 import { assigneeFields, reviseAssignee } from './assignee'
+import { DAY_MINUTES, personOf } from './dates'
 import { declareKind } from './declare'
 
 export const bill = declareKind(
@@ -21,5 +22,14 @@ export const bill = declareKind(
     summary: ['dueAt', 'assigneeName'],
     revise: reviseAssignee,
     together: [['assigneeName', 'assigneeId']],
+    dates: ({ dueAt, autopay, assigneeName, assigneeId }) => ({
+      sort: 'bill',
+      due: dueOf(dueAt),
+      responsible: personOf(assigneeName, assigneeId),
+      settles: autopay ? 'automatically' : 'separately',
+      noticeDays: 7,
+      reminderMinutes: autopay ? [] : [3 * DAY_MINUTES],
+      ringsFor: 'responsible',
+    }),
   }
 )

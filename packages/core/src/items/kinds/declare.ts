@@ -1,8 +1,10 @@
 import { z } from 'zod'
 import type { Day, WallClock } from '../../time'
+import type { SectionContent } from '../content'
 import type { Field, FieldProblem } from '../fields'
 import type { MergeRules } from '../merge/rules'
 import type { SectionKind } from '../structure'
+import { formerRepeatsSchema, repeatLeftBehind, type Dates, type JointDates } from './dates'
 
 /** In the order that a list offers them. */
 export const ITEM_FILTERS = ['active', 'stopped', 'open', 'mine', 'done', 'overdue'] as const
@@ -32,6 +34,29 @@ export interface KindRules<Name extends string = string, Data = Record<string, u
   revise?(before: Data | undefined, after: Data, today: Day): Partial<Data>
   /** Rules that span fields. */
   check?(data: Data): Partial<Record<Name, FieldProblem>>
+  /** What an item puts on the schedule. Reminders, Home, the family calendar and the tiles all read this. */
+  dates?(data: Data): Dates | undefined
+  /** What a section's items of this kind put on the schedule together. */
+  jointDates?(content: SectionContent): JointDates[]
+}
+
+/** What every dated kind stores beside its own fields. The vault adds the salt, from which turns' ids derive. */
+const DATED_SHAPE = { salt: z.string().optional(), formerRepeats: formerRepeatsSchema }
+
+/** Makes a dated kind remember how it repeated whenever a form changes that. */
+function withDatedRules(rules: KindRules): KindRules {
+  return {
+    ...rules,
+    bookkeeping: [...(rules.bookkeeping ?? []), ...Object.keys(DATED_SHAPE)],
+    revise(before, after, today) {
+      const revised = rules.revise?.(before, after, today) ?? {}
+      const former = formerRepeatsSchema.parse(before?.formerRepeats) ?? []
+      const left = before && repeatLeftBehind(rules.dates?.(before), rules.dates?.({ ...after, ...revised }), today)
+      // After a second change on one day, the repeat in between never held.
+      const hasHeld = left && left.until > (former.at(-1)?.until ?? '')
+      return hasHeld ? { ...revised, formerRepeats: [...former, left] } : revised
+    },
+  }
 }
 
 export type Kind<Fields extends FieldSet> = KindRules & { fields: Fields; schema: SchemaOf<Fields> }
@@ -42,5 +67,6 @@ export function declareKind<Fields extends FieldSet>(
   rules: KindRules<keyof Fields & string, z.infer<SchemaOf<Fields>>>
 ): Kind<Fields> {
   const shape = Object.fromEntries(Object.entries(fields).map(([name, { schema }]) => [name, schema]))
-  return { ...(rules as KindRules), fields, schema: z.looseObject(shape) as SchemaOf<Fields> }
+  const schema = z.looseObject(rules.dates ? Object.assign(shape, DATED_SHAPE) : shape) as SchemaOf<Fields>
+  return { ...(rules.dates ? withDatedRules(rules as KindRules) : (rules as KindRules)), fields, schema }
 }

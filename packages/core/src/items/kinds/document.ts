@@ -1,4 +1,5 @@
 import { choice, optional, required } from '../fields'
+import { DAY_MINUTES } from './dates'
 import { declareKind } from './declare'
 
 export const document = declareKind(
@@ -14,6 +15,17 @@ export const document = declareKind(
     section: 'documents',
     title: ['title'],
     summary: ['docType', 'issuedDate'],
+    dates: ({ expiryDate }) =>
+      expiryDate === undefined
+        ? undefined
+        : {
+            sort: 'expiry',
+            due: { day: expiryDate },
+            settles: 'never',
+            noticeDays: 30,
+            reminderMinutes: [30 * DAY_MINUTES, 7 * DAY_MINUTES],
+            ringsFor: 'editors',
+          },
     check: ({ issuedDate, expiryDate }) =>
       issuedDate && expiryDate && expiryDate < issuedDate ? { expiryDate: 'expiryBeforeIssue' } : {},
   }

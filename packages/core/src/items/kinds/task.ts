@@ -2,7 +2,9 @@ import type { WallClock } from '../../time'
 import { due, dueOf, type Due } from '../due'
 import { choice, instant, internal, optional, required } from '../fields'
 import { assigneeFields, reviseAssignee } from './assignee'
+import { personOf, type Dates } from './dates'
 import { declareKind } from './declare'
+import type { Person } from './turn'
 
 /** Both sort after any real value. */
 const END_OF_DAY = '24:00'
@@ -42,6 +44,16 @@ export const task = declareKind(
       ['assigneeName', 'assigneeId'],
       ['status', 'doneAt', 'doneByName', 'doneById'],
     ],
+    dates: (data) => ({
+      sort: 'task',
+      due: dueOf(data.dueAt),
+      responsible: personOf(data.assigneeName, data.assigneeId),
+      settles: 'together',
+      noticeDays: 7,
+      reminderMinutes: [0],
+      ringsFor: 'responsible',
+      ...(!data.dueAt?.repeat && tickedInItsOwnFields(data)),
+    }),
     statusField: 'status',
     filters: {
       open: ({ status }) => status !== 'done',
@@ -55,7 +67,18 @@ export const task = declareKind(
 
 type Progress = { status: string; doneAt?: number; doneByName?: string; doneById?: string }
 
+function tickedInItsOwnFields(own: Progress): Pick<Dates, 'progressOn' | 'patches'> {
+  const doneBy = personOf(own.doneByName, own.doneById)
+  return {
+    progressOn: () => (own.status === 'done' ? { status: 'done', doneAt: own.doneAt, doneBy } : { status: 'open' }),
+    patches: {
+      progress: (progress) => taskProgress(progress.status !== 'open', progress.doneAt ?? 0, progress.doneBy),
+      responsible: (person) => ({ assigneeName: person?.name || undefined, assigneeId: person?.accountId }),
+    },
+  }
+}
+
 /** The change that finishes or reopens a task. */
-export function taskProgress(done: boolean, now: number, by?: { accountId: string; name: string }): Progress {
+export function taskProgress(done: boolean, now: number, by?: Person): Progress {
   return done ? { status: 'done', doneAt: now, doneByName: by?.name || undefined, doneById: by?.accountId } : REOPENED
 }

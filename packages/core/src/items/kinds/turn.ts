@@ -1,0 +1,35 @@
+import { z } from 'zod'
+import { calendarDaySchema, daySchema } from '../../time'
+import { instant } from '../fields'
+import type { MergeRules } from '../merge/rules'
+import { isSameDriver } from './appointment'
+
+/** `accountId` is there when someone acted in their own name, from their own phone. */
+const personSchema = z.looseObject({ name: z.string(), accountId: z.string().optional() })
+
+/**
+ * A turn says what became of one date of its parent, such as one Thursday of a weekly chore. Its id derives from that
+ * date, so two people who tick the date offline write the same record.
+ */
+export const turnSchema = z.looseObject({
+  originalDate: daySchema,
+  status: z.enum(['open', 'done', 'skipped']),
+  /** When it was ticked or skipped, and by whom. */
+  doneAt: instant.schema,
+  doneBy: personSchema.optional(),
+  /** No date up to this one is still waiting for its first turn, so the search for what is due starts after it. */
+  settlesThrough: calendarDaySchema.optional(),
+  /** Who does it this time, in place of the usual person. */
+  takenBy: personSchema.optional(),
+})
+
+export type Person = z.infer<typeof personSchema>
+type Turn = z.infer<typeof turnSchema>
+export type Progress = Pick<Turn, 'status' | 'doneAt' | 'doneBy'>
+
+export const turnRules: MergeRules<Turn> = {
+  together: [['status', 'doneAt', 'doneBy', 'settlesThrough']],
+  blank: ({ originalDate }) => ({ originalDate, status: 'open' }),
+  // Two people who tick one date agree that it is done.
+  agrees: (lost, kept) => lost.status === kept.status && isSameDriver(lost.takenBy ?? null, kept.takenBy ?? null),
+}

@@ -1,0 +1,8 @@
+export * from './comingUp'
+export * from './edits'
+export { entriesAhead, entriesIn, findEntry, overdueEntries, sortsIn, type DayRange } from './entries'
+export * from './entry'
+export * from './family'
+export { currentEntry, entryOn, outstandingEntries, settledEntries } from './itemEntries'
+export { DATED_SECTION_KINDS, datedContents, datedSections, type DatedSection, type Holdings } from './sections'
+export * from './visits'

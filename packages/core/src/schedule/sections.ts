@@ -1,0 +1,33 @@
+import { KINDS, SECTION_KINDS, UNLOADED_CONTENT, kindsIn, type SectionContent } from '../items'
+import type { Relative, Section, VaultState } from '../state'
+
+/** A section that this phone holds. While its content is not `loaded`, nothing about it may be concluded. */
+export interface DatedSection {
+  relative: Relative
+  section: Section
+  content: SectionContent
+}
+
+export type Holdings = Pick<VaultState, 'relatives' | 'contents'>
+
+/** The kinds of section that can put something on the schedule. */
+export const DATED_SECTION_KINDS = SECTION_KINDS.filter(
+  (section) => section === 'calendar' || kindsIn(section).some((kind) => KINDS[kind].dates ?? KINDS[kind].jointDates)
+)
+
+export function datedSections({ relatives, contents }: Holdings): DatedSection[] {
+  return relatives.flatMap((relative) =>
+    DATED_SECTION_KINDS.flatMap((kind) => {
+      const section = relative.sections[kind]
+      return section ? { relative, section, content: contents[section.id] ?? UNLOADED_CONTENT } : []
+    })
+  )
+}
+
+export const loadedSections = (holdings: Holdings): DatedSection[] =>
+  datedSections(holdings).filter(({ content }) => content.loaded)
+
+/** The part of the vault's contents that the schedule's lists read. */
+export function datedContents(holdings: Holdings): VaultState['contents'] {
+  return Object.fromEntries(loadedSections(holdings).map(({ section, content }) => [section.id, content]))
+}
