@@ -5,6 +5,9 @@ import type { View } from 'react-native'
 /** Where each field is, so that the form can scroll to the first problem. */
 export const FieldViews = createContext(new Map<string, View>())
 
+/** What is wrong with the fields inside a control that checks them itself, such as a repeat's, by their names. */
+export const InnerProblems = createContext<Record<string, string | undefined>>({})
+
 interface FormField<Value> {
   value: Value
   setValue(value: Value): void
@@ -16,7 +19,8 @@ interface FormField<Value> {
 
 /** Connects a control to one value of the `FormScreen` around it. */
 export function useFormField<Value>(name: string): FormField<Value> {
-  const [{ value }, { error }, { setValue }] = useField<Value>(name)
+  const [{ value }, meta, { setValue }] = useField<Value>(name)
+  const error = use(InnerProblems)[name] ?? meta.error
   const { submitCount } = useFormikContext()
   const views = use(FieldViews)
   const anchor = useCallback(

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react'
 import { AttachmentsField } from '../../components/attachments'
 import { ClashWarning } from '../../components/calendar/form/ClashWarning'
 import { describeProblems } from '../../components/calendar/form/describeProblems'
-import { RepeatFields } from '../../components/calendar/form/RepeatFields'
+import { SeriesFields } from '../../components/calendar/form/SeriesFields'
 import {
   useAppointmentForm,
   type AppointmentValues,
@@ -57,7 +57,7 @@ function AppointmentForm({ open, opening }: { open: OpenSection; opening: FormOp
           {edited && isMovedPastAnother(edited) ? (
             <Callout tone="neutral" icon="repeat" message={t('appointmentForm.outOfTurn')} />
           ) : (
-            <RepeatFields />
+            <SeriesFields />
           )}
           <WhereFields profileId={relative.id} />
           <SwitchField name="needsRide" label={t('ride.needed')} />

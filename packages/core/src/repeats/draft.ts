@@ -1,5 +1,5 @@
 import { isCalendarDay, type Day } from '../time'
-import { readPattern, writeRule } from './pattern'
+import { readPattern, ruleMovedTo, writeRule } from './pattern'
 import type { Ending, Repeat } from './repeat'
 import { readRule } from './rule'
 
@@ -12,8 +12,10 @@ export interface RepeatDraft {
   every: string
   ends: 'never' | Ending['type']
   until: Day
-  /** How many visits the whole series has, counted from its first even if the form was opened on a later one. */
+  /** How many times, counted from the form's date. */
   count: string
+  /** The user has ticked the rule's days by hand, so they no longer follow the date. */
+  hasTickedDays?: boolean
 }
 
 export interface RepeatProblems {
@@ -55,6 +57,25 @@ export function repeatOf({ rule, every, ends, until, count, day }: DatedRepeat):
 export function firstDayOf(draft: DatedRepeat): Day | undefined {
   const repeat = repeatOf(draft)
   return repeat ? (readRule(draft.day, repeat)?.walk(draft.day, 1).next().value ?? undefined) : draft.day
+}
+
+/** Whether the user left the repeat's fields alone. A rule that only `moveStart` changed counts as left alone. */
+export function keepsRepeat(draft: DatedRepeat, opened: DatedRepeat): boolean {
+  const followed = draft.day !== opened.day && isCalendarDay(draft.day) && ruleMovedTo(opened.rule, draft.day)
+  const numbers = (each: DatedRepeat): string =>
+    [Number(each.every), each.ends, each.ends !== 'never' && each[each.ends]].join()
+  return [opened.rule, followed].includes(draft.rule) && (draft.rule === '' || numbers(draft) === numbers(opened))
+}
+
+/**
+ * The rule once the form's date becomes `day`: "every Tuesday" turns into "every Wednesday". Days that the user ticked
+ * stay, and the repeat then begins on the next of them. `opened` is the draft that the form opened with.
+ */
+export function ruleAfterMove(draft: DatedRepeat, day: Day, opened: DatedRepeat): string {
+  if (draft.hasTickedDays || !isCalendarDay(day)) return draft.rule
+  // Start from the rule that the form opened with, so that changing the date and changing it back restores that rule.
+  const from = keepsRepeat(draft, opened) ? opened : draft
+  return day === from.day ? from.rule : ruleMovedTo(from.rule, day)
 }
 
 const isRepeatNumber = (text: string): boolean =>

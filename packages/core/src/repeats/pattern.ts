@@ -7,7 +7,7 @@ export type Pattern = { interval: number } & (
   | { unit: 'week'; weekdays: number[]; weekStart: number }
   /** A month with no such date takes its last day. */
   | { unit: 'month'; date: number }
-  | { unit: 'month'; week: MonthWeek; weekday: number }
+  | { unit: 'month'; weeks: MonthWeek[]; weekday: number }
   | { unit: 'year'; month: number; date: number }
 )
 export type RepeatUnit = Pattern['unit']
@@ -15,7 +15,7 @@ export type MonthWeek = (typeof MONTH_WEEKS)[number]
 
 export const REPEAT_UNITS = ['day', 'week', 'month', 'year'] as const
 /** -1 is the last. */
-const MONTH_WEEKS = [1, 2, 3, 4, -1] as const
+export const MONTH_WEEKS = [1, 2, 3, 4, -1] as const
 const FREQUENCIES = { day: 'DAILY', week: 'WEEKLY', month: 'MONTHLY', year: 'YEARLY' }
 export const WEEKDAYS = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA']
 export const MONDAY = 1
@@ -34,7 +34,8 @@ function dayClauses(pattern: Pattern): string[] {
       return pattern.weekStart === MONDAY ? [days] : [days, `WKST=${WEEKDAYS[pattern.weekStart]}`]
     }
     case 'month':
-      if ('week' in pattern) return [`BYDAY=${pattern.week}${WEEKDAYS[pattern.weekday]}`]
+      if ('weeks' in pattern)
+        return [`BYDAY=${pattern.weeks.map((week) => `${week}${WEEKDAYS[pattern.weekday]}`).join()}`]
       return [`BYMONTHDAY=${LATE_DATES[pattern.date] ?? pattern.date}`]
     case 'year': {
       const isLeapDay = pattern.month === 2 && pattern.date === 29
@@ -52,9 +53,15 @@ type Clauses = Partial<Record<string, string>>
 
 function readMonthly({ BYDAY, BYMONTHDAY, BYSETPOS }: Clauses, interval: number, start: Day): Pattern | null {
   if (BYDAY) {
-    const week = MONTH_WEEKS.find((each) => each === Number(BYSETPOS ?? BYDAY.slice(0, -2)))
-    const weekday = WEEKDAYS.indexOf(BYSETPOS ? BYDAY : BYDAY.slice(-2))
-    return week && weekday >= 0 && !BYMONTHDAY ? { unit: 'month', interval, week, weekday } : null
+    const picks = BYSETPOS
+      ? BYSETPOS.split(',').map((week) => [week, BYDAY])
+      : BYDAY.split(',').map((pick) => [pick.slice(0, -2), pick.slice(-2)])
+    const name = picks[0]?.[1] ?? ''
+    const weeks = MONTH_WEEKS.filter((each) => picks.some(([week, day]) => Number(week) === each && day === name))
+    const weekday = WEEKDAYS.indexOf(name)
+    return weeks.length === picks.length && weekday >= 0 && !BYMONTHDAY
+      ? { unit: 'month', interval, weeks, weekday }
+      : null
   }
   const dates = `${BYMONTHDAY ?? dateOf(start)}${BYSETPOS ? `;BYSETPOS=${BYSETPOS}` : ''}`
   const late = [29, 30, 31].find((each) => LATE_DATES[each] === dates)
@@ -101,14 +108,16 @@ export function monthWeeksOf(day: Day): MonthWeek[] {
   return MONTH_WEEKS.filter((week) => (week === -1 ? isLast : week === Math.ceil(dateOf(day) / 7)))
 }
 
-/** The same kind of rule, falling on another day. Several chosen weekdays, and a custom rule, stay as they are. */
+/** The same kind of rule, falling on another day. Several weekdays or weeks, and a custom rule, stay as they are. */
 export function ruleMovedTo(rule: string, day: Day): string {
   const pattern = readPattern(rule, day)
   if (!pattern) return rule
   const weekday = weekdayOf(day)
   if (pattern.unit === 'week')
     return pattern.weekdays.length > 1 ? rule : writeRule({ ...pattern, weekdays: [weekday] })
-  if (!('week' in pattern)) return writeRule({ ...patternOn(day, pattern.unit), interval: pattern.interval })
-  const weeks = monthWeeksOf(day)
-  return writeRule({ ...pattern, weekday, week: weeks.includes(pattern.week) ? pattern.week : (weeks[0] ?? -1) })
+  if (!('weeks' in pattern)) return writeRule({ ...patternOn(day, pattern.unit), interval: pattern.interval })
+  if (pattern.weeks.length > 1) return rule
+  const possible = monthWeeksOf(day)
+  const week = pattern.weeks.find((each) => possible.includes(each)) ?? possible[0] ?? -1
+  return writeRule({ ...pattern, weekday, weeks: [week] })
 }

@@ -20,7 +20,8 @@ import {
   repeatDraftOf,
   repeatOf,
   repeatProblems,
-  ruleMovedTo,
+  keepsRepeat,
+  ruleAfterMove,
   type RepeatDraft,
   type RepeatProblems,
 } from '../../repeats'
@@ -137,9 +138,7 @@ export function followUpDraft(occurrence: Occurrence, blank: AppointmentDraft): 
  */
 export function moveStart(draft: AppointmentDraft, start: Partial<WallClock>, opened = draft): AppointmentDraft {
   const moved = { ...draft, day: start.day ?? draft.day, time: start.time ?? draft.time }
-  // Start from the rule that the form opened with, so that changing the date and changing it back restores that rule.
-  const { day, rule } = keepsRepeat(draft, opened) ? opened : draft
-  if (isCalendarDay(moved.day)) moved.rule = moved.day === day ? rule : ruleMovedTo(rule, moved.day)
+  moved.rule = ruleAfterMove(draft, moved.day, opened)
   const endDay = draft.endDay || draft.day
   if (![draft.day, moved.day, endDay].every(isCalendarDay)) return moved
   if (draft.allDay || ![draft.time, moved.time, draft.endTime].every(isTime)) {
@@ -158,14 +157,6 @@ function endProblems({ allDay, day, time, endDay, endTime }: AppointmentDraft): 
   if (!endTime) return extraDays > 0 ? { endTime: 'required' } : {}
   if (!isTime(endTime)) return { endTime: 'invalid' }
   return extraDays === 0 && endTime < time ? { endTime: 'endBeforeStart' } : {}
-}
-
-/** Whether the user left the repeat's fields alone. A rule that only `moveStart` changed counts as left alone. */
-export function keepsRepeat(draft: AppointmentDraft, opened: AppointmentDraft): boolean {
-  const followed = draft.day !== opened.day && isCalendarDay(draft.day) && ruleMovedTo(opened.rule, draft.day)
-  const numbers = (each: AppointmentDraft): string =>
-    [Number(each.every), each.ends, each.ends !== 'never' && each[each.ends]].join()
-  return [opened.rule, followed].includes(draft.rule) && (draft.rule === '' || numbers(draft) === numbers(opened))
 }
 
 /**

@@ -3,9 +3,9 @@ import { findOccurrence } from '../agenda'
 import { hasUsualTime, type Occurrence } from '../occurrence'
 import { firstDates, isOneOff, splitAt } from '../../items/series'
 import { seriesOf } from '../series'
-import { draftOf, keepsRepeat, type AppointmentDraft } from './draft'
+import { draftOf, type AppointmentDraft } from './draft'
 import { changesBetween } from './draftChanges'
-import { firstDayOf } from '../../repeats'
+import { firstDayOf, keepsRepeat } from '../../repeats'
 
 /** Which visits of a series an edit applies to. */
 export type EditScope = 'one' | 'following' | 'all'

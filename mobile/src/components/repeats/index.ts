@@ -1,0 +1,1 @@
+export { RepeatFields } from './RepeatFields'
