@@ -14,8 +14,8 @@ interface ConflictNoteProps {
 }
 
 /** Shows where a conflict copy (what lost when two people changed the same field) differs from the item. */
-export function ConflictNote({ item, copy, open: { relative, canEdit } }: ConflictNoteProps): ReactElement {
-  const surroundings = { timeZone: relative.timeZone, directory: useDirectory(relative.id) }
+export function ConflictNote({ item, copy, open: { relative, content, canEdit } }: ConflictNoteProps): ReactElement {
+  const surroundings = { timeZone: relative.timeZone, directory: useDirectory(relative.id), content }
   return (
     <ConflictFrame copy={copy} restore={change(item, patchFromCopy(item, copy))} canEdit={canEdit}>
       {differingFields(item, copy).map((field) => (

@@ -1,7 +1,7 @@
 import { fieldsOf, findLinked, KINDS, type FieldType, type KindItem, type NamedField } from '@tendfold/core/items'
-import type { Relative } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { useServices } from '../../hooks/useServices'
+import type { OpenSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { Group, IconDisc, type IconName } from '../ui'
 import { lineOf } from './describe'
@@ -32,20 +32,20 @@ const FIELD_ICONS: Record<FieldType, IconName> = {
 
 interface ItemDetailsProps {
   item: KindItem
-  relative: Relative
+  open: OpenSection
   /** The fields that are shown elsewhere on the page, and so get no row here. */
   told: readonly string[]
 }
 
 /** A row for each field that is set. */
-export function ItemDetails({ item, relative, told }: ItemDetailsProps): ReactElement {
+export function ItemDetails({ item, open: { relative, content }, told }: ItemDetailsProps): ReactElement {
   const directory = useDirectory(relative.id)
   const timeZone = useServices().clock.timeZone()
   const { title, statusField } = KINDS[item.type]
   const inHeading = [...title, ...told, statusField]
 
   function rowOf(field: NamedField): ReactElement | null {
-    const line = lineOf(item, field, { timeZone, directory })
+    const line = lineOf(item, field, { timeZone, directory, content })
     if (line.value === '' || inHeading.includes(field.name)) return null
     if (field.type === 'contact') {
       if (!directory?.loaded) return null
@@ -54,7 +54,7 @@ export function ItemDetails({ item, relative, told }: ItemDetailsProps): ReactEl
         return <LinkedContactRow key={field.name} contact={contact} label={line.label} />
       }
     }
-    if (field.type === 'due' && timeZone !== relative.timeZone)
+    if (field.type === 'due' && !field.isDayOnly && timeZone !== relative.timeZone)
       line.value = t('when.forRelative', { time: line.value, name: relative.displayName })
     const icon = <IconDisc name={FIELD_ICONS[field.type]} tone={lookOf(item.type).tone} />
     return <ItemLineRow key={field.name} line={line} leading={icon} />

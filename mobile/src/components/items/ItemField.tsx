@@ -1,13 +1,14 @@
-import type { DueDraft, NamedField } from '@tendfold/core/items'
+import type { NamedField } from '@tendfold/core/items'
 import { useField } from 'formik'
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react'
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react'
 import type { TextInput } from 'react-native'
 import type { OpenSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { ChoiceField, DayTimeField, SwitchField, TextField, useFormField, type FieldProps } from '../form'
-import { Callout } from '../ui'
+import { Chip, Wrap } from '../ui'
 import { AccountField } from './AccountField'
 import { ContactField } from './ContactField'
+import { DueField } from './DueField'
 import { choiceWords, fieldWords } from './fieldWords'
 import { AS_TYPED, KEYBOARDS } from './keyboards'
 import { SecretButtons } from './SecretButtons'
@@ -39,20 +40,6 @@ function SecretField(props: FieldProps): ReactElement {
   )
 }
 
-function DueField({ name, label, relativeName }: FieldProps & { relativeName: string }): ReactElement {
-  const { value, error } = useFormField<DueDraft>(name)
-  const timeHint = t('items.dueTimeHint', { name: relativeName })
-  return (
-    <>
-      <DayTimeField name={`${name}.day`} mode="date" label={label} />
-      {value.day !== '' && (
-        <DayTimeField name={`${name}.time`} mode="time" label={t('items.dueTime')} hint={timeHint} />
-      )}
-      {!!error && <Callout tone="danger" message={error} />}
-    </>
-  )
-}
-
 function KindChoiceField({ field, ...props }: FieldProps & { field: NamedField }): ReactElement {
   const [, { initialValue = '' }] = useField<string>(field.name)
   // A choice that a newer version made stays on offer, so that the edit keeps it.
@@ -68,8 +55,7 @@ interface ItemFieldProps {
   children?: ReactNode
 }
 
-/** The control for one declared field. */
-export function ItemField({
+function Control({
   field,
   open: { relative, content },
   autoFocus,
@@ -91,7 +77,7 @@ export function ItemField({
     case 'day':
       return <DayTimeField {...props} mode="date" required={field.required} />
     case 'due':
-      return <DueField {...props} relativeName={relative.displayName} />
+      return <DueField {...props} relativeName={relative.displayName} isDayOnly={field.isDayOnly} />
     case 'account':
       return <AccountField {...props} content={content} />
     case 'contact':
@@ -103,4 +89,21 @@ export function ItemField({
         </TextField>
       )
   }
+}
+
+function FoldedControl(props: ItemFieldProps): ReactElement {
+  const { value } = useFormField<unknown>(props.field.name)
+  const [isUnfolded, setIsUnfolded] = useState(!!value)
+  if (isUnfolded) return <Control {...props} />
+  const label = fieldWords(props.field, 'label')
+  return (
+    <Wrap>
+      <Chip icon="plus" label={label} spokenLabel={t('items.addField', { label })} onPress={() => setIsUnfolded(true)} />
+    </Wrap>
+  )
+}
+
+/** The control for one declared field. */
+export function ItemField(props: ItemFieldProps): ReactElement {
+  return props.field.isFolded ? <FoldedControl {...props} /> : <Control {...props} />
 }

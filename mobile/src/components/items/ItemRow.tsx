@@ -1,4 +1,5 @@
 import { statusOf, type KindItem } from '@tendfold/core/items'
+import type { Standing } from '@tendfold/core/schedule'
 import type { WallClock } from '@tendfold/core/time'
 import { Fragment, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -17,12 +18,14 @@ interface ItemRowProps {
   /** On the relative's clocks. */
   now: WallClock
   hasConflictCopy: boolean
+  /** For a dated item. A tick that has yet to be sent marks the row as waiting. */
+  standing?: Standing
   /** What a section shows in place of the plain row's parts. */
   row?: Partial<RowProps>
   badge?: ReactNode
 }
 
-export function ItemRow({ item, now, hasConflictCopy, row, badge }: ItemRowProps): ReactElement {
+export function ItemRow({ item, now, hasConflictCopy, standing, row, badge }: ItemRowProps): ReactElement {
   const status = statusOf(item, now)
   const open = useOpenItem(item)
   const unseen = useHasUnseen(item.id)
@@ -31,7 +34,7 @@ export function ItemRow({ item, now, hasConflictCopy, row, badge }: ItemRowProps
     (status === 'overdue' || status === 'stopped') && <StatusBadge key="status" status={status} />,
     badge && <Fragment key="own">{badge}</Fragment>,
     hasConflictCopy && <ConflictBadge key="conflict" />,
-    item.pending && <PendingBadge key="pending" />,
+    (item.pending || standing?.last?.turn?.pending) && <PendingBadge key="pending" />,
   ].filter(Boolean)
 
   if (item.type === 'emergencyFact') {

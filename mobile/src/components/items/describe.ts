@@ -16,6 +16,7 @@ import { wallClockAt } from '@tendfold/core/time'
 import { t } from '../../i18n'
 import { isolate } from '../../i18n/direction'
 import { formatDay, formatTime, joinParts } from '../../i18n/format'
+import { describeRule } from '../repeats/ruleWords'
 import { wordAccount } from './accountWords'
 import { briefWords, choiceWords, fieldWords } from './fieldWords'
 
@@ -37,6 +38,12 @@ export interface Surroundings {
 export function wordDayAndTime({ day, time }: Pick<Due, 'day' | 'time'>): string {
   const date = formatDay(day, 'medium')
   return time ? t('items.dayAndTime', { day: date, time: formatTime(time) }) : date
+}
+
+/** "Jan 12, 2027", or "Every Thursday, from Jan 14, 2027 at 9:00 AM". */
+function wordDueAt(due: Due): string {
+  const day = wordDayAndTime(due)
+  return due.repeat ? t('items.repeatFrom', { repeat: describeRule(due.repeat, due.day, 'full'), day }) : day
 }
 
 export function wordInstant(instant: number, timeZone: string): string {
@@ -66,7 +73,7 @@ function wordValue(item: KindItem, field: NamedField, { timeZone, directory, con
     case 'day':
       return formatDay(String(value), 'medium')
     case 'due':
-      return wordDayAndTime(dueOf(value as StoredDue) as Due)
+      return wordDueAt(dueOf(value as StoredDue) as Due)
     case 'account':
       return wordAccount(String(value), content)
     case 'instant':
@@ -114,7 +121,9 @@ export function summaryOf(item: KindItem, names = summaryFields(item)): string {
     const field = fieldsOf(item.type).find((each) => each.name === name)
     if (!field || (field.type === 'choice' && item.data[name] === 'other')) return ''
     const value = wordValue(item, field)
-    return value && briefWords(field, value)
+    // A repeat explains itself, and would not read after "Due".
+    const repeats = field.type === 'due' && (item.data[name] as StoredDue | undefined)?.repeat
+    return value && !repeats ? briefWords(field, value) : value
   })
   return joinParts(...parts)
 }

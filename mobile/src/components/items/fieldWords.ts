@@ -23,7 +23,7 @@ export function choiceWords(field: NamedField, value: string): string {
   return namesOfChoices(field).get(value) ?? t('items.newerChoice')
 }
 
-export function problemWords(field: NamedField, problem: FieldProblem): string {
+export function problemWords(field: NamedField, problem: Exclude<FieldProblem, 'badRepeat'>): string {
   return (problem === 'missing' && fieldWords(field, 'missing')) || t(`items.problems.${problem}`)
 }
 

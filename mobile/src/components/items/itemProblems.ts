@@ -1,13 +1,19 @@
-import { checkItem, fieldsOf, type ItemDraft, type KindName } from '@tendfold/core/items'
+import { checkItem, fieldsOf, type DueDraft, type ItemDraft, type KindName } from '@tendfold/core/items'
+import { NO_REPEAT, repeatProblems } from '@tendfold/core/repeats'
+import { describeRepeatProblems } from '../repeats/repeatProblems'
 import { problemWords } from './fieldWords'
 
-/** What is wrong, in words, by field name. Empty when the draft can be saved. */
-export function itemProblems(kind: KindName, draft: ItemDraft): Record<string, string> {
+/** What is wrong, in words, by the name of the control that shows it. Empty when the draft can be saved. */
+export function itemProblems(kind: KindName, draft: ItemDraft): Record<string, string | undefined> {
   const problems = checkItem(kind, draft)
   return Object.fromEntries(
-    fieldsOf(kind).flatMap((field) => {
-      const problem = problems[field.name]
-      return problem ? [[field.name, problemWords(field, problem)]] : []
+    fieldsOf(kind).flatMap((field): [string, string | undefined][] => {
+      const { name, type } = field
+      const problem = problems[name]
+      if (!problem) return []
+      if (problem !== 'badRepeat') return [[type === 'due' ? `${name}.day` : name, problemWords(field, problem)]]
+      const { day, repeat = NO_REPEAT } = draft[name] as DueDraft
+      return Object.entries(describeRepeatProblems(repeatProblems({ ...repeat, day }), `${name}.repeat`))
     })
   )
 }

@@ -1,12 +1,16 @@
-import { groupBy, KINDS, passesFilter, stageOf, type Item, type KindName } from '@tendfold/core/items'
+import { groupBy, KINDS, stageOf, type Item, type KindItem, type KindName } from '@tendfold/core/items'
+import type { Standing } from '@tendfold/core/schedule'
 import type { WallClock } from '@tendfold/core/time'
 import { t } from '../../i18n'
 import type { ListGroup } from '../layout'
 
-type Grouping<Name extends KindName> = (items: readonly Item<Name>[], now: WallClock) => ListGroup<Item<Name>>[]
+type StandingFor = (item: KindItem) => Standing
+type Grouping<Name extends KindName> = (items: readonly Item<Name>[], now: WallClock, standingFor: StandingFor) => ListGroup<Item<Name>>[]
 
 /** The papers that most families keep. Those that a hospital asks for come first. */
 export const USUAL_DOCUMENT_TYPES = ['medical_directive', 'power_of_attorney', 'will', 'insurance'] as const
+/** The key of a group that only grows, which a list therefore puts below the groups of every kind. */
+export const PAST_GROUP = 'past'
 const TASK_GROUPS = ['overdue', 'today', 'later', 'undated', 'done'] as const
 
 /** Groups in the order of `keys`, in one pass. An item whose key is not among them goes in the last. */
@@ -24,12 +28,19 @@ function groupsInOrder<Value, const Key extends string>(
   return keys.map((key) => ({ key, heading: headingOf(key), rows: groups.get(key) ?? [] }))
 }
 
-function taskGroupOf(item: Item<'task'>, now: WallClock): (typeof TASK_GROUPS)[number] {
-  const { status, dueAt } = item.data
-  if (status === 'done') return 'done'
-  if (!dueAt) return 'undated'
-  if (passesFilter(item, 'overdue', now)) return 'overdue'
-  return dueAt.day === now.day ? 'today' : 'later'
+function taskGroupOf({ data }: Item<'task'>, { current, isOver }: Standing, now: WallClock): (typeof TASK_GROUPS)[number] {
+  if (!current) return isOver || data.status === 'done' ? 'done' : 'undated'
+  if (current.state === 'overdue') return 'overdue'
+  return current.day === now.day ? 'today' : 'later'
+}
+
+/** By the date that each is at. Those with none come last, and items that tie keep their order. */
+function byCurrentDate<Dated extends KindItem>(items: readonly Dated[], standingFor: StandingFor): Dated[] {
+  const deadlineOf = (item: Dated): number => standingFor(item).current?.endAt ?? Number.MAX_SAFE_INTEGER
+  return items
+    .map((item) => ({ item, deadline: deadlineOf(item) }))
+    .sort((first, second) => first.deadline - second.deadline)
+    .map(({ item }) => item)
 }
 
 const GROUPINGS: { [Name in KindName]: Grouping<Name> } = {
@@ -48,13 +59,19 @@ const GROUPINGS: { [Name in KindName]: Grouping<Name> } = {
       ({ data }) => stageOf(data, now.day),
       (key) => t(`medications.groups.${key}`)
     ),
-  bill: (rows) => [{ key: 'bills', heading: t('kinds.bill.plural'), rows }],
-  account: (rows) => [{ key: 'accounts', heading: t('kinds.account.plural'), rows }],
-  task: (items, now) =>
+  bill: (items, _now, standingFor) =>
     groupsInOrder(
-      items,
+      byCurrentDate(items, standingFor),
+      ['bills', PAST_GROUP],
+      (item) => (standingFor(item).isOver ? PAST_GROUP : 'bills'),
+      (key) => t(key === PAST_GROUP ? 'bills.past' : 'kinds.bill.plural')
+    ),
+  account: (rows) => [{ key: 'accounts', heading: t('kinds.account.plural'), rows }],
+  task: (items, now, standingFor) =>
+    groupsInOrder(
+      byCurrentDate(items, standingFor),
       TASK_GROUPS,
-      (item) => taskGroupOf(item, now),
+      (item) => taskGroupOf(item, standingFor(item), now),
       (key) => t(`tasks.groups.${key}`)
     ),
   document: (items) =>
@@ -70,7 +87,8 @@ const GROUPINGS: { [Name in KindName]: Grouping<Name> } = {
 export function groupItems<Name extends KindName>(
   kind: Name,
   items: readonly Item<Name>[],
-  now: WallClock
+  now: WallClock,
+  standingFor: StandingFor
 ): ListGroup<Item<Name>>[] {
-  return GROUPINGS[kind](items, now)
+  return GROUPINGS[kind](items, now, standingFor)
 }

@@ -1,5 +1,6 @@
 import type { Item, KindFields, KindName } from '@tendfold/core/items'
-import type { WallClock } from '@tendfold/core/time'
+import type { Standing } from '@tendfold/core/schedule'
+import type { Day, WallClock } from '@tendfold/core/time'
 import type { Relative, Vault } from '@tendfold/core/vault'
 import type { ComponentType } from 'react'
 import type { OpenSection } from '../../hooks/useVault'
@@ -19,8 +20,11 @@ export interface ListedProps<Name extends KindName> extends Omit<ItemViewProps<N
   hasConflictCopy: boolean
   /** False until the whole section is decrypted. */
   hasNoFiles: boolean
+  standing: Standing
   /** Call it before a change that would move the row or hide it. */
-  keepRow(item: Item<Name>): void
+  keepRow(item: Item<Name>, standing: Standing): void
+  /** For a row that is being kept, the date that it showed then. */
+  keptDay?: Day
 }
 
 type FieldName<Name extends KindName> = Name extends KindName ? keyof KindFields<Name> & string : never

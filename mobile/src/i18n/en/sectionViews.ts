@@ -61,6 +61,8 @@ export const facts = {
 
 export const bankAccounts = { endsIn: 'Ends\u00a0in\u00a0{{digits}}' } as const
 
+export const bills = { past: 'Past bills' } as const
+
 export const tasks = {
   groups: { overdue: 'Overdue', today: 'Due today', later: 'Coming up', undated: 'Any time', done: 'Done' },
   tick: 'Done: {{title}}',
@@ -89,5 +91,7 @@ export const papers = {
     insurance: 'Health insurance card',
   },
   suggested: 'Usual papers not here yet',
+  expired: 'Expired {{day}}',
+  expires: 'Expires {{day}}',
   noCopy: 'No copy attached',
 } as const

@@ -59,7 +59,7 @@ export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'
             </ItemHeading>
             {!wide && conflicts}
             <UnseenChanges item={item} />
-            <ItemDetails item={item} relative={open.relative} told={[...subtitleFields, ...toldFields]} />
+            <ItemDetails item={item} open={open} told={[...subtitleFields, ...toldFields]} />
           </>
           <>
             {wide && conflicts}

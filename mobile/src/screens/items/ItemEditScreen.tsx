@@ -2,6 +2,7 @@ import {
   fieldsOf,
   findKindItem,
   itemDraftOf,
+  KINDS,
   revisedData,
   type ItemDraft,
   type KindItem,
@@ -19,6 +20,7 @@ import {
 import { FormScreen } from '../../components/form'
 import { ItemField } from '../../components/items/ItemField'
 import { itemProblems } from '../../components/items/itemProblems'
+import { useAllowReminders } from '../../components/reminders/useAllowReminders'
 import { viewOf } from '../../components/sections'
 import { Callout } from '../../components/ui'
 import { useOfferUndo } from '../../hooks/useSaveEdits'
@@ -50,6 +52,7 @@ function ItemForm({ open, kind, seen, prefill }: ItemFormProps): ReactElement {
   const navigation = useAppNavigation()
   const vault = useVault()
   const offerUndo = useOfferUndo(section.id)
+  const allowReminders = useAllowReminders()
   const [newId] = useState(() => vault.newId())
   const [initialValues] = useState<Values>({
     ...itemDraftOf(kind, seen?.data),
@@ -63,13 +66,17 @@ function ItemForm({ open, kind, seen, prefill }: ItemFormProps): ReactElement {
   async function save(values: Values): Promise<() => void> {
     const data = revisedData(kind, seen?.data, draftIn(values), wallClockAt(clock.now(), relative.timeZone).day)
     const files = attachmentEdits(values.attachments, id)
+    const dates = KINDS[kind].dates?.(data)
+    const canRing = !!dates?.due && dates.reminderMinutes.length > 0
     if (edited) {
       const saved = await vault.save(section.id, [change(edited, data), ...files])
       if (saved.undo.length > 0) offerUndo(saved, t('form.saved'))
+      if (canRing) allowReminders()
       return navigation.goBack
     }
     const put = { op: 'put', id, type: kind, data: { ...seen?.data, ...data } } as Put
     await vault.save(section.id, [put, ...files.filter(({ op }) => op === 'attach')])
+    if (canRing) allowReminders()
     const detail = { sectionId: section.id, itemId: id }
     return () => (seen ? navigation.popTo('ItemDetail', detail) : navigation.replace('ItemDetail', detail))
   }

@@ -6,7 +6,6 @@ import {
   findKindItem,
   itemsOfType,
   kindsIn,
-  passesFilter,
   sortedItemsAsBefore,
   unreadableItems,
   type ItemFilter,
@@ -14,15 +13,17 @@ import {
   type KindName,
   type UnreadableItem,
 } from '@tendfold/core/items'
+import { listedUnder, standingOf, type Standing } from '@tendfold/core/schedule'
 import { wallClockAt } from '@tendfold/core/time'
-import { memo, useMemo, useState, type ReactElement } from 'react'
+import { memo, useCallback, useMemo, useState, type ReactElement } from 'react'
 import { UnreadableRow } from '../../components/items'
 import { searchFor } from '../../components/items/fieldWords'
 import { lookOf } from '../../components/items/ItemIcon'
 import { CardList, type ListGroup } from '../../components/layout'
 import { choose } from '../../components/overlays'
+import { ReminderNotice } from '../../components/reminders/ReminderNotice'
 import { viewOf } from '../../components/sections'
-import { groupItems } from '../../components/sections/groupItems'
+import { groupItems, PAST_GROUP } from '../../components/sections/groupItems'
 import { SectionScreen } from '../../components/sections/SectionScreen'
 import type { ListedProps } from '../../components/sections/kindView'
 import { ChipChoice, Loading, SearchBox } from '../../components/ui'
@@ -61,25 +62,32 @@ function ItemList({ open, section }: { open: OpenSection; section: ListedSection
 
   const isMe = useIsMe()
   const askOwnName = useOwnName()
-  const { kept, keep, release } = useKeptRows()
+  const { kept, keep, release } = useKeptRows(now.day)
 
-  const listed = useMemo(
-    () =>
-      kindsIn(section).map((kind) => ({
-        kind,
-        items: sortedItemsAsBefore(content, kind, kept).filter((item) => passesFilter(item, filter, now, isMe)),
-      })),
-    [content, section, kept, filter, now, isMe]
+  const held = useMemo(() => ({ relative, section: open.section, content }), [relative, open.section, content])
+  const placedAs = useCallback(
+    (item: KindItem): Standing => kept.get(item.id)?.standing ?? standingOf(held, item, minute),
+    [kept, held, minute]
   )
+  const isUnder = useMemo(() => listedUnder(held, minute, isMe, placedAs), [held, minute, isMe, placedAs])
+  const listed = useMemo(() => {
+    const earlier = Array.from(kept.values(), ({ item }) => item)
+    const all = kindsIn(section).flatMap((kind) => {
+      const items = sortedItemsAsBefore(content, kind, earlier).filter((item) => isUnder(item, filter))
+      return groupItems(kind, items, now, placedAs)
+    })
+    return all.sort((first, second) => Number(first.key === PAST_GROUP) - Number(second.key === PAST_GROUP))
+  }, [content, section, kept, filter, now, isUnder, placedAs])
   const groups = useMemo((): ListGroup<Listed>[] => {
-    const byKind = listed.flatMap(({ kind, items }) => groupItems(kind, items.filter(searchFor(query, content)), now))
-    return [...byKind, { key: 'unreadable', rows: query === '' ? unreadableItems(content) : [] }]
-  }, [listed, now, query, content])
+    const isFound = searchFor(query, content)
+    const found = listed.map((group) => ({ ...group, rows: group.rows.filter(isFound) }))
+    return [...found, { key: 'unreadable', rows: query === '' ? unreadableItems(content) : [] }]
+  }, [listed, query, content])
 
   const countUnder = (other: ItemFilter): number =>
     kindsIn(section)
       .flatMap((kind) => itemsOfType(content, kind))
-      .filter((item) => passesFilter(item, other, now, isMe))
+      .filter((item) => isUnder(item, other))
       .filter(searchFor(query, content)).length
 
   function show(chosen: ItemFilter): void {
@@ -99,7 +107,9 @@ function ItemList({ open, section }: { open: OpenSection; section: ListedSection
         canEdit={canEdit}
         hasConflictCopy={conflictCopiesOf<KindName>(content, item).length > 0}
         hasNoFiles={content.loaded && attachmentsOf(content, item.id).length === 0}
+        standing={standingOf(held, item, minute)}
         keepRow={keep}
+        keptDay={kept.get(item.id)?.standing.current?.day}
       />
     )
   }
@@ -114,8 +124,10 @@ function ItemList({ open, section }: { open: OpenSection; section: ListedSection
   }
 
   const options = filters.map((value) => ({ value, label: t(`itemLists.filters.${value}`) }))
+  const hasDates = listed.some(({ rows }) => rows.some((item) => placedAs(item).current))
   const header = countItems(content) > 0 && (
     <>
+      {hasDates && <ReminderNotice />}
       <SearchBox label={t(`itemLists.${section}.search`)} value={typed} onChange={setTyped} />
       {filter && <ChipChoice label={t('itemLists.show')} options={options} value={filter} onChange={show} />}
     </>

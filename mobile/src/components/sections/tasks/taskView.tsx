@@ -6,8 +6,11 @@ import { joinParts } from '../../../i18n/format'
 import { ItemRow, summaryOf } from '../../items'
 import { StatusBadge } from '../../items/StatusBadge'
 import { Badge, Button, Checkbox } from '../../ui'
+import { CurrentDate } from '../dates/CurrentDate'
+import { ItemDates } from '../dates/ItemDates'
 import type { ItemViewProps, KindView, ListedProps } from '../kindView'
 import { AssigneeChips } from './AssigneeChips'
+import { ChoreRow } from './ChoreRow'
 import { useTask } from './useTask'
 
 function TaskRow(props: ListedProps<'task'>): ReactElement {
@@ -20,7 +23,7 @@ function TaskRow(props: ListedProps<'task'>): ReactElement {
   if (!canEdit) return <ItemRow {...props} row={words} />
 
   function tick(checked: boolean): void {
-    keepRow(item)
+    keepRow(item, props.standing)
     void setDone(checked)
   }
   const before = <Checkbox label={t('tasks.tick', { title })} checked={!!done} onChange={tick} />
@@ -63,8 +66,9 @@ function TaskHeader({ item, open, now }: ItemViewProps<'task'>): ReactElement {
 }
 
 export const taskView: KindView<'task'> = {
-  Row: TaskRow,
-  Header: TaskHeader,
+  Row: (props) => (props.item.data.dueAt?.repeat ? <ChoreRow {...props} /> : <TaskRow {...props} />),
+  Header: (props) => (props.item.data.dueAt?.repeat ? <CurrentDate {...props} /> : <TaskHeader {...props} />),
+  Related: ItemDates,
   // Who and when are the whole of a task, so they get rows.
   subtitleFields: [],
   toldFields: ['doneByName'],
