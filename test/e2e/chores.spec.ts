@@ -1,16 +1,11 @@
 import type { Page } from '@playwright/test'
 import { expect, test, type Phone } from './support'
-import { addItem, editItem, openNewItem, saveItem } from './support/items'
+import { addItem, chooseRepeat, editItem, openNewItem, saveItem } from './support/items'
 import { button, field, fillFields, goBack, heading, mentioning, row, shown, startInSection } from './support/screen'
 import { share } from './support/sharing'
 
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click()
 const show = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click()
-
-async function chooseRepeat(page: Page, unit: string) {
-  await button(page, /^Repeat:/).click()
-  await show(page, unit)
-}
 
 /** From a list, and ends on the new item's page. */
 async function addRepeating(page: Page, values: Record<string, string>, unit: string, kind?: string) {
@@ -39,7 +34,11 @@ test('a weekly chore and a monthly bill go through two months on two phones', as
   await addRepeating(anna.page, ELECTRICITY, 'Monthly', 'Bill')
   await goBack(anna.page)
   await openTab(anna.page, 'Tasks')
-  await addRepeating(anna.page, { Title: 'Fill the pill box', 'Assigned to': 'Anna', 'Due date': '2027-01-14' }, 'Weekly')
+  await addRepeating(
+    anna.page,
+    { Title: 'Fill the pill box', 'Assigned to': 'Anna', 'Due date': '2027-01-14' },
+    'Weekly'
+  )
   await goBack(anna.page)
   for (const kind of ['tasks', 'financial'] as const) await share(anna, sam, kind, 'editor')
   await button(sam.page, /^Ruth/).click()
@@ -47,13 +46,13 @@ test('a weekly chore and a monthly bill go through two months on two phones', as
 
   await test.step('both tick the first Thursday with no signal, and the second is still to do', async () => {
     await goTo('01-14')
-    for (const phone of [anna, sam]) await phone.setOnline(false)
+    for (const phone of [anna, sam]) await phone.setOffline(true)
     for (const phone of [anna, sam]) {
       await expect(chore(phone)).toContainText('Due today')
       await tick(phone).click()
       await expect(tick(phone)).toBeChecked()
     }
-    for (const phone of [anna, sam]) await phone.setOnline(true)
+    for (const phone of [anna, sam]) await phone.setOffline(false)
     await meet(anna, sam)
     for (const phone of [anna, sam]) await expect(chore(phone)).toContainText('Next: January 21')
   })
@@ -128,7 +127,9 @@ test('someone without the Financial Vault gets no trace of a bill that names the
   await expect(row(sam.page, 'Buy stamps')).toBeVisible()
   await expect(mentioning(sam.page, /Electricity|\$140|bill/i)).toBeHidden()
   const types = await sam.withVault((vault) =>
-    Object.values(vault.store.getState().contents).flatMap(({ entries }) => [...entries.values()].map(({ type }) => type))
+    Object.values(vault.store.getState().contents).flatMap(({ entries }) =>
+      [...entries.values()].map(({ type }) => type)
+    )
   )
   expect(types.filter((type) => type !== 'cover')).toEqual(['task'])
   const ringsAt = async (who: Phone) => (await who.scheduledReminders()).map(({ at }) => at)
@@ -174,7 +175,12 @@ test('a paper is marked from the day after it expires, until it is renewed', asy
   await startInSection(page, 'Document Vault')
   await openNewItem(page)
   await button(page, 'Add: Expiry date').click()
-  await fillFields(page, { Title: 'Passport', Type: 'Identity paper', 'Date issued': '2017-02-02', 'Expiry date': '2017-02-01' })
+  await fillFields(page, {
+    Title: 'Passport',
+    Type: 'Identity paper',
+    'Date issued': '2017-02-02',
+    'Expiry date': '2017-02-01',
+  })
   await button(page, 'Save').click()
   await expect(page.getByRole('alert')).toHaveText(/cannot be before the date issued/)
   await saveItem(page, { 'Expiry date': '2027-02-02' })

@@ -10,6 +10,12 @@ export async function openNewItem(page: Page, kind?: string) {
   if (kind) await button(page, kind).click()
 }
 
+/** In a form. `unit` is a word such as "Weekly". */
+export async function chooseRepeat(page: Page, unit: string) {
+  await button(page, /^Repeat:/).click()
+  await page.getByRole('radio', { name: unit, exact: true }).click()
+}
+
 /** Ends on the item's page. */
 export async function saveItem(page: Page, values: Record<string, string>) {
   await fillFields(page, values)

@@ -6,11 +6,11 @@ import {
   kindsIn,
   SECTION_KINDS,
   sortedItems,
-  statusOf,
   UNLOADED_CONTENT,
   unreadableItems,
 } from '@tendfold/core/items'
 import type { KindItem, NamedField, SectionContent, SectionKind } from '@tendfold/core/items'
+import { standingOf, statusIn } from '@tendfold/core/schedule'
 import { wallClockAt } from '@tendfold/core/time'
 import type { Relative, VaultState } from '@tendfold/core/vault'
 import { t } from '../../i18n'
@@ -38,7 +38,7 @@ function itemEntry(item: KindItem, source: Source, withPasswords: boolean): Repo
     .map((field) => lineOf(item, field, source))
     // "Allergy" needs no second label before "Penicillin".
     .map((line) => (fields.length === 1 ? { ...line, label: '' } : line))
-  const status = statusOf(item, wallClockAt(source.now, source.timeZone))
+  const status = statusIn(source, item, source.now)
   return {
     title: wordTitle(item),
     status: status === 'stopped' || status === 'done' ? t(`itemLists.filters.${status}`) : undefined,
@@ -51,7 +51,9 @@ function itemEntry(item: KindItem, source: Source, withPasswords: boolean): Repo
 function describeItems(section: SectionKind, source: Source, withPasswords: boolean): ReportGroup[] {
   const now = wallClockAt(source.now, source.timeZone)
   return kindsIn(section)
-    .flatMap((kind) => groupItems(kind, sortedItems(source.content, kind), now))
+    .flatMap((kind) =>
+      groupItems(kind, sortedItems(source.content, kind), now, (item) => standingOf(source, item, source.now))
+    )
     .map(({ heading, rows }) => ({ heading, entries: rows.map((item) => itemEntry(item, source, withPasswords)) }))
 }
 
@@ -86,9 +88,12 @@ export function describeProfile(
     subtitles: present(born, t('report.made', { date: formatDay(wallClockAt(now, timeZone).day) })),
     photo,
     notes: kinds.length === SECTION_KINDS.length ? notes : undefined,
-    sections: kinds.map((kind) =>
-      describeSection(kind, { ...surroundings, content: contentOf(kind) ?? UNLOADED_CONTENT }, withPasswords)
-    ),
+    sections: kinds
+      .flatMap((kind) => relative.sections[kind] ?? [])
+      .map((section) => {
+        const source = { ...surroundings, relative, section, content: contents[section.id] ?? UNLOADED_CONTENT }
+        return describeSection(section.kind, source, withPasswords)
+      }),
     disclaimer: t('common.disclaimer'),
   }
 }

@@ -1,10 +1,10 @@
 import type { ReportLine } from '@tendfold/core/export'
 import { conflictCopiesOf, type Item, type SectionContent } from '@tendfold/core/items'
+import type { DatedSection } from '@tendfold/core/schedule'
 import { t } from '../../i18n'
 
 /** What one section of a report is worded from. */
-export interface Source {
-  content: SectionContent
+export interface Source extends DatedSection {
   /** Only for the names of linked contacts. */
   directory: SectionContent | undefined
   /** The relative's time zone. */

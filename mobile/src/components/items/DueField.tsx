@@ -22,7 +22,12 @@ export function DueField({ name, label, hint, relativeName, isDayOnly }: DueFiel
     <InnerProblems value={errors}>
       <DayTimeField name={`${name}.day`} mode="date" label={label} hint={dayHint} />
       {day !== '' && !isDayOnly && (
-        <DayTimeField name={`${name}.time`} mode="time" label={t('items.dueTime')} hint={t('items.dueTimeHint', { name: relativeName })} />
+        <DayTimeField
+          name={`${name}.time`}
+          mode="time"
+          label={t('items.dueTime')}
+          hint={t('items.dueTimeHint', { name: relativeName })}
+        />
       )}
       {(repeats || isCalendarDay(day)) && <RepeatFields name={`${name}.repeat`} day={day} />}
     </InnerProblems>

@@ -55,12 +55,7 @@ interface ItemFieldProps {
   children?: ReactNode
 }
 
-function Control({
-  field,
-  open: { relative, content },
-  autoFocus,
-  children,
-}: ItemFieldProps): ReactElement | null {
+function Control({ field, open: { relative, content }, autoFocus, children }: ItemFieldProps): ReactElement | null {
   if (field.setByAction) return null
   const props = { name: field.name, label: fieldWords(field, 'label'), hint: fieldWords(field, 'hint') }
   switch (field.type) {
@@ -98,7 +93,12 @@ function FoldedControl(props: ItemFieldProps): ReactElement {
   const label = fieldWords(props.field, 'label')
   return (
     <Wrap>
-      <Chip icon="plus" label={label} spokenLabel={t('items.addField', { label })} onPress={() => setIsUnfolded(true)} />
+      <Chip
+        icon="plus"
+        label={label}
+        spokenLabel={t('items.addField', { label })}
+        onPress={() => setIsUnfolded(true)}
+      />
     </Wrap>
   )
 }

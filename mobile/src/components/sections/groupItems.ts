@@ -5,7 +5,11 @@ import { t } from '../../i18n'
 import type { ListGroup } from '../layout'
 
 type StandingFor = (item: KindItem) => Standing
-type Grouping<Name extends KindName> = (items: readonly Item<Name>[], now: WallClock, standingFor: StandingFor) => ListGroup<Item<Name>>[]
+type Grouping<Name extends KindName> = (
+  items: readonly Item<Name>[],
+  now: WallClock,
+  standingFor: StandingFor
+) => ListGroup<Item<Name>>[]
 
 /** The papers that most families keep. Those that a hospital asks for come first. */
 export const USUAL_DOCUMENT_TYPES = ['medical_directive', 'power_of_attorney', 'will', 'insurance'] as const
@@ -28,7 +32,11 @@ function groupsInOrder<Value, const Key extends string>(
   return keys.map((key) => ({ key, heading: headingOf(key), rows: groups.get(key) ?? [] }))
 }
 
-function taskGroupOf({ data }: Item<'task'>, { current, isOver }: Standing, now: WallClock): (typeof TASK_GROUPS)[number] {
+function taskGroupOf(
+  { data }: Item<'task'>,
+  { current, isOver }: Standing,
+  now: WallClock
+): (typeof TASK_GROUPS)[number] {
   if (!current) return isOver || data.status === 'done' ? 'done' : 'undated'
   if (current.state === 'overdue') return 'overdue'
   return current.day === now.day ? 'today' : 'later'

@@ -43,5 +43,8 @@ export function recentNames<Named extends Item>(
 }
 
 export function earlierAssignees(content: SectionContent): string[] {
-  return recentNames([...itemsOfType(content, 'task'), ...itemsOfType(content, 'bill')], ({ data }) => data.assigneeName)
+  return recentNames(
+    [...itemsOfType(content, 'task'), ...itemsOfType(content, 'bill')],
+    ({ data }) => data.assigneeName
+  )
 }

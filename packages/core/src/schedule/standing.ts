@@ -1,4 +1,13 @@
-import { hasTurns, ITEM_FILTERS, KINDS, passesFilter, statusOf, type ItemFilter, type KindItem, type PersonTest } from '../items'
+import {
+  hasTurns,
+  ITEM_FILTERS,
+  KINDS,
+  passesFilter,
+  statusOf,
+  type ItemFilter,
+  type KindItem,
+  type PersonTest,
+} from '../items'
 import type { ItemEntry } from './entry'
 import { clockOf, currentEntry, itemEntry } from './itemEntries'
 import { seriesOfItem, type ItemSeries } from './itemSeries'
@@ -62,7 +71,9 @@ export function listedUnder(
 ): (item: KindItem, filter: ItemFilter | undefined) => boolean {
   const clock = clockOf(held, now)
   return (item, filter) =>
-    filter && isFilteredByTurns(held, item) ? fits(standingFor(item), filter, isMe) : passesFilter(item, filter, clock, isMe)
+    filter && isFilteredByTurns(held, item)
+      ? fits(standingFor(item), filter, isMe)
+      : passesFilter(item, filter, clock, isMe)
 }
 
 /** Like `statusOf`, and also right for an item that is done date by date. */

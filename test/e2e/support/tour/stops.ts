@@ -2,6 +2,7 @@ import { expect } from '@playwright/test'
 import { calendar, event, local } from '../../../../packages/core/src/ics/__tests__/files'
 import { showRecoveryCode } from '../account'
 import { attach, textFile } from '../attachments'
+import { chooseRepeat, openNewItem, saveItem } from '../items'
 import { continueUnlocked, lockAndCancel, removePasscode, setLock, tryLockWithoutPasscode } from '../lock'
 import { exportWith } from '../export'
 import type { Phone } from '../phone'
@@ -68,6 +69,12 @@ async function deleteAccount(phone: Phone) {
   await button(phone.page, /^Harbor Bank/).waitFor()
 }
 
+async function startBill({ page }: Phone) {
+  await openNewItem(page, 'Bill')
+  await field(page, 'Due date').fill('2027-01-04')
+  await chooseRepeat(page, 'Monthly')
+}
+
 async function addRelative(phone: Phone) {
   await phone.withVault((vault) => vault.createProfile({ displayName: 'Ruth', timeZone: 'America/New_York' }))
 }
@@ -90,7 +97,10 @@ export const EMPTY_TOUR: Stop[] = [
       ['new contact', /^Add an? /, ['new contact, refused', 'Save']],
       ['empty Medical Log', tap('tab', 'Medical'),
         ['what to add', /^Add an? /, ['new medication', 'Medication']]],
-      ['empty Financial Vault', tap('tab', 'Financ'), ['new account', /^Add an? /]],
+      ['empty Financial Vault', tap('tab', 'Financ'), ['account or bill', /^Add an? /, ['new account', 'Account']],
+        ['new bill', startBill, ['new bill, refused', 'Save'],
+          ['bill', ({ page }) => saveItem(page, { Payee: 'Electricity', Amount: '$140' }),
+            ['one date of a bill', /^Thursday, February 4/], ['bill paid', 'Mark paid']]]],
       ['empty Calendar', tap('tab', 'Calendar'), ['new appointment', 'Add an appointment']],
       ['empty Care Tasks', tap('tab', 'Tasks'), ['new task', /^Add an? /]],
       ['empty Document Vault', tap('tab', /Papers|Document/), ['new document', /^Add an? /]]]],

@@ -23,7 +23,11 @@ export function CurrentDate({ item, open, now }: { item: KindItem; open: OpenSec
   const standing = standingOf(open, item, minute)
   const { current, last, isOver } = standing
   if (isOver)
-    return last && !last.repeat ? <Badge icon="check" label={wordSettled(last, accountId)} /> : <Badge tone="neutral" label={t('turns.over')} />
+    return last && !last.repeat ? (
+      <Badge icon="check" label={wordSettled(last, accountId)} />
+    ) : (
+      <Badge tone="neutral" label={t('turns.over')} />
+    )
 
   // With no due date, a payment is recorded under the day on which it is made.
   const entry = current ?? entryOn(open, item, now.day, minute)
@@ -34,11 +38,24 @@ export function CurrentDate({ item, open, now }: { item: KindItem; open: OpenSec
       {badges && <Wrap>{badges}</Wrap>}
       {open.canEdit && entry && canBeTicked(entry) && isOutstanding(entry) && (
         <>
-          <Button icon="check" label={t('turns.markDone', forSort(entry))} savesAtOnce onPress={() => setStatus(entry, 'done')} />
+          <Button
+            icon="check"
+            label={t('turns.markDone', forSort(entry))}
+            savesAtOnce
+            onPress={() => setStatus(entry, 'done')}
+          />
           {entry.repeat && !isMine(entry, isMe) && (
-            <Button look="outlined" icon="user-check" label={t('turns.take', forSort(entry))} savesAtOnce onPress={() => take(entry)} />
+            <Button
+              look="outlined"
+              icon="user-check"
+              label={t('turns.take', forSort(entry))}
+              savesAtOnce
+              onPress={() => take(entry)}
+            />
           )}
-          {entry.repeat && <Button look="plain" label={t('turns.skip')} savesAtOnce onPress={() => setStatus(entry, 'skipped')} />}
+          {entry.repeat && (
+            <Button look="plain" label={t('turns.skip')} savesAtOnce onPress={() => setStatus(entry, 'skipped')} />
+          )}
         </>
       )}
     </>

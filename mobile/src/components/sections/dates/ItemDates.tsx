@@ -28,12 +28,17 @@ function DateList({ list, read, today, canEdit }: DateListProps): ReactElement |
   const entries = read(count + 1)
   if (!entries[0]) return null
   return (
-    <Group heading={t(`turns.${list}`, forSort(entries[0]))}>
+    <Group heading={list === 'coming' ? t('turns.coming') : t('turns.history', forSort(entries[0]))}>
       {entries.slice(0, count).map((entry) => (
         <TurnRow key={entry.key} entry={entry} today={today} canEdit={canEdit} />
       ))}
       {entries.length > count && (
-        <Row title={t(`turns.more.${list}`)} titleInk="primary" chevron={false} onPress={() => setCount(count + MORE_SHOWN)} />
+        <Row
+          title={t(`turns.more.${list}`)}
+          titleInk="primary"
+          chevron={false}
+          onPress={() => setCount(count + MORE_SHOWN)}
+        />
       )}
     </Group>
   )
@@ -43,9 +48,11 @@ function DateList({ list, read, today, canEdit }: DateListProps): ReactElement |
 function TurnConflicts({ turn, open }: { turn: Item<'turn'>; open: OpenSection }): ReactElement[] {
   return conflictCopiesOf<'turn'>(open.content, turn).map((copy) => (
     <ConflictFrame key={copy.id} copy={copy} restore={putBack(turn, copy)} canEdit={open.canEdit}>
-      {[{ label: t('turns.date'), value: wordVisitDay(turn) ?? '', secret: false }, ...describeItem(copy)].map((line) => (
-        <ItemLineRow key={line.label} line={line} />
-      ))}
+      {[{ label: t('turns.date'), value: wordVisitDay(turn) ?? '', secret: false }, ...describeItem(copy)].map(
+        (line) => (
+          <ItemLineRow key={line.label} line={line} />
+        )
+      )}
     </ConflictFrame>
   ))
 }
@@ -60,7 +67,9 @@ export function ItemDates({ item, open, now }: { item: KindItem; open: OpenSecti
       {childrenOf(open.content, item.id, 'turn').map((turn) => (
         <TurnConflicts key={turn.id} turn={turn} open={open} />
       ))}
-      {next?.repeat && <DateList {...shared} list="coming" read={(count) => outstandingEntries(open, item, minute, count)} />}
+      {next?.repeat && (
+        <DateList {...shared} list="coming" read={(count) => outstandingEntries(open, item, minute, count)} />
+      )}
       {next && (next.repeat ?? next.day >= now.day) && (
         <Card flush>
           <ItemRemindersRow item={item} />

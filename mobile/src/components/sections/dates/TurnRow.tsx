@@ -16,10 +16,14 @@ import { useEntryActions, type EntryActions } from './useEntryActions'
 
 type Action = Choice<() => Promise<void>>
 
-function actionsFor(entry: ItemEntry, { setStatus, take, handOver, giveBack }: EntryActions, isMe: PersonTest): Action[] {
+function actionsFor(
+  entry: ItemEntry,
+  { setStatus, take, handOver, giveBack }: EntryActions,
+  isMe: PersonTest
+): Action[] {
   const sort = forSort(entry)
   if (!isOutstanding(entry)) {
-    const title = t(entry.state === 'skipped' ? 'turns.unskip' : 'turns.reopen', sort)
+    const title = entry.state === 'skipped' ? t('turns.unskip') : t('turns.reopen', sort)
     return [{ icon: 'rotate-ccw', title, value: () => setStatus(entry, 'open') }]
   }
   const actions: Action[] = [{ icon: 'check', title: t('turns.markDone', sort), value: () => setStatus(entry, 'done') }]
@@ -42,7 +46,10 @@ export function TurnRow({ entry, today, canEdit }: { entry: ItemEntry; today: Da
   const title = wordWhen(entry, today, true)
   const subtitle = isOutstanding(entry)
     ? entry.responsible?.name
-    : joinParts(wordSettled(entry, accountId), entry.doneAt !== undefined && wordInstant(entry.doneAt, clock.timeZone()))
+    : joinParts(
+        wordSettled(entry, accountId),
+        entry.doneAt !== undefined && wordInstant(entry.doneAt, clock.timeZone())
+      )
   const offer = async (): Promise<void> => (await choose(title, actionsFor(entry, actions, isMe)))?.()
   return (
     <Row title={title} subtitle={subtitle} onPress={canEdit && canBeTicked(entry) ? offer : undefined}>

@@ -11,13 +11,18 @@ import { forSort, wordWhen } from './entryWords'
 export function dueBadge(entry: ItemEntry | undefined, today: Day): ReactElement | undefined {
   if (!entry || !canBeTicked(entry)) return undefined
   const { state, day, missedSince } = entry
-  if (missedSince) return <Badge tone="danger" label={t('turns.missedSince', { day: wordWhen({ day: missedSince }, today) })} />
+  if (missedSince)
+    return <Badge tone="danger" label={t('turns.missedSince', { day: wordWhen({ day: missedSince }, today) })} />
   if (state === 'overdue') return <StatusBadge status="overdue" />
   return state === 'open' && day === today ? <Badge tone="attention" label={t('turns.dueToday')} /> : undefined
 }
 
 /** What is pressing, and who has seen to it today, so that nobody does or pays it again. Undefined if neither holds. */
-export function standingBadges({ current, last }: Standing, today: Day, ownAccountId: string): ReactElement | undefined {
+export function standingBadges(
+  { current, last }: Standing,
+  today: Day,
+  ownAccountId: string
+): ReactElement | undefined {
   const due = dueBadge(current, today)
   if (last?.state !== 'done' || wallClockAt(last.doneAt ?? 0, last.relative.timeZone).day !== today) return due
   const who = wordAuthor(last.doneBy ?? {}, ownAccountId)

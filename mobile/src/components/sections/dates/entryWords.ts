@@ -27,5 +27,5 @@ export function wordRepeat({ dates: { due } }: ItemEntry): string | undefined {
 /** "Done by you", "Paid by Sam" or "Skipped by Anna". */
 export function wordSettled(entry: ItemEntry, ownAccountId: string): string {
   const who = wordAuthor(entry.doneBy ?? {}, ownAccountId)
-  return t(entry.state === 'skipped' ? 'turns.skippedBy' : 'turns.doneBy', { who, ...forSort(entry) })
+  return entry.state === 'skipped' ? t('turns.skippedBy', { who }) : t('turns.doneBy', { who, ...forSort(entry) })
 }

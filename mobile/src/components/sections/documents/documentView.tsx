@@ -18,11 +18,22 @@ function ExpiryBadge({ entry: { day, state, dates }, today }: { entry: ItemEntry
   const words = { day: formatDay(day, 'medium') }
   if (state === 'overdue') return <Badge tone="danger" icon="alert-circle" label={t('papers.expired', words)} />
   const isSoon = daysBetween(today, day) <= (dates.noticeDays ?? 0)
-  return <Badge tone={isSoon ? 'attention' : 'neutral'} icon={isSoon ? 'clock' : undefined} label={t('papers.expires', words)} />
+  return (
+    <Badge
+      tone={isSoon ? 'attention' : 'neutral'}
+      icon={isSoon ? 'clock' : undefined}
+      label={t('papers.expires', words)}
+    />
+  )
 }
 
 function DocumentRow(props: ListedProps<'document'>): ReactElement {
-  const { item, hasNoFiles, standing: { current }, now } = props
+  const {
+    item,
+    hasNoFiles,
+    standing: { current },
+    now,
+  } = props
   const subtitle = summaryOf(item, [item.data.originalLocation ? 'originalLocation' : 'issuedDate'])
   const badge = (current ?? hasNoFiles) && (
     <>

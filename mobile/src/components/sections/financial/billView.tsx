@@ -36,7 +36,11 @@ function BillRow(props: ListedProps<'bill'>): ReactElement {
   const payer = autopay ? accountName : (current?.responsible?.name ?? assigneeName)
   // The badge already says "Due today".
   const subtitle = current
-    ? joinParts((autopay || current.day !== now.day) && wordDue(current, now.day), !autopay && wordRepeat(current), payer)
+    ? joinParts(
+        (autopay || current.day !== now.day) && wordDue(current, now.day),
+        !autopay && wordRepeat(current),
+        payer
+      )
     : last
       ? joinParts(wordWhen(last, now.day), wordSettled(last, accountId))
       : joinParts(autopay && t('kinds.bill.fields.autopay.label'), payer)
@@ -54,7 +58,13 @@ function BillRow(props: ListedProps<'bill'>): ReactElement {
       }}
     />
   )
-  return <ItemRow {...props} row={{ leading: undefined, subtitle, after }} badge={standingBadges(standing, now.day, accountId)} />
+  return (
+    <ItemRow
+      {...props}
+      row={{ leading: undefined, subtitle, after }}
+      badge={standingBadges(standing, now.day, accountId)}
+    />
+  )
 }
 
 export const billView: KindView<'bill'> = {

@@ -24,7 +24,10 @@ export function ChoreRow(props: ListedProps<'task'>): ReactElement {
     void setStatus(shown, checked ? 'done' : 'open')
   }
   const subtitle = settled
-    ? joinParts(wordSettled(settled, accountId), current ? t('turns.next', { when: wordWhen(current, now.day) }) : t('turns.over'))
+    ? joinParts(
+        wordSettled(settled, accountId),
+        current ? t('turns.next', { when: wordWhen(current, now.day) }) : t('turns.over')
+      )
     : joinParts(shown.responsible?.name, wordDue(shown, now.day), wordRepeat(shown))
   const checkbox = canEdit && {
     leading: undefined,
