@@ -14,6 +14,8 @@ export class FakeNotifier extends FakePermission implements Notifier {
   readonly rung: ScheduledReminder[] = []
   /** How many calls asked for a change. */
   writes = 0
+  /** Set it to play an Android phone. */
+  switchedOnAt?: () => number
   private readonly listeners = new Set<(id: string) => void>()
   private launchingTap: string | undefined
 

@@ -1,8 +1,10 @@
-import type { CalendarWords } from '@tendfold/core/calendar'
+import type { ReminderWords } from '@tendfold/core/reminders'
 import { t } from '.'
 
-export const calendarWords: CalendarWords = {
+export const calendarWords: ReminderWords = {
   privateTitle: t('notification.private'),
+  privateDueTitle: t('notification.privateDue'),
+  describeDue: (sort, title) => t(`notification.due.${sort}`, { title }),
   namedTitle: (title, name) => t('notification.named', { title, name }),
   openForMore: t('notification.openForMore'),
 }

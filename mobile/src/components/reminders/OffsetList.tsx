@@ -1,4 +1,5 @@
-import { MAX_REMINDERS } from '@tendfold/core/calendar'
+import { ALL_DAY_TIME, MAX_REMINDERS } from '@tendfold/core/calendar'
+import type { EntrySort } from '@tendfold/core/items'
 import type { ReactElement } from 'react'
 import { t } from '../../i18n'
 import { formatTime } from '../../i18n/format'
@@ -9,23 +10,25 @@ import { describeOffsets, earliestFirst } from './offsetWords'
 interface OffsetListProps {
   /** In minutes. */
   offsets: readonly number[]
+  sort: EntrySort
   allDay: boolean
   onChange(offsets: number[]): void
 }
 
-export function OffsetList({ offsets, allDay, onChange }: OffsetListProps): ReactElement {
+export function OffsetList({ offsets, sort, allDay, onChange }: OffsetListProps): ReactElement {
   const isFull = offsets.length >= MAX_REMINDERS
-  const remarks = [allDay && t('reminders.allDay', { time: formatTime('09:00') }), isFull && t('reminders.limit')]
+  const countedFrom = t(sort === 'visit' ? 'reminders.allDay' : 'reminders.noTime', { time: formatTime(ALL_DAY_TIME) })
+  const remarks = [allDay && countedFrom, isFull && t('reminders.limit')]
 
   async function add(): Promise<void> {
-    const minutes = await chooseOffset({ title: t('reminders.add'), taken: offsets })
+    const minutes = await chooseOffset({ title: t('reminders.add'), sort, taken: offsets })
     if (minutes !== undefined) onChange(earliestFirst([...offsets, minutes]))
   }
 
   return (
     <Group footnote={remarks.filter(Boolean).join(' ') || undefined}>
       {offsets.map((minutes) => {
-        const offset = describeOffsets([minutes])
+        const offset = describeOffsets([minutes], sort)
         const remove = (): void => onChange(offsets.filter((each) => each !== minutes))
         const button = <IconButton icon="x" label={t('reminders.remove', { offset })} onPress={remove} />
         return <Row key={minutes} icon="bell" title={offset} after={button} />

@@ -1,5 +1,6 @@
-import { isInSeries, type Occurrence } from '@tendfold/core/calendar'
-import { offsetsFor } from '@tendfold/core/reminders'
+import { isInSeries } from '@tendfold/core/calendar'
+import { listenerOf, offsetsFor, saveOwnReminders, usualOffsets } from '@tendfold/core/reminders'
+import type { DatedEntry } from '@tendfold/core/schedule'
 import type { Vault } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { useStore } from 'zustand'
@@ -11,30 +12,29 @@ import { describeOffsets } from './offsetWords'
 
 interface OwnRemindersProps {
   vault: Vault
-  occurrence: Occurrence
+  entry: DatedEntry
   onDone(): void
 }
 
-/** The sheet in which one person sets or mutes their own reminders. Each change takes effect at once. */
-export function OwnReminders({ vault, occurrence, onDone }: OwnRemindersProps): ReactElement {
-  const { id } = occurrence.appointment
-  const settings = useStore(vault.store, (state) => state.settings)
-  const offsets = offsetsFor(occurrence, settings)
-  const isOwn = id in settings.ownReminders
+function explain(entry: DatedEntry): string {
+  if (entry.sort === 'visit' && isInSeries(entry.occurrence)) return t('reminders.own.explainSeries')
+  return t(entry.repeat ? 'reminders.own.explainRepeat' : 'reminders.own.explain')
+}
 
-  /** Stores this person's own reminder times. Called with none, it goes back to the family's. */
-  function keep(own?: number[]): void {
-    const saving = vault.updateSettings(({ ownReminders: { [id]: earlier, ...others } }) => ({
-      ownReminders: own ? { ...others, [id]: own } : others,
-    }))
-    void attempt(saving)
-  }
+/** The sheet in which one person sets or mutes their own reminders. Each change takes effect at once. */
+export function OwnReminders({ vault, entry, onDone }: OwnRemindersProps): ReactElement {
+  const { seriesId, sort, time } = entry
+  const settings = useStore(vault.store, (state) => state.settings)
+  const listener = listenerOf(vault.accountId, settings)
+  const offsets = offsetsFor(entry, listener)
+  const isOwn = seriesId in settings.ownReminders
+  const keep = (own?: number[]): void => void attempt(saveOwnReminders(vault, seriesId, own))
 
   return (
     <>
-      <Text>{t(isInSeries(occurrence) ? 'reminders.own.explainSeries' : 'reminders.own.explain')}</Text>
+      <Text>{explain(entry)}</Text>
       {isOwn && offsets.length === 0 && <Callout icon="bell-off" message={t('reminders.own.muted')} />}
-      <OffsetList offsets={offsets} allDay={occurrence.allDay} onChange={keep} />
+      <OffsetList offsets={offsets} sort={sort} allDay={!time} onChange={keep} />
       <Group>
         {offsets.length > 0 && (
           <Row icon="bell-off" title={t('reminders.own.mute')} chevron={false} onPress={() => keep([])} />
@@ -43,9 +43,9 @@ export function OwnReminders({ vault, occurrence, onDone }: OwnRemindersProps): 
           <Row
             icon="users"
             title={t('reminders.own.useFamily')}
-            subtitle={describeOffsets(occurrence.details.reminderMinutes)}
+            subtitle={describeOffsets(usualOffsets(entry, listener), sort)}
             chevron={false}
-            onPress={keep}
+            onPress={() => keep()}
           />
         )}
       </Group>

@@ -41,7 +41,7 @@ export function RemindersField({ name, label }: FieldProps): ReactElement {
         hint={offsets.length === 0 ? t('reminders.noneHint') : undefined}
         error={error}
       >
-        <OffsetList offsets={offsets} allDay={allDay} onChange={setValue} />
+        <OffsetList offsets={offsets} sort="visit" allDay={allDay} onChange={setValue} />
       </Labelled>
       {offsets.length > 0 && <NotForYou />}
     </>

@@ -1,9 +1,10 @@
+import { StackActions } from '@react-navigation/native'
 import { CHANGE_ALERT_ID } from '@tendfold/core/alerts'
 import { useEffect } from 'react'
 import { useLock } from '../../hooks/useLock'
 import { useServices } from '../../hooks/useServices'
 import { useSession } from '../../hooks/useVault'
-import { navigationRef } from '../../navigation/routes'
+import { navigationRef, type Routes } from '../../navigation/routes'
 import { closeSheets } from '../../stores/overlayStore'
 import { showAppointment } from '../calendar/detail/showAppointment'
 
@@ -11,6 +12,12 @@ function showWhatChanged(): void {
   if (!navigationRef.isReady()) return
   closeSheets()
   navigationRef.navigate('WhatChanged')
+}
+
+function showItem(target: Routes['ItemDetail']): void {
+  const route = navigationRef.getCurrentRoute()
+  const shown = route?.name === 'ItemDetail' ? (route.params as Routes['ItemDetail']) : undefined
+  if (shown?.itemId !== target.itemId) navigationRef.dispatch(StackActions.push('ItemDetail', target))
 }
 
 /** Once unlocked, opens what a tapped notification is about over whatever is showing, so a half-filled form is kept. */
@@ -25,9 +32,10 @@ export function useOpenTappedReminder(): void {
         if (reminderId === CHANGE_ALERT_ID) return showWhatChanged()
         const target = await calendar.targetOf(reminderId)
         if (!target || !vault.store.getState().sections[target.sectionId] || !navigationRef.isReady()) return
-        const { sectionId, appointmentId, originalDate } = target
+        const { sectionId, originalDate } = target
         closeSheets()
-        showAppointment({ sectionId, appointmentId, originalDate })
+        if ('itemId' in target) showItem({ sectionId, itemId: target.itemId })
+        else showAppointment({ sectionId, appointmentId: target.appointmentId, originalDate })
       }),
     [notifier, vault, calendar, whenOpen]
   )

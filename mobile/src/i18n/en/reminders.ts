@@ -1,6 +1,14 @@
 export const notification = {
   channel: 'Reminders and important changes',
   private: 'Upcoming appointment',
+  privateDue: 'Something is due',
+  due: {
+    task: '{{title}}',
+    bill: 'Bill due: {{title}}',
+    refill: 'Refill due: {{title}}',
+    expiry: '{{title}} expires soon',
+    dose: '{{title}} medications',
+  },
   named: '{{title}} – {{name}}',
   openForMore: 'Open Tendfold to keep your reminders coming',
   changes: {
@@ -15,17 +23,26 @@ export const notification = {
 export const reminders = {
   add: 'Add a reminder',
   remove: 'Remove the reminder: {{offset}}',
-  limit: 'Three reminders is the most for one appointment.',
+  limit: 'Three reminders is the most that one item can have.',
   none: 'No reminders',
   noneHint: 'Nobody will be reminded of this appointment.',
   onThisPhone: 'Reminders on this phone',
   allDay: 'For an all-day appointment, reminders count back from {{time}}.',
+  noTime: 'With no time of day, reminders count back from {{time}}.',
+  silent: {
+    title: 'No reminders on this phone',
+    everyone: 'You hear only of visits that you go to or that need a ride.',
+    responsible: 'It rings for whoever is responsible. You can add your own.',
+    editors: 'It rings for those who can edit. You can add your own.',
+    nobody: 'It rings only for those who add their own.',
+  },
   own: {
     times: 'Your own, on this phone only',
     muted: 'Muted on this phone',
     othersRing: 'The family’s: {{offsets}}',
     explain: 'Changes here are for you alone. Nobody else’s reminders change.',
     explainSeries: 'Changes here are for you alone, and hold for every visit of this series.',
+    explainRepeat: 'Changes here are for you alone, and hold for every date, whoever’s turn it is.',
     mute: 'Mute on this phone',
     useFamily: 'Use the family’s reminders',
   },
@@ -38,12 +55,18 @@ export const reminders = {
     title: 'Be reminded of {{name}}’s appointments?',
     message: 'This phone can ring before each one. You can change or mute any of them, just for yourself.',
   },
+  dueOffer: {
+    title: 'Be reminded of what is due for {{name}}?',
+    message: 'This phone can ring when something needs you. You can change or mute any reminder, just for yourself.',
+  },
   changesOffer: {
     title: 'Be notified of important changes?',
     accept: 'Allow notifications',
     decline: 'No, thanks',
   },
   atStart: 'At the start',
+  whenDue: 'When due',
+  beforeAndWhenDue: '{{earlier}}, and when due',
   before: '{{length}} before',
   beforeAndAtStart: '{{earlier}}, and at the start',
   length: {
@@ -67,13 +90,14 @@ export const reminders = {
   problems: {
     notANumber: 'Enter a number, such as 45.',
     offsetOutOfRange: 'A reminder can ring up to 7 days before.',
+    tooEarly: 'A reminder can ring up to {{days}} days before.',
     tooManyReminders: 'An appointment can have three reminders. Remove one.',
   },
   notice: {
     title: 'Reminders cannot ring',
     notAsked: 'This phone has not allowed notifications from Tendfold yet.',
     denied: 'Notifications from Tendfold are turned off on this phone. Turn them on in Settings.',
-    failed: 'This phone did not accept them all, so you could miss an appointment.',
+    failed: 'This phone did not accept them all, so you could miss an appointment or something that is due.',
     allow: 'Allow reminders',
   },
 } as const

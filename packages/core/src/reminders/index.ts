@@ -1,5 +1,6 @@
+export * from './audience'
 export type { ReminderTarget } from './ledger'
 export * from './ownReminders'
 export * from './plan'
 export * from './reconcile'
-export { offsetsFor } from './times'
+export type { ReminderWords } from './titles'

@@ -1,16 +1,18 @@
-import { findOccurrence, isGoingAhead } from '../calendar/agenda'
-import { occurrenceId, occurrenceKey, type Occurrence } from '../calendar/occurrence'
-import type { CalendarWords, HeldCalendar } from '../calendar/heldCalendars'
+import { deriveId } from '@tendfold/api'
+import { occurrenceId, type Occurrence } from '../calendar/occurrence'
 import type { ScheduledReminder } from '../device'
-import { groupBy, memoize, type SectionContent } from '../items'
-import { MINUTE_MS } from '../time'
+import { memoize, type EntrySort } from '../items'
+import { findEntry, isOutstanding, sortsIn, type DatedEntry, type DatedSection } from '../schedule'
 import type { Settings } from '../state'
-import type { Ledger, LedgerEntry } from './ledger'
+import { MINUTE_MS } from '../time'
+import { listenerOf, type ReminderChoices } from './audience'
+import { keyOf, type Ledger, type LedgerLine } from './ledger'
+import { earlierByEntry, timesOwed, type Earlier } from './owed'
+import { MAX_SCHEDULED, fitIntoRoom } from './room'
 import { countedFrom, ringTimesAhead, type RingTimes } from './times'
+import { namedTitleOf, privateTitleOf, type ReminderWords } from './titles'
 
-/** iOS keeps 64, and drops the rest in silence. */
-const MAX_SCHEDULED = 60
-/** How long a delivered reminder outlasts its appointment, which may have no length at all. */
+/** How long a delivered reminder outlasts its visit, which may have no length at all. */
 const LINGER_MS = 60 * MINUTE_MS
 const OPEN_FOR_MORE_ID = 'open-for-more'
 /** More rings in one moment tell the user nothing new, and Android shows only so many for one app. */
@@ -18,9 +20,12 @@ const MAX_AT_ONCE = 20
 
 export interface ReminderFacts {
   now: number
-  calendars: HeldCalendar[]
-  settings: Pick<Settings, 'namesInReminders' | 'ownReminders'>
-  words: CalendarWords
+  /** The phone's. */
+  timeZone: string
+  accountId: string
+  sections: DatedSection[]
+  settings: ReminderChoices & Pick<Settings, 'namesInReminders'>
+  words: ReminderWords
   ledger: Ledger
   /** What the system is holding, by id. */
   scheduled: ReadonlyMap<string, ScheduledReminder>
@@ -29,16 +34,16 @@ export interface ReminderFacts {
 
 export interface PlannedReminder extends ScheduledReminder {
   /** Absent for the notice that asks the user to open the app. */
-  entry?: LedgerEntry
+  line?: LedgerLine
 }
 
 export interface ReminderPlan {
-  /** Everything that has yet to ring, soonest first. A time that is not after `now` means at once. */
+  /** Everything that has yet to ring. A time that is not after `now` means at once. */
   wanted: PlannedReminder[]
   /** Delivered reminders to take off the screen. */
   dismiss: string[]
-  /** Ledger entries to add or replace, by id, that need nothing of the system. */
-  noted: [string, LedgerEntry][]
+  /** Ledger lines to add or replace, by id, that need nothing of the system. */
+  noted: [string, LedgerLine][]
 }
 
 /**
@@ -46,125 +51,117 @@ export interface ReminderPlan {
  */
 interface Candidate {
   at: number
+  sort: EntrySort
   /** These two break ties, so that the same ones fit in every pass. */
   startAt: number
   key: string
   build(): PlannedReminder
 }
 
-type Earlier = LedgerEntry & { hasRung: boolean; isWaiting: boolean }
-
-const idPrefixOf = memoize((occurrence: Occurrence) => occurrenceId('reminder', occurrence))
-const keyOf = (entry: LedgerEntry): string => occurrenceKey(entry.appointmentId, entry.originalDate)
-
-function earlierByOccurrence({ ledger, scheduled }: ReminderFacts): Map<string, Earlier[]> {
-  const earlier = [...ledger].map(([id, entry]) => {
-    const isWaiting = scheduled.has(id)
-    return { ...entry, isWaiting, hasRung: !isWaiting && !entry.inDoubt }
-  })
-  return groupBy(earlier, keyOf)
+function soonestFirst(first: Candidate, second: Candidate): number {
+  return first.at - second.at || first.startAt - second.startAt || (first.key < second.key ? -1 : 1)
 }
 
-function timesToRing({ startAt, times }: RingTimes, earlier: Earlier[], now: number): number[] {
-  const rung = earlier.filter((entry) => entry.hasRung)
-  const ahead = times.filter((at) => at > now && !rung.some((entry) => entry.at === at))
-  // Android may fire late, and cancelling such a reminder would lose it.
-  const overdue = earlier.filter((entry) => entry.isWaiting && entry.at <= now && entry.startAt === startAt)
-  if (ahead.length + overdue.length > 0) return [...overdue.map((entry) => entry.at), ...ahead]
-  // Every offset has passed, so ring at once, unless an earlier reminder already told the user to expect the visit at
-  // this time or sooner.
-  const hasBeenTold = rung.some((entry) => entry.startAt > now && entry.startAt <= startAt)
-  return startAt > now && !hasBeenTold ? [now] : []
+const visitPrefixOf = memoize((occurrence: Occurrence) => occurrenceId('reminder', occurrence))
+
+/** The system keeps ids in the clear, so those of every sort look alike. */
+function idOf(entry: DatedEntry, at: number): string {
+  const prefix = entry.sort === 'visit' ? visitPrefixOf(entry.occurrence) : deriveId('reminder', entry.key)
+  return `${prefix}-${at.toString(36)}`
 }
 
-function candidatesOf(calendar: HeldCalendar, facts: ReminderFacts, earlier: Map<string, Earlier[]>): Candidate[] {
-  const { profileId, sectionId, relativeName, content } = calendar
-  const { now, settings, words } = facts
-  const named = settings.namesInReminders
-
-  function build({ occurrence, startAt }: RingTimes, at: number): PlannedReminder {
-    const { appointment, originalDate, details } = occurrence
-    return {
-      id: `${idPrefixOf(occurrence)}-${at.toString(36)}`,
-      at,
-      title: named ? words.namedTitle(details.title, relativeName) : words.privateTitle,
-      entry: { profileId, sectionId, appointmentId: appointment.id, originalDate, startAt, at, named },
-    }
+function reminderAt(at: number, { entry, startAt }: RingTimes, facts: ReminderFacts): PlannedReminder {
+  const { relative, section, sort, seriesId, item, originalDate } = entry
+  const named = facts.settings.namesInReminders
+  const about = { profileId: relative.id, sectionId: section.id, sort, seriesId, itemId: item.id, originalDate }
+  return {
+    id: idOf(entry, at),
+    at,
+    title: named ? namedTitleOf(entry, facts.words) : privateTitleOf(sort, facts.words),
+    line: { ...about, startAt, at, named, fate: at > facts.now ? 'awaited' : undefined },
   }
+}
 
-  return ringTimesAhead(content, settings, now, MAX_SCHEDULED + 1).flatMap((ringTimes) => {
-    const { key } = ringTimes.occurrence
-    return timesToRing(ringTimes, earlier.get(key) ?? [], now).map((at) => ({
-      at,
-      startAt: ringTimes.startAt,
-      key,
-      build: () => build(ringTimes, at),
-    }))
-  })
+function candidatesOf(held: DatedSection, facts: ReminderFacts, earlier: Map<string, Earlier[]>): Candidate[] {
+  const { now, timeZone, accountId, settings } = facts
+  const phone = { now, timeZone, listener: listenerOf(accountId, settings) }
+  return sortsIn(held)
+    .flatMap((sort) => ringTimesAhead(held, sort, phone, MAX_SCHEDULED + 1))
+    .flatMap((ringTimes) => {
+      const { key, sort } = ringTimes.entry
+      return timesOwed(ringTimes, earlier.get(key) ?? [], now).map((at) => ({
+        at,
+        sort,
+        startAt: ringTimes.startAt,
+        key,
+        build: () => reminderAt(at, ringTimes, facts),
+      }))
+    })
 }
 
 /**
- * While a Calendar is still being decrypted, its scheduled reminders are left alone, except that names are taken out if
+ * While a section is still being decrypted, its scheduled reminders are left alone, except that names are taken out if
  * they are no longer allowed.
  */
-function keptFor({ sectionId }: HeldCalendar, { scheduled, ledger, settings, words }: ReminderFacts): Candidate[] {
+function keptFor({ section }: DatedSection, { scheduled, ledger, settings, words }: ReminderFacts): Candidate[] {
   return [...scheduled.values()].flatMap(({ id, at, title }) => {
-    const entry = ledger.get(id)
-    if (entry?.sectionId !== sectionId) return []
+    const line = ledger.get(id)
+    if (line?.sectionId !== section.id) return []
     const kept = settings.namesInReminders
-      ? { id, at, title, entry }
-      : { id, at, title: words.privateTitle, entry: { ...entry, named: false } }
-    return { at, startAt: entry.startAt, key: keyOf(entry), build: () => kept }
+      ? { id, at, title, line }
+      : { id, at, title: privateTitleOf(line.sort, words), line: { ...line, named: false } }
+    return { at, sort: line.sort, startAt: line.startAt, key: keyOf(line), build: () => kept }
   })
 }
 
-function contentOf(entry: LedgerEntry, { calendars }: ReminderFacts): SectionContent | undefined {
-  return calendars.find(({ sectionId }) => sectionId === entry.sectionId)?.content
+function sectionOf({ sectionId }: LedgerLine, { sections }: ReminderFacts): DatedSection | undefined {
+  return sections.find(({ section }) => section.id === sectionId)
 }
 
-function mayStayOnScreen(entry: LedgerEntry | undefined, facts: ReminderFacts): boolean {
-  const content = entry && contentOf(entry, facts)
-  if (!content || (entry.named && !facts.settings.namesInReminders)) return false
-  if (!content.loaded) return true
-  const occurrence = findOccurrence(content, entry.appointmentId, entry.originalDate)
-  return occurrence !== undefined && isGoingAhead(occurrence) && occurrence.endAt + LINGER_MS > facts.now
+/** A visit's reminder stays until the visit is over, and any other until its date is no longer due. */
+function mayStayOnScreen(line: LedgerLine | undefined, facts: ReminderFacts): boolean {
+  const held = line && sectionOf(line, facts)
+  if (!held || (line.named && !facts.settings.namesInReminders)) return false
+  if (!held.content.loaded) return true
+  const entry = findEntry(held, line.seriesId, line.originalDate, facts.now)
+  return !!entry && isOutstanding(entry) && (entry.sort !== 'visit' || entry.endAt + LINGER_MS > facts.now)
 }
 
 /**
- * Notes the new start of a visit that was postponed. If 10:00 is moved to 15:00 and then back, the user last expected
+ * Notes the new start of whatever was postponed. If 10:00 is moved to 15:00 and then back, the user last expected
  * 15:00, so the move back must ring.
  */
-function postponedEntries(facts: ReminderFacts): ReminderPlan['noted'] {
-  return [...facts.ledger].flatMap(([id, entry]): ReminderPlan['noted'] => {
-    const content = entry.startAt > facts.now ? contentOf(entry, facts) : undefined
-    const occurrence = content?.loaded && findOccurrence(content, entry.appointmentId, entry.originalDate)
-    const startAt = occurrence ? countedFrom(occurrence) : entry.startAt
-    return startAt > entry.startAt ? [[id, { ...entry, startAt }]] : []
+function postponedLines(facts: ReminderFacts): ReminderPlan['noted'] {
+  return [...facts.ledger].flatMap(([id, line]): ReminderPlan['noted'] => {
+    const held = line.startAt > facts.now ? sectionOf(line, facts) : undefined
+    const entry = held?.content.loaded && findEntry(held, line.seriesId, line.originalDate, facts.now)
+    const startAt = entry ? countedFrom(entry) : line.startAt
+    return startAt > line.startAt ? [[id, { ...line, startAt }]] : []
   })
+}
+
+/** A section that cannot be read may be why the notice was set, so then it is neither removed nor put off. */
+function noticeToOpen({ sections, scheduled, words }: ReminderFacts, runsOutAt = Infinity): PlannedReminder[] {
+  const kept = sections.some(({ content }) => !content.loaded) ? scheduled.get(OPEN_FOR_MORE_ID) : undefined
+  const at = Math.min(runsOutAt, kept?.at ?? Infinity)
+  return at === Infinity ? [] : [{ id: OPEN_FOR_MORE_ID, at, title: words.openForMore }]
 }
 
 /** Says which reminders should exist now. */
 export function planReminders(facts: ReminderFacts): ReminderPlan {
-  const { now, calendars, words, ledger, delivered } = facts
-  const earlier = earlierByOccurrence(facts)
-  const candidates = calendars
-    .flatMap((calendar) =>
-      calendar.content.loaded ? candidatesOf(calendar, facts, earlier) : keptFor(calendar, facts)
-    )
-    .sort(
-      (first, second) => first.at - second.at || first.startAt - second.startAt || (first.key < second.key ? -1 : 1)
-    )
+  const { now, sections, ledger, scheduled, delivered } = facts
+  const earlier = earlierByEntry(ledger, scheduled)
+  const candidates = sections
+    .flatMap((held) => (held.content.loaded ? candidatesOf(held, facts, earlier) : keptFor(held, facts)))
+    .sort(soonestFirst)
   const due = candidates.filter(({ at }) => at <= now).map((candidate) => candidate.build())
-  const room = due.length + MAX_SCHEDULED
-  const ahead = candidates.slice(due.length, room).map((candidate) => candidate.build())
-  const wanted = [...due.slice(0, MAX_AT_ONCE), ...ahead]
-  const last = wanted[wanted.length - 1]
-  const unreadMayHoldMore = facts.scheduled.has(OPEN_FOR_MORE_ID) && calendars.some(({ content }) => !content.loaded)
-  if (last && (candidates.length > room || unreadMayHoldMore)) {
-    wanted.push({ id: OPEN_FOR_MORE_ID, at: last.at + MINUTE_MS, title: words.openForMore })
+  const { fitting, runsOutAt } = fitIntoRoom(candidates.slice(due.length))
+  const ahead = fitting.map((candidate) => candidate.build())
+  const noted = postponedLines(facts)
+  for (const { id, line } of due.slice(MAX_AT_ONCE)) if (line) noted.push([id, line])
+  return {
+    wanted: [...due.slice(0, MAX_AT_ONCE), ...ahead, ...noticeToOpen(facts, runsOutAt)],
+    dismiss: delivered.filter((id) => !mayStayOnScreen(ledger.get(id), facts)),
+    noted,
   }
-  const dismiss = delivered.filter((id) => !mayStayOnScreen(ledger.get(id), facts))
-  const noted = postponedEntries(facts)
-  for (const { id, entry } of due.slice(MAX_AT_ONCE)) if (entry) noted.push([id, entry])
-  return { wanted, dismiss, noted }
 }

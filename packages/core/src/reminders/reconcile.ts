@@ -1,11 +1,13 @@
 import { CHANGE_ALERT_ID } from '../alerts'
-import { heldCalendars, type CalendarWords } from '../calendar/heldCalendars'
 import { localMemory, type Vault } from '../vault'
 import type { Clock, Notifier } from '../device'
 import { runAllDespiteErrors } from '../pacing'
+import { datedSections, type DatedSection } from '../schedule'
+import type { VaultState } from '../state'
 import { MINUTE_MS } from '../time'
-import { ledgerEntrySchema, reviewLedger, setDoubt, type ReminderTarget } from './ledger'
+import { ledgerLineSchema, markRung, reviewLedger, setDoubt, targetOfLine, type ReminderTarget } from './ledger'
 import { planReminders, type PlannedReminder } from './plan'
+import type { ReminderWords } from './titles'
 
 /** `notAsked` and `denied` come only when there is something to ring. */
 export type ReminderStatus = 'fine' | 'notAsked' | 'denied' | 'failed'
@@ -17,7 +19,7 @@ export interface ReminderServices {
   vault: Vault
   notifier: Notifier
   clock: Clock
-  words: CalendarWords
+  words: ReminderWords
 }
 
 export interface Reminders {
@@ -26,8 +28,11 @@ export interface Reminders {
   targetOf(reminderId: string): Promise<ReminderTarget | undefined>
 }
 
+/** The sections that can ring. A vault that has been closed has none, so its reminders go. */
+export const ringingSections = (state: VaultState): DatedSection[] => (state.closed ? [] : datedSections(state))
+
 export function createReminders({ vault, notifier, clock, words }: ReminderServices): Reminders {
-  const memory = localMemory(vault, 'reminders', ledgerEntrySchema)
+  const memory = localMemory(vault, 'reminders', ledgerLineSchema)
 
   async function reconcile(): Promise<ReminderStatus> {
     const [ledger, permission, waiting, delivered] = await Promise.all([
@@ -39,10 +44,12 @@ export function createReminders({ vault, notifier, clock, words }: ReminderServi
     const now = clock.now()
     const state = vault.store.getState()
     const scheduled = new Map(waiting.map((reminder) => [reminder.id, reminder]))
-    reviewLedger(ledger, now, scheduled, delivered)
+    reviewLedger(ledger, { now, scheduled, delivered, switchedOnAt: notifier.switchedOnAt?.() })
     const facts = {
       now,
-      calendars: heldCalendars(state),
+      timeZone: clock.timeZone(),
+      accountId: vault.accountId,
+      sections: ringingSections(state),
       settings: state.settings,
       words,
       ledger,
@@ -67,15 +74,15 @@ export function createReminders({ vault, notifier, clock, words }: ReminderServi
 
     async function keep(reminder: PlannedReminder): Promise<void> {
       if (!isInPlace(reminder)) await notifier.schedule(reminder.id, reminder.at, reminder.title)
-      if (reminder.entry && mayRing) ledger.set(reminder.id, reminder.entry)
+      if (reminder.line && mayRing) ledger.set(reminder.id, reminder.line)
     }
 
-    for (const [id, entry] of noted) ledger.set(id, entry)
+    for (const [id, line] of noted) ledger.set(id, line)
     for (const id of toCancel) setDoubt(ledger, id, true)
     for (const reminder of toKeep) {
       // Until the system takes the new title, it holds the old one.
       const named = !isInPlace(reminder) && ledger.get(reminder.id)?.named
-      if (reminder.entry) ledger.set(reminder.id, named ? { ...reminder.entry, named } : reminder.entry)
+      if (reminder.line) ledger.set(reminder.id, named ? { ...reminder.line, named } : reminder.line)
       setDoubt(ledger, reminder.id, !mayRing || !isInPlace(reminder))
     }
     await runAllDespiteErrors([
@@ -93,9 +100,9 @@ export function createReminders({ vault, notifier, clock, words }: ReminderServi
 
   async function targetOf(reminderId: string): Promise<ReminderTarget | undefined> {
     const ledger = await memory.open()
-    // It was tapped, so it rang.
-    setDoubt(ledger, reminderId, false)
-    return ledger.get(reminderId)
+    markRung(ledger, reminderId)
+    const line = ledger.get(reminderId)
+    return line && targetOfLine(line)
   }
 
   return { reconcile, targetOf }

@@ -1,55 +1,88 @@
-import { ZONE_SPREAD_DAYS, isGoingAhead, occurrencesFrom } from '../calendar/agenda'
-import type { Occurrence } from '../calendar/occurrence'
-import { ALL_DAY_TIME, MAX_REMINDERS, MAX_REMINDER_MINUTES, isOffset } from '../calendar/offsets'
-import type { SectionContent } from '../items'
-import { DAY_MS, MINUTE_MS, instantOf } from '../time'
-import type { Settings } from '../state'
+import { ZONE_SPREAD_DAYS } from '../calendar/agenda'
+import { ALL_DAY_TIME } from '../calendar/offsets'
+import { DAY_MINUTES, type EntrySort } from '../items'
+import { entriesAhead, isOutstanding, type DatedEntry, type DatedSection, type EntryFilter } from '../schedule'
+import { seriesIn } from '../schedule/itemSeries'
+import { DAY_MS, MINUTE_MS, addDays, instantOf, wallClockAt, type Day } from '../time'
+import { longestOffset, offsetsFor, type Listener } from './audience'
 
-type OwnReminders = Pick<Settings, 'ownReminders'>
+const NIGHT = { from: '22:00', until: '07:00' }
 
-/**
- * How far past the last reminder found the search must go on, since a visit a week later can have a reminder a week
- * before it.
- */
-const LOOK_AHEAD_MS = MAX_REMINDER_MINUTES * MINUTE_MS + (ZONE_SPREAD_DAYS + 1) * DAY_MS
+/** Entries come by day, each in its own zone, so one that starts earlier may follow by this much. */
+const DISORDER_MS = (ZONE_SPREAD_DAYS + 1) * DAY_MS
+
+export interface Phone {
+  now: number
+  timeZone: string
+  listener: Listener
+}
+
+export interface RingTime {
+  at: number
+  /** The start less the offset, with no allowance for a clock change or the night. Version 0.1.0 rang then. */
+  unadjustedAt: number
+}
 
 export interface RingTimes {
-  occurrence: Occurrence
+  entry: DatedEntry
   /** From `countedFrom`. */
   startAt: number
-  times: number[]
+  times: RingTime[]
 }
 
-/** The instant that offsets count back from: the start, or 9:00 for an all-day one. */
-export function countedFrom({ allDay, timing, startAt }: Occurrence): number {
-  return allDay ? instantOf(timing.day, ALL_DAY_TIME, timing.timeZone) : startAt
+/** When an entry is expected: at its start, or at the relative's 9:00 if it has no time. */
+export function countedFrom({ day, time, startAt, relative }: DatedEntry): number {
+  return time ? startAt : instantOf(day, ALL_DAY_TIME, relative.timeZone)
 }
 
-/** The offsets that ring on this phone: the person's own if they set any, and none if they muted it. */
-export function offsetsFor({ appointment, details }: Occurrence, { ownReminders }: OwnReminders): number[] {
-  return [...new Set(ownReminders[appointment.id] ?? details.reminderMinutes)].filter(isOffset).slice(0, MAX_REMINDERS)
+/** 9:00 where the relative lives, unless it is night then where the phone is. */
+function morningOf(day: Day, relativeZone: string, phoneZone: string): number {
+  const theirs = instantOf(day, ALL_DAY_TIME, relativeZone)
+  const { time } = wallClockAt(theirs, phoneZone)
+  return time >= NIGHT.from || time < NIGHT.until ? instantOf(day, ALL_DAY_TIME, phoneZone) : theirs
 }
 
-/** What is not over at `now` and has reminders, far enough ahead to hold the soonest `count` that are still to come. */
-export function ringTimesAhead(
-  content: SectionContent,
-  settings: OwnReminders,
-  now: number,
-  count: number
-): RingTimes[] {
-  const rings = (occurrence: Occurrence): boolean =>
-    isGoingAhead(occurrence) && offsetsFor(occurrence, settings).length > 0
+/** Whole days are counted on the calendar, so "1 day before" 9:00 is 9:00 also when the clocks change in between. */
+function ringTime(entry: DatedEntry, minutes: number, phoneZone: string): number {
+  const days = minutes % DAY_MINUTES === 0 ? minutes / DAY_MINUTES : 0
+  const elapsed = days === 0 ? minutes * MINUTE_MS : 0
+  if (!entry.time) return morningOf(addDays(entry.day, -days), entry.relative.timeZone, phoneZone) - elapsed
+  if (days === 0) return entry.startAt - elapsed
+  const { timeZone } = entry.sort === 'visit' ? entry.occurrence.timing : entry.relative
+  const start = wallClockAt(entry.startAt, timeZone)
+  return instantOf(addDays(start.day, -days), start.time, timeZone)
+}
+
+function longestOffsetIn({ content }: DatedSection, sort: EntrySort, { ownReminders }: Listener): number {
+  if (sort === 'visit') return longestOffset(sort)
+  let longest = 0
+  for (const { id, dates } of seriesIn(content).values()) {
+    if (dates.sort === sort) longest = Math.max(longest, ...(ownReminders[id] ?? dates.reminderMinutes))
+  }
+  return longest
+}
+
+/** A section's entries of one sort that ring here, far enough ahead to hold the soonest `count` reminders to come. */
+export function ringTimesAhead(held: DatedSection, sort: EntrySort, phone: Phone, count: number): RingTimes[] {
+  const { now, timeZone, listener } = phone
+  const rings: EntryFilter = (entry) =>
+    entry.sort === sort && isOutstanding(entry) && offsetsFor(entry, listener).length > 0
+  // The search goes on past the last reminder found, since an entry a week later can have a reminder a week before it.
+  const lookAhead = longestOffsetIn(held, sort, listener) * MINUTE_MS + DISORDER_MS
   const found: RingTimes[] = []
   const toCome: number[] = []
   let horizon = Infinity
-  for (const occurrence of occurrencesFrom(content, now, 1, rings)) {
-    if (occurrence.startAt > horizon) break
-    const startAt = countedFrom(occurrence)
-    const times = offsetsFor(occurrence, settings).map((minutes) => startAt - minutes * MINUTE_MS)
-    found.push({ occurrence, startAt, times })
+  for (const entry of entriesAhead(held, now, rings)) {
+    if (entry.startAt > horizon) break
+    const startAt = countedFrom(entry)
+    const times = offsetsFor(entry, listener).map((minutes) => ({
+      at: ringTime(entry, minutes, timeZone),
+      unadjustedAt: startAt - minutes * MINUTE_MS,
+    }))
+    found.push({ entry, startAt, times })
     if (toCome.length >= count) continue
-    toCome.push(...times.filter((at) => at > now))
-    if (toCome.length >= count) horizon = Math.max(...toCome) + LOOK_AHEAD_MS
+    toCome.push(...times.map(({ at }) => at).filter((at) => at > now))
+    if (toCome.length >= count) horizon = Math.max(...toCome) + lookAhead
   }
   return found
 }

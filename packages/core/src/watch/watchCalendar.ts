@@ -3,7 +3,13 @@ import { shallow } from 'zustand/vanilla/shallow'
 import { withdrawChangeAlert } from '../alerts'
 import { createDeviceCopy, type CopyServices, type CopyStatus } from '../deviceCopy/index'
 import { serially, type SerialTask } from '../pacing/index'
-import { createReminders, type ReminderServices, type ReminderStatus, type ReminderTarget } from '../reminders/index'
+import {
+  createReminders,
+  ringingSections,
+  type ReminderServices,
+  type ReminderStatus,
+  type ReminderTarget,
+} from '../reminders/index'
 import { MINUTE_MS } from '../time/index'
 import type { VaultState } from '../state'
 import { createEarlyAgenda, type EarlyAgenda } from './earlyAgenda'
@@ -38,8 +44,12 @@ export interface CalendarWatch {
   stop(): Promise<void>
 }
 
-function inputsOf(state: VaultState): unknown[] {
+function copyInputsOf(state: VaultState): unknown[] {
   return [state.settings, ...heldCalendars(state).flatMap((calendar) => Object.values(calendar))]
+}
+
+function inputsOf(state: VaultState): unknown[] {
+  return [state.settings, ...ringingSections(state).flatMap((held) => Object.values(held))]
 }
 
 /** Keeps the phone's reminders and device calendar true to the vault, from now on. It never asks for a permission. */
@@ -53,8 +63,10 @@ export function watchCalendar(services: ReminderServices & CopyServices): Calend
     pass: () => Promise<CalendarStatus[Name]>
   ): SerialTask {
     return serially(async () => {
-      const unloaded = heldCalendars(vault.store.getState()).filter(({ content }) => !content.loaded)
-      const loads = await Promise.allSettled(unloaded.map(({ sectionId }) => vault.load(sectionId, 'last')))
+      const unloaded = ringingSections(vault.store.getState()).filter(
+        ({ section, content }) => !content.loaded && (name === 'reminders' || section.kind === 'calendar')
+      )
+      const loads = await Promise.allSettled(unloaded.map(({ section }) => vault.load(section.id, 'last')))
       const outcome = await pass().catch(() => 'failed')
       const result = name === 'reminders' && loads.some((load) => load.status === 'rejected') ? 'failed' : outcome
       if (status.getState()[name] !== result) status.setState({ [name]: result })
@@ -72,22 +84,29 @@ export function watchCalendar(services: ReminderServices & CopyServices): Calend
   const settingsAtLaunch = vault.store.getState().settings
   let tidied: Promise<void> | undefined
   let reconciled: unknown[] = []
+  let copied: unknown[] = []
   let timer: ReturnType<typeof setTimeout> | undefined
   let isStopped = false
 
   const isBehind = (): boolean => !shallow(reconciled, inputsOf(vault.store.getState()))
 
-  async function reconcile(): Promise<void> {
+  async function run(chosen: SerialTask[]): Promise<void> {
     clearTimeout(timer)
     timer = undefined
     reconciled = inputsOf(vault.store.getState())
+    copied = copyInputsOf(vault.store.getState())
     if (isStopped) return
-    await Promise.all(passes.map((pass) => pass.run()))
+    await Promise.all(chosen.map((pass) => pass.run()))
     await (tidied ??= dropStaleChoices(vault, settingsAtLaunch).catch(() => undefined))
   }
 
+  const reconcile = (): Promise<void> => run(passes)
+  // Ticking a chore is no reason to read the phone's whole calendar again.
+  const catchUp = (): Promise<void> =>
+    run(shallow(copied, copyInputsOf(vault.store.getState())) ? [remind, tidyAlert] : passes)
+
   function reconcileSoon(): void {
-    if (timer === undefined && isBehind()) timer = setTimeout(reconcile, PASS_DELAY_MS)
+    if (timer === undefined && isBehind()) timer = setTimeout(catchUp, PASS_DELAY_MS)
   }
 
   const unsubscribe = vault.store.subscribe(reconcileSoon)

@@ -31,14 +31,18 @@ describe("the phone's clock", () => {
     expect(phone.notifier.waiting).toMatchObject([{ at: instant('2027-03-02 09:00') }])
   })
 
-  it('in another zone moves no reminder and no copy', async () => {
+  it('in another zone moves no copy, and only a reminder with no time that would ring at night', async () => {
     const phone = await openPhone()
     await phone.add(part('2027-03-02'))
     await phone.add(part('2027-03-02 10:00'))
     await phone.set({ calendarId: 'home', copyRelatives: { [phone.relative().id]: true } })
-    phone.device.timeZone = 'Pacific/Auckland'
+    phone.device.timeZone = 'Europe/Paris'
     await phone.relaunch()
     expect([phone.notifier.writes, phone.calendar.writes]).toEqual([2, 2])
+    phone.device.timeZone = 'Pacific/Auckland'
+    await phone.relaunch()
+    expect(phone.notifier.waiting.map(({ at }) => clockText(at))).toEqual(['2027-03-01 14:00', '2027-03-02 09:00'])
+    expect(phone.calendar.writes).toBe(2)
   })
 })
 

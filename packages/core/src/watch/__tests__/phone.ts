@@ -13,13 +13,16 @@ import { NEW_YORK, words } from '../../calendar/__tests__/content'
 export const instant = (text: string) => instantOf(text.slice(0, 10), text.slice(11), NEW_YORK)
 export const clockText = (at: number) => Object.values(wallClockAt(at, NEW_YORK)).join(' ')
 
+export const reminderWords = { ...words, privateDueTitle: 'Something is due', describeDue: (_sort, title) => title }
+
 /** A real vault, watched, on Monday 2027-03-01 at 8:00 in New York. Each action ends with a pass. */
 export async function openPhone(options: DeviceOptions & { calendar?: FakeDeviceCalendar } = {}) {
   const device = await openDevice({ now: instant('2027-03-01 08:00'), ...options })
   const { clock } = device.services
   const notifier = new FakeNotifier(clock)
   const calendar = options.calendar ?? new FakeDeviceCalendar()
-  const start = () => watchCalendar({ vault: device.vault, notifier, deviceCalendar: calendar, clock, words })
+  const start = () =>
+    watchCalendar({ vault: device.vault, notifier, deviceCalendar: calendar, clock, words: reminderWords })
   const state = () => device.vault.store.getState()
   const relative = (name = 'Ruth') => state().relatives.find(({ displayName }) => displayName === name)!
   const appointment = (id: string) =>
