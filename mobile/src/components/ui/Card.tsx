@@ -25,19 +25,29 @@ export function GroupHeading({ children }: { children: string }): ReactElement {
 
 interface GroupProps {
   heading?: string
+  /** A plain button at the far end of the heading's line. */
+  action?: ReactNode
   footnote?: string
   /** Rows. Leave one out with `condition && <Row />`, so that it leaves no divider behind. */
   children: ReactNode
 }
 
 /** A card of divided rows. With no rows it draws nothing. */
-export function Group({ heading, footnote, children }: GroupProps): ReactElement | null {
+export function Group({ heading, action, footnote, children }: GroupProps): ReactElement | null {
   const styles = useStyles()
   const rows = Children.toArray(children).filter(isValidElement)
   if (rows.length === 0) return null
+  const title = heading !== undefined && <GroupHeading>{heading}</GroupHeading>
   return (
     <View style={styles.group}>
-      {heading !== undefined && <GroupHeading>{heading}</GroupHeading>}
+      {action ? (
+        <View style={styles.headingLine}>
+          <View style={styles.besideAction}>{title}</View>
+          {action}
+        </View>
+      ) : (
+        title
+      )}
       <Card flush>
         {rows.map((row, index) => (
           <View key={row.key} style={index > 0 && styles.divided}>
@@ -65,6 +75,15 @@ const useStyles = themedStyles((colors) => ({
     letterSpacing: 0.6,
     textTransform: 'uppercase',
   },
+  headingLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: -space.xs,
+    marginBottom: -space.sm,
+  },
+  besideAction: { marginBottom: space.sm },
   divided: { borderTopWidth: 1, borderTopColor: colors.border },
   footnote: { marginHorizontal: space.xs },
 }))

@@ -43,7 +43,10 @@ export const agenda = {
     count_zero: 'no appointments',
     count_one: '{{count}} appointment',
     count_other: '{{count}} appointments',
+    routine: '{{count}} routine',
     calledOff: '{{count}} called off',
+    due: '{{count}} due',
+    settled: '{{count}} done or skipped',
     emptyDay: 'No appointments on this day.',
   },
 } as const

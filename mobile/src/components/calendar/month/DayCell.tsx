@@ -1,4 +1,3 @@
-import { isGoingAhead, type Occurrence } from '@tendfold/core/calendar'
 import type { Day } from '@tendfold/core/time'
 import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
@@ -6,35 +5,33 @@ import { fonts, radius, size, themedStyles, useColors } from '../../../constants
 import { t } from '../../../i18n'
 import { formatDay } from '../../../i18n/format'
 import { Text, Touchable } from '../../ui'
+import { wordCounts, type DayCounts } from './dayCounts'
 
 const MOST_DOTS = 3
 
-interface DayCellProps {
+interface DayCellProps extends DayCounts {
   day: Day
-  occurrences: readonly Occurrence[]
   isToday: boolean
   isChosen: boolean
   onChoose(day: Day): void
 }
 
-/** A full dot for each appointment that goes ahead, and a hollow one for each that was called off. */
+/**
+ * A full dot for each thing that goes ahead or is due, and a hollow one for each that was called off or is settled. A
+ * routine visit has no dot, or an aide's daily shift would make every day look busy.
+ */
 export const DayCell = memo(function DayCell({
   day,
-  occurrences,
   isToday,
   isChosen,
   onChoose,
+  ...counts
 }: DayCellProps): ReactElement {
   const styles = useStyles()
   const color = useColors()[isChosen ? 'onPrimary' : 'primary']
-  const count = occurrences.filter(isGoingAhead).length
-  const calledOff = occurrences.length - count
-  const spoken = [
-    isToday && t('when.today'),
-    formatDay(day, 'weekdayMonthDay'),
-    t('agenda.month.count', { count }),
-    calledOff > 0 && t('agenda.month.calledOff', { count: calledOff }),
-  ]
+  const fullDots = counts.visits + counts.due
+  const dots = Math.min(MOST_DOTS, fullDots + counts.calledOff + counts.settled)
+  const spoken = [isToday && t('when.today'), formatDay(day, 'weekdayMonthDay'), wordCounts(counts)]
   return (
     <Touchable
       role="radio"
@@ -52,8 +49,8 @@ export const DayCell = memo(function DayCell({
           {Number(day.slice(8))}
         </Text>
         <View style={styles.dots}>
-          {occurrences.slice(0, MOST_DOTS).map(({ key }, index) => (
-            <View key={key} style={[styles.dot, { borderColor: color }, index < count && { backgroundColor: color }]} />
+          {Array.from({ length: dots }, (_, index) => (
+            <View key={index} style={[styles.dot, { borderColor: color }, index < fullDots && { backgroundColor: color }]} />
           ))}
         </View>
       </View>

@@ -1,4 +1,4 @@
-import { monthStart, monthWeeks, type Occurrence } from '@tendfold/core/calendar'
+import { monthStart, monthWeeks } from '@tendfold/core/calendar'
 import type { Day } from '@tendfold/core/time'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -9,21 +9,22 @@ import { t } from '../../../i18n'
 import { formatDay } from '../../../i18n/format'
 import { Card, IconButton, Text, Touchable, useAnnounceChange } from '../../ui'
 import { DayCell } from './DayCell'
+import type { DayCounts } from './dayCounts'
 
-interface MonthGridProps {
-  /** Has every day of the chosen day's month, and no other. */
-  byDay: ReadonlyMap<Day, Occurrence[]>
+export interface MonthGridProps {
+  countsOn(day: Day): DayCounts
   today: Day
   chosen: Day
   onChoose(day: Day): void
 }
 
-export function MonthGrid({ byDay, today, chosen, onChoose }: MonthGridProps): ReactElement {
+export function MonthGrid({ countsOn, today, chosen, onChoose }: MonthGridProps): ReactElement {
   const weeks = monthWeeks(chosen, useServices().region().firstWeekday)
   // On a narrow phone the card reaches into the page's margins, so that each day stays large enough for a thumb.
   const marginHorizontal = Math.max(-space.lg, Math.min(0, (useWidth() - 7 * size.target) / 2 - space.lg))
   const month = formatDay(chosen, 'monthYear')
   useAnnounceChange(month)
+  const isInMonth = (day: Day): boolean => day.slice(0, 7) === chosen.slice(0, 7)
 
   function turn(months: number): void {
     const first = monthStart(chosen, months)
@@ -54,22 +55,13 @@ export function MonthGrid({ byDay, today, chosen, onChoose }: MonthGridProps): R
       {/* Keyed by position and not by date, so that another month reuses the cells. */}
       {weeks.map((week, line) => (
         <View key={line} style={styles.week}>
-          {week.map((day, column) => {
-            const occurrences = byDay.get(day)
-            return (
-              <View key={column} style={styles.column}>
-                {occurrences && (
-                  <DayCell
-                    day={day}
-                    occurrences={occurrences}
-                    isToday={day === today}
-                    isChosen={day === chosen}
-                    onChoose={onChoose}
-                  />
-                )}
-              </View>
-            )
-          })}
+          {week.map((day, column) => (
+            <View key={column} style={styles.column}>
+              {isInMonth(day) && (
+                <DayCell {...countsOn(day)} day={day} isToday={day === today} isChosen={day === chosen} onChoose={onChoose} />
+              )}
+            </View>
+          ))}
         </View>
       ))}
     </Card>
