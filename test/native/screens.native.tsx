@@ -22,6 +22,7 @@ const pastPaywall = (route: string) => [...paywall, (app: App) => app.see('Share
 /** The way from the home screen to each route. A new route needs a line here. */
 const WAYS: Record<string, Step[]> = {
   Profiles: [],
+  FamilyCalendar: ['See all'],
   ProfileHub: hub,
   ProfileEdit: [...hub, 'Edit profile'],
   ProfileSearch: [...hub, /^Search/],

@@ -7,7 +7,7 @@ import type { ContactIds } from './directory'
 import { add, type Household } from './household'
 
 type Booking = Pick<Details, 'title'> &
-  Partial<Pick<Details, 'location' | 'contactId' | 'notes' | 'reminderMinutes' | 'needsRide'>> &
+  Partial<Pick<Details, 'location' | 'contactId' | 'notes' | 'reminderMinutes' | 'needsRide' | 'routine'>> &
   Pick<Timing, 'day' | 'time' | 'endTime'> & { extraDays?: number; repeat?: Repeat }
 
 export function book(

@@ -54,4 +54,10 @@ export async function fillDocumentVault(home: Household): Promise<void> {
     docType: 'insurance',
     notes: 'Claims start after 90 days of care.',
   })
+  await add(home, 'documents', 'document', {
+    title: 'Parking permit',
+    docType: 'identity',
+    originalLocation: 'Glove box of Anna’s car',
+    expiryDate: home.day(25),
+  })
 }

@@ -1,7 +1,8 @@
+import { storeDue } from '@tendfold/core/items'
 import { add, type Household } from './household'
 
 export async function fillFinancialVault(home: Household): Promise<void> {
-  await add(home, 'financial', 'account', {
+  const checking = await add(home, 'financial', 'account', {
     institution: 'Harbor Savings Bank',
     accountType: 'Checking',
     accountNumber: '0042 7719 3058',
@@ -22,5 +23,20 @@ export async function fillFinancialVault(home: Household): Promise<void> {
     accountType: 'Long-term care insurance',
     accountNumber: 'LTC 88 204 617',
     websiteUrl: 'northfield.example',
+  })
+  const repeat = { rule: 'FREQ=MONTHLY' }
+  await add(home, 'financial', 'bill', {
+    payee: 'Electricity',
+    amount: '$140',
+    dueAt: storeDue({ day: home.day(0), repeat }),
+    assigneeName: 'Sam',
+    accountId: checking,
+  })
+  await add(home, 'financial', 'bill', {
+    payee: 'Supplement plan',
+    amount: '$212',
+    dueAt: storeDue({ day: home.day(20), repeat }),
+    autopay: true,
+    accountId: checking,
   })
 }

@@ -39,5 +39,14 @@ export async function loadSampleFamily(vault: Vault, clock: Clock, draw: DrawPic
 
   const walter = await householdOf({ displayName: 'Walter', birthDate: '1941-09-17' })
   await add(walter, 'medical', 'medication', { name: 'Latanoprost', dose: '1 drop', schedule: 'Each eye, at bedtime' })
+  await book(walter, {
+    title: 'Home aide',
+    day: walter.day(-14),
+    time: '08:00',
+    endTime: '11:00',
+    repeat: { rule: 'FREQ=DAILY' },
+    reminderMinutes: [],
+    routine: true,
+  })
   await book(walter, { title: 'Eye exam', day: walter.day(6), time: '09:15', location: 'Clearview Eye Center' })
 }

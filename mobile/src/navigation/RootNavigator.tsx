@@ -22,6 +22,7 @@ import { VisitNotesEditScreen } from '../screens/calendar/VisitNotesEditScreen'
 import { ExportScreen } from '../screens/export/ExportScreen'
 import { EarlierVersionsScreen } from '../screens/history/EarlierVersionsScreen'
 import { WhatChangedScreen } from '../screens/history/WhatChangedScreen'
+import { FamilyCalendarScreen } from '../screens/home/FamilyCalendarScreen'
 import { ProfilesScreen } from '../screens/home/ProfilesScreen'
 import { ItemDetailScreen } from '../screens/items/ItemDetailScreen'
 import { ItemEditScreen } from '../screens/items/ItemEditScreen'
@@ -64,6 +65,7 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Profiles" component={ProfilesScreen} />
+        <Stack.Screen name="FamilyCalendar" component={FamilyCalendarScreen} />
         <Stack.Screen name="ProfileHub" component={ProfileHubScreen} />
         <Stack.Screen name="ProfileSearch" component={ProfileSearchScreen} />
         <Stack.Screen name="EmergencySummary" component={EmergencySummaryScreen} />

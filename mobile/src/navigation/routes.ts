@@ -6,6 +6,7 @@ import type { Day } from '@tendfold/core/time'
 /** A screen whose `profileId` or `sectionId` is no longer held closes by itself. */
 export type Routes = {
   Profiles: undefined
+  FamilyCalendar: undefined
   ProfileEdit: { profileId?: string }
   ProfileHub: { profileId: string }
   ProfileSearch: { profileId: string }

@@ -60,11 +60,19 @@ function describeTime({ day, time }: WallClock, impliedDay: Day): string {
   return t('when.onDay', { day: formatDay(day, style), time: formatTime(time) })
 }
 
+/** "7:00 AM your time", when the reader's clock differs from the relative's at that instant. */
+export function wordYourTime(instant: number, { relativeZone, phoneZone }: Viewpoint): string | undefined {
+  const theirs = wallClockAt(instant, relativeZone)
+  const mine = wallClockAt(instant, phoneZone)
+  const isSame = mine.day === theirs.day && mine.time === theirs.time
+  return isSame ? undefined : t('when.yours', { time: describeTime(mine, theirs.day) })
+}
+
 const range = (from: string, to: string): string => (from === to ? from : t('when.range', { from, to }))
 
 export function describeWhen(occurrence: Occurrence, viewpoint: Viewpoint): WhenWords {
   const { allDay, timing, startAt, endAt } = occurrence
-  const { relativeName, relativeZone, phoneZone } = viewpoint
+  const { relativeName, relativeZone } = viewpoint
   if (allDay) {
     const { firstDay, lastDay } = daysSpanned(occurrence, relativeZone)
     const day = range(describeDay(firstDay, viewpoint), describeDay(lastDay, viewpoint))
@@ -72,17 +80,12 @@ export function describeWhen(occurrence: Occurrence, viewpoint: Viewpoint): When
   }
 
   const theirs = wallClockAt(startAt, relativeZone)
-  const mine = wallClockAt(startAt, phoneZone)
+  const yours = wordYourTime(startAt, viewpoint)
   const day = describeDay(theirs.day, viewpoint)
   const start = formatTime(theirs.time)
   const time = timing.endTime ? range(start, describeTime(wallClockAt(endAt, relativeZone), theirs.day)) : start
-  if (mine.day === theirs.day && mine.time === theirs.time) return { day, start, time }
-  return {
-    day,
-    start,
-    time: t('when.forRelative', { time, name: relativeName }),
-    yours: t('when.yours', { time: describeTime(mine, theirs.day) }),
-  }
+  if (!yours) return { day, start, time }
+  return { day, start, time: t('when.forRelative', { time, name: relativeName }), yours }
 }
 
 export function whenOnOneLine(occurrence: Occurrence, viewpoint: Viewpoint): string {

@@ -6,6 +6,7 @@ import type { Reader } from '../calendar/detail/differences'
 import { summaryOf, wordTitle } from '../items/describe'
 import { labelled, quote } from './compare'
 import { describeItemChange } from './itemNews'
+import { describeTurnNews } from './turnNews'
 import { describeVisitNews } from './visitNews'
 
 export interface NewsWords {
@@ -41,6 +42,7 @@ function describeRecordNews(line: RecordNews, reader: Reader): NewsWords {
     const event = line.after && !record.data.removed ? 'added' : 'removed'
     return { title: labelled(name, t(`news.file.${event}`)), details: [quote(record.data.fileName)] }
   }
+  if (record.type === 'turn' && isKindItem(item)) return describeTurnNews(line, item, record)
   if (isKindItem(record)) {
     if (line.type !== 'changed')
       return { title: t(`news.item.${deedOf(line)}`, { name: wordTitle(record) }), details: [quote(summaryOf(record))] }

@@ -8,6 +8,7 @@ import { useAppNavigation } from '../../navigation/routes'
 import { attempt } from '../overlays'
 import { visitDateOf } from './visitNews'
 
+type OneDate = Pick<Occurrence, 'originalDate'>
 type Unseen = readonly News[]
 export type NewsOfItem = Extract<News, { item: Item }>
 
@@ -26,10 +27,10 @@ const importedIds = memoize(
 export const recordOfLine = (line: NewsOfItem): Item =>
   line.type === 'dispute' ? line.record : (line.after ?? line.before)
 
-/** The lines about an item. Given one visit of a series, those about its other visits are left out. */
-export function linesAbout(unseen: Unseen, itemId: string, visit?: Occurrence): NewsOfItem[] {
-  return (linesByItem(unseen).get(itemId) ?? []).filter((line) =>
-    [undefined, visit?.originalDate].includes(visitDateOf(recordOfLine(line)))
+/** The lines about an item. Given one date of a series, those about its other dates are left out. */
+export function linesAbout(unseen: Unseen, itemId: string, date?: OneDate): NewsOfItem[] {
+  return (linesByItem(unseen).get(itemId) ?? []).filter(
+    (line) => !date || [undefined, date.originalDate].includes(visitDateOf(recordOfLine(line)))
   )
 }
 
@@ -38,8 +39,8 @@ export function useUnseen<Part>(select: (unseen: Unseen) => Part): Part {
   return useStore(useVault().history.store, ({ unseen }) => select(unseen))
 }
 
-export function useHasUnseen(itemId: string, visit?: Occurrence): boolean {
-  return useUnseen((unseen) => importedIds(unseen).has(itemId) || linesAbout(unseen, itemId, visit).length > 0)
+export function useHasUnseen(itemId: string, date?: OneDate): boolean {
+  return useUnseen((unseen) => importedIds(unseen).has(itemId) || linesAbout(unseen, itemId, date).length > 0)
 }
 
 /** Lines count as seen once the user closes the screen that showed them, so they keep their marks while being read. */

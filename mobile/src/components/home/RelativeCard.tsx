@@ -1,7 +1,9 @@
 import type { Occurrence } from '@tendfold/core/calendar'
+import type { SectionContent } from '@tendfold/core/items'
+import { nextVisits } from '@tendfold/core/schedule'
 import { wallClockAt } from '@tendfold/core/time'
 import type { Relative } from '@tendfold/core/vault'
-import type { ReactElement } from 'react'
+import { useMemo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space } from '../../constants/theme'
 import { t } from '../../i18n'
@@ -22,9 +24,10 @@ function describeNext(next: Occurrence, viewpoint: Viewpoint): string {
   )
 }
 
-/** `coming` is the relative's next appointments, earliest first. */
-export function RelativeCard({ relative, coming }: { relative: Relative; coming: Occurrence[] }): ReactElement {
+/** `calendar` is absent if the user does not hold it, or until it is decrypted. */
+export function RelativeCard({ relative, calendar }: { relative: Relative; calendar?: SectionContent }): ReactElement {
   const viewpoint = useViewpoint(relative)
+  const coming = useMemo(() => (calendar ? nextVisits(calendar, viewpoint.now) : []), [calendar, viewpoint.now])
   // Pass over a stay or an all-day entry that has already begun, so that it does not hide the visits within it.
   const next =
     coming.find(({ startAt, allDay, timing }) => startAt > viewpoint.now || (!allDay && timing.extraDays === 0)) ??

@@ -1,5 +1,5 @@
-import { countOverdue, countToday } from '@tendfold/core/calendar'
-import { countItems, type SectionContent } from '@tendfold/core/items'
+import { countItems } from '@tendfold/core/items'
+import { countToday, overdueEntries, type DatedSection } from '@tendfold/core/schedule'
 import type { Relative, Section } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -14,13 +14,15 @@ import { useUnseen } from '../history/useUnseen'
 import { sharingOf } from '../sharing/words'
 import { Card, Icon, IconDisc, Text, Touchable, UnseenDot } from '../ui'
 
-function countsOf({ kind }: Section, relative: Relative, content: SectionContent, now: number): string {
-  const today = kind === 'calendar' ? countToday(relative, content, now) : 0
-  const overdue = kind === 'tasks' ? countOverdue(relative, content, now) : 0
+function countsOf(held: DatedSection, now: number): string {
+  const today = countToday(held, now)
+  const late = overdueEntries(held, now)
+  const expired = late.filter(({ sort }) => sort === 'expiry').length
   return joinParts(
-    t('hub.items', { count: countItems(content) }),
+    t('hub.items', { count: countItems(held.content) }),
     today > 0 && t('hub.today', { count: today }),
-    overdue > 0 && t('hub.overdue', { count: overdue })
+    late.length > expired && t('hub.overdue', { count: late.length - expired }),
+    expired > 0 && t('hub.expired', { count: expired })
   )
 }
 
@@ -30,7 +32,7 @@ export function SectionTile({ section, relative }: { section: Section; relative:
   const now = useNow()
   const content = useVaultStateInView((state) => state.contents[id])
   const name = t(`sections.${kind}.name`)
-  const count = content?.loaded ? countsOf(section, relative, content, now) : t('common.opening')
+  const count = content?.loaded ? countsOf({ relative, section, content }, now) : t('common.opening')
   const sharing = sharingOf(section)
   const unseen = useUnseen((lines) => lines.filter((line) => line.sectionId === id && 'by' in line).length)
   const changes = unseen > 0 && t('news.count', { count: unseen })

@@ -46,7 +46,7 @@ export const agenda = {
     routine: '{{count}} routine',
     calledOff: '{{count}} called off',
     due: '{{count}} due',
-    settled: '{{count}} done or skipped',
+    settled: '{{count}} no longer due',
     emptyDay: 'No appointments on this day.',
   },
 } as const

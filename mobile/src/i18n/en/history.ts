@@ -54,6 +54,13 @@ export const news = {
     series: 'This holds for other visits in the series too',
     movedFrom: 'Moved from {{when}}',
   },
+  turn: {
+    open: 'due again',
+    skipped: 'skipped',
+    taken: '{{name}}’s turn',
+    givenBack: 'turn given back',
+    day: 'For {{day}}',
+  },
   visitNotes: { added: 'new visit notes', changed: 'visit notes changed', removed: 'visit notes removed' },
   question: {
     added: 'new question',

@@ -1,17 +1,16 @@
-import { comingUp, datedContents, type Occurrence } from '@tendfold/core/calendar'
-import { useMemo, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useShallow } from 'zustand/react/shallow'
+import { LeftoverCopiesNotice } from '../../components/deviceCopy/CopyNotice'
+import { useHoldings } from '../../components/entries/useHoldings'
 import { NewsCard, SeenNewsButton } from '../../components/history/NewsCard'
-import { ComingUpGroup } from '../../components/home/ComingUpGroup'
+import { DatedGroups } from '../../components/home/DatedGroups'
 import { RelativeCard } from '../../components/home/RelativeCard'
 import { Columns, Page, Screen } from '../../components/layout'
 import { ReminderNotice } from '../../components/reminders/ReminderNotice'
 import { HaveInvitationButton } from '../../components/sharing'
-import { Card, GroupHeading, IconButton, Text } from '../../components/ui'
+import { GroupHeading, IconButton, Text } from '../../components/ui'
 import { space } from '../../constants/theme'
-import { useNow } from '../../hooks/useNow'
-import { useVaultState, useVaultStateInView } from '../../hooks/useVault'
+import { useVaultState } from '../../hooks/useVault'
 import { useIsWide } from '../../hooks/useWidth'
 import { t } from '../../i18n'
 import type { ScreenProps } from '../../navigation/routes'
@@ -29,17 +28,11 @@ function ColumnHeading({ children }: { children: string }): ReactElement {
 }
 
 export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactElement {
-  const relatives = useVaultState((state) => state.relatives)
+  const holdings = useHoldings()
+  const { relatives, contents } = holdings
   const restoring = useVaultState((state) => state.settings.restoring)
-  const contents = useVaultStateInView(useShallow(datedContents))
   const isNew = relatives.length === 0 && !restoring
   const wide = useIsWide()
-  const now = useNow()
-  const coming = useMemo(() => comingUp({ relatives, contents }, now), [relatives, contents, now])
-  const appointmentsOf = (profileId: string): Occurrence[] =>
-    coming.entries.flatMap((entry) =>
-      entry.type === 'appointment' && entry.relative.id === profileId ? entry.occurrence : []
-    )
   const addRelative = (): void => navigation.navigate('ProfileEdit', {})
   return (
     <Screen
@@ -60,23 +53,14 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactEl
             <>
               {wide && <ColumnHeading>{t('home.relatives')}</ColumnHeading>}
               {relatives.map((relative) => (
-                <RelativeCard key={relative.id} relative={relative} coming={appointmentsOf(relative.id)} />
+                <RelativeCard key={relative.id} relative={relative} calendar={contents[relative.sections.calendar?.id ?? '']} />
               ))}
               <NewsCard />
               <ReminderNotice />
+              <LeftoverCopiesNotice />
               <SaveCodeCard />
             </>
-            <>
-              <ComingUpGroup {...coming} />
-              {wide && coming.entries.length === 0 && (
-                <>
-                  <ColumnHeading>{t('home.comingUp')}</ColumnHeading>
-                  <Card>
-                    <Text ink="muted">{t('home.comingUpHint')}</Text>
-                  </Card>
-                </>
-              )}
-            </>
+            <DatedGroups holdings={holdings} />
           </Columns>
         )}
         <SeenNewsButton />
