@@ -10,7 +10,9 @@ const choice = (page: Page, name: string | RegExp) => page.getByRole('radio', { 
 
 test('all of today shows, with six visits and behind tasks that are a month overdue', async ({ phone }) => {
   const { page } = phone
-  const parts = ['07', '10', '11', '13', '15', '17'].map((hour) => part(`2027-01-08 ${hour}:00`, { title: `Visit ${hour}` }))
+  const parts = ['07', '10', '11', '13', '15', '17'].map((hour) =>
+    part(`2027-01-08 ${hour}:00`, { title: `Visit ${hour}` })
+  )
   const tasks = [
     ...[1, 2, 3, 4].map((date) => ({ title: `Old ${date}`, dueAt: { day: `2026-12-0${date}` } })),
     { title: 'Call the pharmacy', dueAt: { day: '2027-01-08', time: '10:00' } },
@@ -20,8 +22,14 @@ test('all of today shows, with six visits and behind tasks that are a month over
       await vault.createProfile({ displayName: 'Ruth', timeZone })
       const { sections } = vault.store.getState().relatives[0]!
       const put = (type, data) => ({ op: 'put', id: vault.newId(), type, data })
-      await vault.save(sections.calendar!.id, parts.map((first) => put('appointment', { salt: vault.newId(), parts: [first] })))
-      await vault.save(sections.tasks!.id, tasks.map((task) => put('task', { ...task, status: 'open' })))
+      await vault.save(
+        sections.calendar!.id,
+        parts.map((first) => put('appointment', { salt: vault.newId(), parts: [first] }))
+      )
+      await vault.save(
+        sections.tasks!.id,
+        tasks.map((task) => put('task', { ...task, status: 'open' }))
+      )
     },
     { parts, tasks, timeZone: NEW_YORK }
   )
@@ -92,7 +100,10 @@ test('a viewer of Care Tasks gets no box and no other section, and hears of a ti
   await phone.loadSampleFamily()
   const ben = await openPhone('ben')
   const { link } = await invite(phone, 'tasks', 'viewer', 'Ben')
-  await ben.withVault((vault, link) => vault.updateSettings({ ownName: 'Ben' }).then(() => vault.sharing.accept(link)), link)
+  await ben.withVault(
+    (vault, link) => vault.updateSettings({ ownName: 'Ben' }).then(() => vault.sharing.accept(link)),
+    link
+  )
   await expect(button(ben.page, /^Fill the pill box/)).toBeVisible()
   await expect(ben.page.getByRole('checkbox')).toHaveCount(0)
   await button(ben.page, 'See all').click()

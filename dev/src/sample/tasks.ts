@@ -7,7 +7,12 @@ import { add, type Household } from './household'
 async function addWeeklyChore(home: Household): Promise<void> {
   const { vault } = home
   const dueAt = storeDue({ day: home.day(-14), repeat: { rule: 'FREQ=WEEKLY' } })
-  const id = await add(home, 'tasks', 'task', { title: 'Fill the pill box', assigneeName: 'Anna', status: 'open', dueAt })
+  const id = await add(home, 'tasks', 'task', {
+    title: 'Fill the pill box',
+    assigneeName: 'Anna',
+    status: 'open',
+    dueAt,
+  })
   for (const [name, offset] of Object.entries({ Sam: -14, Anna: -7 })) {
     const doneAt = home.now + offset * DAY_MS
     const held = datedSections(vault.store.getState()).find(({ section }) => section.id === home.sectionId('tasks'))

@@ -16,7 +16,7 @@ import { useOpenItem } from '../items/useOpenItem'
 import { useEntryActions } from '../sections/dates/useEntryActions'
 import { Checkbox, ConflictBadge, Row, Text } from '../ui'
 import { useTapRest } from '../ui/useTapRest'
-import { wordEntryTitle, wordStanding } from './entryWords'
+import { wordEntryTitle, wordState } from './rowWords'
 import type { EntryRowProps } from './rows'
 
 /** Of a chore's coming dates only the next has a box, so that a stray tap cannot tick one that is weeks away. */
@@ -29,13 +29,13 @@ function hasTickBox(entry: ItemEntry, { now, relativeZone }: Viewpoint): boolean
 }
 
 function TickBox({ entry, isAhead }: { entry: ItemEntry; isAhead: boolean }): ReactElement {
-  const { setDone } = useEntryActions(entry)
+  const { setStatus } = useEntryActions(entry.section.id)
   // A coming date leaves its list once ticked, so the second half of a double tap would tick the row that moves up.
   const { isResting, rest } = useTapRest(isAhead)
   function tick(checked: boolean): void {
     if (isResting) return
     if (isAhead) rest()
-    void setDone(checked)
+    void setStatus(entry, checked ? 'done' : 'open')
   }
   return (
     <View style={styles.box}>
@@ -66,7 +66,7 @@ export function ItemEntryRow({ entry, under }: EntryRowProps<ItemEntry>): ReactE
         <>
           {`${joinParts(relative.displayName, entry.state !== 'done' && who)} · `}
           <Text variant="caption" ink={isLate ? 'danger' : 'muted'} style={isLate && styles.late}>
-            {wordStanding(entry, viewpoint, accountId, under !== undefined)}
+            {wordState(entry, viewpoint, accountId, under !== undefined)}
           </Text>
         </>
       }

@@ -4,13 +4,15 @@ import { outstandingEntries, settledEntries, type DatedSection, type ItemEntry }
 import { t } from '../../i18n'
 import { capitalize, formatDay, joinParts } from '../../i18n/format'
 import { wordInstant } from '../items/describe'
+import { forSort } from '../sections/dates/entryWords'
 
 /** A year of a monthly bill. Every tick of a daily chore would run to pages. */
 const MOST_DATES = 12
 
 function wordSettled({ sort, day, state, doneBy, doneAt, relative }: ItemEntry): string {
-  const words = `entries.sorts.${sort}` as const
-  const done = doneBy?.name ? t(`${words}.doneBy`, { who: doneBy.name }) : capitalize(t(`${words}.done`))
+  const done = doneBy?.name
+    ? t('turns.doneBy', { who: doneBy.name, ...forSort({ sort }) })
+    : capitalize(t(`entries.sorts.${sort}.done`))
   const when = doneAt !== undefined && wordInstant(doneAt, relative.timeZone)
   return joinParts(formatDay(day, 'medium'), ...(state === 'done' ? [done, when] : [t('entries.skipped')]))
 }
@@ -25,6 +27,8 @@ function listed(label: string, dates: string[]): ReportLine {
 
 /** What the fields of a task or a bill do not say: which of its dates are due, and what became of the latest. */
 export function datedLines(held: DatedSection, item: KindItem, now: number): ReportLine[] {
+  // Without all of its turns, a date that was paid would be printed as overdue.
+  if (!held.content.loaded) return []
   const open = outstandingEntries(held, item, now, MOST_DATES + 1).filter(({ repeat }) => repeat)
   const next = open.find(({ state }) => state === 'open')
   return [

@@ -15,9 +15,11 @@ import { wallClockAt } from '@tendfold/core/time'
 import type { Relative, VaultState } from '@tendfold/core/vault'
 import { t } from '../../i18n'
 import { formatDay, joinParts } from '../../i18n/format'
+import { wordLateMark } from '../entries/rowWords'
 import { lineOf, wordTitle } from '../items/describe'
 import { cityOf } from '../profile/zoneNames'
 import { groupItems } from '../sections/groupItems'
+import { datedLines } from './datedLines'
 import { describeCalendar } from './describeCalendar'
 import { conflictLine, type Source } from './source'
 
@@ -30,7 +32,9 @@ const present = (...lines: (string | false | undefined)[]): string[] => lines.fl
 
 function itemEntry(item: KindItem, source: Source, withPasswords: boolean): ReportEntry {
   const { title, statusField } = KINDS[item.type]
-  const fields = fieldsOf(item.type).filter(({ name }) => !title.includes(name) && name !== statusField)
+  const fields = fieldsOf(item.type).filter(
+    ({ name, followsTitle }) => !title.includes(name) && !followsTitle && name !== statusField
+  )
   const isTold = ({ name, type }: NamedField): boolean =>
     name === 'password' ? withPasswords : type !== 'flag' || item.data[name] === true
   const lines = fields
@@ -41,8 +45,11 @@ function itemEntry(item: KindItem, source: Source, withPasswords: boolean): Repo
   const status = statusIn(source, item, source.now)
   return {
     title: wordTitle(item),
-    status: status === 'stopped' || status === 'done' ? t(`itemLists.filters.${status}`) : undefined,
-    lines: [...lines, conflictLine(source, [item])],
+    status:
+      status === 'stopped' || status === 'done'
+        ? t(`itemLists.filters.${status}`)
+        : wordLateMark(standingOf(source, item, source.now).current),
+    lines: [...lines, ...datedLines(source, item, source.now), conflictLine(source, [item])],
     files: attachmentsOf(source.content, item.id),
   }
 }

@@ -37,7 +37,9 @@ export function FamilyUpcoming({ holdings, onlyMine, viewpoint, header }: Family
       groups={groups}
       complete={holdings.complete}
       header={header}
-      empty={<Blank icon="calendar" title={t(`familyCalendar.${why}Title`)} message={t(`familyCalendar.${why}Message`)} />}
+      empty={
+        <Blank icon="calendar" title={t(`familyCalendar.${why}Title`)} message={t(`familyCalendar.${why}Message`)} />
+      }
       onEndReached={() => hasMore && setCount(count * 2)}
     />
   )

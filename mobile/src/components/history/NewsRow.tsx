@@ -4,7 +4,7 @@ import { wallClockAt } from '@tendfold/core/time'
 import type { Relative, Section } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { SECTION_ICONS } from '../../constants/sections'
-import { useRelative } from '../../hooks/useVault'
+import { useRelative, useVaultStateInView } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { capitalize, formatTime, joinParts } from '../../i18n/format'
 import { listWords } from '../../i18n/listWords'
@@ -32,11 +32,12 @@ function lookOfLine(line: News, section: Section | undefined): Pick<RowProps, 'i
 function HeldNewsRow({ line, place, relative }: NewsRowProps & { relative: Relative }): ReactElement {
   const viewpoint = useViewpoint(relative)
   const directory = useDirectory(relative.id)
+  const content = useVaultStateInView(({ contents }) => contents[line.sectionId])
   const open = useOpenNews(line)
   const sectionIds = 'sectionIds' in line ? line.sectionIds : [line.sectionId]
   const sections = Object.values(relative.sections).filter(({ id }) => sectionIds.includes(id))
   const sectionNames = listWords(sections.map(({ kind }) => t(`sections.${kind}.name`)))
-  const { title, details } = describeNews(line, { viewpoint, directory }, sectionNames)
+  const { title, details } = describeNews(line, { viewpoint, directory, content }, sectionNames)
 
   // A visit's time is on the relative's clock, but the time of a change is on the reader's.
   const { phoneZone } = viewpoint

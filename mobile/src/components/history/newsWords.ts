@@ -3,7 +3,7 @@ import { isKindItem, titleParts, type Item } from '@tendfold/core/items'
 import { t } from '../../i18n'
 import { listWords } from '../../i18n/listWords'
 import type { Reader } from '../calendar/detail/differences'
-import { summaryOf, wordTitle } from '../items/describe'
+import { summaryOf, wordTitle, type Surroundings } from '../items/describe'
 import { labelled, quote } from './compare'
 import { describeItemChange } from './itemNews'
 import { describeTurnNews } from './turnNews'
@@ -34,7 +34,7 @@ export function nameOf(item: Item): string {
   return item.type === 'appointment' ? (item.data.parts.at(-1)?.details.title ?? '') : ''
 }
 
-function describeRecordNews(line: RecordNews, reader: Reader): NewsWords {
+function describeRecordNews(line: RecordNews, reader: Reader & Surroundings): NewsWords {
   const { item } = line
   const record = line.after ?? line.before
   const name = nameOf(item)
@@ -53,7 +53,7 @@ function describeRecordNews(line: RecordNews, reader: Reader): NewsWords {
 }
 
 /** One line of What changed, in plain words. It never holds a secret's value. */
-export function describeNews(line: News, reader: Reader, sectionNames: string): NewsWords {
+export function describeNews(line: News, reader: Reader & Surroundings, sectionNames: string): NewsWords {
   switch (line.type) {
     case 'joined':
     case 'left':

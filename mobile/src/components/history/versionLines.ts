@@ -9,7 +9,7 @@ import {
   type Difference,
   type Reader,
 } from '../calendar/detail/differences'
-import type { ItemLine } from '../items/describe'
+import type { ItemLine, Surroundings } from '../items/describe'
 import { changedFields } from './compare'
 import type { EarlierVersion } from './useEarlierVersions'
 
@@ -22,7 +22,11 @@ function visitDifferences({ earlier, present }: EarlierVersion, visit: Occurrenc
 }
 
 /** What an earlier version says where the present one says something else. Secrets come as they are: mask them. */
-export function versionLines(version: EarlierVersion, visit: Occurrence | undefined, reader: Reader): ItemLine[] {
+export function versionLines(
+  version: EarlierVersion,
+  visit: Occurrence | undefined,
+  reader: Reader & Surroundings
+): ItemLine[] {
   const { earlier, present } = version
   if (isKindItem(earlier) && isKindItem(present))
     return changedFields(present, earlier, { ...reader, timeZone: reader.viewpoint.phoneZone })

@@ -41,7 +41,12 @@ export function DatedGroups({ holdings }: { holdings: OpenHoldings }): ReactElem
           <EntryRow key={entry.key} entry={entry} />
         ))}
         {moreOverdue > 0 && (
-          <Row icon="more-horizontal" tone="neutral" title={t('home.moreOverdue', { count: moreOverdue })} onPress={seeAll} />
+          <Row
+            icon="more-horizontal"
+            tone="neutral"
+            title={t('home.moreOverdue', { count: moreOverdue })}
+            onPress={seeAll}
+          />
         )}
       </Group>
       <Group heading={t('home.comingUp')}>

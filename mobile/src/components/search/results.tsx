@@ -5,19 +5,20 @@ import {
   fieldsOf,
   KINDS,
   searchedFields,
-  statusOf,
   type KindItem,
   type NamedField,
   type QueryWord,
   type SectionContent,
 } from '@tendfold/core/items'
-import { wallClockAt } from '@tendfold/core/time'
+import { standingOf, statusIn } from '@tendfold/core/schedule'
 import type { ReactElement } from 'react'
+import { useSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { formatDay, joinParts } from '../../i18n/format'
 import { useOpenOccurrence } from '../calendar/occurrenceRoute'
 import { describeRepeat } from '../calendar/repeatWords'
-import { describeWhen, type Viewpoint } from '../calendar/when'
+import { describeWhen, todayOf, type Viewpoint } from '../calendar/when'
+import { wordLateMark } from '../entries/rowWords'
 import { summaryOf } from '../items'
 import { wordTitle } from '../items/describe'
 import { choiceWords, fieldWords } from '../items/fieldWords'
@@ -25,6 +26,7 @@ import { ItemIcon } from '../items/ItemIcon'
 import { linkedContact } from '../items/linkedContact'
 import { StatusBadge } from '../items/StatusBadge'
 import { useOpenItem } from '../items/useOpenItem'
+import { wordDue, wordRepeat } from '../sections/dates/entryWords'
 import { Badge, IconDisc } from '../ui'
 import { ResultRow, type SearchedLine } from './ResultRow'
 
@@ -53,7 +55,10 @@ export function ItemResult({
   const searched = searchedFields(item, choiceWords)
   const searchedOnly = searched.map(({ field }) => field)
   const dates = fieldsOf(item.type).filter(({ type }) => type === 'day' || type === 'due')
-  const status = statusOf(item, wallClockAt(viewpoint.now, viewpoint.relativeZone))
+  const held = useSection(item.sectionId)
+  const status = held && statusIn(held, item, viewpoint.now)
+  const current = held && standingOf(held, item, viewpoint.now).current
+  const lateMark = wordLateMark(current)
   const lines: SearchedLine[] = [
     ...searched.map(({ field, text }) => ({ label: fieldWords(field, 'label'), text })),
     ...attachmentsOf(content, item.id).map(({ data }) => ({ label: t('items.other.attachment'), text: data.fileName })),
@@ -63,10 +68,20 @@ export function ItemResult({
       leading={<ItemIcon item={item} />}
       title={wordTitle(item)}
       summary={summaryFrom(item, searchedOnly)}
-      when={summaryFrom(item, dates)}
+      when={
+        current?.repeat
+          ? joinParts(wordDue(current, todayOf(viewpoint)), wordRepeat(current))
+          : summaryFrom(item, dates)
+      }
       lines={lines}
       words={words}
-      badge={(status === 'stopped' || status === 'done' || status === 'overdue') && <StatusBadge status={status} />}
+      badge={
+        status === 'stopped' || status === 'done' ? (
+          <StatusBadge status={status} />
+        ) : (
+          lateMark !== undefined && <Badge label={lateMark} tone="danger" />
+        )
+      }
       onPress={useOpenItem(item)}
     />
   )

@@ -3,7 +3,7 @@ const USUAL = {
   lateTitle: '{{name}}',
   due: 'Due {{when}}',
   late: 'Overdue since {{when}}',
-  doneBy: 'Done by {{who}}',
+  lateMark: 'Overdue',
   /** For the middle of a sentence. */
   done: 'done',
 } as const
@@ -12,9 +12,9 @@ const USUAL = {
 export const entries = {
   sorts: {
     task: USUAL,
-    bill: { ...USUAL, doneBy: 'Paid by {{who}}', done: 'paid' },
-    expiry: { ...USUAL, title: '{{name}} expires', due: '{{when}}', late: 'Expired {{when}}' },
-    refill: { ...USUAL, title: '{{name}} runs out', due: '{{when}}', late: 'Ran out {{when}}' },
+    bill: { ...USUAL, done: 'paid' },
+    expiry: { ...USUAL, title: '{{name}} expires', due: '{{when}}', late: 'Expired {{when}}', lateMark: 'Expired' },
+    refill: { ...USUAL, title: '{{name}} runs out', due: '{{when}}', late: 'Ran out {{when}}', lateMark: 'Ran out' },
     dose: USUAL,
   },
   you: 'You',

@@ -61,6 +61,7 @@ export const report = {
     notHere: 'It has not reached the phone yet.',
     notChosen: 'Attachments were left out.',
   },
+  dates: { overdue: 'Overdue since', next: 'Next due', history: 'Latest dates', more: 'The rest are in Tendfold.' },
   calendar: {
     series: 'Repeating appointments',
     upcoming: 'Upcoming appointments',

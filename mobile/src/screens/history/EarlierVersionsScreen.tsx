@@ -18,7 +18,11 @@ import { MissingItemScreen } from '../items/MissingItemScreen'
 const SHOWN_AT_ONCE = 20
 
 function Versions({ open, item, visit }: { open: OpenSection; item: Item; visit?: Occurrence }): ReactElement {
-  const reader = { viewpoint: useViewpoint(open.relative), directory: useDirectory(open.relative.id) }
+  const reader = {
+    viewpoint: useViewpoint(open.relative),
+    directory: useDirectory(open.relative.id),
+    content: open.content,
+  }
   const versions = useEarlierVersions([item, ...(visit?.records ?? [])])
   const [count, setCount] = useState(SHOWN_AT_ONCE)
   if (!versions) return <Loading />

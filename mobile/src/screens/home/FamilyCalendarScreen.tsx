@@ -34,7 +34,13 @@ export function FamilyCalendarScreen(): ReactElement {
   const header = (
     <Wrap>
       <ChipChoice label={t('familyCalendar.show')} options={options} value={view} onChange={setView} />
-      <Chip role="checkbox" icon={showsMine ? 'check' : 'user'} label={t('familyCalendar.mine')} selected={showsMine} onPress={toggleMine} />
+      <Chip
+        role="checkbox"
+        icon={showsMine ? 'check' : 'user'}
+        label={t('familyCalendar.mine')}
+        selected={showsMine}
+        onPress={toggleMine}
+      />
     </Wrap>
   )
   const shared = { holdings, viewpoint, header, onlyMine: showsMine ? isOwn : undefined }

@@ -53,7 +53,11 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactEl
             <>
               {wide && <ColumnHeading>{t('home.relatives')}</ColumnHeading>}
               {relatives.map((relative) => (
-                <RelativeCard key={relative.id} relative={relative} calendar={contents[relative.sections.calendar?.id ?? '']} />
+                <RelativeCard
+                  key={relative.id}
+                  relative={relative}
+                  calendar={contents[relative.sections.calendar?.id ?? '']}
+                />
               ))}
               <NewsCard />
               <ReminderNotice />

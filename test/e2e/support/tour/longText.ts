@@ -8,7 +8,7 @@ const ENDINGS = [
   ' فاطمة الزهراء بنت عبد الرحمن بن محمد الهاشمي',
 ]
 const FIELDS =
-  'name title label value dose schedule purpose organization institution accountType assigneeName location originalLocation address notes text'
+  'name title label value dose schedule purpose organization institution payee accountType assigneeName location originalLocation address notes text'
 
 /** Lengthens every name and note on the phone, in several scripts. Ruth's keep their start, by which the tour finds them. */
 export function lengthenText(phone: Phone) {

@@ -111,6 +111,10 @@ export const EMPTY_TOUR: Stop[] = [
 // prettier-ignore
 export const FAMILY_TOUR: Stop[] = [
   ['home', here],
+  ['family calendar', 'See all', ['family month', tap('radio', 'Month')], ['mine', tap('checkbox', /^Mine/)]],
+  ['weekly chore', /^Fill the pill box/],
+  ['monthly bill', /^Electricity/],
+  ['paper that expires', /^Parking permit/],
   ['Settings', 'Settings',
     ['own name', /^Your name/],
     ['lock without a passcode', tryLockWithoutPasscode],
@@ -168,6 +172,6 @@ export const FAMILY_TOUR: Stop[] = [
       ['add reminder', 'Add a reminder', ['custom reminder', /^Another time/]],
       ['scope', changeThen('Save')],
       ['discard', changeThen('Cancel')]]],
-  ['appointment with a ride', /^\w+ \d+ Cardiology/, ['ride choice', 'Change who is going']],
+  ['appointment with a ride', /^Cardiology/, ['ride choice', 'Change who is going']],
   ...SHARING_STOPS,
 ]

@@ -50,7 +50,10 @@ export const DayCell = memo(function DayCell({
         </Text>
         <View style={styles.dots}>
           {Array.from({ length: dots }, (_, index) => (
-            <View key={index} style={[styles.dot, { borderColor: color }, index < fullDots && { backgroundColor: color }]} />
+            <View
+              key={index}
+              style={[styles.dot, { borderColor: color }, index < fullDots && { backgroundColor: color }]}
+            />
           ))}
         </View>
       </View>

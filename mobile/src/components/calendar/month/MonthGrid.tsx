@@ -58,7 +58,13 @@ export function MonthGrid({ countsOn, today, chosen, onChoose }: MonthGridProps)
           {week.map((day, column) => (
             <View key={column} style={styles.column}>
               {isInMonth(day) && (
-                <DayCell {...countsOn(day)} day={day} isToday={day === today} isChosen={day === chosen} onChoose={onChoose} />
+                <DayCell
+                  {...countsOn(day)}
+                  day={day}
+                  isToday={day === today}
+                  isChosen={day === chosen}
+                  onChoose={onChoose}
+                />
               )}
             </View>
           ))}

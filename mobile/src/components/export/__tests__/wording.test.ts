@@ -48,3 +48,40 @@ it('never calls a section empty when some of it is unreadable or still downloadi
   expect(gaps.join(' ')).toMatch(/had not finished downloading.*1 item could not be opened/)
   expect(remarks).toEqual([])
 })
+
+function printedEntries(kind, ...items) {
+  const relative = { ...ruth, sections: { [kind]: { id: 'section', kind } } }
+  const contents = { section: contentOf(...items) }
+  const [{ groups }] = describeProfile(
+    relative,
+    contents,
+    { sections: [kind] },
+    Date.parse('2027-01-12T12:00Z')
+  ).sections
+  return groups.flatMap(({ entries }) => entries)
+}
+
+it('gives a bill its unpaid dates, its next one and its payments', () => {
+  const dueAt = { from: '2026-10-05', repeat: { rule: 'FREQ=MONTHLY' } }
+  const bill = item('bill', { payee: 'Electricity', amount: '$140', assigneeName: 'Sam', dueAt })
+  const paid = { status: 'done', doneAt: Date.parse('2026-10-04T16:00Z'), doneBy: { name: 'Anna' } }
+  const [{ title, status, lines }] = printedEntries(
+    'financial',
+    bill,
+    item('turn', { originalDate: '2026-10-05', ...paid }, bill),
+    item('turn', { originalDate: '2026-12-05', status: 'skipped' }, bill)
+  )
+  expect([title, status]).toEqual(['Electricity, $140', 'Overdue'])
+  expect(Object.fromEntries(lines.map(({ label, value }) => [label, value?.replace(/\s/g, ' ')]))).toMatchObject({
+    'Overdue since': 'Nov 5, 2026 · Sam Jan 5, 2027 · Sam',
+    'Next due': 'Feb 5, 2027 · Sam',
+    'Latest dates': 'Dec 5, 2026 · Skipped Oct 5, 2026 · Paid by Anna · Oct 4, 2026 at 12:00 PM',
+  })
+})
+
+it('marks a paper as expired only after its last day', () => {
+  const papers = ['2027-01-11', '2027-01-12'].map((day) =>
+    item('document', { title: day, docType: 'identity', expiryDate: day })
+  )
+  expect(printedEntries('documents', ...papers).map(({ status }) => status)).toEqual(['Expired', undefined])
+})

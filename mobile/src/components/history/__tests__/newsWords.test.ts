@@ -109,3 +109,21 @@ it('names everyone who had a hand in a new item', () => {
 it('does not say that an appointment was added when only a question was', () => {
   expect(summarizeNews(added(ofVisit('question', { text: 'Can she fly?' }), series))).toBe('Maria changed Cardiology')
 })
+
+const monthly = { from: '2026-11-08', repeat: { rule: 'FREQ=MONTHLY' } }
+const chore = record('task', { ...task.data, dueAt: monthly })
+const bill = record('bill', { payee: 'Electricity', amount: '$140', dueAt: monthly })
+const turn = (data) => record('turn', { originalDate: '2027-01-08', status: 'open', ...data })
+const ticked = turn({ status: 'done', doneAt: now, doneBy: by })
+
+it.each([
+  [added(ticked, chore), 'Groceries: done'],
+  [added(ticked, bill), 'Electricity: paid'],
+  [added(turn({ status: 'skipped' }), chore), 'Groceries: skipped'],
+  [added(turn({ takenBy: { name: 'Sam' } }), chore), 'Groceries: Sam’s turn'],
+  [changed(turn({ takenBy: by }), { takenBy: undefined }, chore), 'Groceries: turn given back'],
+  [changed(ticked, { status: 'open', doneAt: undefined, doneBy: undefined }, bill), 'Electricity: due again'],
+  [{ ...changed(turn({}), { ...ticked.data, takenBy: by }, chore), groups: ['takenBy'] }, 'Groceries: Maria’s turn'],
+])('tells what one person did to one date, case %#', (line, words) => {
+  expect(told(line)).toBe(`${words} | For Friday, January 8`)
+})
