@@ -5,29 +5,41 @@ import { memoize } from './memoize'
 import { sameValue } from './sameValue'
 import { rulesOf } from './typeRules'
 
+export type Shelves = ReadonlyMap<string, readonly Entry[]>
+
 /** A section's decrypted records. It never changes: an edit makes a new object, so it can key a WeakMap. */
 export interface SectionContent {
   /** False while records are still being decrypted. */
   loaded: boolean
-  entries: ReadonlyMap<string, Entry>
+  /** By id. A table that keeps its entries sorted by `shelfOf` hands over its `shelves`, which saves a pass over all. */
+  entries: ReadonlyMap<string, Entry> & { shelves?: Shelves }
 }
 
 export const UNLOADED_CONTENT: SectionContent = { loaded: false, entries: new Map() }
 
-function groupEntries(keyOf: (entry: Entry) => string | null): (content: SectionContent) => Map<string, Entry[]> {
-  return memoize((content) => groupBy(content.entries.values(), keyOf))
+/** Each type has a shelf. Turns pile up for years, so each item's have their own, and a tick touches no other. */
+export function shelfOf({ type, parentId, isConflictCopy }: Entry): string {
+  if (isConflictCopy) return 'conflict copy'
+  return type === 'turn' ? `turn/${parentId}` : type
 }
 
-const byType = groupEntries((entry) => (entry.isConflictCopy ? null : entry.type))
-const byParent = groupEntries((entry) => entry.parentId)
+const shelvesOf = memoize(({ entries }: SectionContent) => entries.shelves ?? groupBy(entries.values(), shelfOf))
+const byParent = memoize(({ entries }: SectionContent) => groupBy(entries.values(), ({ parentId }) => parentId))
 const NONE: readonly Entry[] = []
 
-export function itemsOfType<Type extends ItemType>(content: SectionContent, type: Type): readonly Item<Type>[] {
-  return (byType(content).get(type) ?? NONE) as readonly Item<Type>[]
+export function itemsOfType<Type extends Exclude<ItemType, 'turn'>>(
+  content: SectionContent,
+  type: Type
+): readonly Item<Type>[] {
+  return (shelvesOf(content).get(type) ?? NONE) as readonly Item<Type>[]
+}
+
+export function turnsOf(content: SectionContent, itemId: string): readonly Item<'turn'>[] {
+  return (shelvesOf(content).get(`turn/${itemId}`) ?? NONE) as readonly Item<'turn'>[]
 }
 
 export function unreadableItems(content: SectionContent): readonly UnreadableItem[] {
-  return (byType(content).get('unreadable') ?? NONE) as readonly UnreadableItem[]
+  return (shelvesOf(content).get('unreadable') ?? NONE) as readonly UnreadableItem[]
 }
 
 export function findItem<Type extends ItemType>(

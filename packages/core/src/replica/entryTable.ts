@@ -1,4 +1,4 @@
-import type { Entry } from '../items'
+import { shelfOf, type Entry, type SectionContent, type Shelves } from '../items'
 
 /** Entries by id. `indexById` only grows and is shared between versions, each of which has its own `rows`. */
 class EntryView implements ReadonlyMap<string, Entry> {
@@ -44,16 +44,34 @@ class EntryView implements ReadonlyMap<string, Entry> {
 
 /** A section's entries. Each change shows a snapshot, which copies one array where a `Map` would hash every id again. */
 export class EntryTable extends EntryView {
+  private readonly byShelf = new Map<string, Map<string, Entry>>()
+  /** As the last snapshot had them. A shelf that has not changed since keeps its array. */
+  private shownShelves: Shelves = new Map()
+  private readonly changedShelves = new Set<string>()
+
+  private openShelf(entry: Entry): Map<string, Entry> {
+    const name = shelfOf(entry)
+    let shelf = this.byShelf.get(name)
+    if (!shelf) this.byShelf.set(name, (shelf = new Map<string, Entry>()))
+    this.changedShelves.add(name)
+    return shelf
+  }
+
   put(entry: Entry): void {
     const index = this.indexById.get(entry.id) ?? this.rows.length
     if (index === this.rows.length) this.indexById.set(entry.id, index)
-    if (!this.rows[index]) this.size++
+    const previous = this.rows[index]
+    if (!previous) this.size++
+    else if (shelfOf(previous) !== shelfOf(entry)) this.openShelf(previous).delete(entry.id)
+    this.openShelf(entry).set(entry.id, entry)
     this.rows[index] = entry
   }
 
   delete(id: string): void {
     const index = this.indexById.get(id)
-    if (index === undefined || !this.rows[index]) return
+    const entry = this.get(id)
+    if (index === undefined || !entry) return
+    this.openShelf(entry).delete(id)
     this.rows[index] = undefined
     this.size--
   }
@@ -62,9 +80,15 @@ export class EntryTable extends EntryView {
     this.indexById = new Map()
     this.rows = []
     this.size = 0
+    this.byShelf.clear()
+    this.shownShelves = new Map()
   }
 
-  snapshot(): ReadonlyMap<string, Entry> {
-    return new EntryView(this.indexById, this.rows.slice(), this.size)
+  snapshot(): SectionContent['entries'] {
+    const shelves = new Map(this.shownShelves)
+    for (const name of this.changedShelves) shelves.set(name, [...(this.byShelf.get(name)?.values() ?? [])])
+    this.changedShelves.clear()
+    this.shownShelves = shelves
+    return Object.assign(new EntryView(this.indexById, this.rows.slice(), this.size), { shelves })
   }
 }

@@ -5,7 +5,7 @@ import { addDays, daysBetween, instantOf } from '../time'
 import { entriesIn, holdsVisits, overdueEntries } from './entries'
 import { byDate, isListed, type DatedEntry, type ItemEntry } from './entry'
 import { clockOf, itemEntry } from './itemEntries'
-import { seriesIn } from './itemSeries'
+import { seriesIn } from './sectionSeries'
 import { loadedSections, type DatedSection, type Holdings } from './sections'
 import { visitEntry } from './visits'
 
@@ -33,7 +33,7 @@ function caughtUpToday(held: DatedSection, now: number): ItemEntry[] {
   const clock = clockOf(held, now)
   const midnight = instantOf(clock.day, '00:00', held.relative.timeZone)
   return [...seriesIn(held.content).values()].flatMap((series) => {
-    const day = series.dates.progressOn ? series.dates.due?.day : series.lastSettled?.data.originalDate
+    const day = series.dates.progressOn ? series.dates.due?.day : series.turns.lastSettled?.data.originalDate
     if (!day || day >= clock.day) return []
     const { status, doneAt = 0 } = series.progressOn(day) ?? {}
     return status === 'done' && doneAt >= midnight ? [itemEntry(held, series, day, clock)].filter(isListed) : []

@@ -13,7 +13,7 @@ const onlyOn = (day: Day): Rule => ({
 const readOnce = memoize((_repeat: Repeat): { rule?: Rule } => ({}))
 
 /** A repeat that cannot be read leaves its first day, as an appointment's does. */
-function ruleFrom(day: Day, repeat: Repeat | undefined): Rule {
+export function ruleFrom(day: Day, repeat: Repeat | undefined): Rule {
   return repeat ? (readOnce(repeat).rule ??= readRule(day, repeat) ?? onlyOn(day)) : onlyOn(day)
 }
 
@@ -39,16 +39,8 @@ function* walkStretch(stretch: Stretch, from: Day, direction: Direction): Genera
   }
 }
 
-/** Every day on which an item is or was due: by each former repeat while that held, and since then by `due`. */
-export function dueDays(due: Dates['due'], former: readonly FormerRepeat[]): Rule {
-  if (due && former.length === 0) return ruleFrom(due.day, due.repeat)
-  // A single day is due even if it was set in the past, so the former repeats give way before it.
-  const limit = due && !due.repeat ? addDays(due.day, -1) : undefined
-  const ended = former.map((each) => (limit && each.until > limit ? { ...each, until: limit } : each))
-  const stretches = [...ended, ...(due ? [{ from: due.day, repeat: due.repeat }] : [])].map((each, index): Stretch => ({
-    ...each,
-    after: ended[index - 1]?.until,
-  }))
+function inTurn(repeats: readonly Stretch[]): Rule {
+  const stretches = repeats.map((each, index): Stretch => ({ ...each, after: repeats[index - 1]?.until }))
   return {
     includes: (day) => stretches.some((each) => holdsOn(each, day) && ruleFrom(each.from, each.repeat).includes(day)),
     *walk(from, direction) {
@@ -56,4 +48,29 @@ export function dueDays(due: Dates['due'], former: readonly FormerRepeat[]): Rul
         yield* walkStretch(each, from, direction)
     },
   }
+}
+
+function withDay(rule: Rule, extra: Day): Rule {
+  if (rule.includes(extra)) return rule
+  return {
+    includes: (day) => day === extra || rule.includes(day),
+    *walk(from, direction) {
+      const waiting = onlyOn(extra).walk(from, direction)
+      for (const day of rule.walk(from, direction)) {
+        if (day > extra === (direction === 1)) yield* waiting
+        yield day
+      }
+      yield* waiting
+    },
+  }
+}
+
+/**
+ * Every day on which an item is or was due: by each former repeat while that held, and since then by `due`. A single
+ * day is due even if it was set in the past.
+ */
+export function dueDays(due: Dates['due'], former: readonly FormerRepeat[]): Rule {
+  if (!due) return inTurn(former)
+  if (former.length === 0) return ruleFrom(due.day, due.repeat)
+  return due.repeat ? inTurn([...former, { from: due.day, repeat: due.repeat }]) : withDay(inTurn(former), due.day)
 }

@@ -1,6 +1,7 @@
 import { change, hasTurns, turnIdOf, type Edit, type ItemData, type Person, type Progress } from '../items'
 import type { DatedEntry, ItemEntry } from './entry'
 import { clockOf } from './itemEntries'
+import { formerRepeatsOf } from './itemSeries'
 
 /** Whether a date of this sort can be ticked, and taken by someone. */
 export function canBeTicked(entry: DatedEntry): boolean {
@@ -10,7 +11,8 @@ export function canBeTicked(entry: DatedEntry): boolean {
 
 function turnEdit({ item, turn, originalDate }: ItemEntry, patch: Partial<ItemData<'turn'>>): Edit {
   if (turn) return change(turn, patch)
-  const data = { originalDate, status: 'open' as const, ...patch }
+  const repeatNumber = formerRepeatsOf(item).length || undefined
+  const data = { originalDate, repeatNumber, status: 'open' as const, ...patch }
   return { op: 'put', id: turnIdOf(item, originalDate), parentId: item.id, type: 'turn', data }
 }
 

@@ -4,7 +4,8 @@ import type { EntrySort } from '../items'
 import type { Day, WallClock } from '../time'
 import { byDate, type DatedEntry, type EntryFilter, type ItemEntry } from './entry'
 import { clockOf, itemEntry } from './itemEntries'
-import { seriesIn, type ItemSeries } from './itemSeries'
+import type { ItemSeries } from './itemSeries'
+import { seriesIn } from './sectionSeries'
 import type { DatedSection } from './sections'
 import { visitEntry } from './visits'
 
@@ -73,7 +74,7 @@ function* itemEntriesAhead(held: DatedSection, clock: WallClock, filter?: EntryF
       const isWanted = !filter || filter(entry)
       if (isWanted) yield entry
       const refusesPlainDates = !isWanted && !entry.turn && entry.state === 'open'
-      const rest = refusesPlainDates && series.datesWithTurns(day).filter((each) => series.days.includes(each))
+      const rest = refusesPlainDates && series.turns.datesAfter(day).filter((each) => series.days.includes(each))
       queue({ series, days: rest ? rest.values() : days })
     }
     waiting.delete(day)

@@ -1,7 +1,8 @@
 import type { KindItem } from '../items'
 import { addDays, instantOf, wallClockAt, type Day, type WallClock } from '../time'
 import { byDate, isOutstanding, type ItemEntry } from './entry'
-import { seriesOfItem, type ItemSeries } from './itemSeries'
+import type { ItemSeries } from './itemSeries'
+import { seriesOfItem } from './sectionSeries'
 import type { DatedSection } from './sections'
 
 export const clockOf = ({ relative }: Pick<DatedSection, 'relative'>, now: number): WallClock =>
@@ -15,7 +16,7 @@ export function itemEntry(
 ): ItemEntry {
   const { id, title, item, dates } = series
   const time = dates.due?.time
-  const turn = dates.progressOn ? undefined : series.turnOn(day)
+  const turn = dates.progressOn ? undefined : series.turns.on(day)
   const progress = series.progressOn(day)
   const state = series.stateOn(day, now)
   const startAt = instantOf(day, time ?? '00:00', relative.timeZone)
@@ -73,7 +74,7 @@ export function settledEntries(held: DatedSection, item: KindItem, now: number, 
   const series = seriesOfItem(held.content, item)
   if (!series) return []
   const clock = clockOf(held, now)
-  const days = series.datesWithTurns().filter((day) => series.turnOn(day)?.data.status !== 'open')
+  const days = series.turns.datesAfter().filter((day) => series.turns.on(day)?.data.status !== 'open')
   return days
     .slice(-count)
     .map((day) => itemEntry(held, series, day, clock))

@@ -52,9 +52,10 @@ function withDatedRules(rules: KindRules): KindRules {
       const revised = rules.revise?.(before, after, today) ?? {}
       const former = formerRepeatsSchema.parse(before?.formerRepeats) ?? []
       const left = before && repeatLeftBehind(rules.dates?.(before), rules.dates?.({ ...after, ...revised }), today)
-      // After a second change on one day, the repeat in between never held.
-      const hasHeld = left && left.until > (former.at(-1)?.until ?? '')
-      return hasHeld ? { ...revised, formerRepeats: [...former, left] } : revised
+      if (!left) return revised
+      // They stay in order even if this phone's clock is behind the one that made the last change.
+      const lastUntil = former.at(-1)?.until ?? left.until
+      return { ...revised, formerRepeats: [...former, lastUntil > left.until ? { ...left, until: lastUntil } : left] }
     },
   }
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { calendarDaySchema, daySchema } from '../../time'
+import { daySchema } from '../../time'
 import { instant } from '../fields'
 import type { MergeRules } from '../merge/rules'
 import { isSameDriver } from './appointment'
@@ -13,12 +13,14 @@ const personSchema = z.looseObject({ name: z.string(), accountId: z.string().opt
  */
 export const turnSchema = z.looseObject({
   originalDate: daySchema,
+  /** Which of its parent's repeats gave it this date: how many `formerRepeats` there were when it was written. */
+  repeatNumber: z.int().min(0).optional(),
   status: z.enum(['open', 'done', 'skipped']),
   /** When it was ticked or skipped, and by whom. */
   doneAt: instant.schema,
   doneBy: personSchema.optional(),
   /** No date up to this one is still waiting for its first turn, so the search for what is due starts after it. */
-  settlesThrough: calendarDaySchema.optional(),
+  settlesThrough: daySchema.optional(),
   /** Who does it this time, in place of the usual person. */
   takenBy: personSchema.optional(),
 })
@@ -29,7 +31,8 @@ export type Progress = Pick<Turn, 'status' | 'doneAt' | 'doneBy'>
 
 export const turnRules: MergeRules<Turn> = {
   together: [['status', 'doneAt', 'doneBy', 'settlesThrough']],
-  blank: ({ originalDate }) => ({ originalDate, status: 'open' }),
+  bookkeeping: ['repeatNumber'],
+  blank: ({ originalDate, repeatNumber }) => ({ originalDate, ...(repeatNumber && { repeatNumber }), status: 'open' }),
   // Two people who tick one date agree that it is done.
   agrees: (lost, kept) => lost.status === kept.status && isSameDriver(lost.takenBy ?? null, kept.takenBy ?? null),
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { expect, it } from 'vitest'
-import type { Entry } from '../../items'
+import { itemsOfType, turnsOf, type Entry } from '../../items'
 import { EntryTable } from '../entryTable'
 
 const IDS = ['a', 'b', 'c', 'd']
@@ -11,7 +11,7 @@ it('gives snapshots that read like copies of a Map, whatever changes later', () 
     const table = new EntryTable()
     const model = new Map<string, Entry>()
     const versions = steps.map(([action, id], index) => {
-      const entry = { id, writeId: String(index) } as Entry
+      const entry = { id, writeId: String(index), type: index % 3 ? 'turn' : 'task', parentId: IDS[index % 2] } as Entry
       if (action === 'put') {
         table.put(entry)
         model.set(id, entry)
@@ -22,6 +22,11 @@ it('gives snapshots that read like copies of a Map, whatever changes later', () 
     })
 
     for (const [snapshot, copy] of versions) {
+      const shelved = (entries) =>
+        [itemsOfType({ loaded: true, entries }, 'task'), turnsOf({ loaded: true, entries }, 'a')].map(
+          (all) => new Set(all)
+        )
+      expect(shelved(snapshot)).toEqual(shelved(copy))
       const visited = new Map()
       snapshot.forEach((entry, id) => visited.set(id, entry))
       expect([new Map(snapshot), visited, snapshot.size]).toEqual([copy, copy, copy.size])

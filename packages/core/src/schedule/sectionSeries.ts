@@ -1,0 +1,41 @@
+import {
+  KINDS,
+  KIND_NAMES,
+  findKindItem,
+  itemsOfType,
+  memoize,
+  titleOf,
+  turnsOf,
+  type KindItem,
+  type KindName,
+  type SectionContent,
+} from '../items'
+import { ItemSeries } from './itemSeries'
+
+const latestSeries = new WeakMap<KindItem, ItemSeries>()
+
+/** Gives the same series until the item or one of its turns changes. Undefined for an item that has no dates. */
+export function seriesOfItem(content: SectionContent, item: KindItem): ItemSeries | undefined {
+  const turns = turnsOf(content, item.id)
+  const known = latestSeries.get(item)
+  if (known?.turns.all === turns) return known
+  const dates = KINDS[item.type].dates?.(item.data)
+  if (!dates) return undefined
+  const series = new ItemSeries(item.id, titleOf(item), item, dates, turns)
+  latestSeries.set(item, series)
+  return series
+}
+
+/** Every series in a section but its appointments, by id. */
+export const seriesIn = memoize((content: SectionContent): ReadonlyMap<string, ItemSeries> => {
+  const all = KIND_NAMES.flatMap((kind) => {
+    const { dates, jointDates } = KINDS[kind]
+    const own = dates ? itemsOfType<KindName>(content, kind).flatMap((item) => seriesOfItem(content, item) ?? []) : []
+    const joint = (jointDates?.(content) ?? []).flatMap((each) => {
+      const item = findKindItem(content, each.itemId)
+      return item ? new ItemSeries(`${item.sectionId}:${each.name}`, each.name, item, each, []) : []
+    })
+    return [...own, ...joint]
+  })
+  return new Map(all.map((series) => [series.id, series]))
+})

@@ -1,0 +1,105 @@
+import type { Dates, FormerRepeat, Item } from '../items'
+import { readPattern, type Rule } from '../repeats'
+import { weekStart, type Day } from '../time'
+import { dueDays, ruleFrom } from './dueDays'
+
+export type Turn = Item<'turn'>
+
+/** Before any day that can be typed. */
+export const DAWN = '0001-01-01'
+
+/** An item's turns, laid over the days on which it is or was due. */
+export class Turns {
+  readonly days: Rule
+  /** The former repeats that still count. One that was changed before anyone had used it was only a mistake. */
+  readonly former: readonly FormerRepeat[]
+  /** The turn that was ticked or skipped most recently. */
+  readonly lastSettled?: Turn
+  /** The dates whose turn is open, because they were only taken or a tick was taken back, in order. */
+  readonly openDates: Day[]
+  private readonly byDate = new Map<Day, Turn>()
+  private readonly lastDate: Day = DAWN
+  private readonly furthestReach: Day = DAWN
+
+  constructor(
+    readonly all: readonly Turn[],
+    private readonly dates: Dates,
+    private readonly formerRepeats: readonly FormerRepeat[]
+  ) {
+    const open = new Set<Day>()
+    const outdated: Turn[] = []
+    let firstUsedRepeat = Infinity
+    let lastDoneAt = 0
+    for (const turn of all) {
+      const { originalDate, status, doneAt = 0, repeatNumber = 0 } = turn.data
+      // A date has two turns only if two phones gave its item different salts. Every phone must pick the same one.
+      const twin = this.byDate.get(originalDate)
+      if (!twin || turn.id > twin.id) this.byDate.set(originalDate, turn)
+      if (originalDate > this.lastDate) this.lastDate = originalDate
+      if (repeatNumber < formerRepeats.length) outdated.push(turn)
+      if (status === 'open') {
+        open.add(originalDate)
+        continue
+      }
+      const reach = this.reachOf(turn)
+      if (reach > this.furthestReach) this.furthestReach = reach
+      if (repeatNumber < firstUsedRepeat) firstUsedRepeat = repeatNumber
+      if (doneAt < lastDoneAt) continue
+      lastDoneAt = doneAt
+      this.lastSettled = turn
+    }
+    this.former = formerRepeats.filter(
+      ({ automatic, repeat }, index) => automatic || (repeat && index >= firstUsedRepeat)
+    )
+    this.days = dueDays(dates.due, this.former)
+    // Sorted, so that every phone carries the same turn when two have lost their date.
+    outdated.sort((first, second) => (first.data.originalDate < second.data.originalDate ? -1 : 1))
+    for (const turn of outdated) {
+      const day = this.newDateOf(turn)
+      if (!day) continue
+      this.byDate.set(day, turn).delete(turn.data.originalDate)
+      if (day > this.lastDate) this.lastDate = day
+      open.add(day)
+    }
+    this.openDates = [...open].filter((day) => this.on(day)?.data.status === 'open').sort()
+  }
+
+  /** A date that was paid ahead, skipped or taken stays so when new days move it within its week or month. */
+  private newDateOf({ data: { originalDate, repeatNumber = 0 } }: Turn): Day | undefined {
+    const { due } = this.dates
+    const left = this.formerRepeats[repeatNumber]
+    if (!due?.repeat || !left || originalDate <= left.until || this.days.includes(originalDate)) return undefined
+    const pattern = readPattern(due.repeat.rule, due.day)
+    if (!pattern || pattern.unit === 'day') return undefined
+    const periodOf = (day: Day): Day =>
+      pattern.unit === 'week' ? weekStart(day, pattern.weekStart) : `${day.slice(0, 7)}-01`
+    for (const day of this.days.walk(periodOf(originalDate), 1)) {
+      if (periodOf(day) !== periodOf(originalDate)) break
+      // Only a new day will do. If Mondays are dropped, a skipped Monday must not skip that week's Thursday.
+      if (day > left.until && !this.byDate.has(day) && !ruleFrom(left.from, left.repeat).includes(day)) return day
+    }
+    return undefined
+  }
+
+  /** A payment says nothing of the dates of a repeat that its payer had not seen yet. */
+  private reachOf({ data: { settlesThrough = DAWN, repeatNumber = 0 } }: Turn): Day {
+    const until = this.dates.settles === 'together' ? undefined : this.formerRepeats[repeatNumber]?.until
+    return until && until < settlesThrough ? until : settlesThrough
+  }
+
+  /** Where the settled past ends. A tick made while a clock was set ahead settles nothing before its time. */
+  settledThrough(today: Day): Day {
+    if (this.furthestReach <= today) return this.furthestReach
+    const reaches = this.all.map((turn) => this.reachOf(turn))
+    return reaches.reduce((furthest, reach) => (reach > furthest && reach <= today ? reach : furthest), DAWN)
+  }
+
+  on(day: Day): Turn | undefined {
+    return this.byDate.get(day)
+  }
+
+  /** The dates after this day that have a turn, in order. The item may no longer be due on some of them. */
+  datesAfter(day: Day = DAWN): Day[] {
+    return day < this.lastDate ? [...this.byDate.keys()].filter((date) => date > day).sort() : []
+  }
+}
