@@ -2,7 +2,7 @@ import { ZONE_SPREAD_DAYS } from '../calendar/agenda'
 import { ALL_DAY_TIME } from '../calendar/offsets'
 import { DAY_MINUTES, type EntrySort } from '../items'
 import { entriesAhead, isOutstanding, type DatedEntry, type DatedSection, type EntryFilter } from '../schedule'
-import { seriesIn } from '../schedule/itemSeries'
+import { seriesIn } from '../schedule/sectionSeries'
 import { DAY_MS, MINUTE_MS, addDays, instantOf, wallClockAt, type Day } from '../time'
 import { longestOffset, offsetsFor, type Listener } from './audience'
 

@@ -10,7 +10,8 @@ import {
 } from '../items'
 import type { ItemEntry } from './entry'
 import { clockOf, currentEntry, itemEntry } from './itemEntries'
-import { seriesOfItem, type ItemSeries } from './itemSeries'
+import type { ItemSeries } from './itemSeries'
+import { seriesOfItem } from './sectionSeries'
 import type { DatedSection } from './sections'
 
 /** How far an item has got through its dates. It is all that a row in a section's list needs of the schedule. */
@@ -35,7 +36,7 @@ export function standingOf(held: DatedSection, item: KindItem, now: number): Sta
   const earlier = known.get(series)
   if (earlier?.now === now && earlier.timeZone === timeZone) return earlier.standing
   const current = currentEntry(held, item, now)
-  const lastDay = series.lastSettled?.data.originalDate
+  const lastDay = series.turns.lastSettledDate
   const last = lastDay === undefined ? undefined : itemEntry(held, series, lastDay, clockOf(held, now))
   const standing = { current, last, isOver: !!series.dates.due && !current }
   known.set(series, { now, timeZone, standing })
@@ -44,7 +45,7 @@ export function standingOf(held: DatedSection, item: KindItem, now: number): Sta
 
 /** Whether someone is the usual person, or has taken any date from this one on that is still to do. */
 function hasShareIn({ series, day, dates }: ItemEntry, isMe: PersonTest): boolean {
-  const takers = series.turns.map(({ data }) => data.status === 'open' && data.originalDate >= day && data.takenBy)
+  const takers = series.turns.openDates.map((date) => date >= day && series.turns.on(date)?.data.takenBy)
   return [dates.responsible, ...takers].some((person) => person && isMe(person.name, person.accountId))
 }
 

@@ -13,8 +13,8 @@ export class Turns {
   readonly days: Rule
   /** The former repeats that still count. One that was changed before anyone had used it was only a mistake. */
   readonly former: readonly FormerRepeat[]
-  /** The turn that was ticked or skipped most recently. */
-  readonly lastSettled?: Turn
+  /** The date that was ticked or skipped most recently. */
+  readonly lastSettledDate?: Day
   /** The dates whose turn is open, because they were only taken or a tick was taken back, in order. */
   readonly openDates: Day[]
   private readonly byDate = new Map<Day, Turn>()
@@ -46,7 +46,7 @@ export class Turns {
       if (repeatNumber < firstUsedRepeat) firstUsedRepeat = repeatNumber
       if (doneAt < lastDoneAt) continue
       lastDoneAt = doneAt
-      this.lastSettled = turn
+      this.lastSettledDate = originalDate
     }
     this.former = formerRepeats.filter(
       ({ automatic, repeat }, index) => automatic || (repeat && index >= firstUsedRepeat)
@@ -59,6 +59,7 @@ export class Turns {
       if (!day) continue
       this.byDate.set(day, turn).delete(turn.data.originalDate)
       if (day > this.lastDate) this.lastDate = day
+      if (this.lastSettledDate === turn.data.originalDate) this.lastSettledDate = day
       open.add(day)
     }
     this.openDates = [...open].filter((day) => this.on(day)?.data.status === 'open').sort()
