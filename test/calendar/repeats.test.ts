@@ -102,6 +102,7 @@ describe('clashes', () => {
     cancelled,
     item('scheduleChange', { originalDate: '2027-03-02', status: 'cancelled' }, cancelled),
     appointment(part('2027-03-01', { extraDays: 3 })),
+    appointment(part('2027-03-01 08:00', { rule: 'FREQ=DAILY', endTime: '16:00', routine: true })),
     appointment(part('2027-03-02 10:00', { title: 'Right after' })),
     appointment(part('2027-03-03 00:15', { title: 'After midnight' })),
     appointment(part('2027-03-14 03:45', { title: 'After the clocks change' })),
@@ -113,10 +114,17 @@ describe('clashes', () => {
     [{ rule: 'FREQ=WEEKLY' }, ['Out west']],
     [{ rule: 'FREQ=WEEKLY', ends: 'count', count: '2' }, []],
     [{ allDay: true }, []],
+    [{ endTime: '10:01', routine: true }, []],
     [{ time: '23:30' }, ['After midnight']],
     [{ day: '2027-03-14', time: '02:30', endTime: '03:00' }, ['After the clocks change']],
   ])('of %j are %j', (fields, titles) => {
     expect(findClashes(draft(fields), { content, now }).map(({ details }) => details.title)).toEqual(titles)
+  })
+
+  it('cover other relatives’ visits, earliest first', () => {
+    const others = [contentOf(appointment(part('2027-03-09 09:30', { title: 'Walter’s dentist' })))]
+    const clashes = findClashes(draft({ rule: 'FREQ=WEEKLY' }), { content, others, now })
+    expect(clashes.map(({ details }) => details.title)).toEqual(['Walter’s dentist', 'Out west'])
   })
 
   it('leave out the visit itself, but not the one of its series that it is moved onto', () => {

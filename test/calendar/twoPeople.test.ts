@@ -13,6 +13,7 @@ import {
   visitNotesEdit,
 } from '@tendfold/core/calendar'
 import { change, conflictCopiesOf, putBack } from '@tendfold/core/items'
+import { addDays } from '@tendfold/core/time'
 import { describe, expect, test } from 'vitest'
 import { part } from '../../packages/core/src/calendar/__tests__/content'
 import { clockText, instant, openPhone } from '../../packages/core/src/watch/__tests__/phone'
@@ -37,7 +38,7 @@ function calendarOn(phone, id: string) {
     save,
     edit(seen, scope, { day, ...fields }) {
       const draft = { ...moveStart(draftOf(seen), { day: day && `2027-${day}` }), ...fields }
-      return save(...planRevision(draft, seen, scope, content()).edits)
+      return save(...planRevision(draft, seen, scope, content(), phone.device.now).edits)
     },
     rings: () => phone.notifier.waiting.map(({ at }) => clockText(at).slice(5)),
     each: (name: string) => nextOccurrences(content(), phone.device.now, 9).map(({ details }) => details[name]),
@@ -166,4 +167,69 @@ test('Undo brings back visit notes that were typed over', async () => {
   await ann.save(visitNotesEdit(ann.on(), 'Ice daily'))
   await ann.save(...(await ann.save(visitNotesEdit(ann.on(), ''))).undo)
   expect(ann.on().records).toMatchObject([{ data: { text: 'Ice daily' } }])
+})
+
+describe('while Ann turns Tuesdays into Wednesdays', () => {
+  async function meanwhile(act) {
+    const phones = await twoPhones(TUESDAYS)
+    const { undo } = await phones.ann.edit(phones.ann.on(), 'following', { day: '03-10' })
+    phones.later()
+    await act(phones.ben, phones.ben.on('03-16'))
+    await phones.meet()
+    return { ...phones, undo }
+  }
+  const callOff = (status) => (ben, visit) => ben.save(scheduleEdit(visit, { status }))
+  const delay = (ben, visit) => ben.edit(visit, 'one', { time: '14:00' })
+
+  test.each([
+    ['skips', callOff('skipped'), [], []],
+    ['cancels', callOff('cancelled'), [], []],
+    ['delays', delay, ['03-17 14:00'], ['03-16 14:00']],
+    ['moves', (ben, visit) => ben.edit(visit, 'one', { day: '03-19' }), ['03-19 09:00'], ['03-19 09:00']],
+  ])('Ben %s a Tuesday offline: its Wednesday follows, until she undoes her change', async (_, act, rings, undone) => {
+    const { ann, ben, meet, undo } = await meanwhile(act)
+    for (const each of [ann, ben]) expect(each.rings()).toEqual(['03-02 09:00', '03-10 09:00', ...rings, '03-24 09:00'])
+    await ann.save(...undo)
+    await meet()
+    expect(ben.rings()).toEqual(['03-02 09:00', '03-09 09:00', ...undone, '03-23 09:00'])
+  })
+
+  test('Ben takes a ride, and then drives on the Wednesday, which his screen now shows', async () => {
+    const { ann, ben } = await meanwhile((his, visit) => his.save(rideEdit(visit, { name: 'Ben' })))
+    expect(ben.on('03-16')).toMatchObject({ originalDate: '2027-03-17', ride: { driver: { name: 'Ben' } } })
+    await ann.save(rideEdit(ann.on('03-17'), null))
+    expect(ann.on('03-17').ride.state).toBe('none')
+  })
+
+  test.each([
+    ['03-09', ['03-09 09:00', '03-23 09:00']],
+    ['03-11', ['03-11 09:00', '03-25 09:00']],
+  ])('his skip goes along when she then moves the series to %s', async (day, rings) => {
+    const { ann, ben, meet } = await meanwhile(callOff('skipped'))
+    await ann.edit(ann.on('03-10'), 'following', { day })
+    await meet()
+    expect(ben.rings().slice(1)).toEqual(rings)
+  })
+
+  test('the visit that he delayed can be moved back to its Tuesday', async () => {
+    const { ann, ben, meet } = await meanwhile(delay)
+    await ben.edit(ben.on('03-17'), 'one', { day: '03-16' })
+    await meet()
+    expect(ann.rings()[2]).toBe('03-16 14:00')
+  })
+})
+
+test('a series with 2,000 characters of notes is changed from 60 later dates, and still merges', async () => {
+  const notes = 'Bring the scan, and fast. '.repeat(77).slice(0, 2000)
+  const { ann, ben, meet, later } = await twoPhones(part('2027-03-02 09:00', { rule: 'FREQ=DAILY', notes }))
+  for (let turn = 1; turn <= 60; turn++) {
+    await ann.edit(ann.on(addDays('2027-03-02', turn).slice(5)), 'following', { location: `Room ${turn}` })
+  }
+  later()
+  await ben.edit(ben.on(), 'all', { title: 'Dialysis' })
+  await meet()
+  for (const each of [ann, ben]) {
+    expect(each.on('05-01').details).toMatchObject({ title: 'Dialysis', location: 'Room 60', notes })
+    expect(each.copies()).toEqual([])
+  }
 })

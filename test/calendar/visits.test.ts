@@ -44,7 +44,7 @@ async function family(first = TUESDAYS) {
   const visitOn = (device: Device, date = VISIT) => findOccurrenceOrDropped(contentOn(device), id, date)!
   const save = (device: Device, ...edits: Edit[]) => device.vault.save(sectionId, edits)
   const saveForm = (device: Device, typed: object, visit = visitOn(device)) =>
-    save(device, ...planRevision({ ...draftOf(visit), ...typed }, visit, 'one', contentOn(device)).edits)
+    save(device, ...planRevision({ ...draftOf(visit), ...typed }, visit, 'one', contentOn(device), device.now).edits)
   const ask = (device: Device, text: string, date?: string) =>
     save(device, questionEdit(visitOn(device, date), { id: device.vault.newId(), text, now: device.now }))
 
@@ -208,7 +208,7 @@ test('a week that needs no ride still needs none when the series changes its day
   await save(phone, needsRideEdit(visitOn(phone), false))
   const first = visitOn(phone, '2027-01-05')
   const draft = { ...draftOf(first), rule: 'FREQ=WEEKLY;BYDAY=WE' }
-  await save(phone, ...planRevision(draft, first, 'all', contentOn(phone)).edits)
+  await save(phone, ...planRevision(draft, first, 'all', contentOn(phone), phone.now).edits)
   expect(['2027-01-13', '2027-01-20'].map((date) => visitOn(phone, date))).toMatchObject([
     { status: 'scheduled', ride: { state: 'none' } },
     { status: 'scheduled', ride: { state: 'needed' } },

@@ -16,6 +16,7 @@ import { useIsWide } from '../../hooks/useWidth'
 import { t } from '../../i18n'
 import type { OpenSheet } from '../../stores/overlayStore'
 import { AboveKeyboard, IconButton, outOfReach, Text } from '../ui'
+import { DOUBLE_TAP_MS } from '../ui/useTapRest'
 
 /** A new view reaches the screen a moment after React's effects, and a screen reader cannot go to it before then. */
 const READER_FOCUS_DELAY_MS = 100
@@ -71,6 +72,18 @@ function TitleBar({ sheet, onTop }: SheetProps): ReactElement {
   )
 }
 
+/** It ignores taps for a moment. Otherwise the second half of a double tap would close the sheet that the first opened. */
+function Backdrop({ onPress }: { onPress(): void }): ReactElement {
+  const isReady = useRef(false)
+  useEffect(() => {
+    const timer = setTimeout(() => (isReady.current = true), DOUBLE_TAP_MS)
+    return () => clearTimeout(timer)
+  }, [])
+  return (
+    <Pressable aria-hidden tabIndex={-1} onPress={() => isReady.current && onPress()} style={StyleSheet.absoluteFill} />
+  )
+}
+
 /** Rises from the bottom on a phone, within a thumb's reach, and is centered on a tablet. */
 export function Sheet({ sheet, onTop }: SheetProps): ReactElement {
   const styles = useStyles()
@@ -89,7 +102,7 @@ export function Sheet({ sheet, onTop }: SheetProps): ReactElement {
 
   return (
     <AboveKeyboard {...outOfReach(!onTop)} style={[StyleSheet.absoluteFill, styles.scrim, wide && styles.centered]}>
-      <Pressable aria-hidden tabIndex={-1} onPress={sheet.cancel} style={StyleSheet.absoluteFill} />
+      <Backdrop onPress={sheet.cancel} />
       <View
         role="dialog"
         aria-modal

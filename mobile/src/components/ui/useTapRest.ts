@@ -1,13 +1,13 @@
 import { create } from 'zustand'
 
 /** Longer than a double tap takes. */
-const REST_MS = 500
+export const DOUBLE_TAP_MS = 500
 
 const useIsResting = create<boolean>(() => false)
 
 function rest(): void {
   useIsResting.setState(true)
-  setTimeout(() => useIsResting.setState(false), REST_MS)
+  setTimeout(() => useIsResting.setState(false), DOUBLE_TAP_MS)
 }
 
 /**

@@ -18,9 +18,35 @@ export const appointmentForm = {
   useZone: 'Use {{place}} time',
   clash: {
     title: 'Overlaps with “{{title}}”',
+    ofAnother: 'Overlaps with {{name}}’s “{{title}}”',
     single: '{{when}}. You can still save.',
     several_one: '{{when}}. There is at least one more overlap. You can still save.',
     several_other: '{{when}}. There are at least {{count}} more overlaps. You can still save.',
+  },
+  countHint: 'Counted from this visit. Earlier ones stay.',
+  preview: {
+    last: 'The last is on {{day}}.',
+    keepsPast: 'Visits that have taken place keep their dates, so this change applies from today.',
+  },
+  wholeSeries: {
+    copy: 'Copying is on or off for every visit of the series.',
+    files:
+      'Removing a file below takes it off every visit. A new file goes to every visit too, unless you change only this one.',
+  },
+  follow: {
+    title_one: 'Change the moved visit too?',
+    title_other: 'Change the {{count}} moved visits too?',
+    yes_one: 'Give it the new time',
+    yes_other: 'Give them the new time',
+    no_one: 'Leave it as it is',
+    no_other: 'Leave them as they are',
+  },
+  removal: {
+    title_one: 'Remove 1 coming visit?',
+    title_other: 'Remove {{count}} coming visits?',
+    uncounted: 'Remove coming visits?',
+    confirm: 'Remove and save',
+    cancel: 'Keep editing',
   },
   scope: {
     title: 'Which should change?',
@@ -33,8 +59,8 @@ export const appointmentForm = {
       all: 'Earlier ones keep their dates, and take your other changes.',
     },
     stop: {
-      following: 'This becomes the last one.',
-      all: 'Only this one is left. Visit notes from the others are kept.',
+      following: 'Coming visits after this one are removed.',
+      all: 'Every other coming visit is removed. Past ones stay.',
     },
   },
   problems: {

@@ -1,4 +1,5 @@
-import { findOccurrence, isMovedPastAnother, type Occurrence } from '@tendfold/core/calendar'
+import { findOccurrence, isInSeries, isMovedPastAnother, type Occurrence } from '@tendfold/core/calendar'
+import { useFormikContext } from 'formik'
 import { useState, type ReactElement } from 'react'
 import { AttachmentsField } from '../../components/attachments'
 import { ClashWarning } from '../../components/calendar/form/ClashWarning'
@@ -15,11 +16,18 @@ import { useViewpoint } from '../../components/calendar/useViewpoint'
 import { CopyField } from '../../components/deviceCopy/AppointmentCopy'
 import { FormScreen, SwitchField, TextField } from '../../components/form'
 import { RemindersField } from '../../components/reminders/RemindersField'
-import { Callout } from '../../components/ui'
+import { Callout, Text } from '../../components/ui'
 import { useSection, type OpenSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import type { ScreenProps } from '../../navigation/routes'
 import { MissingItemScreen } from '../items/MissingItemScreen'
+
+/** Offered only for something that repeats, so that a one-off's form stays short. */
+function RoutineField(): ReactElement | null {
+  const { values, initialValues } = useFormikContext<AppointmentValues>()
+  if (!values.rule && !values.routine && !initialValues.routine) return null
+  return <SwitchField name="routine" label={t('visit.routine.label')} hint={t('visit.routine.hint')} />
+}
 
 function AppointmentForm({ open, opening }: { open: OpenSection; opening: FormOpening }): ReactElement {
   const { section, relative, content } = open
@@ -27,6 +35,7 @@ function AppointmentForm({ open, opening }: { open: OpenSection; opening: FormOp
   const viewpoint = useViewpoint(relative)
   const kind = opening.source ? (opening.mode ?? 'edit') : 'new'
   const isMove = kind === 'move'
+  const isOfSeries = edited !== undefined && isInSeries(edited)
   return (
     <FormScreen<AppointmentValues>
       title={t(`appointmentForm.${kind}Title`)}
@@ -51,19 +60,22 @@ function AppointmentForm({ open, opening }: { open: OpenSection; opening: FormOp
         />
       )}
       <WhenFields viewpoint={viewpoint} />
-      <ClashWarning content={content} viewpoint={viewpoint} edited={edited} alone={isMove} />
+      <ClashWarning open={open} viewpoint={viewpoint} edited={edited} alone={isMove} />
       {!isMove && (
         <>
           {edited && isMovedPastAnother(edited) ? (
             <Callout tone="neutral" icon="repeat" message={t('appointmentForm.outOfTurn')} />
           ) : (
-            <SeriesFields />
+            <SeriesFields content={content} now={viewpoint.now} edited={edited} />
           )}
+          <RoutineField />
           <WhereFields profileId={relative.id} />
           <SwitchField name="needsRide" label={t('ride.needed')} />
           <RemindersField name="reminderMinutes" label={t('appointment.fields.reminderMinutes')} />
           <CopyField name="copy" relative={relative} appointmentId={id} />
+          {isOfSeries && <Text variant="caption">{t('appointmentForm.wholeSeries.copy')}</Text>}
           <TextField name="notes" label={t('appointment.fields.notes')} multiline />
+          {isOfSeries && <Callout tone="neutral" icon="paperclip" message={t('appointmentForm.wholeSeries.files')} />}
           <AttachmentsField name="attachments" sectionId={section.id} parentId={id} />
         </>
       )}

@@ -93,7 +93,8 @@ export function findOccurrence(
   if (!appointment) return undefined
   const [part] = appointment.data.parts
   const date = originalDate ?? ruleOf(part)?.walk(part.timing.day, 1).next().value ?? soleDateOf(part)
-  return seriesOf(content, appointment).occurrenceOn(date)
+  const series = seriesOf(content, appointment)
+  return series.occurrenceOn(series.presentDateOf(date))
 }
 
 /**
@@ -106,7 +107,8 @@ export function findOccurrenceOrDropped(
   originalDate: Day
 ): Occurrence | undefined {
   const appointment = findItem(content, 'appointment', appointmentId)
-  return appointment && seriesOf(content, appointment).occurrenceOrDropped(originalDate)
+  const series = appointment && seriesOf(content, appointment)
+  return series?.occurrenceOrDropped(series.presentDateOf(originalDate))
 }
 
 /** A filter that leaves out what is skipped, cancelled or dropped. */

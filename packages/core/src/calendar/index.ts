@@ -17,10 +17,13 @@ export * from './rides'
 
 export * from './editing/clashes'
 export * from './editing/draft'
+export { visitsLeftAtFormerTime } from './editing/movedVisits'
 export * from './editing/occurrenceEdits'
+export * from './editing/preview'
+export { removedVisits, type RemovedVisits } from './editing/removedVisits'
 export * from './editing/revision'
 export { isMovedPastAnother, scopesFor, type EditScope } from './editing/scopes'
-export * from './editing/stopSeries'
+export { endSeriesBefore, nextVisitOf, visitsStoppedFrom } from './editing/stopSeries'
 
 export type { CalendarWords } from './heldCalendars'
 

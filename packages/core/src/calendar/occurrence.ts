@@ -53,12 +53,29 @@ export interface Occurrence {
   problem: 'rule' | 'zone' | null
 }
 
+export const originalDateOf = (record: OccurrenceRecord): Day | undefined =>
+  record.type === 'attachment' ? record.data.occurrenceDate : record.data.originalDate
+
 /** An occurrence's one record of a type, if anyone has written it. */
 export function recordOf<Type extends 'scheduleChange' | 'ride' | 'visitNotes'>(
   { records }: Pick<Occurrence, 'records'>,
   type: Type
 ): Item<Type> | undefined {
   return records.find((record) => record.type === type) as Item<Type> | undefined
+}
+
+/**
+ * A visit's own timing once its series has new days. Say Tuesdays become Wednesdays. If March 9 only had a later hour,
+ * it becomes March 10 at that hour. If it had been moved to Friday, March 12, it stays there.
+ */
+export function timingCarried(timing: Timing, formerDate: Day, date: Day): Timing {
+  return timing.day === formerDate && date !== formerDate ? { ...timing, day: date } : timing
+}
+
+/** Undefined unless the visit was given a day or time apart from its series. */
+export function ownTimingOf(visit: Pick<Occurrence, 'originalDate' | 'records'>): Timing | undefined {
+  const own = recordOf(visit, 'scheduleChange')?.data
+  return own?.timing && timingCarried(own.timing, own.timedFor ?? own.originalDate, visit.originalDate)
 }
 
 export function buildOccurrence(
@@ -69,7 +86,7 @@ export function buildOccurrence(
   const change = recordOf(source, 'scheduleChange')?.data
   const { driver, needed } = recordOf(source, 'ride')?.data ?? {}
   const rule = ruleOf(part)
-  const entered = change?.timing ?? (rule || dropped ? { ...part.timing, day: originalDate } : part.timing)
+  const entered = ownTimingOf(source) ?? (rule || dropped ? { ...part.timing, day: originalDate } : part.timing)
   const ownZone = isTimeZone(entered.timeZone) ? entered.timeZone : undefined
   // A whole day is the relative's day, wherever they lived when it was entered.
   const timeZone = (entered.time ? (ownZone ?? relativeZone) : (relativeZone ?? ownZone)) ?? 'UTC'

@@ -1,8 +1,16 @@
 import { groupBy, itemsOfType, memoize, type Item, type Part, type SectionContent } from '../items'
 import { addDays, isTimeZone, type Day } from '../time'
-import { buildOccurrence, recordOf, type Occurrence, type OccurrenceRecord } from './occurrence'
+import {
+  buildOccurrence,
+  originalDateOf,
+  ownTimingOf,
+  recordOf,
+  type Occurrence,
+  type OccurrenceRecord,
+} from './occurrence'
 import { firstDates, givesDate, hasDate, ruleOf, soleDateOf, withEnding } from '../items/series'
 import type { Direction } from '../repeats'
+import { placeRecords, type PlacedRecords } from './strandedRecords'
 
 /** The day on which an occurrence starts. It is cheap to know, whereas building the occurrence needs time zone work. */
 export interface Slot {
@@ -15,9 +23,6 @@ export interface Slot {
 
 const RECORD_TYPES = ['scheduleChange', 'ride', 'visitNotes', 'question', 'attachment'] as const
 const NO_RECORDS: readonly OccurrenceRecord[] = []
-
-export const originalDateOf = (record: OccurrenceRecord): Day | undefined =>
-  record.type === 'attachment' ? record.data.occurrenceDate : record.data.originalDate
 
 /**
  * Whether a record keeps its date listed after the series loses that date. Notes, questions, files and a move do. A
@@ -46,7 +51,7 @@ export class Series {
    * series, so ask `occurrenceOn` whether one is still listed.
    */
   readonly singles: (Slot & { lastDay: Day })[] = []
-  private readonly recordsByDate: Map<Day, OccurrenceRecord[]>
+  private readonly placed: PlacedRecords
   private readonly built = new Map<Day, Occurrence>()
 
   constructor(
@@ -54,21 +59,27 @@ export class Series {
     readonly records: readonly OccurrenceRecord[],
     readonly relativeZone: string | undefined
   ) {
-    this.recordsByDate = groupBy(records, originalDateOf)
     const { parts } = appointment.data
+    this.placed = placeRecords(parts, records)
     const oneOffDates = new Set(parts.filter((part) => !ruleOf(part)).map(soleDateOf))
     const lengthsDiffer = parts.some(({ timing }) => timing.extraDays !== parts[0].timing.extraDays)
-    for (const originalDate of new Set([...oneOffDates, ...this.recordsByDate.keys()])) {
+    for (const originalDate of new Set([...oneOffDates, ...this.placed.byDate.keys()])) {
       // Finding a date's part runs the repeat rules, which is slow over years of history. If all parts last as many
       // days and the date is no one-off, any part gives the same first and last day.
       const ownPart = lengthsDiffer || oneOffDates.has(originalDate) ? this.partOn(originalDate) : parts[0]
       const part = ownPart ?? this.partNearest(originalDate)
       const isOneOff = ownPart && oneOffDates.has(originalDate) && !ruleOf(ownPart)
-      const moved = recordOf({ records: this.recordsOn(originalDate) }, 'scheduleChange')?.data.timing
+      const moved = ownTimingOf({ originalDate, records: this.recordsOn(originalDate) })
       const day = moved?.day ?? (isOneOff ? part.timing.day : originalDate)
       const lastDay = addDays(day, (moved ?? part.timing).extraDays)
       this.singles.push({ appointment, series: this, originalDate, day, lastDay })
     }
+  }
+
+  /** The same date, unless it is no longer listed and what was arranged for it now belongs to another. */
+  presentDateOf(originalDate: Day): Day {
+    const standIn = this.placed.standIns.get(originalDate)
+    return standIn && !this.occurrenceOn(originalDate) ? standIn : originalDate
   }
 
   occurrenceOn(originalDate: Day): Occurrence | undefined {
@@ -92,13 +103,13 @@ export class Series {
   /** The occurrences of a part that differ in nothing but their date. */
   *plainRepeats(part: Part, from: Day, direction: Direction): Generator<Slot, void> {
     for (const day of ruleOf(part)?.walk(from, direction) ?? []) {
-      if (this.recordsByDate.has(day) || this.partOn(day, part)) continue
+      if (this.placed.byDate.has(day) || this.partOn(day, part)) continue
       yield { appointment: this.appointment, series: this, originalDate: day, day }
     }
   }
 
   private recordsOn(originalDate: Day): readonly OccurrenceRecord[] {
-    return this.recordsByDate.get(originalDate) ?? NO_RECORDS
+    return this.placed.byDate.get(originalDate) ?? NO_RECORDS
   }
 
   /** The part from which a dropped date takes its title and time: the last one that starts on or before that date. */

@@ -10,6 +10,8 @@ import type { Fields } from './merge/version'
 export interface TypeRules<Data = Fields> extends MergeRules<Data> {
   /** The type of a record that is added to the section's cover when an item is deleted. */
   deletionTrace?: ItemType
+  /** A smaller way to store the same data, which the type's schema reads back. See `recordBytes`. */
+  compact?(data: Data): Fields
   /** Whether the ids of its children derive from dates, which a `salt` must then keep from the server. */
   needsSalt?(data: Data): boolean
 }

@@ -1,8 +1,9 @@
 import { MAX_RECORD_BYTES, type LiveRecord, type WireRecord } from '@tendfold/api'
 import { z } from 'zod'
 import type { CachedRecord } from '../cache'
-import { jsonBytes, contexts, Sealer } from '../crypto'
+import { contexts, Sealer } from '../crypto'
 import { authorshipSchema, dataSchemas, itemTypeSchema, type Entry, type Item, type ItemMeta } from '../items'
+import { recordBytes } from '../items/recordBytes'
 import { VaultError } from '../errors'
 import type { Replica, LocalSection } from './replica'
 
@@ -38,7 +39,7 @@ export async function sealPayload(
   record: Sealable,
   payload: unknown
 ): Promise<SealedPayload> {
-  const plain = jsonBytes(payload)
+  const plain = recordBytes(payload as Pick<Item, 'type' | 'data'>)
   if (plain.length > MAX_RECORD_BYTES) throw new VaultError('recordTooLarge')
   const keyId = section.access.ring[0].id
   return { keyId, sealed: await sealerFor(replica, section, keyId).seal(contextOf(section, record), plain) }

@@ -1,5 +1,6 @@
 import type { OccurrenceRecord } from '../calendar'
-import { originalDateOf, recordsByAppointment } from '../calendar/series'
+import { originalDateOf } from '../calendar/occurrence'
+import { recordsByAppointment } from '../calendar/series'
 import {
   findLinked,
   foldText,

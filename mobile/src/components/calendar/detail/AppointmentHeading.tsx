@@ -3,8 +3,9 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space } from '../../../constants/theme'
 import { useVaultState } from '../../../hooks/useVault'
+import { t } from '../../../i18n'
 import { RelativeAvatar } from '../../profile/RelativeAvatar'
-import { Card, PendingBadge, Text } from '../../ui'
+import { Badge, Card, PendingBadge, Text } from '../../ui'
 import { describeSeries } from '../repeatWords'
 import { describeWhen } from '../when'
 import { RideBand } from './RideBand'
@@ -43,6 +44,7 @@ export function AppointmentHeading(visit: Visit): ReactElement {
         )}
         {repeats && <Text variant="caption">{describeSeries(occurrence)}</Text>}
       </View>
+      {occurrence.details.routine && <Badge tone="neutral" icon="repeat" label={t('visit.routine.label')} />}
       <VisitState {...visit} />
       {isGoingAhead(occurrence) && <RideBand {...visit} />}
       {occurrence.pending && isStalled && <PendingBadge />}

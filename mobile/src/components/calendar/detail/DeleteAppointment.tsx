@@ -1,7 +1,8 @@
-import { endSeriesBefore, isInSeries, nextOccurrences, type Occurrence } from '@tendfold/core/calendar'
+import { endSeriesBefore, isInSeries, nextVisitOf, type Occurrence } from '@tendfold/core/calendar'
 import type { ReactElement } from 'react'
 import { t } from '../../../i18n'
 import { formatDay } from '../../../i18n/format'
+import { useWithCopyWarning } from '../../deviceCopy/useCopyState'
 import { leaveWithoutAsking } from '../../form/leaving'
 import { useAppNavigation } from '../../../navigation/routes'
 import { showSheet } from '../../overlays'
@@ -10,10 +11,14 @@ import { useSaveEdits } from '../../../hooks/useSaveEdits'
 import type { Visit } from './visit'
 
 /** Asks before deleting. Given `next`, the series' next visit, it also offers to stop the series from there on. */
-function askHowToEnd(occurrence: Occurrence, next?: Occurrence): Promise<'stop' | 'delete' | undefined> {
+function askHowToEnd(
+  occurrence: Occurrence,
+  message: string,
+  next?: Occurrence
+): Promise<'stop' | 'delete' | undefined> {
   return showSheet<'stop' | 'delete'>(t('appointment.deleteTitle', { title: occurrence.details.title }), (close) => (
     <>
-      <Text>{t(isInSeries(occurrence) ? 'visit.deletion.seriesMessage' : 'visit.deletion.message')}</Text>
+      <Text>{message}</Text>
       {next && <Text>{t('visit.deletion.stopHint', { day: formatDay(next.timing.day) })}</Text>}
       {next && <Button label={t('visit.deletion.stopInstead')} onPress={() => close('stop')} />}
       <Button look="danger" label={t('common.delete')} onPress={() => close('delete')} />
@@ -27,12 +32,11 @@ export function DeleteAppointment({ open, occurrence, viewpoint }: Visit): React
   const save = useSaveEdits(open.section.id)
   const { appointment, details } = occurrence
   const repeats = isInSeries(occurrence)
+  const message = useWithCopyWarning(t(repeats ? 'visit.deletion.seriesMessage' : 'visit.deletion.message'))
 
   async function remove(): Promise<void> {
-    const isOfSeries = (each: Occurrence): boolean =>
-      each.appointment.id === appointment.id && each.status !== 'dropped'
-    const [next] = repeats ? nextOccurrences(open.content, viewpoint.now, 1, isOfSeries) : []
-    const answer = await askHowToEnd(occurrence, next)
+    const next = repeats ? nextVisitOf(appointment, open.content, viewpoint.now) : undefined
+    const answer = await askHowToEnd(occurrence, message, next)
     if (answer === 'stop' && next) await save(endSeriesBefore(next, open.content), t('visit.plans.stopped'))
     if (answer !== 'delete') return
     leaveWithoutAsking(navigation.goBack)

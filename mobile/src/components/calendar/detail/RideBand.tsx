@@ -16,7 +16,7 @@ function rideWords({ occurrence: { ride }, isOver }: Visit, isMine: boolean): st
 export function RideBand(visit: Visit): ReactElement | null {
   const { open, occurrence, isOver } = visit
   const styles = useStyles()
-  const { isMine, take, nameSomeone, markNotNeeded, showChoices } = useRide(visit)
+  const { isMine, question, take, nameSomeone, markNotNeeded, showChoices } = useRide(visit)
   const { ride } = occurrence
   const stacked = useIsCramped()
   const words = rideWords(visit, isMine)
@@ -35,9 +35,8 @@ export function RideBand(visit: Visit): ReactElement | null {
       </View>
     )
   }
-  if (isOver) return null
-  if (ride.state === 'none') {
-    return open.canEdit ? <Button look="outlined" icon="user-plus" label={t('ride.who')} onPress={showChoices} /> : null
+  if (isOver || ride.state === 'none') {
+    return open.canEdit ? <Button look="outlined" icon="user-plus" label={question} onPress={showChoices} /> : null
   }
   return (
     <>

@@ -36,6 +36,7 @@ export function wordOccurrence(
     { key: 'location', label: t('appointment.fields.location'), words: details.location },
     { key: 'contactId', label: t('appointment.fields.contactId'), words: contact?.data.name },
     { key: 'needsRide', label: t('ride.label'), words: t(details.needsRide ? 'ride.needed' : 'ride.notNeeded') },
+    { key: 'routine', label: t('visit.routine.label'), words: t(`visit.routine.${details.routine ? 'on' : 'off'}`) },
     {
       key: 'reminderMinutes',
       label: t('appointment.fields.reminderMinutes'),

@@ -12,11 +12,18 @@ type Action = () => Promise<unknown>
 
 interface Ride {
   isMine: boolean
+  /** "Who is going?", or "Who went?" once the visit is over. */
+  question: string
   take: Action
   nameSomeone: Action
   markNotNeeded: Action
   /** Offers whatever can be done from the ride's present state. */
   showChoices: Action
+}
+
+function wordTakingOff(name: string, isMine: boolean, isOver: boolean): string {
+  if (isMine) return t(isOver ? 'ride.iDidNotGo' : 'ride.stepBack')
+  return t(isOver ? 'ride.didNotGo' : 'ride.takeOff', { name })
 }
 
 export function useRide({ open, occurrence, isOver }: Visit): Ride {
@@ -26,6 +33,7 @@ export function useRide({ open, occurrence, isOver }: Visit): Ride {
   const { ride, details } = occurrence
   const driver = ride.state === 'taken' ? ride.driver : undefined
   const isMine = driver?.accountId === accountId
+  const question = t(isOver ? 'ride.whoWent' : 'ride.who')
 
   async function take(): Promise<void> {
     const name = await ownName()
@@ -34,7 +42,7 @@ export function useRide({ open, occurrence, isOver }: Visit): Ride {
 
   async function nameSomeone(): Promise<void> {
     const name = await askText({
-      title: t('ride.who'),
+      title: question,
       label: t('ride.name'),
       confirmLabel: t('common.save'),
       suggestions: earlierDrivers(open.content).slice(0, NAMES_OFFERED),
@@ -52,14 +60,15 @@ export function useRide({ open, occurrence, isOver }: Visit): Ride {
     const choices: Choice<Action>[] = []
     const addChoice = (value: Action, icon: Choice<Action>['icon'], title: string): void =>
       void choices.push({ value, icon, title })
-    if (!isMine && !isOver) addChoice(take, 'user-check', t('ride.take', { name: open.relative.displayName }))
+    if (!isMine)
+      addChoice(take, 'user-check', isOver ? t('ride.iWent') : t('ride.take', { name: open.relative.displayName }))
     addChoice(nameSomeone, 'users', t('ride.someoneElse'))
-    if (driver) addChoice(takeOff, 'user-x', isMine ? t('ride.stepBack') : t('ride.takeOff', { name: driver.name }))
-    if (details.needsRide) addChoice(markNotNeeded, 'slash', t('ride.notNeeded'))
-    else if (!driver) addChoice(markNeeded, 'help-circle', t('ride.needed'))
-    const chosen = await choose(t('ride.who'), choices)
+    if (driver) addChoice(takeOff, 'user-x', wordTakingOff(driver.name, isMine, isOver))
+    if (!isOver && details.needsRide) addChoice(markNotNeeded, 'slash', t('ride.notNeeded'))
+    else if (!isOver && !driver) addChoice(markNeeded, 'help-circle', t('ride.needed'))
+    const chosen = await choose(question, choices)
     await chosen?.()
   }
 
-  return { isMine, take, nameSomeone, markNotNeeded, showChoices }
+  return { isMine, question, take, nameSomeone, markNotNeeded, showChoices }
 }

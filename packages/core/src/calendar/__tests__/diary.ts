@@ -19,6 +19,7 @@ export function diaryOf(first: Part, ...rest: Part[]) {
   let saves = 0
   const diary = {
     content: contentOf(series),
+    now: Date.parse('2027-01-01'),
     on: (day: string) => findOccurrence(diary.content, series.id, `2027-${day}`)!,
     all: () => occurrencesIn(diary.content, { firstDay: '2027-01-01', lastDay: '2027-12-31', timeZone: NEW_YORK }),
     lines: () =>
@@ -51,7 +52,13 @@ export function diaryOf(first: Part, ...rest: Part[]) {
       scopesFor(diary.draft(date, fields), diary.on(date), diary.content),
     /** Gives the occurrence on which the app would land. */
     edit(date: string, scope: EditScope, fields: Partial<AppointmentDraft>) {
-      const { edits, originalDate } = planRevision(diary.draft(date, fields), diary.on(date), scope, diary.content)
+      const { edits, originalDate } = planRevision(
+        diary.draft(date, fields),
+        diary.on(date),
+        scope,
+        diary.content,
+        diary.now
+      )
       diary.apply(...edits)
       return diary.on(originalDate.slice(5))
     },

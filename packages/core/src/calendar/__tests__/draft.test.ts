@@ -18,7 +18,9 @@ const draft = (fields: Partial<AppointmentDraft> = {}) => ({ ...newDraft(default
 const opened = (seen: Item<'appointment'>) => draftOf(firstOf(seen))
 
 function saved(values: AppointmentDraft, seen?: Item<'appointment'>) {
-  const [edit] = seen ? planRevision(values, firstOf(seen), 'all', contentOf(seen)).edits : draftEdits(values)
+  const [edit] = seen
+    ? planRevision(values, firstOf(seen), 'all', contentOf(seen), defaults.now).edits
+    : draftEdits(values)
   const data = edit?.op === 'change' ? { ...seen?.data, ...edit.patch } : edit?.op === 'put' && edit.data
   return { ...item('appointment', data as ItemData<'appointment'>), id: values.id }
 }

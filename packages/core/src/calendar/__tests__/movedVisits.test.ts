@@ -29,7 +29,7 @@ function seriesOn(phone: Phone, id: string) {
     on,
     scopes: (date: string, fields: Partial<AppointmentDraft>) => scopesFor(draft(date, fields), on(date), content()),
     edit: (date: string, scope: EditScope, fields: Partial<AppointmentDraft>) =>
-      phone.save(sectionId, planRevision(draft(date, fields), on(date), scope, content()).edits),
+      phone.save(sectionId, planRevision(draft(date, fields), on(date), scope, content(), phone.device.now).edits),
     stop: (date: string) => phone.save(sectionId, endSeriesBefore(on(date), content())),
     rings: () => phone.notifier.waiting.map(({ at }) => clockText(at).slice(5)),
     listed: () =>
@@ -119,20 +119,27 @@ describe('a visit that is moved offline', () => {
   const toWednesdays = (series) => series.edit('03-09', 'following', { day: '03-10' })
 
   it.each([
-    ['03-19', ['03-17', '03-19', '03-24']],
-    ['03-26', ['03-17', '03-24', '03-26']],
-  ])('to %s is booked, and rings, though another phone gave its series new days', async (day, days) => {
+    ['03-19', ['03-19', '03-24']],
+    ['03-26', ['03-24', '03-26']],
+  ])('to %s is that week’s one visit, and rings, though another phone gave its series new days', async (day, days) => {
     for (const series of await movedWhile(day, toWednesdays)) {
       expect(series.listed().slice(2)).toEqual(days.map((each) => `${each} scheduled`))
       expect(series.rings().slice(2)).toEqual(days.map((each) => `${each} 09:00`))
     }
   })
 
-  it('can then be moved again, and stopped with its series', async () => {
-    const [series] = await movedWhile('03-19', toWednesdays)
+  it('stays booked, and can be moved again, if the new days leave its week out', async () => {
+    const [series] = await movedWhile('03-19', (here) => here.edit('03-09', 'following', { every: '2' }))
     expect(series.scopes('03-16', { time: '14:00' })).toEqual(['one'])
     await series.edit('03-16', 'one', { time: '14:00' })
-    expect(series.rings().slice(2)).toEqual(['03-17 09:00', '03-19 14:00', '03-24 09:00'])
+    expect(series.rings().slice(2)).toEqual(['03-19 14:00', '03-23 09:00', '04-06 09:00'])
+  })
+
+  it('can then be moved again, and stopped with its series', async () => {
+    const [series] = await movedWhile('03-19', toWednesdays)
+    expect(series.scopes('03-17', { time: '14:00' })).toEqual(['one', 'following', 'all'])
+    await series.edit('03-17', 'one', { time: '14:00' })
+    expect(series.rings().slice(2)).toEqual(['03-19 14:00', '03-24 09:00'])
     await series.stop('03-17')
     expect(series.rings()).toEqual(['03-02 09:00', '03-10 09:00'])
   })

@@ -57,7 +57,7 @@ it('edits a series as one would a plain list of its visits', () => {
           diary.apply(rideEdit(diary.on(date), { name: 'Dan' }))
           visit.ride = 'taken'
         } else if (kind === 'lengthen' && !wasStopped) {
-          diary.edit(date, 'all', { count: String(visits.push(fresh(visits.at(-1)!.usual))) })
+          diary.edit(date, 'all', { count: String(visits.push(fresh(visits.at(-1)!.usual)) - index) })
         } else if (kind === 'stop' && index > 0) {
           wasStopped = true
           diary.apply(...endSeriesBefore(diary.on(date), diary.content))

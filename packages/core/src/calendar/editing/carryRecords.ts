@@ -1,10 +1,10 @@
 import type { Day } from '../../time'
-import { change, type Details, type Edit } from '../../items'
-import { recordOf, type Occurrence } from '../occurrence'
+import { change, type Details, type Edit, type Timing } from '../../items'
+import { ownTimingOf, recordOf, timingCarried, type Occurrence } from '../occurrence'
 import { hasDate } from '../../items/series'
 import type { Series } from '../series'
 import { differingDetails } from './draftChanges'
-import { sameWeekAs, type ReplacementDates } from './replacementDates'
+import { pairWithReplacements, type ReplacementDates } from '../replacementDates'
 import { AS_PLANNED, needsRideEdit, rideEdit, scheduleEdit, visitNotesEdit } from './occurrenceEdits'
 
 export const visitNotesOf = (occurrence: Occurrence): string => recordOf(occurrence, 'visitNotes')?.data.text ?? ''
@@ -28,6 +28,8 @@ export function combinedDetails(replacement: Occurrence, brought: Details): Deta
  */
 export function moveRecords(from: Occurrence, to: Occurrence): Edit[] {
   return from.records.flatMap((record): Edit[] => {
+    // A stranded record is home again when its series goes back to its former days.
+    if (to.records.includes(record)) return []
     switch (record.type) {
       case 'question':
         return [change(record, { originalDate: to.originalDate })]
@@ -52,13 +54,10 @@ function carryRideNeed(from: Occurrence, to: Occurrence): Edit[] {
   return needed === undefined || to.ride.state === 'taken' ? [] : [needsRideEdit(to, needed)]
 }
 
-function carrySchedule(from: Occurrence, to: Occurrence): Edit[] {
+function carrySchedule(from: Occurrence, to: Occurrence, moved = ownTimingOf(from)): Edit[] {
   const own = recordOf(from, 'scheduleChange')?.data
-  if (!own) return []
-  // Say Tuesdays become Wednesdays. If March 9 only had a later hour, it becomes March 10 at that hour. If it had been
-  // moved to Friday, March 12, it stays there.
-  const timing = own.timing?.day === from.originalDate ? { ...own.timing, day: to.originalDate } : own.timing
-  return [scheduleEdit(to, { status: own.status, timing, details: own.details })]
+  const timing = moved && timingCarried(moved, from.originalDate, to.originalDate)
+  return own ? [scheduleEdit(to, { status: own.status, timing, details: own.details })] : []
 }
 
 /**
@@ -70,40 +69,16 @@ export function carryToNewDays(
   before: Series,
   after: Series,
   handled: Day[],
-  replacementsFor: ReplacementDates = sameWeekAs
+  replacements?: ReplacementDates,
+  newTimings?: ReadonlyMap<Occurrence, Timing>
 ): Edit[] {
-  const was = (day: Day): boolean => hasDate(before.appointment.data.parts, day)
-  const is = (day: Day): boolean => hasDate(after.appointment.data.parts, day)
-  const taken = new Set(handled)
+  const [former, parts] = [before.appointment.data.parts, after.appointment.data.parts]
   const lost = before.singles
     .map(({ originalDate }) => originalDate)
-    .filter((day) => was(day) && !is(day) && !taken.has(day))
-  return lost.sort().flatMap((day) => {
-    const from = before.occurrenceOn(day)
-    const replacement = replacementsFor(day).find((each) => is(each) && !was(each) && !taken.has(each))
-    const to = replacement && after.occurrenceOn(replacement)
-    if (!from || !to || visitNotesOf(from)) return []
-    taken.add(to.originalDate)
-    return [...carryRideNeed(from, to), ...moveRecords(from, to), ...carrySchedule(from, to)]
-  })
-}
-
-/**
- * A visit that was moved by itself stores its own time zone. When an edit takes the series from New York to Chicago,
- * this takes the visits that were moved in New York time to Chicago too, at the same hour.
- */
-export function carryToNewZone(
-  series: Series,
-  edited: Occurrence,
-  timeZone: string,
-  affectsEarlier: boolean,
-  handled: Day[]
-): Edit[] {
-  if (timeZone === edited.timing.timeZone) return []
-  return series.singles.flatMap(({ originalDate }) => {
-    if (handled.includes(originalDate) || (originalDate < edited.originalDate && !affectsEarlier)) return []
-    const visit = series.occurrenceOrDropped(originalDate)
-    const goesAlong = visit.moved && visit.status !== 'dropped' && visit.timing.timeZone === edited.timing.timeZone
-    return goesAlong ? scheduleEdit(visit, { timing: { ...visit.timing, timeZone } }) : []
+    .filter((day) => hasDate(former, day) && !hasDate(parts, day) && !handled.includes(day))
+    .filter((day) => !visitNotesOf(before.occurrenceOrDropped(day)))
+  return [...pairWithReplacements(lost, former, parts, replacements, handled)].flatMap(([day, replacement]) => {
+    const [from, to] = [before.occurrenceOrDropped(day), after.occurrenceOrDropped(replacement)]
+    return [...carryRideNeed(from, to), ...moveRecords(from, to), ...carrySchedule(from, to, newTimings?.get(from))]
   })
 }

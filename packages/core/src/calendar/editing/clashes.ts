@@ -1,8 +1,8 @@
 import type { SectionContent } from '../../items'
 import { daysBetween, wallClockAt, type Day } from '../../time'
-import { isGoingAhead, occurrencesIn } from '../agenda'
+import { byStart, isGoingAhead, occurrencesIn } from '../agenda'
 import type { Occurrence } from '../occurrence'
-import { datesOf, firstDates } from '../../items/series'
+import { datesOf } from '../../items/series'
 import { ASSUMED_LENGTH_MS, instantsOf } from '../timing'
 import { partOf, type AppointmentDraft } from './draft'
 
@@ -12,6 +12,8 @@ const FEWEST_DATES = 3
 
 interface ClashContext {
   content: SectionContent
+  /** The Calendars of the user's other relatives, since the same people drive to those visits. */
+  others?: readonly SectionContent[]
   now: number
   /** The occurrence that the draft changes, if any. */
   edited?: Occurrence
@@ -29,20 +31,16 @@ function comingDates(draft: AppointmentDraft, today: Day): Day[] {
 function datesToCheck(draft: AppointmentDraft, { now, edited }: ClashContext): Day[] {
   if (!draft.rule) return [draft.day]
   const today = wallClockAt(now, draft.timeZone).day
-  if (!edited) return comingDates(draft, today)
-  const counted = draft.ends === 'count' ? firstDates(edited.appointment.data.parts, Number(draft.count)) : []
-  const left = Number(draft.count) - counted.filter((day) => day < edited.originalDate).length
-  const coming = comingDates({ ...draft, count: String(Math.max(left, 1)) }, today)
-  return [...new Set([draft.day, ...coming])]
+  return [...new Set([...(edited ? [draft.day] : []), ...comingDates(draft, today)])]
 }
 
 /**
- * The appointments that overlap a valid draft, or its coming repeats, earliest first. All-day ones clash with nothing,
- * and neither does one that starts just as another ends.
+ * The appointments that overlap a valid draft, or its coming repeats, earliest first. All-day and routine ones clash
+ * with nothing, and neither does one that starts just as another ends.
  */
 export function findClashes(draft: AppointmentDraft, context: ClashContext): Occurrence[] {
-  if (draft.allDay) return []
-  const { content, edited } = context
+  if (draft.allDay || draft.routine) return []
+  const { content, others = [], edited } = context
   const { timing } = partOf(draft)
   const found = datesToCheck(draft, context).flatMap((day) => {
     const { startAt, endAt } = instantsOf({ ...timing, day })
@@ -55,12 +53,14 @@ export function findClashes(draft: AppointmentDraft, context: ClashContext): Occ
     // visits that the series has now.
     const isItself = (other: Occurrence): boolean =>
       day === draft.day && edited ? other.key === edited.key : other.appointment.id === draft.id
-    return occurrencesIn(content, period, isGoingAhead).filter(
+    const nearby = [content, ...others].flatMap((each) => occurrencesIn(each, period, isGoingAhead))
+    return nearby.filter(
       (other) =>
         !other.allDay &&
+        !other.details.routine &&
         !isItself(other) &&
         (other.startAt === startAt || (other.startAt < endAt && startAt < other.endAt))
     )
   })
-  return [...new Set(found)]
+  return [...new Set(found)].sort(byStart)
 }

@@ -14,7 +14,7 @@ import {
 } from '../../time'
 import type { Occurrence } from '../occurrence'
 import { offsetsProblem } from '../offsets'
-import { endingOf } from '../../items/series'
+import { endingOf, sizeOf, splitAt } from '../../items/series'
 import {
   NO_REPEAT,
   repeatDraftOf,
@@ -22,6 +22,7 @@ import {
   repeatProblems,
   keepsRepeat,
   ruleAfterMove,
+  type Ending,
   type RepeatDraft,
   type RepeatProblems,
 } from '../../repeats'
@@ -46,6 +47,7 @@ export interface AppointmentDraft extends RepeatDraft {
   notes: string
   reminderMinutes: number[]
   needsRide: boolean
+  routine: boolean
 }
 
 /** What is wrong, by the field to show it beside. Empty when the draft can be saved. */
@@ -88,13 +90,21 @@ export function newDraft({ newId, now, timeZone, defaultReminderMin, day }: Draf
     notes: '',
     reminderMinutes: [defaultReminderMin],
     needsRide: false,
+    routine: false,
     ...NO_REPEAT,
   }
 }
 
+/** How a series ends as seen from one of its visits: a count leaves out the visits before that one. */
+function endingFrom(parts: readonly Part[], date: Day): Ending | undefined {
+  const ending = endingOf(parts)
+  if (ending?.type !== 'count') return ending
+  return { ...ending, count: Math.max(ending.count - sizeOf(splitAt(parts, date).before), 1) }
+}
+
 /** The form for one occurrence, with the repeat of its series. */
-export function draftOf({ appointment, part, timing, details }: Occurrence): AppointmentDraft {
-  const { title, location, contactId, notes, reminderMinutes, needsRide } = details
+export function draftOf({ appointment, originalDate, part, timing, details }: Occurrence): AppointmentDraft {
+  const { title, location, contactId, notes, reminderMinutes, needsRide, routine = false } = details
   return {
     id: appointment.id,
     salt: appointment.data.salt,
@@ -110,7 +120,11 @@ export function draftOf({ appointment, part, timing, details }: Occurrence): App
     notes,
     reminderMinutes,
     needsRide,
-    ...repeatDraftOf(part.repeat && { ...part.repeat, ending: endingOf(appointment.data.parts) }, part.timing.day),
+    routine,
+    ...repeatDraftOf(
+      part.repeat && { ...part.repeat, ending: endingFrom(appointment.data.parts, originalDate) },
+      part.timing.day
+    ),
   }
 }
 
@@ -126,6 +140,7 @@ export function followUpDraft(occurrence: Occurrence, blank: AppointmentDraft): 
     salt: blank.salt,
     timeZone: blank.timeZone,
     notes: '',
+    routine: false,
   }
   const { day, time } = occurrence.allDay ? like : wallClockAt(occurrence.startAt, blank.timeZone)
   const weeksAhead = Math.max(1, Math.floor(daysBetween(day, blank.day) / 7) + 1)
@@ -192,6 +207,7 @@ export function partOf(draft: AppointmentDraft): Part {
       notes: draft.notes.trim(),
       reminderMinutes: [...new Set(draft.reminderMinutes)].sort((first, second) => second - first),
       needsRide: draft.needsRide,
+      routine: draft.routine,
     },
   }
 }

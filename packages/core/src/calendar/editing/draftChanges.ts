@@ -32,6 +32,9 @@ export function isSameTiming(first: Timing, second: Timing): boolean {
   return (['day', 'time', 'extraDays', 'endTime'] as const).every((name) => first[name] === second[name])
 }
 
+export const setsDates = ({ day, rule, ending }: DraftChanges): boolean =>
+  [day, rule, ending].some((each) => each !== undefined)
+
 export function changesBetween(opened: AppointmentDraft, draft: AppointmentDraft): DraftChanges {
   const before = partOf(opened)
   const { details, timing, repeat } = partOf(draft)

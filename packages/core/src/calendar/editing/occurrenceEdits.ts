@@ -16,7 +16,10 @@ function firstRecord<Type extends string>(
 /** Cancels, skips, restores or moves one occurrence. It is how an editor, who cannot delete, calls one off. */
 export function scheduleEdit(occurrence: Occurrence, patch: SchedulePatch): Edit {
   const seen = recordOf(occurrence, 'scheduleChange')
-  if (seen) return change(seen, patch)
+  if (seen) {
+    const timedFor = seen.data.originalDate === occurrence.originalDate ? undefined : occurrence.originalDate
+    return change(seen, 'timing' in patch ? { ...patch, timedFor } : patch)
+  }
   const data = { ...patch, originalDate: occurrence.originalDate, status: patch.status ?? 'scheduled' }
   return { ...firstRecord(occurrence, 'scheduleChange'), data }
 }

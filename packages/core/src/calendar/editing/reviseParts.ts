@@ -1,10 +1,20 @@
 import { addDays, daysBetween, isTimeZone, type Day } from '../../time'
 import type { Occurrence } from '../occurrence'
-import { datesOf, endingOf, firstDates, hasDate, ruleOf, singlePart, splitAt, withEnding } from '../../items/series'
+import {
+  datesOf,
+  endingOf,
+  firstDates,
+  hasDate,
+  ruleOf,
+  singlePart,
+  sizeOf,
+  splitAt,
+  withEnding,
+} from '../../items/series'
 import { readPattern, ruleMovedTo, type Ending } from '../../repeats'
 import type { Part } from '../../items'
 import { retimed, type DraftChanges } from './draftChanges'
-import { replacementsAfterMove } from './replacementDates'
+import { formerDaysOf, replacementsFor } from '../replacementDates'
 
 function revised(part: Part, changes: DraftChanges): Part {
   return { ...part, timing: retimed(part.timing, changes), details: { ...part.details, ...changes.details } }
@@ -28,6 +38,7 @@ function onNewDays(after: Part[], occurrence: Occurrence, rule: string, changes:
     ...part,
     timing: { ...part.timing, day },
     repeat: { ...part.repeat, rule, ending: undefined },
+    ...(occurrence.part.repeat && { replaces: formerDaysOf(occurrence, changes.day) }),
   })
   const own = occurrence.part.repeat ? revised(occurrence.part, changes) : asOwnPart(occurrence, changes)
   const staysInStep = occurrence.part.repeat && hasDate([from(own, originalDate)], originalDate)
@@ -64,11 +75,23 @@ function endingAfterMove(occurrence: Occurrence, after: Part[], moved: Part[], n
   const newLast = firstDates(moved, former.length).pop()
   if (!last || !newLast || newLast <= ending.day || hasDate(moved, last)) return ending
   const formerDays = withEnding(after, undefined)
-  const day = replacementsAfterMove(
-    occurrence,
-    newDay
-  )(last).find((each) => hasDate(moved, each) && !hasDate(formerDays, each))
+  const day = replacementsFor(formerDaysOf(occurrence, newDay))(last).find(
+    (each) => hasDate(moved, each) && !hasDate(formerDays, each)
+  )
   return day && day > ending.day ? { ...ending, day } : ending
+}
+
+export type SeriesScope = 'following' | 'all'
+
+/** Applies the changes of time and details to the visits in scope, and leaves every date as it is. */
+export function reviseInPlace(parts: readonly Part[], from: Day, changes: DraftChanges, scope: SeriesScope): Part[] {
+  const { before, after } = scope === 'all' ? { before: [], after: parts } : splitAt(parts, from)
+  return [...before, ...after.map((each) => revised(each, changes))]
+}
+
+/** The form counts from the edited visit, whereas a series' own count covers its `earlier` visits too. */
+function endingOfWhole(entered: Ending | null, earlier: readonly Part[]): Ending | undefined {
+  return entered?.type === 'count' ? { ...entered, count: sizeOf(earlier) + entered.count } : (entered ?? undefined)
 }
 
 export interface RevisedParts {
@@ -81,18 +104,18 @@ export interface RevisedParts {
  * The appointment's parts after a change to "this and following" or to "all". Under either scope a change of days
  * starts at this occurrence, because earlier visits took place on the days that they did.
  */
-export function reviseParts(occurrence: Occurrence, changes: DraftChanges, scope: 'following' | 'all'): RevisedParts {
+export function reviseParts(occurrence: Occurrence, changes: DraftChanges, scope: SeriesScope): RevisedParts {
   const { appointment, originalDate, part } = occurrence
   const stored = appointment.data.parts
   const revise = (parts: Part[]): Part[] => parts.map((each) => revised(each, changes))
-  const ending = changes.ending === undefined ? endingOf(stored) : (changes.ending ?? undefined)
   const halves = splitAt(stored, originalDate)
+  const ending = changes.ending === undefined ? endingOf(stored) : endingOfWhole(changes.ending, halves.before)
   const before = scope === 'all' ? revise(halves.before) : halves.before
   const after = revise(halves.after)
 
   const rule = changes.rule ?? (changes.day && ruleMovedTo(part.repeat?.rule ?? '', changes.day))
   if (rule === undefined) {
-    const parts = scope === 'all' ? revise(stored) : [...before, ...after]
+    const parts = reviseInPlace(stored, originalDate, changes, scope)
     return { parts: changes.ending === undefined ? parts : withEnding(parts, ending), date: originalDate }
   }
   if (rule) {

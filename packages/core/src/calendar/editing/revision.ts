@@ -1,14 +1,17 @@
-import { change, type Edit, type Part, type SectionContent } from '../../items'
+import { change, type Edit, type OccurrenceStatus, type Part, type SectionContent } from '../../items'
 import { firstDates, hasDate } from '../../items/series'
 import type { Day } from '../../time'
 import { hasUsualTime, recordOf, type Occurrence } from '../occurrence'
+import { formerDaysOf, replacementsFor } from '../replacementDates'
 import { seriesOf, type Series } from '../series'
 import { timingOn } from '../timing'
-import { carryToNewDays, carryToNewZone, combinedDetails, moveRecords, visitNotesOf } from './carryRecords'
+import { carryToNewDays, combinedDetails, moveRecords, visitNotesOf } from './carryRecords'
 import { draftOf, type AppointmentDraft } from './draft'
-import { changesBetween, differingDetails, isSameTiming, type DraftChanges } from './draftChanges'
+import { changesBetween, differingDetails, isSameTiming, setsDates, type DraftChanges } from './draftChanges'
+import { retimeMovedVisits, retimingEdits } from './movedVisits'
 import { scheduleEdit } from './occurrenceEdits'
-import { replacementsAfterMove } from './replacementDates'
+import { keepingPastVisits } from './pastVisits'
+import type { NewDates } from './removedVisits'
 import { reviseParts, asOwnPart, type RevisedParts } from './reviseParts'
 import { isOnlyVisit, latestVersionOf, type EditScope } from './scopes'
 
@@ -16,6 +19,10 @@ export interface Revision {
   edits: Edit[]
   /** The original date of the occurrence to show once the edits are saved. */
   originalDate: Day
+  /** Present if the edit changes which dates the series has. */
+  dates?: NewDates
+  /** The new dates begin only today, because they would otherwise have removed visits that have taken place. */
+  keepsPast?: boolean
 }
 
 /** What the user asked for. */
@@ -28,15 +35,21 @@ interface EditRequest {
   seen: Occurrence
   /** The same occurrence now. */
   current: Occurrence
+  now: number
+  /** The moved visits that are to take the series' new time: see `visitsLeftAtFormerTime`. */
+  followers: readonly Occurrence[]
 }
 
-/**
- * Makes one occurrence look like `wanted`, with the status of `source`. Only what differs from its series is stored; the
- * rest follows the series.
- */
-function differenceEdits(occurrence: Occurrence, wanted: Part, source = occurrence): Edit[] {
+const statusOf = (visit: Occurrence): OccurrenceStatus => recordOf(visit, 'scheduleChange')?.data.status ?? 'scheduled'
+
+/** A visit that was called off is booked again when it alone gets a new date. A skip goes along with its series' days. */
+function statusAfter({ seen, scope, changes }: EditRequest, visit = seen): OccurrenceStatus {
+  return changes.day && (scope === 'one' || isOnlyVisit(seen)) ? 'scheduled' : statusOf(visit)
+}
+
+/** Makes one occurrence look like `wanted`. Only what differs from its series is stored; the rest follows the series. */
+function differenceEdits(occurrence: Occurrence, wanted: Part, status: OccurrenceStatus): Edit[] {
   const { part, originalDate } = occurrence
-  const status = recordOf(source, 'scheduleChange')?.data.status ?? 'scheduled'
   const timing = isSameTiming(wanted.timing, timingOn(part, originalDate)) ? undefined : wanted.timing
   const own = differingDetails(wanted.details, part.details)
   const details = Object.keys(own).length > 0 ? own : undefined
@@ -59,7 +72,8 @@ function placeEditedVisit(request: EditRequest, revised: Series, date: Day): { e
   const { appointment, originalDate } = seen
   const target = hasDate(revised.appointment.data.parts, date) ? revised.occurrenceOn(date) : undefined
   if (target && date === originalDate) {
-    return { edits: differenceEdits({ ...seen, part: target.part }, asOwnPart(seen, changes)), handled: [date] }
+    const edits = differenceEdits({ ...seen, part: target.part }, asOwnPart(seen, changes), statusAfter(request))
+    return { edits, handled: [date] }
   }
 
   // Records that arrived while the form was open have to move too.
@@ -73,56 +87,66 @@ function placeEditedVisit(request: EditRequest, revised: Series, date: Day): { e
   const keepsOwnDay = visit.moved && visit.timing.day !== originalDate
   const timing = keepsOwnDay ? wanted.timing : { ...wanted.timing, day: date }
   const details = combinedDetails(target, wanted.details)
-  const edits = [...moveRecords(visit, target), ...differenceEdits(target, { ...wanted, timing, details }, visit)]
+  const edits = [
+    ...moveRecords(visit, target),
+    ...differenceEdits(target, { ...wanted, timing, details }, statusAfter(request, visit)),
+  ]
   // Say Thursdays become Mondays, edited on March 4, so that `date` is March 8. If March 4 brings nothing along,
   // March 8 is left free for the driver and questions of March 11, which is in the same week.
   return { edits, handled: isChosenDate || edits.length > 0 ? [originalDate, date] : [originalDate] }
 }
 
 /** Gives the appointment new parts, and moves the records of the dates that it loses to the dates that it gains. */
-function replaceParts(request: EditRequest, result: RevisedParts): Revision & { revised: Series; handled: Day[] } {
-  const { content, changes, seen, current } = request
+function replaceParts(request: EditRequest, result: RevisedParts): Revision {
+  const { content, changes, seen, current, followers } = request
   const { appointment } = seen
   const [first = asOwnPart(seen, changes), ...rest] = result.parts
   const parts: typeof appointment.data.parts = [first, ...rest]
-  const revised = seriesOf(content, { ...appointment, data: { ...appointment.data, parts } })
+  // The records at hand are about to be moved, so the plan is made on a series that does not read them as stranded.
+  const unmarked = ({ replaces, ...part }: Part): Part => part
+  const revised = seriesOf(content, {
+    ...appointment,
+    data: { ...appointment.data, parts: [unmarked(first), ...rest.map(unmarked)] },
+  })
   const { edits, handled } = placeEditedVisit(request, revised, result.date)
+  const timings = retimeMovedVisits(request, followers)
+  const before = seriesOf(content, current.appointment)
+  const replacements = replacementsFor(formerDaysOf(seen, changes.day))
+  const dates = setsDates(changes) ? { before, parts, replacements } : undefined
+  if (dates) edits.push(...carryToNewDays(before, revised, handled, replacements, timings))
   // New dates replace any that were synced meanwhile. Otherwise the series keeps those that it has now.
-  const setsDates = [changes.day, changes.rule, changes.ending].some((each) => each !== undefined)
-  const replacements = replacementsAfterMove(seen, changes.day)
-  const carried = setsDates
-    ? carryToNewDays(seriesOf(content, current.appointment), revised, handled, replacements)
-    : []
-  const dated = setsDates || appointment === current.appointment ? parts : current.appointment.data.parts
+  const dated = dates || appointment === current.appointment ? parts : current.appointment.data.parts
   return {
-    edits: [change(appointment, { parts }), ...edits, ...carried],
+    edits: [change(appointment, { parts }), ...edits, ...retimingEdits(timings, edits)],
     originalDate: firstDates(dated, 1, result.date)[0] ?? firstDates(dated, 1)[0] ?? seen.originalDate,
-    revised,
-    handled,
+    dates,
   }
 }
 
 /** Changes the appointment itself: all of it, or with the scope `following`, from the edited visit on. */
 function planSeries(request: EditRequest): Revision {
-  const { draft, scope, changes, seen } = request
-  const result = reviseParts(seen, changes, scope === 'following' ? scope : 'all')
-  const { edits, originalDate, revised, handled } = replaceParts(request, result)
-  return { edits: [...edits, ...carryToNewZone(revised, seen, draft.timeZone, scope === 'all', handled)], originalDate }
+  const { changes, seen } = request
+  const scope = request.scope === 'following' ? 'following' : 'all'
+  const revised = reviseParts(seen, changes, scope)
+  const withPast = setsDates(changes) ? keepingPastVisits(revised, request, scope) : undefined
+  return { ...replaceParts(request, withPast ?? revised), keepsPast: withPast !== undefined }
 }
 
 /** The edited date has left its series. It is added back as a part of its own, so that the edit is kept. */
 function planAddingBack(request: EditRequest): Revision {
   const { current, changes } = request
   const parts = [...current.appointment.data.parts, asOwnPart(current, changes)]
-  const { edits, originalDate } = replaceParts({ ...request, seen: current }, { parts, date: current.originalDate })
-  return { edits, originalDate }
+  return replaceParts({ ...request, seen: current }, { parts, date: current.originalDate })
 }
 
 function planOne(request: EditRequest): Revision {
   const { seen, current, changes } = request
   if (!hasUsualTime(current)) return planAddingBack(request)
   if (isOnlyVisit(seen) && isOnlyVisit(current)) return planSeries(request)
-  return { edits: differenceEdits(seen, asOwnPart(seen, changes)), originalDate: seen.originalDate }
+  return {
+    edits: differenceEdits(seen, asOwnPart(seen, changes), statusAfter(request)),
+    originalDate: seen.originalDate,
+  }
 }
 
 function planFollowing(request: EditRequest): Revision {
@@ -138,10 +162,12 @@ export function planRevision(
   draft: AppointmentDraft,
   seen: Occurrence,
   scope: EditScope,
-  content: SectionContent
+  content: SectionContent,
+  now: number,
+  followers: readonly Occurrence[] = []
 ): Revision {
   const current = latestVersionOf(seen, content)
   const changes = changesBetween(draftOf(seen), draft)
-  const { edits, originalDate } = PLAN_BY_SCOPE[scope]({ draft, scope, content, changes, seen, current })
-  return { edits: [...clearRideOverride(current, changes), ...edits], originalDate }
+  const revision = PLAN_BY_SCOPE[scope]({ draft, scope, content, changes, seen, current, now, followers })
+  return { ...revision, edits: [...clearRideOverride(current, changes), ...revision.edits] }
 }

@@ -30,7 +30,12 @@ export function isMovedPastAnother({ appointment, originalDate, timing }: Occurr
 }
 
 /** The scopes that make sense for these changes. There is always at least one; with only one, do not ask the user. */
-export function scopesFor(draft: AppointmentDraft, seen: Occurrence, content: SectionContent): EditScope[] {
+export function scopesFor(
+  draft: AppointmentDraft,
+  seen: Occurrence,
+  content: SectionContent,
+  addsFiles = false
+): EditScope[] {
   const occurrence = latestVersionOf(seen, content)
   const { parts } = occurrence.appointment.data
   const opened = draftOf(seen)
@@ -44,6 +49,8 @@ export function scopesFor(draft: AppointmentDraft, seen: Occurrence, content: Se
     return affectsEarlier || rule === '' ? ['following', 'all'] : ['following']
   }
   if (!hasUsualTime(seen)) return ['one']
+  // A file belongs to one visit or to the whole series.
+  if (addsFiles && !affectsEarlier && !day) return ['one', 'all']
   if (isMovedPastAnother(occurrence)) return affectsEarlier && !day ? ['one', 'all'] : ['one']
   const canApplyToSeries = day ? firstDayOf(draft) === day && firstDates(before, 1, day).length === 0 : affectsEarlier
   // If the visit of March 9 was moved away, restarting the series on March 9 would undo that move.

@@ -1,15 +1,26 @@
-import { change, type Edit, type Part, type SectionContent } from '../../items'
+import { change, type Edit, type Item, type Part, type SectionContent } from '../../items'
 import { addDays } from '../../time'
-import { isGoingAhead } from '../agenda'
+import { isGoingAhead, nearest, occurrencesFrom } from '../agenda'
 import type { Occurrence } from '../occurrence'
 import { hasDate, singlePart, splitAt } from '../../items/series'
 import { seriesOf, type Series } from '../series'
 import { timingOn } from '../timing'
 import { scheduleEdit } from './occurrenceEdits'
+import { removedVisits, type RemovedVisits } from './removedVisits'
 import { asOwnPart } from './reviseParts'
 
+/** The first visit of a series that is not over, even if it is skipped. A series can be stopped no earlier than that. */
+export function nextVisitOf(
+  appointment: Item<'appointment'>,
+  content: SectionContent,
+  now: number
+): Occurrence | undefined {
+  const isListed = ({ status }: Occurrence): boolean => status !== 'dropped'
+  return nearest(occurrencesFrom(content, now, 1, isListed, [seriesOf(content, appointment)]), 1, 1)[0]
+}
+
 /** The parts for the visits that start before this one. A moved visit counts by where it is now, not where it began. */
-function partsBefore({ timing, startAt }: Occurrence, series: Series): Part[] {
+export function partsBefore({ timing, startAt }: Occurrence, series: Series): Part[] {
   const { parts } = series.appointment.data
   let kept = splitAt(parts, timing.day).before
   for (const date of new Set([timing.day, ...series.singles.map(({ originalDate }) => originalDate)])) {
@@ -21,6 +32,16 @@ function partsBefore({ timing, startAt }: Occurrence, series: Series): Part[] {
       : [...splitAt(kept, date).before, ...splitAt(kept, addDays(date, 1)).after]
   }
   return kept
+}
+
+/** The coming visits that `endSeriesBefore` would take off the calendar. */
+export function visitsStoppedFrom(
+  occurrence: Occurrence,
+  content: SectionContent,
+  now: number
+): RemovedVisits | undefined {
+  const before = seriesOf(content, occurrence.appointment)
+  return removedVisits({ before, parts: partsBefore(occurrence, before) }, now)
 }
 
 /** Stops a series from this occurrence on. Stopped at its very first, it is left as one cancelled appointment. */

@@ -55,8 +55,10 @@ function update({ parts, imported = {} }: Stored, theirs: Part[], caveats: Set<C
 function partsOutside(parts: readonly Part[], { dates }: FileEvent): Part[] {
   return [...dates].flatMap(([originalDate, { status, alone }]) => {
     if (!alone || status !== 'scheduled' || partGiving(parts, originalDate)) return []
-    const { contactId, needsRide } = counterpartOf(alone, parts).details
-    return [{ ...alone, originalDate, details: { ...alone.details, contactId, needsRide } }]
+    const { contactId, needsRide, routine } = counterpartOf(alone, parts).details
+    return [
+      { ...alone, originalDate, details: { ...alone.details, contactId, needsRide, ...(routine && { routine }) } },
+    ]
   })
 }
 

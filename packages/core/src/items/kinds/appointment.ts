@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { repeatSchema } from '../../repeats'
 import { addDays, calendarDaySchema, minutesBetween, timeSchema } from '../../time/index'
+import { spellOutNotes } from '../series/sharedNotes'
 
 export const MAX_EXTRA_DAYS = 366
 
@@ -27,6 +28,9 @@ const detailsSchema = z.looseObject({
   routine: z.boolean().optional(),
 })
 
+/** The days that a series had until an edit: its `rule`, and where the edited visit went `from` and `to`. */
+const formerDaysSchema = z.looseObject({ rule: z.string(), from: calendarDaySchema, to: calendarDaySchema })
+
 const partSchema = z.looseObject({
   /** With a repeat, `day` is where the rule starts, and is an occurrence only if the rule picks it. */
   timing: timingSchema,
@@ -34,6 +38,8 @@ const partSchema = z.looseObject({
   /** For a part with no repeat whose day was edited: the day it first had, to which its ride and notes are tied. */
   originalDate: calendarDaySchema.optional(),
   details: detailsSchema,
+  /** Lets a skip or a ride that another phone saved for one of the former days find the date that took its place. */
+  replaces: formerDaysSchema.optional(),
 })
 
 /** A mark of each field as a calendar file last gave it, which tells the file's changes from the family's. */
@@ -48,7 +54,7 @@ export const calendarSchemas = {
     /** Random, and never changed. Children's ids derive from it, so that the server cannot guess their dates. */
     salt: z.string().min(1),
     /** A one-off is one part with no repeat. Each part has its own ending; where two give one day, the later wins. */
-    parts: z.tuple([partSchema], partSchema),
+    parts: z.preprocess(spellOutNotes, z.tuple([partSchema], partSchema)),
     /** The UID of the calendar event that it was imported from. */
     importUid: z.string().optional(),
     imported: importedSchema,
@@ -57,6 +63,8 @@ export const calendarSchemas = {
     status: z.enum(['scheduled', 'skipped', 'cancelled']),
     /** Present when it was moved. */
     timing: timingSchema.optional(),
+    /** The date that stood in for `originalDate` when `timing` was set, if its series had taken new days by then. */
+    timedFor: calendarDaySchema.optional(),
     /** Only what differs from the series, which goes on supplying the rest. */
     details: detailsSchema.partial().optional(),
     imported: importedSchema,
@@ -80,6 +88,7 @@ export const calendarSchemas = {
 export type AppointmentData = z.infer<typeof calendarSchemas.appointment>
 export type Timing = z.infer<typeof timingSchema>
 export type Details = z.infer<typeof detailsSchema>
+export type FormerDays = z.infer<typeof formerDaysSchema>
 export type Part = z.infer<typeof partSchema>
 export type OccurrenceStatus = z.infer<typeof calendarSchemas.scheduleChange>['status']
 export type Driver = NonNullable<z.infer<typeof calendarSchemas.ride>['driver']>

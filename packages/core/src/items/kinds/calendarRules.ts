@@ -1,6 +1,7 @@
 import type { ItemData } from '../item'
 import type { Groups, Sides, Split } from '../merge/rules'
 import { splitAppointment } from '../series/groups'
+import { shareNotes } from '../series/sharedNotes'
 import type { RulesByType } from '../typeRules'
 import { isSameDriver } from './appointment'
 import { isRepeatedImport } from './importFingerprints'
@@ -23,10 +24,15 @@ function splitScheduleChange({ base, ours, theirs }: Sides<ScheduleChange>): Spl
 
 /** How the Calendar's records merge. */
 export const calendarRules: RulesByType = {
-  appointment: { split: splitAppointment, bookkeeping: ['imported'], agrees: isRepeatedImport },
+  appointment: {
+    split: splitAppointment,
+    bookkeeping: ['imported'],
+    agrees: isRepeatedImport,
+    compact: (data) => ({ ...data, parts: shareNotes(data.parts) }),
+  },
   scheduleChange: {
     split: splitScheduleChange,
-    bookkeeping: ['imported'],
+    bookkeeping: ['imported', 'timedFor'],
     blank: ({ originalDate }) => ({ originalDate, status: 'scheduled' }),
   },
   ride: {

@@ -1,6 +1,6 @@
-import { utf8ToBytes } from '@noble/hashes/utils.js'
 import { MAX_RECORD_BYTES } from '@tendfold/api'
 import { dataSchemas, type ItemType } from '../item'
+import { recordBytes } from '../recordBytes'
 import { rulesOf } from '../typeRules'
 import { disputedAlone } from './copies'
 import { decide, type Stamped } from './decide'
@@ -16,7 +16,7 @@ export interface Merged {
 }
 
 export function fitsInRecord(type: ItemType, version: Version): boolean {
-  return utf8ToBytes(JSON.stringify({ type, ...version })).length <= MAX_RECORD_BYTES
+  return recordBytes({ type, ...version }).length <= MAX_RECORD_BYTES
 }
 
 function mergeGroups(type: ItemType, versions: Sides<Version>): Merged {

@@ -87,6 +87,6 @@ export function withEnding(parts: readonly Part[], ending: Ending | undefined): 
 }
 
 /** Makes a part with no repeat. Its occurrence keeps `originalDate`, and so its records, whichever day it falls on. */
-export function singlePart({ repeat, originalDate: former, ...part }: Part, originalDate: Day): Part {
+export function singlePart({ repeat, replaces, originalDate: former, ...part }: Part, originalDate: Day): Part {
   return part.timing.day === originalDate ? part : { ...part, originalDate }
 }
