@@ -1,6 +1,7 @@
 import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
+import { change, conflictCopiesOf, patchFromCopy } from '@tendfold/core/items'
 import { describe, expect, it, onTestFinished, vi } from 'vitest'
 import { createDatabase, runSql } from '../support/database'
 import { openDevice } from '../support/device'
@@ -87,6 +88,30 @@ describe.each(readdirSync(FROZEN).filter((name) => /^\d/.test(name)))('what vers
     await tablet.vault.save(sectionId, [{ op: 'change', seen: contact(), patch: { phone: '555 0199' } }])
     await syncFully(tablet, phone, tablet)
     expect(contact().data).toEqual({ ...data, phone: '555 0199' })
+  })
+
+  it('lets its conflict copy be used, on every phone, and that be undone', async () => {
+    const connect = await thawServer()
+    const { sectionId, parentId, data } = Object.values(synced).find(({ isConflictCopy }) => isConflictCopy)
+    const phone = await thawPhone(connect)
+    const tablet = await openDevice({ now, connect, sameAccountAs: phone })
+    async function onTablet() {
+      await syncFully(phone, tablet)
+      const content = tablet.vault.store.getState().contents[sectionId]
+      const item = content.entries.get(parentId)
+      return { item, copies: conflictCopiesOf(content, item) }
+    }
+
+    const { item, copies } = await onTablet()
+    expect(item.data).not.toEqual(data)
+    await phone.vault.load(sectionId)
+    const { undo } = await phone.vault.save(sectionId, [
+      change(item, patchFromCopy(item, copies[0])),
+      { op: 'dismiss', conflictCopy: copies[0] },
+    ])
+    expect(await onTablet()).toMatchObject({ item: { data }, copies: [] })
+    await phone.vault.save(sectionId, undo)
+    expect(await onTablet()).toMatchObject({ item: { data: item.data }, copies: [{ data }] })
   })
 
   it('lets the open invitation be accepted', async () => {

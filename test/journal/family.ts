@@ -29,9 +29,11 @@ export async function family(kind: SectionKind) {
     const item = (id: string) => content().entries.get(id) as Item
     const visit = (id: string, day?: string) => findOccurrence(content(), id, day)!
 
-    function save(...edits: Edit[]) {
+    async function save(...edits: Edit[]) {
       time.now += 1000
-      return phone.save(sectionId, edits)
+      const saved = await device.vault.save(sectionId, edits)
+      await phone.watch.reconcile()
+      return saved
     }
 
     async function unseen() {

@@ -118,6 +118,31 @@ describe('a file that Ben takes off', () => {
     expect(await c.deletedOn(c.ann)).toEqual([])
   })
 
+  test.each(['after her deletion reaches him', 'before it reaches him', 'as it is on its way to the server'])(
+    'comes back by his Undo %s',
+    async (when) => {
+      const { ann, ben, ...c } = await withAccount()
+      const { undo } = await ben.vault.save(c.sectionId, [{ op: 'detach', attachment: c.attachmentsOn(ben)[0]! }])
+      await syncFully(ben)
+      if (when.startsWith('as')) {
+        ann.network.fault = async (request) => {
+          if (/^POST .*records$/.test(request)) await ben.vault.save(c.sectionId, undo.splice(0)).then(ben.vault.sync)
+        }
+      }
+      await syncFully(ann)
+      if (when.startsWith('after')) await syncFully(ben)
+      await ben.vault.save(c.sectionId, undo.splice(0))
+      await syncFully(ben, ann, ben)
+      const cy = await c.join('viewer')
+      await syncFully(cy)
+      for (const device of [ann, ben, cy]) {
+        expect([c.attachmentsOn(device).length, stateOf(device).notices]).toEqual([1, []])
+        expect(await c.fileOn(device)).toEqual(photo().bytes)
+      }
+      expect(await c.deletedOn(ann)).toEqual([])
+    }
+  )
+
   test('is freed after 30 days', async () => {
     const c = await takenOff()
     c.ann.now += 30 * DAY_MS - 1

@@ -15,7 +15,8 @@ export const recentlyDeleted = {
   restore: 'Restore',
   restored: '“{{title}}” is back.',
   deleteNow: 'Delete now',
-  deleteNowTitle: 'Delete “{{title}}” for good?',
-  deleteNowMessage: 'It leaves this phone, with its files and earlier versions. This cannot be undone.',
+  deleteNowTitle: 'Delete “{{title}}” from this phone?',
+  deleteNowMessage:
+    'Its files and earlier versions go too, and this cannot be undone. If you use Tendfold on another phone, delete it there as well.',
   failed: 'This list did not open',
 } as const

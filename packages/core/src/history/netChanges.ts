@@ -1,4 +1,4 @@
-import type { Item } from '../items'
+import { isTakenOff, type Item } from '../items'
 import type { VersionEntry } from './entries'
 
 /** Where a run of entries took a record, whatever it passed through on the way. */
@@ -9,10 +9,12 @@ export interface NetChange extends Pick<VersionEntry, 'at' | 'before' | 'after'>
 /** A restored item has a new id, and remembers its first. */
 const firstIdOf = ({ id, data }: Item): unknown => data.firstId ?? id
 
+const hasGone = ({ after }: NetChange): boolean => !after || isTakenOff(after)
+
 /** An item that was deleted and then restored has not gone, and is not new. */
 function joinRestored(changes: NetChange[]): NetChange[] {
   const deletions = new Map(
-    changes.flatMap((change) => (change.before && !change.after ? [[firstIdOf(change.before), change] as const] : []))
+    changes.flatMap((change) => (change.before && hasGone(change) ? [[firstIdOf(change.before), change] as const] : []))
   )
   const undone = new Set<NetChange>()
   const joined = changes.map((change) => {
@@ -42,7 +44,9 @@ export function netChangesOf(entries: VersionEntry[]): NetChange[] {
   for (const { id, recordId, at, before, after } of entries) {
     const run = latestRuns.get(recordId)
     if (run && run.after?.writeId === before?.writeId) {
-      Object.assign(run, { at, after }).entryIds.push(id)
+      // The owner's phone deletes what an editor took off. The deed to tell of is the editor's.
+      if (after || !hasGone(run)) Object.assign(run, { at, after })
+      run.entryIds.push(id)
     } else {
       const started = { entryIds: [id], at, before, after }
       runs.push(started)

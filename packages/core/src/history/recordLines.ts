@@ -3,11 +3,13 @@ import {
   conflictCopiesOf,
   firstStampOf,
   groupBy,
+  isTakenOff,
   rulesOf,
   stampOf,
   type Author,
   type Item,
   type ItemType,
+  type Stamp,
 } from '../items'
 import { newsRulesOf } from '../items/newsRules'
 import type { NetChange } from './netChanges'
@@ -27,23 +29,28 @@ const UNKNOWN_AUTHOR: Author = { accountId: '', name: '' }
 
 type Common = Pick<RecordNews, 'key' | 'profileId' | 'sectionId' | 'entryIds' | 'item'>
 
+/** A phone that missed a change restores an older value. That is the doing of whoever restored it. */
+function stampOfChange(before: Item, after: Item, group: string): Stamp {
+  const wentBack = before.id !== after.id && stampOf(after, group).at < stampOf(before, group).at
+  return stampOf(after, wentBack ? 'firstId' : group)
+}
+
 /** One line for each other person whose change is part of `after`. */
 function changedLines(common: Common, before: Item, after: Item, { accountId }: Present): RecordNews[] {
   const { bookkeeping = [] } = rulesOf(after.type)
   const told = changedGroups(before, after).filter((group) => group !== 'firstId' && !bookkeeping.includes(group))
-  return [...groupBy(told, (group) => stampOf(after, group).by.accountId)]
+  return [...groupBy(told, (group) => stampOfChange(before, after, group).by.accountId)]
     .filter(([authorId]) => authorId !== accountId)
     .map(([authorId, groups]) => {
-      const stamps = groups.map((group) => stampOf(after, group))
+      const stamps = groups.map((group) => stampOfChange(before, after, group))
       const { by, at } = stamps.reduce((latest, stamp) => (stamp.at > latest.at ? stamp : latest))
       return { ...common, key: `${common.key}/${authorId}`, type: 'changed', by, at, before, after, groups }
     })
 }
 
-/** Only an owner restores, and the fields of what comes back keep their old authors. */
-function restoredLines(common: Common, after: Item, { accountId, owner }: Present): RecordNews[] {
-  if (owner().accountId === accountId) return []
-  return [{ ...common, type: 'added', by: owner(), at: after.editedAt, before: null, after, alsoBy: [] }]
+function restoredLines(common: Common, after: Item, { accountId }: Present): RecordNews[] {
+  const { by, at } = stampOf(after, 'firstId')
+  return by.accountId === accountId ? [] : [{ ...common, type: 'added', by, at, before: null, after, alsoBy: [] }]
 }
 
 function addedLines(common: Common, after: Item, present: Present): RecordNews[] {
@@ -69,11 +76,17 @@ function disputeLines(common: Common, copyId: string, record: Item, { accountId,
   return [{ ...common, type: 'dispute', by: other.by, at, record, copy, groups }]
 }
 
+/** The record that a version is of, as it is now. A child that was taken off is soon deleted, and is still told of. */
+function recordOf(version: Item, items: ReadonlyMap<string, Item>): Item | undefined {
+  if (isTakenOff(version)) return version
+  return items.get(version.isConflictCopy ? (version.parentId ?? '') : version.id)
+}
+
 /** What there is to tell of a net change: nothing if it came to nothing, or if its item has gone since. */
 export function linesOf({ entryIds, at, before, after }: NetChange, present: Present): (RecordNews | DisputeNews)[] {
   const { profileId, sectionId } = present
   const items = present.content.entries
-  const record = after ? items.get(after.isConflictCopy ? (after.parentId ?? '') : after.id) : before
+  const record = after ? recordOf(after, items) : before
   const item = record?.parentId ? items.get(record.parentId) : record
   if (!record || !item) return []
   const common = { key: String(entryIds[0]), profileId, sectionId, entryIds, item }

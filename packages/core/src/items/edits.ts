@@ -1,5 +1,5 @@
 import type { Entry, Item, ItemData, ItemType } from './item'
-import type { Fields } from './merge'
+import type { Authorship, Fields } from './merge'
 
 export interface NewFile {
   kind: ItemData<'attachment'>['kind']
@@ -10,22 +10,28 @@ export interface NewFile {
   thumbnail?: Uint8Array
 }
 
+interface Repeatable {
+  /** Set when this repeats an earlier save. The edit then keeps that save's authors and times, and loses to a later one. */
+  original?: Authorship
+}
+
 /**
  * Adds an item. If the id is taken, as after a double tap or with a derived id, it counts as a change by someone who
  * never saw that item: whatever it overwrites is kept as a conflict copy. For an item in hand, use `change`.
  */
 export type Put = {
   [Type in ItemType]: { op: 'put'; id: string; parentId?: string; type: Type; data: ItemData<Type> }
-}[ItemType]
+}[ItemType] &
+  Repeatable
 
 /** Build one with `change`. */
-export interface Change {
+export interface Change extends Repeatable {
   op: 'change'
   seen: Item
   patch: Record<string, unknown>
 }
 
-export interface Attach {
+export interface Attach extends Repeatable {
   op: 'attach'
   parentId: string
   occurrenceDate?: string
@@ -38,6 +44,8 @@ export type Edit =
   | Attach
   /** Deletes the file if the user owns the section, and otherwise marks it removed. */
   | { op: 'detach'; attachment: Item<'attachment'> }
+  /** Undoes an editor's taking off a child, also if the owner's phone has deleted it since. */
+  | { op: 'reattach'; child: Item }
   | { op: 'dismiss'; conflictCopy: Item }
   /** Undoes a dismissal. */
   | { op: 'reopen'; conflictCopy: Item }

@@ -14,8 +14,11 @@ export interface NewsRules<Data = Record<string, unknown>> {
 
 const NEVER_NEWS: NewsRules = { isNews: () => false }
 
-const FROM_CALENDAR_FILES: NewsRules<{ imported?: unknown }> = {
-  isImport: (before, after) => after.imported !== undefined && !sameValue(before?.imported, after.imported),
+const FROM_CALENDAR_FILES: NewsRules<{ imported?: unknown; firstId?: unknown }> = {
+  isImport(before, after) {
+    const isRestored = !before && after.firstId !== undefined
+    return !isRestored && after.imported !== undefined && !sameValue(before?.imported, after.imported)
+  },
 }
 
 function urgentOnceMine<Data>(isMine: (data: Data, isMe: PersonTest) => boolean): NewsRules<Data> {

@@ -1,23 +1,11 @@
-import type { WireRecord } from '@tendfold/api'
 import { copyToDeleted, type CachedRecord } from '../cache'
 import type { Statement } from '../device'
-import { formerIdsOf, type Entry, type Item } from '../items'
+import { formerIdsOf, type Entry } from '../items'
 import type { Settings } from '../state'
-import { openEntry } from './payload'
-import type { LocalSection, Replica } from './replica'
+import type { LocalSection } from './replica'
 
 /** What a changeset does to each record, by section and id. */
 type RecordChanges = Map<LocalSection, Map<string, { cached: CachedRecord | null; entry: Entry | null }>>
-
-/** Decrypts a version that is not the current one. Undefined for a deletion, and for what cannot be read. */
-export async function openVersion(
-  replica: Replica,
-  section: LocalSection,
-  record: WireRecord | null | undefined
-): Promise<Item | undefined> {
-  const entry = record && (await openEntry(replica, section, { record, state: 'synced', confirmed: null }))
-  return entry && entry.type !== 'unreadable' ? entry : undefined
-}
 
 /** Keeps for Recently deleted whatever these changes delete from the user's own sections, whoever asked for it. */
 export function keepingDeleted(records: RecordChanges, now: number): Statement[] {

@@ -63,6 +63,18 @@ function isByOthers({ identity }: Replica, section: LocalSection, before: Entry 
   return stamps.some(({ by }) => by.accountId !== identity.accountId)
 }
 
+/** An unsent edit that meets a deletion is handed back, so what was deleted is the server's version without it. */
+function replacedBy({ record, state }: CachedRecord, held: CachedRecord | undefined): CachedRecord | undefined {
+  const meetsDeletion = record.kind === 'deleted' && state === 'synced' && held?.record.kind === 'item'
+  return meetsDeletion && held.confirmed ? { record: held.confirmed, state: 'synced', confirmed: null } : held
+}
+
+/** A save on this phone can carry someone else's edit to a restored item. Restoring itself brings nothing new. */
+function mayCarryOthers({ identity }: Replica, before: Entry | null, after: Entry | null): boolean {
+  if (!after?.pending || after.type === 'unreadable') return false
+  return before !== null || after.editedBy.accountId !== identity.accountId
+}
+
 function saysTheSame(first: Entry | null, second: Entry | null): boolean {
   return !!first && !!second && 'data' in first && 'data' in second && sameValue(first.data, second.data)
 }
@@ -93,14 +105,15 @@ export async function versionRows(
   const imported: Item[] = []
 
   for (const { cached, entry } of kept) {
-    const previous = replaced.get(cached.record.id)
+    const previous = replacedBy(cached, replaced.get(cached.record.id))
     const before = previous?.record ?? null
     if (before && (before.kind !== 'item' || before.writeId === cached.record.writeId)) continue
     const hasArrived = serverVersionOf(cached) !== serverVersionOf(previous)
     const earlier = previous ? await openEntry(replica, section, previous) : null
     // A queued edit is stored again when only its time is corrected.
     if (!hasArrived && saysTheSame(earlier, entry)) continue
-    const isNews = entry?.isConflictCopy || (hasArrived && isByOthers(replica, section, earlier, entry))
+    const mayBeNews = hasArrived || mayCarryOthers(replica, earlier, entry)
+    const isNews = entry?.isConflictCopy || (mayBeNews && isByOthers(replica, section, earlier, entry))
     if (isNews && !before && isImportedItem(entry)) imported.push(entry)
     // An item that the user adds needs no row: the row of its first change keeps that version.
     else if (isNews || before) rows.push({ sectionId: section.id, body: { before, after: cached.record }, isNews })

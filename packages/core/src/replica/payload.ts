@@ -2,7 +2,18 @@ import { MAX_RECORD_BYTES, type LiveRecord, type WireRecord } from '@tendfold/ap
 import { z } from 'zod'
 import type { CachedRecord } from '../cache'
 import { contexts, Sealer } from '../crypto'
-import { authorshipSchema, dataSchemas, itemTypeSchema, type Entry, type Item, type ItemMeta } from '../items'
+import {
+  authorshipSchema,
+  dataSchemas,
+  fitsInRecord,
+  itemTypeSchema,
+  versionOf,
+  type Entry,
+  type Item,
+  type ItemMeta,
+  type ItemType,
+  type Version,
+} from '../items'
 import { recordBytes } from '../items/recordBytes'
 import { VaultError } from '../errors'
 import type { Replica, LocalSection } from './replica'
@@ -13,6 +24,13 @@ export type Payload = z.infer<typeof payloadSchema>
 
 type Sealable = Pick<LiveRecord, 'id' | 'parentId' | 'kind'>
 type SealedPayload = Pick<LiveRecord, 'keyId' | 'sealed'>
+
+/** The limit on a record's size is on what the user wrote, so stamps give way to it. */
+export function payloadOf(type: ItemType, version: Version): Payload {
+  const payload = { type, ...versionOf(version) }
+  if (payload.stamps && !fitsInRecord(type, payload)) delete payload.stamps
+  return payload
+}
 
 function sealerFor(replica: Replica, section: LocalSection, keyId: string): Sealer {
   let sealer = section.sealers.get(keyId)
@@ -86,4 +104,14 @@ export async function openEntry(replica: Replica, section: LocalSection, cached:
   } catch {
     return { ...meta, type: 'unreadable' }
   }
+}
+
+/** Decrypts a version that is not the current one. Undefined for a deletion, and for what cannot be read. */
+export async function openVersion(
+  replica: Replica,
+  section: LocalSection,
+  record: WireRecord | null | undefined
+): Promise<Item | undefined> {
+  const entry = record && (await openEntry(replica, section, { record, state: 'synced', confirmed: null }))
+  return entry && entry.type !== 'unreadable' ? entry : undefined
 }

@@ -2,9 +2,9 @@ import { deriveId, mayWrite, type LiveRecord } from '@tendfold/api'
 import { readRecords, type CachedRecord } from '../cache'
 import { randomId } from '../crypto'
 import { VaultError } from '../errors'
-import { fitsInRecord, versionOf, type Item, type ItemType, type Merged, type Version } from '../items'
+import type { Item, ItemType, Merged, Stamp, Version } from '../items'
 import type { Changeset } from './changeset'
-import { entryOf, metaOf, sealPayload } from './payload'
+import { entryOf, metaOf, payloadOf, sealPayload } from './payload'
 import { nextVersion, queued } from './queueing'
 import { serverNow, type LocalSection, type Replica } from './replica'
 
@@ -24,15 +24,20 @@ interface Unsealed {
   previous?: CachedRecord
 }
 
+/** Marks a change as made by the user, now. */
+export function newStamp(replica: Replica): Stamp {
+  const by = { accountId: replica.identity.accountId, name: replica.store.getState().settings.ownName }
+  // The id only has to tell this save from the other saves of one item, so a short one will do.
+  return { by, at: serverNow(replica), id: randomId(replica.services.cipher).slice(0, 8) }
+}
+
 async function queueVersion(
   replica: Replica,
   changes: Changeset,
   section: LocalSection,
   { header, type, version, previous }: Unsealed
 ): Promise<Item> {
-  const payload = { type, ...versionOf(version) }
-  // The limit is on what the user wrote, so stamps give way to it.
-  if (payload.stamps && !fitsInRecord(type, payload)) delete payload.stamps
+  const payload = payloadOf(type, version)
   const cached = queued({ ...header, ...(await sealPayload(replica, section, header, payload)) }, previous)
   const item = entryOf(metaOf(section, cached), payload)
   changes.putRecord(section, cached, item)
@@ -50,6 +55,17 @@ function copyHeader(replica: Replica, id: string, itemId: string): Unsealed['hea
 function copyIdOf(section: LocalSection, itemId: string, { data, editedBy, editedAt, disputed }: Version): string {
   const loss = JSON.stringify([editedBy.accountId, editedAt, disputed, data])
   return deriveId('dispute', section.access.ring[0].key, itemId, loss)
+}
+
+/** A conflict copy that is not to be sent yet, because its item is in Recently deleted. */
+export async function sealCopy(
+  replica: Replica,
+  section: LocalSection,
+  { id, type }: Item,
+  lost: Version
+): Promise<LiveRecord> {
+  const header = copyHeader(replica, copyIdOf(section, id, lost), id)
+  return { ...header, ...(await sealPayload(replica, section, header, payloadOf(type, lost))) }
 }
 
 /** Queues a merged version as a new write, and what lost as its conflict copies. Gives the item as it then is. */

@@ -1,7 +1,16 @@
 import type { LiveRecord } from '@tendfold/api'
 import * as cache from '../cache'
-import { fitsInRecord, groupBy, isTakenOff, merge, type Item } from '../items'
-import { alterHeld, openVersion, sealPayload, type Changeset, type LocalSection, type Replica } from '../replica'
+import { groupBy, isTakenOff, merge, type Item, type Merged } from '../items'
+import {
+  alterHeld,
+  openVersion,
+  payloadOf,
+  sealCopy,
+  sealPayload,
+  type Changeset,
+  type LocalSection,
+  type Replica,
+} from '../replica'
 
 /** A file that was deleted on this phone and is still on the server. `rootId` is the deletion that will take it. */
 interface DeletedFile {
@@ -25,6 +34,22 @@ export async function filesAwaitingDeletion(replica: Replica, section: LocalSect
 
 function isKnown(theirs: LiveRecord, kept?: cache.DeletedRecord): boolean {
   return !!kept && [kept.record.writeId, ...kept.record.bases].includes(theirs.writeId)
+}
+
+/** What Recently deleted keeps when the server's `record` was merged with an unsent edit: the result, and what lost. */
+async function sealMerged(
+  replica: Replica,
+  section: LocalSection,
+  record: LiveRecord,
+  item: Item,
+  { version, lost }: Merged
+): Promise<Pick<cache.DeletedRecord, 'record' | 'confirmed'>[]> {
+  const resealed = await sealPayload(replica, section, record, payloadOf(item.type, version))
+  const copies = await Promise.all(lost.map((copy) => sealCopy(replica, section, item, copy)))
+  return [
+    { record: { ...record, ...resealed }, confirmed: record },
+    ...copies.map((copy) => ({ record: copy, confirmed: null })),
+  ]
 }
 
 /** Moves what others wrote before they could know of these deletions into Recently deleted, and tells the owner. */
@@ -56,17 +81,9 @@ async function keepLateChanges(
       const item = await openVersion(replica, section, record)
       const before = await openVersion(replica, section, earlier?.confirmed ?? earlier?.record)
       const unsent = earlier?.confirmed && (await openVersion(replica, section, earlier.record))
-      const merged = item && unsent?.type === item.type && merge(item.type, before, unsent, item).version
-      const resealed =
-        merged &&
-        (await sealPayload(replica, section, record, {
-          type: item.type,
-          ...merged,
-          stamps: fitsInRecord(item.type, merged) ? merged.stamps : undefined,
-        }))
-      changes.run(
-        cache.putDeleted(section.id, { ...root, record: { ...record, ...resealed }, confirmed: merged ? record : null })
-      )
+      const merged = item && unsent?.type === item.type && merge(item.type, before, unsent, item)
+      const versions = merged ? await sealMerged(replica, section, record, item, merged) : [{ record, confirmed: null }]
+      for (const version of versions) changes.run(cache.putDeleted(section.id, { ...root, ...version }))
       if (!item || item.isConflictCopy || item.type === 'dismissed' || isTakenOff(item)) continue
       const parent = record.id === rootId ? undefined : await openVersion(replica, section, root.record)
       changes.notify(section, { type: 'refused', reason: 'deletedHere', item, before, parent })

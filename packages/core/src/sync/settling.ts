@@ -12,6 +12,7 @@ import {
 import type { RefusalReason } from '../state'
 import { handBack } from './handingBack'
 import { chooseWhole, mergeRecords, rebased } from './merging'
+import { keepMissedChanges } from './olderRestores'
 import { hasUnsentFile, refusalOf } from './unsent'
 
 /** Settles local records against what the server said of them, within one changeset. */
@@ -30,6 +31,7 @@ export class Settlement {
 
   /** Takes in a version that was read from the server. */
   async receive(theirs: WireRecord, ours?: CachedRecord): Promise<void> {
+    if (!ours && theirs.kind === 'item') return this.acceptNew(theirs)
     if (!ours || ours.state === 'synced') return this.accept(theirs)
     // A key that was made moments ago comes with the next section list. The server then refuses our write, and the
     // two versions are merged at that point.
@@ -80,6 +82,14 @@ export class Settlement {
     if (this.deletedIds.length === 0) return
     const orphans = await readDescendants(this.replica.services.database, this.section.id, this.deletedIds)
     await Promise.all(orphans.map((orphan) => this.discard(orphan)))
+  }
+
+  private async acceptNew(record: LiveRecord): Promise<void> {
+    const { replica, changes, section } = this
+    const cached: CachedRecord = { record, state: 'synced', confirmed: null }
+    const entry = await openEntry(replica, section, cached)
+    changes.putRecord(section, cached, entry)
+    if (entry) await keepMissedChanges(replica, changes, section, entry)
   }
 
   /** Settles an unsent record against the server's version of it. */

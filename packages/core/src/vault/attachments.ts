@@ -45,7 +45,7 @@ export async function storeAttachment(
     addedAt: clock.now(),
     occurrenceDate: edit.occurrenceDate,
   }
-  return { id: recordId, parentId: edit.parentId, type: 'attachment', fields, seen: null }
+  return { id: recordId, parentId: edit.parentId, type: 'attachment', fields, seen: null, original: edit.original }
 }
 
 export async function readFile(

@@ -5,6 +5,8 @@ import {
   isTakenOff,
   putBack,
   UNLOADED_CONTENT,
+  type Attach,
+  type Change,
   type Edit,
   type Item,
   type Put,
@@ -43,7 +45,7 @@ export async function readStanding(vault: Vault, item: Item): Promise<Standing> 
 }
 
 /** Merges the refused fields into the item, as if they had just been saved from a form that was open all along. */
-function applyTo(current: Item, { item, before }: RefusalNotice): Edit {
+function applyTo(current: Item, { item, before }: RefusalNotice): Put | Change {
   const { id, parentId } = current
   const { firstId } = current.data
   if (!before)
@@ -52,7 +54,7 @@ function applyTo(current: Item, { item, before }: RefusalNotice): Edit {
   return putBack(seen, { data: { ...item.data, firstId } })
 }
 
-async function addUnder(vault: Vault, parent: Pick<Item, 'id' | 'data'>, item: Item): Promise<Edit> {
+async function addUnder(vault: Vault, parent: Pick<Item, 'id' | 'data'>, item: Item): Promise<Put | Attach> {
   if (item.type !== 'attachment') {
     const id = idUnder(parent, item) ?? vault.newId()
     return { op: 'put', id, parentId: parent.id, type: item.type, data: { ...item.data, firstId: undefined } } as Put
@@ -61,6 +63,14 @@ async function addUnder(vault: Vault, parent: Pick<Item, 'id' | 'data'>, item: I
   const bytes = await vault.readFile(item, 'file')
   const thumbnail = item.data.thumbnail && (await vault.readFile(item, 'thumbnail'))
   return { op: 'attach', parentId: parent.id, occurrenceDate, file: { kind, fileName, mimeType, bytes, thumbnail } }
+}
+
+async function editFor(
+  vault: Vault,
+  notice: RefusalNotice,
+  { current, parent }: Standing
+): Promise<Put | Change | Attach | undefined> {
+  return current ? applyTo(current, notice) : parent && addUnder(vault, parent, notice.item)
 }
 
 async function addAsNew(vault: Vault, item: Item, children: Item[]): Promise<Edit[]> {
@@ -81,12 +91,30 @@ export async function saveAgain(vault: Vault, noticeId: string): Promise<void> {
   const notice = refused.find(({ id }) => id === noticeId)
   if (!notice) throw new VaultError('gone')
   const { item } = notice
-  const { current, parent, action } = await readStanding(vault, item)
-  if (!action) throw new VaultError('gone')
+  const standing = await readStanding(vault, item)
+  if (!standing.action) throw new VaultError('gone')
 
-  const along = action === 'saveAsNew' ? refused.filter((other) => other.item.parentId === item.id) : []
+  const along = standing.action === 'saveAsNew' ? refused.filter((other) => other.item.parentId === item.id) : []
   const children = along.map((other) => other.item)
-  const edit = current ? applyTo(current, notice) : parent && (await addUnder(vault, parent, item))
+  const edit = await editFor(vault, notice, standing)
   await vault.save(item.sectionId, edit ? [edit] : await addAsNew(vault, item, children))
   await vault.dismissNotice(noticeId, ...along.map(({ id }) => id))
+}
+
+/**
+ * Applies a change that met a deletion, if its item is back or if it was itself the Undo of taking something off. Nobody
+ * has looked at it again, so it keeps its author and its time. It resolves with whether it did.
+ */
+export async function saveIfDeletionIsUndone(vault: Vault, notice: RefusalNotice): Promise<boolean> {
+  const { item, before } = notice
+  const standing = await readStanding(vault, item)
+  const { current, parent, action } = standing
+  const isBack = current !== undefined || (parent !== undefined && parent.id !== item.parentId)
+  const wasUndo = before !== undefined && isTakenOff(before) && !isTakenOff(item)
+  if (!action || !(isBack || wasUndo)) return false
+
+  const edit = isBack && (await editFor(vault, notice, standing))
+  await vault.save(item.sectionId, [edit ? { ...edit, original: item } : { op: 'reattach', child: item }])
+  await vault.dismissNotice(notice.id)
+  return true
 }

@@ -1,7 +1,8 @@
-import { putBack, rulesOf, type Edit } from '../items'
+import { isTakenOff, putBack, rulesOf, type Edit } from '../items'
 import type { Written } from './writes'
 
 function undoOfWrite({ before, after }: Written): Edit[] {
+  if (before && !isTakenOff(before) && isTakenOff(after)) return [{ op: 'reattach', child: after }]
   if (before) return before.isConflictCopy ? [] : [putBack(after, before)]
   if (after.type === 'attachment') return [{ op: 'detach', attachment: after }]
   const data = rulesOf(after.type).blank?.(after.data)

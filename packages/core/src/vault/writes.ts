@@ -1,20 +1,21 @@
 import { deriveId, mayWrite } from '@tendfold/api'
 import { readDescendants, readRecords, type CachedRecord } from '../cache'
-import { randomId } from '../crypto'
 import {
   merge,
   revisedVersion,
   rulesOf,
   sameValue,
+  versionOf,
+  type Authorship,
   type Fields,
   type Item,
   type ItemType,
   type Merged,
-  type Stamp,
+  type Version,
 } from '../items'
 import { inBatches } from '../pacing'
 import {
-  serverNow,
+  newStamp,
   nextVersion,
   openEntry,
   queued,
@@ -39,8 +40,11 @@ export type Write =
       fields: Fields
       /** The fields as the user saw them, or null if they take the record for new. */
       seen: Fields | null
+      /** The earlier save that this repeats, and the version that it was made from. */
+      original?: Authorship
+      base?: Version
     }
-type ItemWrite = Exclude<Write, { deleted: true }>
+export type ItemWrite = Exclude<Write, { deleted: true }>
 
 /** An item as a save found it, and as it left it. `before` is absent for a new one. */
 export interface Written {
@@ -72,26 +76,24 @@ async function queueItem(
   write: ItemWrite,
   previous?: CachedRecord
 ): Promise<Written | undefined> {
-  const { id, parentId, type, fields, seen } = write
+  const { id, parentId, type, fields, seen, original, base } = write
   const queue = (merged: Merged): Promise<Item> =>
     queueMerged(replica, changes, section, { id, parentId, type, previous }, merged)
-  const by = { accountId: replica.identity.accountId, name: replica.store.getState().settings.ownName }
-  const at = serverNow(replica)
-
+  const stamp = newStamp(replica)
   const current = previous && (await openEntry(replica, section, previous))
   if (current?.type === 'unreadable' && seen) throw new VaultError('newerFormat')
   const before = current && current.type !== 'unreadable' ? current : undefined
+  const asWritten = (data: Fields): Version => versionOf({ editedBy: stamp.by, editedAt: stamp.at, ...original, data })
   if (before?.type !== type) {
-    const data = salted(section, write, asStored(fields))
-    return { before, after: await queue({ version: { data, editedBy: by, editedAt: at }, lost: [] }) }
+    return { before, after: await queue({ version: asWritten(salted(section, write, asStored(fields))), lost: [] }) }
   }
 
-  const { version, lost } = mergeInto(before, write)
+  const { version, lost } = original ? merge(type, base, asWritten(asStored(fields)), before) : mergeInto(before, write)
   const data = salted(section, write, asStored(version.data), before)
-  if (sameValue(data, before.data)) return undefined
-  // The id only has to tell this save from the other saves of one item, so a short one will do.
-  const stamp: Stamp = { by, at, id: randomId(replica.services.cipher).slice(0, 8) }
-  return { before, after: await queue({ version: revisedVersion(type, before, data, stamp), lost }) }
+  // A repeated save that lost to a later one changes nothing, but is still kept as a conflict copy.
+  if (sameValue(data, before.data) && !(original && lost.length > 0)) return undefined
+  const stamped = original ? { ...version, data } : revisedVersion(type, before, data, stamp)
+  return { before, after: await queue({ version: stamped, lost }) }
 }
 
 function combineById(writes: Write[]): Map<string, Write> {

@@ -127,3 +127,12 @@ it.each([
 ])('tells what one person did to one date, case %#', (line, words) => {
   expect(told(line)).toBe(`${words} | For Friday, January 8`)
 })
+
+it('says who a dispute is with, and gives neither value', () => {
+  const copy = record('account', { ...account.data, password: 'tulip' })
+  const dispute = { type: 'dispute', by, item: account, record: account, copy, groups: ['password'] }
+  expect(told(dispute)).toBe(
+    'Harbor Bank has two versions | Maria and you changed the same thing. Check which is right.'
+  )
+  expect(summarizeNews(dispute)).toBe('Maria and you both changed Harbor Bank')
+})

@@ -1,14 +1,15 @@
 import { deriveId, type LiveRecord } from '@tendfold/api'
 import { readDeletedWith, readRecords, type CachedRecord } from '../../cache'
 import { VaultError } from '../../errors'
-import { fitsInRecord, followId, keptStampsOf, versionOf, groupBy, idUnder, restoredIdOf, type Item } from '../../items'
+import { followId, groupBy, idUnder, keptStampsOf, restoredIdOf, revisedVersion, type Item } from '../../items'
 import {
   contentOf,
   entryOf,
   metaOf,
+  newStamp,
   openVersion,
+  payloadOf,
   sealPayload,
-  serverNow,
   type Changeset,
   type LocalSection,
   type Replica,
@@ -24,17 +25,16 @@ async function queueCopy(
   item: Item,
   place: Pick<LiveRecord, 'id' | 'parentId'>
 ): Promise<void> {
-  const now = serverNow(replica)
-  const me = { accountId: replica.identity.accountId, name: replica.store.getState().settings.ownName }
+  const stamp = newStamp(replica)
   const { id, type, writeId, isConflictCopy } = item
-  // The user brings the item back, and each field keeps its own author.
-  const restored = { data: { firstId: id, ...item.data }, editedBy: me, editedAt: now, stamps: keptStampsOf(item) }
-  const payload = { type, ...(isConflictCopy ? versionOf(item) : restored) }
-  if (!fitsInRecord(type, payload)) delete payload.stamps
+  // Each field keeps its own author, and the stamp of `firstId` says who brought the item back.
+  const stamps = { ...keptStampsOf(item), firstId: stamp }
+  const restored = { data: { firstId: id, ...item.data }, editedBy: stamp.by, editedAt: stamp.at, stamps }
+  const payload = payloadOf(type, isConflictCopy ? item : restored)
   const address = { ...place, kind: isConflictCopy ? 'conflict' : 'item' } as const
   // The write's id is derived too. A second phone's restore is then a write that the server knows, and cannot undo
   // what was changed after the first.
-  const version = { writeId: deriveId('restored write', writeId), bases: [], updatedAt: now }
+  const version = { writeId: deriveId('restored write', writeId), bases: [], updatedAt: stamp.at }
   const record = { ...address, ...version, ...(await sealPayload(replica, section, address, payload)) }
   const cached: CachedRecord = { record, state: 'queued', confirmed: null }
   changes.putRecord(section, cached, entryOf(metaOf(section, cached), payload))
@@ -47,13 +47,14 @@ async function queueCopy(
 
 /**
  * Brings a deleted record back with all that went with it, and gives it, unless it was back already. Its section must
- * be decrypted.
+ * be decrypted. An editor's phone keeps nothing that was deleted, so there the caller must give `lastVersion`.
  */
 export async function restoreDeleted(
   replica: Replica,
   changes: Changeset,
   section: LocalSection,
-  deletedId: string
+  deletedId: string,
+  lastVersion?: Item
 ): Promise<Item | undefined> {
   const { database } = replica.services
   const restoredId = restoredIdOf(deletedId)
@@ -62,7 +63,7 @@ export async function restoreDeleted(
   const rows = await readDeletedWith(database, section.id, [deletedId])
   const opened = await Promise.all(rows.map(({ record }) => openVersion(replica, section, record)))
   const items = opened.filter((item) => item !== undefined)
-  const root = items.find(({ id }) => id === deletedId)
+  const root = items.find(({ id }) => id === deletedId) ?? lastVersion
   const parentId = root?.parentId && followId(contentOf(section), root.parentId)?.id
   if (!root || parentId === undefined) throw new VaultError('gone')
 
@@ -76,7 +77,8 @@ export async function restoreDeleted(
     }
   }
   const { removed, ...data } = root.data
-  await restore({ ...root, data } as Item, { id: restoredId, parentId })
+  const { stamps } = revisedVersion(root.type, root, data, newStamp(replica))
+  await restore({ ...root, data, stamps } as Item, { id: restoredId, parentId })
   changes.dropNotices(isAboutDeleted(items.map(({ id }) => id)))
   return { ...root, id: restoredId, parentId }
 }

@@ -1,14 +1,9 @@
 import { isTakenOff, memoize, UNLOADED_CONTENT, type Edit, type SectionContent } from '../../items'
-import { readStanding, saveAgain } from '../saveAgain'
+import { saveIfDeletionIsUndone } from '../saveAgain'
 import type { Vault } from '../vault'
 
 /** A step that fails, as while a file is still on its way, is tried again after the next sync. */
-function succeeds(step: Promise<unknown>): Promise<boolean> {
-  return step.then(
-    () => true,
-    () => false
-  )
-}
+const notYet = (): boolean => false
 
 const deletionsOfTakenOff = memoize((content: SectionContent): Edit[] =>
   [...content.entries.values()].filter(isTakenOff).map((item) => ({ op: 'delete', item }))
@@ -18,7 +13,7 @@ async function deleteTakenOff(vault: Vault): Promise<boolean> {
   let hasSaved = false
   for (const { id, role } of Object.values(vault.store.getState().sections)) {
     const edits = role === 'owner' ? deletionsOfTakenOff(vault.store.getState().contents[id] ?? UNLOADED_CONTENT) : []
-    if (edits.length > 0 && (await succeeds(vault.save(id, edits)))) hasSaved = true
+    if (edits.length > 0 && (await vault.save(id, edits).catch(notYet))) hasSaved = true
   }
   return hasSaved
 }
@@ -28,9 +23,7 @@ async function followRestored(vault: Vault): Promise<boolean> {
   let hasSaved = false
   for (const notice of vault.store.getState().notices) {
     if (notice.type !== 'refused' || (notice.reason !== 'deleted' && notice.reason !== 'deletedHere')) continue
-    const { current, parent, action } = await readStanding(vault, notice.item)
-    const isBack = current !== undefined || (parent !== undefined && parent.id !== notice.item.parentId)
-    if (action && isBack && (await succeeds(saveAgain(vault, notice.id)))) hasSaved = true
+    if (await saveIfDeletionIsUndone(vault, notice).catch(notYet)) hasSaved = true
   }
   return hasSaved
 }
