@@ -1,6 +1,7 @@
 import {
   fieldsOf,
   findKindItem,
+  followId,
   itemDraftOf,
   KINDS,
   revisedData,
@@ -59,8 +60,10 @@ function ItemForm({ open, kind, seen, prefill }: ItemFormProps): ReactElement {
     ...prefill,
     attachments: NO_ATTACHMENT_CHANGES,
   })
-  const edited = seen && content.entries.has(seen.id) ? seen : undefined
-  const id = edited?.id ?? newId
+  // An item that is deleted and restored while the form is open has a new id, and must not be added a second time.
+  const current = seen && (content.entries.get(seen.id) ?? followId(content, seen.id))
+  const edited = current && seen
+  const id = current?.id ?? newId
   const firstToFill = fieldsOf(kind).find(({ name, required }) => required && initialValues[name] === '')
 
   async function save(values: Values): Promise<() => void> {
@@ -68,16 +71,16 @@ function ItemForm({ open, kind, seen, prefill }: ItemFormProps): ReactElement {
     const files = attachmentEdits(values.attachments, id)
     const dates = KINDS[kind].dates?.(data)
     const canRing = !!dates?.due && dates.reminderMinutes.length > 0
+    const detail = { sectionId: section.id, itemId: id }
     if (edited) {
       const saved = await vault.save(section.id, [change(edited, data), ...files])
       if (saved.undo.length > 0) offerUndo(saved, t('form.saved'))
       if (canRing) allowReminders()
-      return navigation.goBack
+      return id === edited.id ? navigation.goBack : () => navigation.popTo('ItemDetail', detail)
     }
     const put = { op: 'put', id, type: kind, data: { ...seen?.data, ...data } } as Put
     await vault.save(section.id, [put, ...files.filter(({ op }) => op === 'attach')])
     if (canRing) allowReminders()
-    const detail = { sectionId: section.id, itemId: id }
     return () => (seen ? navigation.popTo('ItemDetail', detail) : navigation.replace('ItemDetail', detail))
   }
 
