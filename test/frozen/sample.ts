@@ -49,5 +49,7 @@ export async function readWhole({ vault }: Device) {
     }
   }
   for (const relative of vault.store.getState().relatives) whole[relative.id] = relative
-  return JSON.parse(JSON.stringify(whole))
+  // A sample lists participants as 0.1.0 showed them, without their accounts.
+  const asListed = (key, value) => (key === 'participants' ? value.map(({ accountId, ...shown }) => shown) : value)
+  return JSON.parse(JSON.stringify(whole, asListed))
 }
