@@ -21,13 +21,14 @@ export async function answerCheck(phone: Phone, passed: boolean) {
 /** Turns the lock on, fails the check to show and to copy the password in `note`, and then passes it. */
 export async function expectPasswordBehindCheck(phone: Phone, note: Locator, password: string) {
   await setLock(phone, 300)
+  // A notice lists the refused password first, and then the one that still holds.
   for (const name of ['Show: Password', 'Copy: Password']) {
-    await note.getByRole('button', { name }).click()
+    await note.getByRole('button', { name }).first().click()
     await answerCheck(phone, false)
   }
   await expect(note).not.toContainText(password)
   expect(await phone.clipboard()).toBe('')
-  await note.getByRole('button', { name: 'Show: Password' }).click()
+  await note.getByRole('button', { name: 'Show: Password' }).first().click()
   await answerCheck(phone, true)
   await expect(note).toContainText(password)
 }
