@@ -30,7 +30,9 @@ export function VisitEntryRow({ entry, under }: EntryRowProps<VisitEntry>): Reac
       tone={isRoutine(entry) ? 'neutral' : 'calendar'}
       title={entry.title}
       titleInk={status === 'scheduled' && entry.endAt > viewpoint.now ? 'title' : 'muted'}
-      subtitle={joinParts(relative.displayName, when, yours, until, driver)}
+      subtitle={[joinParts(relative.displayName, when, yours, until), driver]
+        .filter(Boolean)
+        .join(under ? ' · ' : '\n')}
       unseen={useHasUnseen(entry.item.id, occurrence)}
       onPress={useOpenOccurrence(occurrence)}
     >

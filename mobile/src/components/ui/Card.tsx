@@ -80,8 +80,8 @@ const useStyles = themedStyles((colors) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    marginTop: -space.xs,
-    marginBottom: -space.sm,
+    // The button is taller than a heading, and must not push the card down.
+    marginVertical: -space.sm,
   },
   besideAction: { marginBottom: space.sm },
   divided: { borderTopWidth: 1, borderTopColor: colors.border },

@@ -27,5 +27,4 @@ export { endSeriesBefore, nextVisitOf, visitsStoppedFrom } from './editing/stopS
 
 export type { CalendarWords } from './heldCalendars'
 
-export * from './views/comingUp'
 export * from './views/month'
