@@ -33,7 +33,8 @@ function caughtUpToday(held: DatedSection, now: number): ItemEntry[] {
   const clock = clockOf(held, now)
   const midnight = instantOf(clock.day, '00:00', held.relative.timeZone)
   return [...seriesIn(held.content).values()].flatMap((series) => {
-    const day = series.dates.progressOn ? series.dates.due?.day : series.turns.lastSettledDate
+    const { dates, turns } = series
+    const day = dates.progressOn ? dates.due?.day : turns.lastSettledAt >= midnight && turns.lastSettledDate
     if (!day || day >= clock.day) return []
     const { status, doneAt = 0 } = series.progressOn(day) ?? {}
     return status === 'done' && doneAt >= midnight ? [itemEntry(held, series, day, clock)].filter(isListed) : []

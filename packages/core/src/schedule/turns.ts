@@ -13,11 +13,12 @@ export class Turns {
   readonly days: Rule
   /** The former repeats that still count. One that was changed before anyone had used it was only a mistake. */
   readonly former: readonly FormerRepeat[]
-  /** The date that was ticked or skipped most recently. */
+  /** The date that was ticked or skipped most recently, and when that was. */
   readonly lastSettledDate?: Day
+  readonly lastSettledAt: number = 0
   /** The dates whose turn is open, because they were only taken or a tick was taken back, in order. */
   readonly openDates: Day[]
-  private readonly byDate = new Map<Day, Turn>()
+  private index?: Map<Day, Turn>
   private readonly lastDate: Day = DAWN
   private readonly furthestReach: Day = DAWN
 
@@ -29,12 +30,8 @@ export class Turns {
     const open = new Set<Day>()
     const outdated: Turn[] = []
     let firstUsedRepeat = Infinity
-    let lastDoneAt = 0
     for (const turn of all) {
       const { originalDate, status, doneAt = 0, repeatNumber = 0 } = turn.data
-      // A date has two turns only if two phones gave its item different salts. Every phone must pick the same one.
-      const twin = this.byDate.get(originalDate)
-      if (!twin || turn.id > twin.id) this.byDate.set(originalDate, turn)
       if (originalDate > this.lastDate) this.lastDate = originalDate
       if (repeatNumber < formerRepeats.length) outdated.push(turn)
       if (status === 'open') {
@@ -44,8 +41,8 @@ export class Turns {
       const reach = this.reachOf(turn)
       if (reach > this.furthestReach) this.furthestReach = reach
       if (repeatNumber < firstUsedRepeat) firstUsedRepeat = repeatNumber
-      if (doneAt < lastDoneAt) continue
-      lastDoneAt = doneAt
+      if (doneAt < this.lastSettledAt) continue
+      this.lastSettledAt = doneAt
       this.lastSettledDate = originalDate
     }
     this.former = formerRepeats.filter(
@@ -63,6 +60,18 @@ export class Turns {
       open.add(day)
     }
     this.openDates = [...open].filter((day) => this.on(day)?.data.status === 'open').sort()
+  }
+
+  /** Built when first needed, since most questions are about dates that come after the last turn. */
+  private get byDate(): Map<Day, Turn> {
+    if (this.index) return this.index
+    this.index = new Map()
+    for (const turn of this.all) {
+      // A date has two turns only if two phones gave its item different salts. Every phone must pick the same one.
+      const twin = this.index.get(turn.data.originalDate)
+      if (!twin || turn.id > twin.id) this.index.set(turn.data.originalDate, turn)
+    }
+    return this.index
   }
 
   /** A date that was paid ahead, skipped or taken stays so when new days move it within its week or month. */
@@ -96,7 +105,7 @@ export class Turns {
   }
 
   on(day: Day): Turn | undefined {
-    return this.byDate.get(day)
+    return day > this.lastDate ? undefined : this.byDate.get(day)
   }
 
   /** The dates after this day that have a turn, in order. The item may no longer be due on some of them. */
