@@ -3,7 +3,8 @@ import { deriveId } from '@tendfold/api'
 import { draftOf, findOccurrence, moveStart, scopesFor, planRevision } from '@tendfold/core/calendar'
 import { part } from '../content'
 import type { Phone } from '../../../watch/__tests__/phone'
-import { MINUTE, dayAfter, pass, revise, utcDay, type Data, type PhoneModel, type Visit } from './model'
+import { MINUTE, dayAfter, utcDay } from './clocks'
+import { pass, revise, type Data, type PhoneModel, type Visit } from './model'
 
 export interface Side {
   phone: Phone
@@ -14,15 +15,17 @@ export const ZONES = { Ruth: 'America/New_York', Walter: 'Pacific/Auckland' }
 /** More weeks of an endless series than a story can come near. */
 const MODELLED_WEEKS = 110
 
+export async function syncSide({ phone, model }: Side, server: Data) {
+  await phone.sync()
+  pass(model.data, server)
+  pass(server, model.data)
+  model.catchUp()
+}
+
 export function actionsOn({ phone, model }: Side, other: Side, server: Data, stepNumber: number) {
   const pick = (which: number, among = model.live()) => among[which % among.length]?.[0]
 
-  async function sync(side: Side = { phone, model }) {
-    await side.phone.sync()
-    pass(side.model.data, server)
-    pass(server, side.model.data)
-    side.model.catchUp()
-  }
+  const sync = (side: Side = { phone, model }) => syncSide(side, server)
 
   /** Syncs first only if the other device has changed this very appointment: conflicts have tests of their own. */
   async function open(id: string | undefined, near = 0) {
@@ -60,7 +63,7 @@ export function actionsOn({ phone, model }: Side, other: Side, server: Data, ste
     sync: () => sync(),
     relaunch: () => phone.relaunch(),
     renumber: () => phone.calendar.renumber(),
-    travel: ({ zone }) => (phone.device.timeZone = zone),
+    travel: ({ zone }) => (phone.device.timeZone = model.zone = zone),
     clock({ minutes }) {
       model.setClock((phone.device.now += minutes * MINUTE))
       phone.notifier.fireDue()

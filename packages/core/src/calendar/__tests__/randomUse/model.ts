@@ -1,7 +1,6 @@
 // What a phone should hold, worked out the slow and plain way. It imports nothing from the app.
-export const MINUTE = 60_000
-const HOUR = 60 * MINUTE
-const DAY = 24 * HOUR
+import { HOUR, MINUTE, clockAt, dayAfter, instantOf, utcDay } from './clocks'
+import { isLeft, statesOf, usualOffsets, type DatedItem } from './datedModel'
 
 export interface Visit {
   day: string
@@ -22,16 +21,18 @@ export interface Appointment {
 
 export interface Data {
   appointments: Map<string, Appointment>
+  items: Map<string, DatedItem>
   deletedRelatives: Set<string>
 }
 
-export const noData = (): Data => ({ appointments: new Map(), deletedRelatives: new Set() })
+export const noData = (): Data => ({ appointments: new Map(), items: new Map(), deletedRelatives: new Set() })
 
 export function pass(from: Data, to: Data) {
   for (const name of from.deletedRelatives) to.deletedRelatives.add(name)
-  for (const [id, appointment] of from.appointments) {
-    if (appointment.version > (to.appointments.get(id)?.version ?? -1))
-      to.appointments.set(id, structuredClone(appointment))
+  for (const table of ['appointments', 'items']) {
+    for (const [id, row] of from[table]) {
+      if (row.version > (to[table].get(id)?.version ?? -1)) to[table].set(id, structuredClone(row))
+    }
   }
 }
 
@@ -49,38 +50,18 @@ export function revise({ visits }: Appointment, date: string, patch: Partial<Vis
   edited.own = 'day' in own || 'time' in own ? { ...own, day: wanted.day, time: wanted.time } : own
 }
 
-export const utcDay = (instant: number) => new Date(instant).toISOString().slice(0, 10)
-export const dayAfter = (day: string, count: number) => utcDay(Date.parse(day) + count * DAY)
-
-const formats = new Map<string, Intl.DateTimeFormat>()
-const instants = new Map<string, number>()
-
-/** Tries every half hour until the zone's clocks show the time. One that they skip is taken an hour on. */
-function instantOf(day: string, time: string, timeZone: string) {
-  const key = `${day} ${time} ${timeZone}`
-  if (instants.has(key)) return instants.get(key)!
-  if (!formats.has(timeZone)) {
-    formats.set(timeZone, new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' }))
-  }
-  for (const wall of [0, HOUR].map((later) => Date.parse(`${day}T${time}Z`) + later)) {
-    const text = new Date(wall).toISOString().slice(0, 16).replace('T', ' ')
-    for (let at = wall - 13 * HOUR; at <= wall + 8 * HOUR; at += HOUR / 2) {
-      if (formats.get(timeZone)!.format(at) === text) return instants.set(key, at).get(key)!
-    }
-  }
-  throw new Error(`No clock shows ${key}`)
-}
-
 interface Ring {
   key: string
   at: number
   start: number
+  isVisit?: boolean
   title: string
 }
 
 export class PhoneModel {
   data = noData()
   names = false
+  zone = 'America/New_York'
   ownOffsets: Record<string, number[]> = {}
   calendarId = 'home'
   /** By appointment id, or by relative's name. */
@@ -96,9 +77,16 @@ export class PhoneModel {
   constructor(public now: number) {}
 
   live() {
-    const { appointments, deletedRelatives } = this.data
-    return [...appointments].filter(
-      ([, { version, relative }]) => version < Infinity && !deletedRelatives.has(relative)
+    return this.undeleted(this.data.appointments)
+  }
+
+  liveItems() {
+    return this.undeleted(this.data.items)
+  }
+
+  private undeleted<Row extends Appointment | DatedItem>(table: Map<string, Row>) {
+    return [...table].filter(
+      ([, { version, relative }]) => version < Infinity && !this.data.deletedRelatives.has(relative)
     )
   }
 
@@ -130,6 +118,7 @@ export class PhoneModel {
           id,
           key: `${id}/${date}`,
           relative,
+          zone,
           day,
           time,
           title,
@@ -143,32 +132,61 @@ export class PhoneModel {
     )
   }
 
+  /** The dates of tasks, bills and papers, in the shape of visits. */
+  private dues() {
+    return this.liveItems().flatMap(([id, item]) =>
+      statesOf(item, this.now).map((date) => ({
+        ...item,
+        id,
+        key: `${id}/${date.day}`,
+        day: date.day,
+        start: instantOf(date.day, item.time ?? '09:00', item.zone),
+        offsets: usualOffsets(item),
+        off: !isLeft(date),
+      }))
+    )
+  }
+
+  /** Whole days keep the time of day. With no time it is 9:00, the phone's own if the relative's is night there. */
+  private ringTime({ day, time, zone, start }, minutes: number, phoneZone: string) {
+    const [days, elapsed] = minutes % 1440 === 0 ? [minutes / 1440, 0] : [0, minutes * MINUTE]
+    const ringDay = dayAfter(day, -days)
+    if (time) return days === 0 ? start - elapsed : instantOf(ringDay, clockAt(start, zone).slice(11), zone)
+    const hour = Number(clockAt(instantOf(ringDay, '09:00', zone), phoneZone).slice(11, 13))
+    return instantOf(ringDay, '09:00', hour >= 22 || hour < 7 ? phoneZone : zone) - elapsed
+  }
+
   private remind(visits: ReturnType<PhoneModel['visits']>) {
     const { now } = this
     const ahead: Ring[] = []
-    for (const { id, key, relative, start, off, ...visit } of visits) {
-      const expecting = this.heard.filter((ring) => ring.key === key && ring.start > now)
+    for (const entry of [...visits, ...this.dues()]) {
+      const { id, key, relative, zone, start, off } = entry
+      const heard = this.heard.filter((ring) => ring.key === key)
+      const expecting = heard.filter((ring) => ring.start > now)
       for (const ring of expecting) ring.start = Math.max(ring.start, start)
-      const offsets = off ? [] : (this.ownOffsets[id] ?? visit.offsets)
-      const title = this.names ? `${visit.title} – ${relative}` : 'Upcoming appointment'
-      const times = offsets.map((minutes) => start - minutes * MINUTE).filter((at) => at > now)
-      ahead.push(...times.map((at) => ({ key, at, start, title })))
+      const offsets = off ? [] : (this.ownOffsets[id] ?? entry.offsets)
+      const isVisit = !('kind' in entry)
+      const privateTitle = isVisit ? 'Upcoming appointment' : 'Something is due'
+      const ring = { key, start, isVisit, title: this.names ? `${entry.title} – ${relative}` : privateTitle }
+      const times = offsets
+        // What rang at the relative's 9:00 does not ring again at the phone's after a journey.
+        .filter((minutes) => !heard.some(({ at }) => at === this.ringTime(entry, minutes, zone)))
+        .map((minutes) => this.ringTime(entry, minutes, this.zone))
+        .filter((at) => at > now)
+      ahead.push(...times.map((at) => ({ ...ring, at })))
       const isOwed = offsets.length > 0 && times.length === 0 && start > now
-      if (isOwed && !expecting.some((ring) => ring.start === start)) ahead.push({ key, at: now, start, title })
+      if (isOwed && !expecting.some((each) => each.start === start)) ahead.push({ ...ring, at: now })
     }
     ahead.sort((one, other) => one.at - other.at || one.start - other.start || (one.key < other.key ? -1 : 1))
     const owed = ahead.splice(0, ahead.filter(({ at }) => at === now).length)
     this.ring(owed.slice(0, 20))
     this.heard.push(...owed.slice(20))
-    this.waiting = ahead.slice(0, 60)
-    if (ahead.length > 60) {
-      this.waiting.push({
-        key: '',
-        at: ahead[59]!.at + MINUTE,
-        start: 0,
-        title: 'Open Tendfold to keep reminders coming',
-      })
-    }
+    const reserved = ahead.filter(({ isVisit }) => isVisit).slice(0, 25)
+    this.waiting = [...new Set([...reserved, ...ahead])].slice(0, 60)
+    const gap = ahead.findIndex((ring) => !this.waiting.includes(ring))
+    if (gap < 0) return
+    const at = Math.min(ahead[gap]!.at, ahead[gap - 1]!.at + MINUTE)
+    this.waiting.push({ key: '', at, start: 0, title: 'Open Tendfold to keep reminders coming' })
   }
 
   private copy(visits: ReturnType<PhoneModel['visits']>) {

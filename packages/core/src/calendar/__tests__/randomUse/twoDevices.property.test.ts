@@ -1,17 +1,42 @@
+import { familyEntriesIn } from '@tendfold/core/schedule'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { createFakeRoutes } from '../../../../../../test/fakes/routes'
+import { itemOn } from '../../../schedule/__tests__/household'
 import { openPhone } from '../../../watch/__tests__/phone'
 import { actionsOn, type Side, ZONES } from './actions'
+import { dayAfter, utcDay } from './clocks'
+import { datedActionsOn } from './datedActions'
+import { isLeft, statesOf } from './datedModel'
 import { PhoneModel, noData } from './model'
 import { stories } from './steps'
 
 /** Each is a few days before clocks change in New York or Auckland. */
 const beginnings = fc.constantFrom('2027-03-11', '2027-03-31', '2027-09-22', '2027-11-04')
 
+/** The family calendar's tasks, bills and papers around today, and the date that each one's row shows. */
+function expectSameDates({ phone, model }: Side, label: string) {
+  const [firstDay, lastDay] = [dayAfter(utcDay(model.now), -21), dayAfter(utcDay(model.now), 10)]
+  const shown = familyEntriesIn(phone.device.vault.store.getState(), { firstDay, lastDay }, model.now)
+  const items = model.liveItems().map(([id, item]) => ({ ...item, id, dates: statesOf(item, model.now) }))
+  const found = {
+    dates: shown
+      .flatMap(({ sort, key, state, responsible }) => (sort === 'visit' ? [] : `${key} ${state} ${responsible?.name}`))
+      .sort(),
+    rows: items.map(({ id, kind, relative }) => itemOn(phone, kind, id, relative).entry()?.day),
+  }
+  const expected = items.flatMap(({ id, dates }) =>
+    dates.flatMap(({ day, state, taker }) =>
+      day >= firstDay && day <= lastDay ? `${id}/${day} ${state} ${taker}` : []
+    )
+  )
+  expect(found, label).toEqual({ dates: expected.sort(), rows: items.map(({ dates }) => dates.find(isLeft)?.day) })
+}
+
 async function expectAgreement({ phone, model }: Side, label: string) {
   await phone.watch.reconcile()
   model.catchUp()
+  expectSameDates({ phone, model }, label)
   const lines = (rings: { at: number; title: string }[]) =>
     rings.map(({ at, title }) => `${new Date(at).toISOString()} ${title}`).sort()
   const targets = await Promise.all(phone.notifier.waiting.map(({ id }) => phone.watch.targetOf(id)))
@@ -22,7 +47,9 @@ async function expectAgreement({ phone, model }: Side, label: string) {
       .sort()
   const found = {
     waiting: lines(phone.notifier.waiting),
-    targets: targets.map((target) => (target ? `${target.appointmentId}/${target.originalDate}` : '')).sort(),
+    targets: targets
+      .map((target) => (target ? `${target.appointmentId ?? target.itemId}/${target.originalDate}` : ''))
+      .sort(),
     rung: lines(phone.notifier.rung),
     events: { home: eventsIn('home'), family: eventsIn('family') },
     status: phone.status(),
@@ -52,7 +79,8 @@ test('after each random edit, sync, clock change or setting, two devices hold ju
         await phone.set({ calendarId: 'home', copyRelatives: { [phone.relative().id]: (model.copied.Ruth = true) } })
       }
       for (const [index, step] of story.entries()) {
-        await actionsOn(sides[step.on]!, sides[1 - step.on]!, server, index)[step.type](step)
+        const scene = [sides[step.on]!, sides[1 - step.on]!, server, index] as const
+        await { ...actionsOn(...scene), ...datedActionsOn(...scene) }[step.type](step)
         for (const side of sides) await expectAgreement(side, `After step ${index}, ${step.type}`)
       }
     } finally {
