@@ -100,6 +100,8 @@ export function actionsOn({ phone, model }: Side, other: Side, server: Data, ste
       if (!at) return
       const { usual, own } = at.appointment.visits[at.date]!
       const patch = { day: dayAfter(own.day ?? usual.day, days) }
+      // A visit that was called off is booked again by a new date.
+      if (days !== 0) at.appointment.visits[at.date]!.off = false
       revise(at.appointment, at.date, patch, await saveForm(at.id, at.date, patch, 'one'))
     },
     async changeWeekday({ which, near, days }) {
