@@ -32,6 +32,9 @@ const NEWS_RULES: { [Type in ItemType]?: NewsRules<ItemData<Type>> } = {
   task: urgentOnceMine(
     ({ status, assigneeName, assigneeId }, isMe) => status !== 'done' && isMe(assigneeName, assigneeId)
   ),
+  turn: urgentOnceMine(
+    ({ status, takenBy }, isMe) => status === 'open' && !!takenBy && isMe(takenBy.name, takenBy.accountId)
+  ),
   medication: { isUrgent: () => true },
   medicationDeleted: NEVER_NEWS,
   dismissed: NEVER_NEWS,
