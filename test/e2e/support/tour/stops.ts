@@ -43,6 +43,15 @@ const changeThen = (action: string) => async (phone: Phone) => {
   await button(phone.page, action).click()
 }
 
+const repeatAs = (choice: string) => async ({ page }: Phone) => {
+  for (const name of ['Edit', /^Repeat:/, /^Repeat:/]) await button(page, name).click()
+  await page.getByRole('radio', { name: choice }).click()
+}
+
+async function saveForFollowing({ page }: Phone) {
+  for (const name of ['Save', /^This and following/]) await button(page, name).click()
+}
+
 async function scanPage(phone: Phone) {
   await attach(phone, 'Scan a document', await sampleJpeg(phone.page))
   await button(phone.page, /^Enlarge/).waitFor()
@@ -166,6 +175,8 @@ export const FAMILY_TOUR: Stop[] = [
     ['move', /^Move to another time/],
     ['stop series', /^Stop the series/],
     ['delete series', 'Delete the whole series'],
+    ['monthly repeat', repeatAs('Monthly'), ['weeks of the month', tap('radio', /^the (first|second|third|fourth) /)]],
+    ['no repeat', repeatAs('Does not repeat'), ['visits removed', saveForFollowing]],
     ['edit appointment', 'Edit',
       ['repeat', /^Repeat:/, ['repeat choice', /^Repeat:/]],
       ['contact choice', /^Contact:/, ['contact sheet', /^Add someone new/]],
