@@ -43,10 +43,12 @@ const changeThen = (action: string) => async (phone: Phone) => {
   await button(phone.page, action).click()
 }
 
-const repeatAs = (choice: string) => async ({ page }: Phone) => {
-  for (const name of ['Edit', /^Repeat:/, /^Repeat:/]) await button(page, name).click()
-  await page.getByRole('radio', { name: choice }).click()
-}
+const repeatAs =
+  (choice: string) =>
+  async ({ page }: Phone) => {
+    for (const name of ['Edit', /^Repeat:/, /^Repeat:/]) await button(page, name).click()
+    await page.getByRole('radio', { name: choice }).click()
+  }
 
 async function saveForFollowing({ page }: Phone) {
   for (const name of ['Save', /^This and following/]) await button(page, name).click()
