@@ -109,7 +109,9 @@ test('a form that is discarded turns no copying on', async ({ phone }) => {
   expect(await copiesOn(phone)).toEqual([])
 })
 
-test('a follow-up to a visit that is kept out stays out, and copies out of reach are said to remain', async ({ phone }) => {
+test('a follow-up to a visit that is kept out stays out, and copies out of reach are said to remain', async ({
+  phone,
+}) => {
   const { page } = phone
   const copySwitch = page.getByRole('switch', { name: COPY_SWITCH })
   await addAppointment(page, { Title: 'Eye exam', Date: '2027-01-11' })
