@@ -156,7 +156,7 @@ test('a bill needs only a payee, and one on autopay is never overdue', async ({ 
   await button(page, 'Save').click()
   await expect(page.getByRole('alert')).toHaveText(/Choose the date that it starts on/)
   await field(page, 'Due date').fill('2027-02-01')
-  const every = page.getByRole('textbox', { name: /months/i })
+  const every = field(page, 'Repeat every')
   await every.fill('0')
   await expect(page.getByRole('alert')).toHaveText(/from 1 to 999/)
   await every.fill('1')
