@@ -6,8 +6,9 @@ import { useNow } from '../../../hooks/useNow'
 import type { OpenSection } from '../../../hooks/useVault'
 import { t } from '../../../i18n'
 import { describeItem, ItemLineRow, wordVisitDay } from '../../items'
+import { ItemRemindersRow } from '../../reminders/RemindersRow'
 import { ConflictFrame } from '../../sync/ConflictFrame'
-import { Group, Row } from '../../ui'
+import { Card, Group, Row } from '../../ui'
 import { forSort } from './entryWords'
 import { TurnRow } from './TurnRow'
 
@@ -68,6 +69,11 @@ export function ItemDates({ item, open, now }: { item: KindItem; open: OpenSecti
       ))}
       {next?.repeat && (
         <DateList {...shared} list="coming" read={(count) => outstandingEntries(open, item, minute, count)} />
+      )}
+      {next && (next.repeat ?? next.day >= now.day) && (
+        <Card flush>
+          <ItemRemindersRow item={item} />
+        </Card>
       )}
       <DateList {...shared} list="history" read={(count) => settledEntries(open, item, minute, count)} />
     </>
