@@ -8,7 +8,7 @@ import {
   part,
 } from '../../../../../packages/core/src/calendar/__tests__/content'
 
-const ruth = { displayName: 'Ruth', timeZone: NEW_YORK, sections: { calendar: { id: 'section' } } }
+const ruth = { displayName: 'Ruth', timeZone: NEW_YORK, sections: { calendar: { id: 'section', kind: 'calendar' } } }
 
 function printedCalendar(section) {
   const report = describeProfile(ruth, { section }, { sections: ['calendar'] }, Date.parse('2027-01-12T12:00Z'))
