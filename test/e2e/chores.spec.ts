@@ -24,6 +24,7 @@ const ELECTRICITY = { Payee: 'Electricity', Amount: '$140', 'Due date': '2027-01
 test('a weekly chore and a monthly bill go through two months on two phones', async ({ phone: anna, openPhone }) => {
   test.slow()
   const sam = await openPhone('sam')
+  await sam.setPermission('notifications', 'granted')
   const goTo = (day: string) => Promise.all([anna, sam].map((phone) => phone.setClock(`2027-${day}T10:00:00-05:00`)))
   const tick = ({ page }: Phone) => page.getByRole('checkbox', { name: 'Done: Fill the pill box' })
   const chore = ({ page }: Phone) => row(page, 'Fill the pill box')

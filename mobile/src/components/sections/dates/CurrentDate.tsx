@@ -40,6 +40,8 @@ export function CurrentDate({ item, open, now }: { item: KindItem; open: OpenSec
         <>
           <Button
             icon="check"
+            // Once this month is paid, the same button stands for the next, and must not look as pressing.
+            look={entry.day > now.day ? 'outlined' : 'filled'}
             label={t('turns.markDone', forSort(entry))}
             savesAtOnce
             onPress={() => setStatus(entry, 'done')}
