@@ -6,8 +6,13 @@ const PHONE = { viewport: { width: 390, height: 844 }, colorScheme: 'dark' } as 
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, colorScheme: 'light' } as const
 const TABLET = { viewport: { width: 1024, height: 768 }, colorScheme: 'light' } as const
 
+/** Generous, so that a busy machine fails nothing. */
+const MS_PER_STOP = 15_000
+
+const countOf = (stops: Stop[]): number => stops.reduce((sum, [, , ...onward]) => sum + 1 + countOf(onward), 0)
+
 async function inspect(phone: Phone, stops: Stop[]) {
-  test.slow()
+  test.setTimeout(countOf(stops) * MS_PER_STOP)
   const faults: string[] = []
   const untoured = new Set((await phone.routes()).all)
   await walk(phone, stops, async (name) => {

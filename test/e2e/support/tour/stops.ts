@@ -144,6 +144,7 @@ export const FAMILY_TOUR: Stop[] = [
     ['emergency summary', /^Emergency summary/],
     ['search', /^Search/, ['search results', search('harbor')]],
     ['edit profile', 'Edit profile', ['delete profile', 'Delete profile']],
+    ['recently deleted', 'Recently deleted'],
     ['export', 'Export', ['export, refused', 'Export'], ['export ready', (phone) => exportWith(phone, 'harbor42x')]],
     ['upcoming', /^Calendar,/,
       ['past', tap('radio', 'Past')],
