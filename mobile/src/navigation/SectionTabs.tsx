@@ -7,11 +7,12 @@ import { useRelative } from '../hooks/useVault'
 import { useIsWide, useWidth, WidthContext } from '../hooks/useWidth'
 import { CalendarScreen } from '../screens/calendar/CalendarScreen'
 import { ItemListScreen } from '../screens/items/ItemListScreen'
-import type { ScreenProps } from './routes'
+import { MedicalLogScreen } from '../screens/medical/MedicalLogScreen'
+import type { MedicalLogPlace, ScreenProps } from './routes'
 import { SectionSideBar } from './SectionSideBar'
 import { SectionTabBar } from './SectionTabBar'
 
-const Tabs = createBottomTabNavigator<Record<SectionKind, undefined>>()
+const Tabs = createBottomTabNavigator<Record<SectionKind, MedicalLogPlace | undefined>>()
 
 export function SectionTabs({ route }: ScreenProps<'Sections'>): ReactElement | null {
   const relative = useRelative(route.params.profileId)
@@ -31,7 +32,10 @@ export function SectionTabs({ route }: ScreenProps<'Sections'>): ReactElement | 
       >
         {sections.map(({ id, kind }) => (
           <Tabs.Screen key={kind} name={kind}>
-            {() => (kind === 'calendar' ? <CalendarScreen sectionId={id} /> : <ItemListScreen sectionId={id} />)}
+            {({ route: { params } }) => {
+              if (kind === 'medical') return <MedicalLogScreen sectionId={id} opensAt={params} />
+              return kind === 'calendar' ? <CalendarScreen sectionId={id} /> : <ItemListScreen sectionId={id} />
+            }}
           </Tabs.Screen>
         ))}
       </Tabs.Navigator>

@@ -3,6 +3,9 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 import type { ItemDraft, KindName, SectionKind } from '@tendfold/core/items'
 import type { Day } from '@tendfold/core/time'
 
+/** Where the Medical Log opens. `day` is the day that Today shows. */
+export type MedicalLogPlace = { view: 'medications' | 'today' | 'notes'; day?: Day }
+
 /** A screen whose `profileId` or `sectionId` is no longer held closes by itself. */
 export type Routes = {
   Profiles: undefined
@@ -13,7 +16,7 @@ export type Routes = {
   EmergencySummary: { profileId: string }
   Export: { profileId: string; section?: SectionKind }
   RecentlyDeleted: { profileId: string; section?: SectionKind }
-  Sections: { profileId: string; screen: SectionKind }
+  Sections: { profileId: string; screen: SectionKind; params?: MedicalLogPlace }
 
   ItemDetail: { sectionId: string; itemId: string }
   ItemEdit: { sectionId: string; type: KindName; itemId?: string; prefill?: ItemDraft }

@@ -15,7 +15,7 @@ import {
 } from '@tendfold/core/items'
 import { listedUnder, standingOf, type Standing } from '@tendfold/core/schedule'
 import { wallClockAt } from '@tendfold/core/time'
-import { memo, useCallback, useMemo, useState, type ReactElement } from 'react'
+import { memo, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react'
 import { UnreadableRow } from '../../components/items'
 import { searchFor } from '../../components/items/fieldWords'
 import { lookOf } from '../../components/items/ItemIcon'
@@ -50,13 +50,26 @@ const KindRow = memo(function KindRow(props: ListedProps<KindName>): ReactElemen
   return <Row {...props} />
 })
 
-function ItemList({ open, section }: { open: OpenSection; section: ListedSection }): ReactElement {
+interface ItemListProps {
+  open: OpenSection
+  section: ListedSection
+  /** The kinds that it lists and adds, if not all of the section's. */
+  only?: KindName[]
+  /** Kinds that `top` stands for. They get rows only when a search finds them. */
+  folded?: KindName[]
+  /** Drawn above the search box. */
+  top?: ReactNode
+}
+
+export function ItemList({ open, section, only, folded, top }: ItemListProps): ReactElement {
+  const kinds = useMemo(() => only ?? kindsIn(section), [only, section])
   const { content, relative, canEdit, isOwner } = open
   const navigation = useAppNavigation()
   const filters = filtersIn(section)
   const [filter, setFilter] = useState(filters[0])
   const [typed, setTyped] = useState('')
   const query = typed.trim()
+  const hidden = query === '' ? folded : undefined
   const minute = useNow()
   const now = useMemo(() => wallClockAt(minute, relative.timeZone), [minute, relative.timeZone])
 
@@ -72,12 +85,13 @@ function ItemList({ open, section }: { open: OpenSection; section: ListedSection
   const isUnder = useMemo(() => listedUnder(held, minute, isMe, placedAs), [held, minute, isMe, placedAs])
   const listed = useMemo(() => {
     const earlier = Array.from(kept.values(), ({ item }) => item)
-    const all = kindsIn(section).flatMap((kind) => {
+    const all = kinds.flatMap((kind) => {
+      if (hidden?.includes(kind)) return []
       const items = sortedItemsAsBefore(content, kind, earlier).filter((item) => isUnder(item, filter))
       return groupItems(kind, items, now, placedAs)
     })
     return all.sort((first, second) => Number(first.key === PAST_GROUP) - Number(second.key === PAST_GROUP))
-  }, [content, section, kept, filter, now, isUnder, placedAs])
+  }, [content, kinds, hidden, kept, filter, now, isUnder, placedAs])
   const groups = useMemo((): ListGroup<Listed>[] => {
     const isFound = searchFor(query, content)
     const found = listed.map((group) => ({ ...group, rows: group.rows.filter(isFound) }))
@@ -85,7 +99,7 @@ function ItemList({ open, section }: { open: OpenSection; section: ListedSection
   }, [listed, query, content])
 
   const countUnder = (other: ItemFilter): number =>
-    kindsIn(section)
+    kinds
       .flatMap((kind) => itemsOfType(content, kind))
       .filter((item) => isUnder(item, other))
       .filter(searchFor(query, content)).length
@@ -115,7 +129,7 @@ function ItemList({ open, section }: { open: OpenSection; section: ListedSection
   }
 
   async function add(): Promise<void> {
-    const type = await askWhichKind(kindsIn(section))
+    const type = await askWhichKind(kinds)
     if (!type) return
     navigation.navigate('ItemEdit', { sectionId: open.section.id, type })
     // Otherwise the new item might be hidden on the way back.
@@ -132,7 +146,7 @@ function ItemList({ open, section }: { open: OpenSection; section: ListedSection
       {filter && <ChipChoice label={t('itemLists.show')} options={options} value={filter} onChange={show} />}
     </>
   )
-  const suggestions = kindsIn(section).map((kind) => {
+  const suggestions = kinds.map((kind) => {
     const { Suggestions } = viewOf(kind)
     return Suggestions && <Suggestions key={kind} open={open} />
   })
@@ -157,7 +171,12 @@ function ItemList({ open, section }: { open: OpenSection; section: ListedSection
         footer={
           content.loaded ? canEdit && query === '' && filter === filters[0] && suggestions : hasRows && <Loading />
         }
-        header={header}
+        header={
+          <>
+            {top}
+            {header}
+          </>
+        }
         empty={hasRows ? undefined : sayWhyEmpty()}
       />
     </SectionScreen>
