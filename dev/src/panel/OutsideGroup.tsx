@@ -7,6 +7,7 @@ import { Listing } from './Listing'
 
 const OPENED_IN: Record<Opened['kind'], string> = {
   file: 'File viewer',
+  printer: 'Printer',
   url: 'Another app',
   maps: 'Maps',
   settings: 'System settings',

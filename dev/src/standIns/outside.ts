@@ -1,8 +1,9 @@
 import type { Outside, PlainFile, ShareOutcome } from '@tendfold/mobile/src/device/services'
 import { phoneState } from './phoneStorage'
+import { printer } from './printer'
 
 export interface Opened {
-  kind: 'file' | 'url' | 'maps' | 'settings'
+  kind: 'file' | 'printer' | 'url' | 'maps' | 'settings'
   /** The file's name, the address or the place. Empty for settings. */
   target: string
 }
@@ -58,6 +59,13 @@ export const outside: Outside = {
     if (answer !== 'cancelled') shareSheetState.setState({ sent: [...sent, message].slice(-OPENED_KEPT) })
     return answer
   },
+  /** What would come out of the printer is downloaded as a PDF. */
+  async print(html, paper) {
+    const name = 'Printout.pdf'
+    showFile({ name, mimeType: 'application/pdf', bytes: await printer.toPdf(html, paper) }, false)
+    record('printer', name)
+  },
+
   async openUrl(url) {
     if (!/^(tel|sms|mailto|https?):/.test(url)) throw new Error('No app opens this address')
     record('url', url)

@@ -2,10 +2,11 @@ import { MINUTE_MS } from '@tendfold/core/time'
 import { randomUUID } from 'expo-crypto'
 import { Directory, File, Paths } from 'expo-file-system'
 import { startActivityAsync } from 'expo-intent-launcher'
-import { printAsync } from 'expo-print'
+import { printAsync, type PrintOptions } from 'expo-print'
 import { shareAsync } from 'expo-sharing'
 import { Linking, Platform, Share } from 'react-native'
 import { hasErrorCode } from './nativeError'
+import { printOptions } from './printer'
 import type { Outside, PlainFile } from './services'
 import { VIEWER_FOLDER, discardTemporary } from './temporaryFiles'
 import { writeWhole } from './writeWhole'
@@ -32,11 +33,11 @@ function safeFileName(name: string): string {
   )
 }
 
-async function previewOnIos(file: File): Promise<void> {
+async function openPrintDialog(options: PrintOptions): Promise<void> {
   try {
-    await printAsync({ uri: file.uri })
+    await printAsync(options)
   } catch (error) {
-    // Closing the preview without printing is reported as a failure.
+    // iOS reports closing the dialog without printing as a failure.
     if (!hasErrorCode(error, 'ERR_PRINT_INCOMPLETE')) throw error
   }
 }
@@ -70,7 +71,7 @@ async function lend(
 export const outside: Outside = {
   viewFile(plain) {
     if (Platform.OS === 'android') return lend(plain, KEPT_MS.android, viewOnAndroid)
-    if (plain.mimeType === 'application/pdf') return lend(plain, KEPT_MS.iosPreview, previewOnIos)
+    if (plain.mimeType === 'application/pdf') return lend(plain, KEPT_MS.iosPreview, ({ uri }) => openPrintDialog({ uri }))
     return lend(plain, KEPT_MS.iosShareSheet, (file) => shareAsync(file.uri))
   },
 
@@ -85,6 +86,8 @@ export const outside: Outside = {
     if (Platform.OS === 'android') return 'unknown'
     return action === Share.sharedAction ? 'sent' : 'cancelled'
   },
+
+  print: (html, paper) => openPrintDialog(printOptions(html, paper)),
 
   async openUrl(url) {
     if (!OPENABLE_ADDRESS.test(url)) throw new Error('Only phone, message, mail and web addresses can be opened')

@@ -1,7 +1,7 @@
 import type { Billing } from '@tendfold/core/billing'
 import type { DeviceCalendar, Notifier } from '@tendfold/core/device'
 import type { AppActivity, CheckOutcome } from '@tendfold/core/lock'
-import type { Printer } from '@tendfold/core/pdf'
+import type { Paper, Printer } from '@tendfold/core/pdf'
 import type { VaultServices } from '@tendfold/core/vault'
 import type { ComponentType } from 'react'
 
@@ -63,6 +63,8 @@ export interface Outside {
   shareFile(file: PlainFile): Promise<void>
   /** Opens the system's share sheet with a message. */
   shareText(message: string): Promise<ShareOutcome>
+  /** Opens the system's print dialog with a page, and writes no file. Closing the dialog is not a failure. */
+  print(html: string, paper: Paper): Promise<void>
   /** A `tel:`, `sms:`, `mailto:`, `http:` or `https:` address. Rejects if no app takes it. */
   openUrl(url: string): Promise<void>
   openMaps(place: string): Promise<void>

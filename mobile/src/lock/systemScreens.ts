@@ -11,7 +11,7 @@ type SystemScreenCalls = { [Name in keyof Services]?: { [Call in keyof NonNullab
  */
 const SYSTEM_SCREEN_CALLS: SystemScreenCalls = {
   pickers: { camera: 'onReturn', photoLibrary: 'onReturn', files: 'onReturn' },
-  outside: { viewFile: 'early', shareFile: 'early', shareText: 'early' },
+  outside: { viewFile: 'early', shareFile: 'early', shareText: 'early', print: 'early' },
   notifier: { requestPermission: 'onReturn' },
   deviceCalendar: { requestPermission: 'onReturn' },
   deviceCheck: { verify: 'onReturn' },

@@ -25,8 +25,9 @@ export function definePrint(bridge, disk) {
       printer.pages.push(html)
       return { uri: disk.put(`${disk.cache}/Print/${randomUUID()}.pdf`, blankPdf(width, height)), numberOfPages: 1 }
     },
-    print({ uri }) {
-      printer.previewed.push(disk.read(uri))
+    print({ uri, html }) {
+      if (html) printer.pages.push(html)
+      else printer.previewed.push(disk.read(uri))
       // The user closes the preview without printing.
       if (!bridge.isAndroid) throw codedError('ERR_PRINT_INCOMPLETE')
     },

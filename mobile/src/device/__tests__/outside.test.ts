@@ -31,6 +31,19 @@ it('takes a closed iOS preview as success, and deletes the file either way', asy
   expect(pathsOnDisk()).toEqual([])
 })
 
+it('hands a page to the print dialog with no file, and takes a closed dialog as success', async () => {
+  const paper = { width: 595, height: 842, margin: 36 }
+  printAsync.mockImplementationOnce(async () => {
+    expect(pathsOnDisk()).toEqual([])
+    throw codedError('ERR_PRINT_INCOMPLETE')
+  })
+  await outside.print('<p>Ruth</p>', paper)
+  const margins = { top: 36, right: 36, bottom: 36, left: 36 }
+  expect(printAsync).toHaveBeenCalledWith({ html: '<p>Ruth</p>', width: 595, height: 842, margins, textZoom: 100 })
+  printAsync.mockRejectedValueOnce(codedError('ERR_PRINTING_JOB_FAILED'))
+  await expect(outside.print('<p>Ruth</p>', paper)).rejects.toThrow('FAILED')
+})
+
 it('gives an Android viewer read access and time to read', async () => {
   Platform.OS = 'android'
   await outside.viewFile(pdf)

@@ -1,6 +1,7 @@
 import type { Paper } from '../pdf'
 import { htmlPage, markup, type Markup } from './markup'
 import type { Report, ReportEntry, ReportFile, ReportGroup, ReportLine, ReportSection, ReportWords } from './report'
+import { blockMarkup } from './sheetLayout'
 
 /** A longer entry may run over a page's end. Keeping it whole would leave most of a page empty. */
 const MOST_LINES_KEPT_WHOLE = 14
@@ -34,11 +35,12 @@ ${heading && markup`<thead><tr><th colspan="2">${heading}</th></tr></thead>`}
 <tbody>${entries.map((entry) => rowMarkup(entry, linesOf(entry)))}</tbody></table>`
 }
 
-function sectionMarkup({ title, gaps, remarks, groups }: ReportSection, linesOf: LinesOf): Markup {
+function sectionMarkup({ title, gaps, remarks, groups, blocks }: ReportSection, linesOf: LinesOf): Markup {
   return markup`<h2>${title}</h2>
 ${gaps.map((gap) => markup`<p class="gap">${gap}</p>`)}
 ${remarks.map((remark) => markup`<p class="remark">${remark}</p>`)}
-${groups.map((group) => groupMarkup(group, linesOf))}`
+${groups.map((group) => groupMarkup(group, linesOf))}
+${blocks?.map(blockMarkup)}`
 }
 
 function omissionsOf(files: ReportFile[], words: ReportWords): ReportSection[] {
@@ -55,7 +57,7 @@ function fileLine({ attachment: { data }, fate }: ReportFile, words: ReportWords
 }
 
 export function reportHtml(report: Report, files: ReportFile[], words: ReportWords, paper: Paper): string {
-  const { title, subtitles, photo, notes, sections, disclaimer } = report
+  const { title, subtitles, photo, notes, opening, sections, disclaimer } = report
   const fileLines = new Map(files.map((file) => [file.attachment, fileLine(file, words)]))
   const linesOf: LinesOf = (entry) => [
     ...entry.lines.filter(({ value }) => value),
@@ -66,6 +68,7 @@ export function reportHtml(report: Report, files: ReportFile[], words: ReportWor
 <h1 class="text">${title}</h1>${subtitles.map((line) => markup`<p>${line}</p>`)}</header>`,
     notes && markup`<p class="notes text">${notes}</p>`,
     markup`<p class="disclaimer">${disclaimer}</p>`,
+    opening && sectionMarkup({ ...opening, remarks: opening.subtitles, gaps: [], groups: [] }, linesOf),
     [...sections, ...omissionsOf(files, words)].map((section) => sectionMarkup(section, linesOf)),
   ])
 }

@@ -1,4 +1,5 @@
 import type { Item } from '../items'
+import type { Sheet, SheetBlock } from './sheet'
 
 /** All that an export says, already in the reader's words. Every string is plain text. */
 export interface Report {
@@ -9,6 +10,8 @@ export interface Report {
   /** A small JPEG in base64. */
   photo?: string
   notes?: string
+  /** The emergency sheet, which goes before the sections. */
+  opening?: Pick<Sheet, 'title' | 'subtitles' | 'blocks'>
   sections: ReportSection[]
   disclaimer: string
 }
@@ -19,6 +22,8 @@ export interface ReportSection {
   /** Warnings that some of the section is missing from the export. */
   gaps: string[]
   groups: ReportGroup[]
+  /** Tables that follow the groups, such as those of readings. */
+  blocks?: SheetBlock[]
 }
 
 export interface ReportGroup {

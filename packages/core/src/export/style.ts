@@ -1,5 +1,35 @@
 import type { Paper } from '../pdf'
 
+const SHEET_STYLE = `
+.sheet header { display: flex; justify-content: space-between; padding-bottom: 5pt; border-bottom: 1.5pt solid }
+.sheet header div { min-width: 0 }
+.sheet header p { margin-top: 1pt }
+.sheet h1 { font-size: 20pt }
+.sheet .disclaimer { margin-top: 6pt; page-break-before: avoid }
+.about { flex: none; padding-left: 16pt; text-align: right }
+.about strong { font-size: 14pt; line-height: 24pt; color: #14695f }
+.block { margin-top: 8pt; font-size: 10pt; line-height: 1.2 }
+.block h3 { padding-bottom: 2pt; font-size: 11pt; color: #14695f; page-break-after: avoid }
+.block td { padding: 2pt 6pt 2pt 0 }
+.block td:first-child { font-weight: bold }
+.block thead th { padding: 1pt 6pt 1pt 0; font-size: 8pt; color: #425956 }
+.block .gap { margin: 2pt 0 }
+.block .status { font-weight: bold }
+.detail { font-size: 9pt; font-weight: normal }
+.boxed { padding: 5pt 8pt; border: 2pt solid #b3372c; font-size: 12pt }
+.boxed h3 { color: #b3372c }
+.boxed td { border: 0 }
+.abreast { display: flex; justify-content: space-between }
+.abreast > div { width: 49% }
+figure { display: inline-block; width: 50%; padding: 6pt 6pt 0 0; vertical-align: top; page-break-inside: avoid }
+figure img { display: block; max-width: 100%; max-height: 240pt }
+.large h1 { font-size: 30pt }
+.large header .text, .large .block { font-size: 18pt }
+.large .block { margin-top: 0 }
+.large .block td { padding: 5pt 8pt 5pt 0 }
+.large .detail, .large .status { font-size: 16pt }
+`
+
 /** Rules and weight carry the layout, so it survives a fax or a printer with no colour. */
 export const styleFor = ({ margin }: Paper): string => `
 @page { margin: ${margin}pt }
@@ -34,4 +64,4 @@ thead th { padding: 12pt 0 3pt; font-size: 9pt; text-transform: uppercase; color
 .heading { display: flex; font-size: 9pt; line-height: 14pt; white-space: nowrap }
 .heading + .heading { page-break-before: always }
 .heading bdi { flex: 1; max-width: max-content; overflow: hidden; text-overflow: ellipsis }
-`
+${SHEET_STYLE}`
