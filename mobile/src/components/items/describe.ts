@@ -61,6 +61,11 @@ export function wordPeriod(dose: EarlierDose): string {
   return until ? t('items.period.until', { until }) : t('items.period.unknown')
 }
 
+function withUnit(value: string, unit: unknown): string {
+  if (typeof unit !== 'string') return value
+  return unit === '%' ? `${value}%` : `${value} ${isolate(unit)}`
+}
+
 /** A field's value in the user's words, or '' when it is not set. A secret comes as it is: mask it. */
 function wordValue(item: KindItem, field: NamedField, { timeZone, directory, content }: Surroundings = {}): string {
   const value = item.data[field.name]
@@ -86,7 +91,7 @@ function wordValue(item: KindItem, field: NamedField, { timeZone, directory, con
       if (!directory?.loaded) return t('items.link.unnamed')
       return findLinked(directory, 'contact', String(value))?.data.name ?? t('items.link.deleted')
     default:
-      return String(value)
+      return withUnit(String(value), field.unitField && item.data[field.unitField])
   }
 }
 
@@ -104,7 +109,7 @@ export function lineOf(item: KindItem, field: NamedField, surroundings?: Surroun
  */
 export function wordTitle(item: KindItem): string {
   const parts = titleParts(item)
-  const title = (parts.length > 1 ? parts.map(isolate) : parts).join(' ')
+  const title = (parts.length > 1 ? parts.map(isolate) : parts).join(' ') || t(`kinds.${item.type}.name`)
   const field = fieldsOf(item.type).find(({ followsTitle }) => followsTitle)
   const detail = field && wordValue(item, field)
   return detail ? t('items.titleAndDetail', { title, detail }) : title

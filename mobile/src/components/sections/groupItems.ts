@@ -1,4 +1,4 @@
-import { groupBy, KINDS, stageOf, type Item, type KindItem, type KindName } from '@tendfold/core/items'
+import { groupBy, keptLogEntries, KINDS, stageOf, type Item, type KindItem, type KindName } from '@tendfold/core/items'
 import type { Standing } from '@tendfold/core/schedule'
 import type { WallClock } from '@tendfold/core/time'
 import { t } from '../../i18n'
@@ -74,6 +74,10 @@ const GROUPINGS: { [Name in KindName]: Grouping<Name> } = {
       (item) => (standingFor(item).isOver ? PAST_GROUP : 'bills'),
       (key) => t(key === PAST_GROUP ? 'bills.past' : 'kinds.bill.plural')
     ),
+  identity: (rows) => [{ key: 'identity', heading: t('kinds.identity.plural'), rows }],
+  insurance: (rows) => [{ key: 'insurance', heading: t('kinds.insurance.plural'), rows }],
+  note: (all) => [{ key: 'notes', heading: t('kinds.note.plural'), rows: keptLogEntries(all) }],
+  reading: (all) => [{ key: 'readings', heading: t('kinds.reading.plural'), rows: keptLogEntries(all) }],
   account: (rows) => [{ key: 'accounts', heading: t('kinds.account.plural'), rows }],
   task: (items, now, standingFor) =>
     groupsInOrder(

@@ -1,4 +1,5 @@
 import type { KindName } from '@tendfold/core/items'
+import { ItemRow } from '../items'
 import { contactView } from './directory/contactView'
 import { documentView } from './documents/documentView'
 import { bankAccountView } from './financial/bankAccountView'
@@ -12,6 +13,10 @@ const VIEWS: { [Name in KindName]: KindView<Name> } = {
   contact: contactView,
   emergencyFact: factView,
   medication: medicationView,
+  identity: { Row: ItemRow, subtitleFields: [] },
+  insurance: { Row: ItemRow, subtitleFields: [] },
+  note: { Row: ItemRow },
+  reading: { Row: ItemRow },
   bill: billView,
   account: bankAccountView,
   task: taskView,

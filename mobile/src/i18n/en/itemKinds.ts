@@ -1,4 +1,5 @@
 import type { KindFields, KindName } from '@tendfold/core/items'
+import { medicalKinds } from './medicalKinds'
 
 type FieldWords<Field> = {
   label: string
@@ -85,6 +86,7 @@ export const kinds = {
       },
     },
   },
+  ...medicalKinds,
   bill: {
     name: 'Bill',
     plural: 'Bills',

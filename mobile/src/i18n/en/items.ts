@@ -25,6 +25,10 @@ export const items = {
   goneWhileEditing: 'It was deleted on another device, with its attachments. Save to add what is here as a new item.',
   problems: {
     missing: 'Fill this in.',
+    badNumber: 'Enter just the number, such as 98.6.',
+    ambiguousComma: 'That comma could mean thousands or decimals. Leave it out, or use a point.',
+    badPressure: 'Enter both numbers with a slash between them, such as 120/80.',
+    badPulse: 'Enter a whole number, such as 72.',
     badPhone: 'Enter a phone number with its digits, such as (555) 010-0142.',
     badEmail: 'Enter one email address, such as name@example.com.',
     badWebsite: 'Enter a web address, such as bank.example.',

@@ -2,6 +2,7 @@ import { z } from 'zod'
 import { daySchema, isDay } from '../time'
 import type { DueDraft } from './due'
 import { looksLikeEmail, looksLikePhone, looksLikeWebsite } from './formats'
+import type { ReadingProblem } from './kinds/readingValue'
 
 /** What people type freely, and can search for. */
 export const TEXT_TYPES = ['line', 'name', 'notes', 'address', 'phone', 'email', 'website'] as const
@@ -19,6 +20,7 @@ export type FieldProblem =
   | 'repeatWithoutDate'
   | 'stopBeforeStart'
   | 'expiryBeforeIssue'
+  | ReadingProblem
 
 /** A value as a form holds it. Empty text means "not set". */
 export type DraftValue = string | boolean | DueDraft
@@ -34,6 +36,8 @@ export interface Field<Schema extends z.ZodType = z.ZodType, Draft extends Draft
   isFolded?: boolean
   /** Written after the item's title, as in "Electricity, $140". */
   followsTitle?: boolean
+  /** The field whose value is written after this one, as in "142 lb". */
+  unitField?: string
   /** For a due date: the form asks for no time of day. */
   isDayOnly?: boolean
   choices?: readonly string[]

@@ -29,7 +29,7 @@ function byTitle(first: IndexedItem, second: IndexedItem): number {
 export async function indexItems(content: SectionContent, wordChoice: WordChoice): Promise<SectionIndex> {
   const entries: IndexedItem[] = []
   await inSlices(content.entries.values(), (item) => {
-    if (!isKindItem(item) || item.isConflictCopy) return
+    if (!isKindItem(item) || item.isConflictCopy || item.data.removed) return
     entries.push({ item, title: foldedTitle(item), texts: itemTexts(item, content, wordChoice) })
   })
   const matching = narrowing(entries)

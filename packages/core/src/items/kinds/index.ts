@@ -6,7 +6,11 @@ import { contact } from './contact'
 import { document } from './document'
 import { emergencyFact } from './emergencyFact'
 import { financialAccount } from './financialAccount'
+import { identity } from './identity'
+import { insurance } from './insurance'
 import { medication } from './medication'
+import { note } from './note'
+import { reading } from './reading'
 import { task } from './task'
 
 export { lastFourOf } from './financialAccount'
@@ -15,7 +19,19 @@ export { ITEM_FILTERS, type ItemFilter, type PersonTest } from './declare'
 export { taskProgress } from './task'
 
 /** Every kind of item outside the Calendar. A section lists its kinds in this order. */
-export const KINDS = { contact, emergencyFact, medication, bill, account: financialAccount, task, document }
+export const KINDS = {
+  contact,
+  emergencyFact,
+  identity,
+  insurance,
+  medication,
+  note,
+  reading,
+  bill,
+  account: financialAccount,
+  task,
+  document,
+}
 
 export type KindName = keyof typeof KINDS
 export type KindFields<Name extends KindName> = (typeof KINDS)[Name]['fields']
