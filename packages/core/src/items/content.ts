@@ -1,3 +1,4 @@
+import type { Day } from '../time'
 import { groupBy } from './groupBy'
 import type { Entry, Item, ItemType, UnreadableItem } from './item'
 import { dataWithCopy } from './merge/copies'
@@ -11,20 +12,33 @@ export type Shelves = ReadonlyMap<string, readonly Entry[]>
 export interface SectionContent {
   /** False while records are still being decrypted. */
   loaded: boolean
+  /** Set while only the first part is decrypted: it holds all that bears on this day and later. See `isReady`. */
+  readyFrom?: Day
   /** By id. A table that keeps its entries sorted by `shelfOf` hands over its `shelves`, which saves a pass over all. */
   entries: ReadonlyMap<string, Entry> & { shelves?: Shelves }
 }
 
 export const UNLOADED_CONTENT: SectionContent = { loaded: false, entries: new Map() }
 
+/**
+ * Whether all is decrypted that bears on the present and the future, or on the time from `day` on. Old records, such
+ * as last year's ticks, may still be missing: whatever lists history must wait for `loaded`.
+ */
+export function isReady({ loaded, readyFrom }: SectionContent, day?: Day): boolean {
+  return loaded || (readyFrom !== undefined && readyFrom <= (day ?? readyFrom))
+}
+
+type Shelved = Pick<Entry, 'type' | 'parentId' | 'isConflictCopy'>
+
 /** Each type has a shelf. Turns pile up for years, so each item's have their own, and a tick touches no other. */
-export function shelfOf({ type, parentId, isConflictCopy }: Entry): string {
+export function shelfOf({ type, parentId, isConflictCopy }: Shelved): string {
   if (isConflictCopy) return 'conflict copy'
   return type === 'turn' ? `turn/${parentId}` : type
 }
 
 const shelvesOf = memoize(({ entries }: SectionContent) => entries.shelves ?? groupBy(entries.values(), shelfOf))
-const byParent = memoize(({ entries }: SectionContent) => groupBy(entries.values(), ({ parentId }) => parentId))
+/** Worked out for each shelf, so that a save groups again only the type that it changed. */
+const byParent = memoize((shelf: readonly Entry[]) => groupBy(shelf, ({ parentId }) => parentId))
 const NONE: readonly Entry[] = []
 
 export function itemsOfType<Type extends Exclude<ItemType, 'turn'>>(
@@ -51,15 +65,18 @@ export function findItem<Type extends ItemType>(
   return entry?.type === type && !entry.isConflictCopy ? (entry as Item<Type>) : undefined
 }
 
+function childrenLike(content: SectionContent, like: Shelved & { parentId: string }): Entry[] {
+  const children = byParent(shelvesOf(content).get(shelfOf(like)) ?? NONE).get(like.parentId) ?? NONE
+  return children.filter(({ type }) => type === like.type)
+}
+
 export function childrenOf<Type extends ItemType>(content: SectionContent, parentId: string, type: Type): Item<Type>[] {
-  const children = byParent(content).get(parentId) ?? NONE
-  return children.filter((child) => child.type === type && !child.isConflictCopy) as Item<Type>[]
+  return childrenLike(content, { type, parentId, isConflictCopy: false }) as Item<Type>[]
 }
 
 /** An item's conflict copies that nobody has dismissed, as they are stored. */
 export function losingVersionsOf<Type extends ItemType>(content: SectionContent, item: Item<Type>): Item<Type>[] {
-  const children = byParent(content).get(item.id) ?? NONE
-  return children.filter((child) => child.type === item.type && child.isConflictCopy) as Item<Type>[]
+  return childrenLike(content, { type: item.type, parentId: item.id, isConflictCopy: true }) as Item<Type>[]
 }
 
 /** The conflict copies that say something else, each with the data that the item would have if it had won. */

@@ -2,12 +2,14 @@ import type { ItemData, ItemType } from './item'
 import { KIND_NAMES, KINDS, type KindName } from './kinds'
 import { calendarRules } from './kinds/calendarRules'
 import { hasTurns } from './kinds/dates'
+import type { KindRules } from './kinds/declare'
 import { turnRules } from './kinds/turn'
 import type { MergeRules } from './merge/rules'
 import type { Fields } from './merge/version'
 
 /** What saving and merging need to know of a type of record, so that neither ever tests for a type's name. */
-export interface TypeRules<Data = Fields> extends MergeRules<Data> {
+export interface TypeRules<Data = Fields>
+  extends MergeRules<Data>, Pick<KindRules<string, Data>, 'neededUntil' | 'latestOf'> {
   /** The type of a record that is added to the section's cover when an item is deleted. */
   deletionTrace?: ItemType
   /** A smaller way to store the same data, which the type's schema reads back. See `recordBytes`. */

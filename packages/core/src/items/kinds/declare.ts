@@ -36,6 +36,10 @@ export interface KindRules<Name extends string = string, Data = Record<string, u
   check?(data: Data): Partial<Record<Name, FieldProblem>>
   /** What an item puts on the schedule. Reminders, Home, the family calendar and the tiles all read this. */
   dates?(data: Data): Dates | undefined
+  /** The last day that an item bears on. Once that is well past, it is decrypted after everything else. */
+  neededUntil?(data: Data): Day
+  /** With `neededUntil`: names whose latest item is needed however old it is, such as a medicine's last dose. */
+  latestOf?(data: Data): string[]
   /** What a section's items of this kind put on the schedule together. */
   jointDates?(content: SectionContent): JointDates[]
 }
