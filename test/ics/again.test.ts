@@ -151,7 +151,9 @@ test('a file’s new time that loses to a move made by hand is kept as a conflic
   await ruth.take(event(START, 'LOCATION:Room 1'))
   const seen = ruth.on('03-01')
   await ruth.take(event(LATER, 'LOCATION:Room 2'))
-  await ruth.save(...planRevision({ ...draftOf(seen), time: '08:00' }, seen, 'one', ruth.content()).edits)
+  await ruth.save(
+    ...planRevision({ ...draftOf(seen), time: '08:00' }, seen, 'one', ruth.content(), ruth.clock.now).edits
+  )
   expect([ruth.starts(), ruth.on('03-01').details.location]).toEqual([['03-01 08:00'], 'Room 2'])
   expect(conflictCopiesOf<'appointment'>(ruth.content(), ruth.all()[0]!)).toMatchObject([
     { data: { parts: [{ timing: { day: '2027-03-04', time: '11:00' } }] } },

@@ -35,7 +35,10 @@ describe('a copy', () => {
       for (let round = 1; round <= 5; round++) {
         const seen = phone.appointment(id)
         const draft = { ...draftOf(firstOf(seen)), title: `Scan ${round}` }
-        await phone.save(seen.sectionId, planRevision(draft, firstOf(seen), 'all', contentOf(seen)).edits)
+        await phone.save(
+          seen.sectionId,
+          planRevision(draft, firstOf(seen), 'all', contentOf(seen), phone.device.now).edits
+        )
       }
       expect(draftOf(firstOf(phone.appointment(id)))).toMatchObject({ allDay: true, day: '2027-03-09', endDay: '' })
       expect(phone.calendar.eventsIn('home')).toMatchObject([

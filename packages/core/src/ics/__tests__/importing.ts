@@ -46,7 +46,7 @@ export function calendarOn({ vault }: Device) {
     /** As the appointment form would. */
     revise(date: string, scope: EditScope, { day, time }: { day?: string; time?: string }) {
       const draft = moveStart(draftOf(on(date)), { day: day && `2027-${day}`, time })
-      return save(...planRevision(draft, on(date), scope, content()).edits)
+      return save(...planRevision(draft, on(date), scope, content(), clock.now).edits)
     },
     /** Imports a file, and checks that importing it once more writes nothing. */
     async take(...lines: string[]) {

@@ -100,7 +100,10 @@ describe('an appointment whose offsets have all passed', () => {
       const seen = phone.appointment(id)
       const [day, time] = `2027-${start}`.split(' ')
       const draft = moveStart(draftOf(firstOf(seen)), { day, time })
-      await phone.save(seen.sectionId, planRevision(draft, firstOf(seen), 'all', contentOf(seen)).edits)
+      await phone.save(
+        seen.sectionId,
+        planRevision(draft, firstOf(seen), 'all', contentOf(seen), phone.device.now).edits
+      )
       await phone.watch.reconcile()
       rings.push(phone.notifier.rung.length)
     }

@@ -52,7 +52,7 @@ export function actionsOn({ phone, model }: Side, other: Side, server: Data, ste
     }
     const scopes = scopesFor(draft, seen, content)
     const scope = scopes.find((each) => each === wish) ?? scopes.at(-1)!
-    await phone.save(sectionId, planRevision(draft, seen, scope, content).edits)
+    await phone.save(sectionId, planRevision(draft, seen, scope, content, phone.device.now).edits)
     return scope
   }
 
