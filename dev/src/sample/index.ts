@@ -1,3 +1,4 @@
+import { firstCourse } from '@tendfold/core/items'
 import type { Clock } from '@tendfold/core/device'
 import { addDays, wallClockAt } from '@tendfold/core/time'
 import type { ProfileFields, Vault } from '@tendfold/core/vault'
@@ -38,7 +39,10 @@ export async function loadSampleFamily(vault: Vault, clock: Clock, draw: DrawPic
     await fill(ruth, contacts)
 
   const walter = await householdOf({ displayName: 'Walter', birthDate: '1941-09-17' })
-  await add(walter, 'medical', 'medication', { name: 'Latanoprost', dose: '1 drop', schedule: 'Each eye, at bedtime' })
+  await add(walter, 'medical', 'medication', {
+    name: 'Latanoprost',
+    ...firstCourse({ dose: '1 drop', schedule: 'Each eye, at bedtime' }),
+  })
   await book(walter, {
     title: 'Home aide',
     day: walter.day(-14),

@@ -1,3 +1,4 @@
+import { changeDose, firstCourse } from '@tendfold/core/items'
 import type { ContactIds } from './directory'
 import { add, type Household } from './household'
 
@@ -13,12 +14,13 @@ export async function fillMedicalLog(home: Household, contacts: ContactIds): Pro
   })
   const lisinopril = {
     name: 'Lisinopril',
-    dose: '10 mg',
-    schedule: 'Daily, morning',
     prescriberContactId: contacts.familyDoctor,
     purpose: 'Blood pressure',
-    startDate: home.day(-700),
-    earlierDoses: [{ dose: '5 mg', schedule: 'Daily, morning', from: home.day(-700), until: home.day(-45) }],
+    ...changeDose(firstCourse({ dose: '5 mg', schedule: 'Daily, morning', startDate: home.day(-700) }), {
+      dose: '10 mg',
+      schedule: 'Daily, morning',
+      from: home.day(-45),
+    }),
   }
   await add(home, 'medical', 'medication', lisinopril, {
     kind: 'photo',
@@ -28,22 +30,19 @@ export async function fillMedicalLog(home: Household, contacts: ContactIds): Pro
   })
   await add(home, 'medical', 'medication', {
     name: 'Apixaban',
-    dose: '2.5 mg',
-    schedule: 'Twice daily',
     prescriberContactId: contacts.cardiologist,
     purpose: 'Blood thinner',
     notes: 'In the blue pill box. The dentist knows.',
-    startDate: home.day(-240),
+    ...firstCourse({ dose: '2.5 mg', schedule: 'Twice daily', startDate: home.day(-240) }),
   })
-  await add(home, 'medical', 'medication', { name: 'Vitamin D3', dose: '1,000 IU', schedule: 'Daily, with lunch' })
+  await add(home, 'medical', 'medication', {
+    name: 'Vitamin D3',
+    ...firstCourse({ dose: '1,000 IU', schedule: 'Daily, with lunch' }),
+  })
   await add(home, 'medical', 'medication', {
     name: 'Warfarin',
-    dose: '2 mg',
-    schedule: 'Daily, evening',
     prescriberContactId: contacts.cardiologist,
     purpose: 'Blood thinner',
-    startDate: home.day(-1100),
-    stopDate: home.day(-243),
-    active: false,
+    ...firstCourse({ dose: '2 mg', schedule: 'Daily, evening', startDate: home.day(-1100), stopDate: home.day(-243) }),
   })
 }

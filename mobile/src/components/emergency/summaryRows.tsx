@@ -1,5 +1,5 @@
 import type { MedicationLine, PaperLine, SummaryLine } from '@tendfold/core/emergency'
-import type { Item } from '@tendfold/core/items'
+import { plainCourseOn, type Item } from '@tendfold/core/items'
 import { blobStatusOf } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { useVaultStateInView } from '../../hooks/useVault'
@@ -15,12 +15,13 @@ import { useOpenItem } from '../items/useOpenItem'
 import { Avatar, Badge, ConflictBadge, IconButton, Row } from '../ui'
 import { ConflictFlag } from './ConflictFlag'
 
-export function MedicationSummary({ item, state, hasConflictCopy }: MedicationLine): ReactElement {
-  const { schedule, purpose, startDate = '', stopDate } = item.data
+export function MedicationSummary({ item, state, day, hasConflictCopy }: MedicationLine): ReactElement {
+  const { purpose } = item.data
+  const { schedule, startDate = '', stopDate } = plainCourseOn(item.data, day)
   const until = stopDate && t('emergency.until', { day: formatDay(stopDate, 'medium') })
   return (
     <Row
-      title={wordTitle(item)}
+      title={wordTitle(item, day)}
       subtitle={joinParts(schedule, purpose, until)}
       chevron={false}
       onPress={useOpenItem(item)}

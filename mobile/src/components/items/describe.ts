@@ -5,14 +5,14 @@ import {
   KINDS,
   titleParts,
   type Author,
+  type Course,
   type Due,
-  type EarlierDose,
   type KindItem,
   type NamedField,
   type SectionContent,
   type StoredDue,
 } from '@tendfold/core/items'
-import { wallClockAt } from '@tendfold/core/time'
+import { wallClockAt, type Day } from '@tendfold/core/time'
 import { t } from '../../i18n'
 import { isolate } from '../../i18n/direction'
 import { formatDay, formatTime, joinParts } from '../../i18n/format'
@@ -55,7 +55,7 @@ export function wordAuthor({ accountId, name }: Partial<Author>, ownAccountId: s
   return accountId === ownAccountId ? t('authors.you') : name || t('authors.unnamed')
 }
 
-export function wordPeriod(dose: EarlierDose): string {
+export function wordPeriod(dose: { from?: Day; until?: Day }): string {
   const [from = '', until = ''] = [dose.from, dose.until].map((day) => day && formatDay(day, 'medium'))
   if (from) return until ? t('items.period.between', { from, until }) : t('items.period.from', { from })
   return until ? t('items.period.until', { until }) : t('items.period.unknown')
@@ -84,7 +84,11 @@ function wordValue(item: KindItem, field: NamedField, { timeZone, directory, con
     case 'instant':
       return timeZone ? wordInstant(Number(value), timeZone) : ''
     case 'doses':
-      return (value as EarlierDose[]).map((each) => joinParts(each.dose, each.schedule, wordPeriod(each))).join('\n')
+      if (field.name !== 'periods') return ''
+      return Object.values(value as Course['periods'])
+        .filter(({ removed }) => !removed)
+        .map((each) => joinParts(each.dose, each.schedule, wordPeriod(each)))
+        .join('\n')
     case 'internal':
       return ''
     case 'contact':
@@ -107,8 +111,8 @@ export function lineOf(item: KindItem, field: NamedField, surroundings?: Surroun
  * An item's title. Its parts are isolated, or an Arabic name would turn the dose "1-2 tablets" after it into "tablets
  * 2-1".
  */
-export function wordTitle(item: KindItem): string {
-  const parts = titleParts(item)
+export function wordTitle(item: KindItem, day?: Day): string {
+  const parts = titleParts(item, day)
   const title = (parts.length > 1 ? parts.map(isolate) : parts).join(' ') || t(`kinds.${item.type}.name`)
   const field = fieldsOf(item.type).find(({ followsTitle }) => followsTitle)
   const detail = field && wordValue(item, field)

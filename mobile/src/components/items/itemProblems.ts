@@ -4,8 +4,8 @@ import { describeRepeatProblems } from '../repeats/repeatProblems'
 import { problemWords } from './fieldWords'
 
 /** What is wrong, in words, by the name of the control that shows it. Empty when the draft can be saved. */
-export function itemProblems(kind: KindName, draft: ItemDraft): Record<string, string | undefined> {
-  const problems = checkItem(kind, draft)
+export function itemProblems(kind: KindName, draft: ItemDraft, isNew = true): Record<string, string | undefined> {
+  const problems = checkItem(kind, draft, isNew)
   return Object.fromEntries(
     fieldsOf(kind).flatMap((field): [string, string | undefined][] => {
       const { name, type } = field

@@ -1,4 +1,13 @@
-import { groupBy, keptLogEntries, KINDS, stageOf, type Item, type KindItem, type KindName } from '@tendfold/core/items'
+import {
+  groupBy,
+  keptLogEntries,
+  KINDS,
+  doseDayOf,
+  takenOn,
+  type Item,
+  type KindItem,
+  type KindName,
+} from '@tendfold/core/items'
 import type { Standing } from '@tendfold/core/schedule'
 import type { WallClock } from '@tendfold/core/time'
 import { t } from '../../i18n'
@@ -64,7 +73,7 @@ const GROUPINGS: { [Name in KindName]: Grouping<Name> } = {
     groupsInOrder(
       items,
       ['taken', 'later', 'stopped'],
-      ({ data }) => stageOf(data, now.day),
+      ({ data }) => takenOn(data, doseDayOf(now)).state,
       (key) => t(`medications.groups.${key}`)
     ),
   bill: (items, _now, standingFor) =>

@@ -1,5 +1,5 @@
 import {
-  fieldsOf,
+  formFieldsOf,
   findKindItem,
   followId,
   itemDraftOf,
@@ -64,7 +64,7 @@ function ItemForm({ open, kind, seen, prefill }: ItemFormProps): ReactElement {
   const current = seen && (content.entries.get(seen.id) ?? followId(content, seen.id))
   const edited = current && seen
   const id = current?.id ?? newId
-  const firstToFill = fieldsOf(kind).find(({ name, required }) => required && initialValues[name] === '')
+  const firstToFill = formFieldsOf(kind, !seen).find(({ name, required }) => required && initialValues[name] === '')
 
   async function save(values: Values): Promise<() => void> {
     const data = revisedData(kind, seen?.data, draftIn(values), wallClockAt(clock.now(), relative.timeZone).day)
@@ -88,11 +88,11 @@ function ItemForm({ open, kind, seen, prefill }: ItemFormProps): ReactElement {
     <FormScreen
       title={t(`kinds.${kind}.${seen ? 'edit' : 'new'}`)}
       initialValues={initialValues}
-      validate={(values) => itemProblems(kind, draftIn(values))}
+      validate={(values) => itemProblems(kind, draftIn(values), !seen)}
       onSave={save}
     >
       {seen && !edited && <Callout title={t('items.goneTitle')} message={t('items.goneWhileEditing')} />}
-      {fieldsOf(kind).map((field) => (
+      {formFieldsOf(kind, !seen).map((field) => (
         <ItemField key={field.name} field={field} open={open} autoFocus={field === firstToFill}>
           {quickAnswers?.field === field.name && <quickAnswers.Chips name={field.name} open={open} />}
         </ItemField>

@@ -1,10 +1,12 @@
 import {
   attachmentsOf,
   conflictCopiesOf,
+  doseDayOf,
   itemsOfType,
   passesFilter,
+  plainCourseOn,
   sortedItems,
-  startsLater,
+  takenOn,
   UNLOADED_CONTENT,
   unreadableItems,
   type Item,
@@ -40,7 +42,7 @@ export interface SummaryLine<Name extends KindName> {
 
 export type FactLine = SummaryLine<'emergencyFact'> & { isAllergy: boolean }
 /** A stopped one is listed only while a conflict copy says that it is still taken. */
-export type MedicationLine = SummaryLine<'medication'> & { state: 'taken' | 'notStarted' | 'stopped' }
+export type MedicationLine = SummaryLine<'medication'> & { state: 'taken' | 'notStarted' | 'stopped'; day: Day }
 export type PaperLine = SummaryLine<'document'> & { files: Item<'attachment'>[] }
 
 function completenessOf(content: SectionContent | undefined, recorded: [Topic, boolean][]): Completeness {
@@ -82,7 +84,7 @@ function lastChangeOf(medical: SectionContent, now: number, timeZone: string): D
   let latest = wallClockAt(Math.min(lastEdit, now), timeZone).day
   const today = wallClockAt(now, timeZone)
   for (const item of medications) {
-    const { startDate, stopDate } = item.data
+    const { startDate, stopDate } = plainCourseOn(item.data, doseDayOf(today))
     const day = passesFilter(item, 'active', today) ? startDate : stopDate
     if (day && day > latest && day <= today.day) latest = day
   }
@@ -97,8 +99,12 @@ export function summarizeMedications(
   const today = wallClockAt(now, timeZone)
   const isActive = (item: Item<'medication'>): boolean => passesFilter(item, 'active', today)
   const lines = linesOf('medication', isActive, medical).map((line): MedicationLine => {
-    if (!isActive(line.item)) return { ...line, state: 'stopped' }
-    return { ...line, state: startsLater(line.item.data, today.day) ? 'notStarted' : 'taken' }
+    if (!isActive(line.item)) return { ...line, day: doseDayOf(today), state: 'stopped' }
+    return {
+      ...line,
+      day: doseDayOf(today),
+      state: takenOn(line.item.data, doseDayOf(today)).state === 'later' ? 'notStarted' : 'taken',
+    }
   })
   const lastChanged = medical && lastChangeOf(medical, now, timeZone)
   return { ...completenessOf(medical, [['medication', lines.length > 0]]), lines, lastChanged }

@@ -38,15 +38,22 @@ export function revisedData(
   draft: ItemDraft,
   today: Day
 ): KindItem['data'] {
-  const data = { ...itemDataOf(kind, draft), ...(before && untouchedFields(kind, before, draft)) }
+  const asked = itemDataOf(kind, draft)
+  const data = { ...asked, ...(before ? untouchedFields(kind, before, draft) : KINDS[kind].begin?.(asked)) }
+  for (const { name, onlyWhenNew } of fieldsOf(kind)) if (onlyWhenNew) delete data[name]
   return { ...data, ...KINDS[kind].revise?.(before, data, today) }
 }
 
+/** The fields of a kind's form, for a new item or for one that exists. */
+export function formFieldsOf(kind: KindName, isNew: boolean): NamedField[] {
+  return fieldsOf(kind).filter(({ onlyWhenNew }) => isNew || !onlyWhenNew)
+}
+
 /** What is wrong, by field name. Empty when the draft can be saved. */
-export function checkItem(kind: KindName, draft: ItemDraft): Record<string, FieldProblem> {
+export function checkItem(kind: KindName, draft: ItemDraft, isNew = true): Record<string, FieldProblem> {
   const acrossFields = KINDS[kind].check?.(itemDataOf(kind, draft))
   const problems: Record<string, FieldProblem> = {}
-  for (const field of fieldsOf(kind)) {
+  for (const field of formFieldsOf(kind, isNew)) {
     const problem = field.check?.(valueIn(draft, field)) ?? acrossFields?.[field.name]
     if (problem) problems[field.name] = problem
   }

@@ -32,6 +32,8 @@ export interface Field<Schema extends z.ZodType = z.ZodType, Draft extends Draft
   required?: boolean
   /** Changed by a button, such as "Mark as done", and not in the form. */
   setByAction?: boolean
+  /** Only the form of a new item asks for it. It is not stored: the kind's `begin` turns it into what is. */
+  onlyWhenNew?: boolean
   /** While it is empty, the form offers it as a small button, since most items do without. */
   isFolded?: boolean
   /** Written after the item's title, as in "Electricity, $140". */
@@ -115,21 +117,17 @@ export const instant: Field<z.ZodOptional<z.ZodNumber>, string> = {
 /** Kept for a kind's own rules, and never shown or searched. */
 export const internal: OptionalString = { ...optional('internal'), setByAction: true }
 
-const dosesSchema = z.array(
-  z.looseObject({
-    dose: z.string(),
-    schedule: z.string().optional(),
-    from: daySchema.optional(),
-    until: daySchema.optional(),
-  })
-)
-/** What was taken until the day that the dose changed, or that the medication was stopped. */
-export type EarlierDose = z.infer<typeof dosesSchema>[number]
+/** A medication's periods, stops or resumes. A form carries them along untouched. */
+export function coursePart<Schema extends z.ZodType>(schema: Schema): Field<Schema, string> {
+  return {
+    type: 'doses',
+    schema,
+    setByAction: true,
+    toDraft: (stored) => (stored ? JSON.stringify(stored) : ''),
+    fromDraft: (draft) => (draft === '' ? undefined : schema.parse(JSON.parse(draft))),
+  }
+}
 
-export const doses: Field<z.ZodOptional<typeof dosesSchema>, string> = {
-  type: 'doses',
-  schema: dosesSchema.optional(),
-  setByAction: true,
-  toDraft: (stored) => (stored?.length ? JSON.stringify(stored) : ''),
-  fromDraft: (draft) => (draft === '' ? undefined : dosesSchema.parse(JSON.parse(draft))),
+export function onlyWhenNew<Asked extends Field>(field: Asked): Asked & { onlyWhenNew: true } {
+  return { ...field, onlyWhenNew: true }
 }

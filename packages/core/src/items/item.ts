@@ -4,6 +4,7 @@ import { kindSchemas } from './kinds'
 import { turnSchema } from './kinds/turn'
 import { authorshipSchema, type Authorship } from './merge/version'
 import { structureSchemas } from './structure'
+import { upgraded } from './upgrade'
 
 /** What each type of record may hold once decrypted. Every schema keeps the fields that it does not know. */
 export const dataSchemas = { ...structureSchemas, ...kindSchemas, ...calendarSchemas, turn: turnSchema }
@@ -50,5 +51,6 @@ export const itemSchema = z
     data: z.unknown(),
     ...authorshipSchema.shape,
   })
+  .transform((item) => ({ ...item, data: upgraded(item.type, item.data) }))
   .refine(({ type, data }) => dataSchemas[type].safeParse(data).success)
   .transform((item) => item as Item)

@@ -1,4 +1,4 @@
-import type { WallClock } from '../time'
+import type { Day, WallClock } from '../time'
 import { findItem, itemsOfType, type SectionContent } from './content'
 import { memoize } from './memoize'
 import type { Item } from './item'
@@ -16,8 +16,15 @@ import {
 import { foldText } from './matching'
 import type { SectionKind } from './structure'
 
-export function titleParts({ type, data }: KindItem): string[] {
-  return KINDS[type].title.map((name) => String(data[name] ?? ''))
+/** An item's fields by name. Those that depend on the day, such as a dose, are there only if a day is given. */
+export function valuesOn({ type, data }: KindItem, day: Day | undefined): Record<string, unknown> {
+  const dated = day && KINDS[type].valuesOn?.(data, day)
+  return dated ? { ...data, ...dated } : data
+}
+
+export function titleParts(item: KindItem, day?: Day): string[] {
+  const values = valuesOn(item, day)
+  return KINDS[item.type].title.flatMap((name) => (values[name] === undefined ? [] : String(values[name])))
 }
 
 export function titleOf(item: KindItem): string {

@@ -7,6 +7,7 @@ import {
   dataSchemas,
   fitsInRecord,
   itemTypeSchema,
+  upgraded,
   versionOf,
   type Entry,
   type Item,
@@ -83,7 +84,7 @@ export function metaOf(section: LocalSection, { record, state }: CachedRecord): 
 export function entryOf(meta: ItemMeta, plain: unknown): Item {
   const { id, sectionId, parentId, writeId, pending, isConflictCopy } = meta
   const { type, data: fields, editedBy, editedAt, stamps, disputed } = payloadSchema.parse(plain)
-  const data = dataSchemas[type].parse(fields)
+  const data = dataSchemas[type].parse(upgraded(type, fields))
   // Spelled out, because every record passes through here and a second spread is slow.
   const item = { id, sectionId, parentId, writeId, pending, isConflictCopy, type, data, editedBy, editedAt } as Item
   if (stamps) item.stamps = stamps

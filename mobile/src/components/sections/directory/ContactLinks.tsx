@@ -1,5 +1,5 @@
 import { isGoingAhead, nextOccurrences } from '@tendfold/core/calendar'
-import { conflictCopiesOf, idsOf, isStopped, prescribedBy } from '@tendfold/core/items'
+import { conflictCopiesOf, idsOf, passesFilter, prescribedBy } from '@tendfold/core/items'
 import { useMemo, type ReactElement } from 'react'
 import { useContent } from '../../../hooks/useVault'
 import { t } from '../../../i18n'
@@ -45,7 +45,7 @@ function Prescribed({ item, open: { relative }, now }: ItemViewProps<'contact'>)
   const medical = useContent(relative.sections.medical?.id)
   const medications = useMemo(() => {
     const all = prescribedBy(medical, item)
-    return [false, true].flatMap((stopped) => all.filter(({ data }) => isStopped(data, now.day) === stopped))
+    return [false, true].flatMap((stopped) => all.filter((each) => passesFilter(each, 'stopped', now) === stopped))
   }, [medical, item, now.day])
   const count = medications.length - MOST_SHOWN
   return (

@@ -27,7 +27,7 @@ export async function describeReferrers(
   { sections }: Relative,
   vault: Vault
 ): Promise<string[]> {
-  const medications = prescribedBy(await wholeContent(vault, sections.medical), contact).map(wordTitle)
+  const medications = prescribedBy(await wholeContent(vault, sections.medical), contact).map((item) => wordTitle(item))
   const appointments = appointmentTitlesWith(await wholeContent(vault, sections.calendar), contact)
   const sentences: string[] = []
   if (medications.length > 0) sentences.push(t('contacts.inMedications', { titles: listOf(medications) }))

@@ -1,15 +1,15 @@
-import { doseSince, resumeCourse, stageOf, stopCourse } from '@tendfold/core/items'
+import { doseDayOf, resumeCourse, stopCourse, takenOn } from '@tendfold/core/items'
 import type { Day } from '@tendfold/core/time'
 import { change } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { useSaveEdits } from '../../../hooks/useSaveEdits'
+import { useVault } from '../../../hooks/useVault'
 import { t } from '../../../i18n'
 import { formatDay } from '../../../i18n/format'
 import { ItemRow } from '../../items'
 import { StatusBadge } from '../../items/StatusBadge'
 import { Badge, Button, Wrap } from '../../ui'
 import type { ItemViewProps, KindView, ListedProps } from '../kindView'
-import { EarlierDoses } from './EarlierDoses'
 
 function dayBadge(what: 'starts' | 'lastDay' | 'since', day: Day | undefined): ReactElement | undefined {
   if (!day) return undefined
@@ -18,28 +18,29 @@ function dayBadge(what: 'starts' | 'lastDay' | 'since', day: Day | undefined): R
 }
 
 function MedicationRow(props: ListedProps<'medication'>): ReactElement {
-  const { data } = props.item
-  const isLater = stageOf(data, props.now.day) === 'later'
-  return (
-    <ItemRow {...props} badge={isLater ? dayBadge('starts', data.startDate) : dayBadge('lastDay', data.stopDate)} />
-  )
+  const { startsOn, lastDay } = takenOn(props.item.data, doseDayOf(props.now))
+  return <ItemRow {...props} badge={dayBadge('starts', startsOn) ?? dayBadge('lastDay', lastDay)} />
 }
 
-function MedicationHeader({ item, open, now: { day } }: ItemViewProps<'medication'>): ReactElement {
+function MedicationHeader({ item, open, now }: ItemViewProps<'medication'>): ReactElement {
   const { data } = item
   const save = useSaveEdits(item.sectionId)
-  const stage = stageOf(data, day)
-  const stop = (): Promise<boolean> => save([change(item, stopCourse(data, day))], t('medications.stopped'))
-  const resume = (): Promise<boolean> => save([change(item, resumeCourse(data, day))], t('medications.resumed'))
+  const vault = useVault()
+  const day = doseDayOf(now)
+  const { state: stage, startsOn, period } = takenOn(data, day)
+  const stop = (): Promise<boolean> =>
+    save([change(item, stopCourse(data, vault.newId(), { day, applies: 'atOnce' }))], t('medications.stopped'))
+  const resume = (): Promise<boolean> =>
+    save([change(item, resumeCourse(data, { from: day }))], t('medications.resumed'))
   return (
     <>
       <Wrap>
         {stage === 'later' ? (
-          dayBadge('starts', data.startDate)
+          dayBadge('starts', startsOn)
         ) : (
           <StatusBadge status={stage === 'taken' ? 'active' : stage} />
         )}
-        {stage === 'taken' && !!data.earlierDoses?.length && dayBadge('since', doseSince(data))}
+        {stage === 'taken' && dayBadge('since', period.from)}
       </Wrap>
       {open.canEdit &&
         (stage === 'stopped' ? (
@@ -55,6 +56,4 @@ export const medicationView: KindView<'medication'> = {
   Row: MedicationRow,
   Header: MedicationHeader,
   subtitleFields: ['schedule'],
-  Related: EarlierDoses,
-  toldFields: ['earlierDoses'],
 }

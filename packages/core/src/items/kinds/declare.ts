@@ -14,7 +14,10 @@ export type ItemFilter = (typeof ITEM_FILTERS)[number]
 export type PersonTest = (name: string | undefined, accountId?: string) => boolean
 
 type FieldSet = Record<string, Field>
-type SchemaOf<Fields extends FieldSet> = z.ZodObject<{ [Name in keyof Fields]: Fields[Name]['schema'] }, z.core.$loose>
+type SchemaOf<Fields extends FieldSet> = z.ZodObject<
+  { [Name in keyof Fields as Fields[Name] extends { onlyWhenNew: true } ? never : Name]: Fields[Name]['schema'] },
+  z.core.$loose
+>
 
 export interface KindRules<Name extends string = string, Data = Record<string, unknown>> extends MergeRules<
   Data,
@@ -30,6 +33,12 @@ export interface KindRules<Name extends string = string, Data = Record<string, u
   filters?: { [Filter in ItemFilter]?: { test(data: Data, now: WallClock, isMe?: PersonTest): boolean }['test'] }
   /** The field that the filters read. Screens show the item's status, such as "Stopped", in its place. */
   statusField?: Name
+  /** What a new item stores in place of the fields that are `onlyWhenNew`. */
+  begin?(asked: Record<string, unknown>): Partial<Data>
+  /** What those fields would say on a given day. */
+  valuesOn?(data: Data, day: Day): Partial<Record<Name, unknown>>
+  /** Turns what an earlier release stored into today's format, and leaves anything else as it is. */
+  upgrade?: (stored: Record<string, unknown>) => Record<string, unknown>
   /** What else changes when a form is saved. `before` is absent for a new item. */
   revise?(before: Data | undefined, after: Data, today: Day): Partial<Data>
   /** Rules that span fields. */
@@ -71,7 +80,8 @@ export function declareKind<Fields extends FieldSet>(
   fields: Fields,
   rules: KindRules<keyof Fields & string, z.infer<SchemaOf<Fields>>>
 ): Kind<Fields> {
-  const shape = Object.fromEntries(Object.entries(fields).map(([name, { schema }]) => [name, schema]))
+  const stored = Object.entries(fields).filter(([, field]) => !field.onlyWhenNew)
+  const shape = Object.fromEntries(stored.map(([name, { schema }]) => [name, schema]))
   const schema = z.looseObject(rules.dates ? Object.assign(shape, DATED_SHAPE) : shape) as SchemaOf<Fields>
   return { ...(rules.dates ? withDatedRules(rules as KindRules) : (rules as KindRules)), fields, schema }
 }

@@ -14,7 +14,7 @@ import { reading } from './reading'
 import { task } from './task'
 
 export { lastFourOf } from './financialAccount'
-export { doseSince, isStopped, resumeCourse, stageOf, startsLater, stopCourse } from './course'
+export * from './course'
 export { ITEM_FILTERS, type ItemFilter, type PersonTest } from './declare'
 export { taskProgress } from './task'
 

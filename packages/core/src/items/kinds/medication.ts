@@ -1,34 +1,60 @@
-import { doses, flag, internal, optional, required } from '../fields'
-import { isStopped, reviseCourse } from './course'
+import type { WallClock } from '../../time'
+import { coursePart, flag, onlyWhenNew, optional, required } from '../fields'
+import { doseDayOf, firstCourse, plainCourseOn, stopsOf, takenOn, type Course } from './course'
+import { plainCourseSchema } from './course/plain'
+import { COURSE_PARTS, periodsSchema, resumesSchema, stopsSchema } from './course/shape'
+import { upgradeMedication } from './course/upgrade'
+import { DAY_MINUTES, type Dates } from './dates'
 import { declareKind } from './declare'
-import { combineDosing } from './dosing'
+
+const isStopped = (course: Course, now: WallClock): boolean => takenOn(course, doseDayOf(now)).state === 'stopped'
+
+/** Nobody needs a refill of what has been stopped, or of what ends before it runs out. */
+function refillDates(data: Course & { runsOutOn?: string }): Dates | undefined {
+  const { runsOutOn } = data
+  if (!runsOutOn) return undefined
+  const ends = stopsOf(data).filter(({ resumed }) => !resumed)
+  if (ends.some(({ applies, day = '' }) => applies !== 'afterDay' || day < runsOutOn)) return undefined
+  return {
+    sort: 'refill',
+    due: { day: runsOutOn },
+    settles: 'never',
+    noticeDays: 7,
+    reminderMinutes: [7 * DAY_MINUTES],
+    ringsFor: 'editors',
+  }
+}
 
 export const medication = declareKind(
   {
     name: required('name'),
-    dose: required('line'),
-    schedule: optional('line'),
+    dose: onlyWhenNew(required('line')),
+    schedule: onlyWhenNew(optional('line')),
     purpose: optional('line'),
     prescriberContactId: optional('contact'),
-    startDate: optional('day'),
-    stopDate: optional('day'),
-    active: flag(true),
+    startDate: onlyWhenNew(optional('day')),
+    stopDate: onlyWhenNew(optional('day')),
+    active: onlyWhenNew(flag(true)),
+    pharmacy: { ...optional('name'), isFolded: true },
+    prescriptionNumber: { ...optional('line'), isFolded: true },
+    runsOutOn: { ...optional('day'), isFolded: true },
+    refilledOn: { ...optional('day'), setByAction: true },
     notes: optional('notes'),
-    earlierDoses: doses,
-    doseEnteredOn: internal,
+    periods: coursePart(periodsSchema),
+    stops: coursePart(stopsSchema),
+    resumes: coursePart(resumesSchema),
   },
   {
     section: 'medical',
     title: ['name', 'dose'],
     summary: ['schedule', 'purpose'],
     statusField: 'active',
-    filters: { active: (data, now) => !isStopped(data, now.day), stopped: (data, now) => isStopped(data, now.day) },
-    together: [
-      ['dose', 'schedule', 'earlierDoses', 'doseEnteredOn'],
-      ['active', 'stopDate'],
-    ],
-    combine: { dose: combineDosing },
-    revise: reviseCourse,
+    filters: { active: (data, now) => !isStopped(data, now), stopped: isStopped },
+    byId: COURSE_PARTS,
+    valuesOn: plainCourseOn,
+    upgrade: upgradeMedication,
+    begin: (asked) => firstCourse(plainCourseSchema.parse(asked)),
+    dates: refillDates,
     check: ({ startDate, stopDate }) =>
       startDate && stopDate && stopDate < startDate ? { stopDate: 'stopBeforeStart' } : {},
   }

@@ -1,6 +1,7 @@
 import type { z } from 'zod'
 import { dataSchemas, type ItemType } from '../item'
 import { rulesOf } from '../typeRules'
+import { memberOf } from './fieldGroups'
 import { groupKeyOf, splitVersions } from './groups'
 import type { Fields, Version } from './version'
 
@@ -13,7 +14,7 @@ export function disputedAlone(type: ItemType, data: Fields, key: string): Fields
   if (rulesOf(type).split) return data
   const schemas: Record<string, z.ZodType> = dataSchemas[type].shape
   const fields = Object.entries(data).flatMap(([name, value]) => {
-    if (groupKeyOf(type, name) === key) return [[name, value]]
+    if (groupKeyOf(type, name) === key || memberOf(key)?.field === name) return [[name, value]]
     const schema = schemas[name]
     if (!schema || schema.safeParse(undefined).success) return []
     return [[name, schema.safeParse('').success ? '' : value]]

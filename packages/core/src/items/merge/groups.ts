@@ -12,7 +12,7 @@ export interface Grouped extends Split {
 
 export function splitVersions(type: ItemType, versions: Sides<Fields>): Grouped {
   const rules = rulesOf(type)
-  const split = rules.split?.(versions) ?? splitByField(versions, rules.together)
+  const split = rules.split?.(versions) ?? splitByField(versions, rules)
 
   function join(groups: Groups): Fields {
     // Groups that all come from one version give that version as it was stored, whatever aligning did to it.

@@ -1,4 +1,5 @@
 export { dataWithCopy } from './copies'
+export { memberKeyOf, memberOf } from './fieldGroups'
 export { changedGroups, groupKeyOf } from './groups'
 export * from './merge'
 export type * from './rules'

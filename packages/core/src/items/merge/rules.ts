@@ -26,6 +26,8 @@ export interface Combined {
 export interface MergeRules<Data = Fields, Name extends string = string> {
   /** Fields that only make sense together. Each list is one group, whose key is its first name. */
   together?: readonly (readonly [Name, ...Name[]])[]
+  /** Fields that hold members by id. Each member is a group, whose key is `field/id`. */
+  byId?: readonly Name[]
   /** In place of `together`, for a type that merges inside its fields. Keys are stored, so they have to be stable. */
   split?(versions: Sides<Data>): Split<Data>
   /** Keys of groups that only the app reads. The newer value wins, and the other is not kept. */
