@@ -8,6 +8,7 @@ import { fillDocumentVault } from './documents'
 import { fillFinancialVault } from './financial'
 import { add, type DrawPicture, type Household } from './household'
 import { fillMedicalLog } from './medical'
+import { fillFrontDesk, fillNotes } from './notes'
 import { fillCareTasks } from './tasks'
 
 /** Adds two made-up relatives, with dates around today. */
@@ -37,6 +38,8 @@ export async function loadSampleFamily(vault: Vault, clock: Clock, draw: DrawPic
   const contacts = await fillDirectory(ruth)
   for (const fill of [fillMedicalLog, fillFinancialVault, fillCalendar, fillCareTasks, fillDocumentVault])
     await fill(ruth, contacts)
+  await fillFrontDesk(ruth)
+  await fillNotes(ruth)
 
   const walter = await householdOf({ displayName: 'Walter', birthDate: '1941-09-17' })
   await add(walter, 'medical', 'medication', {

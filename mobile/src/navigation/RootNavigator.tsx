@@ -26,6 +26,8 @@ import { FamilyCalendarScreen } from '../screens/home/FamilyCalendarScreen'
 import { ProfilesScreen } from '../screens/home/ProfilesScreen'
 import { ItemDetailScreen } from '../screens/items/ItemDetailScreen'
 import { ItemEditScreen } from '../screens/items/ItemEditScreen'
+import { LogEntryEditScreen } from '../screens/medical/LogEntryEditScreen'
+import { ReadingTableScreen } from '../screens/medical/ReadingTableScreen'
 import { ManagePlanScreen } from '../screens/plan/ManagePlanScreen'
 import { PaywallScreen } from '../screens/plan/PaywallScreen'
 import { EmergencySummaryScreen } from '../screens/profile/EmergencySummaryScreen'
@@ -73,6 +75,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Sections" component={SectionTabs} />
         <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
         <Stack.Screen name="Appointment" component={AppointmentScreen} />
+        <Stack.Screen name="ReadingTable" component={ReadingTableScreen} />
         <Stack.Screen name="CalendarImport" component={ImportScreen} />
         {/* A swipe here moves the picture, and must not close it. */}
         <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>
@@ -96,6 +99,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="ItemEdit" component={ItemEditScreen} />
           <Stack.Screen name="AppointmentEdit" component={AppointmentEditScreen} />
           <Stack.Screen name="VisitNotesEdit" component={VisitNotesEditScreen} />
+          <Stack.Screen name="LogEntryEdit" component={LogEntryEditScreen} />
           <Stack.Screen name="Invite" component={InviteScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
           <Stack.Screen name="Scan" component={ScanScreen} />

@@ -34,6 +34,10 @@ export type Routes = {
     mode?: 'move' | 'followUp'
   }
 
+  /** `tableKey` says what a new reading is of. */
+  LogEntryEdit: { sectionId: string; type: 'note' | 'reading'; itemId?: string; tableKey?: string }
+  ReadingTable: { sectionId: string; tableKey: string }
+
   CalendarImport: { sectionId: string }
   VisitNotesEdit: Routes['Appointment']
   QuestionEdit: { sectionId: string; questionId: string }

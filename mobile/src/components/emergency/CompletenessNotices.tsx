@@ -8,6 +8,7 @@ const SOURCES = {
   facts: 'medical',
   medications: 'medical',
   contacts: 'directory',
+  frontDesk: 'medical',
   papers: 'documents',
 } satisfies Record<string, SectionKind>
 

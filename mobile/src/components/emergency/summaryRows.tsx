@@ -61,6 +61,15 @@ function FileBadge({ file }: { file: Item<'attachment'> }): ReactElement {
   return <Badge tone="attention" label={describeStatus(status) ?? ''} />
 }
 
+export function FileRows({ files }: { files: Item<'attachment'>[] }): ReactElement[] {
+  const openFile = useOpenAttachment()
+  return files.map((file) => (
+    <Row key={file.id} icon="paperclip" tone="neutral" title={file.data.fileName} onPress={() => openFile(file)}>
+      <FileBadge file={file} />
+    </Row>
+  ))
+}
+
 /** The row opens the paper's pages. Each further file has a row of its own. */
 export function PaperSummary({ item, files: [first, ...others], hasConflictCopy }: PaperLine): ReactElement {
   const openItem = useOpenItem(item)
@@ -83,11 +92,7 @@ export function PaperSummary({ item, files: [first, ...others], hasConflictCopy 
         {first ? <FileBadge file={first} /> : <Badge tone="neutral" label={t('papers.noCopy')} />}
         {hasConflictCopy && <ConflictBadge />}
       </Row>
-      {others.map((file) => (
-        <Row key={file.id} icon="paperclip" tone="neutral" title={file.data.fileName} onPress={() => openFile(file)}>
-          <FileBadge file={file} />
-        </Row>
-      ))}
+      <FileRows files={others} />
     </>
   )
 }

@@ -9,6 +9,8 @@ const NEW_ITEMS: Record<Topic, { type: KindName; prefill?: ItemDraft }> = {
   medication: { type: 'medication' },
   emergencyContact: { type: 'contact', prefill: { category: 'family_friend', emergencyContact: true } },
   doctor: { type: 'contact', prefill: { category: 'doctor' } },
+  identity: { type: 'identity' },
+  insurance: { type: 'insurance' },
   medical_directive: newPaper('medical_directive'),
   power_of_attorney: newPaper('power_of_attorney'),
 }

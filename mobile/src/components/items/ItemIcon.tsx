@@ -4,12 +4,19 @@ import { SECTION_ICONS } from '../../constants/sections'
 import type { ToneName } from '../../constants/theme'
 import { Avatar, IconDisc, type IconName } from '../ui'
 
-/** A kind has its section's icon and color, except an emergency fact, which has to stand out. */
+const OWN_ICONS: Partial<Record<KindName, IconName>> = {
+  identity: 'home',
+  insurance: 'shield',
+  note: 'edit-3',
+  reading: 'thermometer',
+}
+
+/** A kind has its section's color, except an emergency fact, which has to stand out. */
 export function lookOf(kind: KindName): { icon: IconName; tone: ToneName } {
   const { section } = KINDS[kind]
   return kind === 'emergencyFact'
     ? { icon: 'alert-circle', tone: 'danger' }
-    : { icon: SECTION_ICONS[section], tone: section }
+    : { icon: OWN_ICONS[kind] ?? SECTION_ICONS[section], tone: section }
 }
 
 export function ItemIcon({ item, size }: { item: KindItem; size?: number }): ReactElement {

@@ -1,11 +1,12 @@
 import type { KindName } from '@tendfold/core/items'
-import { ItemRow } from '../items'
 import { contactView } from './directory/contactView'
 import { documentView } from './documents/documentView'
 import { bankAccountView } from './financial/bankAccountView'
 import { billView } from './financial/billView'
 import type { KindView } from './kindView'
 import { factView } from './medical/factView'
+import { identityView, insuranceView } from './medical/frontDeskViews'
+import { noteView, readingView } from './medical/logEntryViews'
 import { medicationView } from './medical/medicationView'
 import { taskView } from './tasks/taskView'
 
@@ -13,10 +14,10 @@ const VIEWS: { [Name in KindName]: KindView<Name> } = {
   contact: contactView,
   emergencyFact: factView,
   medication: medicationView,
-  identity: { Row: ItemRow, subtitleFields: [] },
-  insurance: { Row: ItemRow, subtitleFields: [] },
-  note: { Row: ItemRow },
-  reading: { Row: ItemRow },
+  identity: identityView,
+  insurance: insuranceView,
+  note: noteView,
+  reading: readingView,
   bill: billView,
   account: bankAccountView,
   task: taskView,

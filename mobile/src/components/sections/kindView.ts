@@ -4,6 +4,7 @@ import type { Day, WallClock } from '@tendfold/core/time'
 import type { Relative, Vault } from '@tendfold/core/vault'
 import type { ComponentType } from 'react'
 import type { OpenSection } from '../../hooks/useVault'
+import type { useAppNavigation } from '../../navigation/routes'
 
 export interface ItemViewProps<Name extends KindName> {
   item: Item<Name>
@@ -44,6 +45,14 @@ export interface KindView<Name extends KindName> {
   toldFields?: readonly FieldName<Name>[]
   /** Ready answers for one text field of the form. */
   quickAnswers?: { field: FieldName<Name>; Chips: ComponentType<{ name: string; open: OpenSection }> }
+  /** At the foot of the page. */
+  Footer?: ComponentType<ItemViewProps<Name>>
+  /** For a kind that has a form of its own: what the page's Edit does. */
+  openForm?(navigation: ReturnType<typeof useAppNavigation>, item: Item<Name>): void
+  /** A section needs only one, so adding opens the one that is there. */
+  isSingle?: boolean
+  /** Above the form's fields. */
+  FormIntro?: ComponentType<{ open: OpenSection }>
   /** What else the owner should know before deleting it. */
   deleteWarning?(item: Item<Name>, relative: Relative, vault: Vault): Promise<string[]>
 }

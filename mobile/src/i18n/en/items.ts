@@ -88,7 +88,7 @@ export const itemLists = {
   show: 'Show',
   filters: { active: 'Active', stopped: 'Stopped', open: 'Open', mine: 'Mine', done: 'Done', overdue: 'Overdue' },
   noneUnder: {
-    active: { title: 'No active medications', message: 'Everything recorded here has been stopped.' },
+    active: { title: 'No active medications', message: 'A medication is listed here for as long as it is taken.' },
     stopped: { title: 'No stopped medications', message: 'A medication moves here once it is no longer taken.' },
     open: { title: 'All caught up', message: 'Every task is done.' },
     mine: {

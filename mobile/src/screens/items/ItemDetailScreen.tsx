@@ -17,11 +17,12 @@ import { useNow } from '../../hooks/useNow'
 import { useSection, useVault } from '../../hooks/useVault'
 import { useIsWide } from '../../hooks/useWidth'
 import { t } from '../../i18n'
-import type { ScreenProps } from '../../navigation/routes'
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes'
 import { MissingItemScreen } from './MissingItemScreen'
 
-export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'>): ReactElement | null {
+export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>): ReactElement | null {
   const { sectionId, itemId } = route.params
+  const navigation = useAppNavigation()
   const open = useSection(sectionId)
   const deleteItem = useDeleteItem(sectionId)
   const vault = useVault()
@@ -37,11 +38,14 @@ export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'
     subtitleFields = KINDS[item.type].summary,
     toldFields = [],
     deleteWarning,
+    Footer,
+    openForm,
   } = viewOf(item.type)
   const shown = { item, open, now: wallClockAt(minute, open.relative.timeZone) }
   const remove = async (): Promise<void> =>
     deleteItem(item, navigation.goBack, await deleteWarning?.(item, open.relative, vault))
-  const edit = (): void => navigation.navigate('ItemEdit', { sectionId, type: item.type, itemId })
+  const edit = (): void =>
+    openForm ? openForm(navigation, item) : navigation.navigate('ItemEdit', { sectionId, type: item.type, itemId })
   // Beside the item where there is room, so that the versions can be compared.
   const conflicts = conflictCopiesOf<KindName>(open.content, item).map((copy) => (
     <ConflictNote key={copy.id} item={item} copy={copy} open={open} />
@@ -67,6 +71,7 @@ export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'
             <AttachmentStrip sectionId={sectionId} parentId={itemId} />
             <LastChanged item={item} parts={childrenOf(open.content, itemId, 'attachment')} />
             <EarlierVersionsButton item={item} />
+            {Footer && <Footer {...shown} />}
             {open.isOwner && (
               <Button
                 look="danger"

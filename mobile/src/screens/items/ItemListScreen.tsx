@@ -131,7 +131,8 @@ export function ItemList({ open, section, only, folded, top }: ItemListProps): R
   async function add(): Promise<void> {
     const type = await askWhichKind(kinds)
     if (!type) return
-    navigation.navigate('ItemEdit', { sectionId: open.section.id, type })
+    const itemId = viewOf(type).isSingle ? itemsOfType(content, type)[0]?.id : undefined
+    navigation.navigate('ItemEdit', { sectionId: open.section.id, type, itemId })
     // Otherwise the new item might be hidden on the way back.
     setTyped('')
     setFilter(filters[0])

@@ -1,7 +1,14 @@
-import { summarizeContacts, summarizeFacts, summarizeMedications, summarizePapers } from '@tendfold/core/emergency'
+import {
+  summarizeContacts,
+  summarizeFacts,
+  summarizeFrontDesk,
+  summarizeMedications,
+  summarizePapers,
+} from '@tendfold/core/emergency'
 import type { Relative } from '@tendfold/core/vault'
 import { useMemo, type ReactElement } from 'react'
 import { FactsBlock } from '../../components/emergency/FactsBlock'
+import { FrontDeskSummary } from '../../components/emergency/FrontDeskSummary'
 import { SummaryGroup } from '../../components/emergency/SummaryGroup'
 import { ContactSummary, MedicationSummary, PaperSummary } from '../../components/emergency/summaryRows'
 import { UnknownAge } from '../../components/emergency/UnknownAge'
@@ -23,6 +30,7 @@ function Summary({ relative }: { relative: Relative }): ReactElement {
   const facts = useMemo(() => summarizeFacts(medical), [medical])
   const medications = useMemo(() => summarizeMedications(medical, now, timeZone), [medical, now, timeZone])
   const contacts = useMemo(() => summarizeContacts(directory), [directory])
+  const frontDesk = useMemo(() => summarizeFrontDesk(medical), [medical])
   const papers = useMemo(() => summarizePapers(documents), [documents])
   const day = medications.lastChanged && formatDay(medications.lastChanged, 'medium')
   return (
@@ -52,6 +60,12 @@ function Summary({ relative }: { relative: Relative }): ReactElement {
             block={papers}
             section={sections.documents}
             renderLine={(line) => <PaperSummary {...line} />}
+          />
+          <SummaryGroup
+            name="frontDesk"
+            block={frontDesk}
+            section={sections.medical}
+            renderLine={(line) => <FrontDeskSummary {...line} />}
           />
         </>
       </Columns>

@@ -1,1 +1,3 @@
+export * from './frontDesk'
 export * from './summary'
+export { isPaper } from './titles'

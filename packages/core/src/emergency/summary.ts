@@ -14,11 +14,11 @@ import {
   type SectionContent,
 } from '../items'
 import { compareDays, wallClockAt, type Day } from '../time'
-import { speaksOfAllergy } from './allergies'
+import { isLabelledAllergy, mentionsAllergy } from './allergies'
 import { isDoctor, isPaper, PAPER_TYPES, type PaperType } from './titles'
 
 /** What a hospital asks about. */
-export type Topic = 'allergy' | 'medication' | 'emergencyContact' | 'doctor' | PaperType
+export type Topic = 'allergy' | 'medication' | 'emergencyContact' | 'doctor' | 'identity' | 'insurance' | PaperType
 
 /** How far a block of the summary can be relied on. */
 export interface Completeness {
@@ -40,12 +40,13 @@ export interface SummaryLine<Name extends KindName> {
   hasConflictCopy: boolean
 }
 
-export type FactLine = SummaryLine<'emergencyFact'> & { isAllergy: boolean }
+/** `isAllergy` goes by the label that the family gave it. `mentionsAllergy` is a wider guess from its words. */
+export type FactLine = SummaryLine<'emergencyFact'> & { isAllergy: boolean; mentionsAllergy: boolean }
 /** A stopped one is listed only while a conflict copy says that it is still taken. */
 export type MedicationLine = SummaryLine<'medication'> & { state: 'taken' | 'notStarted' | 'stopped'; day: Day }
 export type PaperLine = SummaryLine<'document'> & { files: Item<'attachment'>[] }
 
-function completenessOf(content: SectionContent | undefined, recorded: [Topic, boolean][]): Completeness {
+export function completenessOf(content: SectionContent | undefined, recorded: [Topic, boolean][]): Completeness {
   if (!content) return { held: 'notShared', unreadable: 0, unrecorded: [] }
   const unreadable = unreadableItems(content).length
   const lacking = content.loaded && unreadable === 0 ? recorded.filter(([, isThere]) => !isThere) : []
@@ -53,7 +54,7 @@ function completenessOf(content: SectionContent | undefined, recorded: [Topic, b
 }
 
 /** Lists an item if it or any conflict copy of it `belongs`, because nobody has yet said which version is right. */
-function linesOf<Name extends KindName>(
+export function linesOf<Name extends KindName>(
   kind: Name,
   belongs: (item: Item<Name>) => boolean,
   content = UNLOADED_CONTENT
@@ -66,9 +67,10 @@ function linesOf<Name extends KindName>(
 
 /** Every emergency fact, allergies first. Here and below, a section that is not shared is undefined. */
 export function summarizeFacts(medical: SectionContent | undefined): Block<FactLine> {
+  const urgencyOf = (line: FactLine): number => Number(line.isAllergy) + Number(line.mentionsAllergy)
   const lines = linesOf('emergencyFact', () => true, medical)
-    .map((line) => ({ ...line, isAllergy: speaksOfAllergy(line.item) }))
-    .sort((first, second) => Number(second.isAllergy) - Number(first.isAllergy))
+    .map((line) => ({ ...line, isAllergy: isLabelledAllergy(line.item), mentionsAllergy: mentionsAllergy(line.item) }))
+    .sort((first, second) => urgencyOf(second) - urgencyOf(first))
   return { ...completenessOf(medical, [['allergy', lines.some(({ isAllergy }) => isAllergy)]]), lines }
 }
 

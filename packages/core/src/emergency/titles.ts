@@ -3,7 +3,7 @@ import { foldText, type Item } from '../items'
 export const PAPER_TYPES = ['medical_directive', 'power_of_attorney'] as const
 export type PaperType = (typeof PAPER_TYPES)[number]
 
-const PAPER_TITLES: Record<PaperType, RegExp> = {
+const PAPER_TITLES: Partial<Record<string, RegExp>> = {
   medical_directive: /\b(directives?|living will|advance decision|do.not.resuscitate|dnr|dnacpr|[mp]olst)\b/,
   power_of_attorney: /\b(powers?.of.attorney|d?poa|lpa|health.?care proxy)\b/,
 }
@@ -12,8 +12,8 @@ const PAPER_TITLES: Record<PaperType, RegExp> = {
  * Goes by the title as well as the chosen type, since the form's type starts as "Other" and a living will is easily
  * filed as a will.
  */
-export function isPaper({ data }: Item<'document'>, type: PaperType): boolean {
-  return data.docType === type || PAPER_TITLES[type].test(foldText(data.title))
+export function isPaper({ data }: Item<'document'>, type: string): boolean {
+  return data.docType === type || !!PAPER_TITLES[type]?.test(foldText(data.title))
 }
 
 export function isDoctor({ data }: Item<'contact'>): boolean {

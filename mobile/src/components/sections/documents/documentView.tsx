@@ -1,3 +1,4 @@
+import { isPaper } from '@tendfold/core/emergency'
 import { itemsOfType } from '@tendfold/core/items'
 import { currentEntry, type ItemEntry } from '@tendfold/core/schedule'
 import { daysBetween, type Day } from '@tendfold/core/time'
@@ -52,7 +53,7 @@ function DocumentHeader({ item, open, now }: ItemViewProps<'document'>): ReactEl
 function MissingPapers({ open: { content, section } }: { open: OpenSection }): ReactElement {
   const documents = itemsOfType(content, 'document')
   const suggestions = USUAL_DOCUMENT_TYPES.map((docType) => ({ docType, title: t(`papers.usual.${docType}`) }))
-    .filter(({ docType, title }) => !documents.some(({ data }) => data.docType === docType || data.title === title))
+    .filter(({ docType, title }) => !documents.some((paper) => isPaper(paper, docType) || paper.data.title === title))
     .map((prefill) => ({ title: prefill.title, prefill }))
   return (
     <SuggestedItems heading={t('papers.suggested')} sectionId={section.id} type="document" suggestions={suggestions} />

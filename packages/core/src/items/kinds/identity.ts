@@ -8,6 +8,7 @@ export const identity = declareKind(
     section: 'medical',
     title: [],
     summary: ['legalName', 'homeAddress'],
+    filters: { active: () => true },
     check: ({ legalName, homeAddress }) => ((legalName ?? homeAddress) ? {} : { legalName: 'missing' }),
   }
 )

@@ -32,7 +32,7 @@ export const reading = declareKind(
     name: required('line'),
     /** Text such as "120/80" or "98.6", since nothing is ever calculated or converted. */
     value: { ...required('line'), unitField: 'unit' },
-    unit: internal,
+    unit: optional('line'),
     pulse: optional('line'),
     notes: optional('notes'),
     ...logEntryFields,

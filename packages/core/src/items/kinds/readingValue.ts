@@ -1,4 +1,5 @@
 import { withoutInvisible } from '../formats'
+import { withPlainNumbers } from '../phoneMatching'
 
 export type ReadingProblem = 'badNumber' | 'ambiguousComma' | 'badPressure' | 'badPulse'
 
@@ -9,7 +10,8 @@ const DECIMALS_OF_FRACTIONS: Record<string, string> = { '1/4': '25', '1/2': '5',
 
 /** Plain digits and single spaces, without the unit if that was typed after the number. */
 function tidy(typed: string, unit = ''): string {
-  const plainOf = (text: string): string => withoutInvisible(text).normalize('NFKC').toLowerCase().trim()
+  const plainOf = (text: string): string =>
+    withPlainNumbers(withoutInvisible(text).normalize('NFKC')).toLowerCase().trim()
   // Normalizing spells ½ as 1⁄2, so without the space 98½ would become 981⁄2.
   const text = plainOf(typed.replace(/\p{No}/gu, ' $&'))
   const suffix = plainOf(unit)
@@ -26,7 +28,7 @@ export function parseNumber(typed: string, unit?: string): ParsedValue {
   // "1,200" is twelve hundred to some people and 1.2 to others.
   if (/^[1-9]\d{0,2},\d{3}$/.test(text)) return { problem: 'ambiguousComma' }
   if (/^\d+$/.test(text)) return { value: text }
-  const [, whole, part = ''] = /^(\d*)[.,](\d+)$/.exec(text) ?? /^(?:(\d+) )?(1\/[24]|3\/4)$/.exec(text) ?? []
+  const [, whole, part = ''] = /^(\d*)[.,٫](\d+)$/.exec(text) ?? /^(?:(\d+) )?(1\/[24]|3\/4)$/.exec(text) ?? []
   return part === '' ? { problem: 'badNumber' } : { value: `${whole || 0}.${DECIMALS_OF_FRACTIONS[part] ?? part}` }
 }
 
