@@ -50,6 +50,7 @@ const CASES: Case[] = [
     other: { Label: 'Another', Details: 'O positive' },
     edit: ['Details', 'Penicillin and latex'],
     query: 'latex',
+    isFolded: true,
   },
   {
     name: 'account',
@@ -87,9 +88,12 @@ const CASES: Case[] = [
   },
 ]
 
-for (const { name, section, kind, empty, values, title, details, other, edit, query } of CASES) {
+for (const { name, section, kind, empty, values, title, details, other, edit, query, isFolded } of CASES) {
   test(`${name}: add, edit, reload, search and delete`, async ({ phone }) => {
     const { page } = phone
+    // The emergency card counts the other facts, and names an allergy whatever is searched for.
+    const otherRow = row(page, isFolded ? 'emergency fact' : 'Another')
+    const ownRow = row(page, title).filter({ hasNotText: 'emergency fact' })
     await startInSection(page, section)
     await expect(heading(page, empty)).toBeVisible()
     await addItem(page, other, kind)
@@ -102,13 +106,13 @@ for (const { name, section, kind, empty, values, title, details, other, edit, qu
     await phone.reload()
     await button(page, /^Ruth/).click()
     await row(page, section).click()
-    await expect(row(page, 'Another')).toBeVisible()
+    await expect(otherRow).toBeVisible()
     await page.getByRole('searchbox').fill('zebra')
     await expect(page.getByRole('heading', { name: /^No .* match$/ })).toBeVisible()
     await page.getByRole('searchbox').fill(query)
-    await expect(row(page, title)).toBeVisible()
+    await expect(ownRow).toBeVisible()
     await expect(row(page, 'Another')).toBeHidden()
-    await row(page, title).click()
+    await ownRow.click()
     for (const text of [...details, edit[1]]) await expect(shown(page, text)).toBeVisible()
 
     await button(page, `Delete ${name}`).click()
@@ -116,8 +120,8 @@ for (const { name, section, kind, empty, values, title, details, other, edit, qu
     await button(page, `Delete ${name}`).click()
     await button(page, 'Delete').click()
     await button(page, 'Clear the search').click()
-    await expect(row(page, 'Another')).toBeVisible()
-    await expect(row(page, title)).toBeHidden()
+    await expect(otherRow).toBeVisible()
+    await expect(ownRow).toBeHidden()
   })
 }
 

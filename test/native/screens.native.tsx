@@ -10,6 +10,7 @@ type Step = Words | ((app: App) => unknown)
 
 const hub = ['Ruth']
 const medication = [...hub, /^Medical Log/, /^Lisinopril/]
+const newReading = [...hub, /^Medical Log/, 'Notes', 'Record a reading']
 const appointment = [/^Cardiology/]
 const scan = [...medication, 'Edit', (app: App) => app.native.photos.willPick(), 'Attach', 'Scan a document']
 const paywall = [...hub, 'Share', 'Medical Log']
@@ -37,6 +38,8 @@ const WAYS: Record<string, Step[]> = {
   documents: [...hub, /^Document Vault/],
   ItemDetail: medication,
   ItemEdit: [...medication, 'Edit'],
+  LogEntryEdit: [...hub, /^Medical Log/, 'Notes', 'Write a note'],
+  ReadingTable: [...newReading, (app) => app.type('Reading', '120/80'), 'Save', 'Blood pressure over time'],
   Viewer: [...medication, /^Open .* · /],
   Scan: scan,
   Preview: [...scan, /^Enlarge/],

@@ -21,7 +21,7 @@ export function describeItemChange(
   groups: readonly string[],
   surroundings: Surroundings
 ): NewsWords {
-  const [name = ''] = titleParts(after)
+  const [name = t(`kinds.${after.type}.name`)] = titleParts(after)
   // What a button sets along with the status, such as who finished a task and when, is already in the byline.
   const changes = changedFields(before, after, surroundings, groups).filter(
     ({ field }) => !field.setByAction || field.name === KINDS[after.type].statusField

@@ -3,6 +3,8 @@ import type { KindName } from '@tendfold/core/items'
 /** What an item has become, by the stored value of its kind's status field. */
 const statuses: Partial<Record<KindName, Record<string, string>>> = {
   medication: { true: 'resumed', false: 'stopped' },
+  note: { true: 'removed', false: 'put back' },
+  reading: { true: 'removed', false: 'put back' },
   task: { done: 'done', open: 'reopened' },
 }
 
@@ -23,7 +25,9 @@ export const news = {
   statuses,
   did: {
     added: '{{who}} added {{name}}',
+    added_note: '{{who}} wrote a note',
     changed: '{{who}} changed {{name}}',
+    changed_note: '{{who}} changed a note',
     deleted: '{{who}} deleted {{name}}',
     restored: '{{who}} restored {{name}}',
     dispute: '{{who}} and you both changed {{name}}',
@@ -31,6 +35,8 @@ export const news = {
   },
   item: {
     added: '{{name}} was added',
+    added_note: 'New note',
+    added_reading: 'New reading: {{name}}',
     changed: '{{name}} was changed',
     deleted: '{{name}} was deleted',
     restored: '{{name}} was restored',

@@ -4,6 +4,7 @@ import {
   countItems,
   filtersIn,
   findKindItem,
+  isReady,
   itemsOfType,
   kindsIn,
   sortedItemsAsBefore,
@@ -170,7 +171,7 @@ export function ItemList({ open, section, only, folded, top }: ItemListProps): R
         keyOf={({ id }) => id}
         renderRow={rowOf}
         footer={
-          content.loaded ? canEdit && query === '' && filter === filters[0] && suggestions : hasRows && <Loading />
+          isReady(content) ? canEdit && query === '' && filter === filters[0] && suggestions : hasRows && <Loading />
         }
         header={
           <>

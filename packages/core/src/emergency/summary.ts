@@ -2,10 +2,11 @@ import {
   attachmentsOf,
   conflictCopiesOf,
   doseDayOf,
+  isDoseDisputed,
+  isReady,
   itemsOfType,
-  passesFilter,
-  plainCourseOn,
   sortedItems,
+  spansOf,
   takenOn,
   UNLOADED_CONTENT,
   unreadableItems,
@@ -43,14 +44,18 @@ export interface SummaryLine<Name extends KindName> {
 /** `isAllergy` goes by the label that the family gave it. `mentionsAllergy` is a wider guess from its words. */
 export type FactLine = SummaryLine<'emergencyFact'> & { isAllergy: boolean; mentionsAllergy: boolean }
 /** A stopped one is listed only while a conflict copy says that it is still taken. */
-export type MedicationLine = SummaryLine<'medication'> & { state: 'taken' | 'notStarted' | 'stopped'; day: Day }
+export type MedicationLine = SummaryLine<'medication'> & {
+  state: 'taken' | 'notStarted' | 'stopped'
+  day: Day
+  isDisputed: boolean
+}
 export type PaperLine = SummaryLine<'document'> & { files: Item<'attachment'>[] }
 
 export function completenessOf(content: SectionContent | undefined, recorded: [Topic, boolean][]): Completeness {
   if (!content) return { held: 'notShared', unreadable: 0, unrecorded: [] }
   const unreadable = unreadableItems(content).length
-  const lacking = content.loaded && unreadable === 0 ? recorded.filter(([, isThere]) => !isThere) : []
-  return { held: content.loaded ? 'whole' : 'partial', unreadable, unrecorded: lacking.map(([topic]) => topic) }
+  const lacking = isReady(content) && unreadable === 0 ? recorded.filter(([, isThere]) => !isThere) : []
+  return { held: isReady(content) ? 'whole' : 'partial', unreadable, unrecorded: lacking.map(([topic]) => topic) }
 }
 
 /** Lists an item if it or any conflict copy of it `belongs`, because nobody has yet said which version is right. */
@@ -75,20 +80,20 @@ export function summarizeFacts(medical: SectionContent | undefined): Block<FactL
 }
 
 /**
- * The day on which the medication list last changed: by an edit, a deletion, or the arrival of a start or stop date.
+ * The day on which the medication list last changed: by an edit, a deletion, or the arrival of a planned change.
  */
 function lastChangeOf(medical: SectionContent, now: number, timeZone: string): Day | undefined {
   const medications = itemsOfType(medical, 'medication')
   const edits = [...medications, ...itemsOfType(medical, 'medicationDeleted')]
-  if (!medical.loaded || edits.length === 0) return undefined
+  if (!isReady(medical) || edits.length === 0) return undefined
   const lastEdit = edits.reduce((latest, { editedAt }) => Math.max(latest, editedAt), 0)
   // Another phone's clock may run ahead.
   let latest = wallClockAt(Math.min(lastEdit, now), timeZone).day
-  const today = wallClockAt(now, timeZone)
-  for (const item of medications) {
-    const { startDate, stopDate } = plainCourseOn(item.data, doseDayOf(today))
-    const day = passesFilter(item, 'active', today) ? startDate : stopDate
-    if (day && day > latest && day <= today.day) latest = day
+  const today = doseDayOf(wallClockAt(now, timeZone))
+  for (const span of medications.flatMap(({ data }) => spansOf(data))) {
+    if (!span.from || span.from > today || (span.type === 'dose' && span.isOverridden)) continue
+    const day = span.type === 'break' ? span.stop.day : span.from
+    if (day && day > latest) latest = day
   }
   return latest
 }
@@ -98,15 +103,12 @@ export function summarizeMedications(
   now: number,
   timeZone: string
 ): Block<MedicationLine> & { lastChanged?: Day } {
-  const today = wallClockAt(now, timeZone)
-  const isActive = (item: Item<'medication'>): boolean => passesFilter(item, 'active', today)
-  const lines = linesOf('medication', isActive, medical).map((line): MedicationLine => {
-    if (!isActive(line.item)) return { ...line, day: doseDayOf(today), state: 'stopped' }
-    return {
-      ...line,
-      day: doseDayOf(today),
-      state: takenOn(line.item.data, doseDayOf(today)).state === 'later' ? 'notStarted' : 'taken',
-    }
+  const day = doseDayOf(wallClockAt(now, timeZone))
+  const isActive = ({ data }: Item<'medication'>): boolean => takenOn(data, day).state !== 'stopped'
+  const lines = linesOf('medication', isActive, medical).map(({ item, hasConflictCopy }): MedicationLine => {
+    const { state } = takenOn(item.data, day)
+    const isDisputed = isDoseDisputed(medical ?? UNLOADED_CONTENT, item, day)
+    return { item, hasConflictCopy, isDisputed, day, state: state === 'later' ? 'notStarted' : state }
   })
   const lastChanged = medical && lastChangeOf(medical, now, timeZone)
   return { ...completenessOf(medical, [['medication', lines.length > 0]]), lines, lastChanged }

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest'
-import { summarizeContacts, summarizeFacts, summarizeMedications, summarizePapers } from '..'
+import { summarizeContacts, summarizeFacts, summarizeFrontDesk, summarizeMedications, summarizePapers } from '..'
 import { titleOf, type KindItem, type SectionContent } from '../../items'
 import { contentOf, itemFrom } from '../../items/__tests__/samples'
 
@@ -16,6 +16,7 @@ const copyOf = (item: KindItem, copy: KindItem) => ({ ...copy, parentId: item.id
 describe.each([
   ['facts', summarizeFacts, ['allergy']],
   ['medications', medications, ['medication']],
+  ['the front desk', summarizeFrontDesk, ['identity', 'insurance']],
   ['contacts', summarizeContacts, ['emergencyContact', 'doctor']],
   ['papers', summarizePapers, ['medical_directive', 'power_of_attorney']],
 ])('a blank under %s', (_name, summarize, topics) => {
@@ -29,7 +30,7 @@ describe.each([
 })
 
 describe('facts', () => {
-  it.each([['Drug ALLERGIES'], ['Alérgica'], ['Аллергия'], ['アレルギー'], ['Warning', 'Allergic to latex']])(
+  it.each([['Drug ALLERGIES'], ['Alérgica'], ['Аллергия'], ['アレルギー'], ['Allergic to'], ['Latex allergy']])(
     'puts “%s” first',
     (label, value = 'Latex') => {
       const block = summarizeFacts(contentOf([fact('Aids', 'Walker'), fact(label, value)]))
@@ -40,6 +41,19 @@ describe('facts', () => {
   it('still shows a fact whose words it does not know', () => {
     const block = summarizeFacts(contentOf([fact('Never give')]))
     expect([titles(block), block.unrecorded]).toEqual([['Never give'], ['allergy']])
+  })
+
+  it.each([
+    ['Condition', 'Glucose intolerance', false],
+    ['Condition', 'Sensitivity to cold', false],
+    ['Allergist', 'Dr. Lee', true],
+    ['Allergy shots', 'Monthly', true],
+    ['Warning', 'Allergic to latex', true],
+  ])('keeps the warning, and the allergy box empty, for “%s: %s”', (label, value, isBroughtForward) => {
+    const block = summarizeFacts(contentOf([fact('Aids', 'Walker'), fact(label, value)]))
+    expect(block.unrecorded).toEqual(['allergy'])
+    expect(block.lines.filter(({ isAllergy }) => isAllergy)).toEqual([])
+    expect(titles(block)).toEqual(isBroughtForward ? [label, 'Aids'] : ['Aids', label])
   })
 
   it('flags a conflict copy', () => {
