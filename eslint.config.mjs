@@ -28,7 +28,7 @@ const CORE_FLOORS = [
   ['history', 'sync'],
   ['sharing'],
   ['vault'],
-  ['billing', 'calendar', 'emergency'],
+  ['billing', 'calendar', 'emergency', 'pillBox'],
   ['alerts', 'schedule'],
   ['deviceCopy', 'export', 'ics', 'reminders', 'search'],
   ['watch'],

@@ -6,6 +6,7 @@ import { book, fillCalendar } from './calendar'
 import { fillDirectory } from './directory'
 import { fillDocumentVault } from './documents'
 import { fillFinancialVault } from './financial'
+import { fillGiving } from './giving'
 import { add, type DrawPicture, type Household } from './household'
 import { fillMedicalLog } from './medical'
 import { fillFrontDesk, fillNotes } from './notes'
@@ -40,6 +41,7 @@ export async function loadSampleFamily(vault: Vault, clock: Clock, draw: DrawPic
     await fill(ruth, contacts)
   await fillFrontDesk(ruth)
   await fillNotes(ruth)
+  await fillGiving(ruth)
 
   const walter = await householdOf({ displayName: 'Walter', birthDate: '1941-09-17' })
   await add(walter, 'medical', 'medication', {

@@ -1,10 +1,12 @@
+import type { TimeOfDay } from '@tendfold/core/items'
 import type { ReminderWords } from '@tendfold/core/reminders'
 import { t } from '.'
 
 export const calendarWords: ReminderWords = {
   privateTitle: t('notification.private'),
   privateDueTitle: t('notification.privateDue'),
-  describeDue: (sort, title) => t(`notification.due.${sort}`, { title }),
+  describeDue: (sort, title) =>
+    t(`notification.due.${sort}`, { title: sort === 'dose' ? t(`pillBox.times.${title as TimeOfDay}`) : title }),
   namedTitle: (title, name) => t('notification.named', { title, name }),
   openForMore: t('notification.openForMore'),
 }

@@ -7,6 +7,7 @@ import { useOpenTappedReminder } from '../components/reminders/useOpenTappedRemi
 import { useAskMissingName } from '../components/sharing/useAskMissingName'
 import { useOpenInvitationLink } from '../components/sharing/useOpenInvitationLink'
 import { useAnnounceNotices } from '../components/sync/useAnnounceNotices'
+import { useDoubleDoseAlert } from '../components/today/useDoubleDoseAlert'
 import { useColors, type Colors } from '../constants/theme'
 import { EraseAccountScreen } from '../screens/account/EraseAccountScreen'
 import { RecoveryCodeScreen } from '../screens/account/RecoveryCodeScreen'
@@ -63,6 +64,7 @@ export function RootNavigator(): ReactElement {
   useOfferReminders()
   useAskMissingName()
   useContestedRideAlert()
+  useDoubleDoseAlert()
   return (
     <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

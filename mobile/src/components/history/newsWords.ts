@@ -4,7 +4,9 @@ import { t } from '../../i18n'
 import { listWords } from '../../i18n/listWords'
 import type { Reader } from '../calendar/detail/differences'
 import { summaryOf, wordTitle, type Surroundings } from '../items/describe'
+import { nameGiving } from '../items/givingWords'
 import { labelled, quote } from './compare'
+import { describeClockNews, describeGivingNews } from './givingNews'
 import { describeItemChange } from './itemNews'
 import { describeTurnNews } from './turnNews'
 import { describeVisitNews } from './visitNews'
@@ -23,13 +25,15 @@ export function whoDid(line: News): string {
 
 /** What happened to the line's item. Whatever happens to one of its children is a change to it. */
 function deedOf({ type, item, before, after }: RecordNews): RecordNews['type'] | 'restored' {
-  if ((after ?? before).id !== item.id) return 'changed'
+  if ((after ?? before).id !== item.id || item.type === 'doseClock') return 'changed'
   return type === 'added' && item.data.firstId !== undefined ? 'restored' : type
 }
 
 /** What an item is called, without its dose or the like. */
 export function nameOf(item: Item): string {
   if (isKindItem(item)) return titleParts(item)[0] ?? ''
+  if (item.type === 'giving') return nameGiving(item.data)
+  if (item.type === 'doseClock') return t('pillBox.clock.inSentence')
   if (item.type === 'cover') return t('news.profile', { name: item.data.displayName })
   return item.type === 'appointment' ? (item.data.parts.at(-1)?.details.title ?? '') : ''
 }
@@ -42,6 +46,8 @@ function describeRecordNews(line: RecordNews, reader: Reader & Surroundings): Ne
     const event = line.after && !record.data.removed ? 'added' : 'removed'
     return { title: labelled(name, t(`news.file.${event}`)), details: [quote(record.data.fileName)] }
   }
+  if (record.type === 'giving') return describeGivingNews(record, line.before)
+  if (record.type === 'doseClock') return describeClockNews(line, record)
   if (record.type === 'turn' && isKindItem(item)) return describeTurnNews(line, item, record)
   if (isKindItem(record)) {
     if (line.type !== 'changed')
@@ -75,5 +81,6 @@ export function summarizeNews(line: News): string {
   const who = whoDid(line)
   if (!('by' in line)) return t(`news.member.${line.type}`, { name: who })
   if (line.type === 'import') return t('news.did.import', { who })
+  if (line.item.type === 'giving') return t('pillBox.news.summary', { who })
   return t(`news.did.${line.type === 'dispute' ? line.type : deedOf(line)}`, { who, name: nameOf(line.item) })
 }

@@ -3,6 +3,7 @@ import { isKindItem } from '@tendfold/core/items'
 import { useVaultState } from '../../hooks/useVault'
 import { useAppNavigation } from '../../navigation/routes'
 import { routeTo } from '../calendar/occurrenceRoute'
+import { showDoses } from '../today/showDoses'
 import { recordOfLine } from './useUnseen'
 import { visitOf } from './visitNews'
 
@@ -16,6 +17,8 @@ export function useOpenNews(line: News): () => void {
     if ('item' in line && !(line.type === 'deleted' && line.before.id === line.item.id)) {
       const { item } = line
       if (isKindItem(item)) return navigation.navigate('ItemDetail', { sectionId, itemId: item.id })
+      if (item.type === 'giving' || item.type === 'doseClock')
+        return showDoses(profileId, item.type === 'giving' ? item.data.day : undefined)
       const before = line.type === 'changed' ? line.before : null
       const visit = item.type === 'appointment' && visitOf(item, recordOfLine(line), line.at, before)
       return visit

@@ -3,6 +3,7 @@ import type { UnsentChange } from '@tendfold/core/vault'
 import { t } from '../../i18n'
 import { formatDay } from '../../i18n/format'
 import { lineOf, wordDayAndTime, wordTitle, type ItemLine, type Surroundings } from './describe'
+import { tellDoseClock, tellGiving } from './givingWords'
 
 type Told = [label: string, value: string | false | undefined][]
 type Visit = Pick<Item<'scheduleChange'>['data'], 'timing' | 'details'>
@@ -20,7 +21,7 @@ function tellVisit({ timing, details }: Visit): Told {
  * The text of a record that is not one of the `KINDS`, such as an appointment or a question. Any field may be missing:
  * see `describeUnsent`.
  */
-function tellOther(item: Exclude<Item, KindItem>): Told {
+function tellOther(item: Exclude<Item, KindItem>, timeZone?: string): Told {
   const status = t('visit.conflict.status')
   const removal = isTakenOff(item) && t('questions.state.removed')
   switch (item.type) {
@@ -47,6 +48,10 @@ function tellOther(item: Exclude<Item, KindItem>): Told {
         ],
         [t('kinds.task.fields.assigneeName.label'), item.data.takenBy?.name],
       ]
+    case 'giving':
+      return tellGiving(item.data, timeZone)
+    case 'doseClock':
+      return tellDoseClock(item)
     case 'question':
       return [
         [t('items.other.question'), item.data.text],
@@ -73,7 +78,7 @@ function tellOther(item: Exclude<Item, KindItem>): Told {
 export function describeItem(item: Item, surroundings?: Surroundings): ItemLine[] {
   const lines = isKindItem(item)
     ? fieldsOf(item.type).map((field) => lineOf(item, field, surroundings))
-    : tellOther(item).map(([label, value]) => ({ label, value: value || '', secret: false }))
+    : tellOther(item, surroundings?.timeZone).map(([label, value]) => ({ label, value: value || '', secret: false }))
   return lines.filter(({ value }) => value !== '')
 }
 

@@ -1,5 +1,8 @@
 import { StackActions } from '@react-navigation/native'
 import { CHANGE_ALERT_ID } from '@tendfold/core/alerts'
+import { doseDayOf } from '@tendfold/core/items'
+import { wallClockAt } from '@tendfold/core/time'
+import type { Relative } from '@tendfold/core/vault'
 import { useEffect } from 'react'
 import { useLock } from '../../hooks/useLock'
 import { useServices } from '../../hooks/useServices'
@@ -7,6 +10,11 @@ import { useSession } from '../../hooks/useVault'
 import { navigationRef, type Routes } from '../../navigation/routes'
 import { closeSheets } from '../../stores/overlayStore'
 import { showAppointment } from '../calendar/detail/showAppointment'
+import { showDoses } from '../today/showDoses'
+
+function showDosesAt(instant: number, relative: Relative | undefined): void {
+  if (relative) showDoses(relative.id, doseDayOf(wallClockAt(instant, relative.timeZone)))
+}
 
 function showWhatChanged(): void {
   if (!navigationRef.isReady()) return
@@ -35,6 +43,11 @@ export function useOpenTappedReminder(): void {
         const { sectionId, originalDate } = target
         closeSheets()
         if ('itemId' in target) showItem({ sectionId, itemId: target.itemId })
+        else if ('dosesAt' in target)
+          showDosesAt(
+            target.dosesAt,
+            vault.store.getState().relatives.find(({ id }) => id === target.profileId)
+          )
         else showAppointment({ sectionId, appointmentId: target.appointmentId, originalDate })
       }),
     [notifier, vault, calendar, whenOpen]

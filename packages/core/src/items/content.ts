@@ -101,6 +101,10 @@ export function attachmentsOf(
 /** How many items people have added, not counting what belongs to them. */
 export const countItems = memoize((content: SectionContent): number => {
   let count = 0
-  for (const { parentId, id, sectionId } of content.entries.values()) if (parentId === null && id !== sectionId) count++
+  for (const shelf of shelvesOf(content).values()) {
+    const type = shelf[0]?.type
+    if (type && type !== 'unreadable' && rulesOf(type).isUncounted) continue
+    for (const { parentId, id, sectionId } of shelf) if (parentId === null && id !== sectionId) count++
+  }
   return count
 })

@@ -1,13 +1,20 @@
 import { z } from 'zod'
 import { calendarSchemas } from './kinds/appointment'
 import { kindSchemas } from './kinds'
+import { givingSchemas } from './kinds/giving'
 import { turnSchema } from './kinds/turn'
 import { authorshipSchema, type Authorship } from './merge/version'
 import { structureSchemas } from './structure'
 import { upgraded } from './upgrade'
 
 /** What each type of record may hold once decrypted. Every schema keeps the fields that it does not know. */
-export const dataSchemas = { ...structureSchemas, ...kindSchemas, ...calendarSchemas, turn: turnSchema }
+export const dataSchemas = {
+  ...structureSchemas,
+  ...kindSchemas,
+  ...calendarSchemas,
+  ...givingSchemas,
+  turn: turnSchema,
+}
 
 export type ItemType = keyof typeof dataSchemas
 export type ItemData<Type extends ItemType> = z.infer<(typeof dataSchemas)[Type]>

@@ -1,5 +1,6 @@
 import type { ItemData, ItemType } from './item'
 import type { PersonTest } from './kinds'
+import { givingNewsRules } from './kinds/giving'
 import { sameValue } from './sameValue'
 
 /** How What changed treats a type of record. `before` is absent for a new one. */
@@ -36,6 +37,7 @@ const NEWS_RULES: { [Type in ItemType]?: NewsRules<ItemData<Type>> } = {
     ({ status, takenBy }, isMe) => status === 'open' && !!takenBy && isMe(takenBy.name, takenBy.accountId)
   ),
   medication: { isUrgent: () => true },
+  giving: givingNewsRules,
   medicationDeleted: NEVER_NEWS,
   dismissed: NEVER_NEWS,
 }

@@ -3,6 +3,7 @@ import { KIND_NAMES, KINDS, type KindName } from './kinds'
 import { calendarRules } from './kinds/calendarRules'
 import { hasTurns } from './kinds/dates'
 import type { KindRules } from './kinds/declare'
+import { givingRules } from './kinds/giving'
 import { turnRules } from './kinds/turn'
 import type { MergeRules } from './merge/rules'
 import type { Fields } from './merge/version'
@@ -12,6 +13,8 @@ export interface TypeRules<Data = Fields>
   extends MergeRules<Data>, Pick<KindRules<string, Data>, 'neededUntil' | 'latestOf'> {
   /** The type of a record that is added to the section's cover when an item is deleted. */
   deletionTrace?: ItemType
+  /** Left out of its section's count of items, although it has no parent. */
+  isUncounted?: boolean
   /** A smaller way to store the same data, which the type's schema reads back. See `recordBytes`. */
   compact?(data: Data): Fields
   /** Whether the ids of its children derive from dates, which a `salt` must then keep from the server. */
@@ -32,6 +35,8 @@ function rulesOfKind(name: KindName): TypeRules {
 const TYPE_RULES = {
   ...Object.fromEntries(KIND_NAMES.map((name) => [name, rulesOfKind(name)])),
   ...calendarRules,
+  giving: givingRules,
+  doseClock: { isUncounted: true, blank: () => ({}) },
   turn: turnRules,
   medication: { ...rulesOfKind('medication'), deletionTrace: 'medicationDeleted' },
   // Every cover repeats a part of the profile's, where the owner settles a dispute once for all of them.

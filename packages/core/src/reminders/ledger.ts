@@ -45,9 +45,17 @@ export const keyOf = (line: LedgerLine): string => occurrenceKey(line.seriesId, 
 
 /** Where a tap on a reminder leads. The appointment or item may have gone since. */
 export type ReminderTarget = Pick<LedgerLine, 'profileId' | 'sectionId' | 'originalDate'> &
-  ({ appointmentId: string } | { itemId: string })
+  ({ appointmentId: string } | { itemId: string } | { dosesAt: number })
 
-export function targetOfLine({ profileId, sectionId, originalDate, sort, itemId }: LedgerLine): ReminderTarget {
+export function targetOfLine({
+  profileId,
+  sectionId,
+  originalDate,
+  sort,
+  itemId,
+  startAt,
+}: LedgerLine): ReminderTarget {
+  if (sort === 'dose') return { profileId, sectionId, originalDate, dosesAt: startAt }
   return { profileId, sectionId, originalDate, ...(sort === 'visit' ? { appointmentId: itemId } : { itemId }) }
 }
 

@@ -20,7 +20,7 @@ export class ItemSeries {
     turns: readonly Turn[]
   ) {
     this.turns = new Turns(turns, dates, dates.progressOn ? [] : formerRepeatsOf(item))
-    this.days = this.turns.days
+    this.days = dates.days ?? this.turns.days
     this.isChore = dates.settles === 'together' && !dates.progressOn
   }
 

@@ -3,6 +3,7 @@ import {
   KIND_NAMES,
   findKindItem,
   itemsOfType,
+  jointSeriesId,
   memoize,
   titleOf,
   turnsOf,
@@ -10,6 +11,7 @@ import {
   type KindName,
   type SectionContent,
 } from '../items'
+import { doseDates } from '../pillBox'
 import { ItemSeries } from './itemSeries'
 
 const latestSeries = new WeakMap<KindItem, ItemSeries>()
@@ -28,14 +30,12 @@ export function seriesOfItem(content: SectionContent, item: KindItem): ItemSerie
 
 /** Every series in a section but its appointments, by id. */
 export const seriesIn = memoize((content: SectionContent): ReadonlyMap<string, ItemSeries> => {
-  const all = KIND_NAMES.flatMap((kind) => {
-    const { dates, jointDates } = KINDS[kind]
-    const own = dates ? itemsOfType<KindName>(content, kind).flatMap((item) => seriesOfItem(content, item) ?? []) : []
-    const joint = (jointDates?.(content) ?? []).flatMap((each) => {
-      const item = findKindItem(content, each.itemId)
-      return item ? new ItemSeries(`${item.sectionId}:${each.name}`, each.name, item, each, []) : []
-    })
-    return [...own, ...joint]
+  const own = KIND_NAMES.filter((kind) => KINDS[kind].dates)
+    .flatMap((kind) => itemsOfType<KindName>(content, kind))
+    .flatMap((item) => seriesOfItem(content, item) ?? [])
+  const joint = doseDates(content).flatMap((dates) => {
+    const item = findKindItem(content, dates.itemId)
+    return item ? new ItemSeries(jointSeriesId(item.sectionId, dates.name), dates.name, item, dates, []) : []
   })
-  return new Map(all.map((series) => [series.id, series]))
+  return new Map([...own, ...joint].map((series) => [series.id, series]))
 })

@@ -12,7 +12,7 @@ export type Holdings = Pick<VaultState, 'relatives' | 'contents'>
 
 /** The kinds of section that can put something on the schedule. */
 export const DATED_SECTION_KINDS = SECTION_KINDS.filter(
-  (section) => section === 'calendar' || kindsIn(section).some((kind) => KINDS[kind].dates ?? KINDS[kind].jointDates)
+  (section) => section === 'calendar' || kindsIn(section).some((kind) => KINDS[kind].dates)
 )
 
 export function datedSections({ relatives, contents }: Holdings): DatedSection[] {

@@ -58,6 +58,8 @@ export interface VaultState {
   notices: Notice[]
   settings: Settings
   syncProblem: SyncProblem | null
+  /** The minute in which records were last exchanged in full. Absent until that has happened since launch. */
+  syncedAt?: number
   /** The account was erased, or another was restored onto this phone. The vault is of no more use: open a new one. */
   closed: boolean
 }

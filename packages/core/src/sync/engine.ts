@@ -2,6 +2,7 @@ import { ApiError, isApiError } from '@tendfold/api'
 import { serially, type SerialTask } from '../pacing'
 import type { Replica } from '../replica'
 import type { SyncProblem } from '../state'
+import { MINUTE_MS } from '../time'
 import { syncFiles, type Listing, type RemoteBlobs } from './files'
 import { syncRecords } from './records'
 import { sweepFiles } from './sweep'
@@ -32,6 +33,12 @@ export function createSyncEngine(
   function report(): void {
     const syncProblem = recordProblem ?? fileProblem
     if (syncProblem !== replica.store.getState().syncProblem) replica.store.setState({ syncProblem })
+  }
+
+  /** To the minute, so that most polls leave the store alone. */
+  function noteSynced(): void {
+    const syncedAt = Math.floor(replica.services.clock.now() / MINUTE_MS) * MINUTE_MS
+    if (syncedAt !== replica.store.getState().syncedAt) replica.store.setState({ syncedAt })
   }
 
   function noteUpload(blobId: string): void {
@@ -65,6 +72,7 @@ export function createSyncEngine(
   const records = serially(async () => {
     if (replica.store.getState().closed) return
     recordProblem = await exchange().then(() => null, problemOf)
+    if (recordProblem === null) noteSynced()
     report()
     void sweep.run()
   })

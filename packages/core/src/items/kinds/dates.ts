@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { repeatSchema, type Repeat } from '../../repeats'
+import { repeatSchema, type Repeat, type Rule } from '../../repeats'
 import { addDays, daySchema, type Day, type Time } from '../../time'
 import { sameValue } from '../sameValue'
 import type { Person, Progress } from './turn'
@@ -28,6 +28,8 @@ export interface Dates {
   sort: Exclude<EntrySort, 'visit'>
   /** With a repeat, `day` is where its rule starts. */
   due: { day: Day; time?: Time; repeat?: Repeat } | undefined
+  /** In place of the day and repeat of `due`, where no single repeat describes the days. */
+  days?: Rule
   responsible?: Person
   settles: Settling
   /** How many days ahead Home shows it. Without this it can only ring, and is in no list or count. */
@@ -47,9 +49,11 @@ export interface Dates {
 export interface JointDates extends Dates {
   /** Tells it from the section's other joint dates, and stands as its title. */
   name: string
-  /** The item that a tap opens. */
+  /** Any one of the items. */
   itemId: string
 }
+
+export const jointSeriesId = (sectionId: string, name: string): string => `${sectionId}:${name}`
 
 export const personOf = (name?: string, accountId?: string): Person | undefined =>
   name || accountId ? { name: name ?? '', accountId } : undefined

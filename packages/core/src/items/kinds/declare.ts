@@ -1,10 +1,9 @@
 import { z } from 'zod'
 import type { Day, WallClock } from '../../time'
-import type { SectionContent } from '../content'
 import type { Field, FieldProblem } from '../fields'
 import type { MergeRules } from '../merge/rules'
 import type { SectionKind } from '../structure'
-import { formerRepeatsSchema, repeatLeftBehind, type Dates, type JointDates } from './dates'
+import { formerRepeatsSchema, repeatLeftBehind, type Dates } from './dates'
 
 /** In the order that a list offers them. */
 export const ITEM_FILTERS = ['active', 'stopped', 'open', 'mine', 'done', 'overdue'] as const
@@ -49,8 +48,6 @@ export interface KindRules<Name extends string = string, Data = Record<string, u
   neededUntil?(data: Data): Day
   /** With `neededUntil`: names whose latest item is needed however old it is, such as a medicine's last dose. */
   latestOf?(data: Data): string[]
-  /** What a section's items of this kind put on the schedule together. */
-  jointDates?(content: SectionContent): JointDates[]
 }
 
 /** What every dated kind stores beside its own fields. The vault adds the salt, from which turns' ids derive. */

@@ -5,7 +5,7 @@ import type { MergeRules } from '../merge/rules'
 import { isSameDriver } from './appointment'
 
 /** `accountId` is there when someone acted in their own name, from their own phone. */
-const personSchema = z.looseObject({ name: z.string(), accountId: z.string().optional() })
+export const personSchema = z.looseObject({ name: z.string(), accountId: z.string().optional() })
 
 /**
  * A turn says what became of one date of its parent, such as one Thursday of a weekly chore. Its id derives from that

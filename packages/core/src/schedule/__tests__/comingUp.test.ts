@@ -3,12 +3,12 @@ import {
   KINDS,
   SECTION_KINDS,
   UNLOADED_CONTENT,
-  itemsOfType,
+  firstCourse,
   recognize,
   type SectionContent,
 } from '@tendfold/core/items'
 import type { Relative } from '@tendfold/core/vault'
-import { expect, onTestFinished, test } from 'vitest'
+import { expect, test } from 'vitest'
 import { NEW_YORK, appointment, contentOf, item, part } from '../../calendar/__tests__/content'
 
 const NOW = Date.parse('2027-01-08T12:00:00-05:00')
@@ -153,24 +153,12 @@ test('Mine finds the one far date that Ben took of someone else’s endless chor
   ])
 })
 
-test('a kind can declare dates that its items share, and that ring without being listed', () => {
-  KINDS.contact.jointDates = (content) => [
-    {
-      sort: 'dose',
-      name: 'morning',
-      itemId: itemsOfType(content, 'contact')[0]!.id,
-      due: { day: '2027-01-01', time: '08:00', repeat: DAILY },
-      settles: 'automatically',
-      reminderMinutes: [],
-      ringsFor: 'nobody',
-      progressOn: (day) => ({ status: day === '2027-01-09' ? 'done' : 'open' }),
-    },
-  ]
-  onTestFinished(() => void delete KINDS.contact.jointDates)
-  const section = held(
-    'directory',
-    contentOf(...['A', 'B'].map((name) => item('contact', { name, category: 'other' })))
-  )
+test('medications share the dates of a time of day, which ring without being listed', () => {
+  const course = firstCourse({ dose: '5 mg', times: { at: { morning: {} } } })
+  const medications = ['A', 'B'].map((name) => item('medication', { name, ...course }))
+  const medicines = medications.map(({ id, data }) => ({ medicationId: id, name: data.name, dose: '5 mg' }))
+  const given = item('giving', { day: '2027-01-09', time: 'morning', givenAt: 0, givenBy: { name: 'Ann' }, medicines })
+  const section = held('medical', contentOf(...medications, given))
   const dawn = Date.parse('2027-01-08T06:00:00-05:00')
   const [first, second] = entriesAhead(section, dawn, ({ state }) => state === 'open')
   expect([first!.day, second!.day, countToday(section, dawn)]).toEqual(['2027-01-08', '2027-01-10', 0])

@@ -1,0 +1,103 @@
+import { givenAsNeededOn, lastGiven, medicineOf, plannedOn, type Giving, type Planned } from '@tendfold/core/pillBox'
+import { wallClockAt, type Day } from '@tendfold/core/time'
+import type { ReactElement } from 'react'
+import { useVault, type OpenSection } from '../../hooks/useVault'
+import { t } from '../../i18n'
+import { joinParts } from '../../i18n/format'
+import { useViewpoint } from '../calendar/useViewpoint'
+import { describeBriefly } from '../calendar/when'
+import { nameGiving, wordGiven, wordMedicine } from '../items/givingWords'
+import { useOpenItem } from '../items/useOpenItem'
+import { choose } from '../overlays'
+import { Badge, Button, Group, PendingBadge, Row, type RowProps } from '../ui'
+import { useGiving } from './useGiving'
+
+interface DayProps {
+  open: OpenSection
+  day: Day
+}
+
+function PlannedRow({
+  planned,
+  remark,
+  after,
+}: { planned: Planned; remark?: string } & Pick<RowProps, 'after'>): ReactElement {
+  return (
+    <Row
+      title={wordMedicine(medicineOf(planned))}
+      subtitle={[joinParts(planned.amount, planned.schedule), remark].filter(Boolean).join('\n')}
+      after={after}
+      onPress={useOpenItem(planned.medication)}
+    >
+      {planned.isDisputed && <Badge tone="attention" icon="copy" label={t('pillBox.disputed')} />}
+    </Row>
+  )
+}
+
+/** The medicines that are taken as needed, and under them each dose that was given on this day. */
+export function AsNeeded({ open, day, isAhead }: DayProps & { isAhead: boolean }): ReactElement {
+  const { content, relative, canEdit } = open
+  const { accountId } = useVault()
+  const viewpoint = useViewpoint(relative)
+  const { give, undo, correctTime } = useGiving(open)
+
+  function wordLast({ medication }: Planned): string {
+    const last = lastGiven(content, medication)
+    if (!last) return content.loaded ? t('pillBox.neverGiven') : t('common.opening')
+    return t('pillBox.lastGiven', {
+      when: describeBriefly(wallClockAt(last.data.givenAt, relative.timeZone), viewpoint),
+    })
+  }
+
+  async function offerFor(record: Giving): Promise<void> {
+    const action = await choose(nameGiving(record.data), [
+      { icon: 'clock', title: t('pillBox.actions.correctTime'), value: correctTime },
+      { icon: 'rotate-ccw', title: t('pillBox.actions.undo'), value: undo },
+    ])
+    await action?.(record)
+  }
+
+  const buttonFor = (planned: Planned): ReactElement => (
+    <Button
+      look="outlined"
+      label={t('pillBox.gaveOne')}
+      spokenLabel={t('turns.named', { action: t('pillBox.gaveOne'), title: planned.medication.data.name })}
+      savesAtOnce
+      onPress={() => give({ day, time: 'asNeeded' }, [medicineOf(planned)])}
+    />
+  )
+
+  return (
+    <Group heading={t('pillBox.asNeeded')}>
+      {plannedOn(content, day).asNeeded.map((planned) => (
+        <PlannedRow
+          key={planned.medication.id}
+          planned={planned}
+          remark={wordLast(planned)}
+          after={canEdit && !isAhead && buttonFor(planned)}
+        />
+      ))}
+      {givenAsNeededOn(content, day).map((record) => (
+        <Row
+          key={record.id}
+          icon="check"
+          title={nameGiving(record.data)}
+          subtitle={joinParts(record.data.medicines[0]?.amount, wordGiven(record, accountId, relative.timeZone))}
+          onPress={canEdit ? () => offerFor(record) : undefined}
+        >
+          {record.pending && <PendingBadge />}
+        </Row>
+      ))}
+    </Group>
+  )
+}
+
+export function Untimed({ open: { content }, day }: DayProps): ReactElement {
+  return (
+    <Group heading={t('pillBox.untimed')}>
+      {plannedOn(content, day).untimed.map((planned) => (
+        <PlannedRow key={planned.medication.id} planned={planned} />
+      ))}
+    </Group>
+  )
+}

@@ -1,0 +1,56 @@
+import { change, doseDayOf, isReady } from '@tendfold/core/items'
+import { untoldDoubles, type Compartment } from '@tendfold/core/pillBox'
+import { wallClockAt } from '@tendfold/core/time'
+import type { Relative, VaultState } from '@tendfold/core/vault'
+import { useEffect } from 'react'
+import { useServices } from '../../hooks/useServices'
+import { useVault } from '../../hooks/useVault'
+import { t } from '../../i18n'
+import { formatDay } from '../../i18n/format'
+import { nameGiving, wordGiven } from '../items/givingWords'
+import { attempt, confirm } from '../overlays'
+import { showDoses } from './showDoses'
+
+/**
+ * Tells the user, wherever they are in the app, that a dose which they recorded has a second record. It then marks
+ * their record, which stops it being said again and puts it in everyone else's What changed.
+ */
+export function useDoubleDoseAlert(): void {
+  const vault = useVault()
+  const { clock } = useServices()
+
+  useEffect(() => {
+    const told = new Set<string>()
+
+    async function tell({ id, displayName, timeZone }: Relative, { day, time, doubles }: Compartment): Promise<void> {
+      const words = { what: nameGiving({ time }), name: displayName, day: formatDay(day, 'weekdayMonthDay') }
+      const lines = doubles.map((record) => wordGiven(record, vault.accountId, timeZone))
+      const isWanted = await confirm({
+        title: t('pillBox.double.title'),
+        message: [t('pillBox.double.message', words), '', ...lines].join('\n'),
+        confirmLabel: t('pillBox.double.open'),
+        cancelLabel: t('common.notNow'),
+      })
+      if (isWanted) showDoses(id, day)
+    }
+
+    function check({ relatives, contents }: VaultState, before?: VaultState): void {
+      for (const relative of relatives) {
+        const section = relative.sections.medical
+        const content = section && contents[section.id]
+        if (!section || !content || !isReady(content) || content === before?.contents[section.id]) continue
+        const today = doseDayOf(wallClockAt(clock.now(), relative.timeZone))
+        for (const { compartment, own } of untoldDoubles(content, vault.accountId, today)) {
+          if (own.every(({ id }) => told.has(id))) continue
+          for (const { id } of own) told.add(id)
+          void tell(relative, compartment)
+          const marks = own.map((record) => change(record, { recordedTwice: true }))
+          if (section.role !== 'viewer') void attempt(vault.save(section.id, marks))
+        }
+      }
+    }
+
+    check(vault.store.getState())
+    return vault.store.subscribe(check)
+  }, [vault, clock])
+}

@@ -1,0 +1,25 @@
+import { change, doseDayOf, type Edit, type Put } from '../items'
+import { instantOf, type WallClock } from '../time'
+import type { Planned } from './planned'
+import type { GivenMedicine, Giving } from './records'
+
+export function medicineOf({ medication, dose, amount }: Planned): GivenMedicine {
+  return { medicationId: medication.id, name: medication.data.name, dose, amount }
+}
+
+export const givingEdit = (id: string, data: Giving['data']): Put => ({ op: 'put', id, type: 'giving', data })
+
+/** Sets a flag, because an editor cannot delete. */
+export const undoGivingEdit = (record: Giving): Edit => change(record, { undone: true })
+
+export function takenEdit(record: Giving, { medicationId }: GivenMedicine, isTaken: boolean): Edit {
+  const others = (record.data.notTaken ?? []).filter((id) => id !== medicationId)
+  const notTaken = isTaken ? others : [...others, medicationId].sort()
+  return change(record, { notTaken: notTaken.length > 0 ? notTaken : undefined })
+}
+
+/** A dose taken as needed moves to the day of its new time. Any other stays the dose of its own day. */
+export function givenAtEdit(record: Giving, moment: WallClock, timeZone: string): Edit {
+  const day = record.data.time === 'asNeeded' ? doseDayOf(moment) : record.data.day
+  return change(record, { day, givenAt: instantOf(moment.day, moment.time, timeZone) })
+}

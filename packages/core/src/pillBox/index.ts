@@ -1,0 +1,5 @@
+export * from './clock'
+export * from './doseDates'
+export * from './edits'
+export * from './planned'
+export * from './records'
