@@ -37,7 +37,7 @@ export function FamilyMonth({ holdings, onlyMine, viewpoint, header }: FamilyVie
       renderDay={(month) => (
         <EntryList
           groups={[{ key: chosen, heading, rows }]}
-          complete={holdings.complete}
+          complete={holdings.hasPast}
           header={month}
           empty={<EmptyDay heading={heading} message={message} />}
         />

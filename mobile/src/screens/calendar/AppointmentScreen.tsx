@@ -1,3 +1,4 @@
+import { isReady } from '@tendfold/core/items'
 import { useIsFocused } from '@react-navigation/native'
 import { findOccurrenceOrDropped, isGoingAhead, type Occurrence } from '@tendfold/core/calendar'
 import { useEffect, useRef, type ReactElement, type RefObject } from 'react'
@@ -82,7 +83,8 @@ export function AppointmentScreen({ route, navigation }: ScreenProps<'Appointmen
   if (!open) return null
   const occurrence = findOccurrenceOrDropped(open.content, appointmentId, originalDate)
   // Wait until the whole section is decrypted: a record still to come may move or cancel this visit.
-  if (!occurrence || !open.content.loaded) return <MissingItemScreen content={open.content} itemId={appointmentId} />
+  if (!occurrence || !isReady(open.content, occurrence.timing.day))
+    return <MissingItemScreen content={open.content} itemId={appointmentId} />
   const edit = (): void => navigation.navigate('AppointmentEdit', route.params)
   const canEdit = open.canEdit && occurrence.status !== 'dropped'
   return (

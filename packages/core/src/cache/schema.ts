@@ -26,6 +26,11 @@ const MIGRATIONS = [
     'CREATE INDEX deleted_by_root ON deleted (zone_id, root_id)',
     'CREATE INDEX deleted_by_age ON deleted (deleted_at)',
   ],
+  [
+    'ALTER TABLE records ADD COLUMN is_indexed INTEGER NOT NULL DEFAULT 0',
+    'CREATE INDEX records_unindexed ON records (zone_id, id) WHERE is_indexed = 0',
+    "DELETE FROM boxes WHERE name = 'feature/headStart'",
+  ],
 ]
 
 function once(sql: string): Statement {

@@ -1,6 +1,7 @@
 import type { Sealed } from '@tendfold/api'
 import { z } from 'zod'
 import type { Database, Statement } from '../device'
+import { indexBoxOf } from './firstPart'
 
 /** How far this phone has followed a section's history on the server. */
 export interface Position {
@@ -60,6 +61,7 @@ export function dropSection(sectionId: string): Statement[] {
   return [
     { sql: 'DELETE FROM zones WHERE id = ?', rows: [[sectionId]] },
     { sql: 'DELETE FROM records WHERE zone_id = ?', rows: [[sectionId]] },
+    { sql: 'DELETE FROM boxes WHERE name = ?', rows: [[indexBoxOf(sectionId)]] },
     { sql: 'DELETE FROM deleted WHERE zone_id = ?', rows: [[sectionId]] },
   ]
 }

@@ -1,7 +1,7 @@
 import { deriveId } from '@tendfold/api'
 import { occurrenceId, type Occurrence } from '../calendar/occurrence'
 import type { ScheduledReminder } from '../device'
-import { memoize, type EntrySort } from '../items'
+import { isReady, memoize, type EntrySort } from '../items'
 import { findEntry, isOutstanding, sortsIn, type DatedEntry, type DatedSection } from '../schedule'
 import type { Settings } from '../state'
 import { MINUTE_MS } from '../time'
@@ -122,7 +122,7 @@ function sectionOf({ sectionId }: LedgerLine, { sections }: ReminderFacts): Date
 function mayStayOnScreen(line: LedgerLine | undefined, facts: ReminderFacts): boolean {
   const held = line && sectionOf(line, facts)
   if (!held || (line.named && !facts.settings.namesInReminders)) return false
-  if (!held.content.loaded) return true
+  if (!isReady(held.content, line.originalDate)) return true
   const entry = findEntry(held, line.seriesId, line.originalDate, facts.now)
   return !!entry && isOutstanding(entry) && (entry.sort !== 'visit' || entry.endAt + LINGER_MS > facts.now)
 }
@@ -134,7 +134,7 @@ function mayStayOnScreen(line: LedgerLine | undefined, facts: ReminderFacts): bo
 function postponedLines(facts: ReminderFacts): ReminderPlan['noted'] {
   return [...facts.ledger].flatMap(([id, line]): ReminderPlan['noted'] => {
     const held = line.startAt > facts.now ? sectionOf(line, facts) : undefined
-    const entry = held?.content.loaded && findEntry(held, line.seriesId, line.originalDate, facts.now)
+    const entry = held && isReady(held.content) && findEntry(held, line.seriesId, line.originalDate, facts.now)
     const startAt = entry ? countedFrom(entry) : line.startAt
     return startAt > line.startAt ? [[id, { ...line, startAt }]] : []
   })
@@ -142,7 +142,7 @@ function postponedLines(facts: ReminderFacts): ReminderPlan['noted'] {
 
 /** A section that cannot be read may be why the notice was set, so then it is neither removed nor put off. */
 function noticeToOpen({ sections, scheduled, words }: ReminderFacts, runsOutAt = Infinity): PlannedReminder[] {
-  const kept = sections.some(({ content }) => !content.loaded) ? scheduled.get(OPEN_FOR_MORE_ID) : undefined
+  const kept = sections.some(({ content }) => !isReady(content)) ? scheduled.get(OPEN_FOR_MORE_ID) : undefined
   const at = Math.min(runsOutAt, kept?.at ?? Infinity)
   return at === Infinity ? [] : [{ id: OPEN_FOR_MORE_ID, at, title: words.openForMore }]
 }
@@ -152,7 +152,7 @@ export function planReminders(facts: ReminderFacts): ReminderPlan {
   const { now, sections, ledger, scheduled, delivered } = facts
   const earlier = earlierByEntry(ledger, scheduled)
   const candidates = sections
-    .flatMap((held) => (held.content.loaded ? candidatesOf(held, facts, earlier) : keptFor(held, facts)))
+    .flatMap((held) => (isReady(held.content) ? candidatesOf(held, facts, earlier) : keptFor(held, facts)))
     .sort(soonestFirst)
   const due = candidates.filter(({ at }) => at <= now).map((candidate) => candidate.build())
   const { fitting, runsOutAt } = fitIntoRoom(candidates.slice(due.length))

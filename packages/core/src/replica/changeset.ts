@@ -6,6 +6,7 @@ import { VaultError } from '../errors'
 import type { Notice, NoticeDetails, Settings, VaultState } from '../state'
 import type { Access } from './access'
 import { choicesFollowing, keepingDeleted } from './deletions'
+import { includeFamilies } from './firstPart'
 import { memberRows, versionRows } from './journaling'
 import { coverOf, isHeld, type Replica, type LocalSection } from './replica'
 import { contentOf, relativesOf, statusOf } from './views'
@@ -134,6 +135,7 @@ export class Changeset {
     const effective = statements.filter(({ rows }) => rows.length > 0)
     if (effective.length + this.journalErasures.length === 0) return
     await storing(this.storeWithJournal(effective))
+    await this.widenFirstParts()
     for (const effect of this.effects) effect()
     this.replica.store.setState({
       ...this.shown,
@@ -141,6 +143,15 @@ export class Changeset {
       ...this.applyBlobs(),
       ...(this.relativesChanged && relativesOf(this.replica)),
     })
+  }
+
+  /** The change is stored by now, so a failure here only makes the section wait until it is decrypted whole. */
+  private async widenFirstParts(): Promise<void> {
+    for (const [section, changes] of this.records) {
+      if (!section.firstPart) continue
+      const records = [...changes.values()].flatMap(({ cached }) => cached?.record ?? [])
+      await includeFamilies(this.replica, section, records).catch(() => (section.firstPart = null))
+    }
   }
 
   /** A journal that is damaged or full must not stop the change itself, which is then stored without it. */

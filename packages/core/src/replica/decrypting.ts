@@ -1,50 +1,50 @@
-import { readAfter, readDescendants, readRecords, type CachedRecord } from '../cache'
-import type { SectionContent } from '../items'
+import { readAfter, readRecords } from '../cache'
 import { serially } from '../pacing'
-import { openEntry } from './payload'
-import { isHeld, type Replica, type LocalSection } from './replica'
+import { includeFamilies, openIndex } from './firstPart'
+import { decryptInto } from './payload'
+import { isHeld, readyFromOf, type Replica, type LocalSection } from './replica'
 import { contentOf } from './views'
 
 /** Few enough that a tap or a save never waits long behind one step. */
 const RECORDS_PER_STEP = 50
 
-export async function decryptInto(
-  replica: Replica,
-  section: LocalSection | undefined,
-  cached: CachedRecord
-): Promise<void> {
-  const entry = section && (await openEntry(replica, section, cached))
-  if (entry) section.entries.put(entry)
+async function decryptListed(replica: Replica, section: LocalSection, unread: string[]): Promise<void> {
+  const ids = unread.slice(0, RECORDS_PER_STEP)
+  const rows = [...(await readRecords(replica.services.database, section.id, ids)).values()]
+  await Promise.all(rows.map((row) => decryptInto(replica, section, row)))
+  const records = rows.map(({ record }) => record)
+  await includeFamilies(replica, section, records)
+  unread.splice(0, ids.length)
 }
 
-/** Decrypts the next few records of a section. */
+async function decryptAfter(replica: Replica, section: LocalSection, afterId: string): Promise<void> {
+  const rows = await readAfter(replica.services.database, section.id, afterId, RECORDS_PER_STEP)
+  await Promise.all(rows.map((row) => decryptInto(replica, section, row)))
+  section.decryptedTo = rows[RECORDS_PER_STEP - 1]?.record.id ?? null
+  if (section.decryptedTo === null) section.firstPart = null
+}
+
+/** Decrypts the next few records of a section: those that its index lists, and then all the others. */
 export function decryptStep(replica: Replica, section: LocalSection): Promise<void> {
   return replica.exclusive(async () => {
     if (!isHeld(replica, section)) section.decryptedTo = null
     if (section.decryptedTo === null) return
-    const rows = await readAfter(replica.services.database, section.id, section.decryptedTo, RECORDS_PER_STEP)
-    await Promise.all(rows.map((row) => decryptInto(replica, section, row)))
-    section.decryptedTo = rows[RECORDS_PER_STEP - 1]?.record.id ?? null
+    if (section.firstPart === undefined) section.firstPart = await openIndex(replica, section)
+    if (section.firstPart?.unread.length) await decryptListed(replica, section, section.firstPart.unread)
+    else await decryptAfter(replica, section, section.decryptedTo)
 
-    // Publishing a section to the store copies all of its entries, so a long one is published only each time it has
-    // grown fourfold.
+    // Publishing a section to the store copies all of its entries, so a long one is published only when its first part
+    // is ready and each time it has grown fourfold.
     const { contents } = replica.store.getState()
-    if (section.decryptedTo === null || section.entries.size > 4 * (contents[section.id]?.entries.size ?? 0)) {
+    const shown = contents[section.id]
+    const hasGrown = section.entries.size > 4 * (shown?.entries.size ?? 0)
+    if (section.decryptedTo === null || hasGrown || readyFromOf(section) !== shown?.readyFrom) {
       replica.store.setState({ contents: { ...contents, [section.id]: contentOf(section) } })
     }
   })
 }
 
-/** Decrypts some items, with their children and the cover, apart from the rest of their section. */
-export function decryptApart(replica: Replica, section: LocalSection, ids: string[]): Promise<SectionContent> {
-  const { database } = replica.services
-  return replica.exclusive(async () => {
-    const items = await readRecords(database, section.id, [section.id, ...ids])
-    const rows = [...items.values(), ...(await readDescendants(database, section.id, ids))]
-    const entries = await Promise.all(rows.map((row) => openEntry(replica, section, row)))
-    return { loaded: false, entries: new Map(entries.flatMap((entry) => (entry ? [[entry.id, entry]] : []))) }
-  })
-}
+const hasFirstPart = (section: LocalSection): boolean => section.decryptedTo === null || !!readyFromOf(section)
 
 interface Request {
   section: LocalSection
@@ -71,6 +71,11 @@ export class DecryptQueue {
     return section.decryptedTo === null ? Promise.resolve() : this.insert(this.requests.length, section, isWithdrawn)
   }
 
+  /** Resolves once the present is decrypted, which for a section with no index means all of it. */
+  firstPart(section: LocalSection): Promise<void> {
+    return hasFirstPart(section) ? Promise.resolve() : this.last(section, () => hasFirstPart(section))
+  }
+
   private insert(index: number, section: LocalSection, isWithdrawn?: () => boolean): Promise<void> {
     return new Promise((resolve, reject) => {
       this.requests.splice(index, 0, { section, isWithdrawn, resolve, reject })
@@ -86,7 +91,8 @@ export class DecryptQueue {
 
   private async work(): Promise<void> {
     while (this.requests[0]) {
-      const current = this.requests[0].section
+      // No section's history holds up another's present.
+      const current = (this.requests.find(({ section }) => !hasFirstPart(section)) ?? this.requests[0]).section
       this.hurriedSinceStep = 0
       try {
         await this.step(current)

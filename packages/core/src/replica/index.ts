@@ -1,6 +1,6 @@
 export type * from './access'
 export * from './changeset'
-export { decryptApart } from './decrypting'
+export * from './indexing'
 export { openNote, type JournalNote } from './journaling'
 export * from './loading'
 export * from './payload'

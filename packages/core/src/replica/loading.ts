@@ -5,17 +5,10 @@ import { contexts, type Identity } from '../crypto'
 import { noticesSchema, settingsSchema, type VaultState } from '../state'
 import type { VaultServices } from '../device'
 import { accessSchema } from './access'
-import { decryptInto, DecryptQueue, decryptStep } from './decrypting'
+import { DecryptQueue, decryptStep } from './decrypting'
+import { decryptInto, openBox } from './payload'
 import { emptySection, heldSections, type Replica, type LocalSection } from './replica'
 import { contentOf, relativesOf, statusOf } from './views'
-
-export async function openBox(
-  { services, identity }: Pick<Replica, 'services' | 'identity'>,
-  name: string
-): Promise<unknown> {
-  const sealed = await cache.readBox(services.database, name)
-  return sealed && identity.wrapper.openJson(contexts.local(name), sealed)
-}
 
 /** Opens the working copy, decrypting only covers, so that launch does not grow with the data. */
 export async function openReplica(services: VaultServices, identity: Identity): Promise<Replica> {

@@ -1,6 +1,6 @@
 import { MAX_RECORD_BYTES, type LiveRecord, type WireRecord } from '@tendfold/api'
 import { z } from 'zod'
-import type { CachedRecord } from '../cache'
+import { readBox, type CachedRecord } from '../cache'
 import { contexts, Sealer } from '../crypto'
 import {
   authorshipSchema,
@@ -105,6 +105,25 @@ export async function openEntry(replica: Replica, section: LocalSection, cached:
   } catch {
     return { ...meta, type: 'unreadable' }
   }
+}
+
+export async function decryptInto(
+  replica: Replica,
+  section: LocalSection | undefined,
+  cached: CachedRecord
+): Promise<void> {
+  const entry = section && (await openEntry(replica, section, cached))
+  if (entry) section.entries.put(entry)
+}
+
+/** Undefined if there is no such box. One that does not decrypt rejects, unless `ifDamaged` gives a value for it. */
+export async function openBox(
+  { services, identity }: Pick<Replica, 'services' | 'identity'>,
+  name: string,
+  ifDamaged?: () => unknown
+): Promise<unknown> {
+  const sealed = await readBox(services.database, name)
+  return sealed && identity.wrapper.openJson(contexts.local(name), sealed).catch(ifDamaged)
 }
 
 /** Decrypts a version that is not the current one. Undefined for a deletion, and for what cannot be read. */

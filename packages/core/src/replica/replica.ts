@@ -5,9 +5,21 @@ import type { Identity, Sealer } from '../crypto'
 import type { Item } from '../items'
 import type { VaultState } from '../state'
 import type { VaultServices } from '../device'
+import type { Day } from '../time'
 import type { Access } from './access'
 import type { DecryptQueue } from './decrypting'
 import { EntryTable } from './entryTable'
+
+/** The part of a section that its index says to decrypt first. */
+export interface OpeningPart {
+  from: Day
+  /** The versions that stand for records which were left out. */
+  anchors: Pick<Item, 'id' | 'writeId'>[]
+  /** The ids still to decrypt. */
+  unread: string[]
+  /** The ids of the items that are in it, with all that is needed of their children. */
+  included: Set<string>
+}
 
 /** A section as this phone holds it: one of a profile's six, or the private seventh that holds the profile itself. */
 export interface LocalSection {
@@ -17,6 +29,8 @@ export interface LocalSection {
   readonly entries: EntryTable
   /** Records are decrypted in the order of their ids. This is the last id done so far, or null once all are done. */
   decryptedTo: string | null
+  /** Undefined until the index is read. Null if there is none, and once the whole section is decrypted. */
+  firstPart?: OpeningPart | null
   /** By key id. */
   readonly sealers: Map<string, Sealer>
 }
@@ -50,6 +64,12 @@ export function emptySection(id: string, access: Access, position: Position): Lo
 /** False once the section is deleted or lost, which can happen while a request about it is under way. */
 export function isHeld(replica: Replica, section: LocalSection): boolean {
   return replica.sections.get(section.id) === section && !(section.access.role === 'owner' && section.access.deleted)
+}
+
+/** The day from which the first part tells all, if it is decrypted and nothing that it rests on has changed. */
+export function readyFromOf({ firstPart, entries, position }: LocalSection): Day | undefined {
+  if (!firstPart || firstPart.unread.length > 0 || !position.complete) return undefined
+  return firstPart.anchors.every(({ id, writeId }) => entries.get(id)?.writeId === writeId) ? firstPart.from : undefined
 }
 
 export function heldSections(replica: Replica): LocalSection[] {

@@ -3,10 +3,11 @@ import type { SectionContent } from '../items'
 import { isTimeZone } from '../time'
 import type { BlobStatus, Participant, Relative, Section, VaultState } from '../state'
 import type { Access } from './access'
-import { coverOf, heldSections, type Replica, type LocalSection } from './replica'
+import { coverOf, heldSections, readyFromOf, type Replica, type LocalSection } from './replica'
 
 export function contentOf(section: LocalSection): SectionContent {
-  return { loaded: section.decryptedTo === null && section.position.complete, entries: section.entries.snapshot() }
+  const loaded = section.decryptedTo === null && section.position.complete
+  return { loaded, readyFrom: readyFromOf(section), entries: section.entries.snapshot() }
 }
 
 const STORED: BlobStatus = { state: 'stored' }

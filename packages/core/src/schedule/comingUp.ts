@@ -6,7 +6,7 @@ import { entriesIn, holdsVisits, overdueEntries } from './entries'
 import { byDate, isListed, type DatedEntry, type ItemEntry } from './entry'
 import { clockOf, itemEntry } from './itemEntries'
 import { seriesIn } from './sectionSeries'
-import { loadedSections, type DatedSection, type Holdings } from './sections'
+import { readySections, type DatedSection, type Holdings } from './sections'
 import { visitEntry } from './visits'
 
 /** The limit is for each section, so that a relative with a busy week does not crowd the others out. */
@@ -75,7 +75,7 @@ function comingItems(held: DatedSection, now: number, today: DatedEntry[]): Date
 /** What Home shows of every section that this person holds. Those still being decrypted are left out. */
 export function comingUp(holdings: Holdings, now: number): ComingUp {
   const all: ComingUp = { overdue: [], today: [], coming: [] }
-  for (const held of loadedSections(holdings)) {
+  for (const held of readySections(holdings)) {
     const { day } = clockOf(held, now)
     const today = [...caughtUpToday(held, now), ...datedToday(held, now)]
     // A chore is one row: today's date already tells of those that were missed.

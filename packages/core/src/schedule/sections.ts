@@ -1,7 +1,8 @@
-import { KINDS, SECTION_KINDS, UNLOADED_CONTENT, kindsIn, type SectionContent } from '../items'
+import { isReady, KINDS, SECTION_KINDS, UNLOADED_CONTENT, kindsIn, type SectionContent } from '../items'
 import type { Relative, Section, VaultState } from '../state'
+import type { Day } from '../time'
 
-/** A section that this phone holds. While its content is not `loaded`, nothing about it may be concluded. */
+/** A section that this phone holds. Until its content `isReady`, nothing about it may be concluded. */
 export interface DatedSection {
   relative: Relative
   section: Section
@@ -24,10 +25,11 @@ export function datedSections({ relatives, contents }: Holdings): DatedSection[]
   )
 }
 
-export const loadedSections = (holdings: Holdings): DatedSection[] =>
-  datedSections(holdings).filter(({ content }) => content.loaded)
+/** The sections that are decrypted far enough to tell of the present, or of the time from `day` on. */
+export const readySections = (holdings: Holdings, day?: Day): DatedSection[] =>
+  datedSections(holdings).filter(({ content }) => isReady(content, day))
 
 /** The part of the vault's contents that the schedule's lists read. */
 export function datedContents(holdings: Holdings): VaultState['contents'] {
-  return Object.fromEntries(loadedSections(holdings).map(({ section, content }) => [section.id, content]))
+  return Object.fromEntries(readySections(holdings).map(({ section, content }) => [section.id, content]))
 }

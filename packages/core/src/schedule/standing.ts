@@ -1,4 +1,5 @@
 import {
+  isReady,
   hasTurns,
   ITEM_FILTERS,
   KINDS,
@@ -30,8 +31,8 @@ const known = new WeakMap<ItemSeries, { now: number; timeZone: string; standing:
 /** Gives the same object until the item, one of its turns or `now` changes, so that other rows need not redraw. */
 export function standingOf(held: DatedSection, item: KindItem, now: number): Standing {
   const series = seriesOfItem(held.content, item)
-  // Until every turn has been decrypted, a date that was seen to would look overdue.
-  if (!series || (!held.content.loaded && hasTurns(series.dates))) return UNDATED
+  // Until its turns have been decrypted, a date that was seen to would look overdue.
+  if (!series || (!isReady(held.content) && hasTurns(series.dates))) return UNDATED
   const { timeZone } = held.relative
   const earlier = known.get(series)
   if (earlier?.now === now && earlier.timeZone === timeZone) return earlier.standing

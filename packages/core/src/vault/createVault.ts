@@ -1,8 +1,7 @@
 import { randomId } from '../crypto'
 import { createHistory } from '../history'
-import { UNLOADED_CONTENT } from '../items'
 import { serially } from '../pacing'
-import { alter, coverOf, decryptApart, heldSections, openBox, type Replica, type LocalSection } from '../replica'
+import { alter, coverOf, heldSections, openBox, writeIndexes, type Replica, type LocalSection } from '../replica'
 import { createSharing } from '../sharing'
 import { createSyncEngine } from '../sync'
 import { clearPhone, createAccount } from './account'
@@ -40,6 +39,7 @@ export function createVault(replica: Replica): Vault {
       sections.map((section) => replica.decrypting.last(section, () => poll === undefined))
     )
     if (results.some(({ status }) => status === 'rejected')) replica.store.setState({ syncProblem: 'device' })
+    if (poll !== undefined) await writeIndexes(replica)
   })
 
   function thenSync<Result>(work: Promise<Result>): Promise<Result> {
@@ -78,10 +78,6 @@ export function createVault(replica: Replica): Vault {
       const section = replica.sections.get(sectionId)
       if (section) await replica.decrypting[turn](section)
     },
-    async peek(sectionId, itemIds) {
-      const section = replica.sections.get(sectionId)
-      return section ? decryptApart(replica, section, itemIds) : UNLOADED_CONTENT
-    },
     save: (sectionId, edits) => thenSync(saveEdits(replica, sectionId, edits)),
     readFile: (attachment, part) => readFile(replica, attachment, part),
 
@@ -111,6 +107,7 @@ export function createVault(replica: Replica): Vault {
       clearInterval(poll)
       poll = undefined
       await Promise.all([decryptAll.settled(), engine.records.settled()])
+      await writeIndexes(replica)
       await filesSettled()
     },
   }

@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla'
 import type { History } from '../history'
-import type { AgreedId, Edit, Item, Saved, SectionContent } from '../items'
+import type { AgreedId, Edit, Item, Saved } from '../items'
 import type { Sharing } from '../sharing'
 import type { ProfileFields, Settings, VaultState } from '../state'
 import type { Account } from './account'
@@ -33,11 +33,9 @@ export interface Vault {
 
   /**
    * Resolves once a section is decrypted. Pass `last` for background work, so that sections on screen are decrypted
-   * first.
+   * first. `firstPart` is like `last`, but resolves as soon as the section `isReady`, before its old records.
    */
-  load(sectionId: string, turn?: 'first' | 'last'): Promise<void>
-  /** A few items and their children as they are now, without waiting for their section. The store is left alone. */
-  peek(sectionId: string, itemIds: string[]): Promise<SectionContent>
+  load(sectionId: string, turn?: 'first' | 'last' | 'firstPart'): Promise<void>
   /** Stores all of the edits or none. The store shows them by the time it resolves. */
   save(sectionId: string, edits: Edit[]): Promise<Saved>
   readFile(attachment: Item<'attachment'>, part: 'file' | 'thumbnail'): Promise<Uint8Array>

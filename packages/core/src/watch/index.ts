@@ -1,2 +1,1 @@
-export { LONG_CALENDAR_RECORDS } from './earlyAgenda'
 export * from './watchCalendar'

@@ -12,7 +12,6 @@ import {
 } from '../reminders/index'
 import { MINUTE_MS } from '../time/index'
 import type { VaultState } from '../state'
-import { createEarlyAgenda, type EarlyAgenda } from './earlyAgenda'
 import { heldCalendars } from '../calendar/heldCalendars'
 import { dropStaleChoices } from './staleChoices'
 
@@ -32,7 +31,6 @@ export interface CalendarStatus {
 
 export interface CalendarWatch {
   readonly status: Pick<StoreApi<CalendarStatus>, 'getState' | 'getInitialState' | 'subscribe'>
-  readonly earlyAgenda: EarlyAgenda['store']
   /**
    * Resolves once the device matches, and never rejects: see `status`. Call it for what the vault does not see: a
    * return to the foreground, a background task, an answer to a permission prompt.
@@ -66,7 +64,8 @@ export function watchCalendar(services: ReminderServices & CopyServices): Calend
       const unloaded = ringingSections(vault.store.getState()).filter(
         ({ section, content }) => !content.loaded && (name === 'reminders' || section.kind === 'calendar')
       )
-      const loads = await Promise.allSettled(unloaded.map(({ section }) => vault.load(section.id, 'last')))
+      const turn = name === 'reminders' ? 'firstPart' : 'last'
+      const loads = await Promise.allSettled(unloaded.map(({ section }) => vault.load(section.id, turn)))
       const outcome = await pass().catch(() => 'failed')
       const result = name === 'reminders' && loads.some((load) => load.status === 'rejected') ? 'failed' : outcome
       if (status.getState()[name] !== result) status.setState({ [name]: result })
@@ -76,10 +75,9 @@ export function watchCalendar(services: ReminderServices & CopyServices): Calend
   // Queued apart, so that copying hundreds of events never holds up a reminder.
   const remind = reporting('reminders', reminders.reconcile)
   const copy = reporting('copy', createDeviceCopy(services))
-  const earlyAgenda = createEarlyAgenda(vault, services.clock)
   // If it fails, the next pass tries again.
   const tidyAlert = serially(() => withdrawChangeAlert(services).catch(() => undefined))
-  const passes = [remind, copy, tidyAlert, serially(earlyAgenda.remember)]
+  const passes = [remind, copy, tidyAlert]
   const repeats = [setInterval(remind.run, REMINDER_REPEAT_MS), setInterval(copy.run, COPY_REPEAT_MS)]
   const settingsAtLaunch = vault.store.getState().settings
   let tidied: Promise<void> | undefined
@@ -97,6 +95,7 @@ export function watchCalendar(services: ReminderServices & CopyServices): Calend
     copied = copyInputsOf(vault.store.getState())
     if (isStopped) return
     await Promise.all(chosen.map((pass) => pass.run()))
+    if (ringingSections(vault.store.getState()).some(({ content }) => !content.loaded)) return
     await (tidied ??= dropStaleChoices(vault, settingsAtLaunch).catch(() => undefined))
   }
 
@@ -115,7 +114,6 @@ export function watchCalendar(services: ReminderServices & CopyServices): Calend
 
   return {
     status,
-    earlyAgenda: earlyAgenda.store,
     reconcile,
     targetOf: (reminderId) => reminders.targetOf(reminderId).catch(() => undefined),
     async stop() {

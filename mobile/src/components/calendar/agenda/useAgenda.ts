@@ -1,8 +1,8 @@
 import { nextOccurrences, pastOccurrences } from '@tendfold/core/calendar'
+import { isReady } from '@tendfold/core/items'
 import { prepareCalendarSearch, searchCalendar } from '@tendfold/core/search'
 import { useEffect, useMemo, useState } from 'react'
-import { useStore } from 'zustand'
-import { useSession, type OpenSection } from '../../../hooks/useVault'
+import type { OpenSection } from '../../../hooks/useVault'
 import { t } from '../../../i18n'
 import { useDirectory } from '../../items/useDirectory'
 import type { ListGroup } from '../../layout'
@@ -14,23 +14,17 @@ const PAGE_SIZE = 50
 /** Occurrences by day. It holds one page at first, and grows as the list is scrolled. */
 interface Agenda {
   groups: ListGroup<AgendaRow>[]
-  footnote?: string
   onEndReached?: () => void
 }
 
-export function useAgenda({ content, section }: OpenSection, view: 'upcoming' | 'past', viewpoint: Viewpoint): Agenda {
+export function useAgenda({ content }: OpenSection, view: 'upcoming' | 'past', viewpoint: Viewpoint): Agenda {
   const [count, setCount] = useState(PAGE_SIZE)
-  const earlyAgenda = useStore(useSession().calendar.earlyAgenda, (next) =>
-    content.loaded ? undefined : next[section.id]
-  )
   return useMemo(() => {
-    if (view === 'upcoming' && earlyAgenda?.length) {
-      return { groups: dayGroups(earlyAgenda, viewpoint), footnote: t('common.opening') }
-    }
     const nearest = view === 'upcoming' ? nextOccurrences : pastOccurrences
-    const found = content.loaded ? nearest(content, viewpoint.now, count) : []
+    const isKnown = view === 'upcoming' ? isReady(content) : content.loaded
+    const found = isKnown ? nearest(content, viewpoint.now, count) : []
     return { groups: dayGroups(found, viewpoint), onEndReached: () => found.length === count && setCount(count * 2) }
-  }, [content, earlyAgenda, view, viewpoint, count])
+  }, [content, view, viewpoint, count])
 }
 
 /** A search's results: upcoming occurrences first, and then past ones. */

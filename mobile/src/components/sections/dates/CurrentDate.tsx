@@ -1,4 +1,4 @@
-import type { KindItem } from '@tendfold/core/items'
+import { isReady, type KindItem } from '@tendfold/core/items'
 import { canBeTicked, entryOn, isMine, isOutstanding, standingOf } from '@tendfold/core/schedule'
 import type { WallClock } from '@tendfold/core/time'
 import type { ReactElement } from 'react'
@@ -19,7 +19,7 @@ export function CurrentDate({ item, open, now }: { item: KindItem; open: OpenSec
   const isMe = useIsMe()
   const { setStatus, take } = useEntryActions(item.sectionId)
   // Until every tick has been decrypted, a date that was seen to would look overdue.
-  if (!open.content.loaded) return <Loading />
+  if (!isReady(open.content)) return <Loading />
   const standing = standingOf(open, item, minute)
   const { current, last, isOver } = standing
   if (isOver)

@@ -1,9 +1,10 @@
+import { addDays, LATEST_DAY, type Day } from '../../time'
 import type { ItemData } from '../item'
 import type { Groups, Sides, Split } from '../merge/rules'
 import { splitAppointment } from '../series/groups'
 import { shareNotes } from '../series/sharedNotes'
 import type { RulesByType } from '../typeRules'
-import { isSameDriver } from './appointment'
+import { isSameDriver, type Part } from './appointment'
 import { isRepeatedImport } from './importFingerprints'
 
 type ScheduleChange = ItemData<'scheduleChange'>
@@ -22,16 +23,25 @@ function splitScheduleChange({ base, ours, theirs }: Sides<ScheduleChange>): Spl
   return { base: base && groupsOf(base), ours: groupsOf(ours), theirs: groupsOf(theirs), join }
 }
 
-/** How the Calendar's records merge. */
+/** A series that ends after a number of visits counts as endless, which saves running its rule. */
+function lastDayOf({ timing, repeat }: Pick<Part, 'timing' | 'repeat'>): Day {
+  if (!repeat) return addDays(timing.day, timing.extraDays)
+  if (repeat.ending?.type !== 'until') return LATEST_DAY
+  return addDays(repeat.ending.day > timing.day ? repeat.ending.day : timing.day, timing.extraDays)
+}
+
+/** How the Calendar's records merge, and how long they are needed. */
 export const calendarRules: RulesByType = {
   appointment: {
     split: splitAppointment,
     bookkeeping: ['imported'],
     agrees: isRepeatedImport,
+    neededUntil: ({ parts }) => parts.map(lastDayOf).reduce((last, day) => (day > last ? day : last)),
     compact: (data) => ({ ...data, parts: shareNotes(data.parts) }),
   },
   scheduleChange: {
     split: splitScheduleChange,
+    neededUntil: ({ timing, originalDate }) => (timing ? lastDayOf({ timing }) : originalDate),
     bookkeeping: ['imported', 'timedFor'],
     blank: ({ originalDate }) => ({ originalDate, status: 'scheduled' }),
   },

@@ -1,4 +1,4 @@
-import type { WallClock } from '../../time'
+import { fromWallMs, LATEST_DAY, type WallClock } from '../../time'
 import { due, dueOf, type Due } from '../due'
 import { choice, instant, internal, optional, required } from '../fields'
 import { assigneeFields, reviseAssignee } from './assignee'
@@ -54,6 +54,11 @@ export const task = declareKind(
       ringsFor: 'responsible',
       ...(!data.dueAt?.repeat && tickedInItsOwnFields(data)),
     }),
+    neededUntil({ status, doneAt = 0, dueAt }) {
+      if (status !== 'done' || dueAt?.repeat) return LATEST_DAY
+      const [doneOn, dueOn = doneOn] = [fromWallMs(doneAt).day, dueOf(dueAt)?.day]
+      return dueOn > doneOn ? dueOn : doneOn
+    },
     statusField: 'status',
     filters: {
       open: ({ status }) => status !== 'done',
