@@ -46,7 +46,7 @@ function Prescribed({ item, open: { relative }, now }: ItemViewProps<'contact'>)
   const medications = useMemo(() => {
     const all = prescribedBy(medical, item)
     return [false, true].flatMap((stopped) => all.filter((each) => passesFilter(each, 'stopped', now) === stopped))
-  }, [medical, item, now.day])
+  }, [medical, item, now])
   const count = medications.length - MOST_SHOWN
   return (
     <Group
