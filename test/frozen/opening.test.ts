@@ -1,7 +1,7 @@
 import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
-import { change, conflictCopiesOf, patchFromCopy } from '@tendfold/core/items'
+import { change, conflictCopiesOf, patchFromCopy, spansOf, takenOn, upgraded } from '@tendfold/core/items'
 import { describe, expect, it, onTestFinished, vi } from 'vitest'
 import { createDatabase, runSql } from '../support/database'
 import { openDevice } from '../support/device'
@@ -12,7 +12,10 @@ import { connectTo, FROZEN, pathsOf, phoneWithCache, readWhole } from './sample'
 describe.each(readdirSync(FROZEN).filter((name) => /^\d/.test(name)))('what version %s stored', (release) => {
   const paths = pathsOf(release)
   const facts = JSON.parse(readFileSync(paths.facts, 'utf8'))
-  const { frozenAt: now, synced, queued } = facts
+  const now = facts.frozenAt
+  const upgrade = (_key, value) =>
+    value?.sectionId && value.data ? { ...value, data: upgraded(value.type, value.data) } : value
+  const { synced, queued } = JSON.parse(JSON.stringify(facts, upgrade))
   const records = (whole) => Object.fromEntries(Object.entries(whole).filter(([, { sectionId }]) => sectionId))
   const recordsIn = (id) => Object.fromEntries(Object.entries(synced).filter(([, { sectionId }]) => sectionId === id))
 
@@ -63,6 +66,22 @@ describe.each(readdirSync(FROZEN).filter((name) => /^\d/.test(name)))('what vers
     const phone = await thawPhone()
     expect(await readWhole(phone)).toEqual({ ...synced, ...queued })
     expect(phone.vault.store.getState().settings).toMatchObject(facts.settings)
+  })
+
+  it('shows each medication with the dose, state and earlier doses that it had', async () => {
+    const whole = await readWhole(await thawPhone())
+    const medications = Object.entries({ ...facts.synced, ...facts.queued }).filter(([, { data }]) => data?.dose)
+    expect(medications).toHaveLength(5)
+    for (const [id, { data }] of medications) {
+      const { dose, schedule, active = true, startDate, stopDate, earlierDoses = [], ...others } = data
+      const { state, period } = takenOn(whole[id].data, new Date(now).toISOString().slice(0, 10))
+      expect([state, period.dose, period.schedule]).toEqual([active ? 'taken' : 'stopped', dose, schedule])
+      const doses = spansOf(whole[id].data).filter((span) => span.type === 'dose')
+      expect(
+        doses.map(({ period, from, until }) => ({ dose: period.dose, schedule: period.schedule, from, until }))
+      ).toEqual([...earlierDoses, { dose, schedule, from: earlierDoses.at(-1)?.until ?? startDate, until: stopDate }])
+      expect(whole[id].data).toMatchObject(others)
+    }
   })
 
   it('comes back from the server by the owner’s recovery code, and by a member’s', async () => {

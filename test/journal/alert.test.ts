@@ -2,7 +2,7 @@ import { CHANGE_ALERT_ID, showChangeAlert, type AlertWords } from '@tendfold/cor
 import { rideEdit, scheduleEdit, type Occurrence } from '@tendfold/core/calendar'
 import { expect, test } from 'vitest'
 import { part } from '../../packages/core/src/calendar/__tests__/content'
-import { family, FUROSEMIDE } from './family'
+import { dosed, family, FUROSEMIDE } from './family'
 
 type Person = Awaited<ReturnType<typeof family>>['ann']
 
@@ -24,7 +24,7 @@ async function syncInBackground(person: Person) {
 test('changes to medications ring once for all of them, and the notification goes when they are seen', async () => {
   const { ann, maria, known } = await family('medical')
   const ids = [await known('medication', FUROSEMIDE), await known('medication', FUROSEMIDE)]
-  for (const id of ids) await maria.edit(id, { dose: '60 mg' })
+  for (const id of ids) await maria.edit(id, dosed('60 mg'))
   expect([await syncInBackground(ann), await syncInBackground(maria)]).toEqual(['2 changes', undefined])
   await ann.phone.relaunch()
   expect([await syncInBackground(ann), ann.phone.notifier.rung.length]).toEqual(['2 changes', 1])
@@ -35,7 +35,7 @@ test('changes to medications ring once for all of them, and the notification goe
 test('it names people only while that is allowed and the section is shared, and can be turned off', async () => {
   const { ann, maria, sam, samsShare, sectionId, known } = await family('medical')
   const id = await known('medication', FUROSEMIDE)
-  await maria.edit(id, { dose: '60 mg' })
+  await maria.edit(id, dosed('60 mg'))
   for (const person of [ann, sam]) {
     await person.phone.set({ namesInReminders: true })
     expect(await syncInBackground(person)).toBe('1 by Maria for Ruth')
@@ -45,7 +45,7 @@ test('it names people only while that is allowed and the section is shared, and 
   expect([showing(ann), await syncInBackground(sam)]).toEqual([undefined, undefined])
 
   await ann.phone.set({ changeAlerts: false })
-  await maria.edit(id, { dose: '80 mg' })
+  await maria.edit(id, dosed('80 mg'))
   expect(await syncInBackground(ann)).toBeUndefined()
 })
 

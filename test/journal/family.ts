@@ -6,13 +6,15 @@ import { instant, openPhone } from '../../packages/core/src/watch/__tests__/phon
 import { createFakeRoutes } from '../fakes/routes'
 import { shareSection } from '../sharing/share'
 
-export const FUROSEMIDE = { name: 'Furosemide', dose: '40 mg' }
+/** A medication's only period, and so also the change that corrects it. */
+export const dosed = (dose: string) => ({ periods: { first: { dose } } })
+export const FUROSEMIDE = { name: 'Furosemide', ...dosed('40 mg') }
 
 /** "Maria changed dose", "Sam left". */
 export function brief(line: News) {
   if ('name' in line) return `${line.name} ${line.type}`
   if (line.type === 'import') return `${line.by.name} imported ${line.itemIds.length}`
-  return `${line.by.name} ${line.type} ${'groups' in line ? line.groups : (line.after ?? line.before).type}`
+  return `${line.by.name} ${line.type} ${'groups' in line ? String(line.groups).replace('periods/first', 'dose') : (line.after ?? line.before).type}`
 }
 
 /** Ann shares one of Ruth's sections with two editors, on Monday 2027-03-01. Each save comes a second after the last. */

@@ -1,28 +1,30 @@
 import { DAY_MS } from '@tendfold/core/time'
 import { expect, test } from 'vitest'
-import { family, FUROSEMIDE } from './family'
+import { dosed, family, FUROSEMIDE } from './family'
 
 type Person = Awaited<ReturnType<typeof family>>['ann']
 
 const earlierDoses = async ({ device, item }: Person, id: string) =>
-  (await device.vault.history.earlierVersions(item(id))).map(({ data, editedBy }) => `${data.dose} ${editedBy.name}`)
+  (await device.vault.history.earlierVersions(item(id))).map(
+    ({ data, editedBy }) => `${data.periods.first.dose} ${editedBy.name}`
+  )
 
 test('earlier versions are one’s own and others’, newest first, for a year', async () => {
   const { ann, maria, known, time } = await family('medical')
   const id = await known('medication', FUROSEMIDE)
-  await maria.edit(id, { dose: '60 mg' }).then(ann.phone.sync)
+  await maria.edit(id, dosed('60 mg')).then(ann.phone.sync)
   time.now += 360 * DAY_MS
-  await ann.edit(id, { dose: '80 mg' })
+  await ann.edit(id, dosed('80 mg'))
   expect(await earlierDoses(ann, id)).toEqual(['60 mg Maria', '40 mg Ann'])
   time.now += 10 * DAY_MS
-  await ann.edit(id, { dose: '20 mg' })
+  await ann.edit(id, dosed('20 mg'))
   expect(await earlierDoses(ann, id)).toEqual(['80 mg Ann', '60 mg Maria'])
 })
 
 test('the journal holds no typed text or kind in the clear', async () => {
   const { ann, maria, known } = await family('medical')
   const id = await known('medication', FUROSEMIDE)
-  await maria.edit(id, { dose: '60 mg' })
+  await maria.edit(id, dosed('60 mg'))
   await ann.edit(id, { notes: 'With food' })
   const rows = await ann.journal()
   expect(rows).toHaveLength(4)
@@ -31,7 +33,7 @@ test('the journal holds no typed text or kind in the clear', async () => {
 
 test('a removed person’s journal goes with the section, and their removal is no news to the owner', async () => {
   const { ann, maria, sam, samsShare, sectionId, known } = await family('medical')
-  await maria.edit(await known('medication', FUROSEMIDE), { dose: '60 mg' })
+  await maria.edit(await known('medication', FUROSEMIDE), dosed('60 mg'))
   expect(await sam.told()).toEqual(['Maria changed dose'])
   await ann.device.vault.sharing.remove(sectionId, [samsShare.shareId])
   expect([await sam.told(), await sam.journal()]).toEqual([[], []])
@@ -45,9 +47,9 @@ test.each([
   const { ann, sam, samsShare, sectionId, known } = await family('medical')
   const id = await known('medication', FUROSEMIDE)
   await sam.sql(sql)
-  await ann.edit(id, { dose: '60 mg' })
+  await ann.edit(id, dosed('60 mg'))
   await sam.edit(id, { notes: 'With food' }).then(ann.phone.sync)
-  for (const { item } of [ann, sam]) expect(item(id).data).toMatchObject({ dose: '60 mg', notes: 'With food' })
+  for (const { item } of [ann, sam]) expect(item(id).data).toMatchObject({ ...dosed('60 mg'), notes: 'With food' })
   expect([await sam.told(), await earlierDoses(sam, id)]).toEqual([[], []])
   await ann.device.vault.sharing.remove(sectionId, [samsShare.shareId]).then(sam.phone.sync)
   expect(sam.device.vault.store.getState()).toMatchObject({ relatives: [], syncProblem: null })
@@ -56,7 +58,7 @@ test.each([
 test('a damaged row costs only itself', async () => {
   const { ann, maria, known } = await family('medical')
   const id = await known('medication', FUROSEMIDE)
-  await maria.edit(id, { dose: '60 mg' }).then(ann.phone.sync)
+  await maria.edit(id, dosed('60 mg')).then(ann.phone.sync)
   await ann.sql('UPDATE journal SET body = substr(body, 9)')
   await maria.edit(id, { notes: 'With food' })
   expect([await ann.told(), await earlierDoses(ann, id)]).toEqual([['Maria changed notes'], ['60 mg Maria']])

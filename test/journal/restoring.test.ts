@@ -2,7 +2,7 @@ import { childrenOf, conflictCopiesOf, findLinked, followId, prescribedBy } from
 import { change } from '@tendfold/core/vault'
 import { describe, expect, test } from 'vitest'
 import { part } from '../../packages/core/src/calendar/__tests__/content'
-import { family, FUROSEMIDE } from './family'
+import { dosed, family, FUROSEMIDE } from './family'
 
 const DAY = '2027-03-04'
 const VISIT = { salt: 'salt', parts: [part(`${DAY} 10:00`)] }
@@ -30,7 +30,7 @@ describe.each(['Ann', 'Maria'])('Maria’s edit meets Ann’s deletion and Undo,
   test('a dose is told as Maria’s, to Ann too', async () => {
     const f = await familyWith('medical', 'medication', FUROSEMIDE)
     await f.deleteAndUndo()
-    await f.maria.save(change(f.maria.item(f.id), { dose: '60 mg' }))
+    await f.maria.save(change(f.maria.item(f.id), dosed('60 mg')))
     await syncBoth(f)
     expect(await f.sam.told()).toEqual(['Maria changed dose'])
     expect(await f.ann.told()).toEqual(['Maria changed dose'])
@@ -39,14 +39,14 @@ describe.each(['Ann', 'Maria'])('Maria’s edit meets Ann’s deletion and Undo,
 
   test('it does not replace a dose that Ann entered later', async () => {
     const f = await familyWith('medical', 'medication', FUROSEMIDE)
-    await f.maria.save(change(f.maria.item(f.id), { dose: '60 mg' }))
+    await f.maria.save(change(f.maria.item(f.id), dosed('60 mg')))
     await f.deleteAndUndo()
-    await f.ann.save(change(f.itemOn(f.ann), { dose: '20 mg' }))
+    await f.ann.save(change(f.itemOn(f.ann), dosed('20 mg')))
     await syncBoth(f)
     for (const each of [f.ann, f.maria]) {
-      expect(f.itemOn(each).data.dose).toBe('20 mg')
+      expect(f.itemOn(each).data.periods.first.dose).toBe('20 mg')
       expect(conflictCopiesOf(f.contentOn(each), f.itemOn(each))).toMatchObject([
-        { data: { dose: '60 mg' }, editedBy: { name: 'Maria' } },
+        { data: dosed('60 mg'), editedBy: { name: 'Maria' } },
       ])
     }
   })
@@ -131,18 +131,18 @@ test('a form that was open during a deletion and its Undo saves to the restored 
   const seen = f.maria.item(f.id)
   await f.deleteAndUndo()
   await f.syncInTurn(f.ann, f.maria)
-  await f.maria.send(change(seen, { dose: '60 mg' }))
+  await f.maria.send(change(seen, dosed('60 mg')))
   expect(await f.ann.told()).toEqual(['Maria changed dose'])
 })
 
 test('a dose that lost to Ann’s unsent one while the item was deleted comes back as its conflict copy', async () => {
   const f = await familyWith('medical', 'medication', FUROSEMIDE)
-  await f.maria.edit(f.id, { dose: '60 mg' })
-  await f.ann.save(change(f.ann.item(f.id), { dose: '20 mg' }))
+  await f.maria.edit(f.id, dosed('60 mg'))
+  await f.ann.save(change(f.ann.item(f.id), dosed('20 mg')))
   const { undo } = await f.ann.save({ op: 'delete', item: f.ann.item(f.id) })
   await f.ann.phone.sync()
   await f.ann.send(...undo)
   await f.maria.phone.sync()
-  expect(f.itemOn(f.maria).data.dose).toBe('20 mg')
-  expect(conflictCopiesOf(f.contentOn(f.maria), f.itemOn(f.maria))).toMatchObject([{ data: { dose: '60 mg' } }])
+  expect(f.itemOn(f.maria).data.periods.first.dose).toBe('20 mg')
+  expect(conflictCopiesOf(f.contentOn(f.maria), f.itemOn(f.maria))).toMatchObject([{ data: dosed('60 mg') }])
 })

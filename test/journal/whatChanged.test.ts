@@ -6,23 +6,23 @@ import { expect, test } from 'vitest'
 import { part } from '../../packages/core/src/calendar/__tests__/content'
 import { shareSection } from '../sharing/share'
 import { photo, syncFully } from '../sync/household'
-import { brief, family, FUROSEMIDE } from './family'
+import { brief, dosed, family, FUROSEMIDE } from './family'
 
 const doses = (before: string, after: string) => ({
-  before: { data: { dose: before } },
-  after: { data: { dose: after } },
+  before: { data: dosed(before) },
+  after: { data: dosed(after) },
 })
 
 test('several changes of one field are one line, for everyone but their author, until it is seen', async () => {
   const { ann, maria, known } = await family('medical')
   const id = await known('medication', FUROSEMIDE)
-  for (const dose of ['50 mg', '60 mg']) await maria.edit(id, { dose }).then(ann.unseen)
+  for (const dose of ['50 mg', '60 mg']) await maria.edit(id, dosed(dose)).then(ann.unseen)
   await ann.phone.relaunch()
   const unseen = await ann.unseen()
   expect(unseen).toMatchObject([{ by: { name: 'Maria' }, item: { id }, ...doses('40 mg', '60 mg') }])
   expect(await maria.told()).toEqual([])
 
-  await maria.edit(id, { dose: '80 mg' }).then(ann.unseen)
+  await maria.edit(id, dosed('80 mg')).then(ann.unseen)
   await ann.device.vault.history.markSeen(unseen)
   expect(await ann.unseen()).toMatchObject([doses('60 mg', '80 mg')])
   await ann.look()
@@ -43,7 +43,7 @@ test('a change that was taken back, and an item that came and went, are no news'
 test('after a merge, each field is credited to whoever changed it', async () => {
   const { ann, maria, sam, known } = await family('medical')
   const id = await known('medication', FUROSEMIDE)
-  await maria.edit(id, { dose: '60 mg' })
+  await maria.edit(id, dosed('60 mg'))
   await sam.send(change(sam.item(id), { notes: 'With food' }))
   expect(await ann.told()).toEqual(['Sam changed notes', 'Maria changed dose'])
   expect(await sam.told()).toEqual(['Maria changed dose'])
@@ -53,8 +53,8 @@ test('after a merge, each field is credited to whoever changed it', async () => 
 test('both authors, and nobody else, are told of a dispute until it is settled', async () => {
   const { ann, maria, sam, known } = await family('medical')
   const id = await known('medication', FUROSEMIDE)
-  await maria.edit(id, { dose: '60 mg' })
-  await sam.send(change(sam.item(id), { dose: '20 mg' }))
+  await maria.edit(id, dosed('60 mg'))
+  await sam.send(change(sam.item(id), dosed('20 mg')))
   expect(await sam.told()).toEqual(['Maria dispute dose'])
   expect((await maria.told()).sort()).toEqual(['Sam changed dose', 'Sam dispute dose'])
   expect(await ann.told()).toEqual(['Sam changed dose'])
@@ -78,7 +78,7 @@ test('a file is told under its item, and not at all if it came with a new one', 
 test('a deletion is one line that names the owner and the item', async () => {
   const { ann, maria, sam, known } = await family('medical')
   const id = await known('medication', FUROSEMIDE)
-  await maria.edit(id, { dose: '60 mg' }).then(sam.unseen).then(ann.unseen)
+  await maria.edit(id, dosed('60 mg')).then(sam.unseen).then(ann.unseen)
   await ann.send({ op: 'delete', item: ann.item(id) })
   await ann.device.vault.filesSettled().then(ann.phone.sync)
   expect(await sam.unseen()).toMatchObject([{ type: 'deleted', by: { name: 'Ann' }, item: { data: FUROSEMIDE } }])
@@ -88,7 +88,7 @@ test('a deletion is one line that names the owner and the item', async () => {
 test('a first download, the user’s other device and a refused edit bring no news', async () => {
   const { ann, maria, sam, samsShare, sectionId, known, person } = await family('medical')
   const id = await known('medication', FUROSEMIDE)
-  await maria.edit(id, { dose: '60 mg' })
+  await maria.edit(id, dosed('60 mg'))
   const tablet = await person('Ann', { sameAccountAs: ann.device })
   expect([await tablet.told(), await tablet.journal()]).toEqual([[], []])
   await ann.edit(id, { notes: 'With food' })
@@ -96,8 +96,8 @@ test('a first download, the user’s other device and a refused edit bring no ne
 
   await sam.look()
   await ann.device.vault.sharing.setRole(sectionId, samsShare.shareId, 'viewer')
-  await sam.send(change(sam.item(id), { dose: '20 mg' }))
-  expect([await sam.told(), sam.item(id).data.dose]).toEqual([[], '60 mg'])
+  await sam.send(change(sam.item(id), dosed('20 mg')))
+  expect([await sam.told(), sam.item(id).data.periods.first.dose]).toEqual([[], '60 mg'])
 })
 
 test('an import is one line, and so is the next one', async () => {
@@ -145,7 +145,7 @@ test('of a visit that one person moved and another cancelled, each is credited w
 test('a restored item is news only to someone who saw it go, and keeps its earlier versions', async () => {
   const { ann, maria, sam, known } = await family('medical')
   const id = await known('medication', FUROSEMIDE)
-  await maria.send(change(maria.item(id), { dose: '60 mg' }), { op: 'attach', parentId: id, file: photo() })
+  await maria.send(change(maria.item(id), dosed('60 mg')), { op: 'attach', parentId: id, file: photo() })
   for (const { device, look } of [maria, ann, sam]) await syncFully(device).then(look)
   await ann.send({ op: 'delete', item: ann.item(id) })
   await syncFully(ann.device, ann.device)
@@ -157,5 +157,5 @@ test('a restored item is news only to someone who saw it go, and keeps its earli
   const restored = sam.item(restoredIdOf(id))
   const [earlier] = await sam.device.vault.history.earlierVersions(restored)
   await sam.save(putBack(restored, earlier!))
-  expect(sam.item(restored.id).data).toMatchObject({ dose: '40 mg', firstId: id })
+  expect(sam.item(restored.id).data).toMatchObject({ ...dosed('40 mg'), firstId: id })
 })

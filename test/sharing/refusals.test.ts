@@ -4,6 +4,7 @@ import { change, saveAgain, standingOf } from '@tendfold/core/vault'
 import { expect, test } from 'vitest'
 import { describeRefusal } from '../../mobile/src/components/sync/describeRefusal'
 import { item, part } from '../../packages/core/src/calendar/__tests__/content'
+import { dosed } from '../journal/family'
 import type { Device } from '../support/device'
 import { openConnected, photo, syncFully } from '../sync/household'
 import { circle, serverForFile, stateOf } from './circle'
@@ -29,16 +30,16 @@ async function sharedItem(kind: 'medical' | 'calendar', type: string, data: obje
 test('a dose that was refused applies to the existing medication once Ben can edit again', async () => {
   const { ann, ben, sectionId, id, makeBen, contentOn } = await sharedItem('medical', 'medication', {
     name: 'Warfarin',
-    dose: '5 mg',
+    ...dosed('5 mg'),
   })
-  await ben.vault.save(sectionId, [change(findItem(contentOn(ben), 'medication', id)!, { dose: '2.5 mg' })])
+  await ben.vault.save(sectionId, [change(findItem(contentOn(ben), 'medication', id)!, dosed('2.5 mg'))])
   await makeBen('viewer')
   await ann.vault.save(sectionId, [change(findItem(contentOn(ann), 'medication', id)!, { notes: 'With food' })])
   await makeBen('editor')
   await saveAgain(await ben.relaunch(), stateOf(ben).notices[0]!.id)
   await syncFully(ben, ann)
   expect(itemsOfType(contentOn(ann), 'medication')).toMatchObject([
-    { id, data: { dose: '2.5 mg', notes: 'With food' } },
+    { id, data: { ...dosed('2.5 mg'), notes: 'With food' } },
   ])
   expect(stateOf(ben).notices).toEqual([])
 })

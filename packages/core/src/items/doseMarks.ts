@@ -1,9 +1,8 @@
 import { addDays, wallClockAt, type Day } from '../time'
 import { conflictCopiesOf, type SectionContent } from './content'
 import type { Item } from './item'
-import { periodsOf, sameDosing, stopsOf, takenOn, type Course, type CoursePart } from './kinds/course'
-import { momentOf } from './kinds/course/moments'
-import { FIRST_ID, UPGRADED_PREFIX } from './kinds/course/shape'
+import { periodsOf, rivalDosesOf, stopsOf, takenOn, type Course, type CoursePart } from './kinds/course'
+import { FIRST_ID } from './kinds/course/shape'
 import { firstStampOf, memberKeyOf, stampOf, type Stamp } from './merge'
 import { sameValue } from './sameValue'
 
@@ -30,20 +29,6 @@ export function recentChangeOf(item: Medication, today: Day, timeZone: string): 
   return wallClockAt(firstStampOf(item).at, timeZone).day > weekAgo ? 'new' : undefined
 }
 
-/** Corrections by two people can leave two doses with one start, or none at all, although no period was disputed. */
-function contradictsItself(course: Course, day: Day): boolean {
-  const { period, planned } = takenOn(course, day)
-  const shownIds = [period, ...planned].map(({ id }) => id)
-  const periods = periodsOf(course)
-  return periods
-    .filter(({ id }) => shownIds.includes(id))
-    .some((shown) => {
-      // Of the doses that 0.1.0 lists for one day, the last is known to be the newest.
-      const rivals = shown.id.startsWith(UPGRADED_PREFIX) ? [] : periods
-      return shown.removed || rivals.some((each) => momentOf(each) === momentOf(shown) && !sameDosing(each, shown))
-    })
-}
-
 function outlookOf(course: Course, day: Day): unknown {
   const { state, period, doses, planned, startsOn, lastDay } = takenOn(course, day)
   return [state, period.dose, period.schedule, period.times, doses, planned, startsOn, lastDay]
@@ -52,5 +37,5 @@ function outlookOf(course: Course, day: Day): unknown {
 /** Whether two people disagree about what is taken on this day or after it, and nobody has settled that. */
 export function isDoseDisputed(content: SectionContent, item: Medication, day: Day): boolean {
   const differs = ({ data }: Medication): boolean => !sameValue(outlookOf(data, day), outlookOf(item.data, day))
-  return contradictsItself(item.data, day) || conflictCopiesOf<'medication'>(content, item).some(differs)
+  return !!rivalDosesOf(item.data, day) || conflictCopiesOf<'medication'>(content, item).some(differs)
 }

@@ -35,6 +35,9 @@ export function ownWordsIn(item: Item, before?: Item): Record<string, unknown> {
         .flatMap(({ type, name }) => (WITHHELD_TYPES.includes(type) ? name : []))
         .concat(KINDS[item.type].bookkeeping ?? [])
     : WITHHELD_NAMES
-  const entered = without(new Set(valuesIn(before?.data ?? {})), item.data)
-  return Object.fromEntries(Object.entries(entered).filter(([name]) => !withheld.includes(name)))
+  const told = isKindItem(item) && KINDS[item.type].valuesEntered?.(before?.data, item.data)
+  const entered = without(new Set(valuesIn(before?.data ?? {})), { ...item.data, ...told })
+  return Object.fromEntries(
+    Object.entries(entered).filter(([name, value]) => value !== undefined && !withheld.includes(name))
+  )
 }

@@ -1,4 +1,4 @@
-import { dataSchemas, itemDataOf, itemDraftOf, type ItemDraft, type KindItem, type KindName } from '..'
+import { dataSchemas, itemDataOf, itemDraftOf, upgraded, type ItemDraft, type KindItem, type KindName } from '..'
 
 let made = 0
 
@@ -15,7 +15,7 @@ export function itemFrom(type: KindName, typed: ItemDraft, stored: object = {}) 
     editedBy: { accountId: 'account', name: '' },
     editedAt: 0,
     type,
-    data: dataSchemas[type].parse(JSON.parse(JSON.stringify(data))),
+    data: dataSchemas[type].parse(JSON.parse(JSON.stringify(upgraded(type, data)))),
   } as KindItem
 }
 

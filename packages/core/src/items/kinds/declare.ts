@@ -36,6 +36,8 @@ export interface KindRules<Name extends string = string, Data = Record<string, u
   begin?(asked: Record<string, unknown>): Partial<Data>
   /** What those fields would say on a given day. */
   valuesOn?(data: Data, day: Day): Partial<Record<Name, unknown>>
+  /** What an edit entered, told as those fields. */
+  valuesEntered?(before: Data | undefined, after: Data): Partial<Record<Name, unknown>>
   /** Turns what an earlier release stored into today's format, and leaves anything else as it is. */
   upgrade?: (stored: Record<string, unknown>) => Record<string, unknown>
   /** What else changes when a form is saved. `before` is absent for a new item. */

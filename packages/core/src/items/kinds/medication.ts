@@ -1,7 +1,8 @@
 import type { WallClock } from '../../time'
 import { coursePart, flag, onlyWhenNew, optional, required } from '../fields'
 import { doseDayOf, firstCourse, plainCourseOn, stopsOf, takenOn, type Course } from './course'
-import { plainCourseSchema } from './course/plain'
+import { plainChangeOf, plainCourseSchema } from './course/plain'
+import { combineFollows } from './course/rivals'
 import { COURSE_PARTS, periodsSchema, resumesSchema, stopsSchema } from './course/shape'
 import { upgradeMedication } from './course/upgrade'
 import { DAY_MINUTES, type Dates } from './dates'
@@ -51,6 +52,9 @@ export const medication = declareKind(
     statusField: 'active',
     filters: { active: (data, now) => !isStopped(data, now), stopped: isStopped },
     byId: COURSE_PARTS,
+    bookkeeping: ['follows'],
+    combine: { follows: combineFollows },
+    valuesEntered: plainChangeOf,
     valuesOn: plainCourseOn,
     upgrade: upgradeMedication,
     begin: (asked) => firstCourse(plainCourseSchema.parse(asked)),

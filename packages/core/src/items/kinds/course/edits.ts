@@ -1,11 +1,13 @@
 import type { Day } from '../../../time'
 import { sameValue } from '../../sameValue'
 import { holdsAt, momentOf, periodsOf, stopsOf } from './moments'
-import type { Course, DoseStart, DoseTimes, Dosing, StoredPeriod, StoredStop } from './shape'
+import { asSeen, sameDosing, startTogether } from './rivals'
+import type { Course, DoseStart, DoseTimes, Dosing, Period, StoredPeriod, StoredStop } from './shape'
 import { takenOn } from './taken'
 
 export type DatedStart = DoseStart & { from: Day }
-type Periods = Pick<Course, 'periods'>
+type Periods = Pick<Course, 'periods' | 'follows'>
+type PeriodTest = (period: Period) => boolean
 type Stops = Pick<Course, 'stops'>
 type StopDetails = Omit<StoredStop, 'removed'>
 
@@ -14,12 +16,18 @@ function entered({ from, fromTime, dose, schedule, times }: DoseStart & Dosing):
   return { from, fromTime: from && fromTime !== 'morning' ? fromTime : undefined, dose, schedule, times }
 }
 
-function withPeriod({ periods }: Periods, id: string, period: DoseStart & Dosing): Periods {
+function withPeriod(
+  course: Course,
+  id: string,
+  period: DoseStart & Dosing,
+  replaces: PeriodTest = () => false
+): Periods {
+  const { periods } = without(course, replaces)
   return { periods: { ...periods, [id]: { ...periods[id], ...entered(period), removed: undefined } } }
 }
 
 /** Every period that counts is stored as kept, also those that count only because all were removed. */
-function without(course: Course, isRemoved: (period: DoseStart & { id: string }) => boolean): Periods {
+function without(course: Course, isRemoved: PeriodTest): Periods {
   const marked = periodsOf(course).map((period): [string, StoredPeriod] => {
     const { id, ...stored } = period
     return [id, { ...stored, removed: isRemoved(period) || undefined }]
@@ -46,18 +54,27 @@ export function changeDose(
   { keepsLater } = { keepsLater: true }
 ): Periods {
   const start = momentOf(period)
-  const others = without(course, (each) => (keepsLater ? momentOf(each) === start : momentOf(each) >= start))
-  return withPeriod(others, idFor(course, period), period)
+  const replaces: PeriodTest = (each) => (keepsLater ? momentOf(each) === start : momentOf(each) >= start)
+  return asSeen(withPeriod(course, idFor(course, period), period, replaces))
 }
 
 export function correctPeriod(course: Course, id: string, period: DoseStart & Dosing): Periods {
-  return withPeriod(course, id, period)
+  return asSeen(withPeriod(course, id, period))
 }
 
 /** The only period stays, since a medication needs a dose. */
 export function removePeriod(course: Course, id: string): Periods {
   const hasOthers = periodsOf(course).length > 1
-  return without(course, (period) => hasOthers && period.id === id)
+  return asSeen(without(course, (period) => hasOthers && period.id === id))
+}
+
+/** Says that the doses are right as they are shown, which settles any `rivalDosesOf`. */
+export function confirmDoses(course: Course): Periods {
+  const periods = periodsOf(course)
+  const hidden = periods.filter((period, index) =>
+    periods.slice(index + 1, index + 2).some((next) => startTogether(period, next))
+  )
+  return asSeen(without(course, ({ id }) => hidden.some((period) => period.id === id)))
 }
 
 /** `id` must be new, so that no resume which someone else has entered can end this stop. */
@@ -75,8 +92,17 @@ export function removeStop({ stops }: Course, id: string): Stops {
   return stop ? { stops: { ...stops, [id]: { ...stop, removed: true } } } : {}
 }
 
-export const sameDosing = (first: Dosing, second: Dosing): boolean =>
-  first.dose === second.dose && first.schedule === second.schedule && sameValue(first.times, second.times)
+/** Gives the resume of a stop another start, or with none, takes it back. */
+export function correctResume(
+  { resumes = {} }: Course,
+  stopId: string,
+  start: DatedStart | undefined
+): Pick<Course, 'resumes'> {
+  const { [stopId]: corrected, ...others } = resumes
+  return {
+    resumes: start ? { ...others, [stopId]: { ...corrected, from: start.from, fromTime: start.fromTime } } : others,
+  }
+}
 
 /** Ends the stops that hold at `start`. A planned end that is still ahead stays, and so does a planned beginning. */
 export function resumeCourse(course: Course, { from, fromTime }: DatedStart, dosing?: Dosing): Partial<Course> {
@@ -100,7 +126,7 @@ export function setTimes(course: Course, times: DoseTimes | undefined, start: Da
   const stored = course.periods[period.id] ?? period
   if (sameValue(period.times, times)) return {}
   return timing === 'unset' || momentOf(stored) >= momentOf(start)
-    ? correctPeriod(course, period.id, { ...stored, times })
+    ? withPeriod(course, period.id, { ...stored, times })
     : changeDose(course, { ...stored, from: start.from, fromTime: start.fromTime, times })
 }
 

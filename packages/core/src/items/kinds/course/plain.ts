@@ -1,6 +1,8 @@
 import { z } from 'zod'
 import { daySchema, type Day } from '../../../time'
-import { doseTimesSchema, FIRST_ID, type Course, type StoredStop } from './shape'
+import { sameValue } from '../../sameValue'
+import { periodsOf, stopsOf } from './moments'
+import { doseTimesSchema, FIRST_ID, type Course, type CoursePart, type StoredStop } from './shape'
 import { takenOn } from './taken'
 
 /** One dose with its dates, as the form of a new medication asks for it. */
@@ -37,4 +39,16 @@ export function plainCourseOn(course: Course, day: Day): PlainCourse {
   const { dose, schedule, times, from } = period
   const active = state !== 'stopped'
   return { dose, schedule, times, startDate: from, stopDate: active ? lastDay : stop?.day, active }
+}
+
+/** The latest dose and stop that one edit entered. */
+export function plainChangeOf(before: Course | undefined, after: Course): Partial<PlainCourse> {
+  const isEntered = (part: CoursePart, id: string): boolean => !sameValue(before?.[part]?.[id], after[part]?.[id])
+  const period = periodsOf(after)
+    .filter(({ id }) => isEntered('periods', id))
+    .at(-1)
+  const stop = stopsOf(after)
+    .filter(({ id }) => isEntered('stops', id))
+    .at(-1)
+  return { dose: period?.dose, schedule: period?.schedule, startDate: period?.from, stopDate: stop?.day }
 }

@@ -64,6 +64,8 @@ export type Course = {
   stops?: Record<string, StoredStop>
   /** By the id of the stop that each ends. So nobody can end a stop that they have not seen. */
   resumes?: Record<string, DoseStart>
+  /** By a period's id, the dose before it when the periods were last edited. Only `rivals.ts` reads it. */
+  follows?: unknown
 }
 
 export const COURSE_PARTS = ['periods', 'stops', 'resumes'] as const

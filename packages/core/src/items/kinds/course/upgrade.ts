@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { daySchema } from '../../../time'
 import type { Fields } from '../../merge/version'
 import { plainCourseSchema, stopIn } from './plain'
-import { UPGRADED_PREFIX, type Course } from './shape'
+import { UPGRADED_PREFIX, type Course, type CoursePart } from './shape'
 
 const earlierDoseSchema = z.looseObject({
   dose: z.string(),
@@ -23,7 +23,7 @@ export function upgradeMedication(stored: Fields): Fields {
   const former = formerSchema.safeParse(stored).data
   if (!former) return stored
   const { dose, schedule, times, startDate, stopDate, active, earlierDoses, doseEnteredOn, ...others } = former
-  const { periods, stops, resumes }: Required<Course> = { periods: {}, stops: {}, resumes: {} }
+  const { periods, stops, resumes }: Required<Pick<Course, CoursePart>> = { periods: {}, stops: {}, resumes: {} }
 
   const changedOn = earlierDoses.at(-1)?.until
   let nextStart = changedOn && changedOn > (startDate ?? '') ? changedOn : startDate
