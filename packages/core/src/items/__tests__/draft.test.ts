@@ -1,6 +1,16 @@
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
-import { checkItem, differingFields, fieldsOf, itemDataOf, itemDraftOf, KIND_NAMES, KINDS, patchFromCopy } from '..'
+import {
+  checkItem,
+  differingFields,
+  fieldsOf,
+  itemDataOf,
+  itemDraftOf,
+  KIND_NAMES,
+  KINDS,
+  patchFromCopy,
+  revisedData,
+} from '..'
 import { itemFrom } from './samples'
 
 describe('validation', () => {
@@ -96,7 +106,7 @@ describe('storing a draft', () => {
     const property = fc.property(drafts, (draft) => {
       fc.pre(Object.keys(checkItem(kind, draft)).length === 0)
       const { data } = itemFrom(kind, draft)
-      expect(itemDataOf(kind, itemDraftOf(kind, data))).toEqual(data)
+      expect(revisedData(kind, data, itemDraftOf(kind, data), '2027-01-08')).toEqual(data)
     })
     fc.assert(property, { seed: 7 })
   })
