@@ -31,7 +31,7 @@ function deedOf({ type, item, before, after }: RecordNews): RecordNews['type'] |
 
 /** What an item is called, without its dose or the like. */
 export function nameOf(item: Item): string {
-  if (isKindItem(item)) return titleParts(item)[0] ?? ''
+  if (isKindItem(item)) return titleParts(item)[0] ?? t(`kinds.${item.type}.name`)
   if (item.type === 'giving') return nameGiving(item.data)
   if (item.type === 'doseClock') return t('pillBox.clock.inSentence')
   if (item.type === 'cover') return t('news.profile', { name: item.data.displayName })
@@ -50,6 +50,11 @@ function describeRecordNews(line: RecordNews, reader: Reader & Surroundings): Ne
   if (record.type === 'doseClock') return describeClockNews(line, record)
   if (record.type === 'turn' && isKindItem(item)) return describeTurnNews(line, item, record)
   if (isKindItem(record)) {
+    if (deedOf(line) === 'added')
+      return {
+        title: t('news.item.added', { name: wordTitle(record), context: record.type }),
+        details: [quote(summaryOf(record))],
+      }
     if (line.type !== 'changed')
       return { title: t(`news.item.${deedOf(line)}`, { name: wordTitle(record) }), details: [quote(summaryOf(record))] }
     if (isKindItem(line.before)) return describeItemChange(line.before, record, line.groups, reader)
@@ -82,5 +87,8 @@ export function summarizeNews(line: News): string {
   if (!('by' in line)) return t(`news.member.${line.type}`, { name: who })
   if (line.type === 'import') return t('news.did.import', { who })
   if (line.item.type === 'giving') return t('pillBox.news.summary', { who })
-  return t(`news.did.${line.type === 'dispute' ? line.type : deedOf(line)}`, { who, name: nameOf(line.item) })
+  const deed = line.type === 'dispute' ? line.type : deedOf(line)
+  const words = { who, name: nameOf(line.item) }
+  if (deed === 'added' || deed === 'changed') return t(`news.did.${deed}`, { ...words, context: line.item.type })
+  return t(`news.did.${deed}`, words)
 }

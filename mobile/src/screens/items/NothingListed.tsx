@@ -1,4 +1,4 @@
-import { countItems, type ItemFilter, type SectionKind } from '@tendfold/core/items'
+import { countItems, isReady, type ItemFilter, type SectionKind } from '@tendfold/core/items'
 import type { ReactElement } from 'react'
 import { Blank, Button, Loading } from '../../components/ui'
 import { SECTION_ICONS } from '../../constants/sections'
@@ -23,7 +23,7 @@ interface NothingListedProps {
 export function NothingListed(props: NothingListedProps): ReactElement {
   const { open, section, searching, filter, matches, onFilter, onAdd } = props
   const look = { icon: SECTION_ICONS[section], tone: section }
-  if (!open.content.loaded) return <Loading />
+  if (!isReady(open.content)) return <Loading />
   if (countItems(open.content) === 0) {
     const message = t(`itemLists.${section}.emptyMessage`, { name: open.relative.displayName })
     return (

@@ -15,6 +15,9 @@ export interface NewsRules<Data = Record<string, unknown>> {
 
 const NEVER_NEWS: NewsRules = { isNews: () => false }
 
+/** A note or reading that was written and undone again is nothing to tell. */
+const UNLESS_UNDONE: NewsRules<{ removed?: boolean }> = { isNews: (before, after) => !!before || !after.removed }
+
 const FROM_CALENDAR_FILES: NewsRules<{ imported?: unknown; firstId?: unknown }> = {
   isImport(before, after) {
     const isRestored = !before && after.firstId !== undefined
@@ -38,6 +41,8 @@ const NEWS_RULES: { [Type in ItemType]?: NewsRules<ItemData<Type>> } = {
   ),
   medication: { isUrgent: () => true },
   giving: givingNewsRules,
+  note: UNLESS_UNDONE,
+  reading: UNLESS_UNDONE,
   medicationDeleted: NEVER_NEWS,
   dismissed: NEVER_NEWS,
 }
