@@ -1,4 +1,5 @@
 import { expect, test } from './support'
+import { saveDoseForm } from './support/doses'
 import { addItem, editItem } from './support/items'
 import { button, goBack, mentioning, row, shown, startInSection } from './support/screen'
 import { share } from './support/sharing'
@@ -16,7 +17,7 @@ test('a halved dose and a note added offline both stand, and Undo takes back onl
   await row(sam.page, 'Warfarin').click()
 
   await sam.setOffline(true)
-  await editItem(anna.page, { Dose: '2.5 mg' })
+  await saveDoseForm(anna.page, 'Change dose', { Dose: '2.5 mg' })
   await anna.sync()
   await editItem(sam.page, { Notes: 'Take with food' })
   await sam.setOffline(false)

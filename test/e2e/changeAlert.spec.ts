@@ -1,5 +1,6 @@
 import { expect, test } from './support'
-import { addItem, editItem } from './support/items'
+import { saveDoseForm } from './support/doses'
+import { addItem } from './support/items'
 import { button, goBack, heading, mentioning, startInSection } from './support/screen'
 import { share } from './support/sharing'
 
@@ -15,7 +16,7 @@ test('a dose changed while the app is away rings once, opens What changed, and c
 
   async function changeWhileAway(Dose: string) {
     await sam.sendToBackground()
-    await editItem(phone.page, { Dose })
+    await saveDoseForm(phone.page, 'Change dose', { Dose })
     await phone.sync()
     await sam.runBackgroundTask()
     return sam.deliveredReminders()

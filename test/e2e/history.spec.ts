@@ -1,4 +1,5 @@
 import { nextOccurrences, rideEdit, scheduleEdit } from '@tendfold/core/calendar'
+import { changeDose, itemsOfType } from '@tendfold/core/items'
 import { expect, test } from './support'
 import { shareWithMaria } from './support/family'
 import { addItem, editItem } from './support/items'
@@ -26,7 +27,8 @@ test('what an aide changed is on Home, in the list, on tiles and on rows, until 
   await maria.save('calendar', rideEdit(await next('Physical therapy'), { name: 'Sam' }))
   await maria.edit('financial', 'account', 'Harbor Savings', { password: 'new-Secret-7' })
   await maria.edit('tasks', 'task', 'Refill', { status: 'done' })
-  await maria.edit('medical', 'medication', 'Apixaban', { dose: '5 mg' })
+  const apixaban = itemsOfType(maria.content('medical'), 'medication').find(({ data }) => data.name === 'Apixaban')!
+  await maria.edit('medical', 'medication', 'Apixaban', changeDose(apixaban.data, { dose: '5 mg', from: '2027-01-08' }))
   await maria.send()
 
   await expect(shown(page, /^Moved from 2:30\sPM$/)).toBeVisible()

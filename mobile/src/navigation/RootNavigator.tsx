@@ -27,6 +27,8 @@ import { FamilyCalendarScreen } from '../screens/home/FamilyCalendarScreen'
 import { ProfilesScreen } from '../screens/home/ProfilesScreen'
 import { ItemDetailScreen } from '../screens/items/ItemDetailScreen'
 import { ItemEditScreen } from '../screens/items/ItemEditScreen'
+import { DoseEditScreen } from '../screens/medical/dosing/DoseEditScreen'
+import { DoseTimesScreen } from '../screens/medical/dosing/DoseTimesScreen'
 import { LogEntryEditScreen } from '../screens/medical/LogEntryEditScreen'
 import { ReadingTableScreen } from '../screens/medical/ReadingTableScreen'
 import { ManagePlanScreen } from '../screens/plan/ManagePlanScreen'
@@ -99,6 +101,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
           <Stack.Screen name="ProfileEdit" component={ProfileEditScreen} />
           <Stack.Screen name="ItemEdit" component={ItemEditScreen} />
+          <Stack.Screen name="DoseEdit" component={DoseEditScreen} />
+          <Stack.Screen name="DoseTimes" component={DoseTimesScreen} />
           <Stack.Screen name="AppointmentEdit" component={AppointmentEditScreen} />
           <Stack.Screen name="VisitNotesEdit" component={VisitNotesEditScreen} />
           <Stack.Screen name="LogEntryEdit" component={LogEntryEditScreen} />

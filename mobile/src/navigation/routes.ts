@@ -20,6 +20,12 @@ export type Routes = {
 
   ItemDetail: { sectionId: string; itemId: string }
   ItemEdit: { sectionId: string; type: KindName; itemId?: string; prefill?: ItemDraft }
+  /** `entryId` names the period or stop that is corrected. */
+  DoseEdit: Routes['ItemDetail'] & {
+    action: 'change' | 'stop' | 'resume' | 'correctDose' | 'correctStop' | 'refill'
+    entryId?: string
+  }
+  DoseTimes: { sectionId: string }
 
   Appointment: { sectionId: string; appointmentId: string; originalDate: Day }
   /**

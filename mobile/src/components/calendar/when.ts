@@ -23,7 +23,11 @@ interface WhenWords {
   yours?: string
 }
 
-const NEAR_DAYS: Record<number, 'yesterday' | 'today' | 'tomorrow'> = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' }
+export const NEAR_DAYS: Record<number, 'yesterday' | 'today' | 'tomorrow'> = {
+  [-1]: 'yesterday',
+  0: 'today',
+  1: 'tomorrow',
+}
 
 /** On the relative's clock. */
 export const todayOf = ({ now, relativeZone }: Viewpoint): Day => wallClockAt(now, relativeZone).day

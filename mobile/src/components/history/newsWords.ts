@@ -1,5 +1,6 @@
 import type { News, RecordNews } from '@tendfold/core/history'
-import { isKindItem, titleParts, type Item } from '@tendfold/core/items'
+import { doseDayOf, isKindItem, titleParts, type Item } from '@tendfold/core/items'
+import { wallClockAt } from '@tendfold/core/time'
 import { t } from '../../i18n'
 import { listWords } from '../../i18n/listWords'
 import type { Reader } from '../calendar/detail/differences'
@@ -50,14 +51,15 @@ function describeRecordNews(line: RecordNews, reader: Reader & Surroundings): Ne
   if (record.type === 'doseClock') return describeClockNews(line, record)
   if (record.type === 'turn' && isKindItem(item)) return describeTurnNews(line, item, record)
   if (isKindItem(record)) {
+    const today = doseDayOf(wallClockAt(reader.viewpoint.now, reader.viewpoint.relativeZone))
     if (deedOf(line) === 'added')
       return {
-        title: t('news.item.added', { name: wordTitle(record), context: record.type }),
-        details: [quote(summaryOf(record))],
+        title: t('news.item.added', { name: wordTitle(record, today), context: record.type }),
+        details: [quote(summaryOf(record, undefined, today))],
       }
     if (line.type !== 'changed')
       return { title: t(`news.item.${deedOf(line)}`, { name: wordTitle(record) }), details: [quote(summaryOf(record))] }
-    if (isKindItem(line.before)) return describeItemChange(line.before, record, line.groups, reader)
+    if (isKindItem(line.before)) return describeItemChange(line.before, record, line.groups, reader, today)
   }
   const ofVisit = item.type === 'appointment' ? describeVisitNews(line, item, reader) : undefined
   return { title: t(`news.item.${deedOf(line)}`, { name }), details: [], ...ofVisit }

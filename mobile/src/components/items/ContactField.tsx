@@ -64,11 +64,20 @@ function ContactChoices({ contacts, chosenId, canAdd, onChoose }: ContactChoices
 
 interface ContactFieldProps extends FieldProps {
   profileId: string
+  /** The category of someone who is added from here. */
+  newCategory?: string
   onChosen?: (contact: Contact['data']) => void
 }
 
 /** Links to a contact by id, with '' for none. Someone without the Directory sees no field, and keeps the id. */
-export function ContactField({ name, label, hint, profileId, onChosen }: ContactFieldProps): ReactElement | null {
+export function ContactField({
+  name,
+  label,
+  hint,
+  profileId,
+  newCategory,
+  onChosen,
+}: ContactFieldProps): ReactElement | null {
   const { value, setValue, error, anchor } = useFormField<string>(name)
   const vault = useVault()
   const directory = useDirectory(profileId)
@@ -82,7 +91,10 @@ export function ContactField({ name, label, hint, profileId, onChosen }: Contact
   }
   const add = async (typedName: string): Promise<void> => {
     const id = vault.newId()
-    const initialValues = { ...(unsaved.current ?? itemDraftOf('contact')), ...(typedName && { name: typedName }) }
+    const initialValues = {
+      ...(unsaved.current ?? itemDraftOf('contact', { category: newCategory })),
+      ...(typedName && { name: typedName }),
+    }
     await showSheet(t('kinds.contact.new'), (close) => (
       <NewContact
         initialValues={initialValues}

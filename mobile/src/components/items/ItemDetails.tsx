@@ -26,6 +26,7 @@ const FIELD_ICONS: Record<FieldType, IconName> = {
   account: 'credit-card',
   internal: 'info',
   doses: 'rotate-ccw',
+  times: 'clock',
   choice: 'tag',
   flag: 'check-circle',
 }

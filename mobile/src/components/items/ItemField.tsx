@@ -12,6 +12,8 @@ import { DueField } from './DueField'
 import { choiceWords, fieldWords } from './fieldWords'
 import { AS_TYPED, KEYBOARDS } from './keyboards'
 import { SecretButtons } from './SecretButtons'
+import { TimesField } from './times/TimesField'
+import { useDoseDay } from './useDoseDay'
 import { useSecret } from './useSecret'
 
 /** iOS empties a masked field at the first key. So entering the field shows the secret, and masking it leaves the field. */
@@ -47,6 +49,10 @@ function KindChoiceField({ field, ...props }: FieldProps & { field: NamedField }
   return <ChoiceField {...props} options={values.map((value) => ({ value, label: choiceWords(field, value) }))} />
 }
 
+function NewTimesField({ name, timeZone }: { name: string; timeZone: string }): ReactElement {
+  return <TimesField name={name} today={useDoseDay(timeZone)} />
+}
+
 interface ItemFieldProps {
   field: NamedField
   open: OpenSection
@@ -73,10 +79,12 @@ function Control({ field, open: { relative, content }, autoFocus, children }: It
       return <DayTimeField {...props} mode="date" required={field.required} />
     case 'due':
       return <DueField {...props} relativeName={relative.displayName} isDayOnly={field.isDayOnly} />
+    case 'times':
+      return <NewTimesField name={field.name} timeZone={relative.timeZone} />
     case 'account':
       return <AccountField {...props} content={content} />
     case 'contact':
-      return <ContactField {...props} profileId={relative.id} />
+      return <ContactField {...props} profileId={relative.id} newCategory={field.newContactCategory} />
     default:
       return (
         <TextField {...props} {...KEYBOARDS[field.type]} autoFocus={autoFocus}>

@@ -1,4 +1,5 @@
 import type { KindItem } from '@tendfold/core/items'
+import type { Day } from '@tendfold/core/time'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space, useColors } from '../../constants/theme'
@@ -10,13 +11,15 @@ import { ItemIcon } from './ItemIcon'
 interface ItemHeadingProps {
   item: KindItem
   subtitleFields: readonly string[]
+  /** The day whose dose it gives. */
+  day: Day
   /** Its state and its actions. */
   children: ReactNode
 }
 
 /** The top of an item's page. */
-export function ItemHeading({ item, subtitleFields, children }: ItemHeadingProps): ReactElement {
-  const summary = summaryOf(item, subtitleFields)
+export function ItemHeading({ item, subtitleFields, day, children }: ItemHeadingProps): ReactElement {
+  const summary = summaryOf(item, subtitleFields, day)
   const { tint } = useColors().tones.danger
   return (
     <Card style={item.type === 'emergencyFact' && { backgroundColor: tint }}>
@@ -28,7 +31,7 @@ export function ItemHeading({ item, subtitleFields, children }: ItemHeadingProps
             <ItemIcon item={item} size={52} />
             <View style={styles.words}>
               <Text role="heading" variant="heading" selectable>
-                {wordTitle(item)}
+                {wordTitle(item, day)}
               </Text>
               {summary !== '' && <Text selectable>{summary}</Text>}
             </View>

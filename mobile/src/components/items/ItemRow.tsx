@@ -1,4 +1,4 @@
-import { statusOf, type KindItem } from '@tendfold/core/items'
+import { doseDayOf, statusOf, type KindItem } from '@tendfold/core/items'
 import type { Standing } from '@tendfold/core/schedule'
 import type { WallClock } from '@tendfold/core/time'
 import { Fragment, type ReactElement, type ReactNode } from 'react'
@@ -56,8 +56,8 @@ export function ItemRow({ item, now, hasConflictCopy, standing, row, badge }: It
   return (
     <Row
       leading={<ItemIcon item={item} />}
-      title={wordTitle(item)}
-      subtitle={summaryOf(item)}
+      title={wordTitle(item, doseDayOf(now))}
+      subtitle={summaryOf(item, undefined, doseDayOf(now))}
       unseen={unseen}
       onPress={open}
       {...row}

@@ -4,8 +4,11 @@ import {
   findLinked,
   KINDS,
   titleParts,
+  valuesOn,
   type Author,
   type Course,
+  type CoursePart,
+  type DoseTimes,
   type Due,
   type KindItem,
   type NamedField,
@@ -18,6 +21,7 @@ import { isolate } from '../../i18n/direction'
 import { formatDay, formatTime, joinParts } from '../../i18n/format'
 import { describeRule } from '../repeats/ruleWords'
 import { wordAccount } from './accountWords'
+import { wordCoursePart, wordTimes } from './doseWords'
 import { briefWords, choiceWords, fieldWords } from './fieldWords'
 
 export interface ItemLine {
@@ -33,6 +37,8 @@ export interface Surroundings {
   directory?: SectionContent
   /** The item's own section. Without it, a linked account goes unnamed. */
   content?: SectionContent
+  /** Without it, what depends on the day, such as the present dose, is left out. */
+  day?: Day
 }
 
 export function wordDayAndTime({ day, time }: Pick<Due, 'day' | 'time'>): string {
@@ -55,20 +61,18 @@ export function wordAuthor({ accountId, name }: Partial<Author>, ownAccountId: s
   return accountId === ownAccountId ? t('authors.you') : name || t('authors.unnamed')
 }
 
-export function wordPeriod(dose: { from?: Day; until?: Day }): string {
-  const [from = '', until = ''] = [dose.from, dose.until].map((day) => day && formatDay(day, 'medium'))
-  if (from) return until ? t('items.period.between', { from, until }) : t('items.period.from', { from })
-  return until ? t('items.period.until', { until }) : t('items.period.unknown')
-}
-
 function withUnit(value: string, unit: unknown): string {
   if (typeof unit !== 'string') return value
   return unit === '%' ? `${value}%` : `${value} ${isolate(unit)}`
 }
 
 /** A field's value in the user's words, or '' when it is not set. A secret comes as it is: mask it. */
-function wordValue(item: KindItem, field: NamedField, { timeZone, directory, content }: Surroundings = {}): string {
-  const value = item.data[field.name]
+function wordValue(
+  item: KindItem,
+  field: NamedField,
+  { timeZone, directory, content, day }: Surroundings = {}
+): string {
+  const value = valuesOn(item, day)[field.name]
   if (value === undefined || value === '') return ''
   switch (field.type) {
     case 'choice':
@@ -84,11 +88,9 @@ function wordValue(item: KindItem, field: NamedField, { timeZone, directory, con
     case 'instant':
       return timeZone ? wordInstant(Number(value), timeZone) : ''
     case 'doses':
-      if (field.name !== 'periods') return ''
-      return Object.values(value as Course['periods'])
-        .filter(({ removed }) => !removed)
-        .map((each) => joinParts(each.dose, each.schedule, wordPeriod(each)))
-        .join('\n')
+      return wordCoursePart(item.data as Course, field.name as CoursePart)
+    case 'times':
+      return wordTimes(value as DoseTimes)
     case 'internal':
       return ''
     case 'contact':
@@ -125,11 +127,11 @@ function summaryFields({ type, data }: KindItem): readonly string[] {
 }
 
 /** An item in one line. "Other" says nothing, so it is left out. */
-export function summaryOf(item: KindItem, names = summaryFields(item)): string {
+export function summaryOf(item: KindItem, names = summaryFields(item), day?: Day): string {
   const parts = names.map((name) => {
     const field = fieldsOf(item.type).find((each) => each.name === name)
     if (!field || (field.type === 'choice' && item.data[name] === 'other')) return ''
-    const value = wordValue(item, field)
+    const value = wordValue(item, field, { day })
     // A repeat explains itself, and would not read after "Due".
     const repeats = field.type === 'due' && (item.data[name] as StoredDue | undefined)?.repeat
     return value && !repeats ? briefWords(field, value) : value

@@ -1,7 +1,15 @@
-import { checkItem, fieldsOf, type DueDraft, type ItemDraft, type KindName } from '@tendfold/core/items'
+import {
+  checkItem,
+  fieldsOf,
+  type DueDraft,
+  type ItemDraft,
+  type KindName,
+  type TimesDraft,
+} from '@tendfold/core/items'
 import { NO_REPEAT, repeatProblems } from '@tendfold/core/repeats'
 import { describeRepeatProblems } from '../repeats/repeatProblems'
 import { problemWords } from './fieldWords'
+import { describeTimesProblems } from './times/timesProblems'
 
 /** What is wrong, in words, by the name of the control that shows it. Empty when the draft can be saved. */
 export function itemProblems(kind: KindName, draft: ItemDraft, isNew = true): Record<string, string | undefined> {
@@ -9,6 +17,7 @@ export function itemProblems(kind: KindName, draft: ItemDraft, isNew = true): Re
   return Object.fromEntries(
     fieldsOf(kind).flatMap((field): [string, string | undefined][] => {
       const { name, type } = field
+      if (type === 'times' && isNew) return Object.entries(describeTimesProblems(draft[name] as TimesDraft, name))
       const problem = problems[name]
       if (!problem) return []
       if (problem !== 'badRepeat') return [[type === 'due' ? `${name}.day` : name, problemWords(field, problem)]]

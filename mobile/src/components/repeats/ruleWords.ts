@@ -8,7 +8,7 @@ export type RuleStyle = 'short' | 'full'
 
 const A_SUNDAY = '2000-01-02'
 const A_LEAP_YEAR = 2000
-const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0]
+export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0]
 
 export function weekdayName(weekday: number, style: DayStyle = 'weekday'): string {
   return formatDay(addDays(A_SUNDAY, weekday), style)

@@ -11,6 +11,7 @@ import {
   type SectionContent,
 } from '@tendfold/core/items'
 import { standingOf, statusIn } from '@tendfold/core/schedule'
+import type { Day } from '@tendfold/core/time'
 import type { ReactElement } from 'react'
 import { useSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
@@ -25,7 +26,9 @@ import { choiceWords, fieldWords } from '../items/fieldWords'
 import { ItemIcon } from '../items/ItemIcon'
 import { linkedContact } from '../items/linkedContact'
 import { StatusBadge } from '../items/StatusBadge'
+import { useDoseDay } from '../items/useDoseDay'
 import { useOpenItem } from '../items/useOpenItem'
+import { viewOf } from '../sections'
 import { wordDue, wordRepeat } from '../sections/dates/entryWords'
 import { Badge, IconDisc } from '../ui'
 import { ResultRow, type SearchedLine } from './ResultRow'
@@ -39,10 +42,11 @@ interface ResultProps {
  * A summary of the given fields only. The section's own row is not reused, as it may show part of a bank account's
  * number.
  */
-function summaryFrom(item: KindItem, fields: NamedField[]): string {
+function summaryFrom(item: KindItem, fields: NamedField[], day?: Day): string {
   return summaryOf(
     item,
-    KINDS[item.type].summary.filter((name) => fields.some((field) => field.name === name))
+    KINDS[item.type].summary.filter((name) => fields.some((field) => field.name === name)),
+    day
   )
 }
 
@@ -52,7 +56,9 @@ export function ItemResult({
   words,
   viewpoint,
 }: ResultProps & { item: KindItem; content: SectionContent }): ReactElement {
-  const searched = searchedFields(item, choiceWords)
+  const day = useDoseDay(viewpoint.relativeZone)
+  const { Caution } = viewOf(item.type)
+  const searched = searchedFields(item, choiceWords, day)
   const searchedOnly = searched.map(({ field }) => field)
   const dates = fieldsOf(item.type).filter(({ type }) => type === 'day' || type === 'due')
   const held = useSection(item.sectionId)
@@ -66,8 +72,8 @@ export function ItemResult({
   return (
     <ResultRow
       leading={<ItemIcon item={item} />}
-      title={wordTitle(item)}
-      summary={summaryFrom(item, searchedOnly)}
+      title={wordTitle(item, day)}
+      summary={summaryFrom(item, searchedOnly, day)}
       when={
         current?.repeat
           ? joinParts(wordDue(current, todayOf(viewpoint)), wordRepeat(current))
@@ -76,11 +82,14 @@ export function ItemResult({
       lines={lines}
       words={words}
       badge={
-        status === 'stopped' || status === 'done' ? (
-          <StatusBadge status={status} />
-        ) : (
-          lateMark !== undefined && <Badge label={lateMark} tone="danger" />
-        )
+        <>
+          {Caution && <Caution item={item} day={day} />}
+          {status === 'stopped' || status === 'done' ? (
+            <StatusBadge status={status} />
+          ) : (
+            lateMark !== undefined && <Badge label={lateMark} tone="danger" />
+          )}
+        </>
       }
       onPress={useOpenItem(item)}
     />

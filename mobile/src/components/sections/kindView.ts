@@ -39,9 +39,13 @@ export interface KindView<Name extends KindName> {
   Header?: ComponentType<ItemViewProps<Name>>
   /** The fields beside the page's title, if not those of the kind's summary. */
   subtitleFields?: readonly FieldName<Name>[]
+  /** Above the page's fields. */
+  Essentials?: ComponentType<ItemViewProps<Name>>
+  /** A warning that goes with the item's title on that day, also in search results. */
+  Caution?: ComponentType<{ item: Item<Name>; day: Day }>
   /** Under the page's fields. */
   Related?: ComponentType<ItemViewProps<Name>>
-  /** The fields that `Header` and `Related` already show, which get no row. */
+  /** The fields that `Header`, `Essentials` and `Related` already show, which get no row. */
   toldFields?: readonly FieldName<Name>[]
   /** Ready answers for one text field of the form. */
   quickAnswers?: { field: FieldName<Name>; Chips: ComponentType<{ name: string; open: OpenSection }> }

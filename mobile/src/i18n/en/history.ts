@@ -2,7 +2,6 @@ import type { KindName } from '@tendfold/core/items'
 
 /** What an item has become, by the stored value of its kind's status field. */
 const statuses: Partial<Record<KindName, Record<string, string>>> = {
-  medication: { true: 'resumed', false: 'stopped' },
   note: { true: 'removed', false: 'put back' },
   reading: { true: 'removed', false: 'put back' },
   task: { done: 'done', open: 'reopened' },

@@ -13,6 +13,8 @@ type FieldWords<Field> = {
   : unknown)
 
 type KindWords<Name extends KindName> = Record<'name' | 'plural' | 'new' | 'edit' | 'delete', string> & {
+  /** Above the form that edits one. */
+  editHint?: string
   fields: { [Field in keyof KindFields<Name>]: FieldWords<KindFields<Name>[Field]> }
 }
 
@@ -52,10 +54,15 @@ export const kinds = {
     plural: 'Medications',
     new: 'New medication',
     edit: 'Edit medication',
+    editHint: 'For the dose, its times and its dates, go back and use Change dose, Stop or Correct a mistake.',
     delete: 'Delete medication',
     fields: {
       name: { label: 'Name', missing: 'Enter the name on the label.' },
       dose: { label: 'Dose', hint: 'As on the label, such as 10 mg.', missing: 'Enter the dose, such as 10 mg.' },
+      times: {
+        label: 'Times of day',
+        choices: { morning: 'Morning', noon: 'Noon', evening: 'Evening', bedtime: 'Bedtime', asNeeded: 'As needed' },
+      },
       schedule: { label: 'Schedule', hint: 'Such as “Twice daily, with food”.' },
       purpose: { label: 'What it is for', hint: 'Such as “Blood pressure”.' },
       prescriberContactId: { label: 'Prescribed by' },
@@ -65,7 +72,7 @@ export const kinds = {
       notes: { label: 'Notes' },
       pharmacy: { label: 'Pharmacy' },
       prescriptionNumber: { label: 'Prescription number' },
-      runsOutOn: { label: 'Runs out on' },
+      runsOutOn: { label: 'Runs out on', hint: 'It shows in Coming up 7 days before.' },
       refilledOn: { label: 'Refilled' },
       periods: { label: 'Doses' },
       stops: { label: 'Stopped' },

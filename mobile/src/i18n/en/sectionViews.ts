@@ -37,15 +37,6 @@ export const contacts = {
 
 export const medications = {
   groups: { taken: 'Medications', later: 'Starting later', stopped: 'No longer taken' },
-  starts: 'Starts {{day}}',
-  lastDay: 'Last day {{day}}',
-  stop: 'Mark as stopped',
-  resume: 'Resume',
-  stopped: 'Marked as stopped.',
-  resumed: 'Marked as being taken again.',
-  since: 'This dose since {{day}}',
-  removeDose: 'Remove the earlier dose {{dose}}',
-  doseRemoved: 'Earlier dose removed.',
 } as const
 
 export const facts = {

@@ -1,4 +1,4 @@
-import { childrenOf, conflictCopiesOf, findKindItem, KINDS, type KindName } from '@tendfold/core/items'
+import { childrenOf, conflictCopiesOf, doseDayOf, findKindItem, KINDS, type KindName } from '@tendfold/core/items'
 import { wallClockAt } from '@tendfold/core/time'
 import type { ReactElement } from 'react'
 import { AttachmentStrip } from '../../components/attachments'
@@ -34,6 +34,7 @@ export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>): ReactEle
 
   const {
     Header,
+    Essentials,
     Related,
     subtitleFields = KINDS[item.type].summary,
     toldFields = [],
@@ -58,11 +59,12 @@ export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>): ReactEle
       <Page key={itemId} wide pullToSync>
         <Columns>
           <>
-            <ItemHeading item={item} subtitleFields={subtitleFields}>
+            <ItemHeading item={item} subtitleFields={subtitleFields} day={doseDayOf(shown.now)}>
               {Header && <Header {...shown} />}
             </ItemHeading>
             {!wide && conflicts}
             <UnseenChanges item={item} />
+            {Essentials && <Essentials {...shown} />}
             <ItemDetails item={item} open={open} told={[...subtitleFields, ...toldFields]} />
           </>
           <>

@@ -23,7 +23,7 @@ import { ItemField } from '../../components/items/ItemField'
 import { itemProblems } from '../../components/items/itemProblems'
 import { useAllowReminders } from '../../components/reminders/useAllowReminders'
 import { viewOf } from '../../components/sections'
-import { Callout } from '../../components/ui'
+import { Callout, Text } from '../../components/ui'
 import { useOfferUndo } from '../../hooks/useSaveEdits'
 import { useServices } from '../../hooks/useServices'
 import { useSection, useVault, type OpenSection } from '../../hooks/useVault'
@@ -48,7 +48,7 @@ interface ItemFormProps {
 
 function ItemForm({ open, kind, seen, prefill }: ItemFormProps): ReactElement {
   const { section, relative, content } = open
-  const { quickAnswers } = viewOf(kind)
+  const { quickAnswers, FormIntro } = viewOf(kind)
   const { clock } = useServices()
   const navigation = useAppNavigation()
   const vault = useVault()
@@ -64,6 +64,7 @@ function ItemForm({ open, kind, seen, prefill }: ItemFormProps): ReactElement {
   const current = seen && (content.entries.get(seen.id) ?? followId(content, seen.id))
   const edited = current && seen
   const id = current?.id ?? newId
+  const editHint = seen && t(`kinds.${kind}.editHint`, { defaultValue: '' })
   const firstToFill = formFieldsOf(kind, !seen).find(({ name, required }) => required && initialValues[name] === '')
 
   async function save(values: Values): Promise<() => void> {
@@ -92,6 +93,8 @@ function ItemForm({ open, kind, seen, prefill }: ItemFormProps): ReactElement {
       onSave={save}
     >
       {seen && !edited && <Callout title={t('items.goneTitle')} message={t('items.goneWhileEditing')} />}
+      {FormIntro && <FormIntro open={open} />}
+      {!!editHint && <Text variant="caption">{editHint}</Text>}
       {formFieldsOf(kind, !seen).map((field) => (
         <ItemField key={field.name} field={field} open={open} autoFocus={field === firstToFill}>
           {quickAnswers?.field === field.name && <quickAnswers.Chips name={field.name} open={open} />}

@@ -2,6 +2,7 @@ import {
   attachmentsOf,
   conflictCopiesOf,
   countItems,
+  doseDayOf,
   filtersIn,
   findKindItem,
   isReady,
@@ -94,16 +95,16 @@ export function ItemList({ open, section, only, folded, top }: ItemListProps): R
     return all.sort((first, second) => Number(first.key === PAST_GROUP) - Number(second.key === PAST_GROUP))
   }, [content, kinds, hidden, kept, filter, now, isUnder, placedAs])
   const groups = useMemo((): ListGroup<Listed>[] => {
-    const isFound = searchFor(query, content)
+    const isFound = searchFor(query, content, doseDayOf(now))
     const found = listed.map((group) => ({ ...group, rows: group.rows.filter(isFound) }))
     return [...found, { key: 'unreadable', rows: query === '' ? unreadableItems(content) : [] }]
-  }, [listed, query, content])
+  }, [listed, query, now, content])
 
   const countUnder = (other: ItemFilter): number =>
     kinds
       .flatMap((kind) => itemsOfType(content, kind))
       .filter((item) => isUnder(item, other))
-      .filter(searchFor(query, content)).length
+      .filter(searchFor(query, content, doseDayOf(now))).length
 
   function show(chosen: ItemFilter): void {
     release()

@@ -3,12 +3,13 @@ import { daySchema, isDay } from '../time'
 import type { DueDraft } from './due'
 import { looksLikeEmail, looksLikePhone, looksLikeWebsite } from './formats'
 import type { ReadingProblem } from './kinds/readingValue'
+import type { TimesDraft } from './timesDraft'
 
 /** What people type freely, and can search for. */
 export const TEXT_TYPES = ['line', 'name', 'notes', 'address', 'phone', 'email', 'website'] as const
 export type TextType = (typeof TEXT_TYPES)[number]
 type StringType = TextType | 'secret' | 'day' | 'contact' | 'account' | 'internal'
-export type FieldType = StringType | 'choice' | 'flag' | 'due' | 'instant' | 'doses'
+export type FieldType = StringType | 'choice' | 'flag' | 'due' | 'instant' | 'doses' | 'times'
 
 export type FieldProblem =
   | 'missing'
@@ -23,7 +24,7 @@ export type FieldProblem =
   | ReadingProblem
 
 /** A value as a form holds it. Empty text means "not set". */
-export type DraftValue = string | boolean | DueDraft
+export type DraftValue = string | boolean | DueDraft | TimesDraft
 
 export interface Field<Schema extends z.ZodType = z.ZodType, Draft extends DraftValue = DraftValue> {
   type: FieldType
@@ -42,6 +43,8 @@ export interface Field<Schema extends z.ZodType = z.ZodType, Draft extends Draft
   unitField?: string
   /** For a due date: the form asks for no time of day. */
   isDayOnly?: boolean
+  /** For a link to a contact: the category of someone who is added from the form. */
+  newContactCategory?: string
   choices?: readonly string[]
   toDraft(stored: z.infer<Schema> | undefined): Draft
   fromDraft(draft: Draft): z.infer<Schema> | undefined

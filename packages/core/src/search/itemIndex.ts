@@ -11,6 +11,7 @@ import {
   type WordChoice,
 } from '../items'
 import { inSlices } from '../pacing'
+import type { Day } from '../time'
 import { bestMatches, narrowing, type SectionIndex } from './sectionIndex'
 
 interface IndexedItem {
@@ -26,11 +27,11 @@ function byTitle(first: IndexedItem, second: IndexedItem): number {
 }
 
 /** Prepares any section but the Calendar, without holding up the screen. */
-export async function indexItems(content: SectionContent, wordChoice: WordChoice): Promise<SectionIndex> {
+export async function indexItems(content: SectionContent, wordChoice: WordChoice, day?: Day): Promise<SectionIndex> {
   const entries: IndexedItem[] = []
   await inSlices(content.entries.values(), (item) => {
     if (!isKindItem(item) || item.isConflictCopy || item.data.removed) return
-    entries.push({ item, title: foldedTitle(item), texts: itemTexts(item, content, wordChoice) })
+    entries.push({ item, title: foldedTitle(item), texts: itemTexts(item, content, wordChoice, day) })
   })
   const matching = narrowing(entries)
   return {

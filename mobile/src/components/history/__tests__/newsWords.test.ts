@@ -1,4 +1,13 @@
-import { changedGroups } from '@tendfold/core/items'
+import {
+  changedGroups,
+  changeDose,
+  firstCourse,
+  periodsOf,
+  removePeriod,
+  resumeCourse,
+  setTimes,
+  stopCourse,
+} from '@tendfold/core/items'
 import { expect, it } from 'vitest'
 import { describeNews, summarizeNews } from '../newsWords'
 
@@ -25,7 +34,11 @@ function told(line) {
   return [title, ...details].filter(Boolean).join(' | ').replace(/\s/g, ' ')
 }
 
-const medication = record('medication', { name: 'Furosemide', dose: '40 mg' })
+const medication = record('medication', { name: 'Furosemide', ...firstCourse({ dose: '40 mg' }) })
+const raise = changeDose(medication.data, { dose: '60 mg', from: '2027-01-09' })
+const raised = record('medication', { ...medication.data, ...raise })
+const stop = stopCourse(medication.data, 'stop', { applies: 'atOnce', day: '2027-01-08', reason: 'Dizzy' })
+const stopped = record('medication', { ...medication.data, ...stop })
 const account = record('account', { institution: 'Harbor Bank', accountNumber: '4471', password: 'lilac' })
 const task = record('task', { title: 'Groceries', status: 'open' })
 const timing = { day: '2027-01-14', time: '10:30', extraDays: 0, timeZone }
@@ -41,9 +54,18 @@ const split = [
 const LONG_NOTE = 'Take it with a full glass of water. '.repeat(4)
 
 it.each([
-  [changed(medication, { dose: '60 mg', earlierDoses: [{ dose: '40 mg' }] }), 'Furosemide: 40 mg → 60 mg'],
-  [changed(medication, { active: false, stopDate: '2027-01-08' }), 'Furosemide: stopped | Stop date: Jan 8, 2027'],
-  [changed(medication, { active: true, notes: 'With food' }), 'Furosemide was changed | Notes: With food'],
+  [changed(medication, raise), 'Furosemide: 40 mg → 60 mg | From tomorrow'],
+  [changed(raised, removePeriod(raised.data, periodsOf(raised.data)[1].id)), 'Furosemide: 60 mg removed'],
+  [
+    changed(medication, setTimes(medication.data, { at: { morning: {}, evening: {} } }, { from: '2027-01-08' })),
+    'Furosemide: times set | Morning and evening',
+  ],
+  [
+    changed(stopped, resumeCourse(stopped.data, { from: '2027-01-20', fromTime: 'noon' })),
+    'Furosemide: resumed | From January 20 (noon)',
+  ],
+  [changed(medication, stop), 'Furosemide: stopped | Stopped today · Dizzy'],
+  [changed(medication, { notes: 'With food' }), 'Furosemide was changed | Notes: With food'],
   [added(medication), 'Furosemide 40 mg was added'],
   [deleted(medication), 'Furosemide 40 mg was deleted'],
   [changed(account, { accountNumber: '9', password: undefined }), 'Harbor Bank: new account number, password removed'],
@@ -98,7 +120,7 @@ it.each([
 ])('words line %#', (line, words) => expect(told(line)).toBe(words))
 
 it('tells only of what the line’s author changed', () => {
-  const merged = changed(medication, { dose: '60 mg', notes: 'With food' })
+  const merged = changed(medication, { ...raise, notes: 'With food' })
   expect(told({ ...merged, groups: ['notes'] })).toBe('Furosemide was changed | Notes: With food')
 })
 

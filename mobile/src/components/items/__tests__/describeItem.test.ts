@@ -1,4 +1,4 @@
-import type { Item } from '@tendfold/core/items'
+import { firstCourse, type Item } from '@tendfold/core/items'
 import { expect, it } from 'vitest'
 import { describeItem } from '../describeItem'
 
@@ -19,8 +19,8 @@ it.each([
   ],
   [
     'medication',
-    { name: 'A', dose: '1', prescriberContactId: 'c0ffee', active: false },
-    ['A', '1', 'Someone in the Directory', 'No'],
+    { name: 'A', prescriberContactId: 'c0ffee', ...firstCourse({ dose: '1', active: false }) },
+    ['A', 'Someone in the Directory', '1', 'Stopped'],
   ],
   [
     'appointment',

@@ -1,5 +1,5 @@
 import { isGoingAhead, nextOccurrences } from '@tendfold/core/calendar'
-import { conflictCopiesOf, idsOf, passesFilter, prescribedBy } from '@tendfold/core/items'
+import { conflictCopiesOf, doseDayOf, idsOf, isDoseDisputed, passesFilter, prescribedBy } from '@tendfold/core/items'
 import { useMemo, type ReactElement } from 'react'
 import { useContent } from '../../../hooks/useVault'
 import { t } from '../../../i18n'
@@ -10,6 +10,7 @@ import { whenOnOneLine } from '../../calendar/when'
 import { ItemRow } from '../../items'
 import { Group, Row } from '../../ui'
 import type { ItemViewProps } from '../kindView'
+import { DisputedBadge } from '../medical/DisputedBadge'
 
 /** Limited, because a page draws all of its rows at once. */
 const MOST_SHOWN = 20
@@ -59,6 +60,11 @@ function Prescribed({ item, open: { relative }, now }: ItemViewProps<'contact'>)
           item={medication}
           now={now}
           hasConflictCopy={conflictCopiesOf<'medication'>(medical, medication).length > 0}
+          badge={
+            isDoseDisputed(medical, medication, doseDayOf(now)) && (
+              <DisputedBadge item={medication} day={doseDayOf(now)} />
+            )
+          }
           row={{
             onPress: () => navigation.push('ItemDetail', { sectionId: medication.sectionId, itemId: medication.id }),
           }}

@@ -1,5 +1,6 @@
 import type { WallClock } from '../../time'
 import { coursePart, flag, onlyWhenNew, optional, required } from '../fields'
+import { timesField } from '../timesDraft'
 import { doseDayOf, firstCourse, plainCourseOn, stopsOf, takenOn, type Course } from './course'
 import { plainChangeOf, plainCourseSchema } from './course/plain'
 import { combineFollows } from './course/rivals'
@@ -30,9 +31,10 @@ export const medication = declareKind(
   {
     name: required('name'),
     dose: onlyWhenNew(required('line')),
+    times: onlyWhenNew(timesField),
     schedule: onlyWhenNew(optional('line')),
     purpose: optional('line'),
-    prescriberContactId: optional('contact'),
+    prescriberContactId: { ...optional('contact'), newContactCategory: 'doctor' },
     startDate: onlyWhenNew(optional('day')),
     stopDate: onlyWhenNew(optional('day')),
     active: onlyWhenNew(flag(true)),
@@ -48,7 +50,7 @@ export const medication = declareKind(
   {
     section: 'medical',
     title: ['name', 'dose'],
-    summary: ['schedule', 'purpose'],
+    summary: ['times', 'schedule', 'purpose'],
     statusField: 'active',
     filters: { active: (data, now) => !isStopped(data, now), stopped: isStopped },
     byId: COURSE_PARTS,

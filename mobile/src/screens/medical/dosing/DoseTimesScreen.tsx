@@ -1,0 +1,143 @@
+import {
+  change,
+  choicesIn,
+  choicesWithAmount,
+  sameValue,
+  setTimes,
+  sortedItems,
+  takenOn,
+  TIME_CHOICES,
+  toggleChoice,
+  withChoices,
+  type Item,
+  type Period,
+  type SectionContent,
+  type TimeChoice,
+} from '@tendfold/core/items'
+import { addDays, type Day } from '@tendfold/core/time'
+import { useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { FormScreen, useFormField } from '../../../components/form'
+import { wordTitle } from '../../../components/items/describe'
+import { wordRegimen, wordTimeChoice } from '../../../components/items/doseWords'
+import { useDoseDay } from '../../../components/items/useDoseDay'
+import { CheckboxIcon, Group, Text, Touchable } from '../../../components/ui'
+import { space } from '../../../constants/theme'
+import { useSection, type OpenSection } from '../../../hooks/useVault'
+import { t } from '../../../i18n'
+import type { ScreenProps } from '../../../navigation/routes'
+import { useSaveDoses } from './useSaveDoses'
+
+interface GridLine {
+  item: Item<'medication'>
+  /** The day from which new times would hold, and the period that holds on that day. */
+  from: Day
+  period: Period
+}
+
+/** A medicine that has times changes from tomorrow. Moving today's from morning to evening could give it twice. */
+function gridLines(content: SectionContent, today: Day): GridLine[] {
+  return sortedItems(content, 'medication').flatMap((item) => {
+    const from = takenOn(item.data, today).timing === 'unset' ? today : addDays(today, 1)
+    const { state, period } = takenOn(item.data, from)
+    return state === 'stopped' ? [] : { item, from, period }
+  })
+}
+
+function GridRow({
+  name,
+  line: { item, from, period },
+  today,
+}: {
+  name: string
+  line: GridLine
+  today: Day
+}): ReactElement {
+  const { value: chosen, setValue } = useFormField<TimeChoice[]>(name)
+  const title = wordTitle(item, from)
+  const regimen = wordRegimen(period)
+  const before = choicesIn(period.times)
+  const lacksAmount = choicesWithAmount(period.times).length > 0 && chosen.some((choice) => !before.includes(choice))
+
+  return (
+    <View role="group" aria-label={title} style={styles.row}>
+      <View style={styles.words}>
+        <Text variant="title">{title}</Text>
+        {regimen !== '' && <Text variant="caption">{regimen}</Text>}
+      </View>
+      <View style={styles.cells}>
+        {TIME_CHOICES.map((choice) => (
+          <Touchable
+            key={choice}
+            role="checkbox"
+            aria-checked={chosen.includes(choice)}
+            aria-label={t('dosing.grid.cell', { name: item.data.name, time: wordTimeChoice(choice) })}
+            onPress={() => setValue(toggleChoice(chosen, choice))}
+            style={styles.cell}
+          >
+            <CheckboxIcon checked={chosen.includes(choice)} />
+            <Text variant="caption" ink={chosen.includes(choice) ? 'primary' : 'muted'}>
+              {wordTimeChoice(choice)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+      {from > today && !sameValue(chosen, before) && (
+        <View role="status" style={styles.words}>
+          <Text variant="caption" ink="attention">
+            {t('dosing.grid.fromTomorrow')}
+          </Text>
+          {lacksAmount && (
+            <Text variant="caption" ink="attention">
+              {t('dosing.grid.noAmount')}
+            </Text>
+          )}
+        </View>
+      )}
+    </View>
+  )
+}
+
+function TimesGrid({ open: { section, relative, content } }: { open: OpenSection }): ReactElement {
+  const today = useDoseDay(relative.timeZone)
+  const saveDoses = useSaveDoses(section.id)
+  const [lines] = useState(() => gridLines(content, today))
+
+  function save({ rows }: { rows: TimeChoice[][] }): Promise<(() => void) | undefined> {
+    const edits = lines.flatMap(({ item, from, period: { times } }, index) => {
+      const chosen = rows[index] ?? []
+      return sameValue(chosen, choicesIn(times))
+        ? []
+        : change(item, setTimes(item.data, withChoices(times, chosen), { from }))
+    })
+    return saveDoses(edits, t('dosing.grid.saved'))
+  }
+
+  return (
+    <FormScreen
+      title={t('dosing.grid.title')}
+      initialValues={{ rows: lines.map(({ period }) => choicesIn(period.times)) }}
+      onSave={save}
+    >
+      <Text>{t(lines.length > 0 ? 'dosing.grid.intro' : 'itemLists.noneUnder.active.title')}</Text>
+      <Group>
+        {lines.map((line, index) => (
+          <GridRow key={line.item.id} name={`rows.${index}`} line={line} today={today} />
+        ))}
+      </Group>
+    </FormScreen>
+  )
+}
+
+/** Sets the times of all medicines at once. */
+export function DoseTimesScreen({ route }: ScreenProps<'DoseTimes'>): ReactElement | undefined {
+  const open = useSection(route.params.sectionId)
+  return open && <TimesGrid open={open} />
+}
+
+const styles = StyleSheet.create({
+  row: { gap: space.xs, paddingVertical: space.md },
+  words: { paddingHorizontal: space.lg },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: space.xs },
+  cell: { flexGrow: 1, alignItems: 'center', paddingVertical: space.xs },
+})
