@@ -1,7 +1,7 @@
 import { deriveId } from '@tendfold/api'
-import { occurrenceId, type Occurrence } from '../calendar/occurrence'
+import { occurrenceId, occurrenceKey, type Occurrence } from '../calendar/occurrence'
 import type { ScheduledReminder } from '../device'
-import { isReady, memoize, type EntrySort } from '../items'
+import { formerIdsOf, isReady, memoize, type EntrySort } from '../items'
 import { findEntry, isOutstanding, sortsIn, type DatedEntry, type DatedSection } from '../schedule'
 import type { Settings } from '../state'
 import { MINUTE_MS } from '../time'
@@ -9,7 +9,7 @@ import { listenerOf, type ReminderChoices } from './audience'
 import { keyOf, type Ledger, type LedgerLine } from './ledger'
 import { earlierByEntry, timesOwed, type Earlier } from './owed'
 import { MAX_SCHEDULED, fitIntoRoom } from './room'
-import { countedFrom, ringTimesAhead, type RingTimes } from './times'
+import { countedFrom, ringTimesAhead, ringTimesDelayed, type RingTimes } from './times'
 import { namedTitleOf, privateTitleOf, type ReminderWords } from './titles'
 
 /** How long a delivered reminder outlasts its visit, which may have no length at all. */
@@ -82,21 +82,28 @@ function reminderAt(at: number, { entry, startAt }: RingTimes, facts: ReminderFa
   }
 }
 
+/** An item that was deleted and restored has a new id, and what rang under its old one must not ring again. */
+function earlierFor({ item, seriesId, originalDate }: DatedEntry, earlier: Map<string, Earlier[]>): Earlier[] {
+  const ids = seriesId === item.id ? [...formerIdsOf(item), seriesId] : [seriesId]
+  return ids.flatMap((id) => earlier.get(occurrenceKey(id, originalDate)) ?? [])
+}
+
 function candidatesOf(held: DatedSection, facts: ReminderFacts, earlier: Map<string, Earlier[]>): Candidate[] {
   const { now, timeZone, accountId, settings } = facts
   const phone = { now, timeZone, listener: listenerOf(accountId, settings) }
-  return sortsIn(held)
-    .flatMap((sort) => ringTimesAhead(held, sort, phone, MAX_SCHEDULED + 1))
-    .flatMap((ringTimes) => {
-      const { key, sort } = ringTimes.entry
-      return timesOwed(ringTimes, earlier.get(key) ?? [], now).map((at) => ({
-        at,
-        sort,
-        startAt: ringTimes.startAt,
-        key,
-        build: () => reminderAt(at, ringTimes, facts),
-      }))
-    })
+  const waiting = [...facts.scheduled.keys()].flatMap((id) => facts.ledger.get(id) ?? [])
+  const ahead = sortsIn(held).flatMap((sort) => ringTimesAhead(held, sort, phone, MAX_SCHEDULED + 1))
+  const eachOnce = new Map([...ahead, ...ringTimesDelayed(held, waiting, phone)].map((each) => [each.entry.key, each]))
+  return [...eachOnce.values()].flatMap((ringTimes) => {
+    const { key, sort } = ringTimes.entry
+    return timesOwed(ringTimes, earlierFor(ringTimes.entry, earlier), now).map((at) => ({
+      at,
+      sort,
+      startAt: ringTimes.startAt,
+      key,
+      build: () => reminderAt(at, ringTimes, facts),
+    }))
+  })
 }
 
 /**

@@ -1,15 +1,26 @@
 import { ZONE_SPREAD_DAYS } from '../calendar/agenda'
 import { ALL_DAY_TIME } from '../calendar/offsets'
 import { DAY_MINUTES, type EntrySort } from '../items'
-import { entriesAhead, isOutstanding, type DatedEntry, type DatedSection, type EntryFilter } from '../schedule'
+import {
+  findEntry,
+  entriesAhead,
+  isOutstanding,
+  type DatedEntry,
+  type DatedSection,
+  type EntryFilter,
+} from '../schedule'
 import { seriesIn } from '../schedule/sectionSeries'
 import { DAY_MS, MINUTE_MS, addDays, instantOf, wallClockAt, type Day } from '../time'
 import { longestOffset, offsetsFor, type Listener } from './audience'
+import type { LedgerLine } from './ledger'
 
 const NIGHT = { from: '22:00', until: '07:00' }
 
 /** Entries come by day, each in its own zone, so one that starts earlier may follow by this much. */
 const DISORDER_MS = (ZONE_SPREAD_DAYS + 1) * DAY_MS
+
+/** Android may hold a reminder back for an hour, and longer while the phone sleeps. */
+const LONGEST_DELAY_MS = 180 * MINUTE_MS
 
 export interface Phone {
   now: number
@@ -62,11 +73,32 @@ function longestOffsetIn({ content }: DatedSection, sort: EntrySort, { ownRemind
   return longest
 }
 
+const ringsHere = (entry: DatedEntry, listener: Listener): boolean =>
+  isOutstanding(entry) && offsetsFor(entry, listener).length > 0
+
+function ringTimesOf(entry: DatedEntry, { timeZone, listener }: Phone): RingTimes {
+  const startAt = countedFrom(entry)
+  const times = offsetsFor(entry, listener).map((minutes) => ({
+    at: ringTime(entry, minutes, timeZone),
+    unadjustedAt: startAt - minutes * MINUTE_MS,
+  }))
+  return { entry, startAt, times }
+}
+
+/** Entries whose reminder the system is late with. Last night's is no longer ahead, and has still to ring. */
+export function ringTimesDelayed(held: DatedSection, waiting: LedgerLine[], phone: Phone): RingTimes[] {
+  return waiting.flatMap(({ sectionId, sort, at, seriesId, originalDate }) => {
+    if (sectionId !== held.section.id || sort === 'visit' || at > phone.now || at < phone.now - LONGEST_DELAY_MS)
+      return []
+    const entry = findEntry(held, seriesId, originalDate, phone.now)
+    return entry && ringsHere(entry, phone.listener) ? ringTimesOf(entry, phone) : []
+  })
+}
+
 /** A section's entries of one sort that ring here, far enough ahead to hold the soonest `count` reminders to come. */
 export function ringTimesAhead(held: DatedSection, sort: EntrySort, phone: Phone, count: number): RingTimes[] {
-  const { now, timeZone, listener } = phone
-  const rings: EntryFilter = (entry) =>
-    entry.sort === sort && isOutstanding(entry) && offsetsFor(entry, listener).length > 0
+  const { now, listener } = phone
+  const rings: EntryFilter = (entry) => entry.sort === sort && ringsHere(entry, listener)
   // The search goes on past the last reminder found, since an entry a week later can have a reminder a week before it.
   const lookAhead = longestOffsetIn(held, sort, listener) * MINUTE_MS + DISORDER_MS
   const found: RingTimes[] = []
@@ -74,14 +106,10 @@ export function ringTimesAhead(held: DatedSection, sort: EntrySort, phone: Phone
   let horizon = Infinity
   for (const entry of entriesAhead(held, now, rings)) {
     if (entry.startAt > horizon) break
-    const startAt = countedFrom(entry)
-    const times = offsetsFor(entry, listener).map((minutes) => ({
-      at: ringTime(entry, minutes, timeZone),
-      unadjustedAt: startAt - minutes * MINUTE_MS,
-    }))
-    found.push({ entry, startAt, times })
+    const ringTimes = ringTimesOf(entry, phone)
+    found.push(ringTimes)
     if (toCome.length >= count) continue
-    toCome.push(...times.map(({ at }) => at).filter((at) => at > now))
+    toCome.push(...ringTimes.times.map(({ at }) => at).filter((at) => at > now))
     if (toCome.length >= count) horizon = Math.max(...toCome) + lookAhead
   }
   return found

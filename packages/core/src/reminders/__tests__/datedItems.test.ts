@@ -160,3 +160,27 @@ describe('in a family', () => {
     expect((await heard())[1]).toEqual(['03-16 09:00'])
   })
 })
+
+it.each([
+  ['still rings after midnight', '2027-03-02 00:10', 1],
+  ['does not ring the next noon', '2027-03-02 12:00', 0],
+])('a reminder for 23:30 that the system is late with %s', async (_, moment, rings) => {
+  const phone = await openPhone()
+  await add(phone, 'task', chore({ day: '2027-03-01', time: '23:30' }))
+  phone.device.now = instant(moment)
+  await phone.watch.reconcile()
+  await phone.watch.reconcile()
+  expect([waiting(phone), phone.notifier.rung.length]).toEqual([[], rings])
+})
+
+it('a bill that has rung does not ring again when its deletion is undone', async () => {
+  const phone = await openPhone()
+  const id = await add(phone, 'bill', bill('2027-03-15'))
+  await phone.waitUntil('2027-03-12 10:00')
+  const sectionId = phone.relative().sections.financial!.id
+  const item = stateOf(phone).contents[sectionId]!.entries.get(id)!
+  const { undo } = await phone.device.vault.save(sectionId, [{ op: 'delete', item }])
+  await phone.watch.reconcile()
+  await phone.save(sectionId, undo)
+  expect(phone.notifier.rung).toHaveLength(1)
+})
