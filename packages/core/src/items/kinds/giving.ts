@@ -54,8 +54,8 @@ export const givingRules: TypeRules<Giving> = {
   together: [['givenAt', 'day']],
   combine: { notTaken: combineMarks },
   neededUntil: ({ day }) => day,
-  latestOf: ({ time, undone, medicines }) =>
-    time === 'asNeeded' && !undone ? medicines.map(({ medicationId }) => medicationId) : [],
+  latestOf: ({ undone, medicines, notTaken }) =>
+    undone ? [] : medicines.map(({ medicationId }) => medicationId).filter((id) => !notTaken?.includes(id)),
 }
 
 const departuresIn = ({ notTaken, recordedTwice, undone }: Partial<Giving> = {}): object => ({

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { daySchema, isCalendarDay, isTime, timeSchema } from '../../time'
+import { daySchema, isCalendarDay, isTime, timeSchema, type Day, type WallClock } from '../../time'
 import type { DueDraft } from '../due'
 import { flag, instant, internal, optional, type Field } from '../fields'
 
@@ -26,4 +26,8 @@ export const logEntryFields = {
   removed: { ...flag(false), setByAction: true },
 }
 
-export const LOG_ENTRY_RULES = { section: 'medical', statusField: 'removed' } as const
+export const LOG_ENTRY_RULES = {
+  section: 'medical',
+  statusField: 'removed',
+  neededUntil: ({ at }: { at: WallClock }): Day => at.day,
+} as const
