@@ -4,12 +4,12 @@ import {
   checkItem,
   differingFields,
   fieldsOf,
+  formFieldsOf,
   itemDataOf,
   itemDraftOf,
   KIND_NAMES,
   KINDS,
   patchFromCopy,
-  revisedData,
 } from '..'
 import { itemFrom } from './samples'
 
@@ -106,7 +106,8 @@ describe('storing a draft', () => {
     const property = fc.property(drafts, (draft) => {
       fc.pre(Object.keys(checkItem(kind, draft)).length === 0)
       const { data } = itemFrom(kind, draft)
-      expect(revisedData(kind, data, itemDraftOf(kind, data), '2027-01-08')).toEqual(data)
+      const again = itemDataOf(kind, itemDraftOf(kind, data))
+      expect(Object.fromEntries(formFieldsOf(kind, false).map(({ name }) => [name, again[name]]))).toEqual(data)
     })
     fc.assert(property, { seed: 7 })
   })
