@@ -165,15 +165,16 @@ export function ItemList({ open, section, only, folded, top }: ItemListProps): R
       onAdd={add}
     />
   )
+  // Tasks that were done long ago, and old notes that a search may find, are decrypted last.
+  const isWhole = filter === 'done' || query !== '' ? content.loaded : isReady(content)
+
   return (
     <SectionScreen open={open} add={{ label: t(`itemLists.${section}.add`), onPress: add }}>
       <CardList
         groups={groups}
         keyOf={({ id }) => id}
         renderRow={rowOf}
-        footer={
-          isReady(content) ? canEdit && query === '' && filter === filters[0] && suggestions : hasRows && <Loading />
-        }
+        footer={isWhole ? canEdit && query === '' && filter === filters[0] && suggestions : hasRows && <Loading />}
         header={
           <>
             {top}
