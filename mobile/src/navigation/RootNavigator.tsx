@@ -21,6 +21,7 @@ import { ImportScreen } from '../screens/calendar/ImportScreen'
 import { QuestionEditScreen } from '../screens/calendar/QuestionEditScreen'
 import { VisitNotesEditScreen } from '../screens/calendar/VisitNotesEditScreen'
 import { ExportScreen } from '../screens/export/ExportScreen'
+import { PrintScreen } from '../screens/export/PrintScreen'
 import { EarlierVersionsScreen } from '../screens/history/EarlierVersionsScreen'
 import { WhatChangedScreen } from '../screens/history/WhatChangedScreen'
 import { FamilyCalendarScreen } from '../screens/home/FamilyCalendarScreen'
@@ -75,6 +76,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="ProfileHub" component={ProfileHubScreen} />
         <Stack.Screen name="ProfileSearch" component={ProfileSearchScreen} />
         <Stack.Screen name="EmergencySummary" component={EmergencySummaryScreen} />
+        <Stack.Screen name="Print" component={PrintScreen} />
         <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
         <Stack.Screen name="Sections" component={SectionTabs} />
         <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />

@@ -15,6 +15,7 @@ export type Routes = {
   ProfileSearch: { profileId: string }
   EmergencySummary: { profileId: string }
   Export: { profileId: string; section?: SectionKind }
+  Print: { profileId: string }
   RecentlyDeleted: { profileId: string; section?: SectionKind }
   Sections: { profileId: string; screen: SectionKind; params?: MedicalLogPlace }
 

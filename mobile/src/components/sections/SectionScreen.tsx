@@ -31,8 +31,11 @@ export function SectionScreen({
   const openShare = useOpenShare()
   const navigation = useAppNavigation()
   const scope = { profileId: relative.id, section: section.kind }
+  const hasSheets = section.kind === 'medical' || section.kind === 'calendar'
+  const print = (): void => navigation.navigate('Print', { profileId: relative.id })
   const ownerActions: typeof more = [
-    { icon: 'printer', title: t('exporting.openSection'), value: () => navigation.navigate('Export', scope) },
+    ...(hasSheets ? [{ icon: 'printer', title: t('printing.title'), value: print } as const] : []),
+    { icon: 'file-text', title: t('exporting.openSection'), value: () => navigation.navigate('Export', scope) },
     { icon: 'trash-2', title: t('recentlyDeleted.title'), value: () => navigation.navigate('RecentlyDeleted', scope) },
   ]
   const { displayName } = relative

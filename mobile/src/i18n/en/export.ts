@@ -62,6 +62,12 @@ export const report = {
     notChosen: 'Attachments were left out.',
   },
   dates: { overdue: 'Overdue since', next: 'Next due', history: 'Latest dates', more: 'The rest are in Tendfold.' },
+  medical: {
+    nothingElse: 'Nothing is recorded beyond the emergency sheet.',
+    spans: { now: 'Dose now', planned: 'Planned dose', earlier: 'Earlier dose', break: 'Break', end: 'End' },
+    notTaken: 'Not taken: {{medicines}}',
+    given: 'Doses recorded in the last {{days}} days',
+  },
   calendar: {
     series: 'Repeating appointments',
     upcoming: 'Upcoming appointments',
@@ -73,5 +79,70 @@ export const report = {
     moved: 'From {{from}}\nTo {{to}}',
     changed: 'One visit',
     detail: '{{label}}: {{value}}',
+  },
+} as const
+
+export const printing = {
+  title: 'Print',
+  intro: 'Choose a page about {{name}}. It goes straight to your printer, and no file is kept.',
+  emergency: 'For the fridge: allergies, medications and who to call',
+  medications: 'For a front desk or a pharmacy',
+  withCards: 'Add the insurance cards',
+  week: 'The week, in large type',
+  weekNote: 'Appointments and who is driving. The family’s notes stay off it.',
+  fromToday: 'Seven days from today',
+  nextWeek: 'Next week',
+  readings_one: '1 reading',
+  readings_other: '{{count, number}} readings',
+  latestReadings: 'The latest {{most}}, on one page',
+  allReadings: 'All {{total, number}}',
+  noReadings: 'No readings yet',
+  readingsNote: 'Readings from the Medical Log’s Notes can be printed as a table.',
+  preparing: 'Preparing the page…',
+  failed: 'The page could not be printed. Check that the printer is on and on the same Wi-Fi, then try again.',
+} as const
+
+export const sheets = {
+  printed: 'Printed {{date}}',
+  legalName: 'Legal name: {{name}}',
+  disputed: 'Two versions: check with the family',
+  columns: {
+    medicine: 'Medicine and dose',
+    taken: 'When it is taken',
+    purpose: 'What for',
+    prescriber: 'Prescriber',
+    when: 'When',
+    reading: 'Reading',
+    remark: 'Remark',
+    enteredBy: 'Entered by',
+  },
+  emergency: {
+    title: 'Emergency sheet',
+    allergies: 'Allergies',
+    fact: '{{label}}: {{value}}',
+    facts: 'Emergency facts',
+    noAllergy: 'No allergy recorded. That does not mean {{name}} has none.',
+  },
+  medications: {
+    title: 'Medication list',
+    next: 'Due {{day}}',
+    noTime: 'No time set',
+    notUntil: 'Not taken until {{day}}',
+    change: 'From {{from}}: {{dose}}',
+    lastDay: 'Last day: {{day}}',
+    disputed: 'Dose disputed: check with the family',
+  },
+  cards: {
+    unopened: 'Not printed: it has not reached the phone, or is damaged.',
+    noPicture: 'Not printed: it is not a photo or a scan.',
+  },
+  readings: { title: 'Readings', someOf: 'The latest {{most}} of {{total, number}}' },
+  week: {
+    title: 'Your week',
+    range: '{{from}} to {{to}}',
+    driving: '{{name}} is driving',
+    noRide: 'Ride not arranged yet',
+    continues: 'Continues',
+    nothing: 'No appointments',
   },
 } as const

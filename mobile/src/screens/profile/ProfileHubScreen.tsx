@@ -19,6 +19,7 @@ export function ProfileHubScreen({ route, navigation }: ScreenProps<'ProfileHub'
 
   const edit = (): void => navigation.navigate('ProfileEdit', { profileId })
   const search = (): void => navigation.navigate('ProfileSearch', { profileId })
+  const print = (): void => navigation.navigate('Print', { profileId })
   const exportPdf = (): void => navigation.navigate('Export', { profileId })
   const openDeleted = (): void => navigation.navigate('RecentlyDeleted', { profileId })
   const actions = (
@@ -46,13 +47,12 @@ export function ProfileHubScreen({ route, navigation }: ScreenProps<'ProfileHub'
             <SectionTile key={section.id} section={section} relative={relative} />
           ))}
         </Grid>
-        {relative.owned ? (
+        <HubSharingButton relative={relative} />
+        {relative.owned && (
           <Grid columns={2}>
-            <HubSharingButton relative={relative} />
-            <Button look="outlined" icon="printer" label={t('exporting.open')} onPress={exportPdf} />
+            <Button look="outlined" icon="printer" label={t('printing.title')} onPress={print} />
+            <Button look="outlined" icon="file-text" label={t('exporting.open')} onPress={exportPdf} />
           </Grid>
-        ) : (
-          <HubSharingButton relative={relative} />
         )}
         {!!relative.notes && (
           <>

@@ -19,6 +19,7 @@ export interface SheetBlock {
   gaps?: string[]
   /** `percent` is the column's share of the table's width. */
   columns: { label?: string; percent: number }[]
+  /** A row whose first cell is empty continues the row above, with no rule between them. */
   rows: SheetCell[][]
   /** `boxed` draws a heavy frame around it. `twoAbreast` sets the second half of its rows beside the first. */
   look?: 'boxed' | 'twoAbreast'

@@ -15,7 +15,7 @@ function tableMarkup(columns: SheetBlock['columns'], rows: SheetBlock['rows']): 
   const labels = columns.some(({ label }) => label) && columns.map(({ label }) => markup`<th>${label}</th>`)
   return markup`<table><colgroup>${columns.map(({ percent }) => markup`<col style="width: ${String(percent)}%">`)}</colgroup>
 ${labels && markup`<thead><tr>${labels}</tr></thead>`}
-<tbody>${rows.map((cells) => markup`<tr>${cells.map(cellMarkup)}</tr>`)}</tbody></table>`
+<tbody>${rows.map((cells) => markup`<tr class="${!cells[0]?.text && 'continued'}">${cells.map(cellMarkup)}</tr>`)}</tbody></table>`
 }
 
 function rowsMarkup({ columns, rows, look }: SheetBlock): Markup | undefined {

@@ -15,6 +15,7 @@ const SHEET_STYLE = `
 .block thead th { padding: 1pt 6pt 1pt 0; font-size: 8pt; color: #425956 }
 .block .gap { margin: 2pt 0 }
 .block .status { font-weight: bold }
+.continued td { border-top-style: hidden }
 .detail { font-size: 9pt; font-weight: normal }
 .boxed { padding: 5pt 8pt; border: 2pt solid #b3372c; font-size: 12pt }
 .boxed h3 { color: #b3372c }
@@ -22,9 +23,9 @@ const SHEET_STYLE = `
 .abreast { display: flex; justify-content: space-between }
 .abreast > div { width: 49% }
 figure { display: inline-block; width: 50%; padding: 6pt 6pt 0 0; vertical-align: top; page-break-inside: avoid }
-figure img { display: block; max-width: 100%; max-height: 240pt }
+figure img { display: block; max-width: 210pt; max-height: 240pt }
 .large h1 { font-size: 30pt }
-.large header .text, .large .block { font-size: 18pt }
+.large header p.text, .large .block { font-size: 18pt }
 .large .block { margin-top: 0 }
 .large .block td { padding: 5pt 8pt 5pt 0 }
 .large .detail, .large .status { font-size: 16pt }
