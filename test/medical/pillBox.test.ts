@@ -1,4 +1,4 @@
-import { change, changeDose, countItems, doseDayOf, firstCourse, stopCourse } from '@tendfold/core/items'
+import { changeDose, countItems, doseDayOf, firstCourse, stopCourse } from '@tendfold/core/items'
 import * as box from '@tendfold/core/pillBox'
 import { saveDoseReminders } from '@tendfold/core/reminders'
 import { comingUp, familyUpcoming } from '@tendfold/core/schedule'

@@ -3,6 +3,7 @@ import { TIMES_OF_DAY, type Item } from '@tendfold/core/items'
 import { timesOn, type Giving } from '@tendfold/core/pillBox'
 import { t } from '../../i18n'
 import { formatDay, formatTime } from '../../i18n/format'
+import { wordTimeChoice } from '../items/doseWords'
 import { listNotTaken, nameGiving } from '../items/givingWords'
 import { labelled } from './compare'
 import type { NewsWords } from './newsWords'
@@ -27,7 +28,7 @@ export function describeClockNews(line: RecordNews, record: Item<'doseClock'>): 
   const details = TIMES_OF_DAY.filter((name) => from[name] !== to[name])
     .filter((name) => line.type !== 'changed' || line.groups.includes(name))
     .map((name) =>
-      labelled(t(`pillBox.times.${name}`), t('news.fromTo', { from: formatTime(from[name]), to: formatTime(to[name]) }))
+      labelled(wordTimeChoice(name), t('news.fromTo', { from: formatTime(from[name]), to: formatTime(to[name]) }))
     )
   return { title: t('pillBox.clock.changed'), details }
 }

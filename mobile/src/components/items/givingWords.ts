@@ -6,6 +6,7 @@ import { isolate } from '../../i18n/direction'
 import { capitalize, formatDay, formatTime, joinParts } from '../../i18n/format'
 import { listWords } from '../../i18n/listWords'
 import { wordAuthor, wordInstant } from './describe'
+import { wordTimeChoice } from './doseWords'
 
 /** Partial, because the notice of a change that was never sent holds only the fields that the user entered. */
 type GivingFields = Partial<Giving['data']>
@@ -14,7 +15,7 @@ export const wordMedicine = ({ name, dose }: GivenMedicine): string => [name, do
 
 /** "Morning medications", or the name of a medicine that is taken as needed. */
 export function nameGiving({ time, medicines = [] }: GivingFields): string {
-  if (time && time !== 'asNeeded') return t('pillBox.record.name', { time: t(`pillBox.times.${time}`) })
+  if (time && time !== 'asNeeded') return t('pillBox.record.name', { time: wordTimeChoice(time) })
   return listWords(medicines.map(wordMedicine))
 }
 
@@ -43,5 +44,5 @@ export function tellGiving(data: GivingFields, timeZone?: string): [string, stri
 }
 
 export function tellDoseClock({ data }: Item<'doseClock'>): [string, string | undefined][] {
-  return TIMES_OF_DAY.map((name) => [t(`pillBox.times.${name}`), data[name] && formatTime(data[name])])
+  return TIMES_OF_DAY.map((name) => [wordTimeChoice(name), data[name] && formatTime(data[name])])
 }

@@ -5,8 +5,10 @@ import { size, space, themedStyles } from '../../constants/theme'
 import { useVault, type OpenSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { formatTime, joinParts } from '../../i18n/format'
+import { wordTimeChoice } from '../items/doseWords'
 import { listNotTaken, wordGiven } from '../items/givingWords'
 import { choose } from '../overlays'
+import { DisputedBadge } from '../sections/medical/DisputedBadge'
 import { Badge, Button, Card, Checkbox, CheckboxIcon, Icon, PendingBadge, Text, Touchable, Wrap } from '../ui'
 import { useTapRest } from '../ui/useTapRest'
 import { MedicineLine } from './MedicineLine'
@@ -27,7 +29,7 @@ export function CompartmentCard({ open, compartment, isAhead }: CompartmentCardP
   const actions = useGiving(open)
   const { isResting, rest } = useTapRest(true)
   const [isUnfolded, setUnfolded] = useState(false)
-  const title = t(`pillBox.times.${time}`)
+  const title = wordTimeChoice(time)
   const isComplete = unrecorded.length === 0
   const word = (record: Giving): string => wordGiven(record, accountId, open.relative.timeZone)
 
@@ -60,6 +62,7 @@ export function CompartmentCard({ open, compartment, isAhead }: CompartmentCardP
       {doubles.length > 0 && <Badge tone="attention" icon="copy" label={t('pillBox.twice')} />}
       {records.map(
         ({ id, data }) =>
+          !isUnfolded &&
           !!data.notTaken && (
             <Badge key={id} tone="neutral" label={t('pillBox.notTakenList', { names: listNotTaken(data) })} />
           )
@@ -133,7 +136,7 @@ export function CompartmentCard({ open, compartment, isAhead }: CompartmentCardP
                 onPress={() => actions.offerFor(compartment, medicineOf(planned))}
               >
                 {records.length > 0 && <Badge tone="neutral" label={t('pillBox.notRecorded')} />}
-                {planned.isDisputed && <Badge tone="attention" icon="copy" label={t('pillBox.disputed')} />}
+                <DisputedBadge item={planned.medication} day={compartment.day} />
               </MedicineLine>
             ))}
           </View>

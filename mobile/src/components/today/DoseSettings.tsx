@@ -6,6 +6,7 @@ import { useSaveEdits } from '../../hooks/useSaveEdits'
 import { useVault, useVaultState, type OpenSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { formatTime, joinParts } from '../../i18n/format'
+import { wordTimeChoice } from '../items/doseWords'
 import { attempt } from '../overlays'
 import { ReminderNotice } from '../reminders/ReminderNotice'
 import { useAllowReminders } from '../reminders/useAllowReminders'
@@ -28,7 +29,7 @@ export function DoseSettings({ open: { section, relative, content, canEdit } }: 
     const chosen = await askTimes({
       title: t('pillBox.clock.title'),
       message: `${t('pillBox.theirClock', { name: relative.displayName })} ${t('pillBox.clock.message')}`,
-      fields: TIMES_OF_DAY.map((name) => ({ name, mode: 'time', label: t(`pillBox.times.${name}`) })),
+      fields: TIMES_OF_DAY.map((name) => ({ name, mode: 'time', label: wordTimeChoice(name) })),
       initial: times,
       validate(answers) {
         const wrong = firstOutOfOrder(answers)

@@ -4,12 +4,15 @@ import type { ReactElement } from 'react'
 import { useVault, type OpenSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { joinParts } from '../../i18n/format'
+import { useAppNavigation } from '../../navigation/routes'
 import { useViewpoint } from '../calendar/useViewpoint'
 import { describeBriefly } from '../calendar/when'
+import { wordTimeChoice } from '../items/doseWords'
 import { nameGiving, wordGiven, wordMedicine } from '../items/givingWords'
 import { useOpenItem } from '../items/useOpenItem'
 import { choose } from '../overlays'
-import { Badge, Button, Group, PendingBadge, Row, type RowProps } from '../ui'
+import { DisputedBadge } from '../sections/medical/DisputedBadge'
+import { Button, Group, PendingBadge, Row, type RowProps } from '../ui'
 import { useGiving } from './useGiving'
 
 interface DayProps {
@@ -17,11 +20,13 @@ interface DayProps {
   day: Day
 }
 
-function PlannedRow({
-  planned,
-  remark,
-  after,
-}: { planned: Planned; remark?: string } & Pick<RowProps, 'after'>): ReactElement {
+interface PlannedRowProps extends Pick<RowProps, 'after'> {
+  planned: Planned
+  day: Day
+  remark?: string
+}
+
+function PlannedRow({ planned, day, remark, after }: PlannedRowProps): ReactElement {
   return (
     <Row
       title={wordMedicine(medicineOf(planned))}
@@ -29,7 +34,7 @@ function PlannedRow({
       after={after}
       onPress={useOpenItem(planned.medication)}
     >
-      {planned.isDisputed && <Badge tone="attention" icon="copy" label={t('pillBox.disputed')} />}
+      <DisputedBadge item={planned.medication} day={day} />
     </Row>
   )
 }
@@ -68,11 +73,12 @@ export function AsNeeded({ open, day, isAhead }: DayProps & { isAhead: boolean }
   )
 
   return (
-    <Group heading={t('pillBox.asNeeded')}>
+    <Group heading={wordTimeChoice('asNeeded')}>
       {plannedOn(content, day).asNeeded.map((planned) => (
         <PlannedRow
           key={planned.medication.id}
           planned={planned}
+          day={day}
           remark={wordLast(planned)}
           after={canEdit && !isAhead && buttonFor(planned)}
         />
@@ -92,11 +98,16 @@ export function AsNeeded({ open, day, isAhead }: DayProps & { isAhead: boolean }
   )
 }
 
-export function Untimed({ open: { content }, day }: DayProps): ReactElement {
+export function Untimed({ open: { content, section, canEdit }, day }: DayProps): ReactElement {
+  const navigation = useAppNavigation()
+  const setTimes = (): void => navigation.navigate('DoseTimes', { sectionId: section.id })
   return (
-    <Group heading={t('pillBox.untimed')}>
+    <Group
+      heading={t('pillBox.untimed')}
+      action={canEdit && <Button look="plain" label={t('pillBox.setTimes')} onPress={setTimes} />}
+    >
       {plannedOn(content, day).untimed.map((planned) => (
-        <PlannedRow key={planned.medication.id} planned={planned} />
+        <PlannedRow key={planned.medication.id} planned={planned} day={day} />
       ))}
     </Group>
   )

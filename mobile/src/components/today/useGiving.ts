@@ -1,7 +1,9 @@
 import { doseDayOf, findItem, findLinked } from '@tendfold/core/items'
 import {
   clockTimesOf,
+  dayOfRecord,
   givenAtEdit,
+  takenIn,
   givingEdit,
   momentIn,
   takenEdit,
@@ -67,10 +69,12 @@ export function useGiving({ section, relative, content, canEdit }: OpenSection):
     return moment && instantAt(moment)
   }
 
-  async function record({ day, time }: Dose, medicines: GivenMedicine[], what: string, isTaken = true): Promise<void> {
+  async function record(dose: Dose, medicines: GivenMedicine[], what: string, isTaken = true): Promise<void> {
     if (editsWithOthers(section) && !(await ownName())) return
-    const givenAt = isTaken ? await timeOfGiving({ day, time }) : clock.now()
+    const givenAt = isTaken ? await timeOfGiving(dose) : clock.now()
     if (givenAt === undefined) return
+    const { time } = dose
+    const day = dayOfRecord(dose, wallClockAt(givenAt, timeZone))
     const id = vault.newId()
     const givenBy = { accountId: vault.accountId, name: vault.store.getState().settings.ownName }
     const notTaken = isTaken ? undefined : medicines.map(({ medicationId }) => medicationId)
@@ -97,6 +101,7 @@ export function useGiving({ section, relative, content, canEdit }: OpenSection):
     const notTaken: Action = { icon: 'slash', title: t('pillBox.actions.notTaken'), value: mark(false) }
     if (!listedIn) return [giveOne, notTaken]
     if (wasTaken(listedIn, medicine)) return [notTaken]
+    if (takenIn(listedIn).length === 0) return [giveOne]
     return [giveOne, { icon: 'rotate-ccw', title: t('pillBox.actions.taken'), value: mark(true) }]
   }
 

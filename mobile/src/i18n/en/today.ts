@@ -4,8 +4,6 @@ export const medicalLog = {
 } as const
 
 export const pillBox = {
-  times: { morning: 'Morning', noon: 'Noon', evening: 'Evening', bedtime: 'Bedtime' },
-  disputed: 'Dose disputed',
   previousDay: 'Previous day',
   nextDay: 'Next day',
   backToToday: 'Back to today',
@@ -15,14 +13,11 @@ export const pillBox = {
   emptyTitle: 'Nothing to take on this day',
   emptyMessage: 'Each medication shows here under its times of day, as in a pill box.',
   unreadable: 'Something in this Medical Log cannot be read on this phone, so a medication or a record may be missing.',
-  asNeeded: 'As needed',
   untimed: 'No time set',
   setTimes: 'Set times',
   settings: 'Times and reminders',
-  grid: 'What is taken when',
   tick: 'Given: {{time}}',
   notRecorded: 'Not recorded',
-  someNotRecorded: '{{count}} not recorded',
   notTaken: 'Not taken',
   notTakenList: 'Not taken: {{names}}',
   givenBy: 'Given by {{who}} at {{time}}',

@@ -1,5 +1,5 @@
 import { change, doseDayOf, type Edit, type Put } from '../items'
-import { instantOf, type WallClock } from '../time'
+import { instantOf, type Day, type WallClock } from '../time'
 import type { Planned } from './planned'
 import type { GivenMedicine, Giving } from './records'
 
@@ -18,8 +18,12 @@ export function takenEdit(record: Giving, { medicationId }: GivenMedicine, isTak
   return change(record, { notTaken: notTaken.length > 0 ? notTaken : undefined })
 }
 
-/** A dose taken as needed moves to the day of its new time. Any other stays the dose of its own day. */
+/** A dose taken as needed belongs to the day on which it was given. Any other stays with the day that it was due. */
+export function dayOfRecord({ day, time }: Pick<Giving['data'], 'day' | 'time'>, given: WallClock): Day {
+  return time === 'asNeeded' ? doseDayOf(given) : day
+}
+
 export function givenAtEdit(record: Giving, moment: WallClock, timeZone: string): Edit {
-  const day = record.data.time === 'asNeeded' ? doseDayOf(moment) : record.data.day
+  const day = dayOfRecord(record.data, moment)
   return change(record, { day, givenAt: instantOf(moment.day, moment.time, timeZone) })
 }

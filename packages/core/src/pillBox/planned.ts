@@ -1,4 +1,4 @@
-import { isDoseDisputed, sortedItems, takenOn, type Item, type SectionContent, type TimeOfDay } from '../items'
+import { sortedItems, takenOn, type Item, type SectionContent, type TimeOfDay } from '../items'
 import type { Day } from '../time'
 
 export interface Planned {
@@ -7,7 +7,6 @@ export interface Planned {
   amount?: string
   /** The family's own words, such as "With food". */
   schedule?: string
-  isDisputed: boolean
 }
 
 export type DayPlan = Record<TimeOfDay | 'asNeeded' | 'untimed', Planned[]>
@@ -17,14 +16,12 @@ export function plannedOn(content: SectionContent, day: Day): DayPlan {
   const plan: DayPlan = { morning: [], noon: [], evening: [], bedtime: [], asNeeded: [], untimed: [] }
   for (const medication of sortedItems(content, 'medication')) {
     const { state, timing, period, doses } = takenOn(medication.data, day)
-    if (state !== 'taken' && doses.length === 0) continue
-    const common = { medication, isDisputed: isDoseDisputed(content, medication, day) }
     for (const { time, dose, amount, periodId } of doses)
-      plan[time].push({ ...common, dose, amount, schedule: medication.data.periods[periodId]?.schedule })
+      plan[time].push({ medication, dose, amount, schedule: medication.data.periods[periodId]?.schedule })
     if (state !== 'taken' || timing === 'timed') continue
     const { dose, schedule, times } = period
     plan[timing === 'asNeeded' ? timing : 'untimed'].push({
-      ...common,
+      medication,
       dose,
       schedule,
       amount: times?.asNeeded?.amount,

@@ -1,12 +1,5 @@
 import { comingUp, countOverdue, countToday, entriesAhead, familyUpcoming, isMine } from '@tendfold/core/schedule'
-import {
-  KINDS,
-  SECTION_KINDS,
-  UNLOADED_CONTENT,
-  firstCourse,
-  recognize,
-  type SectionContent,
-} from '@tendfold/core/items'
+import { SECTION_KINDS, UNLOADED_CONTENT, firstCourse, recognize, type SectionContent } from '@tendfold/core/items'
 import type { Relative } from '@tendfold/core/vault'
 import { expect, test } from 'vitest'
 import { NEW_YORK, appointment, contentOf, item, part } from '../../calendar/__tests__/content'
