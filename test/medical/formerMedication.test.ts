@@ -1,4 +1,13 @@
-import { change, changeDose, conflictCopiesOf, enteredBy, isDoseDisputed, putBack, stopCourse, takenOn } from '@tendfold/core/items'
+import {
+  change,
+  changeDose,
+  conflictCopiesOf,
+  enteredBy,
+  isDoseDisputed,
+  putBack,
+  stopCourse,
+  takenOn,
+} from '@tendfold/core/items'
 import { expect, test } from 'vitest'
 import { historyOf, shownOn } from '../../packages/core/src/items/__tests__/pills'
 import { family } from '../journal/family'
