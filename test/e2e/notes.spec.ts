@@ -91,6 +91,7 @@ test('offline after a restart, the Medical Log opens on the allergy and the medi
   await expect(shown(page, 'Apixaban 2.5 mg')).toBeInViewport()
   await row(page, 'Allergy: Penicillin').click()
   await expect(shown(page, 'O positive')).toBeVisible()
+  await expect(row(page, 'Furosemide 40 mg')).toContainText('From tomorrow: 60 mg')
   await expect(row(page, 'Evergreen Senior Plan')).toContainText('Member EV 4471 0928')
   await expect(row(page, 'Front of the card')).toContainText('Tap to read')
 })

@@ -1,39 +1,17 @@
-import type { MedicationLine, PaperLine, SummaryLine } from '@tendfold/core/emergency'
-import { plainCourseOn, type Item } from '@tendfold/core/items'
+import type { PaperLine, SummaryLine } from '@tendfold/core/emergency'
+import type { Item } from '@tendfold/core/items'
 import { blobStatusOf } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { useVaultStateInView } from '../../hooks/useVault'
 import { t } from '../../i18n'
-import { formatDay, joinParts } from '../../i18n/format'
+import { joinParts } from '../../i18n/format'
 import { useOpenAttachment } from '../attachments'
 import { describeStatus, isOnPhone } from '../attachments/fileStatus'
 import { summaryOf } from '../items'
-import { wordTitle } from '../items/describe'
 import { callButtonFor } from '../items/Reach'
-import { StatusBadge } from '../items/StatusBadge'
 import { useOpenItem } from '../items/useOpenItem'
 import { Avatar, Badge, ConflictBadge, IconButton, Row } from '../ui'
 import { ConflictFlag } from './ConflictFlag'
-
-export function MedicationSummary({ item, state, day, hasConflictCopy }: MedicationLine): ReactElement {
-  const { purpose } = item.data
-  const { schedule, startDate = '', stopDate } = plainCourseOn(item.data, day)
-  const until = stopDate && t('emergency.until', { day: formatDay(stopDate, 'medium') })
-  return (
-    <Row
-      title={wordTitle(item, day)}
-      subtitle={joinParts(schedule, purpose, until)}
-      chevron={false}
-      onPress={useOpenItem(item)}
-    >
-      {state === 'stopped' && <StatusBadge status="stopped" />}
-      {state === 'notStarted' && (
-        <Badge tone="attention" label={t('emergency.starts', { day: formatDay(startDate, 'medium') })} />
-      )}
-      {hasConflictCopy && <ConflictFlag />}
-    </Row>
-  )
-}
 
 export function ContactSummary({ item, hasConflictCopy }: SummaryLine<'contact'>): ReactElement {
   const { name, phone, relationship, organization, emergencyContact } = item.data

@@ -8,7 +8,7 @@ const OWN_ICONS: Partial<Record<KindName, IconName>> = {
   identity: 'home',
   insurance: 'shield',
   note: 'edit-3',
-  reading: 'thermometer',
+  reading: 'clipboard',
 }
 
 /** A kind has its section's color, except an emergency fact, which has to stand out. */

@@ -51,6 +51,8 @@ export const emergency = {
   medicationsChanged: 'Medications · last changed {{day}}',
   conflict: 'Two versions: tap to compare',
   starts: 'Not started: from {{day}}',
+  resumes: 'Stopped until {{day}}',
+  planned: '{{from}}: {{dose}}',
   until: 'Until {{day}}',
   emergencyContact: 'Emergency contact',
   noPhone: 'No phone number recorded',
