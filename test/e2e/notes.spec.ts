@@ -31,7 +31,9 @@ test('readings are read as typed, keep their unit, and make a table', async ({ p
   await button(page, 'Weight over time').click()
   await button(page, 'Record a reading').click()
   await save(page, { Reading: '63½' })
-  await expect(shown(page, /kg$/)).toHaveText(['63.5 kg', '64.5 kg'])
+  // The list reuses its rows, so only their places on screen tell their order.
+  const topOf = async (text: string) => (await shown(page, text).boundingBox())!.y
+  await expect(async () => expect(await topOf('63.5 kg')).toBeLessThan(await topOf('64.5 kg'))).toPass()
   await button(page, 'Undo').click()
   await expect(shown(page, /kg$/)).toHaveText(['64.5 kg'])
 })
@@ -55,7 +57,7 @@ test('a note keeps its author when both people correct it, and an editor can tak
   await syncBoth()
 
   await goBack(page, 2)
-  await row(page, 'Sam wrote a note').click()
+  await button(page, /^\d+ changes?/).click()
   await expect(row(page, 'New note')).toContainText('Unsteady after her bath.')
   await row(page, 'New note').click()
   for (const each of [page, aide.page]) await button(each, 'Edit').click()

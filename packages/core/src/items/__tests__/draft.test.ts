@@ -103,7 +103,10 @@ describe('storing a draft', () => {
   it.each(KIND_NAMES)('a %s that is opened and saved again does not change', (kind) => {
     const free = fieldsOf(kind).filter(({ type }) => ['line', 'name', 'notes', 'address', 'secret'].includes(type))
     const drafts = fc.record(Object.fromEntries(free.map(({ name }) => [name, fc.string({ unit: 'grapheme' })])))
-    const property = fc.property(drafts, (draft) => {
+    const at = { day: '2027-01-08', time: '09:30' }
+    const formatted = { note: { at }, reading: { at, value: '98.6', pulse: '72' } }[kind]
+    const property = fc.property(drafts, (typed) => {
+      const draft = { ...typed, ...formatted }
       fc.pre(Object.keys(checkItem(kind, draft)).length === 0)
       const { data } = itemFrom(kind, draft)
       const again = itemDataOf(kind, itemDraftOf(kind, data))
