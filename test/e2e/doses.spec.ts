@@ -112,6 +112,7 @@ test('two people’s different doses are marked as disputed until one is chosen'
   await sam.setOffline(true)
   await saveDoseForm(anna.page, 'Change dose', { Dose: '2.5 mg' })
   await anna.sync()
+  for (const phone of [anna, sam]) await phone.setClock('2027-01-08T10:00:00-05:00')
   await saveDoseForm(sam.page, 'Change dose', { Dose: '4 mg' })
   await sam.setOffline(false)
   for (const phone of [sam, anna]) {
@@ -124,4 +125,16 @@ test('two people’s different doses are marked as disputed until one is chosen'
     await expect(heading(phone.page, 'Warfarin 2.5 mg')).toBeVisible()
     await expect(shown(phone.page, 'Dose disputed')).toBeHidden()
   }
+
+  // Changes from different days merge with no conflict copy, and the later one would bring back the old dose.
+  await sam.setOffline(true)
+  await saveDoseForm(anna.page, 'Change dose', { From: '2027-01-11', Dose: '1 mg' })
+  await anna.sync()
+  await saveDoseForm(sam.page, 'Change dose', { From: '2027-01-12', Schedule: 'With food' })
+  await sam.setOffline(false)
+  await sam.sync()
+  await expect(mentioning(sam.page, /1 mg · From January 11\s2\.5 mg · With food · From January 12/)).toBeVisible()
+  await expect(mentioning(sam.page, 'Today to January 10')).toBeVisible()
+  await button(sam.page, 'This is right').click()
+  await expect(shown(sam.page, 'Dose disputed')).toBeHidden()
 })

@@ -58,7 +58,10 @@ function describeRecordNews(line: RecordNews, reader: Reader & Surroundings): Ne
         details: [quote(summaryOf(record, undefined, today))],
       }
     if (line.type !== 'changed')
-      return { title: t(`news.item.${deedOf(line)}`, { name: wordTitle(record) }), details: [quote(summaryOf(record))] }
+      return {
+        title: t(`news.item.${deedOf(line)}`, { name: wordTitle(record, today) }),
+        details: [quote(summaryOf(record, undefined, today))],
+      }
     if (isKindItem(line.before)) return describeItemChange(line.before, record, line.groups, reader, today)
   }
   const ofVisit = item.type === 'appointment' ? describeVisitNews(line, item, reader) : undefined

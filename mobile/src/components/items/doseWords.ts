@@ -3,16 +3,18 @@ import {
   choicesIn,
   groupBy,
   periodsOf,
+  spansOf,
   type Amounts,
   type Course,
   type CoursePart,
+  type CourseSpan,
   type DoseStart,
   type DoseTimes,
   type Dosing,
   type Stop,
   type TimeChoice,
 } from '@tendfold/core/items'
-import { daysBetween, type Day } from '@tendfold/core/time'
+import { addDays, daysBetween, type Day } from '@tendfold/core/time'
 import { t } from '../../i18n'
 import { capitalize, formatDay, joinParts } from '../../i18n/format'
 import { listWords } from '../../i18n/listWords'
@@ -63,6 +65,16 @@ export function wordDoseStart({ from, fromTime }: DoseStart, today?: Day): strin
   const day = from ? wordDoseDay(from, today) : ''
   const isWholeDay = !fromTime || fromTime === 'morning'
   return day && !isWholeDay ? t('dosing.startTime', { day, time: wordTimeChoice(fromTime).toLowerCase() }) : day
+}
+
+/** A medication's doses and breaks, each ending on its own last day, so that no day seems to have two doses. */
+export function spansToLastDay(course: Course): CourseSpan[] {
+  return spansOf(course).map((span, index, spans) => {
+    const { from = '', until = '' } = span
+    const next = spans.slice(index + 1).find((each) => each.type === 'break' || !each.isOverridden)
+    const endsTheDayBefore = next?.type === 'dose' && next.from === until && !next.fromTime && until > from
+    return endsTheDayBefore ? { ...span, until: addDays(until, -1) } : span
+  })
 }
 
 /** "From tomorrow", or "Nov 2, 2026 to January 14". */

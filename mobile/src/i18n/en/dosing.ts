@@ -19,8 +19,13 @@ export const dosing = {
     next: 'Next',
     later: 'Later',
   },
-  disputedHint:
-    'Two entries disagree about this dose. Check which is right, then settle the conflict copy or correct the mistake.',
+  dispute: {
+    copy: 'Two versions disagree about this dose. Check which is right, and settle the conflict copy.',
+    rivals:
+      'These were entered on two phones at once. Check that the second should replace the first, or correct the mistake.',
+    confirm: 'This is right',
+    confirmed: 'Doses confirmed.',
+  },
   showEarlier: 'Show earlier doses',
   notTaken: 'Not taken',
   overridden: 'Does not apply, because of a stop or another dose',

@@ -2,7 +2,6 @@ import {
   doseDayOf,
   enteredBy,
   periodsOf,
-  spansOf,
   stopsOf,
   takenOn,
   type CoursePart,
@@ -16,7 +15,7 @@ import { useVault } from '../../../hooks/useVault'
 import { t } from '../../../i18n'
 import { joinParts } from '../../../i18n/format'
 import { wordAuthor } from '../../items/describe'
-import { wordDosing, wordSpan, wordStop } from '../../items/doseWords'
+import { spansToLastDay, wordDosing, wordSpan, wordStop } from '../../items/doseWords'
 import { choose, type Choice } from '../../overlays'
 import { Badge, Button, Group, Row } from '../../ui'
 import type { ItemViewProps } from '../kindView'
@@ -115,7 +114,7 @@ function CorrectButton({ item, today }: { item: Medication; today: Day }): React
 export function DoseList({ item, open, now }: ItemViewProps<'medication'>): ReactElement {
   const today = doseDayOf(now)
   const [pastShown, setPastShown] = useState(PAST_SHOWN)
-  const spans = spansOf(item.data)
+  const spans = spansToLastDay(item.data)
   const marks = marksOf(spans, takenOn(item.data, today), today)
   const shown = spans.slice(-(spans.filter(({ from = '' }) => from > today).length + pastShown)).reverse()
 

@@ -1,4 +1,4 @@
-import { doseDayOf, isDoseDisputed, itemsOfType, recentChangeOf, takenOn, type Item } from '@tendfold/core/items'
+import { doseDayOf, itemsOfType, recentChangeOf, takenOn, type Item } from '@tendfold/core/items'
 import type { Day } from '@tendfold/core/time'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
@@ -8,10 +8,11 @@ import { useAppNavigation } from '../../../navigation/routes'
 import { ItemRow } from '../../items'
 import { wordDoseDay, wordDoseStart } from '../../items/doseWords'
 import { StatusBadge } from '../../items/StatusBadge'
-import { Badge, Button, Callout, Wrap } from '../../ui'
+import { Badge, Button, Wrap } from '../../ui'
 import { ItemDates } from '../dates/ItemDates'
 import type { ItemViewProps, KindView, ListedProps } from '../kindView'
 import { DisputedBadge, useIsDisputed } from './DisputedBadge'
+import { DisputeNotice } from './DisputeNotice'
 import { DoseList } from './DoseList'
 import { PharmacyChips, Refills } from './Refills'
 import { useOpenDoseForm } from './useOpenDoseForm'
@@ -52,18 +53,18 @@ function MedicationRow(props: ListedProps<'medication'>): ReactElement {
 function MedicationHeader({ item, open, now }: ItemViewProps<'medication'>): ReactElement {
   const today = doseDayOf(now)
   const openForm = useOpenDoseForm(item)
-  const isStopped = takenOn(item.data, today).state === 'stopped'
+  const badges = useDoseBadges(item, today)
+  const { state } = takenOn(item.data, today)
+  const isStopped = state === 'stopped'
   const actions = isStopped ? (['resume'] as const) : (['change', 'stop'] as const)
 
   return (
     <>
       <Wrap>
-        {takenOn(item.data, today).state !== 'later' && <StatusBadge status={isStopped ? 'stopped' : 'active'} />}
-        {useDoseBadges(item, today)}
+        {state !== 'later' && <StatusBadge status={isStopped ? 'stopped' : 'active'} />}
+        {badges}
       </Wrap>
-      {isDoseDisputed(open.content, item, today) && (
-        <Callout tone="danger" title={t('dosing.badges.disputed')} message={t('dosing.disputedHint')} />
-      )}
+      <DisputeNotice item={item} open={open} now={now} />
       {open.canEdit && (
         <Wrap>
           {actions.map((action) => (

@@ -19,12 +19,13 @@ import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { FormScreen, useFormField } from '../../../components/form'
 import { wordTitle } from '../../../components/items/describe'
-import { wordRegimen, wordTimeChoice } from '../../../components/items/doseWords'
+import { wordRegimen, wordSpan, wordTimeChoice } from '../../../components/items/doseWords'
 import { useDoseDay } from '../../../components/items/useDoseDay'
 import { CheckboxIcon, Group, Text, Touchable } from '../../../components/ui'
 import { space } from '../../../constants/theme'
 import { useSection, type OpenSection } from '../../../hooks/useVault'
 import { t } from '../../../i18n'
+import { joinParts } from '../../../i18n/format'
 import type { ScreenProps } from '../../../navigation/routes'
 import { useSaveDoses } from './useSaveDoses'
 
@@ -55,7 +56,7 @@ function GridRow({
 }): ReactElement {
   const { value: chosen, setValue } = useFormField<TimeChoice[]>(name)
   const title = wordTitle(item, from)
-  const regimen = wordRegimen(period)
+  const regimen = joinParts(wordRegimen(period), (period.from ?? '') > today && wordSpan(period, today))
   const before = choicesIn(period.times)
   const lacksAmount = choicesWithAmount(period.times).length > 0 && chosen.some((choice) => !before.includes(choice))
 

@@ -1,4 +1,4 @@
-import { change, correctStop, removeStop, stopCourse, type Course } from '@tendfold/core/items'
+import { change, correctResume, correctStop, removeStop, stopCourse } from '@tendfold/core/items'
 import { isCalendarDay, type Day } from '@tendfold/core/time'
 import type { ReactElement } from 'react'
 import {
@@ -80,7 +80,7 @@ type CorrectedStop = Omit<StopDraft, 'applies'> & { resumedOn: Day }
 export function CorrectStopForm({ seen, today, entryId: id = '' }: DoseFormProps): ReactElement {
   const saveDoses = useSaveDoses(seen.sectionId)
   const stop = seen.data.stops?.[id]
-  const { [id]: resumed, ...otherResumes } = seen.data.resumes ?? {}
+  const resumed = seen.data.resumes?.[id]
   const initialValues = { day: stop?.day ?? '', reason: stop?.reason ?? '', resumedOn: resumed?.from ?? '' }
   const needsDay = stop?.applies !== 'always'
 
@@ -92,9 +92,11 @@ export function CorrectStopForm({ seen, today, entryId: id = '' }: DoseFormProps
   }
 
   function save({ day, reason, resumedOn }: CorrectedStop): Promise<(() => void) | undefined> {
-    const patch: Partial<Course> = correctStop(seen.data, id, { day: day || undefined, reason })
-    if (resumedOn !== initialValues.resumedOn)
-      patch.resumes = resumedOn ? { ...otherResumes, [id]: { from: resumedOn } } : otherResumes
+    const start = resumedOn ? { from: resumedOn } : undefined
+    const patch = {
+      ...correctStop(seen.data, id, { day: day || undefined, reason }),
+      ...(resumedOn !== initialValues.resumedOn && correctResume(seen.data, id, start)),
+    }
     return saveDoses([change(seen, patch)], t('dosing.correct.saved'))
   }
 
