@@ -28,6 +28,7 @@ test('acceptance 10: the whole profile is exported as a PDF that opens only with
   const typed = [
     'Hears best',
     'Corner Drug',
+    '7 Market Square',
     'Penicillin',
     '0042 7719 3058',
     'Physical therapy',
@@ -70,7 +71,7 @@ test('one section holds nothing from the others but a linked name, and tells wha
   expect(pages.at(-1)?.points).toEqual([595, 842])
   const text = pages.map((each) => each.text).join(' ')
   expect(text).toMatch(/Dr\. Priya Mehta.*Doses\.txt.*Warfarin 2 mg Stopped/)
-  expect(text).not.toMatch(/Hears best|010-0177|Corner Drug|Harbor Savings|Physical therapy/)
+  expect(text).not.toMatch(/Hears best|010-0177|010-0131|Market Square|Harbor Savings|Physical therapy/)
 })
 
 test('a failed, stopped or refused export shares nothing, and passwords go in when ticked', async ({ phone }) => {

@@ -28,6 +28,7 @@ const WAYS: Record<string, Step[]> = {
   ProfileEdit: [...hub, 'Edit profile'],
   ProfileSearch: [...hub, /^Search/],
   EmergencySummary: [...hub, /^Emergency summary/],
+  Print: [...hub, 'Print'],
   Export: [...hub, 'Export'],
   RecentlyDeleted: [...hub, 'Recently deleted'],
   directory: [...hub, /^Directory/],

@@ -1,11 +1,11 @@
 import type { ReportEntry, ReportGroup, ReportLine, ReportSection } from '@tendfold/core/export'
-import { attachmentsOf, doseDayOf, isDoseDisputed, readingTables, spansOf, takenOn } from '@tendfold/core/items'
+import { attachmentsOf, doseDayOf, isDoseDisputed, readingTables, takenOn } from '@tendfold/core/items'
 import type { BreakSpan, Course, Item } from '@tendfold/core/items'
 import { wallClockAt, type Day } from '@tendfold/core/time'
 import { t } from '../../i18n'
 import { joinParts } from '../../i18n/format'
 import { wordDayAndTime, wordTitle } from '../items/describe'
-import { wordDosing, wordSpan, wordStop } from '../items/doseWords'
+import { spansToLastDay, wordDosing, wordSpan, wordStop } from '../items/doseWords'
 import { readingsBlock } from '../sheets/readingsSheet'
 import { describeKind, itemEntry } from './describeItems'
 import { givenDosesBlock } from './givenDoses'
@@ -22,7 +22,7 @@ function breakLine(span: BreakSpan): ReportLine {
 
 /** Each dose and break with its own dates, latest first. A dose that a stop overrode was never taken, and is left out. */
 function courseLines(course: Course, today: Day): ReportLine[] {
-  const spans = spansOf(course)
+  const spans = spansToLastDay(course)
     .filter((span) => span.type === 'break' || !span.isOverridden)
     .reverse()
   const isTaken = takenOn(course, today).state === 'taken'

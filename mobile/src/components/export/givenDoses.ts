@@ -3,7 +3,7 @@ import { itemsOfType } from '@tendfold/core/items'
 import { takenIn } from '@tendfold/core/pillBox'
 import { addDays, type Day } from '@tendfold/core/time'
 import { t } from '../../i18n'
-import { joinParts } from '../../i18n/format'
+import { joinParts, keepNumbersWhole } from '../../i18n/format'
 import { wordInstant } from '../items/describe'
 import { listNotTaken, wordMedicine } from '../items/givingWords'
 import { disputeOf } from '../sheets/parts'
@@ -31,7 +31,7 @@ export function givenDosesBlock({ content, timeZone }: Source, today: Day): Shee
       const warning = joinParts(medicines && t('report.medical.notTaken', { medicines }), disputeOf(content, record))
       return [
         { text: wordInstant(record.data.givenAt, timeZone) },
-        { text: taken.join('; '), warning },
+        { text: keepNumbersWhole(taken.join('; ')), warning },
         { text: record.data.givenBy.name },
       ]
     }),

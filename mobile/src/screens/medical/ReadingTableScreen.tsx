@@ -6,6 +6,7 @@ import { lookOf } from '../../components/items/ItemIcon'
 import { useOpenItem } from '../../components/items/useOpenItem'
 import { CardList, Screen } from '../../components/layout'
 import { wordWriter } from '../../components/notes/logWords'
+import { PrintButton } from '../../components/sheets/PrintButton'
 import { Blank, ConflictBadge, Loading, Text, Touchable } from '../../components/ui'
 import { space } from '../../constants/theme'
 import { useSection, useVault } from '../../hooks/useVault'
@@ -52,6 +53,7 @@ export function ReadingTableScreen({ route, navigation }: ScreenProps<'ReadingTa
   return (
     <Screen
       title={table?.name ?? t('kinds.reading.plural')}
+      right={<PrintButton relative={open.relative} />}
       add={canEdit && { label: t('notes.record'), onPress: add }}
     >
       <CardList

@@ -15,6 +15,7 @@ import { ContactSummary, PaperSummary } from '../../components/emergency/summary
 import { UnknownAge } from '../../components/emergency/UnknownAge'
 import { Columns, Page, Screen } from '../../components/layout'
 import { RelativeHeading } from '../../components/profile/RelativeHeading'
+import { PrintButton } from '../../components/sheets/PrintButton'
 import { Text } from '../../components/ui'
 import { useNow } from '../../hooks/useNow'
 import { useHeldContent, useRelative } from '../../hooks/useVault'
@@ -79,5 +80,9 @@ function Summary({ relative }: { relative: Relative }): ReactElement {
 
 export function EmergencySummaryScreen({ route }: ScreenProps<'EmergencySummary'>): ReactElement {
   const relative = useRelative(route.params.profileId)
-  return <Screen title={t('emergency.title')}>{relative && <Summary relative={relative} />}</Screen>
+  return (
+    <Screen title={t('emergency.title')} right={<PrintButton relative={relative} />}>
+      {relative && <Summary relative={relative} />}
+    </Screen>
+  )
 }

@@ -8,9 +8,9 @@ const SHEET_STYLE = `
 .sheet .disclaimer { margin-top: 6pt; page-break-before: avoid }
 .about { flex: none; padding-left: 16pt; text-align: right }
 .about strong { font-size: 14pt; line-height: 24pt; color: #14695f }
-.block { margin-top: 8pt; font-size: 10pt; line-height: 1.2 }
+.block { margin-top: 7pt; font-size: 10pt; line-height: 1.2 }
 .block h3 { padding-bottom: 2pt; font-size: 11pt; color: #14695f; page-break-after: avoid }
-.block td { padding: 2pt 6pt 2pt 0 }
+.block td { padding: 1pt 6pt 1.5pt 0 }
 .block td:first-child { font-weight: bold }
 .block thead th { padding: 1pt 6pt 1pt 0; font-size: 8pt; color: #425956 }
 .block .gap { margin: 2pt 0 }

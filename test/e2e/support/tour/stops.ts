@@ -145,6 +145,7 @@ export const FAMILY_TOUR: Stop[] = [
     ['search', /^Search/, ['search results', search('harbor')]],
     ['edit profile', 'Edit profile', ['delete profile', 'Delete profile']],
     ['recently deleted', 'Recently deleted'],
+    ['print', 'Print'],
     ['export', 'Export', ['export, refused', 'Export'], ['export ready', (phone) => exportWith(phone, 'harbor42x')]],
     ['upcoming', /^Calendar,/,
       ['past', tap('radio', 'Past')],
