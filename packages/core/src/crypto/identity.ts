@@ -11,6 +11,8 @@ export interface Identity {
   loginToken: string
   /** Under the wrapping key, which never leaves the device. */
   wrapper: Sealer
+  /** A secret that never leaves the device, to derive ids from. */
+  idSalt: string
 }
 
 /** Splits a secret into a token that the server may see and a key that it may not. */
@@ -22,5 +24,6 @@ export function splitSecret(cipher: Cipher, secret: Uint8Array, purpose: string)
 
 export function identityOf(cipher: Cipher, rootSecret: Uint8Array): Identity {
   const { token, sealer } = splitSecret(cipher, rootSecret, 'account')
-  return { accountId: accountIdOf(token), loginToken: token, wrapper: sealer }
+  const idSalt = splitSecret(cipher, rootSecret, 'ids').token
+  return { accountId: accountIdOf(token), loginToken: token, wrapper: sealer, idSalt }
 }

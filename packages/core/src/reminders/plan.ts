@@ -23,6 +23,7 @@ export interface ReminderFacts {
   /** The phone's. */
   timeZone: string
   accountId: string
+  idSalt: string
   sections: DatedSection[]
   settings: ReminderChoices & Pick<Settings, 'namesInReminders'>
   words: ReminderWords
@@ -64,9 +65,9 @@ function soonestFirst(first: Candidate, second: Candidate): number {
 
 const visitPrefixOf = memoize((occurrence: Occurrence) => occurrenceId('reminder', occurrence))
 
-/** The system keeps ids in the clear, so those of every sort look alike. */
-function idOf(entry: DatedEntry, at: number): string {
-  const prefix = entry.sort === 'visit' ? visitPrefixOf(entry.occurrence) : deriveId('reminder', entry.key)
+/** The system keeps ids in the clear, so they are salted, and those of every sort look alike. */
+function idOf(entry: DatedEntry, at: number, { idSalt }: ReminderFacts): string {
+  const prefix = entry.sort === 'visit' ? visitPrefixOf(entry.occurrence) : deriveId('reminder', idSalt, entry.key)
   return `${prefix}-${at.toString(36)}`
 }
 
@@ -75,7 +76,7 @@ function reminderAt(at: number, { entry, startAt }: RingTimes, facts: ReminderFa
   const named = facts.settings.namesInReminders
   const about = { profileId: relative.id, sectionId: section.id, sort, seriesId, itemId: item.id, originalDate }
   return {
-    id: idOf(entry, at),
+    id: idOf(entry, at, facts),
     at,
     title: named ? namedTitleOf(entry, facts.words) : privateTitleOf(sort, facts.words),
     line: { ...about, startAt, at, named, fate: at > facts.now ? 'awaited' : undefined },

@@ -49,6 +49,7 @@ export function createReminders({ vault, notifier, clock, words }: ReminderServi
       now,
       timeZone: clock.timeZone(),
       accountId: vault.accountId,
+      idSalt: vault.idSalt,
       sections: ringingSections(state),
       settings: state.settings,
       words,

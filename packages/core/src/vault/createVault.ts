@@ -63,6 +63,7 @@ export function createVault(replica: Replica): Vault {
   const vault: Vault = {
     account: createAccount(replica, sync),
     accountId: replica.identity.accountId,
+    idSalt: replica.identity.idSalt,
     history,
     recentlyDeleted: createRecentlyDeleted(replica, thenSync),
     store: replica.store,

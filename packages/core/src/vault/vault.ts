@@ -13,6 +13,8 @@ import type { RecentlyDeleted } from './deleted/recentlyDeleted'
 export interface Vault {
   readonly account: Account
   readonly accountId: string
+  /** Mix it into an id that the system keeps in the clear, so that nobody can confirm a guess at what the id stands for. */
+  readonly idSalt: string
   readonly history: History
   readonly recentlyDeleted: RecentlyDeleted
   readonly store: Pick<StoreApi<VaultState>, 'getState' | 'getInitialState' | 'subscribe'>

@@ -1,3 +1,4 @@
+import { deriveId } from '@tendfold/api'
 import { findOccurrence, rideEdit } from '@tendfold/core/calendar'
 import { KINDS } from '@tendfold/core/items'
 import { datedSections, findEntry, progressEdit, takeEdit } from '@tendfold/core/schedule'
@@ -50,6 +51,8 @@ describe('by default', () => {
     const ids = [await add(phone, 'task', chore({ day: '2027-03-02' })), await add(phone, 'bill', bill('2027-03-15'))]
     expect(phone.notifier.waiting.map(({ title }) => title)).toEqual(['Something is due', 'Something is due'])
     expect(JSON.stringify(phone.notifier.waiting)).not.toMatch(new RegExp(['bill', 'task', ...ids].join('|')))
+    // A record's id is stored in the clear, so it must not be enough to confirm a guessed date.
+    expect(phone.notifier.waiting[1]!.id).not.toContain(deriveId('reminder', `${ids[1]}/2027-03-15`))
     await phone.set({ namesInReminders: true })
     expect(phone.notifier.waiting.map(({ title }) => title)).toEqual(['Bins out – Ruth', 'Harbor Electric – Ruth'])
   })
