@@ -14,6 +14,8 @@ const lineSchema = z.object({
   /** When the user expects the entry: the start that it was set for, or a later one that it has moved to. */
   startAt: z.number(),
   at: z.number(),
+  /** See `RingTime`. It is the same in whatever zone the phone is. */
+  unadjustedAt: z.number().optional(),
   /** Its title names the item and the relative. */
   named: z.boolean(),
   /** `awaited` until a pass finds it gone from the system, and then `dropped` if the phone may have been off for it. */

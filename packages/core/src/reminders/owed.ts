@@ -13,17 +13,20 @@ export function earlierByEntry(ledger: Ledger, waiting: Pick<ReadonlySet<string>
   return groupBy(earlier, keyOf)
 }
 
+function isSetFor(line: LedgerLine, { at, unadjustedAt }: RingTime): boolean {
+  return line.at === at || (line.unadjustedAt ?? line.at) === unadjustedAt
+}
+
 /** When an entry has yet to ring, given what was set for it before. A time that is not after `now` means at once. */
 export function timesOwed({ startAt, times }: RingTimes, earlier: Earlier[], now: number): number[] {
   const rung = earlier.filter((line) => line.hasRung)
   const waiting = earlier.filter((line) => line.isWaiting)
-  const isAmong = (lines: Earlier[], at: number): boolean => lines.some((line) => line.at === at)
 
   // Adjusting the time of a reminder that was already set, as after a journey, must neither repeat it nor lose it.
-  function stillAhead({ at, unadjustedAt }: RingTime): number[] {
-    if (isAmong(rung, at) || isAmong(rung, unadjustedAt)) return []
-    if (at > now) return [at]
-    return unadjustedAt > now && isAmong(waiting, unadjustedAt) ? [unadjustedAt] : []
+  function stillAhead(time: RingTime): number[] {
+    if (rung.some((line) => isSetFor(line, time))) return []
+    if (time.at > now) return [time.at]
+    return waiting.flatMap((line) => (line.at > now && isSetFor(line, time) ? line.at : []))
   }
   const ahead = [...new Set(times.flatMap(stillAhead))]
 
@@ -33,7 +36,8 @@ export function timesOwed({ startAt, times }: RingTimes, earlier: Earlier[], now
 
   // Of those that fell due while the phone was off, the last stands for them all.
   const dropped = earlier.filter(
-    ({ fate, at }) => fate === 'dropped' && times.some((time) => time.at === at) && rung.every((line) => line.at < at)
+    (line) =>
+      line.fate === 'dropped' && times.some((time) => isSetFor(line, time)) && rung.every(({ at }) => at < line.at)
   )
   if (dropped.length > 0) return [Math.max(...dropped.map((line) => line.at)), ...ahead]
   if (ahead.length > 0) return ahead

@@ -71,15 +71,17 @@ function idOf(entry: DatedEntry, at: number, { idSalt }: ReminderFacts): string 
   return `${prefix}-${at.toString(36)}`
 }
 
-function reminderAt(at: number, { entry, startAt }: RingTimes, facts: ReminderFacts): PlannedReminder {
+function reminderAt(at: number, { entry, startAt, times }: RingTimes, facts: ReminderFacts): PlannedReminder {
   const { relative, section, sort, seriesId, item, originalDate } = entry
   const named = facts.settings.namesInReminders
   const about = { profileId: relative.id, sectionId: section.id, sort, seriesId, itemId: item.id, originalDate }
+  const id = idOf(entry, at, facts)
+  const unadjustedAt = (times.find((time) => time.at === at) ?? facts.ledger.get(id))?.unadjustedAt
   return {
-    id: idOf(entry, at, facts),
+    id,
     at,
     title: named ? namedTitleOf(entry, facts.words) : privateTitleOf(sort, facts.words),
-    line: { ...about, startAt, at, named, fate: at > facts.now ? 'awaited' : undefined },
+    line: { ...about, startAt, at, unadjustedAt, named, fate: at > facts.now ? 'awaited' : undefined },
   }
 }
 

@@ -187,3 +187,25 @@ it('a bill that has rung does not ring again when its deletion is undone', async
   await phone.save(sectionId, undo)
   expect(phone.notifier.rung).toHaveLength(1)
 })
+
+describe('a reminder with no time, when the phone changes zone on its day', () => {
+  async function travel(from: string, to: string, arrival: string) {
+    const phone = await openPhone({ timeZone: from })
+    await add(phone, 'task', chore({ day: '2027-03-03' }))
+    phone.device.now = instant(arrival)
+    phone.notifier.fireDue()
+    phone.device.timeZone = to
+    for (let pass = 0; pass < 2; pass++) await phone.watch.reconcile()
+    return { rung: phone.notifier.rung.length, waiting: waiting(phone) }
+  }
+
+  it('does not ring again', async () => {
+    expect(await travel('Asia/Tokyo', 'Europe/Paris', '2027-03-03 07:00')).toEqual({ rung: 1, waiting: [] })
+    expect(await travel('America/Denver', 'America/Los_Angeles', '2027-03-03 11:00')).toEqual({ rung: 1, waiting: [] })
+  })
+
+  it('is not lost if its time in the new zone has passed', async () => {
+    const outcome = await travel('America/Los_Angeles', 'America/Denver', '2027-03-03 11:00')
+    expect(outcome).toEqual({ rung: 0, waiting: ['03-03 12:00'] })
+  })
+})
