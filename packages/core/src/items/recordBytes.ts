@@ -11,3 +11,15 @@ export function recordBytes(payload: { type: ItemType; data: Fields }): Uint8Arr
   const { compact } = rulesOf(payload.type)
   return whole.length > MAX_RECORD_BYTES && compact ? bytesWith(compact(payload.data)) : whole
 }
+
+/** Enough for a record's author and time, and for a medication's stop with its reason. */
+const KEPT_BYTES = 2048
+
+const sizeOf = (data: Fields): number => utf8ToBytes(JSON.stringify(data)).length
+
+/** Whether a save would let other fields grow into the room that the type `keepsRoomFor` one of them. */
+export function takesKeptRoom(type: ItemType, after: Fields, before: Fields = {}): boolean {
+  const { keepsRoomFor: field } = rulesOf(type)
+  if (!field || sizeOf(after) <= MAX_RECORD_BYTES - KEPT_BYTES) return false
+  return sizeOf({ ...after, [field]: undefined }) > sizeOf({ ...before, [field]: undefined })
+}

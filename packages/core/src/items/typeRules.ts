@@ -17,6 +17,8 @@ export interface TypeRules<Data = Fields>
   isUncounted?: boolean
   /** A smaller way to store the same data, which the type's schema reads back. See `recordBytes`. */
   compact?(data: Data): Fields
+  /** The field that alone may use a record's last bytes, so that it can be set however full the rest is. */
+  keepsRoomFor?: string
   /** Whether the ids of its children derive from dates, which a `salt` must then keep from the server. */
   needsSalt?(data: Data): boolean
 }
@@ -38,7 +40,7 @@ const TYPE_RULES = {
   giving: givingRules,
   doseClock: { isUncounted: true, blank: () => ({}) },
   turn: turnRules,
-  medication: { ...rulesOfKind('medication'), deletionTrace: 'medicationDeleted' },
+  medication: { ...rulesOfKind('medication'), deletionTrace: 'medicationDeleted', keepsRoomFor: 'stops' },
   // Every cover repeats a part of the profile's, where the owner settles a dispute once for all of them.
   cover: { agrees: ({ kind }: Fields) => kind !== 'profile' },
 } as Partial<Record<ItemType, TypeRules>>

@@ -13,6 +13,7 @@ import {
   type Merged,
   type Version,
 } from '../items'
+import { takesKeptRoom } from '../items/recordBytes'
 import { inBatches } from '../pacing'
 import {
   newStamp,
@@ -77,12 +78,14 @@ async function queueItem(
   previous?: CachedRecord
 ): Promise<Written | undefined> {
   const { id, parentId, type, fields, seen, original, base } = write
-  const queue = (merged: Merged): Promise<Item> =>
-    queueMerged(replica, changes, section, { id, parentId, type, previous }, merged)
   const stamp = newStamp(replica)
   const current = previous && (await openEntry(replica, section, previous))
   if (current?.type === 'unreadable' && seen) throw new VaultError('newerFormat')
   const before = current && current.type !== 'unreadable' ? current : undefined
+  function queue(merged: Merged): Promise<Item> {
+    if (takesKeptRoom(type, merged.version.data, before?.data)) throw new VaultError('recordTooLarge')
+    return queueMerged(replica, changes, section, { id, parentId, type, previous }, merged)
+  }
   const asWritten = (data: Fields): Version => versionOf({ editedBy: stamp.by, editedAt: stamp.at, ...original, data })
   if (before?.type !== type) {
     return { before, after: await queue({ version: asWritten(salted(section, write, asStored(fields))), lost: [] }) }
