@@ -3,6 +3,7 @@ import { repeatDraftOf, repeatOf, type RepeatDraft } from '../repeats'
 import { isCalendarDay, type Day } from '../time'
 import type { Field } from './fields'
 import { doseTimesSchema, TIMES_OF_DAY, type Amounts, type DoseTimes } from './kinds/course/shape'
+import { tidyNumbers } from './kinds/readingValue'
 
 export const TIME_CHOICES = [...TIMES_OF_DAY, 'asNeeded'] as const
 export type TimeChoice = (typeof TIME_CHOICES)[number]
@@ -32,9 +33,19 @@ export const choicesIn = (times: DoseTimes | undefined): TimeChoice[] =>
 
 /** The times that have an amount. */
 export function choicesWithAmount(times: DoseTimes | undefined): TimeChoice[] {
+  return TIME_CHOICES.filter((choice) => weekOf(amountsAt(times, choice)).some(Boolean))
+}
+
+/** From Sunday on. Null on a day when none is taken at that time, and empty if no amount was entered. */
+function weekOf(amounts: Amounts | undefined): (string | null)[] {
+  return amounts?.byWeekday ?? Array<string | null>(7).fill(amounts ? (amounts.amount ?? '') : null)
+}
+
+/** The times at which, on any weekday, the former dose had an amount and the next is taken without one. */
+export function droppedAmounts(former: DoseTimes | undefined, next: DoseTimes | undefined): TimeChoice[] {
   return TIME_CHOICES.filter((choice) => {
-    const { amount, byWeekday = [amount] } = amountsAt(times, choice) ?? {}
-    return byWeekday.some(Boolean)
+    const before = weekOf(amountsAt(former, choice))
+    return weekOf(amountsAt(next, choice)).some((amount, weekday) => amount === '' && before[weekday])
   })
 }
 
@@ -92,12 +103,12 @@ export const MAX_AMOUNT_LENGTH = 60
  * still be listed to be given.
  */
 export function amountProblem(typed: string): 'tooLong' | 'zero' | 'unreadable' | undefined {
-  const text = typed.trim()
-  if (text === '') return undefined
-  if (text.length > MAX_AMOUNT_LENGTH) return 'tooLong'
-  if (/^0+([.,]0+)?\s*\p{L}*$/u.test(text)) return 'zero'
+  if (typed.trim() === '') return undefined
+  if (typed.trim().length > MAX_AMOUNT_LENGTH) return 'tooLong'
+  const text = tidyNumbers(typed)
+  if (/^(0*[.,])?0+ ?\p{L}*\.?$/u.test(text)) return 'zero'
   const isUnfinishedFraction = /^\/|\/\s*0*$|\d\/0+(?![.,\d])/.test(text)
-  return /^[-−]/.test(text) || isUnfinishedFraction || !/[\p{L}\p{N}]/u.test(text) ? 'unreadable' : undefined
+  return /^[\p{Pd}−]/u.test(text) || isUnfinishedFraction || !/[\p{L}\p{N}]/u.test(text) ? 'unreadable' : undefined
 }
 
 export const timesField: Field<z.ZodOptional<typeof doseTimesSchema>, TimesDraft> & { choices: typeof TIME_CHOICES } = {

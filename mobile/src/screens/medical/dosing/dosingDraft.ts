@@ -1,6 +1,5 @@
 import {
-  choicesIn,
-  choicesWithAmount,
+  droppedAmounts,
   timesDraftOf,
   timesOf,
   timingOf,
@@ -55,9 +54,7 @@ export function dosingProblems({ dose, times }: DosingDraft): Problems {
 
 /** An amount is optional, but one that was there before must not be dropped by an oversight. */
 export async function agreeOnAmounts(former: Dosing, { times }: Dosing): Promise<boolean> {
-  const dropped = choicesWithAmount(former.times).filter(
-    (choice) => choicesIn(times).includes(choice) && !choicesWithAmount(times).includes(choice)
-  )
+  const dropped = droppedAmounts(former.times, times)
   if (dropped.length === 0) return true
   return confirm({
     title: t('dosing.noAmount.title'),

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest'
-import { amountProblem, timesDraftOf, timesOf, toggleChoice, withChoices } from '..'
+import { amountProblem, droppedAmounts, timesDraftOf, timesOf, toggleChoice, withChoices } from '..'
 
 const byWeekday = [null, '1', '½', '1', '½', '1', '']
 const repeat = { rule: 'FREQ=DAILY;INTERVAL=2', from: '2027-01-03' }
@@ -50,7 +50,24 @@ it.each([
   ['1/', 'unreadable'],
   ['1/0 tablet', 'unreadable'],
   ['?', 'unreadable'],
+  ['０', 'zero'],
+  ['٠', 'zero'],
+  ['.0 ml', 'zero'],
+  ['0 tabs.', 'zero'],
+  ['–1', 'unreadable'],
+  ['\u200e-½', 'unreadable'],
+  ['1⁄', 'unreadable'],
   ['x'.repeat(61), 'tooLong'],
 ])('refuses the amount "%s"', (amount, problem) => {
   expect(amountProblem(amount)).toBe(problem)
+})
+
+it('notices an amount that a new dose leaves out, also on a single weekday', () => {
+  const evening = (amounts: object) => ({ at: { evening: amounts } })
+  const dropped = (former: object, next: object) => droppedAmounts(evening(former), evening(next))
+  expect(dropped({ amount: '½' }, {})).toEqual(['evening'])
+  expect(dropped({ byWeekday }, { byWeekday: [null, '1', '', '1', '½', '1', ''] })).toEqual(['evening'])
+  expect(dropped({ amount: '1' }, { byWeekday })).toEqual(['evening'])
+  expect(dropped({ byWeekday }, { byWeekday })).toEqual([])
+  expect(droppedAmounts(evening({ amount: '1' }), { at: { morning: {} } })).toEqual([])
 })

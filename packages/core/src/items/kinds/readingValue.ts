@@ -9,7 +9,7 @@ export type ParsedValue = { value: string; problem?: undefined } | { value?: und
 const DECIMALS_OF_FRACTIONS: Record<string, string> = { '1/4': '25', '1/2': '5', '3/4': '75' }
 
 /** Plain digits and single spaces, without the unit if that was typed after the number. */
-function tidy(typed: string, unit = ''): string {
+export function tidyNumbers(typed: string, unit = ''): string {
   const plainOf = (text: string): string =>
     withPlainNumbers(withoutInvisible(text).normalize('NFKC')).toLowerCase().trim()
   // Normalizing spells ½ as 1⁄2, so without the space 98½ would become 981⁄2.
@@ -24,7 +24,7 @@ function tidy(typed: string, unit = ''): string {
 
 /** Reads "98.6", "98,6", "½" and "150 1/2". */
 export function parseNumber(typed: string, unit?: string): ParsedValue {
-  const text = tidy(typed, unit)
+  const text = tidyNumbers(typed, unit)
   // "1,200" is twelve hundred to some people and 1.2 to others.
   if (/^[1-9]\d{0,2},\d{3}$/.test(text)) return { problem: 'ambiguousComma' }
   if (/^\d+$/.test(text)) return { value: text }
@@ -34,11 +34,11 @@ export function parseNumber(typed: string, unit?: string): ParsedValue {
 
 /** Reads "120/80", "120 / 80" and "120 over 80", which is what dictation writes. */
 export function parsePressure(typed: string): ParsedValue {
-  const value = tidy(typed, 'mmHg').replace(' over ', '/')
+  const value = tidyNumbers(typed, 'mmHg').replace(' over ', '/')
   return /^\d{1,3}\/\d{1,3}$/.test(value) ? { value } : { problem: 'badPressure' }
 }
 
 export function parsePulse(typed: string): ParsedValue {
-  const value = tidy(typed, 'bpm')
+  const value = tidyNumbers(typed, 'bpm')
   return /^\d{1,3}$/.test(value) ? { value } : { problem: 'badPulse' }
 }
