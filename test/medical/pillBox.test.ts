@@ -1,4 +1,4 @@
-import { changeDose, countItems, doseDayOf, firstCourse, stopCourse } from '@tendfold/core/items'
+import { changeDose, countItems, doseDayOf, firstCourse, ownWordsIn, stopCourse } from '@tendfold/core/items'
 import * as box from '@tendfold/core/pillBox'
 import { saveDoseReminders } from '@tendfold/core/reminders'
 import { comingUp, familyUpcoming } from '@tendfold/core/schedule'
@@ -112,6 +112,14 @@ describe('a record of giving', () => {
     await maria.save(box.takenEdit(record, record.data.medicines[1]!, false))
     for (const { phone } of [ann, maria, ann]) await phone.sync()
     expect(box.takenIn(ann.at('evening').records[0]!)).toMatchObject([{ name: 'C' }])
+  })
+
+  it('leaves no list of medicines with someone who loses the log before it is sent', async () => {
+    const { maria, add } = await log()
+    await add('Donepezil', EVENING)
+    const kept = ownWordsIn(await maria.give('evening'))
+    expect(kept).toMatchObject({ day: MONDAY, time: 'evening' })
+    expect(JSON.stringify(kept)).not.toMatch(/Donepezil|5 mg/)
   })
 
   it('counts 12:30 AM with the evening before', async () => {

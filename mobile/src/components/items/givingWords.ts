@@ -15,7 +15,8 @@ export const wordMedicine = ({ name, dose }: GivenMedicine): string => [name, do
 
 /** "Morning medications", or the name of a medicine that is taken as needed. */
 export function nameGiving({ time, medicines = [] }: GivingFields): string {
-  if (time && time !== 'asNeeded') return t('pillBox.record.name', { time: wordTimeChoice(time) })
+  if (time && (time !== 'asNeeded' || medicines.length === 0))
+    return t('pillBox.record.name', { time: wordTimeChoice(time) })
   return listWords(medicines.map(wordMedicine))
 }
 

@@ -4,8 +4,8 @@ import { KINDS, fieldsOf, isKindItem } from './kinds'
 
 /** Secrets, and what the app fills in from the rest of the section. */
 const WITHHELD_TYPES: FieldType[] = ['secret', 'contact', 'account', 'doses', 'internal']
-/** A file's key, and the salt of an appointment's ids. */
-const WITHHELD_NAMES = ['key', 'salt']
+/** A file's key, the salt of an appointment's ids, and what a record of giving copies from the medications. */
+const WITHHELD_NAMES = ['key', 'salt', 'medicines']
 
 /** A day with its time and repeat is one value, as is a list of plain values. */
 function hasParts(value: unknown): value is object {
