@@ -15,11 +15,15 @@ import { ConflictFlag } from './ConflictFlag'
 export function MedicationSummary({ item, state, day, isDisputed, hasConflictCopy }: MedicationLine): ReactElement {
   const { period, planned, startsOn, lastDay, stop } = takenOn(item.data, day)
   const until = lastDay && t('emergency.until', { day: formatDay(lastDay, 'medium') })
+  // Today's earlier times still have the dose before this one.
+  const since = state === 'taken' && period.from === day && period.fromTime && wordSpan(period, day)
   const changes = planned.map((next) => t('emergency.planned', { from: wordSpan(next, day), dose: wordDosing(next) }))
   return (
     <Row
       title={wordTitle(item, day)}
-      subtitle={[joinParts(wordRegimen(period), item.data.purpose, until), ...changes].filter(Boolean).join('\n')}
+      subtitle={[joinParts(wordRegimen(period), item.data.purpose, until), since, ...changes]
+        .filter(Boolean)
+        .join('\n')}
       chevron={false}
       onPress={useOpenItem(item)}
     >

@@ -1,7 +1,6 @@
-import { change, doseDayOf, isReady } from '@tendfold/core/items'
-import { untoldDoubles, type Compartment } from '@tendfold/core/pillBox'
-import { wallClockAt } from '@tendfold/core/time'
-import type { Relative, VaultState } from '@tendfold/core/vault'
+import { change } from '@tendfold/core/items'
+import { doubleDosesIn, type Compartment } from '@tendfold/core/pillBox'
+import type { Relative } from '@tendfold/core/vault'
 import { useEffect } from 'react'
 import { useServices } from '../../hooks/useServices'
 import { useVault } from '../../hooks/useVault'
@@ -17,7 +16,7 @@ import { showDoses } from './showDoses'
  */
 export function useDoubleDoseAlert(): void {
   const vault = useVault()
-  const { clock } = useServices()
+  const { clock, lifecycle } = useServices()
 
   useEffect(() => {
     const told = new Set<string>()
@@ -34,23 +33,24 @@ export function useDoubleDoseAlert(): void {
       if (isWanted) showDoses(id, day)
     }
 
-    function check({ relatives, contents }: VaultState, before?: VaultState): void {
-      for (const relative of relatives) {
-        const section = relative.sections.medical
-        const content = section && contents[section.id]
-        if (!section || !content || !isReady(content) || content === before?.contents[section.id]) continue
-        const today = doseDayOf(wallClockAt(clock.now(), relative.timeZone))
-        for (const { compartment, own } of untoldDoubles(content, vault.accountId, today)) {
-          if (own.every(({ id }) => told.has(id))) continue
-          for (const { id } of own) told.add(id)
-          void tell(relative, compartment)
-          const marks = own.map((record) => change(record, { recordedTwice: true }))
-          if (section.role !== 'viewer') void attempt(vault.save(section.id, marks))
-        }
+    function check(): void {
+      // In the background nobody would see the question, and the mark would stop the notification that tells them.
+      if (lifecycle.current() !== 'active') return
+      const doubles = doubleDosesIn(vault.store.getState(), vault.accountId, clock.now())
+      for (const { relative, section, compartment, own } of doubles) {
+        if (own.every(({ id }) => told.has(id))) continue
+        for (const { id } of own) told.add(id)
+        void tell(relative, compartment)
+        const marks = own.map((record) => change(record, { recordedTwice: true }))
+        if (section.role !== 'viewer') void attempt(vault.save(section.id, marks))
       }
     }
 
-    check(vault.store.getState())
-    return vault.store.subscribe(check)
-  }, [vault, clock])
+    check()
+    const stops = [
+      lifecycle.onChange(check),
+      vault.store.subscribe(({ contents }, before) => contents !== before.contents && check()),
+    ]
+    return () => stops.forEach((stop) => stop())
+  }, [vault, clock, lifecycle])
 }

@@ -3,6 +3,7 @@ import type { Clock, Notifier } from '../device'
 import { recordNewsIn, type RecordNews } from '../history'
 import { recognize } from '../items'
 import { newsRulesOf } from '../items/newsRules'
+import { doubleDosesIn, type DoubleDose } from '../pillBox'
 import { DAY_MS } from '../time'
 import type { Vault } from '../vault'
 import { upsetsVisitBetween } from './visitChanges'
@@ -13,10 +14,17 @@ export const CHANGE_ALERT_ID = 'what-changed'
 const VISITS_AHEAD_MS = 7 * DAY_MS
 const MEMORY = 'changeAlert'
 
-/** The last notification: the journal entries that it told of, and whether it named anyone. */
+/** The last notification: the journal entries and records of giving that it told of, and whether it named anyone. */
 const shownSchema = z
-  .object({ entryIds: z.array(z.number()), named: z.boolean() })
+  .object({ entryIds: z.array(z.union([z.number(), z.string()])), named: z.boolean() })
   .catch({ entryIds: [], named: false })
+
+/** One thing that the notification tells of. */
+interface Matter {
+  entryIds: (number | string)[]
+  profileId: string
+  by: { name: string }
+}
 
 export interface AlertWords {
   /** Names nobody and nothing. */
@@ -51,11 +59,29 @@ async function urgentNews({ vault, clock }: AlertServices): Promise<RecordNews[]
   })
 }
 
+async function doubleDoses({ vault, clock }: AlertServices): Promise<DoubleDose[]> {
+  const logs = vault.store.getState().relatives.flatMap(({ sections }) => sections.medical ?? [])
+  await Promise.allSettled(logs.map(({ id }) => vault.load(id, 'firstPart')))
+  return doubleDosesIn(vault.store.getState(), vault.accountId, clock.now())
+}
+
+function matterOf({ relative, compartment, own }: DoubleDose): Matter {
+  const other = compartment.doubles.find((record) => !own.includes(record))
+  return { entryIds: own.map(({ id }) => id), profileId: relative.id, by: other?.data.givenBy ?? { name: '' } }
+}
+
+async function urgentMatters(services: AlertServices): Promise<Matter[]> {
+  const [news, doubles] = await Promise.all([urgentNews(services), doubleDoses(services)])
+  // The other person's mark on their record is news of the same dose.
+  const doubled = new Set(doubles.flatMap(({ compartment }) => compartment.doubles.map(({ id }) => id)))
+  return [...news.filter(({ item }) => !doubled.has(item.id)), ...doubles.map(matterOf)]
+}
+
 /** For after a background sync. Shows one notification for all urgent changes, unless it has told of each before. */
 export async function showChangeAlert(services: AlertServices, words: AlertWords): Promise<void> {
   const { vault, notifier, clock } = services
   if (!vault.store.getState().settings.changeAlerts) return
-  const urgent = await urgentNews(services)
+  const urgent = await urgentMatters(services)
   const entryIds = urgent.flatMap((line) => line.entryIds)
   const told = new Set(shownSchema.parse(await vault.readLocal(MEMORY)).entryIds)
   if (entryIds.every((id) => told.has(id)) || (await notifier.permission()) !== 'granted') return
@@ -79,14 +105,16 @@ export async function showChangeAlert(services: AlertServices, words: AlertWords
  * Takes the notification off the screen once it is no longer allowed, or nothing that it told of is left to see. One
  * with names goes as soon as any of that has gone, since a name may have come from a section that is no longer shared.
  */
-export async function withdrawChangeAlert({ vault, notifier }: AlertServices): Promise<void> {
+export async function withdrawChangeAlert(services: AlertServices): Promise<void> {
+  const { vault, notifier } = services
   if (!(await notifier.delivered()).includes(CHANGE_ALERT_ID)) return
   if (vault.store.getState().closed) return notifier.dismiss(CHANGE_ALERT_ID)
   await vault.history.refresh()
   const { entryIds, named } = shownSchema.parse(await vault.readLocal(MEMORY))
   const { changeAlerts, namesInReminders } = vault.store.getState().settings
-  const unseen = new Set(vault.history.store.getState().unseen.flatMap((line) => line.entryIds))
-  const isUnseen = (id: number): boolean => unseen.has(id)
+  const untold = (await doubleDoses(services)).flatMap((double) => matterOf(double).entryIds)
+  const unseen = new Set([...untold, ...vault.history.store.getState().unseen.flatMap((line) => line.entryIds)])
+  const isUnseen = (id: number | string): boolean => unseen.has(id)
   const stillHolds = named ? namesInReminders && entryIds.every(isUnseen) : entryIds.some(isUnseen)
   if (!changeAlerts || !stillHolds) await notifier.dismiss(CHANGE_ALERT_ID)
 }

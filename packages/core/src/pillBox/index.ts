@@ -1,5 +1,7 @@
 export * from './clock'
 export * from './doseDates'
+export * from './doubleDoses'
 export * from './edits'
+export * from './grid'
 export * from './planned'
 export * from './records'

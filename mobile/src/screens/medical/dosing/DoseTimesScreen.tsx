@@ -1,20 +1,13 @@
 import {
-  change,
   choicesIn,
   choicesWithAmount,
   sameValue,
-  setTimes,
-  sortedItems,
-  takenOn,
   TIME_CHOICES,
   toggleChoice,
-  withChoices,
-  type Item,
-  type Period,
-  type SectionContent,
   type TimeChoice,
 } from '@tendfold/core/items'
-import { addDays, type Day } from '@tendfold/core/time'
+import { gridEdits, gridLines, type GridLine } from '@tendfold/core/pillBox'
+import type { Day } from '@tendfold/core/time'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { FormScreen, useFormField } from '../../../components/form'
@@ -29,25 +22,9 @@ import { joinParts } from '../../../i18n/format'
 import type { ScreenProps } from '../../../navigation/routes'
 import { useSaveDoses } from './useSaveDoses'
 
-interface GridLine {
-  item: Item<'medication'>
-  /** The day from which new times would hold, and the period that holds on that day. */
-  from: Day
-  period: Period
-}
-
-/** A medicine that has times changes from tomorrow. Moving today's from morning to evening could give it twice. */
-function gridLines(content: SectionContent, today: Day): GridLine[] {
-  return sortedItems(content, 'medication').flatMap((item) => {
-    const from = takenOn(item.data, today).timing === 'unset' ? today : addDays(today, 1)
-    const { state, period } = takenOn(item.data, from)
-    return state === 'stopped' ? [] : { item, from, period }
-  })
-}
-
 function GridRow({
   name,
-  line: { item, from, period },
+  line: { item, from, period, isPlanned },
   today,
 }: {
   name: string
@@ -57,6 +34,7 @@ function GridRow({
   const { value: chosen, setValue } = useFormField<TimeChoice[]>(name)
   const title = wordTitle(item, from)
   const regimen = joinParts(wordRegimen(period), (period.from ?? '') > today && wordSpan(period, today))
+  const spokenName = isPlanned ? joinParts(title, wordSpan({ from }, today)) : item.data.name
   const before = choicesIn(period.times)
   const lacksAmount = choicesWithAmount(period.times).length > 0 && chosen.some((choice) => !before.includes(choice))
 
@@ -72,7 +50,7 @@ function GridRow({
             key={choice}
             role="checkbox"
             aria-checked={chosen.includes(choice)}
-            aria-label={t('dosing.grid.cell', { name: item.data.name, time: wordTimeChoice(choice) })}
+            aria-label={t('dosing.grid.cell', { name: spokenName, time: wordTimeChoice(choice) })}
             onPress={() => setValue(toggleChoice(chosen, choice))}
             style={styles.cell}
           >
@@ -85,9 +63,11 @@ function GridRow({
       </View>
       {from > today && !sameValue(chosen, before) && (
         <View role="status" style={styles.words}>
-          <Text variant="caption" ink="attention">
-            {t('dosing.grid.fromTomorrow')}
-          </Text>
+          {!isPlanned && (
+            <Text variant="caption" ink="attention">
+              {t('dosing.grid.fromTomorrow')}
+            </Text>
+          )}
           {lacksAmount && (
             <Text variant="caption" ink="attention">
               {t('dosing.grid.noAmount')}
@@ -104,26 +84,16 @@ function TimesGrid({ open: { section, relative, content } }: { open: OpenSection
   const saveDoses = useSaveDoses(section.id)
   const [lines] = useState(() => gridLines(content, today))
 
-  function save({ rows }: { rows: TimeChoice[][] }): Promise<(() => void) | undefined> {
-    const edits = lines.flatMap(({ item, from, period: { times } }, index) => {
-      const chosen = rows[index] ?? []
-      return sameValue(chosen, choicesIn(times))
-        ? []
-        : change(item, setTimes(item.data, withChoices(times, chosen), { from }))
-    })
-    return saveDoses(edits, t('dosing.grid.saved'))
-  }
-
   return (
     <FormScreen
       title={t('dosing.grid.title')}
       initialValues={{ rows: lines.map(({ period }) => choicesIn(period.times)) }}
-      onSave={save}
+      onSave={({ rows }) => saveDoses(gridEdits(lines, rows), t('dosing.grid.saved'))}
     >
       <Text>{t(lines.length > 0 ? 'dosing.grid.intro' : 'itemLists.noneUnder.active.title')}</Text>
       <Group>
         {lines.map((line, index) => (
-          <GridRow key={line.item.id} name={`rows.${index}`} line={line} today={today} />
+          <GridRow key={index} name={`rows.${index}`} line={line} today={today} />
         ))}
       </Group>
     </FormScreen>
