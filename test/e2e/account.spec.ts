@@ -90,7 +90,7 @@ test('a third phone restores owned and shared sections with their files', async 
   const sectionId = await addRelative(brother, 'Walter')
   await brother.sync()
   const { link } = await brother.withVault(
-    (vault, id) => vault.sharing.invite(id, { name: 'Anna', role: 'viewer' }),
+    (vault, sectionId) => vault.sharing.invite('Anna', [{ sectionId, role: 'viewer' }]),
     sectionId
   )
   await phone.withVault((vault, text) => vault.sharing.accept(text), link)

@@ -79,7 +79,7 @@ test('acceptance 5: an editor ticks a task, and the owner sees it after one sync
   await startInSection(phone.page, 'Care Tasks')
   await addItem(phone.page, { Title: 'Refill lisinopril' })
   await goBack(phone.page)
-  await inviteSam(phone, { 'What they can do': 'Can edit' })
+  await inviteSam(phone, { 'What they can do in Care Tasks': 'Can edit' })
 
   const sam = await openPhone('sam')
   await button(sam.page, 'I have an invitation').click()

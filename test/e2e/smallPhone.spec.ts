@@ -1,5 +1,5 @@
 import { expect, test } from './support'
-import { button, mentioning, row } from './support/screen'
+import { button, mentioning } from './support/screen'
 import { invite } from './support/sharing'
 import { lengthenText } from './support/tour'
 
@@ -14,7 +14,7 @@ test('a long name does not push the section out of the question to stop sharing'
   await invite(phone, 'documents', 'viewer', 'Sam')
   await button(page, /^Ruth/).click()
   await button(page, 'Share').click()
-  await row(page, 'Document Vault').click()
+  await button(page, /^Document Vault/).click()
   await button(page, 'Stop sharing').click()
   const question = mentioning(page, /^Stop sharing .* Document Vault\?$/)
   expect(await question.evaluate((text) => text.scrollHeight - text.clientHeight)).toBeLessThan(2)

@@ -36,7 +36,7 @@ async function freeze(server: TestServer) {
   // A removal gives the section a second key.
   const { shareId } = await shareSection(anna, await openDevice(options), sharedId, 'viewer', 'Lee')
   await vault.sharing.remove(sharedId, [shareId])
-  const { link } = await vault.sharing.invite(sections.medical!.id, { name: 'Maya', role: 'viewer' })
+  const { link } = await vault.sharing.invite('Maya', [{ sectionId: sections.medical!.id, role: 'viewer' }])
   await syncFully(anna, sam)
 
   const directoryOn = (device: Device) => device.vault.store.getState().contents[sharedId]!

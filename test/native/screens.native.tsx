@@ -18,7 +18,7 @@ const typeQuestion = (app: App) => app.type('Add a question', 'Can she drive?')
 
 /** For a screen that no tap reaches here: the release sells no plan, and this phone has had no notice. */
 const jumpTo = (route: string) => () => navigation().navigate(route, navigation().getCurrentRoute()!.params)
-const pastPaywall = (route: string) => [...paywall, (app: App) => app.see('Share the care'), jumpTo(route)]
+const pastPaywall = (way: Step[], route: string) => [...way, (app: App) => app.see('Share the care'), jumpTo(route)]
 
 /** The way from the home screen to each route. A new route needs a line here. */
 const WAYS: Record<string, Step[]> = {
@@ -52,8 +52,9 @@ const WAYS: Record<string, Step[]> = {
   QuestionEdit: [...appointment, typeQuestion, 'Add this question', /^Correct or remove/],
   CalendarImport: [...hub, /^Calendar/, 'More', 'Import a calendar file'],
   Paywall: paywall,
-  Share: pastPaywall('Share'),
-  Invite: pastPaywall('Invite'),
+  ProfileShare: [...hub, 'Share'],
+  Share: pastPaywall(paywall, 'Share'),
+  Invite: pastPaywall([...hub, 'Share', 'Invite someone'], 'Invite'),
   AcceptInvitation: [(app) => app.system.openLink('tendfold://invite#cut')],
   WhatChanged: [jumpTo('WhatChanged')],
   EarlierVersions: [...medication, 'Edit', (app) => app.type('Notes', 'At night'), saveForm, 'Earlier versions'],

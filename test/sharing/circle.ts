@@ -8,7 +8,7 @@ import { afterAll, beforeAll } from 'vitest'
 import type { Device } from '../support/device'
 import { startServer, type TestServer } from '../support/server'
 import { openConnected, photo } from '../sync/household'
-import { shareSection } from './share'
+import { inviteToSection, shareSection } from './share'
 
 /** The real server, for the length of a test file. */
 export function serverForFile() {
@@ -63,7 +63,7 @@ export async function circle({ url }: TestServer) {
     sections,
     sectionId,
     accountOn,
-    invite: (role: MemberRole = 'viewer') => ann.vault.sharing.invite(sectionId, { name: 'Ben', role }),
+    invite: (role: MemberRole = 'viewer') => inviteToSection(ann.vault, sectionId, { name: 'Ben', role }),
     remove: (...shares: { shareId: string }[]) =>
       ann.vault.sharing.remove(
         sectionId,

@@ -24,15 +24,15 @@ test('an invitation is previewed without being used, and accepting it brings the
   const message = `Ann invited you: ${link}. Tap it, or copy this message.`
   expect(await ben.vault.sharing.preview(message)).toEqual({
     relativeName: 'Ruth',
-    sectionKind: 'financial',
-    role: 'editor',
+    sections: [{ kind: 'financial', role: 'editor' }],
+    alreadyHeld: 0,
     from: 'Ann',
   })
   await syncFully(c.ann, ben)
   expect(c.participants()).toMatchObject([{ shareId, name: 'Ben', role: 'editor', status: 'invited' }])
   expect(stateOf(ben).relatives).toEqual([])
 
-  expect(await ben.vault.sharing.accept(message)).toEqual({ profileId: c.profileId, sectionId: c.sectionId })
+  expect(await ben.vault.sharing.accept(message)).toEqual({ profileId: c.profileId, sectionIds: [c.sectionId] })
   await c.setPassword(ben, 'from Ben')
   await syncFully(ben, c.ann)
   expect(c.accountOn(c.ann).data.password).toBe('from Ben')

@@ -17,7 +17,7 @@ test('a viewer changes nothing until they are made an editor, who still cannot d
   const calls = [
     ben.vault.save(c.sectionId, [{ op: 'delete', item: c.accountOn(ben) }]),
     ben.vault.deleteProfile(c.profileId),
-    ben.vault.sharing.invite(c.sectionId, { name: 'Cy', role: 'viewer' }),
+    ben.vault.sharing.invite('Cy', [{ sectionId: c.sectionId, role: 'viewer' }]),
     ben.vault.sharing.remove(c.sectionId, [ben.shareId]),
   ]
   expect(await Promise.all(calls.map(refusalOf))).toEqual(Array(4).fill('viewOnly'))

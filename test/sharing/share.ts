@@ -1,6 +1,15 @@
 import type { MemberRole } from '@tendfold/api'
 import type { Vault } from '@tendfold/core/vault'
 
+export async function inviteToSection(
+  vault: Vault,
+  sectionId: string,
+  { name, role }: { name: string; role: MemberRole }
+) {
+  const { shareIds, link } = await vault.sharing.invite(name, [{ sectionId, role }])
+  return { shareId: shareIds[0]!, link }
+}
+
 /** Invites the member to one of the owner's sections, and leaves both phones in step. */
 export async function shareSection(
   owner: { vault: Vault },
@@ -9,7 +18,7 @@ export async function shareSection(
   role: MemberRole = 'viewer',
   name = 'Ben'
 ) {
-  const invitation = await owner.vault.sharing.invite(sectionId, { name, role })
+  const invitation = await inviteToSection(owner.vault, sectionId, { name, role })
   await member.vault.sharing.accept(invitation.link)
   await owner.vault.sync()
   return invitation

@@ -1,5 +1,6 @@
 import { MAX_BATCH_CHARS, type MemberRole } from '@tendfold/api'
 import type { Item, ItemType } from '@tendfold/core/items'
+import { inviteToSection } from '../sharing/share'
 import { changeOf, dataWith, EDITED_TYPES, FIELDS, textIn, textsOf } from './fields'
 import type { Invited } from './ledger'
 import type { Phone } from './phone'
@@ -96,7 +97,7 @@ export async function join({ dice, ledger, owners, sectionId }: World, member: P
   let invited = ledger.invited.find((each) => each.member === member && !each.ended)
   if (!invited) {
     const [owner, role] = first ? [owners[0], first] : [dice.pick(owners)!, dice.pick(['editor', 'viewer'] as const)!]
-    invited = { member, roles: [role], ...(await owner.vault.sharing.invite(sectionId, { name: member.name, role })) }
+    invited = { member, roles: [role], ...(await inviteToSection(owner.vault, sectionId, { name: member.name, role })) }
     ledger.invited.push(invited)
   }
   if (invited.accepted) return

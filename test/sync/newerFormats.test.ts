@@ -63,7 +63,7 @@ test('a newer recovery code is not called mistyped', async () => {
 
 test('a newer invitation is not claimed', async () => {
   const { vault, network } = await openConnected(server.url)
-  const body = Buffer.concat([Buffer.of(2, 4), Buffer.from('host'), Buffer.alloc(20, 7)])
+  const body = Buffer.concat([Buffer.of(3, 4), Buffer.from('host'), Buffer.alloc(20, 7)])
   const code = base32crockford.encode(Buffer.concat([body, createHash('sha256').update(body).digest()], 30))
   await expect(vault.sharing.accept(`tendfold://invite#${code}`)).rejects.toMatchObject(NEWER)
   expect(network.requests.filter((request) => request.includes('invitations'))).toEqual([])

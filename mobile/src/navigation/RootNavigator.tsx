@@ -43,6 +43,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen'
 import { AcceptInvitationScreen } from '../screens/sharing/AcceptInvitationScreen'
 import { InviteScreen } from '../screens/sharing/InviteScreen'
 import { NoticesScreen } from '../screens/sharing/NoticesScreen'
+import { ProfileShareScreen } from '../screens/sharing/ProfileShareScreen'
 import { ShareScreen } from '../screens/sharing/ShareScreen'
 import { navigationRef, type Routes } from './routes'
 import { SectionTabs } from './SectionTabs'
@@ -88,6 +89,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Viewer" component={ViewerScreen} />
           <Stack.Screen name="Preview" component={PreviewScreen} />
         </Stack.Group>
+        <Stack.Screen name="ProfileShare" component={ProfileShareScreen} />
         <Stack.Screen name="Share" component={ShareScreen} />
         <Stack.Screen name="AcceptInvitation" component={AcceptInvitationScreen} />
         <Stack.Screen name="Notices" component={NoticesScreen} />

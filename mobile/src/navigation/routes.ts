@@ -54,8 +54,10 @@ export type Routes = {
   Preview: undefined
   Scan: undefined
 
+  ProfileShare: { profileId: string }
   Share: { sectionId: string }
-  Invite: { sectionId: string }
+  /** `section` is the one that the user came from, which starts ticked. */
+  Invite: { profileId: string; section?: SectionKind }
   /** The invitation itself is a secret, so it waits in `invitationStore`. */
   AcceptInvitation: undefined
   Notices: undefined
@@ -66,11 +68,14 @@ export type Routes = {
   Settings: undefined
   ManagePlan: undefined
   /** Once the user has a plan, the Paywall gives way to the screen `next`, or closes if there is no `next`. */
-  Paywall: { next: 'Share' | 'Invite'; sectionId: string } | undefined
+  Paywall: PaidRoute | undefined
   RecoveryCode: undefined
   Restore: undefined
   EraseAccount: undefined
 }
+
+/** A screen that needs the plan, with its parameters. */
+export type PaidRoute = ({ next: 'Share' } & Routes['Share']) | ({ next: 'Invite' } & Routes['Invite'])
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>
 

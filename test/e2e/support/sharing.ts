@@ -5,9 +5,10 @@ import type { Phone } from './phone'
 /** Invites Sam to a section of the owner's first relative. */
 export function invite(owner: Phone, kind: SectionKind, role: MemberRole = 'viewer', name = 'Sam') {
   return owner.withVault(
-    async (vault, { kind, ...invitee }) => {
+    async (vault, { kind, role, name }) => {
       const sectionId = vault.store.getState().relatives[0]!.sections[kind]!.id
-      return { sectionId, ...(await vault.sharing.invite(sectionId, invitee)) }
+      const { shareIds, link } = await vault.sharing.invite(name, [{ sectionId, role }])
+      return { sectionId, shareId: shareIds[0]!, link }
     },
     { kind, role, name }
   )

@@ -1,15 +1,15 @@
 import { VaultError, type InvitationPreview } from '@tendfold/core/vault'
 import { useEffect, useState, type ReactElement } from 'react'
-import { SECTION_ICONS } from '../../constants/sections'
 import { useOwnName } from '../../hooks/useOwnName'
 import { useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { describeError } from '../../i18n/describeError'
+import { joinParts } from '../../i18n/format'
 import { useAppNavigation } from '../../navigation/routes'
 import { dropInvitation, holdInvitation, useInvitationStore } from '../../stores/invitationStore'
 import { toast } from '../overlays'
 import { Blank, Button, Group, Loading, Row } from '../ui'
-import { ROLE_ICONS, sectionTitle } from './words'
+import { sectionRow, sectionTitle } from './words'
 
 type Step =
   | { name: 'checking' }
@@ -18,6 +18,10 @@ type Step =
 
 function isWorthRetrying(error: unknown): boolean {
   return !(error instanceof VaultError) || error.code === 'offline' || error.code === 'storageFailed'
+}
+
+function titleOf({ relativeName, sections }: InvitationPreview): string {
+  return sectionTitle(relativeName, ...sections.map(({ kind }) => kind))
 }
 
 /** Shows what an invitation is for, and claims it only once the user accepts. */
@@ -45,12 +49,12 @@ export function InvitationReview({ text }: { text: string }): ReactElement {
   }
 
   async function accept(preview: InvitationPreview): Promise<void> {
-    if (preview.role === 'editor' && !(await ownName())) return
+    if (preview.sections.some(({ role }) => role === 'editor') && !(await ownName())) return
     setStep({ name: 'joining', preview })
     try {
       const { profileId } = await sharing.accept(text)
       if (isShowing()) showHub(profileId)
-      else toast(t('invitation.joined', { section: sectionTitle(preview.relativeName, preview.sectionKind) }))
+      else toast(t('invitation.joined', { section: titleOf(preview), count: preview.sections.length }))
     } catch (error) {
       if (!isShowing()) toast(describeError(error))
       setStep({ name: 'failed', error, retry: () => accept(preview) })
@@ -67,18 +71,23 @@ export function InvitationReview({ text }: { text: string }): ReactElement {
     )
   }
 
-  const { relativeName, sectionKind, role, from } = step.preview
-  const section = sectionTitle(relativeName, sectionKind)
+  const { sections, alreadyHeld, from } = step.preview
+  const section = titleOf(step.preview)
   if (step.name === 'joining') return <Loading label={t('invitation.joining', { section })} />
   return (
     <Blank
-      icon={SECTION_ICONS[sectionKind]}
-      tone={sectionKind}
+      icon="mail"
       title={section}
       message={from ? t('invitation.from', { name: from }) : t('invitation.fromSomeone')}
     >
-      <Group>
-        <Row icon={ROLE_ICONS[role]} title={t(`roles.${role}`)} subtitle={t(`invitation.roleHint.${role}`)} />
+      <Group footnote={alreadyHeld > 0 ? t('invitation.alreadyHeld', { count: alreadyHeld }) : undefined}>
+        {sections.map(({ kind, role }) => (
+          <Row
+            key={kind}
+            {...sectionRow({ kind })}
+            subtitle={joinParts(t(`roles.${role}`), t(`invitation.roleHint.${role}`))}
+          />
+        ))}
       </Group>
       <Button label={t('invitation.accept')} onPress={() => accept(step.preview)} />
       <Button look="outlined" label={t('common.notNow')} onPress={navigation.goBack} />

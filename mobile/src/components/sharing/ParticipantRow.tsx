@@ -1,60 +1,31 @@
 import type { Participant } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { ActivityIndicator } from 'react-native'
-import { useColors, type ToneName } from '../../constants/theme'
-import { useNow } from '../../hooks/useNow'
-import { useServices } from '../../hooks/useServices'
-import { useVault, useVaultState, type OpenSection } from '../../hooks/useVault'
+import { useColors } from '../../constants/theme'
+import { useVault, type OpenSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
-import { choose, type Choice } from '../overlays'
+import { choose } from '../overlays'
 import { Avatar, Badge, Row } from '../ui'
-import { sendInvitation } from './sending'
+import { STANDING_TONES, useStandingOf } from './standing'
 import { useIsOffline } from './useIsOffline'
-import { useMayInvite } from './useMayInvite'
+import { useSendChoices } from './useSendChoices'
 import { useSharingChange } from './useSharingChange'
-import { ROLE_ICONS, sectionTitle } from './words'
-
-type Standing = Participant['status'] | 'unsent' | 'expired'
-
-const TONES: Record<Standing, ToneName> = {
-  accepted: 'primary',
-  invited: 'neutral',
-  unsent: 'attention',
-  expired: 'attention',
-}
-
-function standingOf({ status, expiresAt }: Participant, isUnsent: boolean, now: number): Standing {
-  if (status !== 'invited') return status
-  if (expiresAt <= now) return 'expired'
-  return isUnsent ? 'unsent' : 'invited'
-}
+import { ROLE_ICONS } from './words'
 
 export function ParticipantRow({ participant, open }: { participant: Participant; open: OpenSection }): ReactElement {
   const { shareId, name, role } = participant
-  const { id: sectionId, kind } = open.section
+  const sectionId = open.section.id
   const vault = useVault()
-  const { outside } = useServices()
   const { primary } = useColors()
   const { busy, run, end } = useSharingChange()
   const isOffline = useIsOffline()
-  const mayInvite = useMayInvite()
-  const kept = useVaultState((state) => state.settings.invitations[shareId])
-  const standing = standingOf(participant, kept?.sent === false, useNow())
+  const sendChoices = useSendChoices(open.relative.displayName)
+  const standing = useStandingOf()(participant)
 
   async function showActions(): Promise<void> {
     const otherRole = role === 'editor' ? 'viewer' : 'editor'
     const ending = standing === 'accepted' ? 'remove' : 'withdraw'
-    const actions: Choice<() => Promise<void>>[] = []
-    if (kept && (standing === 'invited' || standing === 'unsent')) {
-      const section = sectionTitle(open.relative.displayName, kind)
-      actions.push({
-        title: t(kept.sent ? 'sharing.sendAgain' : 'sharing.send'),
-        icon: 'send',
-        value: async () => {
-          if (await mayInvite(kind)) await sendInvitation(vault, outside, { shareId, link: kept.link, name, section })
-        },
-      })
-    }
+    const actions = sendChoices([participant])
     if (standing !== 'expired') {
       actions.push({
         title: t(`sharing.makeRole.${otherRole}`),
@@ -82,7 +53,7 @@ export function ParticipantRow({ participant, open }: { participant: Participant
       after={busy && <ActivityIndicator aria-hidden color={primary} />}
       onPress={busy || isOffline ? undefined : showActions}
     >
-      <Badge label={t(`sharing.status.${standing}`)} tone={TONES[standing]} />
+      <Badge label={t(`sharing.status.${standing}`)} tone={STANDING_TONES[standing]} />
     </Row>
   )
 }

@@ -6,7 +6,7 @@ import { t } from '../../i18n'
  * An invitation to the Financial Vault gives away every secret in it, so it needs the same device check as revealing a
  * secret.
  */
-export function useMayInvite(): (kind: SectionKind) => Promise<boolean> {
+export function useMayInvite(): (kinds: SectionKind[]) => Promise<boolean> {
   const { admit } = useLock()
-  return async (kind) => kind !== 'financial' || admit(t('lock.reasons.invite'))
+  return async (kinds) => !kinds.includes('financial') || admit(t('lock.reasons.invite'))
 }

@@ -13,6 +13,6 @@ export function useOpenShare(): (section: Section) => void {
   const isOffline = useIsOffline()
   return ({ id: sectionId, participants }) => {
     if (participants.length > 0 || isOffline) navigation.navigate('Share', { sectionId })
-    else withPlan({ name: 'Share', params: { sectionId } })
+    else withPlan({ next: 'Share', sectionId })
   }
 }

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { t } from '../../i18n'
 import { attempt, confirm, toast } from '../overlays'
 
-type Ending = 'remove' | 'withdraw' | 'stop' | 'leave'
+type Ending = 'remove' | 'removeFromAll' | 'withdraw' | 'stop' | 'leave'
 
 interface SharingChange {
   busy: boolean

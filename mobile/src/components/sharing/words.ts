@@ -1,12 +1,20 @@
-import type { SectionKind } from '@tendfold/core/items'
+import { SECTION_KINDS, type SectionKind } from '@tendfold/core/items'
 import type { Relative, Section } from '@tendfold/core/vault'
+import { SECTION_ICONS } from '../../constants/sections'
 import { t } from '../../i18n'
+import { listWords } from '../../i18n/listWords'
+import type { Choice } from '../overlays'
 import type { IconName } from '../ui'
 
 export const ROLE_ICONS = { editor: 'edit-2', viewer: 'eye' } as const
 
-export function sectionTitle(name: string, kind: SectionKind): string {
-  return t('sections.title', { name, section: t(`sections.${kind}.name`) })
+export function sectionNames(kinds: SectionKind[]): string {
+  return listWords(kinds.map((kind) => t(`sections.${kind}.name`)))
+}
+
+/** "Ruth's Calendar", or "Ruth's Directory and Calendar". */
+export function sectionTitle(name: string, ...kinds: SectionKind[]): string {
+  return t('sections.title', { name, section: sectionNames(kinds) })
 }
 
 export function sharingOf({ role, participants }: Section): { icon: IconName; label: string } {
@@ -21,6 +29,19 @@ export function describeSharing(section: Section): string {
   return section.role === 'owner' && section.participants.length > 0
     ? t('sharing.sharedWith', { people: label })
     : label
+}
+
+export function sectionRow({ kind }: Pick<Section, 'kind'>): { title: string; icon: IconName; tone: SectionKind } {
+  return { title: t(`sections.${kind}.name`), icon: SECTION_ICONS[kind], tone: kind }
+}
+
+/** A row for each of the relative's sections that the user holds, saying how it is shared. */
+export function sectionChoices({ sections }: Relative): Choice<Section>[] {
+  return SECTION_KINDS.flatMap((kind) => sections[kind] ?? []).map((section) => ({
+    ...sectionRow(section),
+    subtitle: describeSharing(section),
+    value: section,
+  }))
 }
 
 export function whatGoesAlong({ displayName: name }: Relative, { kind }: Section): string {

@@ -1,8 +1,10 @@
 export const sharing = {
   title: 'Share',
   shareSection: 'Share this section',
-  chooseTitle: 'Share which section?',
-  chooseMessage: 'Sections are shared one at a time. People see only the ones that you share with them.',
+  byPerson: 'People',
+  bySection: 'Sections',
+  seeOnly: 'Each person sees only those of {{name}}’s sections that you share with them.',
+  recipientHint: 'Choose a section to change their role in it, or to remove them from it alone.',
   goesAlong: 'People you invite see everything in this section, with {{name}}’s name and photo, and no other section.',
   goesAlongMedical:
     'People you invite see everything in this section, with {{name}}’s name, photo and birth date, and no other section.',
@@ -27,6 +29,13 @@ export const sharing = {
     title: 'Remove {{name}}?',
     message: 'This section leaves their devices the next time they are online, and they cannot read later changes.',
     done: '{{name}} was removed.',
+  },
+  removeFromAll: {
+    label: 'Remove from all sections',
+    title: 'Remove {{name}} from all sections?',
+    message:
+      'This relative’s sections leave their devices the next time they are online, and their open invitations stop working.',
+    done: '{{name}} was removed from all sections.',
   },
   withdraw: {
     label: 'Withdraw the invitation',
@@ -58,10 +67,15 @@ export const invite = {
   name: 'Who is it for?',
   nameHint: 'Only you see this name.',
   nameMissing: 'Enter their name. A first name is enough.',
-  role: 'What they can do',
-  how: 'Next you choose how to send it. Whoever accepts it first gets the section, so send it to this person alone. It works for 7 days.',
+  sections: 'Which of {{name}}’s sections?',
+  sectionsMissing: 'Tick at least one section.',
+  goesAlong: 'They see everything in the ticked sections, with {{name}}’s name and photo, and no other section.',
+  goesAlongMedical:
+    'They see everything in the ticked sections, with {{name}}’s name, photo and birth date, and no other section.',
+  role: 'What they can do in {{section}}',
+  how: 'Next you choose how to send it. Whoever accepts it first gets the ticked sections, so send it to this person alone. It works for 7 days.',
   message:
-    'I would like to share {{section}} with you in the Tendfold app. Open this link on your phone:\n\n{{- link}}\n\nIf it does not open, copy this whole message and choose “I have an invitation” in Tendfold. It works once, within 7 days.',
+    'I would like to share {{sections}} with you in the Tendfold app. Open this link on your phone:\n\n{{- link}}\n\nIf it does not open, copy this whole message and choose “I have an invitation” in Tendfold. It works once, within 7 days.',
   notSent: 'The invitation was not sent. Tap {{name}} to send it.',
   askTitle: 'Did you send it to {{name}}?',
   askYes: 'Yes, it is sent',
@@ -77,14 +91,17 @@ export const invitation = {
   continue: 'Continue',
   checking: 'Checking the invitation…',
   from: '{{name}} would like to share this with you. It costs you nothing.',
-  fromSomeone: 'You are invited to this section. It costs you nothing.',
+  fromSomeone: 'You are invited to share this. It costs you nothing.',
   roleHint: {
     editor: 'You can add and change items.',
     viewer: 'You can read items and open attachments.',
   },
   accept: 'Accept',
   joining: 'Bringing {{section}} to this phone…',
-  joined: '{{section}} is now shared with you.',
+  joined_one: '{{section}} is now shared with you.',
+  joined_other: '{{section}} are now shared with you.',
+  alreadyHeld_one: 'It also offers a section that you already have. Your role there stays as it is.',
+  alreadyHeld_other: 'It also offers {{count}} sections that you already have. Your roles there stay as they are.',
   failed: 'This invitation did not open',
   another: 'Paste an invitation',
 } as const

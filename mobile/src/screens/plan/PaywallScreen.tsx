@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native'
+import { StackActions, useIsFocused } from '@react-navigation/native'
 import { useEffect, type ReactElement } from 'react'
 import { Columns, Page, Screen } from '../../components/layout'
 import { useEntitlement } from '../../components/plan'
@@ -25,8 +25,9 @@ export function PaywallScreen({ navigation, route: { params } }: ScreenProps<'Pa
   // A plan can also arrive with no tap here: an approval, a renewal, or a relative's purchase.
   useEffect(() => {
     if (!done) return
-    if (params) navigation.replace(params.next, { sectionId: params.sectionId })
-    else navigation.goBack()
+    if (!params) return navigation.goBack()
+    const { next, ...nextParams } = params
+    navigation.dispatch(StackActions.replace(next, nextParams))
   }, [done, navigation, params])
 
   return (

@@ -1,70 +1,84 @@
-import type { Participant } from '@tendfold/core/vault'
+import { VaultError, type SectionOffer } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
-import { ChoiceField, FormScreen, TextField, useFormField } from '../../components/form'
+import { FormScreen, TextField, type FormProblems } from '../../components/form'
+import { OfferedSectionsField, type OfferedSections } from '../../components/sharing/OfferedSectionsField'
 import { sendInvitation } from '../../components/sharing/sending'
-import { SharedSectionCard } from '../../components/sharing/SharedSectionCard'
 import { useMayInvite } from '../../components/sharing/useMayInvite'
 import { sectionTitle } from '../../components/sharing/words'
 import { Callout } from '../../components/ui'
 import { useOwnName } from '../../hooks/useOwnName'
 import { useServices } from '../../hooks/useServices'
-import { useSection, useVault } from '../../hooks/useVault'
+import { useRelative, useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import type { ScreenProps } from '../../navigation/routes'
 
-type Invitee = Pick<Participant, 'name' | 'role'>
+interface InviteDraft extends OfferedSections {
+  name: string
+}
 
-const NOBODY_YET: Invitee = { name: '', role: 'viewer' }
 const MAX_NAME_CHARACTERS = 100
+const VIEW_ONLY: InviteDraft['roles'] = {
+  directory: 'viewer',
+  medical: 'viewer',
+  financial: 'viewer',
+  calendar: 'viewer',
+  tasks: 'viewer',
+  documents: 'viewer',
+}
 
-function RoleField(): ReactElement {
-  const { value } = useFormField<Invitee['role']>('role')
-  const options = (['viewer', 'editor'] as const).map((role) => ({ value: role, label: t(`roles.${role}`) }))
-  return <ChoiceField name="role" label={t('invite.role')} hint={t(`sharing.roleHint.${value}`)} options={options} />
+function problemsOf({ name, ticked }: InviteDraft): FormProblems<InviteDraft> {
+  return {
+    name: name.trim() === '' ? t('invite.nameMissing') : undefined,
+    ticked: ticked.length === 0 ? t('invite.sectionsMissing') : undefined,
+  }
 }
 
 export function InviteScreen({ route, navigation }: ScreenProps<'Invite'>): ReactElement | null {
-  const { sectionId } = route.params
-  const open = useSection(sectionId)
+  const { profileId, section: cameFrom } = route.params
+  const relative = useRelative(profileId)
   const vault = useVault()
   const { outside } = useServices()
   const ownName = useOwnName()
   const mayInvite = useMayInvite()
-  if (!open) return null
-  const { kind } = open.section
-  const section = sectionTitle(open.relative.displayName, kind)
+  if (!relative) return null
+  const { displayName, sections } = relative
 
-  async function invite(values: Invitee): Promise<(() => void) | undefined> {
+  async function invite({ name: typedName, ticked, roles }: InviteDraft): Promise<(() => void) | undefined> {
     // The invitation names its sender, so the user must have given their name.
     if (!(await ownName())) return undefined
-    if (!(await mayInvite(kind))) return undefined
-    const name = values.name.trim()
-    const made = await vault.sharing.invite(sectionId, { name, role: values.role })
+    if (!(await mayInvite(ticked))) return undefined
+    const name = typedName.trim()
+    const offers = ticked.map((kind): SectionOffer => {
+      const section = sections[kind]
+      if (!section) throw new VaultError('gone')
+      return { sectionId: section.id, role: roles[kind] }
+    })
+    const made = await vault.sharing.invite(name, offers)
     return () => {
       if (navigation.isFocused()) navigation.goBack()
-      void sendInvitation(vault, outside, { ...made, name, section })
+      void sendInvitation(vault, outside, { ...made, name, sections: sectionTitle(displayName, ...ticked) })
     }
   }
 
   return (
-    <FormScreen
+    <FormScreen<InviteDraft>
       title={t('invite.title')}
       saveLabel={t('invite.send')}
       offlineWords={t('sharing.offline')}
-      initialValues={NOBODY_YET}
-      validate={({ name }) => ({ name: name.trim() === '' ? t('invite.nameMissing') : undefined })}
+      initialValues={{ name: '', ticked: cameFrom ? [cameFrom] : [], roles: VIEW_ONLY }}
+      validate={problemsOf}
       onSave={invite}
     >
-      <SharedSectionCard open={open} />
       <TextField
         name="name"
         label={t('invite.name')}
         hint={t('invite.nameHint')}
+        autoFocus
         autoCapitalize="words"
         autoCorrect={false}
         maxLength={MAX_NAME_CHARACTERS}
       />
-      <RoleField />
+      <OfferedSectionsField relativeName={displayName} />
       <Callout tone="primary" icon="info" message={t('invite.how')} />
     </FormScreen>
   )

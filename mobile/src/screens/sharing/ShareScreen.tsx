@@ -20,11 +20,11 @@ export function ShareScreen({ route }: ScreenProps<'Share'>): ReactElement | nul
   const { busy, end } = useSharingChange()
   if (!open) return null
 
-  const { participants, kind } = open.section
+  const { participants, kind, profileId } = open.section
   // Read after the question is answered, since a sync may add someone while it shows.
   const everyone = (): string[] =>
     vault.store.getState().sections[sectionId]?.participants.map(({ shareId }) => shareId) ?? []
-  const invite = (): void => withPlan({ name: 'Invite', params: { sectionId } })
+  const invite = (): void => withPlan({ next: 'Invite', profileId, section: kind })
   const stop = (): Promise<void> =>
     end('stop', sectionTitle(open.relative.displayName, kind), () => vault.sharing.remove(sectionId, everyone()))
   return (

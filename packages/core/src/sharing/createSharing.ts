@@ -5,9 +5,14 @@ import type { Sharing } from './sharing'
 
 export function createSharing(online: Online): Sharing {
   return {
-    invite: (sectionId, invitee) => invite(online, sectionId, invitee).catch(throwForUser),
+    invite: (name, offers) => invite(online, name, offers).catch(throwForUser),
     setRole: (sectionId, shareId, role) => setRole(online, { sectionId, shareId }, role).catch(throwForUser),
-    remove: (sectionId, shareIds) => remove(online, sectionId, shareIds).catch(throwForUser),
+    remove: (sectionId, shareIds) =>
+      remove(
+        online,
+        shareIds.map((shareId) => ({ sectionId, shareId }))
+      ).catch(throwForUser),
+    removeAcross: (addresses) => remove(online, addresses).catch(throwForUser),
     leave: (sectionId) => leave(online, sectionId).catch(throwForUser),
     preview: (text) => preview(online, text).catch(throwForUser),
     accept: (text) => accept(online, text).catch(throwForUser),

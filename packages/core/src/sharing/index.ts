@@ -1,3 +1,5 @@
+export { finishAccepting } from './claiming'
 export * from './createSharing'
 export * from './link'
+export * from './recipients'
 export type * from './sharing'

@@ -1,38 +1,21 @@
-import { isApiError, type Invitation } from '@tendfold/api'
-import { contexts } from '../crypto'
+import { isApiError } from '@tendfold/api'
+import { SECTION_KINDS } from '../items'
 import { alter, coverOf, type Replica } from '../replica'
-import { countUnsent, endClaims, listSections, onceRegistered, purge } from '../sync'
+import { countUnsent, endClaims, listSections, purge } from '../sync'
 import { VaultError } from '../errors'
-import { parseInvitationLink } from './link'
-import { invitationBoxSchema, splitInvitationSecret, type InvitationBox } from './invitationBox'
+import { claim, lookUp } from './claiming'
+import type { InvitationBox } from './invitationBox'
+import { formatInvitationLink, parseInvitationLink } from './link'
 import { catchUp, requireSection, type Online } from './online'
 import type { AcceptedInvitation, InvitationPreview } from './sharing'
 
-async function lookUp(
-  replica: Replica,
-  text: string
-): Promise<Invitation & { contents: InvitationBox; claimToken: string }> {
-  const { api, identity, services } = replica
-  const { serverName, secret } = parseInvitationLink(text)
-  if (serverName !== api.serverName) throw new VaultError('invitationOtherServer')
-  const { token: claimToken, sealer } = splitInvitationSecret(services.cipher, secret)
-  const invitation = await onceRegistered(api, () => api.lookUpInvitation(claimToken))
-
-  const { sectionId, shareId, claimed, box } = invitation
-  const opening = claimed
-    ? identity.wrapper.openJson(contexts.memberBox(sectionId, shareId), box)
-    : sealer.openJson(contexts.inviteBox(sectionId, shareId), box)
-  const contents = invitationBoxSchema.safeParse(await opening.catch(() => null)).data
-  if (!contents) throw new VaultError('invitationDamaged')
-  // The server also refuses an owner's own invitation. The phone checks again, since a lying server could otherwise
-  // replace the owner's keys with a stranger's.
-  if (replica.sections.get(sectionId)?.access.role === 'owner') throw new VaultError('invitationOwn')
-  return { ...invitation, contents, claimToken }
-}
-
 export async function preview({ replica }: Online, text: string): Promise<InvitationPreview> {
-  const { role, contents } = await lookUp(replica, text)
-  return { role, relativeName: contents.relativeName, sectionKind: contents.sectionKind, from: contents.from }
+  const { offered, alreadyHeld } = await lookUp(replica, text)
+  const { relativeName, from } = offered[0].contents
+  const sections = offered
+    .map(({ contents, role }) => ({ kind: contents.sectionKind, role }))
+    .sort((first, second) => SECTION_KINDS.indexOf(first.kind) - SECTION_KINDS.indexOf(second.kind))
+  return { relativeName, from, sections, alreadyHeld }
 }
 
 /**
@@ -52,22 +35,19 @@ function dropEndedNotice(replica: Replica, { relativeName, sectionKind }: Invita
 }
 
 export async function accept({ replica, engine }: Online, text: string): Promise<AcceptedInvitation> {
-  const { profileId, sectionId, shareId, claimed, claimToken, contents } = await lookUp(replica, text)
-  if (!claimed) {
-    const memberBox = await replica.identity.wrapper.sealJson(contexts.memberBox(sectionId, shareId), {
-      ...contents,
-      claimToken,
-    })
-    await replica.api.claimInvitation({ claimToken, memberBox })
-  }
+  const link = formatInvitationLink(parseInvitationLink(text))
+  const { offered } = await lookUp(replica, link)
+  const held = await claim(replica, link, offered)
   await engine.records.run()
-  const section = replica.sections.get(sectionId)
-  if (!section?.position.complete || !coverOf(section)) {
-    throw new VaultError(replica.store.getState().syncProblem === 'device' ? 'storageFailed' : 'offline')
+  for (const { sectionId, contents } of held) {
+    const section = replica.sections.get(sectionId)
+    if (!section?.position.complete || !coverOf(section)) {
+      throw new VaultError(replica.store.getState().syncProblem === 'device' ? 'storageFailed' : 'offline')
+    }
+    await replica.decrypting.first(section)
+    await dropEndedNotice(replica, contents)
   }
-  await replica.decrypting.first(section)
-  await dropEndedNotice(replica, contents)
-  return { profileId, sectionId }
+  return { profileId: offered[0].profileId, sectionIds: held.map(({ sectionId }) => sectionId) }
 }
 
 export async function leave(online: Online, sectionId: string): Promise<void> {

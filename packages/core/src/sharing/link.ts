@@ -4,7 +4,8 @@ import { base32crockford } from '@scure/base'
 import { VaultError } from '../errors'
 
 export const INVITATION_SECRET_BYTES = 20
-const VERSION = 1
+/** The two versions have the same layout. They differ in how the shares' secrets derive from the link's. */
+const VERSIONS = { oneSection: 1, severalSections: 2 }
 const HEADER_BYTES = 2
 const MIN_CHECK_BYTES = 4
 /** Base32 writes five bytes as eight characters. */
@@ -16,6 +17,8 @@ const LINK_START = /tendfold[^a-z0-9]{1,12}invite[^a-z0-9#]{0,12}#/gi
 export interface InvitationLink {
   serverName: string
   secret: Uint8Array
+  /** Whether it was made for more than one section. */
+  several: boolean
 }
 
 function groupsFor(nameBytes: number): number {
@@ -31,9 +34,10 @@ function withChecksum(body: Uint8Array, groups: number): string {
  * The version, the length of the server's name, that name, the secret and a checksum, all in letters and digits. A
  * messenger would turn a readable server name, and the secret after it, into a web address.
  */
-export function formatInvitationLink({ serverName, secret }: InvitationLink): string {
+export function formatInvitationLink({ serverName, secret, several }: InvitationLink): string {
   const name = utf8ToBytes(serverName)
-  const body = concatBytes(Uint8Array.of(VERSION, name.length), name, secret)
+  const version = several ? VERSIONS.severalSections : VERSIONS.oneSection
+  const body = concatBytes(Uint8Array.of(version, name.length), name, secret)
   return `tendfold://invite#${withChecksum(body, groupsFor(name.length)).toLowerCase()}`
 }
 
@@ -52,8 +56,10 @@ function readCode(text: string): InvitationLink | null {
   const secretAt = HEADER_BYTES + nameBytes
   const body = bytes.subarray(0, secretAt + INVITATION_SECRET_BYTES)
   if (withChecksum(body, groups) !== base32crockford.encode(bytes)) return null
-  if (version !== VERSION) throw new VaultError('newerFormat')
-  return { serverName: new TextDecoder().decode(body.subarray(HEADER_BYTES, secretAt)), secret: body.slice(secretAt) }
+  const several = version === VERSIONS.severalSections
+  if (!several && version !== VERSIONS.oneSection) throw new VaultError('newerFormat')
+  const serverName = new TextDecoder().decode(body.subarray(HEADER_BYTES, secretAt))
+  return { serverName, secret: body.slice(secretAt), several }
 }
 
 /** Finds the invitation in a link or in a pasted message. */

@@ -10,13 +10,13 @@ import {
   type ShareAddress,
 } from '@tendfold/api'
 import { excludeShares, contexts, randomId, randomKey, Sealer, sealRing } from '../crypto'
-import { alter, coverOf, type OwnerAccess, type Replica, type LocalSection } from '../replica'
+import { alter, coverOf, type Changeset, type OwnerAccess, type Replica, type LocalSection } from '../replica'
 import { listSections, mergeShare } from '../sync'
 import { VaultError } from '../errors'
 import { formatInvitationLink, INVITATION_SECRET_BYTES } from './link'
-import { splitInvitationSecret, type InvitationBox } from './invitationBox'
+import { shareSecretAt, type InvitationBox, type ShareSecret } from './invitationBox'
 import { catchUp, requireSection, type Online } from './online'
-import type { Invitee, NewInvitation } from './sharing'
+import type { NewInvitation, SectionOffer } from './sharing'
 
 function requireOwner({ access }: LocalSection): OwnerAccess {
   if (access.role !== 'owner') throw new VaultError('viewOnly')
@@ -24,34 +24,48 @@ function requireOwner({ access }: LocalSection): OwnerAccess {
 }
 
 /** Stores new or changed shares on this phone. If one has ended, the section gets a new key in the same transaction. */
-function keepShares(
+function putShares(
   replica: Replica,
-  sectionId: string,
+  changes: Changeset,
+  section: LocalSection,
   changed: Share[],
   names: OwnerAccess['names'] = {}
 ): Promise<void> {
-  return alter(replica, (changes) => {
-    const section = requireSection(replica, sectionId)
-    const access = requireOwner(section)
-    const shares = new Map(access.shares.map((share) => [share.id, share]))
-    for (const share of changed) shares.set(share.id, mergeShare(share, shares.get(share.id) ?? share))
-    const endedIds = [...shares.values()].filter(({ status }) => status === 'removed').map(({ id }) => id)
-    return changes.putAccess(section, {
-      ...access,
-      shares: [...shares.values()],
-      names: { ...access.names, ...names },
-      ring: excludeShares(replica.services.cipher, access.ring, endedIds),
-      mark: null,
-    })
+  const access = requireOwner(section)
+  const shares = new Map(access.shares.map((share) => [share.id, share]))
+  for (const share of changed) shares.set(share.id, mergeShare(share, shares.get(share.id) ?? share))
+  const endedIds = [...shares.values()].filter(({ status }) => status === 'removed').map(({ id }) => id)
+  return changes.putAccess(section, {
+    ...access,
+    shares: [...shares.values()],
+    names: { ...access.names, ...names },
+    ring: excludeShares(replica.services.cipher, access.ring, endedIds),
+    mark: null,
+  })
+}
+
+function keepShare(replica: Replica, sectionId: string, share: Share, names?: OwnerAccess['names']): Promise<void> {
+  return alter(replica, (changes) => putShares(replica, changes, requireSection(replica, sectionId), [share], names))
+}
+
+/** Ends the shares on this phone in one transaction, so that a crash cannot leave a person with some of them. */
+function keepAsEnded(replica: Replica, addresses: ShareAddress[]): Promise<void> {
+  return alter(replica, async (changes) => {
+    for (const sectionId of new Set(addresses.map((address) => address.sectionId))) {
+      const section = requireSection(replica, sectionId)
+      const ending = requireOwner(section).shares.filter(({ id }) => addresses.some(({ shareId }) => shareId === id))
+      await putShares(replica, changes, section, ending.map(endedShare))
+    }
   })
 }
 
 async function newShare(
   replica: Replica,
-  section: LocalSection,
-  { name, role }: Invitee,
-  secret: Uint8Array
+  name: string,
+  { sectionId, role }: SectionOffer,
+  { token, sealer }: ShareSecret
 ): Promise<NewShare> {
+  const section = requireSection(replica, sectionId)
   const { ring, shares } = requireOwner(section)
   const cover = coverOf(section)
   if (!cover || cover.data.kind === 'profile') throw new VaultError('gone')
@@ -61,7 +75,6 @@ async function newShare(
 
   const { cipher } = replica.services
   const [id, key] = [randomId(cipher), randomKey(cipher)]
-  const { token, sealer } = splitInvitationSecret(cipher, secret)
   const from = replica.store.getState().settings.ownName
   const contents: InvitationBox = { key, from, relativeName: cover.data.displayName, sectionKind: cover.data.kind }
   return {
@@ -69,41 +82,67 @@ async function newShare(
     role,
     keyId: ring[0].id,
     claimId: claimIdOf(token),
-    ownerBox: await replica.identity.wrapper.sealJson(contexts.ownerBox(section.id, id), { name: name.trim(), key }),
+    ownerBox: await replica.identity.wrapper.sealJson(contexts.ownerBox(section.id, id), { name, key }),
     ringBox: await sealRing(new Sealer(cipher, key), section.id, ring),
     inviteBox: await sealer.sealJson(contexts.inviteBox(section.id, id), contents),
   }
 }
 
-export async function invite(online: Online, sectionId: string, invitee: Invitee): Promise<NewInvitation> {
-  const { replica } = online
-  await catchUp(online)
-  const secret = replica.services.cipher.randomBytes(INVITATION_SECRET_BYTES)
-  const sent = await newShare(replica, requireSection(replica, sectionId), invitee, secret)
+async function makeShare(
+  replica: Replica,
+  name: string,
+  offer: SectionOffer,
+  secret: ShareSecret
+): Promise<ShareAddress> {
+  const { sectionId } = offer
+  const sent = await newShare(replica, name, offer, secret)
   const share = await replica.api.createShare(sectionId, sent).catch(async (error: unknown) => {
     // The server may have made the invitation although no answer came. Nobody will get its link, so store it as ended,
     // and the next sync withdraws it.
-    if (isApiError(error, 'unreachable')) await keepShares(replica, sectionId, [endedShare(unclaimedShare(sent, 0))])
+    if (isApiError(error, 'unreachable')) await keepShare(replica, sectionId, endedShare(unclaimedShare(sent, 0)))
     throw error
   })
-  await keepShares(replica, sectionId, [share], { [share.id]: invitee.name.trim() })
-  return { shareId: share.id, link: formatInvitationLink({ serverName: replica.api.serverName, secret }) }
+  await keepShare(replica, sectionId, share, { [share.id]: name })
+  return { sectionId, shareId: share.id }
+}
+
+export async function invite(online: Online, name: string, offers: SectionOffer[]): Promise<NewInvitation> {
+  const { replica } = online
+  const { cipher } = replica.services
+  await catchUp(online)
+  const profileIds = new Set(offers.map(({ sectionId }) => requireSection(replica, sectionId).access.profileId))
+  if (profileIds.size !== 1) throw new Error('An invitation carries sections of one relative')
+
+  const secret = cipher.randomBytes(INVITATION_SECRET_BYTES)
+  const link = { serverName: replica.api.serverName, secret, several: offers.length > 1 }
+  // The shares are made in the order of their sections' ids. The form's order would hint to the server which is which.
+  const ordered = [...offers].sort((first, second) => (first.sectionId < second.sectionId ? -1 : 1))
+  const made: ShareAddress[] = []
+  try {
+    for (const [place, offer] of ordered.entries()) {
+      made.push(await makeShare(replica, name.trim(), offer, shareSecretAt(cipher, link, place)))
+    }
+  } catch (error) {
+    // No link will be sent, so the shares that were already made are withdrawn.
+    if (made.length > 0) await keepAsEnded(replica, made)
+    throw error
+  }
+  return { shareIds: made.map(({ shareId }) => shareId), link: formatInvitationLink(link) }
 }
 
 export async function setRole(online: Online, address: ShareAddress, role: MemberRole): Promise<void> {
   const { replica } = online
   await catchUp(online)
   const seen = requireOwner(requireSection(replica, address.sectionId)).shares.find(({ id }) => id === address.shareId)
-  await keepShares(replica, address.sectionId, [await replica.api.setShareRole(address, role, seen?.revision)])
+  await keepShare(replica, address.sectionId, await replica.api.setShareRole(address, role, seen?.revision))
 }
 
-export async function remove({ replica, engine }: Online, sectionId: string, shareIds: string[]): Promise<void> {
+export async function remove({ replica, engine }: Online, addresses: ShareAddress[]): Promise<void> {
   // Asks only whether the server is there. A sync would send what is queued under the key that is about to be retired.
   await listSections(replica)
-  const ending = requireOwner(requireSection(replica, sectionId)).shares.filter(({ id }) => shareIds.includes(id))
-  await keepShares(replica, sectionId, ending.map(endedShare))
+  await keepAsEnded(replica, addresses)
   // Tell the server at once, without waiting for a sync under way. If a call fails, the next sync sends the ended share
   // with the rest of the list.
-  await Promise.allSettled(ending.map(({ id }) => replica.api.endShare({ sectionId, shareId: id })))
+  await Promise.allSettled(addresses.map((address) => replica.api.endShare(address)))
   await engine.records.run()
 }

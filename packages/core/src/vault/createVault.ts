@@ -2,7 +2,7 @@ import { randomId } from '../crypto'
 import { createHistory } from '../history'
 import { serially } from '../pacing'
 import { alter, coverOf, heldSections, openBox, writeIndexes, type Replica, type LocalSection } from '../replica'
-import { createSharing } from '../sharing'
+import { createSharing, finishAccepting } from '../sharing'
 import { createSyncEngine } from '../sync'
 import { clearPhone, createAccount } from './account'
 import { agreedIds } from './agreedIds'
@@ -27,7 +27,7 @@ export function createVault(replica: Replica): Vault {
   const engine = createSyncEngine(
     replica,
     () => clearPhone(replica),
-    () => tidyAfterSync(vault)
+    async () => (await tidyAfterSync(vault)) || finishAccepting(replica)
   )
   const restoreCheck = createRestoreCheck(replica, engine.files)
   let poll: ReturnType<typeof setInterval> | undefined

@@ -1,17 +1,18 @@
 import { connectTo } from '../../../contract/family'
+import { inviteToSection } from '../../../sharing/share'
 import { openDevice } from '../../../support/device'
 import type { Phone } from '../phone'
 import { button, field, row } from '../screen'
 import { invite } from '../sharing'
 import type { Stop } from './walk'
 
-async function openShareSheet(phone: Phone) {
+async function openPeople(phone: Phone) {
   await phone.setOffline(false)
   await phone.givePlan()
   await invite(phone, 'medical', 'viewer', 'Samantha Featherstonehaugh-Cholmondeley')
   await phone.sync()
-  await row(phone.page, 'Medical Log').click()
-  await button(phone.page, 'Invite someone').waitFor()
+  await button(phone.page, 'Share').click()
+  await button(phone.page, /^Samantha/).waitFor()
 }
 
 let makeViewOnly: () => Promise<unknown>
@@ -23,7 +24,7 @@ async function receiveInvitation(phone: Phone) {
   await vault.updateSettings({ ownName: 'Leo' })
   await vault.createProfile({ displayName: 'Zelda', timeZone: 'America/New_York' })
   const sectionId = vault.store.getState().relatives[0]!.sections.directory!.id
-  const { shareId, link } = await vault.sharing.invite(sectionId, { name: 'Anna', role: 'editor' })
+  const { shareId, link } = await inviteToSection(vault, sectionId, { name: 'Anna', role: 'editor' })
   makeViewOnly = () => vault.sharing.setRole(sectionId, shareId, 'viewer')
   const data = { name: 'Dr. Wilhelmina Featherstonehaugh', category: 'doctor' }
   addContactAsOwner = () =>
@@ -61,8 +62,9 @@ async function receiveChange(phone: Phone) {
 // prettier-ignore
 export const SHARING_STOPS: Stop[] = [
   ['hub to share from', /^Ruth/,
-    ['section to share', 'Share',
-      ['share sheet', openShareSheet,
+    ['people and sections', openPeople,
+      ['recipient', /^Samantha/, ['remove from all', 'Remove from all sections']],
+      ['share sheet', /^Medical Log/,
         ['participant', /^Samantha/, ['withdraw', /^Withdraw/]],
         ['stop sharing', 'Stop sharing'],
         ['invite', 'Invite someone', ['invite, refused', 'Send']]]]],

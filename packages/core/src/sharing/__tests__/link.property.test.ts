@@ -6,6 +6,7 @@ const invitations = fc.record(
   {
     serverName: fc.oneof(fc.domain(), fc.constantFrom('127.0.0.1:3000', '[::1]:8443')),
     secret: fc.uint8Array({ minLength: 20, maxLength: 20 }),
+    several: fc.boolean(),
   },
   { noNullPrototype: true }
 )
