@@ -11,6 +11,8 @@ const cameraPermission = 'Take photos of medicine labels and scan important pape
 const photosPermission = 'Choose photos to keep with your relative’s details. Tendfold sees only the ones you pick.'
 const calendarPermission =
   'Tendfold can copy appointments to a calendar you choose. It reads that calendar only to keep those copies up to date.'
+const contactsPermission =
+  'Add someone from your contacts to the Directory. Tendfold reads only the contacts that you choose.'
 const faceIDPermission = 'Unlock Tendfold with Face ID, so that only you can see your family’s details.'
 
 /** From ShortcutBadger, which expo-notifications brings in. Tendfold puts no number on its icon. */
@@ -34,6 +36,20 @@ const BADGE_PERMISSIONS = [
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ]
 
+/** What other apps may open in Tendfold, as each system names it. */
+const OPENED_TYPES = {
+  ios: ['com.adobe.pdf', 'com.apple.ical.ics', 'public.jpeg', 'public.png', 'public.heic', 'org.webmproject.webp'],
+  android: [
+    'application/pdf',
+    'text/calendar',
+    'application/ics',
+    'image/jpeg',
+    'image/png',
+    'image/heic',
+    'image/webp',
+  ],
+}
+
 export const appConfig: ExpoConfig = {
   name: 'Tendfold',
   slug: 'tendfold',
@@ -48,7 +64,19 @@ export const appConfig: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     requireFullScreen: false,
-    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: 'PDFs, photos and calendar files',
+          CFBundleTypeRole: 'Viewer',
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: OPENED_TYPES.ios,
+        },
+      ],
+      // iOS then hands over a copy, so deleting it never touches the user's own file.
+      LSSupportsOpeningDocumentsInPlace: false,
+    },
   },
   android: {
     package: APP_ID,
@@ -59,12 +87,20 @@ export const appConfig: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: PRIMARY,
     },
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: OPENED_TYPES.android.map((mimeType) => ({ scheme: 'content', mimeType })),
+      },
+    ],
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     // Added by libraries for features that we do not use. WRITE_EXTERNAL_STORAGE stays for the camera before Android 10.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_CONTACTS',
       'com.google.android.c2dm.permission.RECEIVE',
       'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
       ...BADGE_PERMISSIONS,
@@ -73,6 +109,7 @@ export const appConfig: ExpoConfig = {
   plugins: [
     ['expo-notifications', { icon: './assets/notification-icon.png', color: PRIMARY }],
     ['expo-calendar', { calendarPermission, remindersPermission: false }],
+    ['expo-contacts', { contactsPermission }],
     ['expo-image-picker', { cameraPermission, photosPermission, microphonePermission: false }],
     ['expo-local-authentication', { faceIDPermission }],
     ['expo-secure-store', { faceIDPermission }],

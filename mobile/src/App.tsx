@@ -21,6 +21,7 @@ import { CrashGuard } from './screens/launch/CrashGuard'
 import { FailureScreen } from './screens/launch/FailureScreen'
 import { RecoveryScreen } from './screens/launch/RecoveryScreen'
 import { LockGuard } from './screens/lock/LockGuard'
+import { receiveFile } from './stores/incomingFileStore'
 import { receiveLink } from './stores/invitationStore'
 import { openSession, useSessionStore } from './stores/sessionStore'
 
@@ -57,10 +58,17 @@ function Launched(): ReactElement {
 }
 
 export function App(): ReactElement | null {
-  const { links } = useServices()
+  const { links, pickers } = useServices()
   const styles = useStyles()
   const [fontsLoaded, fontError] = useFonts(FONTS)
-  useEffect(() => links.onOpen(receiveLink), [links])
+  useEffect(
+    () =>
+      links.onOpen((url) => {
+        receiveLink(url)
+        void receiveFile(pickers, url)
+      }),
+    [links, pickers]
+  )
 
   if (!fontsLoaded && !fontError) return null
   return (

@@ -44,6 +44,7 @@ const WAYS: Record<string, Step[]> = {
   DoseEdit: [...medication, 'Change dose'],
   DoseTimes: [...hub, /^Medical Log/, 'Set the times of all medicines'],
   Viewer: [...medication, /^Open .* · /],
+  IncomingFile: [(app) => app.system.openLink('file:///Inbox/gone.pdf')],
   Scan: scan,
   Preview: [...scan, /^Enlarge/],
   Appointment: appointment,

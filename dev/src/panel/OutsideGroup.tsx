@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { useStore } from 'zustand'
+import { outsideControls } from '../controls/outside'
 import { clipboardState } from '../standIns/clipboard'
 import { outsideState, type Opened } from '../standIns/outside'
 import { Group } from './Group'
@@ -13,6 +14,19 @@ const OPENED_IN: Record<Opened['kind'], string> = {
   settings: 'System settings',
 }
 
+function openInApp(file: File | undefined): void {
+  if (!file) return
+  const reader = new FileReader()
+  reader.onload = () => outsideControls.openFile(file.name, String(reader.result))
+  reader.readAsDataURL(file)
+}
+
+function chooseFile(): void {
+  const input = Object.assign(document.createElement('input'), { type: 'file' })
+  input.onchange = () => openInApp(input.files?.[0])
+  input.click()
+}
+
 export function OutsideGroup(): ReactElement {
   const { text } = useStore(clipboardState)
   const { opened } = useStore(outsideState)
@@ -23,6 +37,7 @@ export function OutsideGroup(): ReactElement {
         <h3>Clipboard{text === '' && ': empty'}</h3>
         {text}
       </div>
+      <button onClick={chooseFile}>Open a small file in Tendfold</button>
       <Listing
         title="Opened"
         items={[...opened].reverse()}

@@ -1,5 +1,9 @@
 import type { PickedFile, Pickers, PickResult } from '@tendfold/mobile/src/device/services'
 import { askPermission } from './permissions'
+import { phoneState } from './phoneStorage'
+
+/** What another app has handed over, with its bytes as a `data:` address. It survives a reload, as an inbox does. */
+export const inboxState = phoneState<{ file: { name: string; dataUrl: string } | null }>('inbox', { file: null })
 
 /** Picked files that the app has not discarded, by address. On a phone these lie unencrypted in its cache. */
 export const temporaryFiles = new Map<string, File>()
@@ -46,4 +50,11 @@ export const pickers: Pickers = {
   files: () => chooseFiles({ accept: '', multiple: true }),
   // A browser never closes the page behind its file dialog.
   interruptedPhotos: async () => [],
+  async openedFile() {
+    const { file } = inboxState.getState()
+    if (!file) throw new Error('No other app handed this file over')
+    inboxState.setState({ file: null })
+    const blob = await (await fetch(file.dataUrl)).blob()
+    return toPickedFile(new File([blob], file.name, { type: blob.type }))
+  },
 }

@@ -53,6 +53,22 @@ it('drops the old link when Android revives the app', () => {
   )
 })
 
+it('offers to open PDFs and calendar files, and only ever as a copy or a loan', () => {
+  const plist = generated('ios/Tendfold/Info.plist')
+  expect(plist).toContain('<string>com.adobe.pdf</string> <string>com.apple.ical.ics</string>')
+  expect(plist).toContain('<key>LSSupportsOpeningDocumentsInPlace</key> <false/>')
+  const manifest = generated('android/app/src/main/AndroidManifest.xml')
+  expect(manifest).toContain('<data android:scheme="content" android:mimeType="application/pdf"/>')
+  expect(manifest).not.toContain('android:scheme="file"')
+})
+
+it('may read contacts, and never write them', () => {
+  expect(generated('ios/Tendfold/Info.plist')).toContain('<key>NSContactsUsageDescription</key> <string>Add someone')
+  const manifest = generated('android/app/src/main/AndroidManifest.xml')
+  expect(manifest).toContain('android.permission.READ_CONTACTS"/>')
+  expect(manifest).toContain('android.permission.WRITE_CONTACTS" tools:node="remove"')
+})
+
 it('does not mirror its English screens on a right-to-left phone', () => {
   expect(generated('android/app/src/main/res/values/strings.xml')).toMatch(/"ExpoLocalization_supportsRTL"[^>]*>false</)
 })

@@ -13,6 +13,7 @@ import { keyStore } from './keyStore'
 import { createLifecycle } from './lifecycle'
 import { createLinks } from './links'
 import { createNotifier } from './notifier'
+import { sweepInbox } from './openedFile'
 import { outside } from './outside'
 import { pickers } from './pickers'
 import { printer } from './printer'
@@ -24,6 +25,8 @@ import { deleteTemporaryFiles, sweepTemporaryFiles } from './temporaryFiles'
 /** The real phone. Call it once, as the bundle loads and after `polyfills`. */
 export function createDeviceServices(serverUrl: string): Services {
   sweepTemporaryFiles()
+  // If it fails, the next launch tries again.
+  sweepInbox().catch(() => undefined)
   return {
     cipher,
     keyStore,

@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker'
 import { File } from 'expo-file-system'
 import * as ImagePicker from 'expo-image-picker'
 import { hasErrorCode } from './nativeError'
+import { openedFile } from './openedFile'
 import type { PickedFile, Pickers } from './services'
 import { discardInboxCopies, discardTemporary } from './temporaryFiles'
 
@@ -60,4 +61,6 @@ export const pickers: Pickers = {
     const result = await ImagePicker.getPendingResultAsync().catch(() => null)
     return result && 'assets' in result ? photosOf(result) : []
   },
+
+  openedFile,
 }

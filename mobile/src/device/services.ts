@@ -25,6 +25,8 @@ export interface Pickers {
   files(): Promise<PickedFile[]>
   /** A photo taken just before Android closed the app behind the camera. */
   interruptedPhotos(): Promise<PickedFile[]>
+  /** A file that another app opened in this one, by its `file:` or `content:` link. Rejects any other address. */
+  openedFile(url: string): Promise<PickedFile>
 }
 
 export interface Jpeg {

@@ -3,10 +3,11 @@ import { Directory, File, Paths } from 'expo-file-system'
 import { Platform } from 'react-native'
 
 export const VIEWER_FOLDER = 'Viewer'
+export const OPENED_FOLDER = 'Opened'
 /** Where the Expo modules leave plain copies, by the names in their native code. */
 const PHOTO_FOLDER = 'ImagePicker'
 export const PRINT_FOLDER = 'Print'
-const OTHER_FOLDERS = ['DocumentPicker', 'ImageManipulator', PRINT_FOLDER, VIEWER_FOLDER]
+const OTHER_FOLDERS = ['DocumentPicker', 'ImageManipulator', PRINT_FOLDER, VIEWER_FOLDER, OPENED_FOLDER]
 
 export function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete()
@@ -21,7 +22,7 @@ export function discardTemporary(entry: File | Directory): void {
 }
 
 /** Empty for a folder that is missing or cannot be read, so that tidying up never stops the launch or a picker. */
-function contentsOf(folder: Directory): (File | Directory)[] {
+export function contentsOf(folder: Directory): (File | Directory)[] {
   try {
     return folder.list()
   } catch {

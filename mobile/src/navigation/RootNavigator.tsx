@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useMemo, type ReactElement } from 'react'
+import { useOpenIncomingFiles } from '../components/attachments/useOpenIncomingFiles'
 import { useContestedRideAlert } from '../components/calendar/detail/useContestedRideAlert'
 import { useOfferReminders } from '../components/reminders/useOfferReminders'
 import { useOpenTappedReminder } from '../components/reminders/useOpenTappedReminder'
@@ -26,6 +27,7 @@ import { EarlierVersionsScreen } from '../screens/history/EarlierVersionsScreen'
 import { WhatChangedScreen } from '../screens/history/WhatChangedScreen'
 import { FamilyCalendarScreen } from '../screens/home/FamilyCalendarScreen'
 import { ProfilesScreen } from '../screens/home/ProfilesScreen'
+import { IncomingFileScreen } from '../screens/incoming/IncomingFileScreen'
 import { ItemDetailScreen } from '../screens/items/ItemDetailScreen'
 import { ItemEditScreen } from '../screens/items/ItemEditScreen'
 import { DoseEditScreen } from '../screens/medical/dosing/DoseEditScreen'
@@ -64,6 +66,7 @@ export function RootNavigator(): ReactElement {
   useCloseGoneScreens()
   useAnnounceNotices()
   useOpenInvitationLink()
+  useOpenIncomingFiles()
   useOpenTappedReminder()
   useOfferReminders()
   useAskMissingName()
@@ -82,6 +85,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Sections" component={SectionTabs} />
         <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
         <Stack.Screen name="Appointment" component={AppointmentScreen} />
+        <Stack.Screen name="IncomingFile" component={IncomingFileScreen} />
         <Stack.Screen name="ReadingTable" component={ReadingTableScreen} />
         <Stack.Screen name="CalendarImport" component={ImportScreen} />
         {/* A swipe here moves the picture, and must not close it. */}

@@ -53,6 +53,8 @@ export type Routes = {
   /** These two are opened through `attachments/handoff.ts`. */
   Preview: undefined
   Scan: undefined
+  /** `arrival` names a file in `incomingFileStore`. */
+  IncomingFile: { arrival: number }
 
   ProfileShare: { profileId: string }
   Share: { sectionId: string }

@@ -61,3 +61,13 @@ export function shoot(phone: Phone, label: string, files: SampleFile | SampleFil
 export async function openMedication({ page }: Phone) {
   for (const name of [/^Ruth/, /Medical Log/, /^Lisinopril/]) await button(page, name).click()
 }
+
+export const handOver = (phone: Phone, { name, mimeType, buffer }: SampleFile) =>
+  phone.handOver(name, `data:${mimeType};base64,${buffer.toString('base64')}`)
+
+/** "Open in Tendfold", from another app. */
+export async function openInApp(phone: Phone, file: SampleFile) {
+  const depth = (await phone.routes()).open.length
+  await phone.openLink(await handOver(phone, file))
+  await expect.poll(async () => (await phone.routes()).open.length).toBe(depth + 1)
+}

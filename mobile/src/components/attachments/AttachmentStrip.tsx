@@ -1,4 +1,4 @@
-import { attachmentsOf, MAX_ATTACHMENTS } from '@tendfold/core/items'
+import { attachmentsOf, change, MAX_ATTACHMENTS, type Item } from '@tendfold/core/items'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space } from '../../constants/theme'
@@ -6,6 +6,7 @@ import { useSaveEdits } from '../../hooks/useSaveEdits'
 import { useSection, useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { GroupHeading } from '../ui'
+import { askFileName } from './askFileName'
 import { AttachButton } from './AttachButton'
 import { AttachmentTile } from './AttachmentTile'
 import { FileTiles } from './FileTile'
@@ -31,6 +32,11 @@ export function AttachmentStrip({
   const attachments = open ? attachmentsOf(open.content, parentId, occurrenceDate) : []
   if (!open || (!open.canEdit && attachments.length === 0)) return null
 
+  async function rename(attachment: Item<'attachment'>): Promise<void> {
+    const fileName = await askFileName(attachment.data.fileName)
+    if (fileName) await save([change(attachment, { fileName })], t('attachments.renamed'))
+  }
+
   const attachButton = open.canEdit && (
     <AttachButton
       room={MAX_ATTACHMENTS - attachments.length}
@@ -50,7 +56,12 @@ export function AttachmentStrip({
               save([{ op: 'detach', attachment }], t('attachments.removed', { name: attachment.data.fileName })),
           }
           return (
-            <AttachmentTile key={attachment.id} attachment={attachment} removal={open.canEdit ? removal : undefined} />
+            <AttachmentTile
+              key={attachment.id}
+              attachment={attachment}
+              removal={open.canEdit ? removal : undefined}
+              onRename={open.canEdit ? () => rename(attachment) : undefined}
+            />
           )
         })}
       </FileTiles>

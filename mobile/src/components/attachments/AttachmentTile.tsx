@@ -13,10 +13,11 @@ interface AttachmentTileProps {
   attachment: Item<'attachment'>
   /** `remove` runs once the user has read the warning and agreed. */
   removal?: { warning: string; remove(): void }
+  onRename?: () => void
 }
 
 /** A saved attachment, which opens on a tap. */
-export function AttachmentTile({ attachment, removal }: AttachmentTileProps): ReactElement {
+export function AttachmentTile({ attachment, removal, onRename }: AttachmentTileProps): ReactElement {
   const { kind, fileName: name, file } = attachment.data
   const status = useVaultState((state) => blobStatusOf(state, file.id))
   const thumbnailUri = useThumbnail(attachment)
@@ -42,6 +43,7 @@ export function AttachmentTile({ attachment, removal }: AttachmentTileProps): Re
       status={describeStatus(status)}
       opening={opening}
       onOpen={() => open(attachment)}
+      onRename={onRename}
       onRemove={removal && askToRemove}
     />
   )

@@ -5,6 +5,7 @@ import { useContent, useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { Labelled, useFormField } from '../form'
 import { confirm } from '../overlays'
+import { askFileName } from './askFileName'
 import { AttachButton } from './AttachButton'
 import { AttachmentTile } from './AttachmentTile'
 import type { AttachmentChanges, UnsavedFile } from './changes'
@@ -13,7 +14,13 @@ import { preview } from './handoff'
 import { jpegUri } from './pictureUris'
 import { openOutside, opensInApp } from './useOpenAttachment'
 
-function UnsavedTile({ unsaved, onRemove }: { unsaved: UnsavedFile; onRemove(): void }): ReactElement {
+interface UnsavedTileProps {
+  unsaved: UnsavedFile
+  onRename(): void
+  onRemove(): void
+}
+
+function UnsavedTile({ unsaved, onRename, onRemove }: UnsavedTileProps): ReactElement {
   const services = useServices()
   const file = unsaved.file()
   const { kind, fileName, bytes, thumbnail } = file
@@ -38,6 +45,7 @@ function UnsavedTile({ unsaved, onRemove }: { unsaved: UnsavedFile; onRemove(): 
       thumbnailUri={thumbnail && jpegUri(thumbnail)}
       status={t('attachments.state.unsaved')}
       onOpen={() => (opensInApp(file) ? preview.open(file) : openOutside(services, file))}
+      onRename={onRename}
       onRemove={kind === 'scan' ? askToRemove : onRemove}
     />
   )
@@ -64,6 +72,13 @@ export function AttachmentsField({ name, sectionId, parentId }: AttachmentsField
     setValue(latest.current)
   }
 
+  async function rename({ id, file }: UnsavedFile): Promise<void> {
+    const fileName = await askFileName(file().fileName)
+    if (!fileName) return
+    const renamed = { ...file(), fileName }
+    update(({ added }) => ({ added: added.map((each) => (each.id === id ? { id, file: () => renamed } : each)) }))
+  }
+
   const attachButton = (
     <AttachButton
       room={MAX_ATTACHMENTS - kept.length - value.added.length}
@@ -88,6 +103,7 @@ export function AttachmentsField({ name, sectionId, parentId }: AttachmentsField
           <UnsavedTile
             key={unsaved.id}
             unsaved={unsaved}
+            onRename={() => rename(unsaved)}
             onRemove={() => update(({ added }) => ({ added: added.filter(({ id }) => id !== unsaved.id) }))}
           />
         ))}

@@ -20,11 +20,12 @@ interface FileTileProps extends Pick<ItemData<'attachment'>, 'kind' | 'fileName'
   status: string | undefined
   opening?: boolean
   onOpen(): void
+  onRename?: () => void
   onRemove?: () => void
 }
 
 export function FileTile(props: FileTileProps): ReactElement {
-  const { kind, fileName: name, sizeBytes, thumbnailUri, status, opening, onOpen, onRemove } = props
+  const { kind, fileName: name, sizeBytes, thumbnailUri, status, opening, onOpen, onRename, onRemove } = props
   const styles = useStyles()
   const details = describeFile(kind, sizeBytes)
   const { isResting, rest } = useTapRest(!!onRemove)
@@ -74,6 +75,11 @@ export function FileTile(props: FileTileProps): ReactElement {
       >
         {face}
       </Touchable>
+      {onRename && (
+        <Touchable aria-label={t('attachments.rename', { name })} onPress={onRename} style={styles.rename}>
+          <IconDisc name="edit-2" tone="neutral" size={32} />
+        </Touchable>
+      )}
       {onRemove && (
         <Touchable
           aria-label={t('attachments.remove', { name })}
@@ -113,5 +119,6 @@ const useStyles = themedStyles((colors) => ({
   },
   veil: { backgroundColor: colors.scrim },
   words: { gap: 2, padding: space.md },
+  rename: { position: 'absolute', top: 0, start: 0, alignItems: 'center' },
   remove: { position: 'absolute', top: 0, end: 0, alignItems: 'center' },
 }))

@@ -44,7 +44,9 @@ function describeRecordNews(line: RecordNews, reader: Reader & Surroundings): Ne
   const record = line.after ?? line.before
   const name = nameOf(item)
   if (record.type === 'attachment') {
-    const event = line.after && !record.data.removed ? 'added' : 'removed'
+    const isRenamed = line.before && !line.before.data.removed && line.before.data.fileName !== record.data.fileName
+    const ifKept = isRenamed ? 'renamed' : 'added'
+    const event = line.after && !record.data.removed ? ifKept : 'removed'
     return { title: labelled(name, t(`news.file.${event}`)), details: [quote(record.data.fileName)] }
   }
   if (record.type === 'giving') return describeGivingNews(record, line.before)

@@ -58,7 +58,7 @@ export function ItemDetails({ item, open: { relative, content }, told }: ItemDet
     if (field.type === 'due' && !field.isDayOnly && timeZone !== relative.timeZone)
       line.value = t('when.forRelative', { time: line.value, name: relative.displayName })
     const icon = <IconDisc name={FIELD_ICONS[field.type]} tone={lookOf(item.type).tone} />
-    return <ItemLineRow key={field.name} line={line} leading={icon} />
+    return <ItemLineRow key={field.name} line={line} leading={icon} hasLinks={field.type === 'notes'} />
   }
   return <Group>{fieldsOf(item.type).map(rowOf)}</Group>
 }

@@ -1,8 +1,9 @@
-import type { KindItem } from '@tendfold/core/items'
+import { fieldsOf, type KindItem } from '@tendfold/core/items'
 import type { Day } from '@tendfold/core/time'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space, useColors } from '../../constants/theme'
+import { LinkedText } from '../links/LinkedText'
 import { Card, PendingBadge, Text } from '../ui'
 import { summaryOf, wordTitle } from './describe'
 import { FactWords } from './FactWords'
@@ -20,12 +21,14 @@ interface ItemHeadingProps {
 /** The top of an item's page. */
 export function ItemHeading({ item, subtitleFields, day, children }: ItemHeadingProps): ReactElement {
   const summary = summaryOf(item, subtitleFields, day)
+  const hasNotes = fieldsOf(item.type).some(({ name, type }) => type === 'notes' && subtitleFields.includes(name))
+  const Summary = hasNotes ? LinkedText : Text
   const { tint } = useColors().tones.danger
   return (
     <Card style={item.type === 'emergencyFact' && { backgroundColor: tint }}>
       <View style={styles.line}>
         {item.type === 'emergencyFact' ? (
-          <FactWords fact={item} />
+          <FactWords fact={item} hasLinks />
         ) : (
           <>
             <ItemIcon item={item} size={52} />
@@ -33,7 +36,7 @@ export function ItemHeading({ item, subtitleFields, day, children }: ItemHeading
               <Text role="heading" variant="heading" selectable>
                 {wordTitle(item, day)}
               </Text>
-              {summary !== '' && <Text selectable>{summary}</Text>}
+              {summary !== '' && <Summary selectable>{summary}</Summary>}
             </View>
           </>
         )}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { fonts, space } from '../../constants/theme'
 import { useIsCramped } from '../../hooks/useWidth'
 import { t } from '../../i18n'
+import { LinkedText } from '../links/LinkedText'
 import { Text } from '../ui'
 import type { ItemLine } from './describe'
 import { SecretButtons } from './SecretButtons'
@@ -15,6 +16,8 @@ interface ItemLineRowProps {
   line: ItemLine
   /** An icon. */
   leading?: ReactNode
+  /** Whether web addresses and phone numbers in the value can be tapped. */
+  hasLinks?: boolean
 }
 
 function SecretRow({ line: { label, value }, leading }: ItemLineRowProps): ReactElement {
@@ -36,17 +39,18 @@ function SecretRow({ line: { label, value }, leading }: ItemLineRowProps): React
 }
 
 /** A label over its value. A secret is masked, with buttons to reveal and copy it. */
-export function ItemLineRow({ line, leading: icon }: ItemLineRowProps): ReactElement {
+export function ItemLineRow({ line, leading: icon, hasLinks }: ItemLineRowProps): ReactElement {
   const leading = useIsCramped() ? undefined : icon
+  const Value = hasLinks ? LinkedText : Text
   if (line.secret && line.value !== '') return <SecretRow line={line} leading={leading} />
   return (
     <View style={styles.row}>
       {leading}
       <View style={styles.words}>
         <Text variant="caption">{line.label}</Text>
-        <Text selectable ink={line.value ? 'title' : 'muted'} style={styles.value}>
+        <Value selectable ink={line.value ? 'title' : 'muted'} style={styles.value}>
           {line.value || t('items.notSet')}
-        </Text>
+        </Value>
       </View>
     </View>
   )

@@ -50,7 +50,7 @@ export const news = {
   imported_one: '{{count}} item was imported',
   imported_other: '{{count, number}} items were imported',
   member: { joined: '{{name}} joined', left: '{{name}} left' },
-  file: { added: 'new attachment', removed: 'attachment removed' },
+  file: { added: 'new attachment', removed: 'attachment removed', renamed: 'attachment renamed' },
   visit: {
     moved: '{{name}} was moved',
     cancelled: '{{name}} was cancelled',

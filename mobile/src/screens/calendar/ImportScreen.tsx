@@ -4,17 +4,18 @@ import { useCalendarFile } from '../../components/calendar/import/useCalendarFil
 import { useViewpoint } from '../../components/calendar/useViewpoint'
 import { Page, Screen } from '../../components/layout'
 import { Blank, Button, IconButton, Loading } from '../../components/ui'
+import type { PickedFile } from '../../device/services'
 import { useSection, type OpenSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import type { ScreenProps } from '../../navigation/routes'
 
-function OpenImport({ open: { section, relative } }: { open: OpenSection }): ReactElement {
+function OpenImport({ open: { section, relative }, opened }: { open: OpenSection; opened?: PickedFile }): ReactElement {
   const viewpoint = useViewpoint(relative)
-  const { state, pick } = useCalendarFile(section.id, viewpoint.relativeZone)
+  const { state, pick } = useCalendarFile(section.id, viewpoint.relativeZone, opened)
   const another = t('calendarImport.chooseAnother')
   return (
     <Screen
-      title={t('calendarImport.title')}
+      title={opened ? t('incoming.importFor', { name: relative.displayName }) : t('calendarImport.title')}
       right={state.step === 'read' && <IconButton icon="folder" label={another} onPress={pick} />}
     >
       {state.step === 'read' ? (
@@ -42,7 +43,12 @@ function OpenImport({ open: { section, relative } }: { open: OpenSection }): Rea
   )
 }
 
-export function ImportScreen({ route }: ScreenProps<'CalendarImport'>): ReactElement | null {
-  const open = useSection(route.params.sectionId)
-  return open ? <OpenImport open={open} /> : null
+/** With `opened`, a file from another app, it starts at that file's preview. */
+export function CalendarImport({ sectionId, opened }: { sectionId: string; opened?: PickedFile }): ReactElement | null {
+  const open = useSection(sectionId)
+  return open ? <OpenImport open={open} opened={opened} /> : null
+}
+
+export function ImportScreen({ route }: ScreenProps<'CalendarImport'>): ReactElement {
+  return <CalendarImport sectionId={route.params.sectionId} />
 }

@@ -5,6 +5,7 @@ import { AttachmentStrip } from '../../components/attachments'
 import { EarlierVersionsButton } from '../../components/history/EarlierVersionsButton'
 import { UnseenChanges } from '../../components/history/UnseenChanges'
 import { ConflictNote } from '../../components/items/ConflictNote'
+import { CopyToButton } from '../../components/items/CopyToButton'
 import { ItemDetails } from '../../components/items/ItemDetails'
 import { ItemHeading } from '../../components/items/ItemHeading'
 import { LastChanged } from '../../components/items/LastChanged'
@@ -73,6 +74,7 @@ export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>): ReactEle
             <AttachmentStrip sectionId={sectionId} parentId={itemId} />
             <LastChanged item={item} parts={childrenOf(open.content, itemId, 'attachment')} />
             <EarlierVersionsButton item={item} />
+            {open.canEdit && !item.data.removed && <CopyToButton item={item} open={open} />}
             {Footer && <Footer {...shown} />}
             {open.isOwner && (
               <Button

@@ -5,7 +5,8 @@ import { ProfileConflicts } from '../../components/profile/ProfileConflicts'
 import { RelativeHeading } from '../../components/profile/RelativeHeading'
 import { SectionTile } from '../../components/profile/SectionTile'
 import { HubSharingButton } from '../../components/sharing/HubSharingButton'
-import { Button, Card, GroupHeading, IconButton, Row, Text } from '../../components/ui'
+import { LinkedText } from '../../components/links/LinkedText'
+import { Button, Card, GroupHeading, IconButton, Row } from '../../components/ui'
 import { useRelative } from '../../hooks/useVault'
 import { useIsWide } from '../../hooks/useWidth'
 import { t } from '../../i18n'
@@ -58,7 +59,7 @@ export function ProfileHubScreen({ route, navigation }: ScreenProps<'ProfileHub'
           <>
             <GroupHeading>{t('hub.notes')}</GroupHeading>
             <Card>
-              <Text selectable>{relative.notes}</Text>
+              <LinkedText>{relative.notes}</LinkedText>
             </Card>
           </>
         )}

@@ -6,6 +6,7 @@ export type { AcceptedInvitation, InvitationPreview, NewInvitation, SectionOffer
 export { recipientsOf, type Holding, type Recipient } from '../sharing'
 export * from '../state'
 export { isPdf } from './attachments'
+export * from './copying'
 export type { DeletedItem, RecentlyDeleted } from './deleted/recentlyDeleted'
 export * from './localMemory'
 export * from './openVault'

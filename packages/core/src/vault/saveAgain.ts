@@ -73,7 +73,8 @@ async function editFor(
   return current ? applyTo(current, notice) : parent && addUnder(vault, parent, notice.item)
 }
 
-async function addAsNew(vault: Vault, item: Item, children: Item[]): Promise<Edit[]> {
+/** The edits that make a new item like this one, with these children. */
+export async function addAsNew(vault: Vault, item: Item, children: Item[]): Promise<[Put, ...Edit[]]> {
   // Neither a link nor a later import must take the new item for the old one.
   const { firstId, salt, importUid, imported, ...fields } = item.data
   const data = salt === undefined ? fields : { ...fields, salt: vault.newId() }

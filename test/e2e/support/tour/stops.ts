@@ -1,12 +1,12 @@
 import { expect } from '@playwright/test'
 import { calendar, event, local } from '../../../../packages/core/src/ics/__tests__/files'
 import { showRecoveryCode } from '../account'
-import { attach, textFile } from '../attachments'
+import { attach, openInApp, textFile } from '../attachments'
 import { chooseRepeat, openNewItem, saveItem } from '../items'
 import { continueUnlocked, lockAndCancel, removePasscode, setLock, tryLockWithoutPasscode } from '../lock'
 import { exportWith } from '../export'
 import type { Phone } from '../phone'
-import { sampleJpeg } from '../sampleFiles'
+import { sampleJpeg, samplePdf } from '../sampleFiles'
 import { button, field } from '../screen'
 import { SHARING_STOPS } from './sharingStops'
 import type { Stop } from './walk'
@@ -125,7 +125,9 @@ export const FAMILY_TOUR: Stop[] = [
   ['family calendar', 'See all', ['family month', tap('radio', 'Month')], ['mine', tap('checkbox', /^Mine/)]],
   ['weekly chore', /^Fill the pill box/],
   ['monthly bill', /^Electricity/],
-  ['paper that expires', /^Parking permit/],
+  ['paper that expires', /^Parking permit/, ['copy to', 'Copy to another relative']],
+  ['file from another app', async (phone) => openInApp(phone, await samplePdf()),
+    ['where a file goes', /^Ruth/, ['new document from a file', /^New document/]]],
   ['Settings', 'Settings',
     ['own name', /^Your name/],
     ['lock without a passcode', tryLockWithoutPasscode],
@@ -161,6 +163,7 @@ export const FAMILY_TOUR: Stop[] = [
         ['medication with refills', scrollAndTap(/^Furosemide/), ['refilled', 'Refilled']],
         ['medication', scrollAndTap(/^Lisinopril/),
           ['photo', /^Open Label/],
+          ['rename a file', /^Rename Label/],
           ['change dose', 'Change dose', ['amounts by weekday', tap('checkbox', /Differs by weekday/)],
             ['change dose, refused', 'Save']],
           ['stop medication', 'Stop'],

@@ -38,7 +38,7 @@ async function preparePhoto(images: Images, picked: PickedFile): Promise<NewFile
   return { kind: 'photo', fileName: storedName(picked.name, 'jpg'), mimeType: JPEG_TYPE, ...picture }
 }
 
-async function prepare(images: Images, picked: PickedFile): Promise<NewFile> {
+export async function prepare(images: Images, picked: PickedFile): Promise<NewFile> {
   const { name, mimeType } = picked
   checkSize(picked)
 

@@ -7,7 +7,8 @@ import { linkedContact } from '../../items/linkedContact'
 import { useDirectory } from '../../items/useDirectory'
 import { toast } from '../../overlays'
 import { RemindersRow } from '../../reminders/RemindersRow'
-import { Card, Group, GroupHeading, Row, Text } from '../../ui'
+import { LinkedText } from '../../links/LinkedText'
+import { Card, Group, GroupHeading, Row } from '../../ui'
 import { splitPlace } from '../splitPlace'
 import type { Visit } from './visit'
 
@@ -42,7 +43,7 @@ export function AppointmentFacts({ open: { relative }, occurrence, isAhead }: Vi
         <>
           <GroupHeading>{t('appointment.fields.notes')}</GroupHeading>
           <Card>
-            <Text selectable>{notes}</Text>
+            <LinkedText>{notes}</LinkedText>
           </Card>
         </>
       )}

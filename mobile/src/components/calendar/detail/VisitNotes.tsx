@@ -6,6 +6,7 @@ import { t } from '../../../i18n'
 import { joinParts } from '../../../i18n/format'
 import { useAppNavigation } from '../../../navigation/routes'
 import { wordInstant } from '../../items/describe'
+import { LinkedText } from '../../links/LinkedText'
 import { Group, Row, Text } from '../../ui'
 import { routeTo } from '../occurrenceRoute'
 import type { Visit } from './visit'
@@ -18,7 +19,7 @@ export function VisitNotes({ open, occurrence, viewpoint }: Visit): ReactElement
     <Group heading={t('visitNotes.heading')}>
       {notes && (
         <View style={styles.notes}>
-          <Text selectable>{notes.data.text}</Text>
+          <LinkedText>{notes.data.text}</LinkedText>
           <Text variant="caption">
             {joinParts(notes.editedBy.name, wordInstant(notes.editedAt, viewpoint.phoneZone))}
           </Text>
