@@ -23,7 +23,7 @@ test('a rescheduled visit keeps all that is the family’s', async () => {
   expect((await ruth.take(event(LATER, 'LOCATION:Room 2', 'SUMMARY:Echo'))).caveats).toEqual(['replacesOwn'])
 })
 
-test('notes that the family rewrote stay, with the file’s new ones after them', async () => {
+test('notes that the family rewrote stay, under the file’s new ones', async () => {
   const ruth = await openCalendar()
   await ruth.take(event(START, 'DESCRIPTION:Fast'))
   await ruth.take(event(START, 'DESCRIPTION:Fast for 8 hours'))
@@ -31,7 +31,7 @@ test('notes that the family rewrote stay, with the file’s new ones after them'
     { ...part, details: { ...part.details, notes: `${part.details.notes}. Bring the walker` } },
   ])
   expect((await ruth.take(event(START, 'DESCRIPTION:Use door B'))).caveats).toEqual(['notesJoined'])
-  expect(ruth.on('03-01').details.notes).toBe('Fast for 8 hours. Bring the walker\n\nUse door B')
+  expect(ruth.on('03-01').details.notes).toBe('Use door B\n\nFast for 8 hours. Bring the walker')
 })
 
 test('the file’s skips and moves come and go, and the family’s stay', async () => {

@@ -1,19 +1,20 @@
 import { MAX_RECORD_BYTES } from '@tendfold/api'
 import { isGoingAhead, nextOccurrences, pastOccurrences } from '../calendar/agenda'
 import type { Occurrence } from '../calendar/occurrence'
-import { itemsOfType, memoize, isOlder, type Entry, type Part, type SectionContent } from '../items'
+import { isOlder, type Entry, type SectionContent } from '../items'
 import { jsonBytes } from '../crypto'
 import { wallClockAt } from '../time'
-import { editsFor, calendarWithOnly, contentAfter, type Incoming } from './merge/edits'
+import { hasLookalike } from './lookalikes'
+import { editsFor, calendarWithOnly, contentAfter } from './merge/edits'
 import type { ImportChange } from './merge/series'
-import { findImported, importUidOf, versionOf } from './merge/versions'
+import { findImported, importedUnder, importKeyOf, versionOf, type Incoming } from './merge/versions'
 import { eachPaced } from './pacing'
 import { Refusal, type Caveat, type RefusalReason } from './problems'
 import { readComponents, type Component } from './read/components'
 import { titleOf } from './read/details'
 import { readEvent } from './read/event'
 import { groupEvents, type EventGroup } from './read/grouping'
-import { instantAt, type ImportOptions, type ReadContext } from './read/moments'
+import type { ImportOptions, ReadContext } from './read/moments'
 import { zonesOfFile } from './read/zones'
 
 /** An appointment in a file, with what importing it would do. */
@@ -57,12 +58,8 @@ function isTooLarge(entry: Entry): boolean {
   return jsonBytes(entry.data).length > room
 }
 
-const startAndTitleOf = ({ timing, details }: Part): string => `${instantAt(timing)} ${details.title.toLowerCase()}`
-
-const startsAndTitlesIn = memoize(
-  (content: SectionContent) =>
-    new Set(itemsOfType(content, 'appointment').flatMap(({ data }) => data.parts.map(startAndTitleOf)))
-)
+/** With any of these, an appointment starts unticked. */
+const DOUBTS: Caveat[] = ['lookalike', 'older', 'ambiguousTime']
 
 function nearestOccurrence(schedule: SectionContent, now: number): Occurrence | undefined {
   return (
@@ -74,9 +71,10 @@ function nearestOccurrence(schedule: SectionContent, now: number): Occurrence | 
 
 function candidateOf(group: EventGroup, content: SectionContent, today: string, context: ReadContext): ImportCandidate {
   const { caveats, now } = context
-  const key = importUidOf(group)
-  const stored = findImported(content, group)
-  const incoming = { group, today, event: readEvent(group, stored?.data.parts[0].timing, context) }
+  const key = importKeyOf(content, group)
+  const [latest] = importedUnder(content, group)
+  const incoming = { group, today, now, event: readEvent(group, latest?.data.parts[0].timing, context) }
+  const stored = findImported(content, incoming)
   const schedule = calendarWithOnly(content, stored)
   const { edits, changes } = editsFor(incoming, { stored, content, idIfNew: { id: key, secret: key } }, caveats)
   const result = contentAfter(schedule, edits)
@@ -85,11 +83,10 @@ function candidateOf(group: EventGroup, content: SectionContent, today: string, 
   if (!occurrence) throw new Refusal('cancelled')
 
   const state = !stored ? 'new' : edits.length > 0 ? 'changed' : 'same'
-  if (state === 'new' && startsAndTitlesIn(content).has(startAndTitleOf(occurrence.part))) caveats.add('lookalike')
+  if (state === 'new' && hasLookalike(content, occurrence)) caveats.add('lookalike')
   if (state === 'changed' && isOlder(versionOf(group), stored?.data.imported)) caveats.add('older')
   const isOver = occurrence.endAt <= now
-  const isSuggested =
-    state === 'new' ? !isOver && !caveats.has('lookalike') : state === 'changed' && !caveats.has('older')
+  const isSuggested = (state === 'new' ? !isOver : state === 'changed') && !DOUBTS.some((doubt) => caveats.has(doubt))
   const before = state === 'changed' ? nearestOccurrence(schedule, now) : undefined
   return { key, state, occurrence, before, isOver, changes, caveats: [...caveats], isSuggested, incoming, result }
 }

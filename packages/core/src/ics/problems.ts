@@ -2,7 +2,7 @@ export const MAX_ICS_BYTES = 10 * 1024 * 1024
 export const MAX_ICS_EVENTS = 10_000
 
 export type FileProblem =
-  'empty' | 'notACalendar' | 'notUtf8' | 'oldFormat' | 'cutOff' | 'noEvents' | 'tooLarge' | 'tooManyEvents'
+  'empty' | 'notACalendar' | 'notUtf8' | 'oldFormat' | 'cutOff' | 'badZip' | 'noEvents' | 'tooLarge' | 'tooManyEvents'
 
 /** Why one entry of a file cannot be taken. */
 export type RefusalReason =
@@ -25,6 +25,7 @@ export type Caveat =
   | 'alarmsLeftOut'
   | 'closestZone'
   | 'worldTime'
+  | 'ambiguousTime'
   | 'doubtfulText'
   | 'unmatchedSkip'
   | 'outsideRepeat'

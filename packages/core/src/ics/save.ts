@@ -27,7 +27,7 @@ export async function saveImport(
       batch.map(({ key }) => key)
     )
     await eachPaced(batch, ({ key, incoming }) => {
-      const stored = findImported(content, incoming.group)
+      const stored = findImported(content, incoming)
       const idIfNew = ids.get(key) ?? { id: vault.newId(), secret: vault.newId() }
       edits.push(...editsFor(incoming, { stored, content, idIfNew }).edits)
     })

@@ -97,7 +97,8 @@ test.each([
   ['endLeftOut', 'DURATION:P400D'],
   ['doubtfulText', 'DESCRIPTION:Bring\r\nall your medicines'],
   ['doubtfulText', 'DESCRIPTION:Bring a list\r\nParking: level 2'],
-  ['doubtfulText', 'DESCRIPTION;ENCODING=QUOTED-PRINTABLE:Caf=C3=A9'],
+  ['doubtfulText', 'DESCRIPTION;ENCODING=QUOTED-PRINTABLE:Caf=E9'],
+  ['doubtfulText', 'DESCRIPTION;ENCODING=BASE64:Q2Fm'],
 ])('an event is taken with the caveat %s (%#)', async (caveat, line) => {
   expect(await read(event(START, line))).toMatchObject({ starts: ['03-01 09:00'], caveats: [caveat] })
 })

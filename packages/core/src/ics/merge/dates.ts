@@ -1,4 +1,3 @@
-import { joinNotes } from '../../calendar/editing/carryRecords'
 import { scheduleEdit } from '../../calendar/editing/occurrenceEdits'
 import { recordOf, type Occurrence } from '../../calendar/occurrence'
 import {
@@ -16,6 +15,7 @@ import type { Day } from '../../time'
 import type { Caveat } from '../problems'
 import type { Texts } from '../read/details'
 import type { FileDate } from '../read/event'
+import { mergeNotes } from './notes'
 
 /** How one date differs from its series. */
 export interface DateDifference extends Texts {
@@ -76,11 +76,15 @@ export function mergeDate(
   if (!isRescheduled && changedTexts.length === 0) return undefined
 
   const patch: Parameters<typeof scheduleEdit>[1] & { imported: Fingerprints } = { imported }
+  const formerNotes = before.notes ?? occurrence.appointment.data.imported?.notes
   for (const field of changedTexts) {
     const own = ours?.details?.[field]
     const isContested = own !== undefined && own !== theirs[field] && fingerprintOf(own) !== before[field]
     if (isContested) caveats.add(field === 'notes' ? 'notesJoined' : 'replacesOwn')
-    const text = isContested && field === 'notes' ? joinNotes(own, theirs.notes) : theirs[field]
+    const text =
+      isContested && field === 'notes'
+        ? mergeNotes(own, theirs.notes ?? occurrence.part.details.notes, formerNotes)
+        : theirs[field]
     patch.details = { ...ours?.details, ...patch.details, [field]: text }
   }
   const weMoved =

@@ -2,25 +2,18 @@ import { findOccurrence, isGoingAhead } from '../../calendar/agenda'
 import { carryToNewDays } from '../../calendar/editing/carryRecords'
 import { scheduleEdit } from '../../calendar/editing/occurrenceEdits'
 import { isInSeries, type Occurrence } from '../../calendar/occurrence'
-import { isOneOff, soleDateOf } from '../../items/series'
+import { firstDates, isOneOff, soleDateOf } from '../../items/series'
 import { seriesOf } from '../../calendar/series'
 import { childrenOf, itemsOfType, change, type AgreedId, type Edit, type Item, type SectionContent } from '../../items'
 import type { Day } from '../../time'
 import { checkPartCount, partGiving } from '../parts'
 import type { Caveat } from '../problems'
 import type { FileEvent } from '../read/event'
-import type { EventGroup } from '../read/grouping'
 import { instantAt } from '../read/moments'
 import { NO_DIFFERENCE, differenceOf, mergeDate, type DateDifference } from './dates'
+import { mergeNotes } from './notes'
 import { mergeSeries, type ImportChange, type MergedSeries } from './series'
-import { importUidOf, versionOf } from './versions'
-
-/** One appointment of a file, read and ready to be applied to a calendar. */
-export interface Incoming {
-  group: EventGroup
-  event: FileEvent
-  today: Day
-}
+import { importUidOf, versionOf, type Incoming } from './versions'
 
 export interface Target {
   /** The appointment that an earlier import of the same event created, if any. */
@@ -70,9 +63,12 @@ function differencesOf(
   schedule: SectionContent
 ): Map<Day, DateDifference> {
   const differences = new Map<Day, DateDifference>()
+  const [start = today] = firstDates(parts, 1)
+  const isKeptPast = (date: Day): boolean => date < start && date <= today && !isOneOff(merged.parts)
   // If the file holds the whole series, a skip or move that an earlier file made and this one omits is undone.
   for (const entry of parts.length > 0 ? schedule.entries.values() : []) {
-    if (entry.type === 'scheduleChange' && entry.data.imported) differences.set(entry.data.originalDate, NO_DIFFERENCE)
+    if (entry.type !== 'scheduleChange' || !entry.data.imported || isKeptPast(entry.data.originalDate)) continue
+    differences.set(entry.data.originalDate, NO_DIFFERENCE)
   }
   const [sole] = isOneOff(parts) && isOneOff(merged.parts) ? merged.parts : []
   for (const [date, given] of dates) {
@@ -91,14 +87,30 @@ function rebooking(before: Occurrence | undefined, { parts }: FileEvent, merged:
   return instantAt(part.timing) === instantAt(before.part.timing) ? [] : [scheduleEdit(before, { status: 'scheduled' })]
 }
 
+/** Brings a series' new notes to the coming visits whose notes the family edited for that date alone. */
+function renewOwnNotes(
+  schedule: SectionContent,
+  { event, today }: Incoming,
+  former: string | undefined,
+  others: Edit[]
+): Edit[] {
+  const edited = new Set(others.map((edit) => edit.op === 'change' && edit.seen.id))
+  return itemsOfType(schedule, 'scheduleChange').flatMap((record) => {
+    const { details, imported, originalDate, timing } = record.data
+    if (!details?.notes || imported?.notes || edited.has(record.id) || (timing?.day ?? originalDate) < today) return []
+    const series = partGiving(event.parts, originalDate) ?? event.parts.at(-1)
+    return change(record, { details: { ...details, notes: mergeNotes(details.notes, series?.details.notes, former) } })
+  })
+}
+
 /** The edits that bring one of a file's appointments into the calendar. None, if the last import said the same. */
 export function editsFor(
   incoming: Incoming,
   { stored, content, idIfNew }: Target,
   caveats = new Set<Caveat>()
 ): { edits: Edit[]; changes: ImportChange[] } {
-  const { group, event, today } = incoming
-  const merged = mergeSeries(stored?.data, event, today, caveats)
+  const { group, event } = incoming
+  const merged = mergeSeries(stored?.data, incoming, caveats)
   checkPartCount(merged.parts.length)
   const [first, ...rest] = merged.parts
   if (!first) return { edits: [], changes: [] }
@@ -128,5 +140,8 @@ export function editsFor(
   const carried = carryToNewDays(seriesOf(content, stored), revised, handled)
   const rebooked = dateEdits.length > 0 ? [] : rebooking(findOccurrence(schedule, id), event, merged)
   if (rebooked.length > 0) caveats.add('replacesOwn')
-  return { edits: [main, ...dateEdits, ...carried, ...rebooked], changes: [...changes] }
+  const edits = [main, ...dateEdits, ...carried, ...rebooked]
+  const renewed = changes.has('notes') ? renewOwnNotes(schedule, incoming, stored.data.imported?.notes, edits) : []
+  if (renewed.length > 0) caveats.add('notesJoined')
+  return { edits: [...edits, ...renewed], changes: [...changes] }
 }

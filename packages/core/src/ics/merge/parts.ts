@@ -1,6 +1,6 @@
-import { joinNotes } from '../../calendar/editing/carryRecords'
 import { ruleOf, soleDateOf, splitAt, withEnding } from '../../items/series'
 import { TEXT_FIELDS, type Details, type Part } from '../../items'
+import { mergeNotes } from './notes'
 
 const SCHEDULE_FIELDS = ['timing', 'rule', 'ending'] as const
 export const PART_FIELDS = [...SCHEDULE_FIELDS, ...TEXT_FIELDS] as const
@@ -8,8 +8,8 @@ export type PartField = (typeof PART_FIELDS)[number]
 
 interface FileChanges {
   changed: readonly PartField[]
-  /** Both the file and the family changed the notes, so the file's are added after the family's. */
-  joinsNotes: boolean
+  /** The fingerprint of the last file's notes. Present if the family has changed them too, so that their lines stay. */
+  contestedNotes?: string
 }
 
 /**
@@ -23,10 +23,10 @@ export function counterpartOf(part: Part, others: readonly Part[]): Part {
   return sameDate ?? begun ?? repeating[0] ?? others[0] ?? part
 }
 
-function mergeDetails(ours: Details, theirs: Details, { changed, joinsNotes }: FileChanges): Details {
+function mergeDetails(ours: Details, theirs: Details, { changed, contestedNotes }: FileChanges): Details {
   const details = { ...ours }
   for (const field of TEXT_FIELDS) if (changed.includes(field)) details[field] = theirs[field]
-  if (joinsNotes) details.notes = joinNotes(ours.notes, theirs.notes)
+  if (contestedNotes !== undefined) details.notes = mergeNotes(ours.notes, theirs.notes, contestedNotes)
   return details
 }
 

@@ -5,6 +5,8 @@ import { nextDateOf, partGiving } from '../parts'
 import type { Caveat } from '../problems'
 import type { FileEvent } from '../read/event'
 import { PART_FIELDS, counterpartOf, mergeParts, type PartField } from './parts'
+import { firstDayAhead, withFormerStart, withKeptPast, withoutKeptPast } from './past'
+import type { Incoming } from './versions'
 
 /** What a file changes in an appointment that is already here. */
 export type ImportChange = PartField | 'cancelled' | 'dates'
@@ -40,15 +42,19 @@ function cancel({ parts, imported = {} }: Stored, from: Day | undefined, today: 
   return { parts: ended, fingerprints: { ...imported, ending, cancelled }, changes: ['cancelled'], calledOff }
 }
 
-function update({ parts, imported = {} }: Stored, theirs: Part[], caveats: Set<Caveat>): MergedSeries {
+function update({ parts, imported = {} }: Stored, given: Part[], ahead: Day, caveats: Set<Caveat>): MergedSeries {
+  const current = withoutKeptPast(parts, imported)
+  const theirs = withFormerStart(given, current, imported, ahead)
   const fingerprints = fingerprintsOfParts(theirs)
   const changes = PART_FIELDS.filter((field) => fingerprints[field] !== imported[field])
-  if (changes.length === 0) return { parts, fingerprints, changes }
-  const ours = fingerprintsOfParts(parts)
+  const noting = (keptBefore?: Day): Fingerprints => (keptBefore ? { ...fingerprints, keptBefore } : fingerprints)
+  if (changes.length === 0) return { parts, fingerprints: noting(imported.keptBefore), changes }
+  const ours = fingerprintsOfParts(current)
   const contested = changes.filter((field) => ours[field] !== imported[field] && ours[field] !== fingerprints[field])
   for (const field of contested) caveats.add(field === 'notes' ? 'notesJoined' : 'replacesOwn')
-  const joinsNotes = contested.includes('notes')
-  return { parts: mergeParts(parts, theirs, { changed: changes, joinsNotes }), fingerprints, changes }
+  const contestedNotes = contested.includes('notes') ? (imported.notes ?? '') : undefined
+  const merged = withKeptPast(mergeParts(current, theirs, { changed: changes, contestedNotes }), parts, ahead)
+  return { parts: merged.parts, fingerprints: noting(merged.keptBefore), changes }
 }
 
 /** A date that the file describes, but that no part gives, becomes a part of its own. */
@@ -65,14 +71,13 @@ function partsOutside(parts: readonly Part[], { dates }: FileEvent): Part[] {
 /** The parts that an appointment has once a file is applied. None, if it is new and the file only cancels it. */
 export function mergeSeries(
   stored: Stored | undefined,
-  event: FileEvent,
-  today: Day,
+  { event, today, now }: Incoming,
   caveats: Set<Caveat>
 ): MergedSeries {
   if (!stored || event.parts.length > 0) {
     const theirs = [...partsOutside(event.parts, event), ...event.parts]
     return stored
-      ? update(stored, theirs, caveats)
+      ? update(stored, theirs, firstDayAhead(stored.parts, today, now), caveats)
       : { parts: theirs, fingerprints: fingerprintsOfParts(theirs), changes: [] }
   }
   if (event.cancels) return cancel(stored, event.cancels.from, today)

@@ -1,5 +1,7 @@
 import ICAL from 'ical.js'
 import { IcsError, MAX_ICS_EVENTS } from '../problems'
+import { calendarsIn } from './archive'
+import { decodeText } from './encodedText'
 import { eachLine } from './lines'
 
 export interface Property {
@@ -16,7 +18,7 @@ export interface Component {
   properties: Partial<Record<string, Property[]>>
   /** A line that matters could not be parsed. */
   damaged?: boolean
-  /** Some text is encoded in a way that the standard lacks, or runs on in a line that is not folded. */
+  /** Some text is encoded in a way that cannot be read, or runs on in a line that is not folded. */
   doubtfulText?: boolean
 }
 
@@ -27,9 +29,18 @@ export interface CalendarFile {
 
 const ENTRY_NAMES = ['VEVENT', 'VTODO', 'VJOURNAL']
 const TEXT_NAMES = ['SUMMARY', 'LOCATION', 'DESCRIPTION', 'UID', 'TZID']
+/** An event's own page, and its video call as the standard, Google and Microsoft each name it. */
+export const LINK_NAMES = [
+  'URL',
+  'CONFERENCE',
+  'X-GOOGLE-CONFERENCE',
+  'X-MICROSOFT-SKYPETEAMSMEETINGURL',
+  'X-MICROSOFT-ONLINEMEETINGEXTERNALLINK',
+]
 const USED_NAMES = new Set([
   ...TEXT_NAMES,
-  ...['VERSION', 'METHOD', 'STATUS', 'SEQUENCE', 'DTSTAMP', 'URL', 'X-MICROSOFT-CDO-ALLDAYEVENT'],
+  ...LINK_NAMES,
+  ...['VERSION', 'METHOD', 'STATUS', 'SEQUENCE', 'DTSTAMP', 'X-MICROSOFT-CDO-ALLDAYEVENT'],
   ...['DTSTART', 'DTEND', 'DURATION', 'RRULE', 'EXRULE', 'RDATE', 'EXDATE', 'RECURRENCE-ID'],
   ...['ACTION', 'TRIGGER', 'TZOFFSETFROM', 'TZOFFSETTO'],
 ])
@@ -62,17 +73,18 @@ const quoteZone = (line: string): string =>
 function addProperty(component: Component, name: string, line: string): void {
   try {
     const parsed = ICAL.parse.property(quoteZone(line), TEXT_ONLY) as [string, Property['parameters'], string, string]
-    const property = { parameters: parsed[1], value: parsed[3].trim() }
-    if (property.parameters.encoding) component.doubtfulText = true
+    const [, parameters, , written] = parsed
+    const text = parameters.encoding ? decodeText(written, parameters.encoding, parameters.charset) : written
+    if (text === undefined) component.doubtfulText = true
+    const property = { parameters, value: (text ?? written).trim() }
     if (property.value || TEXT_NAMES.includes(name)) (component.properties[name] ??= []).push(property)
   } catch {
     component.damaged = true
   }
 }
 
-/** Parses line by line, so that a faulty line costs at most its own event. Rejects with `IcsError`. */
-export async function readComponents(bytes: Uint8Array): Promise<CalendarFile> {
-  const file: CalendarFile = { entries: [], zoneBlocks: [] }
+/** Parses line by line, so that a faulty line costs at most its own event. */
+async function addCalendar(file: CalendarFile, bytes: Uint8Array): Promise<void> {
   let open: Component | undefined
   let hasCalendar = false
 
@@ -103,6 +115,12 @@ export async function readComponents(bytes: Uint8Array): Promise<CalendarFile> {
   })
   if (!hasCalendar) throw new IcsError(bytes.includes(0) ? 'notUtf8' : 'notACalendar')
   if (open) throw new IcsError('cutOff')
+}
+
+/** Reads a calendar, or all those in a .zip as if they were one. Rejects with `IcsError`. */
+export async function readComponents(bytes: Uint8Array): Promise<CalendarFile> {
+  const file: CalendarFile = { entries: [], zoneBlocks: [] }
+  for (const calendar of await calendarsIn(bytes)) await addCalendar(file, calendar)
   if (file.entries.length === 0) throw new IcsError('noEvents')
   return file
 }

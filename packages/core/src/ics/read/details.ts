@@ -1,7 +1,8 @@
 import { ALL_DAY_TIME, MAX_REMINDERS, isOffset } from '../../calendar/offsets'
 import { TEXT_FIELDS, type Details, type Part, type Timing } from '../../items'
 import { addDays, addMinutes, minutesBetween, wallClockAt, type WallClock } from '../../time'
-import { keywordOf, propertyOf, valueOf, type Component } from './components'
+import { LINK_NAMES, keywordOf, propertyOf, valueOf, type Component } from './components'
+import { withoutMarkup } from './html'
 import { instantAt, readMoment, type ReadContext } from './moments'
 import { readTiming } from './timing'
 import { parseDuration } from './values'
@@ -12,15 +13,22 @@ export type Texts = Partial<Pick<Details, TextField>>
 
 export const titleOf = (entry: Component): string => valueOf(entry, 'SUMMARY').replace(/\n+/g, ' ')
 
+/** The description, followed by those of the event's links that it does not mention. */
+function readNotes(event: Component): string | undefined {
+  const written = propertyOf(event, 'DESCRIPTION')?.value
+  const description = written && withoutMarkup(written)
+  const links = LINK_NAMES.flatMap((name) => event.properties[name] ?? [])
+    .map(({ value }) => value)
+    .filter((link) => /^(https?|tel):/i.test(link) && !description?.includes(link))
+  return links.length > 0 ? [description ?? '', ...new Set(links)].join('\n\n').trim() : description
+}
+
 /** The event's title, location and notes. Each is undefined if the event does not give it. */
 export function readTexts(event: Component): Texts {
-  const description = propertyOf(event, 'DESCRIPTION')?.value
-  const link = valueOf(event, 'URL')
-  const addsLink = /^https?:/i.test(link) && !description?.includes(link)
   return {
     title: titleOf(event) || undefined,
     location: propertyOf(event, 'LOCATION')?.value.replace(/,? ?\n+/g, ', '),
-    notes: addsLink ? `${description ?? ''}\n\n${link}`.trim() : description,
+    notes: readNotes(event),
   }
 }
 

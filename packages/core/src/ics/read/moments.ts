@@ -1,5 +1,14 @@
 import { type Timing } from '../../items'
-import { EARLIEST_DAY, LATEST_DAY, addDays, instantOf, wallClockAt, type Day, type Time } from '../../time'
+import {
+  EARLIEST_DAY,
+  LATEST_DAY,
+  addDays,
+  instantOf,
+  wallClockAt,
+  type Day,
+  type Time,
+  type WallClock,
+} from '../../time'
 import { Refusal, type Caveat } from '../problems'
 import type { Property } from './components'
 import { parseDate } from './values'
@@ -31,6 +40,22 @@ export function checkDay(day: Day): Day {
 }
 
 /**
+ * Reads a time that has both a zone and the Z of UTC, which the standard forbids. Unless the two agree, there is no
+ * telling which was meant, so the user is warned. The zone is taken if it is known.
+ */
+function readTwiceZoned(wall: WallClock, tzid: string, context: ReadContext): Moment {
+  const inUtc = { ...wall, timeZone: 'UTC' }
+  let inOwnZone: Moment | undefined
+  try {
+    inOwnZone = context.placeInZone(wall, tzid)
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error
+  }
+  if (!inOwnZone || instantAt(inOwnZone) !== instantAt(inUtc)) context.caveats.add('ambiguousTime')
+  return inOwnZone ?? inUtc
+}
+
+/**
  * Reads a date or a time. A time that names no zone is taken to be in `usualZone`. A TZID on a bare date is ignored.
  */
 export function readMoment(
@@ -42,7 +67,7 @@ export function readMoment(
   checkDay(day)
   const tzid = parameters.tzid?.trim()
   if (!time) return { day, timeZone: usualZone }
-  if (isUtc) return { day, time, timeZone: 'UTC' }
+  if (isUtc) return tzid ? readTwiceZoned({ day, time }, tzid, context) : { day, time, timeZone: 'UTC' }
   return tzid ? context.placeInZone({ day, time }, tzid) : { day, time, timeZone: usualZone }
 }
 
@@ -64,5 +89,8 @@ function onClockOf(series: Timing, moment: Moment): Moment {
 
 /** Reads a property that names one date of a series. */
 export function readSeriesDate(property: Property, series: Timing, context: ReadContext): Moment {
+  // A time in UTC that falls on the series' own hour is not in doubt, even if it also names a zone.
+  const inUtc = /Z$/i.test(property.value) && onClockOf(series, readMoment({ ...property, parameters: {} }, context))
+  if (inUtc && inUtc.time && inUtc.time === series.time) return inUtc
   return onClockOf(series, readMoment(property, context, series.timeZone))
 }
