@@ -20,6 +20,7 @@ const namesOfChoices = memoize(
 )
 
 export function choiceWords(field: NamedField, value: string): string {
+  if (field.type === 'flag') return fieldWords(field, 'label')
   return namesOfChoices(field).get(value) ?? t('items.newerChoice')
 }
 

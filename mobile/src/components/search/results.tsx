@@ -4,6 +4,7 @@ import {
   attachmentsOf,
   fieldsOf,
   KINDS,
+  linkedNames,
   searchedFields,
   type KindItem,
   type NamedField,
@@ -13,7 +14,7 @@ import {
 import { standingOf, statusIn } from '@tendfold/core/schedule'
 import type { Day } from '@tendfold/core/time'
 import type { ReactElement } from 'react'
-import { useSection } from '../../hooks/useVault'
+import { useContent, useSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { formatDay, joinParts } from '../../i18n/format'
 import { useOpenOccurrence } from '../calendar/occurrenceRoute'
@@ -26,6 +27,7 @@ import { choiceWords, fieldWords } from '../items/fieldWords'
 import { ItemIcon } from '../items/ItemIcon'
 import { linkedContact } from '../items/linkedContact'
 import { StatusBadge } from '../items/StatusBadge'
+import { useDirectory } from '../items/useDirectory'
 import { useDoseDay } from '../items/useDoseDay'
 import { useOpenItem } from '../items/useOpenItem'
 import { viewOf } from '../sections'
@@ -62,11 +64,12 @@ export function ItemResult({
   const searchedOnly = searched.map(({ field }) => field)
   const dates = fieldsOf(item.type).filter(({ type }) => type === 'day' || type === 'due')
   const held = useSection(item.sectionId)
+  const names = linkedNames(item, useDirectory(held?.relative.id ?? ''))
   const status = held && statusIn(held, item, viewpoint.now)
   const current = held && standingOf(held, item, viewpoint.now).current
   const lateMark = wordLateMark(current)
   const lines: SearchedLine[] = [
-    ...searched.map(({ field, text }) => ({ label: fieldWords(field, 'label'), text })),
+    ...[...searched, ...names].map(({ field, text }) => ({ label: fieldWords(field, 'label'), text })),
     ...attachmentsOf(content, item.id).map(({ data }) => ({ label: t('items.other.attachment'), text: data.fileName })),
   ]
   return (
@@ -102,7 +105,8 @@ export function VisitResult({
   words,
   viewpoint,
 }: ResultProps & { occurrence: Occurrence; directory?: SectionContent }): ReactElement {
-  const { details, records, part, status, allDay } = occurrence
+  const { appointment, details, part, status, allDay } = occurrence
+  const records = [...occurrence.records, ...attachmentsOf(useContent(appointment.sectionId), appointment.id)]
   const day = formatDay(daysSpanned(occurrence, viewpoint.relativeZone).firstDay, 'medium')
   const when = describeWhen(occurrence, viewpoint)
   const contact = linkedContact(directory, details.contactId)

@@ -16,12 +16,15 @@ export interface IndexedSection {
   complete: boolean
 }
 
-const itemIndexesOf = memoize((_content: SectionContent) => new Map<Day, Promise<SectionIndex>>())
+const itemIndexesOf = memoize((_content: SectionContent) =>
+  memoize((_directory: SectionContent) => new Map<Day, Promise<SectionIndex>>())
+)
 
 /** There is one for each day, since a medication is found by that day's dose and times. */
-function itemIndexOf(content: SectionContent, day: Day): Promise<SectionIndex> {
-  const index = itemIndexesOf(content).get(day) ?? indexItems(content, choiceWords, day)
-  itemIndexesOf(content).set(day, index)
+function itemIndexOf(content: SectionContent, day: Day, directory: SectionContent): Promise<SectionIndex> {
+  const byDay = itemIndexesOf(content)(directory)
+  const index = byDay.get(day) ?? indexItems(content, choiceWords, day, directory)
+  byDay.set(day, index)
   return index
 }
 
@@ -37,7 +40,7 @@ function useIndexed(section: Section | undefined, day: Day, directory = UNLOADED
   useEffect(() => {
     if (!kind) return undefined
     let wanted = true
-    const indexing = kind === 'calendar' ? calendarIndexOf(content)(directory) : itemIndexOf(content, day)
+    const indexing = kind === 'calendar' ? calendarIndexOf(content)(directory) : itemIndexOf(content, day, directory)
     void attempt(indexing.then((index) => wanted && setReady({ index, complete: content.loaded })))
     return () => {
       wanted = false
@@ -50,11 +53,11 @@ function useIndexed(section: Section | undefined, day: Day, directory = UNLOADED
 export function useProfileIndex({ sections, timeZone }: Relative): IndexedSection[] {
   const day = useDoseDay(timeZone)
   const directory = useIndexed(sections.directory, day)
-  const medical = useIndexed(sections.medical, day)
-  const financial = useIndexed(sections.financial, day)
+  const medical = useIndexed(sections.medical, day, directory?.content)
+  const financial = useIndexed(sections.financial, day, directory?.content)
   const calendar = useIndexed(sections.calendar, day, directory?.content)
-  const tasks = useIndexed(sections.tasks, day)
-  const documents = useIndexed(sections.documents, day)
+  const tasks = useIndexed(sections.tasks, day, directory?.content)
+  const documents = useIndexed(sections.documents, day, directory?.content)
   return useMemo(
     () => [directory, medical, financial, calendar, tasks, documents].flatMap((section) => section ?? []),
     [directory, medical, financial, calendar, tasks, documents]

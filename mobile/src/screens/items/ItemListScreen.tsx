@@ -21,6 +21,7 @@ import { memo, useCallback, useMemo, useState, type ReactElement, type ReactNode
 import { UnreadableRow } from '../../components/items'
 import { searchFor } from '../../components/items/fieldWords'
 import { lookOf } from '../../components/items/ItemIcon'
+import { useDirectory } from '../../components/items/useDirectory'
 import { CardList, type ListGroup } from '../../components/layout'
 import { choose } from '../../components/overlays'
 import { ReminderNotice } from '../../components/reminders/ReminderNotice'
@@ -75,6 +76,7 @@ export function ItemList({ open, section, only, folded, top }: ItemListProps): R
   const minute = useNow()
   const now = useMemo(() => wallClockAt(minute, relative.timeZone), [minute, relative.timeZone])
 
+  const directory = useDirectory(relative.id)
   const isMe = useIsMe()
   const askOwnName = useOwnName()
   const { kept, keep, release } = useKeptRows(now.day)
@@ -95,16 +97,16 @@ export function ItemList({ open, section, only, folded, top }: ItemListProps): R
     return all.sort((first, second) => Number(first.key === PAST_GROUP) - Number(second.key === PAST_GROUP))
   }, [content, kinds, hidden, kept, filter, now, isUnder, placedAs])
   const groups = useMemo((): ListGroup<Listed>[] => {
-    const isFound = searchFor(query, content, doseDayOf(now))
+    const isFound = searchFor(query, content, doseDayOf(now), directory)
     const found = listed.map((group) => ({ ...group, rows: group.rows.filter(isFound) }))
     return [...found, { key: 'unreadable', rows: query === '' ? unreadableItems(content) : [] }]
-  }, [listed, query, now, content])
+  }, [listed, query, now, content, directory])
 
   const countUnder = (other: ItemFilter): number =>
     kinds
       .flatMap((kind) => itemsOfType(content, kind))
       .filter((item) => isUnder(item, other))
-      .filter(searchFor(query, content, doseDayOf(now))).length
+      .filter(searchFor(query, content, doseDayOf(now), directory)).length
 
   function show(chosen: ItemFilter): void {
     release()

@@ -34,19 +34,42 @@ export function foldText(text: string): string {
   return withPlainNumbers(letters)
 }
 
+/** Folded text without the breaks that people make or leave out as they like: "x-ray, 20 mg" becomes "xray, 20mg". */
+export const joinWords = (folded: string): string => folded.replace(/([a-z])-(?=[a-z\d])|(\d)[ -](?=[a-z])/g, '$1$2')
+
+/** A word's English singular, or its plural where that does not simply add to it. Short words are left alone. */
+function otherNumberOf(word: string): string {
+  if (!/[a-z]{5}$/.test(word)) return word
+  if (/[^aeiou]y$/.test(word)) return word.replace(/y$/, 'ies')
+  return word.endsWith('ies') ? word.replace(/ies$/, 'y') : word.replace(/(ss|x|ch|sh)es$|([^siu])s$/, '$1$2')
+}
+
+function formsOf(folded: string): string[] {
+  const spellings = [folded, joinWords(folded), folded.replace(/([a-z])-(?=[a-z])/g, '$1 ')]
+  return [...new Set([...spellings, ...spellings.map(otherNumberOf)])]
+}
+
 /** Text that is ready to be searched many times. */
 export interface Searchable {
   folded: string
+  /** See `joinWords`. Empty if that changes nothing. */
+  joined: string
   numbers: readonly string[]
 }
 
 export function searchable(...texts: string[]): Searchable {
   const folded = foldText(texts.join('\n'))
-  return { folded, numbers: writtenNumbers(folded).map(([written]) => bareNumber(written)) }
+  const joined = joinWords(folded)
+  return {
+    folded,
+    joined: joined === folded ? '' : joined,
+    numbers: writtenNumbers(folded).map(([written]) => bareNumber(written)),
+  }
 }
 
 export interface QueryWord {
-  folded: string
+  /** The word as it was typed, folded, and then its other spellings. Any of them is a match. */
+  forms: string[]
   /** Set when the word, alone or with those beside it, could be part of a phone number. */
   isInNumber?(stored: string): boolean
 }
@@ -63,15 +86,16 @@ export function queryWords(query: string): QueryWord[] {
     .split(/[\s,;、،]+/)
     .filter(Boolean)
   return words.map((folded, index) => {
-    if (!PART_OF_NUMBER.test(folded)) return { folded }
+    if (!PART_OF_NUMBER.test(folded)) return { forms: formsOf(folded) }
     const numbers = new Set([folded, numberAround(words, index)].map(bareNumber))
     const tests = [...numbers].filter(({ length }) => length >= FEWEST_DIGITS).map(numberTest)
-    return { folded, isInNumber: (stored) => tests.some((test) => test(stored)) }
+    return { forms: [folded], isInNumber: (stored) => tests.some((test) => test(stored)) }
   })
 }
 
-export function holdsWord({ folded, numbers }: Searchable, word: QueryWord): boolean {
-  return folded.includes(word.folded) || (word.isInNumber !== undefined && numbers.some(word.isInNumber))
+export function holdsWord({ folded, joined, numbers }: Searchable, word: QueryWord): boolean {
+  for (const form of word.forms) if (folded.includes(form) || joined.includes(form)) return true
+  return word.isInNumber !== undefined && numbers.some(word.isInNumber)
 }
 
 /** Each word may be in any of the texts. */

@@ -7,11 +7,12 @@ import { groupBy } from './groupBy'
 import type { Item } from './item'
 import { fieldsOf, KINDS, type DoseTimes, type KindItem, type NamedField } from './kinds'
 import { holdsEveryWord, queryWords, searchable, type Searchable } from './matching'
+import { findLinked } from './restored'
 import { choicesIn } from './timesDraft'
 
 const SEARCHED_TYPES = new Set<FieldType>(TEXT_TYPES)
 
-/** Gives a choice as users see it. */
+/** Gives a choice as users see it, or the label of a switch that is on. */
 export type WordChoice = (field: NamedField, value: string) => string
 
 /** All of an item that a search may match or quote. A secret is never among it, and of its doses only that of `day`. */
@@ -30,9 +31,24 @@ export function searchedFields(
           .map((choice) => wordChoice(field, choice))
           .join(', '),
       }
+    if (field.type === 'flag' && value && !field.setByAction && !field.onlyWhenNew)
+      return { field, text: wordChoice(field, '') }
     if (typeof value !== 'string') return []
     if (field.type === 'choice') return { field, text: wordChoice(field, value) }
     return SEARCHED_TYPES.has(field.type) ? { field, text: value } : []
+  })
+}
+
+const contactFieldsOf = memoize((fields: readonly NamedField[]) => fields.filter(({ type }) => type === 'contact'))
+
+/** The names of the contacts that an item links to, such as a prescriber. None for someone without the Directory. */
+export function linkedNames(item: KindItem, directory?: SectionContent): { field: NamedField; text: string }[] {
+  if (!directory) return []
+  const data: Record<string, unknown> = item.data
+  return contactFieldsOf(fieldsOf(item.type)).flatMap((field) => {
+    const id = data[field.name]
+    const contact = typeof id === 'string' && findLinked(directory, 'contact', id)
+    return contact ? { field, text: contact.data.name } : []
   })
 }
 
@@ -44,10 +60,17 @@ const fieldsText = (item: KindItem, wordChoice: WordChoice, day?: Day): Searchab
   searchable(...searchedFields(item, wordChoice, day).map(({ text }) => text))
 const undatedText = memoize((wordChoice: WordChoice) => memoize((item: KindItem) => fieldsText(item, wordChoice)))
 
-/** An item's fields, and the names of its attachments. */
-export function itemTexts(item: KindItem, content: SectionContent, wordChoice: WordChoice, day?: Day): Searchable[] {
+/** An item's fields, and the names of its linked contacts and its attachments. */
+export function itemTexts(
+  item: KindItem,
+  content: SectionContent,
+  wordChoice: WordChoice,
+  day?: Day,
+  directory?: SectionContent
+): Searchable[] {
   const fields = KINDS[item.type].valuesOn ? fieldsText(item, wordChoice, day) : undatedText(wordChoice)(item)
-  return [fields, ...(filesByItem(content).get(item.id)?.map(fileText) ?? [])]
+  const names = linkedNames(item, directory).map(({ text }) => searchable(text))
+  return [fields, ...names, ...(filesByItem(content).get(item.id)?.map(fileText) ?? [])]
 }
 
 export type ItemTest = (item: KindItem) => boolean
@@ -55,9 +78,9 @@ export type ItemTest = (item: KindItem) => boolean
 /** Makes a search for the items that hold every word of a query. Given their section, it reads file names too. */
 export function createItemSearch(
   wordChoice: WordChoice
-): (query: string, content?: SectionContent, day?: Day) => ItemTest {
-  return (query, content = UNLOADED_CONTENT, day) => {
+): (query: string, content?: SectionContent, day?: Day, directory?: SectionContent) => ItemTest {
+  return (query, content = UNLOADED_CONTENT, day, directory) => {
     const words = queryWords(query)
-    return (item) => words.length === 0 || holdsEveryWord(itemTexts(item, content, wordChoice, day), words)
+    return (item) => words.length === 0 || holdsEveryWord(itemTexts(item, content, wordChoice, day, directory), words)
   }
 }

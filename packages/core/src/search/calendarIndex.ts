@@ -2,6 +2,7 @@ import type { OccurrenceRecord } from '../calendar'
 import { originalDateOf } from '../calendar/occurrence'
 import { recordsByAppointment } from '../calendar/series'
 import {
+  attachmentsOf,
   findLinked,
   foldText,
   groupBy,
@@ -18,7 +19,7 @@ import {
 } from '../items'
 import { LATEST_DAY, type Day } from '../time'
 import { inSlices } from '../pacing'
-import { narrowing } from './sectionIndex'
+import { narrowing, rankedTitle } from './sectionIndex'
 
 /** An appointment, or one date of it that has records, with all the text that could make it match. */
 export interface CalendarEntry {
@@ -59,6 +60,11 @@ export function detailsTexts(details: Partial<Details> = {}, directory?: Section
   return contact ? [detailsText(details), contactText(contact)] : [detailsText(details)]
 }
 
+/** The names of the files that belong to a whole appointment, as a one-off's do, and not to one of its dates. */
+export function fileTexts(content: SectionContent, appointment: Item<'appointment'>): Searchable[] {
+  return attachmentsOf(content, appointment.id).map(recordText)
+}
+
 function lastDayOf({ timing, repeat }: Part): Day {
   if (!repeat) return timing.day
   return repeat.ending?.type === 'until' ? repeat.ending.day : LATEST_DAY
@@ -74,8 +80,8 @@ function entriesOf(
   const whole: CalendarEntry = {
     appointment,
     records: children.filter(({ type }) => type === 'scheduleChange'),
-    title: foldText(parts.map(({ details }) => details.title).join('\n')),
-    texts: parts.flatMap(({ details }) => detailsTexts(details, directory)),
+    title: rankedTitle(foldText(parts.map(({ details }) => details.title).join('\n'))),
+    texts: [...parts.flatMap(({ details }) => detailsTexts(details, directory)), ...fileTexts(content, appointment)],
     firstDay: parts[0].timing.day,
     lastDay: lastDayOf(parts.at(-1) ?? parts[0]),
   }

@@ -9,12 +9,13 @@ import {
   memoize,
   queryWords,
   type Details,
+  type Item,
   type QueryWord,
   type SectionContent,
 } from '../items'
 import { inSlices } from '../pacing'
 import { compareDays, wallClockAt, type Day } from '../time'
-import { calendarIndexOf, detailsTexts, recordText, type CalendarEntry } from './calendarIndex'
+import { calendarIndexOf, detailsTexts, fileTexts, recordText, type CalendarEntry } from './calendarIndex'
 import { bestMatches, type SectionIndex } from './sectionIndex'
 
 /** When a whole series matches, it is shown as this many coming dates and this many past ones. */
@@ -30,14 +31,19 @@ export interface CalendarMatches {
 /** Says why an occurrence matches, if it does: for text on that `date` alone, or for what its whole `series` says. */
 type Matcher = (occurrence: Occurrence) => 'date' | 'series' | undefined
 
-function matcherFor(words: QueryWord[], directory?: SectionContent): Matcher {
+function matcherFor(words: QueryWord[], content: SectionContent, directory?: SectionContent): Matcher {
   const wordsIn = memoize((details: Details) =>
     words.filter((word) => detailsTexts(details, directory).some((text) => holdsWord(text, word)))
   )
-  return ({ details, part, records }) => {
+  const wordsOutsideFiles = memoize((appointment: Item<'appointment'>) =>
+    words.filter((word) => !fileTexts(content, appointment).some((text) => holdsWord(text, word)))
+  )
+  return ({ appointment, details, part, records }) => {
+    const wanted = wordsOutsideFiles(appointment)
     const isInRecords = (word: QueryWord): boolean => records.some((record) => holdsWord(recordText(record), word))
-    if (!words.every((word) => wordsIn(details).includes(word) || isInRecords(word))) return undefined
-    return words.some(isInRecords) || wordsIn(part.details).length < words.length ? 'date' : 'series'
+    if (!wanted.every((word) => wordsIn(details).includes(word) || isInRecords(word))) return undefined
+    const isInSeries = wanted.every((word) => wordsIn(part.details).includes(word))
+    return words.some(isInRecords) || !isInSeries ? 'date' : 'series'
   }
 }
 
@@ -82,7 +88,7 @@ export function searchCalendar(
   const entries = calendarIndexOf(content, directory).matching(words)
   const appointments = new Set(entries.map(({ appointment }) => appointment))
   const series = [...appointments].map((appointment) => seriesOf(content, appointment))
-  return matchesAmong(content, series, matcherFor(words, directory), now, limit)
+  return matchesAmong(content, series, matcherFor(words, content, directory), now, limit)
 }
 
 /** What is ahead, soonest first, and then what is past, latest first. */
@@ -119,7 +125,7 @@ export async function indexCalendar(content: SectionContent, directory?: Section
       const entries = index
         .matching(words)
         .filter(({ date }) => !date || date.texts.some((text) => words.some((word) => holdsWord(text, word))))
-      const matcher = matcherFor(words, directory)
+      const matcher = matcherFor(words, content, directory)
       const occurrenceOf = memoize((entry: CalendarEntry) => occurrenceFor(entry, content, matcher, now))
       const order = byNearness(wallClockAt(now, 'UTC').day)
       // An entry may give no occurrence, or the same one as another, so ask for more until there are enough.

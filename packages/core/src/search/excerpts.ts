@@ -1,4 +1,4 @@
-import { foldText, holdsWord, searchable, type QueryWord } from '../items'
+import { foldText, holdsWord, joinWords, searchable, type QueryWord } from '../items'
 import { bareNumber, writtenNumbers } from '../items/phoneMatching'
 
 const BEFORE_MATCH = 30
@@ -25,11 +25,23 @@ function unfoldedPlace(text: string, place: number): number {
   return low
 }
 
+/** Where "xray" is in "chest x-ray". */
+function joinedSpan(folded: string, { forms }: QueryWord): Span | undefined {
+  const joined = joinWords(folded)
+  const form = forms.find((each) => joined.includes(each))
+  if (!form) return undefined
+  // Joining only takes characters out, so walking both texts gives the place of each one that is left.
+  const places: number[] = []
+  for (let place = 0; place < folded.length; place++) if (folded[place] === joined[places.length]) places.push(place)
+  const start = joined.indexOf(form)
+  return [places[start] ?? 0, (places[start + form.length - 1] ?? 0) + 1]
+}
+
 function foldedSpan(folded: string, word: QueryWord): Span | undefined {
   const number = word.isInNumber && writtenNumbers(folded).find(([written]) => word.isInNumber?.(bareNumber(written)))
   if (number) return [number.index, number.index + number[0].length]
-  const start = folded.indexOf(word.folded)
-  return start < 0 ? undefined : [start, start + word.folded.length]
+  const plain = word.forms.find((form) => folded.includes(form))
+  return plain ? [folded.indexOf(plain), folded.indexOf(plain) + plain.length] : joinedSpan(folded, word)
 }
 
 function matchedSpans(text: string, words: readonly QueryWord[]): Span[] {

@@ -12,7 +12,7 @@ import {
 } from '../items'
 import { inSlices } from '../pacing'
 import type { Day } from '../time'
-import { bestMatches, narrowing, type SectionIndex } from './sectionIndex'
+import { bestMatches, narrowing, rankedTitle, type SectionIndex } from './sectionIndex'
 
 interface IndexedItem {
   item: KindItem
@@ -20,18 +20,23 @@ interface IndexedItem {
   texts: Searchable[]
 }
 
-const foldedTitle = memoize((item: KindItem) => foldText(titleOf(item)))
+const foldedTitle = memoize((item: KindItem) => rankedTitle(foldText(titleOf(item))))
 
 function byTitle(first: IndexedItem, second: IndexedItem): number {
   return (first.title === second.title ? first.item.id < second.item.id : first.title < second.title) ? -1 : 1
 }
 
 /** Prepares any section but the Calendar, without holding up the screen. */
-export async function indexItems(content: SectionContent, wordChoice: WordChoice, day?: Day): Promise<SectionIndex> {
+export async function indexItems(
+  content: SectionContent,
+  wordChoice: WordChoice,
+  day?: Day,
+  directory?: SectionContent
+): Promise<SectionIndex> {
   const entries: IndexedItem[] = []
   await inSlices(content.entries.values(), (item) => {
     if (!isKindItem(item) || item.isConflictCopy || item.data.removed) return
-    entries.push({ item, title: foldedTitle(item), texts: itemTexts(item, content, wordChoice, day) })
+    entries.push({ item, title: foldedTitle(item), texts: itemTexts(item, content, wordChoice, day, directory) })
   })
   const matching = narrowing(entries)
   return {

@@ -1,5 +1,5 @@
 import type { Occurrence } from '../calendar'
-import { holdsEveryWord, type KindItem, type QueryWord, type Searchable } from '../items'
+import { holdsEveryWord, joinWords, type KindItem, type QueryWord, type Searchable } from '../items'
 
 export type Found = { key: string } & ({ item: KindItem } | { occurrence: Occurrence })
 
@@ -14,7 +14,9 @@ export interface SectionIndex {
  * exception: further digits can reveal a country code, and so match more.
  */
 function findsNoMore(words: QueryWord[], earlier: QueryWord[]): boolean {
-  return earlier.every(({ folded }) => words.some((word) => !word.isInNumber && word.folded.includes(folded)))
+  const narrows = ({ forms, isInNumber }: QueryWord, former: QueryWord): boolean =>
+    !isInNumber && forms.every((form) => former.forms.some((shorter) => form.includes(shorter)))
+  return earlier.every((former) => words.some((word) => narrows(word, former)))
 }
 
 /** Makes a function that filters entries by a query. While the user types on, it searches only its last result. */
@@ -48,6 +50,9 @@ function firstInOrder<Value>(
   return kept.sort(compare).slice(0, count)
 }
 
+/** A folded title as `bestMatches` reads it, in both of its spellings. */
+export const rankedTitle = (folded: string): string => `${folded}\n${joinWords(folded)}`
+
 /** Matches in a title come before the others. */
 export function bestMatches<Entry extends { title: string }>(
   matches: Entry[],
@@ -57,6 +62,7 @@ export function bestMatches<Entry extends { title: string }>(
 ): Entry[] {
   const named: Entry[] = []
   const others: Entry[] = []
-  for (const match of matches) (words.every(({ folded }) => match.title.includes(folded)) ? named : others).push(match)
+  const isNamed = ({ title }: Entry): boolean => words.every(({ forms }) => forms.some((form) => title.includes(form)))
+  for (const match of matches) (isNamed(match) ? named : others).push(match)
   return [...firstInOrder(named, count, compare), ...firstInOrder(others, count - named.length, compare)]
 }
