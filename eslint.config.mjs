@@ -30,7 +30,7 @@ const CORE_FLOORS = [
   ['vault'],
   ['billing', 'calendar', 'emergency', 'pillBox'],
   ['alerts', 'schedule'],
-  ['deviceCopy', 'export', 'ics', 'reminders', 'search'],
+  ['deviceCopy', 'export', 'ics', 'reminders', 'search', 'tables'],
   ['watch'],
 ]
 

@@ -30,6 +30,7 @@ import { ProfilesScreen } from '../screens/home/ProfilesScreen'
 import { IncomingFileScreen } from '../screens/incoming/IncomingFileScreen'
 import { ItemDetailScreen } from '../screens/items/ItemDetailScreen'
 import { ItemEditScreen } from '../screens/items/ItemEditScreen'
+import { TableImportScreen } from '../screens/items/TableImportScreen'
 import { DoseEditScreen } from '../screens/medical/dosing/DoseEditScreen'
 import { DoseTimesScreen } from '../screens/medical/dosing/DoseTimesScreen'
 import { LogEntryEditScreen } from '../screens/medical/LogEntryEditScreen'
@@ -87,6 +88,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Appointment" component={AppointmentScreen} />
         <Stack.Screen name="IncomingFile" component={IncomingFileScreen} />
         <Stack.Screen name="ReadingTable" component={ReadingTableScreen} />
+        <Stack.Screen name="TableImport" component={TableImportScreen} />
         <Stack.Screen name="CalendarImport" component={ImportScreen} />
         {/* A swipe here moves the picture, and must not close it. */}
         <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>

@@ -26,6 +26,7 @@ export type Routes = {
     action: 'change' | 'stop' | 'resume' | 'correctDose' | 'correctStop' | 'refill'
     entryId?: string
   }
+  TableImport: { sectionId: string }
   DoseTimes: { sectionId: string }
 
   Appointment: { sectionId: string; appointmentId: string; originalDate: Day }

@@ -1,3 +1,4 @@
+import { tableKindsIn } from '@tendfold/core/tables'
 import type { ComponentProps, ReactElement } from 'react'
 import type { OpenSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
@@ -42,7 +43,13 @@ export function SectionScreen({
   const sectionName = t(`sections.${section.kind}.name`)
   const title =
     displayName.length > LONG_NAME ? joinParts(sectionName, displayName) : sectionTitle(displayName, section.kind)
-  const menu = isOwner ? [...more, ...ownerActions] : more
+  const importTable = (): void => navigation.navigate('TableImport', { sectionId: section.id })
+  const takesTables = canEdit && tableKindsIn(section.kind).length > 0
+  const menu: typeof more = [
+    ...more,
+    ...(takesTables ? [{ icon: 'download', title: t('tableImport.open'), value: importTable } as const] : []),
+    ...(isOwner ? ownerActions : []),
+  ]
   const openMenu = async (): Promise<void> => (await choose(sectionName, menu))?.()
   const controls = (
     <>

@@ -4,6 +4,7 @@ import { Blank, Button, Loading } from '../../components/ui'
 import { SECTION_ICONS } from '../../constants/sections'
 import type { OpenSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
+import { useAppNavigation } from '../../navigation/routes'
 
 /** The Calendar has screens of its own. */
 export type ListedSection = Exclude<SectionKind, 'calendar'>
@@ -22,6 +23,8 @@ interface NothingListedProps {
 /** Says why a list has no rows, and what to do next. */
 export function NothingListed(props: NothingListedProps): ReactElement {
   const { open, section, searching, filter, matches, onFilter, onAdd } = props
+  const navigation = useAppNavigation()
+  const importTable = (): void => navigation.navigate('TableImport', { sectionId: open.section.id })
   const look = { icon: SECTION_ICONS[section], tone: section }
   if (!isReady(open.content)) return <Loading />
   if (countItems(open.content) === 0) {
@@ -33,6 +36,7 @@ export function NothingListed(props: NothingListedProps): ReactElement {
         message={open.canEdit ? message : t('itemLists.emptyForViewer')}
       >
         {open.canEdit && <Button icon="plus" label={t(`itemLists.${section}.addFirst`)} onPress={onAdd} />}
+        {open.canEdit && <Button look="plain" label={t('tableImport.open')} onPress={importTable} />}
       </Blank>
     )
   }

@@ -25,6 +25,11 @@ const FROM_CALENDAR_FILES: NewsRules<{ imported?: unknown; firstId?: unknown }> 
   },
 }
 
+/** Any kind can come from a table. An item keeps the mark, so neither a later change nor a restore counts. */
+const FROM_TABLES: NewsRules = {
+  isImport: (before, after) => !before && after.fromTable === true && after.firstId === undefined,
+}
+
 function urgentOnceMine<Data>(isMine: (data: Data, isMe: PersonTest) => boolean): NewsRules<Data> {
   return { isUrgent: (before, after, isMe) => !!after && isMine(after, isMe) && !(before && isMine(before, isMe)) }
 }
@@ -48,5 +53,5 @@ const NEWS_RULES: { [Type in ItemType]?: NewsRules<ItemData<Type>> } = {
 }
 
 export function newsRulesOf(type: ItemType): NewsRules {
-  return (NEWS_RULES[type] ?? {}) as NewsRules
+  return { ...FROM_TABLES, ...(NEWS_RULES[type] as NewsRules | undefined) }
 }

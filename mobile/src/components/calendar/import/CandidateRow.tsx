@@ -1,18 +1,16 @@
 import type { Occurrence } from '@tendfold/core/calendar'
 import type { ImportCandidate } from '@tendfold/core/ics'
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { space, useColors } from '../../../constants/theme'
 import { t } from '../../../i18n'
-import { Badge, CheckboxIcon, Icon, Text, Touchable, Wrap } from '../../ui'
+import { PreviewRow, type Tick } from '../../importing/PreviewRow'
+import { Badge, Wrap } from '../../ui'
 import { describeSeries } from '../repeatWords'
 import { describeWhen, whenOnOneLine, type Viewpoint } from '../when'
 
 interface CandidateRowProps {
   candidate: ImportCandidate
   viewpoint: Viewpoint
-  chosen: boolean
-  onToggle(): void
+  tick: Tick
 }
 
 function whenLines({ occurrence, before, isOver }: ImportCandidate, viewpoint: Viewpoint): string[] {
@@ -26,21 +24,15 @@ function whenLines({ occurrence, before, isOver }: ImportCandidate, viewpoint: V
   return [date, time, repeat, was, occurrence.details.location].flatMap((line) => line || [])
 }
 
-export function CandidateRow({ candidate, viewpoint, chosen, onToggle }: CandidateRowProps): ReactElement {
+export function CandidateRow({ candidate, viewpoint, tick }: CandidateRowProps): ReactElement {
   const { occurrence, state, changes, caveats } = candidate
-  const color = useColors().tones.attention.ink
-  const words = (
-    <View style={styles.words}>
-      <View>
-        <Text variant="title" numberOfLines={4}>
-          {occurrence.details.title}
-        </Text>
-        {whenLines(candidate, viewpoint).map((line, index) => (
-          <Text key={index} variant="caption" numberOfLines={4}>
-            {line}
-          </Text>
-        ))}
-      </View>
+  return (
+    <PreviewRow
+      title={occurrence.details.title}
+      lines={whenLines(candidate, viewpoint)}
+      caveats={state === 'same' ? [] : caveats.map((caveat) => t(`calendarImport.caveats.${caveat}`))}
+      tick={state === 'same' ? undefined : tick}
+    >
       {changes.length > 0 && (
         <Wrap>
           {changes.map((name) => (
@@ -52,33 +44,6 @@ export function CandidateRow({ candidate, viewpoint, chosen, onToggle }: Candida
           ))}
         </Wrap>
       )}
-      {state !== 'same' &&
-        caveats.map((caveat) => (
-          <Text key={caveat} variant="caption" style={{ color }}>
-            {t(`calendarImport.caveats.${caveat}`)}
-          </Text>
-        ))}
-    </View>
-  )
-  return state === 'same' ? (
-    <View style={styles.row}>
-      <Icon name="check" size={24} ink="muted" />
-      {words}
-    </View>
-  ) : (
-    <Touchable role="checkbox" aria-checked={chosen} onPress={onToggle} style={styles.row}>
-      <CheckboxIcon checked={chosen} />
-      {words}
-    </Touchable>
+    </PreviewRow>
   )
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-  },
-  words: { flex: 1, gap: space.xs },
-})

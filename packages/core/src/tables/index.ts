@@ -1,0 +1,8 @@
+export * from './cells'
+export * from './columns'
+export type { DateOrder } from './dates'
+export * from './preview'
+export * from './problems'
+export type { RowTexts } from './rows'
+export * from './save'
+export { tableFieldsOf, tableKindsIn, type TableWords } from './vocabulary'
