@@ -6,6 +6,8 @@ export interface OpenSheet {
   key: number
   title: string
   content: ReactNode
+  /** It is said only once, so a tapped notification must not close it unread. */
+  isWarning: boolean
   cancel(): void
 }
 
@@ -27,7 +29,8 @@ let sheetsOpened = 0
 /** Opens a sheet, and resolves with what its content closes it with: undefined if the user backs out. */
 export function showSheet<Answer>(
   title: string,
-  render: (close: (answer?: Answer) => void) => ReactNode
+  render: (close: (answer?: Answer) => void) => ReactNode,
+  isWarning = false
 ): Promise<Answer | undefined> {
   Keyboard.dismiss()
   return new Promise((resolve) => {
@@ -36,13 +39,13 @@ export function showSheet<Answer>(
       useOverlayStore.setState(({ sheets }) => ({ sheets: sheets.filter((sheet) => sheet.key !== key) }))
       resolve(answer)
     }
-    const sheet: OpenSheet = { key, title, content: render(close), cancel: () => close() }
+    const sheet: OpenSheet = { key, title, content: render(close), isWarning, cancel: () => close() }
     useOverlayStore.setState(({ sheets }) => ({ sheets: [...sheets, sheet], toast: null }))
   })
 }
 
-export function closeSheets(): void {
-  for (const sheet of useOverlayStore.getState().sheets) sheet.cancel()
+export function closeSheets({ keepsWarnings = false } = {}): void {
+  for (const sheet of useOverlayStore.getState().sheets) if (!(keepsWarnings && sheet.isWarning)) sheet.cancel()
 }
 
 export function toast(message: string, action?: ToastMessage['action']): void {

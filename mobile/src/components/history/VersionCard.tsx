@@ -15,10 +15,11 @@ import type { EarlierVersion } from './useEarlierVersions'
 
 interface VersionCardProps extends EarlierVersion {
   lines: ItemLine[]
+  remark?: string
   canEdit: boolean
 }
 
-export function VersionCard({ earlier, present, lines, canEdit }: VersionCardProps): ReactElement {
+export function VersionCard({ earlier, present, lines, remark, canEdit }: VersionCardProps): ReactElement {
   const navigation = useAppNavigation()
   const save = useSaveEdits(present.sectionId)
   const who = wordAuthor(earlier.editedBy, useVault().accountId)
@@ -36,7 +37,7 @@ export function VersionCard({ earlier, present, lines, canEdit }: VersionCardPro
           icon="clock"
           tone="neutral"
           title={when}
-          subtitle={joinParts(t('versions.savedBy', { who }), lines.length === 0 && t('versions.same'))}
+          subtitle={joinParts(t('versions.savedBy', { who }), remark ?? (lines.length === 0 && t('versions.same')))}
         />
         {lines.map((line, index) => (
           <ItemLineRow key={`${line.label}/${index}`} line={line} />

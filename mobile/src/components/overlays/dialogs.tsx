@@ -12,14 +12,19 @@ interface Question {
   destructive?: boolean
 }
 
-export async function confirm({ title, message, confirmLabel, cancelLabel, destructive }: Question): Promise<boolean> {
-  const answer = await showSheet<true>(title, (close) => (
-    <>
-      {!!message && <Text>{message}</Text>}
-      <Button label={confirmLabel} look={destructive ? 'danger' : 'filled'} onPress={() => close(true)} />
-      <Button label={cancelLabel ?? t('common.cancel')} look="outlined" onPress={close} />
-    </>
-  ))
+export async function confirm(question: Question & { isWarning?: boolean }): Promise<boolean> {
+  const { title, message, confirmLabel, cancelLabel, destructive, isWarning } = question
+  const answer = await showSheet<true>(
+    title,
+    (close) => (
+      <>
+        {!!message && <Text>{message}</Text>}
+        <Button label={confirmLabel} look={destructive ? 'danger' : 'filled'} onPress={() => close(true)} />
+        <Button label={cancelLabel ?? t('common.cancel')} look="outlined" onPress={close} />
+      </>
+    ),
+    isWarning
+  )
   return answer === true
 }
 

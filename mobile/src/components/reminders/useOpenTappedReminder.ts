@@ -18,7 +18,7 @@ function showDosesAt(instant: number, relative: Relative | undefined): void {
 
 function showWhatChanged(): void {
   if (!navigationRef.isReady()) return
-  closeSheets()
+  closeSheets({ keepsWarnings: true })
   navigationRef.navigate('WhatChanged')
 }
 
@@ -41,7 +41,7 @@ export function useOpenTappedReminder(): void {
         const target = await calendar.targetOf(reminderId)
         if (!target || !vault.store.getState().sections[target.sectionId] || !navigationRef.isReady()) return
         const { sectionId, originalDate } = target
-        closeSheets()
+        closeSheets({ keepsWarnings: true })
         if ('itemId' in target) showItem({ sectionId, itemId: target.itemId })
         else if ('dosesAt' in target)
           showDosesAt(

@@ -29,6 +29,7 @@ export function useDoubleDoseAlert(): void {
         message: [t('pillBox.double.message', words), '', ...lines].join('\n'),
         confirmLabel: t('pillBox.double.open'),
         cancelLabel: t('common.notNow'),
+        isWarning: true,
       })
       if (isWanted) showDoses(id, day)
     }

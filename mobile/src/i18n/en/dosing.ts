@@ -34,6 +34,7 @@ export const dosing = {
     title: 'Stop',
     formTitle: 'Stop medication',
     saved: 'Stop saved.',
+    stays: 'From before the stop, which stays',
     when: 'When',
     atOnce: 'Now',
     afterDay: 'On a date',

@@ -1,13 +1,14 @@
 import { findOccurrenceOrDropped, type Occurrence } from '@tendfold/core/calendar'
-import { findKindItem, type Item } from '@tendfold/core/items'
+import { findKindItem, isKindItem, type Item } from '@tendfold/core/items'
 import { useState, type ReactElement } from 'react'
 import { useViewpoint } from '../../components/calendar/useViewpoint'
 import { nameOf } from '../../components/history/newsWords'
-import { useEarlierVersions } from '../../components/history/useEarlierVersions'
+import { useEarlierVersions, type EarlierVersion } from '../../components/history/useEarlierVersions'
 import { VersionCard } from '../../components/history/VersionCard'
 import { versionLines } from '../../components/history/versionLines'
 import { useDirectory } from '../../components/items/useDirectory'
 import { Page, Screen } from '../../components/layout'
+import { viewOf } from '../../components/sections'
 import { Blank, Button, Loading, Text } from '../../components/ui'
 import { useSection, type OpenSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
@@ -16,6 +17,13 @@ import { MissingItemScreen } from '../items/MissingItemScreen'
 
 /** Limited, because a page draws all of its cards at once. */
 const SHOWN_AT_ONCE = 20
+
+/** The version as it would be if it were put back. */
+function asOffered({ earlier, present }: EarlierVersion): EarlierVersion & { remark?: string } {
+  const kept = isKindItem(earlier) && isKindItem(present) && viewOf(present.type).keptOnPutBack?.(earlier, present)
+  if (!kept) return { earlier, present }
+  return { earlier: { ...earlier, data: { ...earlier.data, ...kept.fields } } as Item, present, remark: kept.remark }
+}
 
 function Versions({ open, item, visit }: { open: OpenSection; item: Item; visit?: Occurrence }): ReactElement {
   const reader = {
@@ -34,14 +42,17 @@ function Versions({ open, item, visit }: { open: OpenSection; item: Item; visit?
         {visit?.details.title ?? nameOf(item)}
       </Text>
       <Text variant="caption">{t('versions.intro')}</Text>
-      {versions.slice(0, count).map((version) => (
-        <VersionCard
-          key={version.earlier.writeId}
-          {...version}
-          lines={versionLines(version, visit, reader)}
-          canEdit={open.canEdit}
-        />
-      ))}
+      {versions
+        .slice(0, count)
+        .map(asOffered)
+        .map((version) => (
+          <VersionCard
+            key={version.earlier.writeId}
+            {...version}
+            lines={versionLines(version, visit, reader)}
+            canEdit={open.canEdit}
+          />
+        ))}
       {versions.length > count && (
         <Button look="plain" label={t('versions.showOlder')} onPress={() => setCount(count + SHOWN_AT_ONCE)} />
       )}

@@ -1,4 +1,4 @@
-import { doseDayOf, itemsOfType, recentChangeOf, takenOn, type Item } from '@tendfold/core/items'
+import { doseDayOf, itemsOfType, keepingStops, recentChangeOf, takenOn, type Item } from '@tendfold/core/items'
 import type { Day } from '@tendfold/core/time'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
@@ -113,6 +113,10 @@ export const medicationView: KindView<'medication'> = {
   toldFields: ['periods', 'stops', 'resumes', 'pharmacy', 'prescriptionNumber', 'runsOutOn', 'refilledOn'],
   quickAnswers: { field: 'pharmacy', Chips: PharmacyChips },
   Caution: DisputedBadge,
+  keptOnPutBack(earlier, present) {
+    const fields = keepingStops(earlier.data, present.data)
+    return fields && { fields, remark: t('dosing.stop.stays') }
+  },
 }
 
 const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: '45%' } })

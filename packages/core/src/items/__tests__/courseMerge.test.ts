@@ -7,6 +7,7 @@ import {
   correctPeriod,
   enteredBy,
   isDoseDisputed,
+  keepingStops,
   patchFromCopy,
   recentChangeOf,
   removePeriod,
@@ -139,4 +140,12 @@ test('a medication is marked as new, and then as changed, for a week', () => {
     'changed',
     undefined,
   ])
+})
+
+test('an earlier version that is put back keeps a stop that stands, and no stop that was resumed', () => {
+  const stopped = saved(warfarin, stop('bleeding'))
+  const resumed = saved(stopped, resumeCourse(stopped, { from: jan(25) }))
+  expect(shownOn(saved(first, keepingStops(first, stopped)!), jan(26))).toBe('stopped 7 mg')
+  expect(shownOn(saved(resumed, keepingStops(resumed, stopped)!), jan(26))).toBe('stopped 5 mg')
+  expect([keepingStops(first, resumed), keepingStops(stopped, stopped)]).toEqual([undefined, undefined])
 })

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest'
-import { amountProblem, droppedAmounts, timesDraftOf, timesOf, toggleChoice, withChoices } from '..'
+import { amountProblem, droppedAmounts, takenOn, timesDraftOf, timesOf, toggleChoice, withChoices } from '..'
+import { jan, newPill } from './pills'
 
 const byWeekday = [null, '1', '½', '1', '½', '1', '']
 const repeat = { rule: 'FREQ=DAILY;INTERVAL=2', from: '2027-01-03' }
@@ -70,4 +71,9 @@ it('notices an amount that a new dose leaves out, also on a single weekday', () 
   expect(dropped({ amount: '1' }, { byWeekday })).toEqual(['evening'])
   expect(dropped({ byWeekday }, { byWeekday })).toEqual([])
   expect(droppedAmounts(evening({ amount: '1' }), { at: { morning: {} } })).toEqual([])
+})
+
+it.each(['½', '1½ tablets', '0,5 ml'])('gives the dose and amount "%s" as typed', (typed) => {
+  const pill = newPill({ dose: typed, times: timesDraftOf({ at: { noon: { amount: typed } } }) })
+  expect(takenOn(pill, jan(2)).doses).toMatchObject([{ dose: typed, amount: typed }])
 })

@@ -92,6 +92,18 @@ export function removeStop({ stops }: Course, id: string): Stops {
   return stop ? { stops: { ...stops, [id]: { ...stop, removed: true } } } : {}
 }
 
+/** What an earlier version needs so that putting it back restarts nothing. Undefined if it has every stop that stands. */
+export function keepingStops(earlier: Course, present: Course): Pick<Course, 'stops' | 'resumes'> | undefined {
+  const standingIn = (course: Course): string[] => stopsOf(course).flatMap(({ id, resumed }) => (resumed ? [] : id))
+  const isLost = (id: string): boolean => standingIn(present).includes(id) && !standingIn(earlier).includes(id)
+  const lost = Object.entries(present.stops ?? {}).filter(([id]) => isLost(id))
+  if (lost.length === 0) return undefined
+  return {
+    stops: { ...earlier.stops, ...Object.fromEntries(lost) },
+    resumes: earlier.resumes && Object.fromEntries(Object.entries(earlier.resumes).filter(([id]) => !isLost(id))),
+  }
+}
+
 /** Gives the resume of a stop another start, or with none, takes it back. */
 export function correctResume(
   { resumes = {} }: Course,
