@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { useStore } from 'zustand'
 import { appControls } from '../controls/app'
 import { lifecycleState } from '../standIns/lifecycle'
+import { ContactPicker } from './ContactPicker'
 import { DeviceCheckPrompt } from './DeviceCheckPrompt'
 import { ReminderBanner } from './ReminderBanner'
 
@@ -18,6 +19,7 @@ export function PhoneScreen({ children }: { children: ReactNode }): ReactElement
           <button onClick={appControls.bringToForeground}>Return to Tendfold</button>
         </div>
       )}
+      <ContactPicker />
       <DeviceCheckPrompt />
       <ReminderBanner />
     </div>

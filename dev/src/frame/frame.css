@@ -117,6 +117,8 @@
   display: grid;
   gap: 10px;
   width: 220px;
+  max-height: 90%;
+  overflow-y: auto;
   padding: 20px;
   border-radius: 18px;
   background: var(--desk-tint);

@@ -10,6 +10,7 @@ const PERMISSIONS: [PermissionName, string][] = [
   ['calendar', 'Calendar'],
   ['camera', 'Camera'],
   ['photos', 'Photos'],
+  ['contacts', 'Contacts'],
 ]
 
 const SETTINGS: Record<PermissionSetting, string> = {

@@ -1,5 +1,6 @@
 import { createApi } from '@tendfold/api'
 import type { Services } from '@tendfold/mobile/src/device/services'
+import { addressBook } from './addressBook'
 import { createBrowserBilling } from './billing'
 import { blobFiles } from './blobFiles'
 import { loadEvents } from './calendarStorage'
@@ -41,6 +42,7 @@ export async function createBrowserServices(serverUrl: string): Promise<Services
     ),
     notifier,
     deviceCalendar,
+    addressBook,
     pickers,
     images,
     outside,

@@ -1,7 +1,7 @@
 import type { Permission } from '@tendfold/core/device'
 import { phoneState } from './phoneStorage'
 
-export type PermissionName = 'notifications' | 'calendar' | 'camera' | 'photos'
+export type PermissionName = 'notifications' | 'calendar' | 'camera' | 'photos' | 'contacts'
 
 /** `allowOnAsk` and `denyOnAsk` mean that the app has not asked yet, and say how the prompt will be answered. */
 export type PermissionSetting = 'allowOnAsk' | 'denyOnAsk' | 'granted' | 'denied'
@@ -11,6 +11,7 @@ export const permissionState = phoneState<Record<PermissionName, PermissionSetti
   calendar: 'allowOnAsk',
   camera: 'allowOnAsk',
   photos: 'allowOnAsk',
+  contacts: 'allowOnAsk',
 })
 
 export function currentPermission(name: PermissionName): Permission {

@@ -1,5 +1,6 @@
 import { createApi } from '@tendfold/api'
 import { Image } from 'expo-image'
+import { addressBook } from './addressBook'
 import { createBlobFiles } from './blobFiles'
 import { cipher } from './cipher'
 import { clipboard } from './clipboard'
@@ -36,6 +37,7 @@ export function createDeviceServices(serverUrl: string): Services {
     connect: (loginToken, transport) => createApi({ baseUrl: serverUrl, loginToken, transport }),
     notifier: createNotifier(),
     deviceCalendar,
+    addressBook,
     pickers,
     images,
     outside,

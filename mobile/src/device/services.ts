@@ -1,5 +1,6 @@
 import type { Billing } from '@tendfold/core/billing'
 import type { DeviceCalendar, Notifier } from '@tendfold/core/device'
+import type { PickedContact } from '@tendfold/core/items'
 import type { AppActivity, CheckOutcome } from '@tendfold/core/lock'
 import type { Paper, Printer } from '@tendfold/core/pdf'
 import type { VaultServices } from '@tendfold/core/vault'
@@ -27,6 +28,11 @@ export interface Pickers {
   interruptedPhotos(): Promise<PickedFile[]>
   /** A file that another app opened in this one, by its `file:` or `content:` link. Rejects any other address. */
   openedFile(url: string): Promise<PickedFile>
+}
+
+export interface AddressBook {
+  /** Opens the system's picker, and reads only the contact that is chosen. Undefined if the user cancelled. */
+  pick(): Promise<PickedContact | 'denied' | undefined>
 }
 
 export interface Jpeg {
@@ -143,6 +149,7 @@ export interface DateInputProps {
 export interface Services extends VaultServices {
   notifier: Notifier
   deviceCalendar: DeviceCalendar
+  addressBook: AddressBook
   pickers: Pickers
   images: Images
   outside: Outside

@@ -10,6 +10,7 @@ type SystemScreenCalls = { [Name in keyof Services]?: { [Call in keyof NonNullab
  * user off to another app, such as a phone call or a map, are true time away and do not belong here.
  */
 const SYSTEM_SCREEN_CALLS: SystemScreenCalls = {
+  addressBook: { pick: 'onReturn' },
   pickers: { camera: 'onReturn', photoLibrary: 'onReturn', files: 'onReturn' },
   outside: { viewFile: 'early', shareFile: 'early', shareText: 'early', print: 'early' },
   notifier: { requestPermission: 'onReturn' },

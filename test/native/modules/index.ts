@@ -4,6 +4,7 @@ import { defineBackgroundTask } from './backgroundTask'
 import { createBridge, type Platform } from './bridge'
 import { defineCalendar } from './calendar'
 import { defineClipboard } from './clipboard'
+import { defineContacts } from './contacts'
 import { defineCrypto } from './crypto'
 import { createDisk } from './disk'
 import { defineDocumentPicker } from './documentPicker'
@@ -37,6 +38,7 @@ export function createNativeModules(platform: Platform) {
     keychain: defineSecureStore(bridge),
     notifications: defineNotifications(bridge),
     calendar: defineCalendar(bridge),
+    contacts: defineContacts(bridge),
     photos: defineImagePicker(bridge, disk),
     images: defineImageManipulator(bridge, disk),
     documents: defineDocumentPicker(bridge, disk),

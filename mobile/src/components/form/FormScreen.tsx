@@ -27,12 +27,23 @@ interface FormScreenProps<Values> {
    * the error.
    */
   onSave(values: Values): Promise<(() => void) | undefined>
+  /** Offers "Save and add another", which calls this in place of navigating away. See `useAddAnother`. */
+  onAddAnother?: () => void
   children: ReactNode
 }
 
 /** A form with Cancel and Save. It saves once however often Save is tapped, and never loses what was typed unasked. */
 export function FormScreen<Values extends FormikValues>(props: FormScreenProps<Values>): ReactElement {
-  const { title, saveLabel = t('common.save'), offlineWords, initialValues, validate, onSave, children } = props
+  const {
+    title,
+    saveLabel = t('common.save'),
+    offlineWords,
+    initialValues,
+    validate,
+    onSave,
+    onAddAnother,
+    children,
+  } = props
   const navigation = useNavigation()
   const page = useRef<ScrollView>(null)
   const body = useRef<View>(null)
@@ -60,7 +71,7 @@ export function FormScreen<Values extends FormikValues>(props: FormScreenProps<V
     view?.measureLayout(body.current, (_x, y) => page.current?.scrollTo({ y }))
   }
 
-  async function save(): Promise<void> {
+  async function save(insteadOfLeaving?: () => void): Promise<void> {
     if (saving.current) return
     saving.current = true
     setHasTried(true)
@@ -68,7 +79,7 @@ export function FormScreen<Values extends FormikValues>(props: FormScreenProps<V
     try {
       const leave = (await form.submitForm()) as (() => void) | undefined
       // `saving` stays set, since the form can still be tapped while it slides away.
-      if (leave) return leaveWithoutAsking(leave)
+      if (leave) return leaveWithoutAsking(insteadOfLeaving ?? leave)
       showFirstProblem()
     } catch (error) {
       setFailure(describeError(error))
@@ -82,7 +93,7 @@ export function FormScreen<Values extends FormikValues>(props: FormScreenProps<V
       title={title}
       offlineWords={offlineWords}
       left={<Button look="plain" label={t('common.cancel')} onPress={navigation.goBack} />}
-      right={<Button look="plain" label={saveLabel} disabled={form.isSubmitting} onPress={save} />}
+      right={<Button look="plain" label={saveLabel} disabled={form.isSubmitting} onPress={() => save()} />}
     >
       <Page ref={page}>
         <View ref={body} collapsable={false} style={styles.body}>
@@ -90,6 +101,15 @@ export function FormScreen<Values extends FormikValues>(props: FormScreenProps<V
           <FormikProvider value={form}>
             <FieldViews value={fieldViews}>{children}</FieldViews>
           </FormikProvider>
+          {onAddAnother && (
+            <Button
+              look="outlined"
+              icon="plus"
+              label={t('form.saveAndAdd')}
+              disabled={form.isSubmitting}
+              onPress={() => save(onAddAnother)}
+            />
+          )}
         </View>
       </Page>
     </Screen>

@@ -11,6 +11,7 @@ import { ContactField } from './ContactField'
 import { DueField } from './DueField'
 import { choiceWords, fieldWords } from './fieldWords'
 import { AS_TYPED, KEYBOARDS } from './keyboards'
+import { NumbersField } from './NumbersField'
 import { SecretButtons } from './SecretButtons'
 import { TimesField } from './times/TimesField'
 import { useDoseDay } from './useDoseDay'
@@ -64,6 +65,7 @@ interface ItemFieldProps {
 function Control({ field, open: { relative, content }, autoFocus, children }: ItemFieldProps): ReactElement | null {
   if (field.setByAction) return null
   const props = { name: field.name, label: fieldWords(field, 'label'), hint: fieldWords(field, 'hint') }
+  if (field.hasSeveral) return <NumbersField {...props} field={field} />
   switch (field.type) {
     case 'instant':
     case 'internal':

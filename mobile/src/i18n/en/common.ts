@@ -28,6 +28,8 @@ export const form = {
   discardTitle: 'Leave without saving?',
   keepEditing: 'Keep editing',
   saved: 'Changes saved',
+  saveAndAdd: 'Save and add another',
+  savedAndReady: 'Saved. Ready for the next one.',
 } as const
 
 export const errors = {

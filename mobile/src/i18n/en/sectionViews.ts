@@ -130,3 +130,16 @@ export const turns = {
   history_bill: 'Payments',
   more: { coming: 'Show more dates', history: 'Show earlier dates' },
 } as const
+
+export const contactForm = {
+  choose: 'Choose from my contacts',
+  denied:
+    'Tendfold needs access to your contacts to read the one you choose. Allow it in Settings, or type the details below.',
+  failed: 'That contact could not be read. Try again, or type the details below.',
+  addNumber: 'Add another number',
+  number: 'Phone {{place}}',
+  label: 'Label for number {{place}}',
+  labelExample: 'Mobile, Office, After hours',
+  remove: 'Remove number {{place}}',
+  whichNumber: 'Which number?',
+} as const

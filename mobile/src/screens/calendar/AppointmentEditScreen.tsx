@@ -15,6 +15,7 @@ import { WhereFields } from '../../components/calendar/form/WhereFields'
 import { useViewpoint } from '../../components/calendar/useViewpoint'
 import { CopyField } from '../../components/deviceCopy/AppointmentCopy'
 import { FormScreen, SwitchField, TextField } from '../../components/form'
+import { useAddAnother } from '../../components/form/useAddAnother'
 import { RemindersField } from '../../components/reminders/RemindersField'
 import { Callout, Text } from '../../components/ui'
 import { useSection, type OpenSection } from '../../hooks/useVault'
@@ -29,7 +30,13 @@ function RoutineField(): ReactElement | null {
   return <SwitchField name="routine" label={t('visit.routine.label')} hint={t('visit.routine.hint')} />
 }
 
-function AppointmentForm({ open, opening }: { open: OpenSection; opening: FormOpening }): ReactElement {
+interface AppointmentFormProps {
+  open: OpenSection
+  opening: FormOpening
+  onAddAnother(): void
+}
+
+function AppointmentForm({ open, opening, onAddAnother }: AppointmentFormProps): ReactElement {
   const { section, relative, content } = open
   const { opened, id, edited, isGone, save } = useAppointmentForm(open, opening)
   const viewpoint = useViewpoint(relative)
@@ -42,6 +49,7 @@ function AppointmentForm({ open, opening }: { open: OpenSection; opening: FormOp
       initialValues={opened}
       validate={(values) => describeProblems(values, opened)}
       onSave={save}
+      onAddAnother={kind === 'new' ? onAddAnother : undefined}
     >
       {isGone && <Callout title={t('items.goneTitle')} message={t('items.goneWhileEditing')} />}
       {isMove ? (
@@ -88,9 +96,12 @@ export function AppointmentEditScreen({ route }: ScreenProps<'AppointmentEdit'>)
   const open = useSection(sectionId)
   // The version that the form opened on. Comparing with it separates the user's changes from those that a sync brings.
   const [source, setSource] = useState<Occurrence>()
+  const { savedCount, addAnother } = useAddAnother()
   const found = source ?? (open && findOccurrence(open.content, appointmentId ?? '', originalDate))
   if (found !== source) setSource(found)
   if (!open) return null
   if (appointmentId && !found) return <MissingItemScreen content={open.content} itemId={appointmentId} />
-  return <AppointmentForm open={open} opening={{ source: found, day, mode }} />
+  return (
+    <AppointmentForm key={savedCount} onAddAnother={addAnother} open={open} opening={{ source: found, day, mode }} />
+  )
 }

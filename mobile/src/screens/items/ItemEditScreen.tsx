@@ -19,6 +19,8 @@ import {
   type AttachmentChanges,
 } from '../../components/attachments'
 import { FormScreen } from '../../components/form'
+import { useAddAnother } from '../../components/form/useAddAnother'
+import { ChooseFromContacts } from '../../components/items/ChooseFromContacts'
 import { ItemField } from '../../components/items/ItemField'
 import { itemProblems } from '../../components/items/itemProblems'
 import { useAllowReminders } from '../../components/reminders/useAllowReminders'
@@ -44,11 +46,12 @@ interface ItemFormProps {
   /** The version that the form opened on. Absent for a new item. */
   seen: KindItem | undefined
   prefill?: ItemDraft
+  onAddAnother(): void
 }
 
-function ItemForm({ open, kind, seen, prefill }: ItemFormProps): ReactElement {
+function ItemForm({ open, kind, seen, prefill, onAddAnother }: ItemFormProps): ReactElement {
   const { section, relative, content } = open
-  const { quickAnswers, FormIntro } = viewOf(kind)
+  const { quickAnswers, FormIntro, isSingle } = viewOf(kind)
   const { clock } = useServices()
   const navigation = useAppNavigation()
   const vault = useVault()
@@ -91,9 +94,11 @@ function ItemForm({ open, kind, seen, prefill }: ItemFormProps): ReactElement {
       initialValues={initialValues}
       validate={(values) => itemProblems(kind, draftIn(values), !seen)}
       onSave={save}
+      onAddAnother={seen || isSingle ? undefined : onAddAnother}
     >
       {seen && !edited && <Callout title={t('items.goneTitle')} message={t('items.goneWhileEditing')} />}
       {FormIntro && <FormIntro open={open} />}
+      {kind === 'contact' && !seen && <ChooseFromContacts />}
       {!!editHint && <Text variant="caption">{editHint}</Text>}
       {formFieldsOf(kind, !seen).map((field) => (
         <ItemField key={field.name} field={field} open={open} autoFocus={field === firstToFill}>
@@ -110,8 +115,18 @@ export function ItemEditScreen({ route }: ScreenProps<'ItemEdit'>): ReactElement
   const open = useSection(sectionId)
   const current = open && findKindItem(open.content, itemId)
   const [seen, setSeen] = useState(current)
+  const { savedCount, addAnother } = useAddAnother()
   if (current && !seen) setSeen(current)
   if (!open) return null
   if (itemId && !seen) return <MissingItemScreen content={open.content} itemId={itemId} />
-  return <ItemForm open={open} kind={type} seen={seen} prefill={prefill} />
+  return (
+    <ItemForm
+      key={savedCount}
+      open={open}
+      kind={type}
+      seen={seen}
+      prefill={savedCount === 0 ? prefill : undefined}
+      onAddAnother={addAnother}
+    />
+  )
 }

@@ -1,10 +1,12 @@
-import { dialAddress } from './dialing'
+import { dialableNumbers, type DialableNumber } from './dialing'
 import { bareEmail, looksLikeEmail, looksLikeWebsite, withoutInvisible } from './formats'
+import { isFax } from './labelledNumbers'
 
-/** The `sms:` address for a phone number. Undefined for one with an extension, which is a desk phone. */
-export function textAddress(phone: string): string | undefined {
-  const address = dialAddress(phone)
-  return address?.includes(',') ? undefined : address?.replace('tel:', 'sms:')
+/** The numbers that may take a text message, with `sms:` addresses. A fax cannot, nor can a desk phone's extension. */
+export function textableNumbers(phone: string): DialableNumber[] {
+  return dialableNumbers(phone)
+    .filter(({ address, written }) => !/[,;]/.test(address) && !isFax(written))
+    .map(({ address, written }) => ({ address: address.replace('tel:', 'sms:'), written }))
 }
 
 /** The `mailto:` address. A typed "?" or "," stays part of the name, and adds no header or recipient. */

@@ -3,6 +3,7 @@ import { daySchema, isDay } from '../time'
 import type { DueDraft } from './due'
 import { looksLikeEmail, looksLikePhone, looksLikeWebsite } from './formats'
 import type { ReadingProblem } from './kinds/readingValue'
+import { readNumbers } from './labelledNumbers'
 import type { TimesDraft } from './timesDraft'
 
 /** What people type freely, and can search for. */
@@ -41,6 +42,8 @@ export interface Field<Schema extends z.ZodType = z.ZodType, Draft extends Draft
   followsTitle?: boolean
   /** The field whose value is written after this one, as in "142 lb". */
   unitField?: string
+  /** For a phone: it holds several labelled numbers, one to a line. */
+  hasSeveral?: boolean
   /** For a due date: the form asks for no time of day. */
   isDayOnly?: boolean
   /** For a link to a contact: the category of someone who is added from the form. */
@@ -80,6 +83,15 @@ export function required(type: StringType): Field<z.ZodType<string>, string> {
     required: true,
     check: (draft) => (draft.trim() === '' ? 'missing' : field.check?.(draft)),
   }
+}
+
+export const phoneNumbers: OptionalString = {
+  ...optional('phone'),
+  hasSeveral: true,
+  check(draft) {
+    const entered = readNumbers(draft).filter(({ label, number }) => label !== '' || number.trim() !== '')
+    return entered.every(({ number }) => looksLikePhone(number)) ? undefined : 'badPhone'
+  },
 }
 
 /** Any text may be stored, since a newer version may have more choices. */

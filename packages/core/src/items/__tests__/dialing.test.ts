@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest'
-import { dialAddress } from '../dialing'
+import { textableNumbers } from '../addresses'
+import { dialableNumbers, dialAddress } from '../dialing'
 
 test.each([
   ['(555) 010-0142', 'tel:5550100142'],
@@ -54,3 +55,35 @@ test.each([
   ['९८७६५४३२१०', 'tel:9876543210'],
   ['*2700', 'tel:*2700'],
 ])('reads %s as %s', (written, address) => expect(dialAddress(written)).toBe(address))
+
+test.each([
+  ['Room 214 (212) 555-0142', '2125550142'],
+  ['Bldg. 4 212 555 0142', '2125550142'],
+  ['Mon-Fri 9-5 212-555-0142', '2125550142'],
+  ['8:30-17:00 020 7946 0000', '02079460000'],
+  ['0044 (0)20 7946 0000', '00442079460000'],
+  ['+49 (0) 69900 / 09123', '+496990009123'],
+  ['Praxis: 030 / 123456', '030123456'],
+  ['020 7946 0000/0001', '02079460000'],
+  ['(212) 555 CARE', '2125552273'],
+  ['212-555-care', '2125552273'],
+  ['Claims: 1-800-Medicare', '180063342273'],
+  ['212-555-0142,,4417', '2125550142,,4417'],
+  ['212-555-0142;4417', '2125550142;4417'],
+  ['+12125550142,,123456789#', '+12125550142,,123456789%23'],
+])('finds one whole number in %s', (written, number) => {
+  expect(dialableNumbers(written)).toEqual([{ address: `tel:${number}`, written }])
+})
+
+test.each([
+  ['Fax 212-555-0199', ', ', 'phone 212-555-0142'],
+  ['212-555-0199 (fax)', ' / ', '(212) 555-0142 (desk)'],
+  ['Work fax: 212-555-0199', '\n', 'Mobile: 212-555-0142'],
+  ['Fax 2125550199', ',', '212-555-0142'],
+])('offers both %s%s%s for a call, and no fax for a text', (fax, between, phone) => {
+  expect(dialableNumbers(fax + between + phone)).toEqual([
+    { address: 'tel:2125550199', written: fax },
+    { address: 'tel:2125550142', written: phone },
+  ])
+  expect(textableNumbers(fax + between + phone)).toEqual([{ address: 'sms:2125550142', written: phone }])
+})

@@ -1,4 +1,4 @@
-import { choice, flag, optional, required } from '../fields'
+import { choice, flag, optional, phoneNumbers, required } from '../fields'
 import { declareKind } from './declare'
 
 export const contact = declareKind(
@@ -11,7 +11,7 @@ export const contact = declareKind(
     relationship: optional('line'),
     emergencyContact: flag(false),
     organization: optional('name'),
-    phone: optional('phone'),
+    phone: phoneNumbers,
     email: optional('email'),
     address: optional('address'),
     notes: optional('notes'),
