@@ -5,6 +5,7 @@ import { pickers } from '../pickers'
 import { pathsOnDisk, putOnDisk, resetDisk } from './fakes/fileSystem'
 import { codedError } from './fakes/reactNative'
 
+vi.mock('expo-crypto', () => import('node:crypto'))
 vi.mock('react-native', () => import('./fakes/reactNative'))
 vi.mock('expo-file-system', () => import('./fakes/fileSystem'))
 vi.mock('expo-document-picker', () => ({ getDocumentAsync: vi.fn() }))

@@ -115,6 +115,10 @@ it.each([
     changed(record('attachment', { fileName: 'Label.jpg' }), { removed: true }, medication),
     'Furosemide: attachment removed | Label.jpg',
   ],
+  [
+    changed(record('attachment', { fileName: 'IMG_1.jpg' }), { fileName: 'Label.jpg' }, medication),
+    'Furosemide: attachment renamed | Label.jpg',
+  ],
   [{ type: 'import', by, itemIds: ['a', 'b'] }, '2 items were imported | Calendar'],
   [{ type: 'left', name: 'Ben' }, 'Ben left | Calendar'],
 ])('words line %#', (line, words) => expect(told(line)).toBe(words))
