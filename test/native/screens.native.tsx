@@ -38,6 +38,7 @@ const WAYS: Record<string, Step[]> = {
   tasks: [...hub, /^Care Tasks/],
   documents: [...hub, /^Document Vault/],
   ItemDetail: medication,
+  TableImport: [...hub, /^Directory/, 'More', 'Import a table'],
   ItemEdit: [...medication, 'Edit'],
   LogEntryEdit: [...hub, /^Medical Log/, 'Notes', 'Write a note'],
   ReadingTable: [...newReading, (app) => app.type('Reading', '120/80'), 'Save', 'Blood pressure over time'],

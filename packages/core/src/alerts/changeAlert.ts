@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import type { Clock, Notifier } from '../device'
-import { recordNewsIn, type RecordNews } from '../history'
-import { recognize } from '../items'
+import { recordNewsIn, type ImportNews, type RecordNews } from '../history'
+import { findKindItem, recognize } from '../items'
 import { newsRulesOf } from '../items/newsRules'
 import { doubleDosesIn, type DoubleDose } from '../pillBox'
 import { DAY_MS } from '../time'
@@ -40,23 +40,32 @@ interface AlertServices {
 }
 
 /** The unseen changes that someone would be sorry to learn of late. */
-async function urgentNews({ vault, clock }: AlertServices): Promise<RecordNews[]> {
+async function urgentNews({ vault, clock }: AlertServices): Promise<(RecordNews | ImportNews)[]> {
   await vault.history.refresh()
-  const news = recordNewsIn(vault.history.store.getState().unseen)
+  const { unseen } = vault.history.store.getState()
+  const news = recordNewsIn(unseen)
+  const imports = unseen.filter((line) => line.type === 'import')
   const { sections, settings } = vault.store.getState()
   const calendarIds = new Set(
     news.flatMap(({ sectionId }) => (sections[sectionId]?.kind === 'calendar' ? sectionId : []))
   )
-  await Promise.allSettled([...calendarIds].map((sectionId) => vault.load(sectionId, 'last')))
+  const neededIds = [...calendarIds, ...imports.map(({ sectionId }) => sectionId)]
+  await Promise.allSettled(neededIds.map((sectionId) => vault.load(sectionId, 'last')))
 
   const isMe = recognize({ accountId: vault.accountId, name: settings.ownName })
   const now = clock.now()
-  return news.filter((line) => {
+  const urgentImports = imports.filter(({ sectionId, itemIds }) => {
+    const content = vault.store.getState().contents[sectionId]
+    const items = itemIds.flatMap((id) => (content && findKindItem(content, id)) ?? [])
+    return items.some(({ type, data }) => newsRulesOf(type).isUrgent?.(undefined, data, isMe))
+  })
+  const urgentChanges = news.filter((line) => {
     const { type } = line.after ?? line.before
     if (newsRulesOf(type).isUrgent?.(line.before?.data, line.after?.data, isMe)) return true
     const content = vault.store.getState().contents[line.sectionId]
     return content !== undefined && upsetsVisitBetween(content, line, now, now + VISITS_AHEAD_MS)
   })
+  return [...urgentChanges, ...urgentImports]
 }
 
 async function doubleDoses({ vault, clock }: AlertServices): Promise<DoubleDose[]> {
@@ -74,7 +83,7 @@ async function urgentMatters(services: AlertServices): Promise<Matter[]> {
   const [news, doubles] = await Promise.all([urgentNews(services), doubleDoses(services)])
   // The other person's mark on their record is news of the same dose.
   const doubled = new Set(doubles.flatMap(({ compartment }) => compartment.doubles.map(({ id }) => id)))
-  return [...news.filter(({ item }) => !doubled.has(item.id)), ...doubles.map(matterOf)]
+  return [...news.filter((line) => line.type === 'import' || !doubled.has(line.item.id)), ...doubles.map(matterOf)]
 }
 
 /** For after a background sync. Shows one notification for all urgent changes, unless it has told of each before. */

@@ -42,6 +42,7 @@ export function tableTextOf(bytes: Uint8Array): string {
 export function plainTableText(text: string): string {
   // UTF-16 without a byte-order mark decodes as UTF-8, with a zero beside each letter.
   if (text.includes('\0')) throw new TableError('notUtf8')
+  if (!/[^\s,;|"]/.test(text)) throw new TableError('empty')
   if (OTHER_FORMAT.test(text)) throw new TableError('notATable')
   return text.replace(/\r\n?/g, '\n')
 }

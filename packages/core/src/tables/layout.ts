@@ -48,7 +48,7 @@ export function layOut(written: string, kinds: readonly KindName[], words: Table
     return kinds.map((kind) => ({ delimiter, top, kind, ...findHeadings(top, knownHeadingsOf(kind, words)) }))
   })
   const best = bestOf(readings, ({ top, headings, matches }) =>
-    headings ? TOP_ROWS + matches : top.filter(({ width }) => width > 1).length
+    headings ? TOP_ROWS + 2 * matches + Number(headings.width > 1) : top.filter(({ width }) => width > 1).length
   )
   if (!best || best.top.length === 0) throw new TableError('empty')
   const found = best.headings ?? (hasHeadings ? bestOf(best.top, filledCountOf) : undefined)

@@ -38,6 +38,11 @@ function chooseCalendarFile(phone: Phone) {
   return phone.answerPicker(textFile('visits.ics', text), () => button(phone.page, 'Choose a file').click())
 }
 
+function chooseTable(phone: Phone) {
+  const file = textFile('people.csv', 'Name,Email,Door code\nDana Okafor,dana@clinic.example,4417\nSam Lee,ask Dana,')
+  return phone.answerPicker(file, () => button(phone.page, 'Choose a file').click())
+}
+
 const changeThen = (action: string) => async (phone: Phone) => {
   await field(phone.page, 'Notes').fill('Bring the walker.')
   await button(phone.page, action).click()
@@ -155,6 +160,9 @@ export const FAMILY_TOUR: Stop[] = [
       ['more', 'More', ['import', 'Import a calendar file', ['import choices', chooseCalendarFile]]],
       ['calendar search', 'Search appointments', ['calendar matches', search('card')]]],
     ['Directory', /^Directory/,
+      ['more for a list', 'More', ['table import', 'Import a table', ['table preview', chooseTable,
+        ['table columns', 'Check the columns', ['where a column goes', /^Door code/]],
+        ['put a row right', scrollAndTap(/^Row .*Sam Lee/)]]]],
       ['contact', /^Dr. Priya/, ['edit contact', 'Edit'], ['delete contact', /^Delete/]],
       ['Medical Log', tap('tab', 'Medical'),
         ['emergency card', /Penicillin/,
