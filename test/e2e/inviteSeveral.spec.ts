@@ -1,4 +1,5 @@
 import { expect, test } from './support'
+import { answerCheck, setLock } from './support/lock'
 import { button, field, fillFields, goBack, heading, mentioning, row, startInSection } from './support/screen'
 
 test('one message invites Sam to three sections, and the hub’s Share removes him from them all', async ({
@@ -56,4 +57,23 @@ test('one message invites Sam to three sections, and the hub’s Share removes h
   await expect(row(page, 'Sam')).toHaveCount(0)
   await sam.sync()
   await expect(button(sam.page, 'Add the first relative')).toBeVisible()
+})
+
+test('a link that includes the Financial Vault takes the device check from any of its sections', async ({ phone }) => {
+  const { page } = phone
+  await phone.setClock(Date.now())
+  await startInSection(page, 'Directory')
+  await phone.withVault((vault) => vault.updateSettings({ ownName: 'Anna' }))
+  await phone.givePlan()
+  for (const name of ['Share this section', 'Invite someone']) await button(page, name).click()
+  await field(page, 'Who is it for?').fill('Sam')
+  await page.getByRole('checkbox', { name: 'Financial Vault' }).click()
+  await setLock(phone, 300)
+  await button(page, 'Send').click()
+  await answerCheck(phone, true)
+  for (const passed of [false, true]) {
+    for (const name of [/^Sam/, /^Send the invitation again/]) await button(page, name).click()
+    await answerCheck(phone, passed)
+  }
+  await expect.poll(phone.sentMessages).toHaveLength(2)
 })

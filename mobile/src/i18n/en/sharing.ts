@@ -40,14 +40,15 @@ export const sharing = {
   withdraw: {
     label: 'Withdraw the invitation',
     title: 'Withdraw {{name}}’s invitation?',
-    message: 'Its link stops working. You can invite them again later.',
+    message:
+      'Its link no longer opens this section, but still opens any others that you ticked. You can invite them again later.',
     done: '{{name}}’s invitation was withdrawn.',
   },
   stop: {
     label: 'Stop sharing',
     title: 'Stop sharing {{name}}?',
     message:
-      'It leaves everyone else’s devices the next time they are online, and open invitations stop working. You keep everything in it.',
+      'It leaves everyone else’s devices the next time they are online, and invitations no longer open it. You keep everything in it.',
     done: '{{name}} is private again.',
   },
   leave: {
