@@ -16,6 +16,8 @@ export function defineContacts(bridge) {
     }
   }
 
+  // The package loads its older module too, which the app never calls.
+  bridge.define('ExpoContacts')
   bridge.define('ExpoContactsNext', { Contact, requestPermissionsAsync: permission.request }, [
     'presentPicker',
     'getDetails',
