@@ -1,4 +1,5 @@
-import { calendar, event, largeCalendar, local } from '../../packages/core/src/ics/__tests__/files'
+import { zipSync } from 'fflate'
+import { bytesOf, calendar, event, largeCalendar, local } from '../../packages/core/src/ics/__tests__/files'
 import { expect, samplePdf, test, type Phone } from './support'
 import { textFile } from './support/attachments'
 import { button, heading, mentioning, row, shown, startInSection } from './support/screen'
@@ -11,10 +12,11 @@ const others = [
 ]
 const tick = ({ page }: Phone, title: string) => page.getByRole('checkbox').filter({ hasText: title })
 
-async function openFile(phone: Phone, text: string) {
+async function openFile(phone: Phone, given: string | ReturnType<typeof textFile>) {
+  const file = typeof given === 'string' ? textFile('visits.ics', given) : given
   await button(phone.page, 'More').click()
   await button(phone.page, 'Import a calendar file').click()
-  await phone.answerPicker(textFile('visits.ics', text), () => button(phone.page, 'Choose a file').click())
+  await phone.answerPicker(file, () => button(phone.page, 'Choose a file').click())
 }
 
 test.beforeEach(({ phone }) => startInSection(phone.page, 'Calendar'))
@@ -59,4 +61,26 @@ test('a wrong file says why, and a long one draws only the rows in view', async 
   expect(await page.getByRole('checkbox').count()).toBeLessThan(50)
   await button(page, 'Import 1,000 appointments').click()
   await expect(shown(page, 'Imported 1,000 appointments')).toBeVisible()
+})
+
+test('a .zip is previewed, an ambiguous time is left unticked, and a video link reaches the visit', async ({
+  phone,
+}) => {
+  const { page } = phone
+  const video = event(
+    local('DTSTART', '20270112T1000'),
+    'SUMMARY;ENCODING=QUOTED-PRINTABLE:Dr. M=C3=BCller',
+    'DESCRIPTION:<p>Call if pulse <50.</p><ul><li>Card</li><li>List of medicines</li></ul>',
+    'X-GOOGLE-CONFERENCE:https://call.example/abc'
+  )
+  const unclear = event('UID:feet', 'SUMMARY:Foot care', `${local('DTSTART', '20270113T0900')}Z`)
+  const zip = zipSync({ 'Ruth.ics': bytesOf(calendar(video)), 'Family.ics': bytesOf(calendar(unclear)) })
+  await openFile(phone, { name: 'export.zip', mimeType: 'application/zip', buffer: Buffer.from(zip) })
+  await expect(tick(phone, 'Foot care')).toContainText('Its time is ambiguous')
+  await expect(tick(phone, 'Foot care')).not.toBeChecked()
+
+  await button(page, 'Import 1 appointment').click()
+  await row(page, 'Dr. Müller').click()
+  await expect(mentioning(page, 'Call if pulse <50.')).toContainText('• Card')
+  await expect(page.getByRole('link', { name: 'https://call.example/abc' })).toBeVisible()
 })

@@ -35,6 +35,20 @@ test('finds across sections, says why, and opens what it found', async ({ phone:
   await expect(row(page, 'Lisinopril')).toBeVisible()
 })
 
+test('finds an emergency contact, and a medication by its prescriber', async ({ phone: { page } }) => {
+  const box = page.getByRole('searchbox')
+  await box.fill('emergency contacts')
+  await expect(row(page, 'Anna Weiss')).toContainText('Emergency contact')
+  await box.fill('10mg alvarez')
+  await expect(row(page, 'Lisinopril')).toContainText('Dr. Luis Álvarez')
+
+  await goBack(page)
+  await row(page, 'Medical Log').click()
+  await box.fill('10mg alvarez')
+  await expect(row(page, 'Apixaban')).toBeHidden()
+  await expect(row(page, 'Lisinopril')).toBeVisible()
+})
+
 test('neither matches nor shows a secret', async ({ phone: { page } }) => {
   const box = page.getByRole('searchbox')
   for (const secret of ['3058', '0042 7719 3058', 'rweiss38', 'teapot']) {

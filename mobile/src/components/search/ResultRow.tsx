@@ -55,7 +55,7 @@ export function ResultRow({
         {when !== '' && <Text variant="caption">{when}</Text>}
         {linesExplaining(`${title}\n${brief}`, lines, words).map(({ label, text }, index) => (
           <Text key={index} variant="caption">
-            {t('search.reason', { label })}
+            {label !== text && t('search.reason', { label })}
             {highlighted(text)}
           </Text>
         ))}
