@@ -24,7 +24,7 @@ const HERMES_TESTS = {
   include: [
     'packages/core/src/!(calendar|ics|watch)/**/*.test.ts',
     'packages/core/src/calendar/**/{expand,search}.test.ts',
-    'packages/core/src/ics/**/{dates,file}.test.ts',
+    'packages/core/src/ics/**/{dates,file,text}.test.ts',
     'mobile/src/components/export/**/*.test.ts',
     'test/{hermes,export}/*.test.ts',
     'test/calendar/repeats.test.ts',
