@@ -17,6 +17,11 @@ test('headings choose the kind and the fields, spare columns go to the notes, an
   expect(itemsIn(corrected)[2]).toMatchObject({ name: 'Ear drops', dose: '2 drops' })
 })
 
+test('a unit in a heading goes with each bare number under it', async () => {
+  const read = await preview('Drug,Dose (mg),Notes\nDigoxin,0.125,a\nVitamin D,1000 IU,b', 'medication')
+  expect(itemsIn(read).map(({ dose }) => dose)).toEqual(['0.125 mg', '1000 IU'])
+})
+
 test('an account keeps its zeros and spaces, and its notes take only what is known to be harmless', async () => {
   const read = await preview(
     'Bank,Acct #,Password,First pet,Branch\nHarbor,0012, a b ,Rex,Elm\nPier,1.23457E+15,,,',

@@ -18,6 +18,9 @@ export interface Column {
 /** Several columns can fill a field of these types, as a first and a last name do. */
 const JOINABLE_TYPES: readonly FieldType[] = ['line', 'name', 'notes', 'address']
 
+/** A unit that a heading gives once for its whole column, as in "Dose (mg)". */
+export const HEADING_UNIT = /[([]\s*(mg|mcg|[µμ]g|g|ml|iu|meq|units?)\s*[)\]]/i
+
 export function notesFieldOf(kind: KindName): NamedField | undefined {
   return tableFieldsOf(kind).find(({ type }) => type === 'notes')
 }
@@ -29,7 +32,7 @@ export function knownHeadingsOf(kind: KindName, words: TableWords): Set<string> 
 
 /** By column index. Of two columns that name one field, the likelier heading gets it. */
 export function matchFields(kind: KindName, headings: string[], words: TableWords): Map<number, NamedField> {
-  const keys = headings.map(wordKeyOf)
+  const keys = headings.map((heading) => wordKeyOf(heading.replace(HEADING_UNIT, '')))
   const matched = new Map<number, NamedField>()
   const freeColumnsNamed = (names: readonly string[]): number[] =>
     names.map((name) => keys.indexOf(wordKeyOf(name))).filter((index) => index >= 0 && !matched.has(index))

@@ -3,7 +3,7 @@ import { checkItem, fieldsOf, itemDraftOf, type ItemDraft, type KindName, type N
 import { recordBytes } from '../items/recordBytes'
 import type { Day } from '../time'
 import { isFilled, type CellRow } from './cells'
-import { notesFieldOf, type Column } from './columns'
+import { HEADING_UNIT, notesFieldOf, type Column } from './columns'
 import type { DateOrder } from './dates'
 import type { RowProblem } from './problems'
 import { readCell } from './values'
@@ -38,8 +38,14 @@ export function sourcesOf(kind: KindName, columns: Column[], words: TableWords):
   })
 }
 
+/** A bare 20 under "Dose (mg)" is 20 mg. Without its unit it would be no dose at all. */
+function withHeadingUnit(cell: string | undefined, heading: string): string | undefined {
+  const unit = HEADING_UNIT.exec(heading)?.[1]
+  return unit && cell && /^[^\p{L}]*\p{N}\s*$/u.test(cell) ? `${cell.trim()} ${unit}` : cell
+}
+
 export function textIn({ cells }: CellRow, { field, columns }: Source): string {
-  const filled = columns.map(({ index }) => cells[index]).filter(isFilled)
+  const filled = columns.map(({ index, heading }) => withHeadingUnit(cells[index], heading)).filter(isFilled)
   // A space may be part of a password.
   return filled.map((cell) => (field.type === 'secret' ? cell : cell.trim())).join(JOINERS[field.type] ?? ' ')
 }
