@@ -2,6 +2,7 @@ import { expect } from '@playwright/test'
 import { calendar, event, local } from '../../../../packages/core/src/ics/__tests__/files'
 import { showRecoveryCode } from '../account'
 import { attach, openInApp, textFile } from '../attachments'
+import { pickContact, saveAndCall } from '../contacts'
 import { chooseRepeat, openNewItem, saveItem } from '../items'
 import { continueUnlocked, lockAndCancel, removePasscode, setLock, tryLockWithoutPasscode } from '../lock'
 import { exportWith } from '../export'
@@ -114,7 +115,8 @@ export const EMPTY_TOUR: Stop[] = [
     ['nothing deleted', 'Recently deleted'],
     ['recently deleted', deleteAccount, ['deleted item', /^Harbor Bank/]],
     ['empty Directory', /^Directory/,
-      ['new contact', /^Add an? /, ['new contact, refused', 'Save']],
+      ['new contact', /^Add an? /, ['new contact, refused', 'Save'],
+        ['contact from the phone', ({ page }) => pickContact(page, 'Dr. Priya Mehta'), ['which number', saveAndCall]]],
       ['empty Medical Log', tap('tab', 'Medical'),
         ['what to add', /^Add an? /, ['new medication', 'Medication']]],
       ['empty Financial Vault', tap('tab', 'Financ'), ['account or bill', /^Add an? /, ['new account', 'Account']],
