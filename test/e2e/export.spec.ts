@@ -5,7 +5,7 @@ import { answerCheck, lockAndCancel, setLock, unlock } from './support/lock'
 import { button, field, mentioning, row, shown } from './support/screen'
 
 const PASSWORD = 'harbor42x'
-const WEBSITE_PASSWORD = 'lilac-Teapot-61'
+const SECRETS = ['0042 7719 3058', 'rweiss38', 'lilac-Teapot-61']
 const PRINTER = `${process.env.E2E_PRINTER_URL}/`
 
 test('acceptance 10: the whole profile is exported as a PDF that opens only with its password', async ({
@@ -30,15 +30,15 @@ test('acceptance 10: the whole profile is exported as a PDF that opens only with
     'Corner Drug',
     '7 Market Square',
     'Penicillin',
-    '0042 7719 3058',
+    'Harbor Savings',
     'Physical therapy',
     'Refill',
     'Advance directive',
   ]
   const sections = ['Directory', 'Medical Log', 'Financial Vault', 'Calendar', 'Care Tasks', 'Document Vault']
-  for (const words of [...typed, ...sections, 'passwords are left out', 'no medical, legal or financial advice'])
+  for (const words of [...typed, ...sections, 'dots are left out', 'no medical, legal or financial advice'])
     expect(text).toContain(words)
-  expect(text).not.toContain(WEBSITE_PASSWORD)
+  for (const secret of SECRETS) expect(text).not.toContain(secret)
   expect(typed.filter((words) => bytes.includes(words))).toEqual([])
   expect(bytes.includes('/AESV3')).toBe(true)
   pages.forEach(({ text, footer, points }, index) => {
@@ -74,14 +74,43 @@ test('one section holds nothing from the others but a linked name, and tells wha
   expect(text).not.toMatch(/Hears best|010-0177|010-0131|Market Square|Harbor Savings|Physical therapy/)
 })
 
-test('a failed, stopped or refused export shares nothing, and passwords go in when ticked', async ({ phone }) => {
+test('files can be chosen when one section holds more than a PDF does', async ({ phone }) => {
+  const { page } = phone
+  await phone.loadSampleFamily()
+  await phone.withVault(async (vault) => {
+    const items = Object.values(vault.store.getState().contents).flatMap(({ entries }) => [...entries.values()])
+    const { id, sectionId } = items.find(({ data }) => data?.name === 'Apixaban')!
+    const bytes = new Uint8Array(21 * 1024 * 1024)
+    bytes.set(new TextEncoder().encode('%PDF-1.7'))
+    for (const fileName of ['First.pdf', 'Second.pdf', 'Third.pdf']) {
+      const file = { kind: 'pdf', fileName, mimeType: 'application/pdf', bytes } as const
+      await vault.save(sectionId, [{ op: 'attach', parentId: id, file }])
+    }
+  })
+  for (const name of [/^Ruth/, 'Export']) await button(page, name).click()
+  await startExport(phone, PASSWORD)
+  await expect(mentioning(page, 'Tap Choose files and untick some')).toBeVisible()
+
+  await button(page, 'Choose files').click()
+  await page.getByRole('checkbox', { name: /Second\.pdf/ }).click()
+  await expect(page.getByRole('heading', { name: /Files: 4\d of 60 MB/ })).toBeVisible()
+  await page.screenshot({ path: '/tmp/export-files.png' })
+  await button(page, 'Export').click()
+  const { bytes } = await sharedFile(phone, () => button(page, 'Send or save the PDF').click({ timeout: 90_000 }))
+  const text = await textOf(bytes, PASSWORD)
+  expect(text).toContain('Second.pdf It was not chosen')
+  expect(text).toContain('First.pdf It is damaged or incomplete')
+})
+
+test('a failed, stopped or refused export shares nothing, and secrets go in when ticked', async ({ phone }) => {
   const { page } = phone
   await phone.loadSampleFamily()
   await button(page, /^Ruth/).click()
   await row(page, 'Financial Vault').click()
   await button(page, 'More').click()
   await button(page, 'Export this section').click()
-  await page.getByRole('checkbox', { name: 'Include website passwords' }).click()
+  for (const secrets of ['account numbers', 'usernames', 'website passwords'])
+    await page.getByRole('checkbox', { name: `Include ${secrets}` }).click()
 
   await page.route(PRINTER, (route) => route.fulfill({ body: 'no PDF' }))
   await startExport(phone, PASSWORD)
@@ -101,7 +130,7 @@ test('a failed, stopped or refused export shares nothing, and passwords go in wh
   await button(page, 'Export').click()
   const { bytes } = await sharedFile(phone, () => answerCheck(phone, true))
   const text = await textOf(bytes, PASSWORD)
-  expect(text).toContain(WEBSITE_PASSWORD)
+  for (const secret of SECRETS) expect(text).toContain(secret)
   expect(text).not.toMatch(/left out|1938/)
   expect(await phone.opened()).toHaveLength(1)
 })

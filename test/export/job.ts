@@ -25,7 +25,7 @@ export function jobWith(printer: Printer, given: GivenFile[], notes = 'Take with
     },
     password: PASSWORD,
     paper: paperFor('US'),
-    withFiles: true,
+    isChosen: () => true,
     printer,
     readFile: async ({ bytes }) => bytes ?? Promise.reject(new Error('Not here')),
     shrinkPhoto: async (jpeg) => jpeg,

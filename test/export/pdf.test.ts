@@ -56,9 +56,17 @@ it('refuses attachments past the limit before reading one, and can list them ins
   const scan: GivenFile = ['scan', 'Scan.pdf', new Uint8Array(21 * 1024 * 1024)]
   const job = { ...jobWith(chromiumPrinter, [scan, scan, scan]), readFile: vi.fn() }
   await expect(exportPdf(job)).rejects.toEqual(new ExportTooLarge(63))
-  const { bytes } = await exportPdf({ ...job, withFiles: false })
+  const { bytes } = await exportPdf({ ...job, isChosen: () => false })
   expect(await textOf(bytes, PASSWORD)).toContain('Scan.pdf (notChosen)')
   expect(job.readFile).not.toHaveBeenCalled()
+})
+
+it('counts only the chosen files against the limit, and names the others', async () => {
+  const scan: GivenFile = ['scan', 'Scan.pdf', new Uint8Array(21 * 1024 * 1024)]
+  const job = jobWith(chromiumPrinter, [scan, scan, ['pdf', 'Will.pdf', await pdfSaying('Last will')], scan])
+  const { bytes, files } = await exportPdf({ ...job, isChosen: ({ data }) => data.kind === 'pdf' })
+  expect(files.map(({ fate }) => fate)).toEqual(['notChosen', 'notChosen', 1, 'notChosen'])
+  expect(await textOf(bytes, PASSWORD)).toMatch(/Scan.pdf \(notChosen\).*Last will/)
 })
 
 it.each([

@@ -1,35 +1,38 @@
 import { MIN_PASSWORD_CHARACTERS } from '@tendfold/core/export'
 import { SECTION_KINDS, type SectionKind } from '@tendfold/core/items'
+import type { Relative } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { t } from '../../i18n'
 import { Labelled, TextField, useFormField } from '../form'
 import { AS_TYPED } from '../items/keyboards'
-import { CheckboxIcon, Group, Row, Touchable } from '../ui'
+import { Group } from '../ui'
+import { FileChoices } from './FileChoices'
+import { TickRow, toggled } from './TickRow'
 
 const PASSWORD_INPUT = { ...AS_TYPED, secureTextEntry: true, autoComplete: 'off' } as const
 
-interface TickRowProps {
-  title: string
-  checked: boolean
-  onChange(checked: boolean): void
-}
+const SECRET_FIELDS = ['accountNumber', 'username', 'password'] as const
 
-function TickRow({ title, checked, onChange }: TickRowProps): ReactElement {
+function SecretChoices(): ReactElement {
+  const { value: shown, setValue } = useFormField<string[]>('shownSecrets')
   return (
-    <Touchable role="checkbox" aria-label={title} aria-checked={checked} onPress={() => onChange(!checked)}>
-      <Row leading={<CheckboxIcon checked={checked} />} title={title} />
-    </Touchable>
+    <Group footnote={t('exporting.secretsHint')}>
+      {SECRET_FIELDS.map((name) => (
+        <TickRow
+          key={name}
+          title={t(`exporting.secrets.${name}`)}
+          checked={shown.includes(name)}
+          onChange={() => setValue(toggled(shown, name))}
+        />
+      ))}
+    </Group>
   )
 }
 
-function OptionRow({ name }: { name: 'withFiles' | 'withPasswords' }): ReactElement {
-  const { value, setValue } = useFormField<boolean>(name)
-  return <TickRow title={t(`exporting.${name}`)} checked={value} onChange={setValue} />
-}
-
-export function ExportFields({ hasNotes }: { hasNotes: boolean }): ReactElement {
+export function ExportFields({ relative }: { relative: Relative }): ReactElement {
   const { value: chosen, setValue, error, anchor } = useFormField<SectionKind[]>('sections')
-  const notesHint = hasNotes && chosen.length === SECTION_KINDS.length ? t('exporting.notesGoIn') : undefined
+  const withFiles = useFormField<boolean>('withFiles')
+  const notesHint = relative.notes && chosen.length === SECTION_KINDS.length ? t('exporting.notesGoIn') : undefined
   const hint = t('exporting.passwordHint', { least: MIN_PASSWORD_CHARACTERS })
   return (
     <>
@@ -40,15 +43,16 @@ export function ExportFields({ hasNotes }: { hasNotes: boolean }): ReactElement 
               key={kind}
               title={t(`sections.${kind}.name`)}
               checked={chosen.includes(kind)}
-              onChange={(checked) => setValue(checked ? [...chosen, kind] : chosen.filter((each) => each !== kind))}
+              onChange={() => setValue(toggled(chosen, kind))}
             />
           ))}
         </Group>
       </Labelled>
+      {chosen.includes('financial') && <SecretChoices />}
       <Group>
-        <OptionRow name="withFiles" />
-        {chosen.includes('financial') && <OptionRow name="withPasswords" />}
+        <TickRow title={t('exporting.withFiles')} checked={withFiles.value} onChange={withFiles.setValue} />
       </Group>
+      {withFiles.value && <FileChoices relative={relative} sections={chosen} />}
       <TextField name="password" label={t('exporting.password')} hint={hint} {...PASSWORD_INPUT} />
       <TextField name="repeated" label={t('exporting.repeated')} {...PASSWORD_INPUT} />
     </>

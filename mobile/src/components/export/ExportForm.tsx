@@ -32,13 +32,13 @@ export function ExportForm({ relative, section, onFinished }: ExportFormProps): 
     <FormScreen<ExportChoices>
       title={t('exporting.title')}
       saveLabel={t('exporting.open')}
-      initialValues={{ sections, withFiles: true, withPasswords: false, password: '', repeated: '' }}
+      initialValues={{ sections, withFiles: true, filesLeftOut: [], shownSecrets: [], password: '', repeated: '' }}
       validate={validate}
       onSave={(choices) => start(choices).then((finished) => finished && (() => onFinished(finished)))}
     >
       <Text ink="muted">{t('exporting.intro', { name: relative.displayName })}</Text>
       {progress === undefined ? (
-        <ExportFields hasNotes={!!relative.notes} />
+        <ExportFields relative={relative} />
       ) : (
         <Card>
           <Loading label={progress} />

@@ -34,21 +34,34 @@ function detailLines({ details, ride }: Occurrence, { directory }: Source): Repo
   ]
 }
 
-function differences(occurrence: Occurrence, usual: Occurrence, source: Source): string[] {
-  const linesOf = (each: Occurrence): ReportLine[] => [
-    { label: t('appointment.fields.title'), value: each.details.title },
-    ...detailLines(each, source),
-  ]
+const titleLine = ({ details }: Occurrence): ReportLine => ({
+  label: t('appointment.fields.title'),
+  value: details.title,
+})
+
+const wordDetail = ({ label, value }: ReportLine): string =>
+  t('report.calendar.detail', { label, value: value || t('items.notSet') })
+
+function differences(occurrence: Occurrence, usual: Occurrence, source: Source): ReportLine[] {
+  const linesOf = (each: Occurrence): ReportLine[] => [titleLine(each), ...detailLines(each, source)]
   const before = linesOf(usual)
-  return linesOf(occurrence)
-    .filter(({ value }, index) => value !== before[index]?.value)
-    .map(({ label, value }) => t('report.calendar.detail', { label, value: value || t('items.notSet') }))
+  return linesOf(occurrence).filter(({ value }, index) => value !== before[index]?.value)
 }
 
-function planLine(plan: Occurrence, first: Occurrence, source: Source): ReportLine {
-  const repeat = plan.part.repeat ? [describeRepeat(plan.part, 'full')] : []
-  const label = t(`report.calendar.${!plan.part.repeat ? 'on' : plan === first ? 'from' : 'thenFrom'}`)
-  return { label, value: [whenOf(plan, source), ...repeat, ...differences(plan, first, source)].join('\n') }
+/** Each part of a series with its dates. A detail, such as the place, stands undated only if every part shares it. */
+function planLines({ first, plans }: AppointmentOutline, source: Source): ReportLine[] {
+  const changing = new Set(plans.flatMap((plan) => differences(plan, first, source)).map(({ label }) => label))
+  const dated = plans.map((plan) => {
+    const repeat = plan.part.repeat ? [describeRepeat(plan.part, 'full')] : []
+    const own = [titleLine(plan), ...detailLines(plan, source)].filter(
+      ({ label, value }) => value && changing.has(label)
+    )
+    return {
+      label: t(`report.calendar.${!plan.part.repeat ? 'on' : plan === first ? 'from' : 'thenFrom'}`),
+      value: [whenOf(plan, source), ...repeat, ...own.map(wordDetail)].join('\n'),
+    }
+  })
+  return [...dated, ...detailLines(first, source).filter(({ label }) => !changing.has(label))]
 }
 
 function changeLines(visit: Occurrence, source: Source): ReportLine[] {
@@ -58,7 +71,7 @@ function changeLines(visit: Occurrence, source: Source): ReportLine[] {
   // Rides to past visits are left out, since years of them would fill pages.
   const pastRide = visit.endAt <= source.now && recordOf(visit, 'ride')
   const usual = occurrenceWith(visit, pastRide ? [pastRide] : [])
-  const changes = differences(visit, usual, source)
+  const changes = differences(visit, usual, source).map(wordDetail)
   if (!visit.moved && changes.length === 0) return []
   const heading = visit.moved ? t('report.calendar.moved', { from: whenOf(usual, source), to: when }) : when
   const label = t(visit.moved ? 'visit.state.moved' : 'report.calendar.changed')
@@ -68,10 +81,10 @@ function changeLines(visit: Occurrence, source: Source): ReportLine[] {
 const scheduleChangesOf = (visits: Occurrence[]): Item[] =>
   visits.flatMap((visit) => recordOf(visit, 'scheduleChange') ?? [])
 
-function seriesEntry({ first, plans, visits }: AppointmentOutline, source: Source): ReportEntry {
+function seriesEntry(outline: AppointmentOutline, source: Source): ReportEntry {
+  const { first, visits } = outline
   const lines = [
-    ...plans.map((plan) => planLine(plan, first, source)),
-    ...detailLines(first, source),
+    ...planLines(outline, source),
     ...visits.flatMap((visit) => changeLines(visit, source)),
     conflictLine(source, [first.appointment, ...scheduleChangesOf(visits)]),
   ]

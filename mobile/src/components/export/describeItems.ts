@@ -1,4 +1,4 @@
-import type { ReportEntry, ReportGroup } from '@tendfold/core/export'
+import type { ReportEntry, ReportGroup, ReportLine } from '@tendfold/core/export'
 import { attachmentsOf, fieldsOf, KINDS, sortedItems } from '@tendfold/core/items'
 import type { Item, KindItem, KindName, NamedField } from '@tendfold/core/items'
 import { standingOf, statusIn } from '@tendfold/core/schedule'
@@ -10,16 +10,23 @@ import { groupItems } from '../sections/groupItems'
 import { datedLines } from './datedLines'
 import { conflictLine, type Source } from './source'
 
-export function itemEntry(item: KindItem, source: Source, withPasswords = false): ReportEntry {
+const isMasked = ({ name, type }: NamedField, { shownSecrets }: Source): boolean =>
+  type === 'secret' && !shownSecrets.includes(name)
+
+function printedLine(item: KindItem, field: NamedField, source: Source): ReportLine {
+  const line = lineOf(item, field, source)
+  return line.value && isMasked(field, source) ? { ...line, value: t('report.mask') } : line
+}
+
+export function itemEntry(item: KindItem, source: Source): ReportEntry {
   const { title, statusField } = KINDS[item.type]
   const fields = fieldsOf(item.type).filter(
     ({ name, type, followsTitle }) => !title.includes(name) && !followsTitle && name !== statusField && type !== 'doses'
   )
-  const isTold = ({ name, type }: NamedField): boolean =>
-    name === 'password' ? withPasswords : type !== 'flag' || item.data[name] === true
+  const isTold = ({ name, type }: NamedField): boolean => type !== 'flag' || item.data[name] === true
   const lines = fields
     .filter(isTold)
-    .map((field) => lineOf(item, field, source))
+    .map((field) => printedLine(item, field, source))
     // "Allergy" needs no second label before "Penicillin".
     .map((line) => (fields.length === 1 ? { ...line, label: '' } : line))
   const status = statusIn(source, item, source.now)

@@ -14,30 +14,28 @@ import type { Source } from './source'
 
 export interface ReportChoices {
   sections: SectionKind[]
-  withPasswords: boolean
+  /** The names of the secret fields that the user ticked. */
+  shownSecrets?: string[]
 }
 
-function contentsOf(
-  section: SectionKind,
-  source: Source,
-  withPasswords: boolean
-): Pick<ReportSection, 'groups' | 'blocks'> {
+function contentsOf(section: SectionKind, source: Source): Pick<ReportSection, 'groups' | 'blocks'> {
   if (section === 'medical') return describeMedicalLog(source)
   if (section === 'calendar') return { groups: describeCalendar(source) }
   return {
-    groups: kindsIn(section).flatMap((kind) =>
-      describeKind(kind, source, (item) => itemEntry(item, source, withPasswords))
-    ),
+    groups: kindsIn(section).flatMap((kind) => describeKind(kind, source, (item) => itemEntry(item, source))),
   }
 }
 
-function describeSection(kind: SectionKind, source: Source, withPasswords: boolean): ReportSection {
-  const { groups, blocks } = contentsOf(kind, source, withPasswords)
+function describeSection(kind: SectionKind, source: Source): ReportSection {
+  const { groups, blocks } = contentsOf(kind, source)
   const gaps = gapsIn(source.content)
   const hasItems = groups.some(({ entries }) => entries.length > 0) || blocks?.some(({ rows }) => rows.length > 0)
+  const hasMasks = groups.some(({ entries }) =>
+    entries.some(({ lines }) => lines.some(({ secret, value }) => secret && value === t('report.mask')))
+  )
   const remarks = hasItems
     ? present(
-        kind === 'financial' && !withPasswords && t('report.noPasswords'),
+        hasMasks && t('report.masked'),
         (kind === 'calendar' || kind === 'tasks') && t('report.zone', { place: cityOf(source.timeZone) })
       )
     : present(gaps.length === 0 && t(kind === 'medical' ? 'report.medical.nothingElse' : 'report.empty'))
@@ -48,12 +46,12 @@ function describeSection(kind: SectionKind, source: Source, withPasswords: boole
 export function describeProfile(
   relative: Relative,
   contents: VaultState['contents'],
-  { sections, withPasswords }: ReportChoices,
+  { sections, shownSecrets = [] }: ReportChoices,
   now: number
 ): Report {
   const { displayName, birthDate, timeZone, photo, notes } = relative
   const contentOf = (kind: SectionKind): SectionContent | undefined => contents[relative.sections[kind]?.id ?? '']
-  const surroundings = { directory: contentOf('directory'), timeZone, now }
+  const surroundings = { directory: contentOf('directory'), timeZone, now, shownSecrets }
   const kinds = SECTION_KINDS.filter((kind) => sections.includes(kind))
   const born = kinds.includes('medical') && birthDate && t('report.born', { date: formatDay(birthDate) })
   const ifChosen = (kind: SectionKind): SectionContent | undefined =>
@@ -72,7 +70,7 @@ export function describeProfile(
       .flatMap((kind) => relative.sections[kind] ?? [])
       .map((section) => {
         const source = { ...surroundings, relative, section, content: contents[section.id] ?? UNLOADED_CONTENT }
-        return describeSection(section.kind, source, withPasswords)
+        return describeSection(section.kind, source)
       }),
     disclaimer: t('common.disclaimer'),
   }

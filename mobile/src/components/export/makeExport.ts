@@ -13,6 +13,8 @@ import { describeProfile, type ReportChoices } from './describeProfile'
 
 export interface ExportChoices extends ReportChoices {
   withFiles: boolean
+  /** The ids of the attachments that the user unticked. */
+  filesLeftOut: string[]
   password: string
   repeated: string
 }
@@ -66,7 +68,7 @@ export async function makeExport(
     report,
     words: WORDS,
     password: choices.password,
-    withFiles: choices.withFiles,
+    isChosen: ({ id }) => choices.withFiles && !choices.filesLeftOut.includes(id),
     paper: paperFor(services.region().country),
     printer: services.printer,
     readFile: (attachment) => vault.readFile(attachment, 'file'),

@@ -10,6 +10,8 @@ export interface Source extends DatedSection {
   /** The relative's time zone. */
   timeZone: string
   now: number
+  /** The names of the secret fields to print. Every other secret is masked. */
+  shownSecrets: readonly string[]
 }
 
 /** Warns the reader while the family has two versions of any of these. */

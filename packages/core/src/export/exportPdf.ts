@@ -24,7 +24,8 @@ export interface ExportJob {
   words: ReportWords
   password: string
   paper: Paper
-  withFiles: boolean
+  /** A file that is not chosen is only named. */
+  isChosen(attachment: Item<'attachment'>): boolean
   printer: Printer
   readFile(attachment: Item<'attachment'>): Promise<Uint8Array>
   /** Scales a photo down to the size that a page can show. */
@@ -39,14 +40,15 @@ export interface ExportedPdf {
   files: ReportFile[]
 }
 
-function attachmentsIn({ sections }: Report): Omit<ReportFile, 'fate'>[] {
+export function attachmentsIn({ sections }: Report): Omit<ReportFile, 'fate'>[] {
   const entries = sections.flatMap(({ groups }) => groups).flatMap((group) => group.entries)
   return entries.flatMap(({ title, files }) => files.map((attachment) => ({ attachment, owner: title })))
 }
 
-function checkSize(attachments: Item<'attachment'>[]): void {
+/** How much of the limit these take, rounded up. */
+export function megabytesOf(attachments: Item<'attachment'>[]): number {
   const bytes = attachments.reduce((sum, { data }) => sum + (data.kind === 'file' ? 0 : data.file.sizeBytes), 0)
-  if (bytes > MAX_EXPORT_MEGABYTES * MEGABYTE) throw new ExportTooLarge(Math.ceil(bytes / MEGABYTE))
+  return Math.ceil(bytes / MEGABYTE)
 }
 
 async function append(binder: Binder, attachment: Item<'attachment'>, job: ExportJob): Promise<Omission | 'added'> {
@@ -65,20 +67,27 @@ async function append(binder: Binder, attachment: Item<'attachment'>, job: Expor
 
 /** The report and its attachments as one AES-256 PDF, in memory. */
 export async function exportPdf(job: ExportJob): Promise<ExportedPdf> {
-  const { report, words, password, paper, withFiles, printer, beforeStep } = job
+  const { report, words, password, paper, isChosen, printer, beforeStep } = job
   if (checkPassword(password, password).password) throw new Error('The password cannot protect a PDF')
   const wanted = attachmentsIn(report)
-  if (withFiles) checkSize(wanted.map(({ attachment }) => attachment))
+  const chosen = wanted.map(({ attachment }) => attachment).filter(isChosen)
+  const megabytes = megabytesOf(chosen)
+  if (megabytes > MAX_EXPORT_MEGABYTES) throw new ExportTooLarge(megabytes)
 
   // The library is large, and most launches never need it.
   const { Binder } = await import('../pdf/binder')
   const binder = new Binder(paper)
   // Attachments are added before the text is printed, because the text says which of them could not be included.
   const files: ReportFile[] = []
+  let tried = 0
   let added = 0
   for (const file of wanted) {
-    if (withFiles) await beforeStep({ name: 'files', number: files.length + 1, total: wanted.length })
-    const outcome = withFiles ? await append(binder, file.attachment, job) : 'notChosen'
+    if (!isChosen(file.attachment)) {
+      files.push({ ...file, fate: 'notChosen' })
+      continue
+    }
+    await beforeStep({ name: 'files', number: ++tried, total: chosen.length })
+    const outcome = await append(binder, file.attachment, job)
     files.push({ ...file, fate: outcome === 'added' ? ++added : outcome })
   }
 

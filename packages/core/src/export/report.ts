@@ -47,7 +47,7 @@ export interface ReportLine {
   secret?: boolean
 }
 
-export type Omission = 'locked' | 'damaged' | 'otherType' | 'notHere' | 'notChosen'
+export type Omission = 'locked' | 'damaged' | 'undrawn' | 'otherType' | 'notHere' | 'notChosen'
 
 /** An attachment's number in the PDF (1 for the first after the text), or the reason why it was left out. */
 export type FileFate = number | Omission

@@ -1,11 +1,22 @@
 import { grayscale, PDF, type PDFPage } from '@libpdf/core'
+import { endOfPdf, startOfPdf } from './extent'
 import { fitToPaper, placeOn } from './fitting'
+import { flatten } from './flatten'
 import type { Paper } from './paper'
 
 /** How far into the margin a page's heading and its number sit, in points. */
 const MARGIN_NOTE_OFFSET = 24
 
 const everyPage = (pdf: PDF): number[] => [...Array(pdf.getPageCount()).keys()]
+
+/** Opens the PDF without whatever a web server sent before or after it. */
+async function loadAttached(bytes: Uint8Array): Promise<PDF> {
+  const [start, end] = [startOfPdf(bytes), endOfPdf(bytes)]
+  if (start < 0 || end === undefined) throw new Error('The PDF is incomplete')
+  const pdf = await PDF.load(bytes.subarray(start, end))
+  // Positions inside a PDF count from its header, but some programs count from the start of the file.
+  return pdf.recoveredViaBruteForce && start > 0 ? PDF.load(bytes.subarray(0, end)) : pdf
+}
 
 /** Joins printed text, photos and other PDFs into one protected PDF. */
 export class Binder {
@@ -25,13 +36,12 @@ export class Binder {
   }
 
   /** Rejects a damaged one, even if some of it could be saved: a will with a page missing must not look whole. */
-  async appendPdf(bytes: Uint8Array): Promise<'added' | 'locked'> {
-    const source = await PDF.load(bytes)
+  async appendPdf(bytes: Uint8Array): Promise<'added' | 'locked' | 'undrawn'> {
+    const source = await loadAttached(bytes)
     // The library would copy a locked file's pages as noise.
     if (source.isEncrypted && !source.isAuthenticated) return 'locked'
     if (source.recoveredViaBruteForce || source.getPageCount() === 0) throw new Error('The PDF is damaged')
-    // Filled-in fields, signatures and stamps become part of the page, and so move with it.
-    source.flattenAll()
+    if (!flatten(source)) return 'undrawn'
     const pages = await this.pdf.copyPagesFrom(source, everyPage(source), { includeAnnotations: false })
     for (const page of pages) fitToPaper(this.pdf, page, this.paper)
     this.parts.push(pages)

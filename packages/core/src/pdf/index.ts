@@ -1,2 +1,3 @@
+export { endOfPdf, isPdf } from './extent'
 export * from './paper'
 export * from './scan'

@@ -42,6 +42,45 @@ it('tells a series once, with its changes and then its notes, in dates that stay
   ])
 })
 
+it('gives each place of a series that moved its own dates', () => {
+  const weekly = { rule: 'FREQ=WEEKLY;BYDAY=TU', notes: 'Bring shoes' }
+  const series = appointment(
+    part('2027-01-05 10:00', { ...weekly, location: 'Elm Street', ending: { type: 'until', day: '2027-01-31' } }),
+    part('2027-02-02 10:00', { ...weekly, location: 'Annex' })
+  )
+  expect(printedCalendar(contentOf(series)).lines).toEqual([
+    'From: Tuesday, January 5, 2027 10:00 AM Every Tuesday until January 31 Place: Elm Street',
+    'Then from: Tuesday, February 2, 2027 10:00 AM Every Tuesday Place: Annex',
+    'Notes: Bring shoes',
+  ])
+})
+
+it.each([
+  [undefined, ['••••••••', '••••••••', '••••••••']],
+  [['accountNumber'], ['0042 7719', '••••••••', '••••••••']],
+  [
+    ['username', 'password'],
+    ['••••••••', 'rweiss', 'teapot'],
+  ],
+])('masks every secret but those ticked: %j', (shownSecrets, printed) => {
+  const account = item('account', {
+    institution: 'Harbor',
+    accountNumber: '0042 7719',
+    username: 'rweiss',
+    password: 'teapot',
+  })
+  const relative = { ...ruth, sections: { financial: { id: 'section', kind: 'financial' } } }
+  const report = describeProfile(
+    relative,
+    { section: contentOf(account) },
+    { sections: ['financial'], shownSecrets },
+    0
+  )
+  const [{ lines }] = report.sections[0].groups.flatMap(({ entries }) => entries)
+  expect(lines.filter(({ secret }) => secret).map(({ value }) => value)).toEqual(printed)
+  expect(report.sections[0].remarks).toEqual(['Details shown as dots are left out of this PDF.'])
+})
+
 it('never calls a section empty when some of it is unreadable or still downloading', () => {
   expect(printedCalendar(contentOf())).toMatchObject({ gaps: [], remarks: ['Nothing is recorded in this section.'] })
   const { gaps, remarks } = printedCalendar({ ...contentOf({ id: 'lost', type: 'unreadable' }), loaded: false })
