@@ -48,7 +48,7 @@ it('says when a file could not be picked, prepared or shown, and keeps the form 
   native.documents.willPick({
     name: 'Leaflet.pdf',
     mimeType: 'application/pdf',
-    bytes: Buffer.from('%PDF-1.4 leaflet'),
+    bytes: Buffer.from('%PDF-1.4 leaflet\nstartxref\n9\n%%EOF'),
   })
   for (const [source, name] of [
     ['Photo library', 'ExponentImagePicker.launchImageLibraryAsync'],

@@ -3,7 +3,7 @@ import { type App, launch, platform } from './launch'
 import { toPath } from './modules/disk'
 import { addRelative, turnOnLock } from './steps'
 
-const PDF = Buffer.from('%PDF-1.7 last will')
+const PDF = Buffer.from('%PDF-1.7 last will\nstartxref\n9\n%%EOF')
 const LENT = 'content://com.android.externalstorage.documents/document/primary%3ADownload%2FLast%20will.pdf'
 
 function handOver({ disk }: App['native']) {

@@ -89,6 +89,7 @@ export const attachments = {
     tooMany: '“{{name}}” does not fit: an item can hold 20 attachments. Remove one to make room.',
     empty: '“{{name}}” is empty. If it is kept online, download it first, then try again.',
     notAPdf: '“{{name}}” is named like a PDF but is not one. Save it as a PDF again, then attach it.',
+    incomplete: '“{{name}}” is incomplete: its end is missing. Download it again, then attach it.',
     notAPicture: '“{{name}}” is not a picture that this phone can read. Choose another copy of it.',
     otherType: '“{{name}}” is not a PDF, a photo or a calendar file. To keep it, open an item and tap Attach.',
     unreadable: '“{{name}}” could not be read. Choose it again.',

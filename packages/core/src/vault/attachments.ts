@@ -1,14 +1,10 @@
 import { MAX_FILE_BYTES } from '@tendfold/api'
 import { isNewerBlob, contexts, randomId, randomKey, Sealer } from '../crypto'
 import type { Attach, Item, ItemData, NewFile } from '../items'
+import { isPdf } from '../pdf'
 import { alter, storing, type Changeset, type Replica, type LocalSection } from '../replica'
 import type { Write } from './writes'
 import { VaultError } from '../errors'
-
-/** Readers accept a PDF whose header comes anywhere in its first kilobyte. */
-export function isPdf(bytes: Uint8Array): boolean {
-  return String.fromCharCode(...bytes.subarray(0, 1024)).includes('%PDF-')
-}
 
 export function checkFile({ bytes, kind }: NewFile): void {
   if (bytes.length > MAX_FILE_BYTES) throw new VaultError('fileTooLarge')

@@ -5,7 +5,6 @@ export { change, type AgreedId, type Attach, type Change, type Edit, type NewFil
 export type { AcceptedInvitation, InvitationPreview, NewInvitation, SectionOffer, Sharing } from '../sharing'
 export { recipientsOf, type Holding, type Recipient } from '../sharing'
 export * from '../state'
-export { isPdf } from './attachments'
 export * from './copying'
 export type { DeletedItem, RecentlyDeleted } from './deleted/recentlyDeleted'
 export * from './localMemory'

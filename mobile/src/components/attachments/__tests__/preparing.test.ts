@@ -15,8 +15,8 @@ async function attach(files, target = destination()) {
 it.each([
   ['IMG_1.HEIC', '4000x3000', undefined, 'photo', 'IMG_1.jpg', 'image/jpeg'],
   ['label', '40x30', 'image/png', 'photo', 'label.jpg', 'image/jpeg'],
-  ['Will.PDF', '\n%PDF-1.4', undefined, 'pdf', 'Will.pdf', 'application/pdf'],
-  ['Results 3.14', '%PDF-1.7', undefined, 'pdf', 'Results 3.14.pdf', 'application/pdf'],
+  ['Will.PDF', '\n%PDF-1.4\nstartxref\n9\n%%EOF', undefined, 'pdf', 'Will.pdf', 'application/pdf'],
+  ['Results 3.14', '%PDF-1.7\nstartxref\n9\n%%EOF', undefined, 'pdf', 'Results 3.14.pdf', 'application/pdf'],
   ['papers.zip', 'PK %PDF-1.7', 'application/zip', 'file', 'papers.zip', 'application/zip'],
   ['fax.tiff', '40x30', 'image/tiff', 'file', 'fax.tiff', 'image/tiff'],
 ])('stores %s as what it is', async (name, content, pickedType, kind, fileName, mimeType) => {
@@ -43,6 +43,7 @@ it('names each refused file and its cause, and keeps the others', async () => {
       { ...picked('largest.bin', 'x'), sizeBytes: MAX_FILE_BYTES },
       picked('blank.txt', ''),
       picked('page.pdf', '<html>'),
+      picked('cut.pdf', '%PDF-1.7\n1 0 obj'),
       picked('broken.jpg', 'text'),
       { ...picked('lost.txt', 'x'), read: () => Promise.reject(new Error('Gone')) },
       picked('last.txt', 'x'),
@@ -56,6 +57,7 @@ it('names each refused file and its cause, and keeps the others', async () => {
       /film.mov.*25 MB/,
       /blank.txt.*empty/,
       /page.pdf.*PDF but is not/,
+      /cut.pdf.*is incomplete/,
       /broken.jpg.*not a picture/,
       /lost.txt.*could not be read/,
       /extra.txt.*20 attachments/,

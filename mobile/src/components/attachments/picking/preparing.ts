@@ -1,5 +1,6 @@
 import { MAX_FILE_BYTES } from '@tendfold/api'
-import { isPdf, type NewFile } from '@tendfold/core/vault'
+import { endOfPdf, isPdf } from '@tendfold/core/pdf'
+import type { NewFile } from '@tendfold/core/vault'
 import type { Images, PickedFile } from '../../../device/services'
 import { t } from '../../../i18n'
 import { describeError, ExplainedError } from '../../../i18n/describeError'
@@ -49,9 +50,10 @@ export async function prepare(images: Images, picked: PickedFile): Promise<NewFi
   if (isJpeg(bytes) && !claimsPdf(picked)) return preparePhoto(images, picked)
   if (claimsPdf(picked) && !isPdf(bytes)) refuse('notAPdf', picked)
   // Patient portals often hand out a PDF with no extension.
-  return claimsPdf(picked) || (extensionOf(name) === '' && isPdf(bytes))
-    ? { kind: 'pdf', fileName: storedName(name, 'pdf'), mimeType: PDF_TYPE, bytes }
-    : { kind: 'file', fileName: storedName(name), mimeType, bytes }
+  const isKeptAsPdf = claimsPdf(picked) || (extensionOf(name) === '' && isPdf(bytes))
+  if (!isKeptAsPdf) return { kind: 'file', fileName: storedName(name), mimeType, bytes }
+  if (endOfPdf(bytes) === undefined) refuse('incomplete', picked)
+  return { kind: 'pdf', fileName: storedName(name, 'pdf'), mimeType: PDF_TYPE, bytes }
 }
 
 export async function deliver(file: NewFile, destination: Destination): Promise<Problem[]> {
