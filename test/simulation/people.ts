@@ -119,7 +119,7 @@ export async function changeRole(world: World, owner: Phone) {
   roles?.splice(0, roles.lastIndexOf(chosen))
 }
 
-async function end(shares: Invited[], ending: Promise<void>) {
+async function end(shares: Invited[], ending: Promise<unknown>) {
   for (const share of shares) share.ended ??= 'tried'
   await ending
   for (const share of shares) share.ended = 'done'

@@ -60,7 +60,14 @@ export type Routes = {
   ProfileShare: { profileId: string }
   Share: { sectionId: string }
   /** `section` is the one that the user came from, which starts ticked. */
-  Invite: { profileId: string; section?: SectionKind }
+  /** `name` and `roles` fill in the form. `replaces` has the ids of invitations to withdraw once the new one is made. */
+  Invite: {
+    profileId: string
+    section?: SectionKind
+    name?: string
+    roles?: Partial<Record<SectionKind, 'viewer' | 'editor'>>
+    replaces?: string[]
+  }
   /** The invitation itself is a secret, so it waits in `invitationStore`. */
   AcceptInvitation: undefined
   Notices: undefined

@@ -8,6 +8,7 @@ import { describeStatus } from './fileStatus'
 import { FileTile } from './FileTile'
 import { useOpenAttachment } from './useOpenAttachment'
 import { useThumbnail } from './useThumbnail'
+import { useUnsentWords } from './useUnsentWords'
 
 interface AttachmentTileProps {
   attachment: Item<'attachment'>
@@ -20,6 +21,7 @@ interface AttachmentTileProps {
 export function AttachmentTile({ attachment, removal, onRename }: AttachmentTileProps): ReactElement {
   const { kind, fileName: name, file } = attachment.data
   const status = useVaultState((state) => blobStatusOf(state, file.id))
+  const unsent = useUnsentWords(attachment, 'label')
   const thumbnailUri = useThumbnail(attachment)
   const [opening, setOpening] = useState(false)
   const open = useOpenAttachment(setOpening)
@@ -40,7 +42,7 @@ export function AttachmentTile({ attachment, removal, onRename }: AttachmentTile
       fileName={name}
       sizeBytes={file.sizeBytes}
       thumbnailUri={thumbnailUri}
-      status={describeStatus(status)}
+      status={unsent ?? describeStatus(status)}
       opening={opening}
       onOpen={() => open(attachment)}
       onRename={onRename}

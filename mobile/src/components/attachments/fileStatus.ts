@@ -1,5 +1,6 @@
-import type { ItemData } from '@tendfold/core/items'
-import type { BlobStatus } from '@tendfold/core/vault'
+import type { Item, ItemData } from '@tendfold/core/items'
+import { unsentFileOf } from '@tendfold/core/sharing'
+import type { BlobStatus, VaultState } from '@tendfold/core/vault'
 import { t } from '../../i18n'
 import { joinParts } from '../../i18n/format'
 
@@ -15,6 +16,17 @@ export function describeStatus(status: BlobStatus | undefined): string | undefin
   if ('progress' in status)
     return t(`attachments.state.${status.state}`, { percent: Math.floor(status.progress * 100) })
   return status.state === 'stored' ? undefined : t('attachments.state.waitingToUpload')
+}
+
+/** A label and a message for a file that someone else attached and has not sent. Undefined for any other. */
+export function wordUnsent(
+  state: VaultState,
+  attachment: Item<'attachment'>,
+  ownAccountId: string,
+  part: 'label' | 'message'
+): string | undefined {
+  const unsent = unsentFileOf(state, attachment, ownAccountId)
+  return unsent && t(`sharing.file.${unsent.fate}.${part}`, { name: unsent.addedBy || t('authors.unnamed') })
 }
 
 export function describeFile(kind: ItemData<'attachment'>['kind'], sizeBytes: number): string {

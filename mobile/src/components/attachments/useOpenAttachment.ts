@@ -7,6 +7,7 @@ import { useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
 import { attempt, toast } from '../overlays'
+import { wordUnsent } from './fileStatus'
 
 export function opensInApp({ kind }: Pick<NewFile, 'kind'>): boolean {
   return kind === 'photo' || kind === 'scan'
@@ -31,6 +32,8 @@ export function useOpenAttachment(onBusyChange?: (busy: boolean) => void): (atta
   return (attachment) => {
     const { id: attachmentId, sectionId, data } = attachment
     if (opensInApp(data)) return navigation.navigate('Viewer', { sectionId, attachmentId })
+    const unsent = wordUnsent(vault.store.getState(), attachment, vault.accountId, 'message')
+    if (unsent) return toast(unsent)
     if (opening.current) return
     setOpening(true)
     const opened = vault

@@ -6,6 +6,7 @@ import { t } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
 import { attempt, choose, toast } from '../overlays'
 import { editableSection, wordReaders } from '../profile/destinations'
+import { useStandingOf } from '../sharing/standing'
 import { Button } from '../ui'
 import { fieldWords } from './fieldWords'
 
@@ -14,11 +15,12 @@ export function CopyToButton({ item, open }: { item: KindItem; open: OpenSection
   const vault = useVault()
   const navigation = useAppNavigation()
   const [busy, setBusy] = useState(false)
+  const standingOf = useStandingOf()
   const choices = useVaultState((state) => state.relatives).flatMap((relative) => {
     const section = editableSection(relative, open.section.kind)
     if (!section || section.id === item.sectionId) return []
     const name = relative.displayName
-    return { title: name, subtitle: wordReaders(section), value: { name, sectionId: section.id } }
+    return { title: name, subtitle: wordReaders(section, standingOf), value: { name, sectionId: section.id } }
   })
   if (choices.length === 0) return null
 

@@ -11,6 +11,7 @@ import { t } from '../../i18n'
 import { joinParts } from '../../i18n/format'
 import { useAppNavigation } from '../../navigation/routes'
 import { useUnseen } from '../history/useUnseen'
+import { useStandingOf } from '../sharing/standing'
 import { sharingOf } from '../sharing/words'
 import { Card, Icon, IconDisc, Text, Touchable, UnseenDot } from '../ui'
 
@@ -33,7 +34,7 @@ export function SectionTile({ section, relative }: { section: Section; relative:
   const content = useVaultStateInView((state) => state.contents[id])
   const name = t(`sections.${kind}.name`)
   const count = content?.loaded ? countsOf({ relative, section, content }, now) : t('common.opening')
-  const sharing = sharingOf(section)
+  const sharing = sharingOf(section, useStandingOf())
   const unseen = useUnseen((lines) => lines.filter((line) => line.sectionId === id && 'by' in line).length)
   const changes = unseen > 0 && t('news.count', { count: unseen })
   return (

@@ -1,6 +1,7 @@
 import type { SectionKind } from '@tendfold/core/items'
 import type { Relative, Section } from '@tendfold/core/vault'
 import { t } from '../../i18n'
+import { possibleReaders, type StandingOf } from '../sharing/standing'
 
 /** Undefined if the user does not hold that section, or can only view it. */
 export function editableSection({ sections }: Relative, kind: SectionKind): Section | undefined {
@@ -8,7 +9,8 @@ export function editableSection({ sections }: Relative, kind: SectionKind): Sect
 }
 
 /** Says that others will see what is put in a section, if they will. */
-export function wordReaders({ role, participants }: Section): string | undefined {
+export function wordReaders({ role, participants }: Section, standingOf: StandingOf): string | undefined {
   if (role !== 'owner') return t('copyTo.othersSee')
-  return participants.length > 0 ? t('copyTo.sharedWith', { count: participants.length }) : undefined
+  const count = possibleReaders(participants, standingOf).length
+  return count > 0 ? t('copyTo.sharedWith', { count }) : undefined
 }

@@ -5,6 +5,7 @@ import { t } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
 import { choose } from '../overlays'
 import { Button } from '../ui'
+import { useStandingOf } from './standing'
 import { useSharingChange } from './useSharingChange'
 import { sectionChoices, sectionTitle } from './words'
 
@@ -16,9 +17,10 @@ function ShareButton({ relative }: { relative: Relative }): ReactElement {
 
 function LeaveButton({ relative }: { relative: Relative }): ReactElement {
   const vault = useVault()
+  const standingOf = useStandingOf()
   const { busy, end } = useSharingChange()
   async function leave(): Promise<void> {
-    const section = await choose(t('sharing.leave.choose'), sectionChoices(relative))
+    const section = await choose(t('sharing.leave.choose'), sectionChoices(relative, standingOf))
     if (section)
       await end('leave', sectionTitle(relative.displayName, section.kind), () => vault.sharing.leave(section.id))
   }

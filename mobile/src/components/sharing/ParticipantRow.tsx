@@ -19,7 +19,7 @@ export function ParticipantRow({ participant, open }: { participant: Participant
   const { primary } = useColors()
   const { busy, run, end } = useSharingChange()
   const isOffline = useIsOffline()
-  const sendChoices = useSendChoices(open.relative.displayName)
+  const sendChoices = useSendChoices(open.relative)
   const standing = useStandingOf()(participant)
 
   async function showActions(): Promise<void> {

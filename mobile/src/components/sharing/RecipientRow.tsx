@@ -1,4 +1,4 @@
-import type { Holding, Recipient } from '@tendfold/core/vault'
+import type { Holding, Recipient, Relative } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { ActivityIndicator } from 'react-native'
 import { useColors } from '../../constants/theme'
@@ -16,17 +16,17 @@ import { sectionRow } from './words'
 
 interface RecipientRowProps {
   recipient: Recipient
-  relativeName: string
+  relative: Relative
 }
 
 /** A person, with each of the relative's sections that they have. */
-export function RecipientRow({ recipient: { name, holdings }, relativeName }: RecipientRowProps): ReactElement {
+export function RecipientRow({ recipient: { name, holdings }, relative }: RecipientRowProps): ReactElement {
   const { sharing } = useVault()
   const { busy, end } = useSharingChange()
   const { primary } = useColors()
   const openShare = useOpenShare()
   const isOffline = useIsOffline()
-  const sendChoices = useSendChoices(relativeName)
+  const sendChoices = useSendChoices(relative)
   const standingOf = useStandingOf()
   const standings = [...new Set(holdings.map(standingOf))]
 

@@ -56,3 +56,13 @@ export async function sendInvitation(vault: Vault, outside: Outside, invitation:
   if (isSent) await attempt(keepLink(vault, invitation, true))
   else toast(t('invite.notSent', { name }))
 }
+
+/** Withdraws invitations that a new one replaces. Someone who has accepted meanwhile is not removed. */
+export async function withdrawIfOpen(vault: Vault, shareIds: string[]): Promise<void> {
+  const open = Object.values(vault.store.getState().sections).flatMap(({ id: sectionId, participants }) =>
+    participants.flatMap(({ shareId, status }) =>
+      status === 'invited' && shareIds.includes(shareId) ? { sectionId, shareId } : []
+    )
+  )
+  if (open.length > 0) await vault.sharing.removeAcross(open)
+}

@@ -11,8 +11,8 @@ export function useOpenShare(): (section: Section) => void {
   const navigation = useAppNavigation()
   const withPlan = useWithPlan()
   const isOffline = useIsOffline()
-  return ({ id: sectionId, participants }) => {
-    if (participants.length > 0 || isOffline) navigation.navigate('Share', { sectionId })
+  return ({ id: sectionId, participants, removing }) => {
+    if (participants.length > 0 || removing || isOffline) navigation.navigate('Share', { sectionId })
     else withPlan({ next: 'Share', sectionId })
   }
 }

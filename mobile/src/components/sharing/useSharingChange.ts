@@ -1,3 +1,4 @@
+import type { RemovalOutcome } from '@tendfold/core/sharing'
 import { useState } from 'react'
 import { t } from '../../i18n'
 import { attempt, confirm, toast } from '../overlays'
@@ -6,9 +7,9 @@ type Ending = 'remove' | 'removeFromAll' | 'withdraw' | 'stop' | 'leave'
 
 interface SharingChange {
   busy: boolean
-  run(change: Promise<unknown>, outcome: string): Promise<void>
+  run(change: Promise<RemovalOutcome | void>, outcome: string): Promise<void>
   /** Ends a share, after asking the user. `name` is the person or section that the question names. */
-  end(ending: Ending, name: string, change: () => Promise<unknown>): Promise<void>
+  end(ending: Ending, name: string, change: () => Promise<RemovalOutcome | void>): Promise<void>
 }
 
 /** A change to who has a section counts only once the server has it, so these wait, and then say how it went. */
@@ -17,7 +18,7 @@ export function useSharingChange(): SharingChange {
 
   const run: SharingChange['run'] = async (change, outcome) => {
     setBusy(true)
-    if (await attempt(change)) toast(outcome)
+    await attempt(change.then((result) => toast(result === 'pending' ? t('sharing.removingHint') : outcome)))
     setBusy(false)
   }
 

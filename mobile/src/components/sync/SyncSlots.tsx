@@ -2,12 +2,14 @@ import { useMemo, type ReactElement, type ReactNode } from 'react'
 import { useVault } from '../../hooks/useVault'
 import { ScreenSlotsContext, type BannerProps } from '../layout/slots'
 import { NoticeBanner } from './NoticeBanner'
+import { StalledBanner } from './StalledBanner'
 import { SyncBanner } from './SyncBanner'
 
 function Banners({ offlineWords, hideNotices }: BannerProps): ReactElement {
   return (
     <>
       <SyncBanner offlineWords={offlineWords} />
+      <StalledBanner />
       {!hideNotices && <NoticeBanner />}
     </>
   )

@@ -39,7 +39,7 @@ export const errors = {
   fileTooLarge: 'That file is larger than 25 MB, the most that can be attached. Choose a smaller one.',
   tooManyAttachments: 'An item can hold 20 attachments. Remove one to make room.',
   notAPdf: 'That file is named like a PDF but is not one. Save it as a PDF again, then attach it.',
-  fileNotHere: 'This file has not reached this phone yet. It will arrive once both phones have been online.',
+  fileNotHere: 'This file has not reached this phone yet. It can arrive only after a phone that has it has sent it.',
   storageFailed:
     'This phone could not store that, and may be full. Nothing was changed. Free some space and try again.',
   newerFormat: 'This was saved by a newer version of Tendfold. Update the app to open it. Nothing was changed.',

@@ -13,11 +13,36 @@ export const sharing = {
   you: 'You',
   owner: 'Owner',
   offline: 'Offline. Sharing is unavailable until the server can be reached.',
-  status: { accepted: 'Accepted', invited: 'Invited', unsent: 'Not sent yet', expired: 'Invitation expired' },
+  status: {
+    accepted: 'Accepted',
+    invited: 'Invited',
+    madeElsewhere: 'Not accepted yet',
+    unsent: 'Not sent yet',
+    expired: 'Invitation expired',
+  },
   invite: 'Invite someone',
   send: 'Send the invitation',
   sendAgain: 'Send the invitation again',
-  expiredHint: 'This invitation no longer works. Withdraw it, then invite them again.',
+  expiredHint: 'This invitation no longer works.',
+  replace: 'Replace the invitation',
+  replaceHint: 'You send a new link, and the old one is withdrawn.',
+  invitationOpen: 'Invitation open',
+  removing: 'Removing…',
+  removingHint: 'The server has not confirmed yet, so they may still have access. Keep Tendfold open and online.',
+  notUpdating: 'Not updating',
+  stalled_one: '{{section}} has not updated since {{when}}. Ask its owner to open Tendfold.',
+  stalled_other: '{{count}} shared sections have not updated since {{when}}. Ask whoever shared them to open Tendfold.',
+  file: {
+    notSent: {
+      label: 'Not sent',
+      message: 'This file was attached by {{name}}, whose phone has not sent it. Ask them for it.',
+    },
+    neverSent: {
+      label: 'Never sent',
+      message:
+        'This file was never sent. It was attached by {{name}}, who no longer has this section. Ask them for a copy.',
+    },
+  },
   makeRole: { editor: 'Let them edit', viewer: 'Make it view only' },
   roleHint: {
     editor: 'They can add and change items, but not delete or share them.',

@@ -6,6 +6,7 @@ import { stemOf } from '../../components/attachments/picking/fileTypes'
 import { plainFile } from '../../components/attachments/useOpenAttachment'
 import { FileViewer, Opening } from '../../components/attachments/viewer/FileViewer'
 import { useResult } from '../../components/attachments/useResult'
+import { useUnsentWords } from '../../components/attachments/useUnsentWords'
 import { ViewerFrame, ViewerNotice, type Paging } from '../../components/attachments/viewer/ViewerFrame'
 import { Blank, Loading } from '../../components/ui'
 import { useContent, useVault, useVaultState } from '../../hooks/useVault'
@@ -15,6 +16,8 @@ import type { ScreenProps } from '../../navigation/routes'
 function SavedFile({ attachment, photos }: { attachment: Item<'attachment'>; photos?: Paging }): ReactElement {
   const vault = useVault()
   const status = useVaultState((state) => blobStatusOf(state, attachment.data.file.id))
+  const unsentLabel = useUnsentWords(attachment, 'label')
+  const unsentMessage = useUnsentWords(attachment, 'message')
   const here = isOnPhone(status)
   // Keeps the attachment as first opened. A sync replaces the object though never the file, and would reset the zoom.
   const [opened] = useState(attachment)
@@ -34,8 +37,8 @@ function SavedFile({ attachment, photos }: { attachment: Item<'attachment'>; pho
           ) : (
             <Blank
               icon="download-cloud"
-              title={t(isNewer ? 'attachments.viewer.newerTitle' : 'attachments.viewer.missingTitle')}
-              message={t(isNewer ? 'errors.newerFormat' : 'errors.fileNotHere')}
+              title={unsentLabel ?? t(isNewer ? 'attachments.viewer.newerTitle' : 'attachments.viewer.missingTitle')}
+              message={unsentMessage ?? t(isNewer ? 'errors.newerFormat' : 'errors.fileNotHere')}
             />
           )}
         </ViewerNotice>

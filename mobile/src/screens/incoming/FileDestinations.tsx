@@ -10,6 +10,7 @@ import { ItemIcon } from '../../components/items/ItemIcon'
 import { useDoseDay } from '../../components/items/useDoseDay'
 import { CardList } from '../../components/layout'
 import { editableSection, wordReaders } from '../../components/profile/destinations'
+import { useStandingOf } from '../../components/sharing/standing'
 import { Group, Loading, Row, SearchBox, Text } from '../../components/ui'
 import type { PickedFile } from '../../device/services'
 import { useServices } from '../../hooks/useServices'
@@ -32,6 +33,7 @@ function DestinationList({ file, relative, top }: DestinationsProps & { file: Ne
   const [query, setQuery] = useState('')
   const groups = useAttachTargets(relative, query, viewpoint.now)
   const { isSaving, addDocument, attachTo } = useFiling(file)
+  const standingOf = useStandingOf()
   const documents = editableSection(relative, 'documents')
   if (isSaving) return <Loading label={t('incoming.saving')} />
 
@@ -57,7 +59,7 @@ function DestinationList({ file, relative, top }: DestinationsProps & { file: Ne
             icon="file-plus"
             tone="documents"
             title={t('incoming.newDocument')}
-            subtitle={joinParts(t('incoming.newDocumentHint'), wordReaders(documents))}
+            subtitle={joinParts(t('incoming.newDocumentHint'), wordReaders(documents, standingOf))}
             onPress={() => addDocument(documents.id)}
           />
         </Group>

@@ -1,8 +1,10 @@
+import { SECTION_KINDS } from '@tendfold/core/items'
 import { VaultError, type SectionOffer } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { FormScreen, TextField, type FormProblems } from '../../components/form'
+import { attempt } from '../../components/overlays'
 import { OfferedSectionsField, type OfferedSections } from '../../components/sharing/OfferedSectionsField'
-import { sendInvitation } from '../../components/sharing/sending'
+import { sendInvitation, withdrawIfOpen } from '../../components/sharing/sending'
 import { useMayInvite } from '../../components/sharing/useMayInvite'
 import { sectionTitle } from '../../components/sharing/words'
 import { Callout } from '../../components/ui'
@@ -34,7 +36,7 @@ function problemsOf({ name, ticked }: InviteDraft): FormProblems<InviteDraft> {
 }
 
 export function InviteScreen({ route, navigation }: ScreenProps<'Invite'>): ReactElement | null {
-  const { profileId, section: cameFrom } = route.params
+  const { profileId, section: cameFrom, replaces = [], ...filled } = route.params
   const relative = useRelative(profileId)
   const vault = useVault()
   const { outside } = useServices()
@@ -54,6 +56,7 @@ export function InviteScreen({ route, navigation }: ScreenProps<'Invite'>): Reac
       return { sectionId: section.id, role: roles[kind] }
     })
     const made = await vault.sharing.invite(name, offers)
+    await attempt(withdrawIfOpen(vault, replaces))
     return () => {
       if (navigation.isFocused()) navigation.goBack()
       void sendInvitation(vault, outside, { ...made, name, sections: sectionTitle(displayName, ...ticked) })
@@ -65,7 +68,11 @@ export function InviteScreen({ route, navigation }: ScreenProps<'Invite'>): Reac
       title={t('invite.title')}
       saveLabel={t('invite.send')}
       offlineWords={t('sharing.offline')}
-      initialValues={{ name: '', ticked: cameFrom ? [cameFrom] : [], roles: VIEW_ONLY }}
+      initialValues={{
+        name: filled.name ?? '',
+        ticked: SECTION_KINDS.filter((kind) => kind === cameFrom || filled.roles?.[kind]),
+        roles: { ...VIEW_ONLY, ...filled.roles },
+      }}
       validate={problemsOf}
       onSave={invite}
     >

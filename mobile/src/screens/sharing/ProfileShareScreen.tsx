@@ -5,6 +5,8 @@ import { useWithPlan } from '../../components/plan'
 import { RecipientRow } from '../../components/sharing/RecipientRow'
 import { useIsOffline } from '../../components/sharing/useIsOffline'
 import { useOpenShare } from '../../components/sharing/useOpenShare'
+import { RemovingRow } from '../../components/sharing/RemovingRow'
+import { useStandingOf } from '../../components/sharing/standing'
 import { sectionChoices } from '../../components/sharing/words'
 import { Button, Group, Row } from '../../components/ui'
 import { useRelative } from '../../hooks/useVault'
@@ -18,7 +20,9 @@ export function ProfileShareScreen({ route }: ScreenProps<'ProfileShare'>): Reac
   const withPlan = useWithPlan()
   const openShare = useOpenShare()
   const isOffline = useIsOffline()
+  const standingOf = useStandingOf()
   if (!relative) return null
+  const removing = new Set(Object.values(relative.sections).flatMap((section) => section.removing ?? []))
 
   const invite = (): void => withPlan({ next: 'Invite', profileId })
   return (
@@ -27,12 +31,15 @@ export function ProfileShareScreen({ route }: ScreenProps<'ProfileShare'>): Reac
         <Group heading={t('sharing.byPerson')} footnote={t('sharing.seeOnly', { name: relative.displayName })}>
           <Row icon="user" title={t('sharing.you')} subtitle={t('sharing.owner')} />
           {recipientsOf(relative).map((recipient) => (
-            <RecipientRow key={recipient.key} recipient={recipient} relativeName={relative.displayName} />
+            <RecipientRow key={recipient.key} recipient={recipient} relative={relative} />
+          ))}
+          {[...removing].map((name) => (
+            <RemovingRow key={name} name={name} />
           ))}
         </Group>
         <Button icon="user-plus" label={t('sharing.invite')} disabled={isOffline} onPress={invite} />
         <Group heading={t('sharing.bySection')}>
-          {sectionChoices(relative).map(({ value: section, ...row }) => (
+          {sectionChoices(relative, standingOf).map(({ value: section, ...row }) => (
             <Row key={section.id} {...row} onPress={() => openShare(section)} />
           ))}
         </Group>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { Page, Screen } from '../../components/layout'
 import { useWithPlan } from '../../components/plan'
 import { ParticipantRow } from '../../components/sharing/ParticipantRow'
+import { RemovingRow } from '../../components/sharing/RemovingRow'
 import { SharedSectionCard } from '../../components/sharing/SharedSectionCard'
 import { useIsOffline } from '../../components/sharing/useIsOffline'
 import { useSharingChange } from '../../components/sharing/useSharingChange'
@@ -20,7 +21,7 @@ export function ShareScreen({ route }: ScreenProps<'Share'>): ReactElement | nul
   const { busy, end } = useSharingChange()
   if (!open) return null
 
-  const { participants, kind, profileId } = open.section
+  const { participants, removing, kind, profileId } = open.section
   // Read after the question is answered, since a sync may add someone while it shows.
   const everyone = (): string[] =>
     vault.store.getState().sections[sectionId]?.participants.map(({ shareId }) => shareId) ?? []
@@ -35,6 +36,9 @@ export function ShareScreen({ route }: ScreenProps<'Share'>): ReactElement | nul
           <Row icon="user" title={t('sharing.you')} subtitle={t('sharing.owner')} />
           {participants.map((participant) => (
             <ParticipantRow key={participant.shareId} participant={participant} open={open} />
+          ))}
+          {removing?.map((name, index) => (
+            <RemovingRow key={index} name={name} />
           ))}
         </Group>
         <Button icon="user-plus" label={t('sharing.invite')} disabled={isOffline || busy} onPress={invite} />

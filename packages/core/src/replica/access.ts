@@ -17,11 +17,19 @@ const ownerAccessSchema = z.object({
   shares: z.array(shareSchema),
   /** Who each share is for, by share id. */
   names: z.record(z.string(), z.string()),
+  /** Who the user has removed, by share id, until the server is known to have the removal and the new key. */
+  removing: z.record(z.string(), z.string()).optional(),
   /** The section is empty, and is remembered only to tell a server that has not heard of the deletion, or has forgotten. */
   deleted: z.boolean().optional(),
 })
 
-const memberAccessSchema = z.object({ ...commonFields, role: memberRoleSchema, shareId: z.string() })
+const memberAccessSchema = z.object({
+  ...commonFields,
+  role: memberRoleSchema,
+  shareId: z.string(),
+  /** While the server cannot pass the section's changes on: when this phone was last known to be up to date. */
+  stalledSince: z.number().optional(),
+})
 
 /** A person's role in a section, and the keys that come with it. */
 export const accessSchema = z.discriminatedUnion('role', [ownerAccessSchema, memberAccessSchema])

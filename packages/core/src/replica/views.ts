@@ -25,6 +25,12 @@ function participantsOf(access: Access): Participant[] {
   )
 }
 
+function unsettledOf(access: Access): Pick<Section, 'removing' | 'stalledSince'> {
+  return access.role === 'owner'
+    ? { removing: access.removing && Object.values(access.removing) }
+    : { stalledSince: access.stalledSince }
+}
+
 /** Puts relatives together from the covers of their sections. Where covers differ, the newest counts. */
 export function relativesOf(replica: Replica): Pick<VaultState, 'relatives' | 'sections'> {
   const covered = heldSections(replica).flatMap((section) => {
@@ -52,7 +58,14 @@ export function relativesOf(replica: Replica): Pick<VaultState, 'relatives' | 's
     }
     relatives.set(profileId, relative)
     if (kind === 'profile') continue
-    const shown = { id: section.id, profileId, kind, role, participants: participantsOf(section.access) }
+    const shown = {
+      id: section.id,
+      profileId,
+      kind,
+      role,
+      participants: participantsOf(section.access),
+      ...unsettledOf(section.access),
+    }
     sections[section.id] = shown
     relative.sections[kind] = shown
   }

@@ -16,7 +16,7 @@ import { VaultError } from '../errors'
 import { formatInvitationLink, INVITATION_SECRET_BYTES } from './link'
 import { shareSecretAt, type InvitationBox, type ShareSecret } from './invitationBox'
 import { catchUp, requireSection, type Online } from './online'
-import type { NewInvitation, SectionOffer } from './sharing'
+import type { NewInvitation, RemovalOutcome, SectionOffer } from './sharing'
 
 function requireOwner({ access }: LocalSection): OwnerAccess {
   if (access.role !== 'owner') throw new VaultError('viewOnly')
@@ -29,7 +29,7 @@ function putShares(
   changes: Changeset,
   section: LocalSection,
   changed: Share[],
-  names: OwnerAccess['names'] = {}
+  { names, removing }: Partial<Pick<OwnerAccess, 'names' | 'removing'>>
 ): Promise<void> {
   const access = requireOwner(section)
   const shares = new Map(access.shares.map((share) => [share.id, share]))
@@ -39,13 +39,16 @@ function putShares(
     ...access,
     shares: [...shares.values()],
     names: { ...access.names, ...names },
+    removing: removing ? { ...access.removing, ...removing } : access.removing,
     ring: excludeShares(replica.services.cipher, access.ring, endedIds),
     mark: null,
   })
 }
 
 function keepShare(replica: Replica, sectionId: string, share: Share, names?: OwnerAccess['names']): Promise<void> {
-  return alter(replica, (changes) => putShares(replica, changes, requireSection(replica, sectionId), [share], names))
+  return alter(replica, (changes) =>
+    putShares(replica, changes, requireSection(replica, sectionId), [share], { names })
+  )
 }
 
 /** Ends the shares on this phone in one transaction, so that a crash cannot leave a person with some of them. */
@@ -53,8 +56,11 @@ function keepAsEnded(replica: Replica, addresses: ShareAddress[]): Promise<void>
   return alter(replica, async (changes) => {
     for (const sectionId of new Set(addresses.map((address) => address.sectionId))) {
       const section = requireSection(replica, sectionId)
-      const ending = requireOwner(section).shares.filter(({ id }) => addresses.some(({ shareId }) => shareId === id))
-      await putShares(replica, changes, section, ending.map(endedShare))
+      const { shares, names } = requireOwner(section)
+      const ending = shares.filter(({ id }) => addresses.some(({ shareId }) => shareId === id))
+      const live = ending.filter(({ status }) => status !== 'removed')
+      const removing = Object.fromEntries(live.map(({ id }) => [id, names[id] ?? '']))
+      if (live.length > 0) await putShares(replica, changes, section, live.map(endedShare), { removing })
     }
   })
 }
@@ -137,7 +143,7 @@ export async function setRole(online: Online, address: ShareAddress, role: Membe
   await keepShare(replica, address.sectionId, await replica.api.setShareRole(address, role, seen?.revision))
 }
 
-export async function remove({ replica, engine }: Online, addresses: ShareAddress[]): Promise<void> {
+export async function remove({ replica, engine }: Online, addresses: ShareAddress[]): Promise<RemovalOutcome> {
   // Asks only whether the server is there. A sync would send what is queued under the key that is about to be retired.
   await listSections(replica)
   await keepAsEnded(replica, addresses)
@@ -145,4 +151,6 @@ export async function remove({ replica, engine }: Online, addresses: ShareAddres
   // with the rest of the list.
   await Promise.allSettled(addresses.map((address) => replica.api.endShare(address)))
   await engine.records.run()
+  const { sections } = replica.store.getState()
+  return addresses.some(({ sectionId }) => sections[sectionId]?.removing) ? 'pending' : 'done'
 }

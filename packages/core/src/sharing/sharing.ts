@@ -28,15 +28,18 @@ export interface AcceptedInvitation {
   sectionIds: string[]
 }
 
+/** `pending` if the line dropped midway. The section's `removing` then names them until a later sync finishes. */
+export type RemovalOutcome = 'done' | 'pending'
+
 /** Each call needs the server, and rejects with `offline` without it. The store is current when one resolves. */
 export interface Sharing {
   /** Makes one link to sections of one relative: to all of them, or to none. Only the owner ever sees `name`. */
   invite(name: string, offers: SectionOffer[]): Promise<NewInvitation>
   setRole(sectionId: string, shareId: string, role: MemberRole): Promise<void>
-  /** Ends shares or withdraws invitations. If the line drops midway it still resolves, and a later sync finishes. */
-  remove(sectionId: string, shareIds: string[]): Promise<void>
+  /** Ends shares or withdraws invitations. */
+  remove(sectionId: string, shareIds: string[]): Promise<RemovalOutcome>
   /** Like `remove`, for shares of several sections. It ends all of them or none. */
-  removeAcross(addresses: ShareAddress[]): Promise<void>
+  removeAcross(addresses: ShareAddress[]): Promise<RemovalOutcome>
   /** Sends the user's changes first, and rejects with `unsentChanges` if the server will not take them yet. */
   leave(sectionId: string): Promise<void>
   /** Reads a link, or a message with one in it, and claims nothing. */

@@ -20,6 +20,10 @@ export interface Section {
   role: Role
   /** Who else has it. Only its owner knows. */
   participants: Participant[]
+  /** The names of those whose removal the server has not confirmed, and who may therefore still have it. */
+  removing?: string[]
+  /** Set while a section that someone else owns has stopped updating: when it was last known to be up to date. */
+  stalledSince?: number
 }
 
 export interface ProfileFields {
@@ -55,6 +59,8 @@ export interface VaultState {
   blobs: Record<string, BlobStatus>
   /** The few blobs on their way, apart from the rest so that their progress copies little. */
   transfers?: Record<string, BlobStatus>
+  /** The blobs that the server has, by section id. A section is absent while that is not known. */
+  serverFiles?: Record<string, { mark: string | null; ids: ReadonlySet<string> } | undefined>
   notices: Notice[]
   settings: Settings
   syncProblem: SyncProblem | null

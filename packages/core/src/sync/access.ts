@@ -87,6 +87,7 @@ export async function ownerAccess(replica: Replica, listed: OwnedSection, ours?:
     ring,
     shares,
     names: Object.fromEntries([...live].map(([id, { name }]) => [id, name])),
+    removing: agreed ? undefined : ours?.removing,
     mark: agreed ? listed.accessMark : null,
   }
 }
@@ -110,5 +111,12 @@ export async function memberAccess(
   const { id, profileId, role, shareId, ringBox } = listed
   const { key } = await openMemberBox(replica, listed)
   const ring = await openRing(new Sealer(replica.services.cipher, key), id, ringBox)
-  return { role, profileId, shareId, ring: mergeRings(ours?.ring ?? ring, ring), mark: memberAccessMark(listed) }
+  return {
+    role,
+    profileId,
+    shareId,
+    ring: mergeRings(ours?.ring ?? ring, ring),
+    mark: memberAccessMark(listed),
+    stalledSince: ours?.stalledSince,
+  }
 }

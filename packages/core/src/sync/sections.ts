@@ -4,6 +4,8 @@ import { alter, alterHeld, emptySection, isHeld, type Access, type OwnerAccess, 
 import { memberAccess, memberAccessMark, ownerAccess } from './access'
 import { endClaims, keepClaim, repeatClaims } from './claims'
 import { checkClock } from './clock'
+import { noteFileMarks } from './serverFiles'
+import { noteStalls } from './stalls'
 import { countUnsent, unsentFields } from './unsent'
 
 /** Enough to register a profile, replay its shares, delete it and see the result. */
@@ -149,6 +151,10 @@ export async function syncSections(replica: Replica): Promise<ListedSection[]> {
     for (const ended of list.ended) if (!live.has(ended.sectionId)) await purge(replica, ended)
     await endClaims(replica, list.ended)
     for (const section of list.sections) await adopt(replica, section)
-    if (round === MAX_ROUNDS || !(await tellServer(replica, list))) return list.sections
+    if (round < MAX_ROUNDS && (await tellServer(replica, list))) continue
+
+    await noteStalls(replica, list.sections)
+    noteFileMarks(replica, list.sections)
+    return list.sections
   }
 }
