@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto'
 import {
   type Batch,
   type BatchResult,
+  charsAllowedFor,
   decideBatch,
-  MAX_BATCH_CHARS,
   MAX_PAGE_RECORDS,
   type Page,
   type PageQuery,
@@ -47,14 +47,14 @@ export class RecordLog {
     return structuredClone({ results, cursor: this.cursor, contiguous })
   }
 
-  read({ since, witness }: PageQuery): Page {
+  read({ since, witness, limit = MAX_PAGE_RECORDS }: PageQuery): Page {
     const start = since ? this.places.get(since) : 0
     if (start === undefined || (witness && !this.places.has(witness))) throw unknownCursor()
     const page: Page = { records: [], cursor: this.cursor, more: false }
     let chars = 0
     for (const { record, cursor, place } of this.entries.values()) {
       if (place <= start) continue
-      if (page.records.length === MAX_PAGE_RECORDS || chars > MAX_BATCH_CHARS) return { ...page, more: true }
+      if (page.records.length === limit || chars > charsAllowedFor(limit)) return { ...page, more: true }
       page.records.push(structuredClone(record))
       page.cursor = cursor
       chars += record.kind === 'deleted' ? 0 : record.sealed.ct.length

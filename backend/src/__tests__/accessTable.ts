@@ -102,6 +102,7 @@ export function rowsFor(scene: Scene): Row[] {
     ['DELETE /records/:id', OWNER, `/records/${record.id}`, single(tombstone(record))],
     ['GET /sections/:id/attachments', READERS, `${at}/attachments`],
     ['GET /attachments/:id', READERS, file(blob.id, record.id)],
+    ['GET /attachments/:id/room', WRITERS, `${file(`${newId()}/room`, record.id)}&bytes=50`],
     ['PUT /attachments/:id', WRITERS, file(newId(), record.id), randomBytes(50)],
     ['PUT /attachments/:id', OWNER, file(newId(), cover.id), randomBytes(50)],
   ]

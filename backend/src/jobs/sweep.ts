@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises'
 import type { FastifyBaseLogger } from 'fastify'
 import type { Deps } from '../deps'
+import { checkDueFiles } from '../services/fileChecks'
 import { closeExpiredInvitations } from '../services/invitations'
 import type { FileKey } from '../services/storage/types'
 
@@ -40,7 +41,7 @@ export async function sweep({ pool, store }: SweepDeps, signal?: AbortSignal): P
   if (failure) throw failure
 }
 
-/** Sweeps at once and after that every minute. Returns a function that stops it. */
+/** Sweeps and checks some files, at once and after that every minute. Returns a function that stops it. */
 export function scheduleSweep(deps: SweepDeps, log: FastifyBaseLogger): () => Promise<void> {
   const stopper = new AbortController()
   const { signal } = stopper
@@ -48,6 +49,7 @@ export function scheduleSweep(deps: SweepDeps, log: FastifyBaseLogger): () => Pr
   async function run(): Promise<void> {
     while (!signal.aborted) {
       await sweep(deps, signal).catch((err: unknown) => log.error({ err }, 'sweep failed'))
+      await checkDueFiles(deps).catch((err: unknown) => log.error({ err }, 'file check failed'))
       await setTimeout(PAUSE_MS, undefined, { signal }).catch(() => {})
     }
   }

@@ -1,8 +1,16 @@
-import { ApiError, blobListSchema, blobQuerySchema, DONE, doneSchema, idParamsSchema as params } from '@tendfold/api'
+import {
+  ApiError,
+  blobListSchema,
+  blobQuerySchema,
+  DONE,
+  doneSchema,
+  idParamsSchema as params,
+  uploadCheckSchema,
+} from '@tendfold/api'
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod'
 import type { Deps } from '../deps'
 import { listBlobs, openBlob } from '../services/blobs'
-import { uploadBlob } from '../services/uploads'
+import { admitUpload, uploadBlob } from '../services/uploads'
 
 const BLOB_TYPE = 'application/octet-stream'
 
@@ -22,6 +30,22 @@ export const attachmentRoutes: FastifyPluginAsyncZod<Deps> = async (app, deps) =
     async (request) => ({
       ids: await listBlobs(deps, request.accountId, request.params.id),
     })
+  )
+
+  app.get(
+    '/attachments/:id/room',
+    {
+      schema: {
+        summary: 'Refuses whatever an upload of `bytes` would, before it is sent. Owner or editor.',
+        answer: doneSchema,
+        params,
+        querystring: uploadCheckSchema,
+      },
+    },
+    async (request) => {
+      await admitUpload(deps, request.accountId, { ...request.query, ...request.params }, request.query.bytes)
+      return DONE
+    }
   )
 
   app.put(

@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto'
-import { type Batch, type BatchDecision, type BatchResult, decideBatch, type WireRecord } from '@tendfold/api'
+import {
+  type Batch,
+  type BatchDecision,
+  type BatchResult,
+  ciphertextChars,
+  decideBatch,
+  type WireRecord,
+} from '@tendfold/api'
 import { inTransaction, type Transaction } from '../db'
 import type { Deps } from '../deps'
 import { prepared } from '../prepared'
@@ -14,6 +21,8 @@ import { loadSnapshot, type StoredSnapshot } from './snapshots'
  * it.
  */
 const RECORD_HEADROOM = 0.1
+/** Roughly what PostgreSQL takes to remember one write id, and the tombstone that it may leave. */
+const HISTORY_BYTES_PER_WRITE = 512
 
 // The records' JSON is sent as one string with a line for each, which is cheaper than escaping it into an array. That
 // is safe because JSON.stringify writes no line breaks. The `mark` columns hold the batch's id.
@@ -31,7 +40,9 @@ const STORE = `
     INSERT INTO writes (section_id, mark, id, seq)
     SELECT $1, $2, write_id, seq FROM changed UNION ALL SELECT $1, $2, unnest($10::uuid[]), NULL
   )
-  UPDATE sections SET seq = seq + cardinality($4), cursor = $11, stored_bytes = stored_bytes + $12 WHERE id = $1`
+  UPDATE sections SET seq = seq + cardinality($4), cursor = $11, stored_bytes = stored_bytes + $12,
+    history_bytes = history_bytes + $13
+  WHERE id = $1`
 
 export function writeBatch(
   { pool, config }: Deps,
@@ -53,22 +64,31 @@ export function writeBatch(
 
     const deletedIds = decision.changed.filter(({ kind }) => kind === 'deleted').map(({ id }) => id)
     const growth = growthOf(snapshot, decision.changed) - (await dropBlobsOf(tx, sectionId, deletedIds))
+    const history = historyGrowthOf(snapshot, decision)
+    const needed = growth + history
     const headroom = config.MAX_BYTES_PER_OWNER * RECORD_HEADROOM
-    if (growth > 0 && growth > (await roomLeft(tx, config, section.ownerId)) + headroom) throw overQuota(config)
+    if (needed > 0 && needed > (await roomLeft(tx, config, section.ownerId)) + headroom) throw overQuota(config)
 
-    const cursor = await store(tx, section, decision, growth)
+    const cursor = await store(tx, section, decision, growth, history)
     return { results: decision.results, cursor, contiguous: decision.contiguous }
   })
 }
 
-function sizeOf(record: WireRecord): number {
-  return record.kind === 'deleted' ? 0 : record.sealed.ct.length
+/** Deleting a live record is free, so that an owner who is past the limit can always make room. */
+function historyGrowthOf(
+  { records, descendants }: StoredSnapshot,
+  { changed, learnedWriteIds }: BatchDecision
+): number {
+  const liveIds = new Set([...records.filter(({ kind }) => kind !== 'deleted'), ...descendants].map(({ id }) => id))
+  const deletions = changed.filter(({ id, kind }) => kind === 'deleted' && liveIds.has(id))
+  const free = new Set(deletions.flatMap(({ writeId, bases }) => [writeId, ...bases]))
+  return learnedWriteIds.filter((writeId) => !free.has(writeId)).length * HISTORY_BYTES_PER_WRITE
 }
 
 function growthOf({ records, descendants }: StoredSnapshot, changed: WireRecord[]): number {
   const before = new Map(descendants.map(({ id, size }) => [id, size]))
-  for (const record of records) before.set(record.id, sizeOf(record))
-  return changed.reduce((sum, record) => sum + sizeOf(record) - (before.get(record.id) ?? 0), 0)
+  for (const record of records) before.set(record.id, ciphertextChars(record))
+  return changed.reduce((sum, record) => sum + ciphertextChars(record) - (before.get(record.id) ?? 0), 0)
 }
 
 /** Resolves with the section's newest cursor. */
@@ -76,7 +96,8 @@ async function store(
   tx: Transaction,
   section: HeldSection,
   { changed, learnedWriteIds }: BatchDecision,
-  growth: number
+  growth: number,
+  historyGrowth: number
 ): Promise<string | null> {
   const last = changed.at(-1)
   if (!last && learnedWriteIds.length === 0) return section.cursor
@@ -91,12 +112,13 @@ async function store(
     changed.map(({ id }) => id),
     changed.map(({ parentId }) => parentId),
     writeIds,
-    changed.map(sizeOf),
+    changed.map(ciphertextChars),
     changed.map(({ kind }) => kind),
     changed.map((record) => JSON.stringify(record)).join('\n'),
     learnedWriteIds.filter((writeId) => !storedWriteIds.has(writeId)),
     cursor,
     growth,
+    historyGrowth,
   ])
   return cursor
 }

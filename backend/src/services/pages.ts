@@ -1,4 +1,4 @@
-import { MAX_BATCH_CHARS, MAX_PAGE_RECORDS, noSuchSection, type PageQuery, unknownCursor } from '@tendfold/api'
+import { charsAllowedFor, MAX_PAGE_RECORDS, noSuchSection, type PageQuery, unknownCursor } from '@tendfold/api'
 import type { Queryable } from '../db'
 import { openSection } from './access'
 import { cursorOf, cursorParts } from './cursors'
@@ -24,7 +24,7 @@ const PAGE = `
     SELECT next.seq, next.body, count + 1, chars + next.size FROM taken, LATERAL (
       SELECT seq, size, body FROM records WHERE section_id = $1 AND seq > 0 AND seq > taken.seq ORDER BY seq LIMIT 1
     ) next
-    WHERE count < ${MAX_PAGE_RECORDS} AND chars <= ${MAX_BATCH_CHARS}
+    WHERE count < $6 AND chars <= $7
   ), page AS (
     SELECT string_agg(body, ',' ORDER BY seq) AS bodies, max(seq) AS seq FROM taken
   )
@@ -45,9 +45,9 @@ export async function readPageJson(
   query: PageQuery
 ): Promise<string> {
   await openSection(db, accountId, sectionId, 'viewer')
-  const { since, witness: newestKnownCursor } = query
-  const [page] = (await db.query<PageRow>(PAGE, [sectionId, ...cursorParts(since), ...cursorParts(newestKnownCursor)]))
-    .rows
+  const { since, witness: newestKnownCursor, limit = MAX_PAGE_RECORDS } = query
+  const values = [sectionId, ...cursorParts(since), ...cursorParts(newestKnownCursor), limit, charsAllowedFor(limit)]
+  const [page] = (await db.query<PageRow>(PAGE, values)).rows
   if (!page) throw noSuchSection()
   if ((since && !page.hasSinceCursor) || (newestKnownCursor && !page.hasSendersCursor)) throw unknownCursor()
   const cursor = page.lastChange ? cursorOf(page.lastChange.writeId, page.lastChange.batchId) : page.newestCursor

@@ -3,11 +3,17 @@ import type { Config } from '../config'
 import { type Queryable, queryOne } from '../db'
 import { prepared } from '../prepared'
 
+/** Write ids and tombstones count against the limit only past this fraction of it, which a family never reaches. */
+const FREE_HISTORY = 0.05
+
+const USED = `
+  SELECT coalesce(sum(stored_bytes), 0)::float8 AS stored, coalesce(sum(history_bytes), 0)::float8 AS history
+  FROM sections WHERE owner_id = $1`
+
 /** How many more bytes an owner may store. Negative once they are past the limit. */
 export async function roomLeft(db: Queryable, config: Config, ownerId: string): Promise<number> {
-  const sql = 'SELECT coalesce(sum(stored_bytes), 0)::float8 AS used FROM sections WHERE owner_id = $1'
-  const { used } = await queryOne<{ used: number }>(db, prepared(sql), [ownerId])
-  return config.MAX_BYTES_PER_OWNER - used
+  const { stored, history } = await queryOne<{ stored: number; history: number }>(db, prepared(USED), [ownerId])
+  return config.MAX_BYTES_PER_OWNER - stored - Math.max(0, history - config.MAX_BYTES_PER_OWNER * FREE_HISTORY)
 }
 
 export function overQuota(config: Config): ApiError {

@@ -56,6 +56,8 @@ export interface Api {
   writeRecords(sectionId: string, batch: Batch): Promise<BatchResult>
   /** `GET /sections/{id}/attachments` */
   listBlobs(sectionId: string): Promise<string[]>
+  /** `GET /attachments/{id}/room`. Changes nothing, and refuses whatever an upload of this size would. */
+  checkUpload(blob: BlobAddress, bytes: number): Promise<void>
   /** `PUT /attachments/{id}`. Its record must be there. A blob never changes: a second upload does nothing. */
   uploadBlob(blob: BlobAddress, onProgress: BlobRequest['onProgress']): Promise<void>
   /** `GET /attachments/{id}`. Resolves with the stored size. */

@@ -2,6 +2,7 @@ import { requireWritable } from './access'
 import { conflictCopyOf, resolveWrite } from './conflict'
 import { ApiError } from './errors'
 import { deriveId } from './ids'
+import { MAX_ANSWER_CHARS } from './limits'
 import type { Batch, Tombstone, WireRecord, WriteResult } from './schemas/records'
 import type { Role } from './schemas/shares'
 
@@ -41,12 +42,24 @@ export function unknownCursor(): ApiError {
   return new ApiError('unknown_cursor', "The cursor is not in this section's history")
 }
 
+export function ciphertextChars(record: WireRecord): number {
+  return record.kind === 'deleted' ? 0 : record.sealed.ct.length
+}
+
+function answerChars(result: WriteResult): number {
+  const copyChars = result.outcome === 'superseded' && result.copy ? ciphertextChars(result.copy) : 0
+  return 'current' in result ? ciphertextChars(result.current) + copyChars : 0
+}
+
 /** Decides what a whole batch does to a section, or throws its refusal. Changes neither argument. */
 export function decideBatch(section: SectionSnapshot, batch: Batch, now: number): BatchDecision {
   const workingCopy = new WorkingCopy(section, batch, now)
   const results = batch.writes.map((write) => workingCopy.apply(write))
   if (batch.witness !== null && !section.hasSendersCursor) throw unknownCursor()
   if (batch.keyId !== section.keyId) throw new ApiError('stale_key', 'The section has a newer key')
+  if (results.reduce((sum, result) => sum + answerChars(result), 0) > MAX_ANSWER_CHARS) {
+    throw new ApiError('too_large', `An answer can hold at most ${MAX_ANSWER_CHARS / 1024 ** 2} MB: send fewer writes`)
+  }
   const changed = [...workingCopy.changed.values()]
   // A cursor is built from a write id. If two changes had the same one, a reader could get the same page forever.
   if (new Set(changed.map(({ writeId }) => writeId)).size < changed.length) {

@@ -9,7 +9,9 @@ import axiosRetry, { exponentialDelay } from 'axios-retry'
 import type { ZodType } from 'zod'
 import { readAnswer, throwUnreachable } from './answers'
 import type { Api, BlobAddress, BlobTransport } from './api'
+import { ciphertextChars } from './batch'
 import { isApiError } from './errors'
+import { MAX_RECORD_BYTES } from './limits'
 import { tokenSchema } from './schemas/accounts'
 import { batchResultSchema, pageSchema } from './schemas/records'
 import { doneSchema } from './schemas/requests'
@@ -20,6 +22,8 @@ import { shareSignIn } from './signIn'
 const TIMEOUT_MS = 15_000
 /** A full batch or page is over a megabyte. */
 const RECORDS_TIMEOUT_MS = 60_000
+/** About 2 kbit/s. */
+const SLOWEST_MS_PER_BYTE = 4
 const RETRIES = 2
 const RETRY_STEP_MS = 50
 
@@ -95,15 +99,23 @@ export function createApi({ baseUrl, loginToken, transport, adapter }: ApiOption
       await call(doneSchema, { method: 'POST', url: '/invitations/claim', data })
     },
     readRecords: (sectionId, params) =>
-      call(pageSchema, { url: `/sections/${sectionId}/records`, params, timeout: RECORDS_TIMEOUT_MS }),
+      call(pageSchema, {
+        url: `/sections/${sectionId}/records`,
+        params,
+        timeout: recordsTimeout(params.limit === 1 ? MAX_RECORD_BYTES : 0),
+      }),
     async writeRecords(sectionId, data) {
       const url = `/sections/${sectionId}/records`
-      const answer = await call(batchResultSchema, { method: 'POST', url, data, timeout: RECORDS_TIMEOUT_MS })
+      const timeout = recordsTimeout(Math.max(...data.writes.map(ciphertextChars)))
+      const answer = await call(batchResultSchema, { method: 'POST', url, data, timeout })
       return answer.results.length === data.writes.length ? answer : throwUnreachable()
     },
     async listBlobs(sectionId) {
       const { ids } = await call(blobListSchema, { url: `/sections/${sectionId}/attachments` })
       return ids
+    },
+    async checkUpload({ id, sectionId, recordId }, bytes) {
+      await call(doneSchema, { url: `/attachments/${id}/room`, params: { sectionId, recordId, bytes } })
     },
     uploadBlob: (blob, onProgress) =>
       signedIn(async (bearer) => {
@@ -116,6 +128,11 @@ export function createApi({ baseUrl, loginToken, transport, adapter }: ApiOption
         transport.download(blob.id, { url: blobUrl(blob), headers, onProgress }).catch(throwUnreachable)
       ),
   }
+}
+
+/** A slow link gets smaller batches and pages, but one record cannot be split, so a large one gets more time instead. */
+function recordsTimeout(largestRecordBytes: number): number {
+  return Math.max(RECORDS_TIMEOUT_MS, largestRecordBytes * SLOWEST_MS_PER_BYTE)
 }
 
 function sharePath({ sectionId, shareId }: ShareAddress): string {

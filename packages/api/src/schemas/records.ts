@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { MAX_BASES, MAX_BATCH_WRITES } from '../limits'
+import { MAX_BASES, MAX_BATCH_WRITES, MAX_PAGE_RECORDS } from '../limits'
 import { idSchema, instantSchema, sealedSchema } from './common'
 
 const versionFields = {
@@ -82,6 +82,8 @@ export const pageQuerySchema = z.object({
   since: cursorSchema.optional(),
   /** The newest cursor that the sender was given, checked as it is for a batch. */
   witness: cursorSchema.optional(),
+  /** The most records to send, for a slow link. The page's ciphertext is cut down in proportion. */
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_RECORDS).optional(),
 })
 export type PageQuery = z.infer<typeof pageQuerySchema>
 

@@ -11,6 +11,7 @@ export const healthSchema = z.object({ status: z.literal('ok') })
 export const idParamsSchema = z.object({ id: idSchema })
 
 export const blobQuerySchema = z.object({ sectionId: idSchema, recordId: idSchema })
+export const uploadCheckSchema = blobQuerySchema.extend({ bytes: z.coerce.number().int().min(1) })
 
 const singleWriteFields = { sectionId: idSchema, keyId: idSchema, witness: cursorSchema.nullable().default(null) }
 export const putRecordSchema = liveRecordSchema.omit({ id: true }).extend(singleWriteFields)

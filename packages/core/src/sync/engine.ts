@@ -3,12 +3,21 @@ import { serially, type SerialTask } from '../pacing'
 import type { Replica } from '../replica'
 import type { SyncProblem } from '../state'
 import { MINUTE_MS } from '../time'
+import { Backoff, causeOf } from './backoff'
 import { syncFiles, type Listing, type RemoteBlobs } from './files'
-import { syncRecords } from './records'
+import { Portions } from './portions'
+import { syncRecords, type Pace } from './records'
 import { sweepFiles } from './sweep'
+
+const LONGEST_SECTION_WAIT_MS = 5 * MINUTE_MS
+const LONGEST_FILE_WAIT_MS = 60 * MINUTE_MS
 
 export interface SyncEngine {
   records: SerialTask
+  /** Runs `records` when nobody has asked for it, so sections that keep failing are left to wait. */
+  poll(): Promise<void>
+  /** Lets the files that keep failing try again in the next run. */
+  endFileWaits(): void
   /** Runs beside `records`, so that a large file never holds up a small edit. */
   files: SerialTask
   sweep: SerialTask
@@ -30,6 +39,20 @@ export function createSyncEngine(
   let recordProblem: SyncProblem | null = null
   let fileProblem: SyncProblem | null = null
 
+  const { clock } = replica.services
+  const fileBackoff = new Backoff(clock, LONGEST_FILE_WAIT_MS)
+  const pace: Pace = {
+    portions: new Portions(clock, noteReached),
+    backoff: new Backoff(clock, LONGEST_SECTION_WAIT_MS),
+  }
+
+  /** On a slow link a sync takes minutes, and the app must not say "offline" all that time. */
+  function noteReached(): void {
+    if (recordProblem !== 'unreachable') return
+    recordProblem = null
+    report()
+  }
+
   function report(): void {
     const syncProblem = recordProblem ?? fileProblem
     if (syncProblem !== replica.store.getState().syncProblem) replica.store.setState({ syncProblem })
@@ -50,18 +73,17 @@ export function createSyncEngine(
   const sweep = serially(() => sweepFiles(replica).catch(() => undefined))
 
   const files = serially(async () => {
-    fileProblem = await syncFiles(replica, remote, listing, noteUpload).then(
-      () => null,
-      (error: unknown) => (isApiError(error, 'unreachable') ? null : problemOf(error))
-    )
+    fileProblem = await syncFiles(replica, remote, listing, fileBackoff, noteUpload).then(() => null, problemOf)
     report()
   })
 
   async function exchange(): Promise<void> {
     try {
       nextUploads = new Set()
-      listing = { uploadedSince: nextUploads, sections: await syncRecords(replica) }
+      const { sections, failures } = await syncRecords(replica, pace)
+      listing = { uploadedSince: nextUploads, sections }
       void files.run()
+      if (failures.length > 0) throw causeOf(failures[0])
       if (await tidy()) await exchange()
     } catch (error) {
       if (!isApiError(error, 'account_erased')) throw error
@@ -77,5 +99,16 @@ export function createSyncEngine(
     void sweep.run()
   })
 
-  return { records, files, sweep }
+  function runNow(): Promise<void> {
+    pace.backoff.endWaits()
+    return records.run()
+  }
+
+  return {
+    records: { ...records, run: runNow },
+    poll: records.run,
+    endFileWaits: () => fileBackoff.endWaits(),
+    files,
+    sweep,
+  }
 }

@@ -1,26 +1,22 @@
-import { BLOB_OVERHEAD_BYTES, isApiError, MAX_BLOB_BYTES, type BlobAddress, type ListedSection } from '@tendfold/api'
+import { isApiError, type ListedSection } from '@tendfold/api'
 import pLimit from 'p-limit'
 import type { HeldBlob } from '../cache'
 import { formerIdsOf, itemsOfType, UNLOADED_CONTENT, type Item } from '../items'
-import { alter, alterHeld, type Replica } from '../replica'
+import { alterHeld, type Replica } from '../replica'
 import { VaultError } from '../errors'
-import type { BlobStatus } from '../state'
+import { causeOf, Postponed, type Backoff } from './backoff'
 import { blobsOf, filesAwaitingDeletion } from './deletions'
+import { BadCopy, move, type Transfer } from './transfers'
 import { refusalOf } from './unsent'
 
 const AT_ONCE = 3
-const PROGRESS_STEP = 0.05
+/** After this many files in a row find no server, or no room on the phone, the rest wait for the next sync. */
+const MAX_FAILED_IN_A_ROW = 2 * AT_ONCE
 /**
  * Files are listed again this often even if the section's `blobMark` is unchanged, because the mark is in the server's
  * database and does not notice files lost from its folder.
  */
 const RELIST_MS = 15 * 60_000
-
-interface Transfer {
-  state: 'uploading' | 'downloading'
-  blob: BlobAddress
-  sizeBytes: number
-}
 
 export interface Listing {
   sections: ListedSection[]
@@ -67,7 +63,8 @@ async function plan(replica: Replica, remote: RemoteBlobs, listed: ListedSection
   const transfers: Transfer[] = []
   for (const item of deleted) {
     for (const { id, sizeBytes } of blobsOf(item).filter(({ id }) => onServer.has(id) && !replica.blobs.has(id))) {
-      transfers.push({ state: 'downloading', blob: { id, sectionId: section.id, recordId: item.id }, sizeBytes })
+      const blob = { id, sectionId: section.id, recordId: item.id }
+      transfers.push({ state: 'downloading', blob, sizeBytes, key: item.data.key })
     }
   }
   for (const item of attachments) {
@@ -76,11 +73,11 @@ async function plan(replica: Replica, remote: RemoteBlobs, listed: ListedSection
       const blob = { id, sectionId: section.id, recordId }
       const held = replica.blobs.get(id)
       if (!held) {
-        if (onServer.has(id)) transfers.push({ state: 'downloading', blob, sizeBytes })
+        if (onServer.has(id)) transfers.push({ state: 'downloading', blob, sizeBytes, key: data.key })
       } else if (held.sectionId !== section.id) {
         continue
       } else if (!onServer.has(id) && listed.role !== 'viewer') {
-        transfers.push({ state: 'uploading', blob, sizeBytes })
+        transfers.push({ state: 'uploading', blob, sizeBytes, key: data.key })
       } else if (isUnsettled(held, item)) {
         // The server has the file, or the user is now a viewer and cannot send it. Either way it stops showing as
         // waiting. It is still sent if they become an editor again.
@@ -95,69 +92,55 @@ async function plan(replica: Replica, remote: RemoteBlobs, listed: ListedSection
   return transfers
 }
 
-function showStatus({ store }: Replica, id: string, status: BlobStatus | undefined): void {
-  const transfers = { ...store.getState().transfers }
-  if (status) transfers[id] = status
-  else delete transfers[id]
-  store.setState({ transfers })
+/** A file's own status tells of these failures, and the exchange of records tells whether the server is in reach. */
+function isQuiet(error: unknown): boolean {
+  return error instanceof BadCopy || isApiError(error, 'unreachable', 'not_found', 'forbidden')
 }
 
-async function move(replica: Replica, { state, blob, sizeBytes }: Transfer): Promise<void> {
-  let shown = -1
-  const onProgress = (progress: number): void => {
-    if (progress < shown + PROGRESS_STEP) return
-    shown = progress
-    showStatus(replica, blob.id, { state, progress })
-  }
-  try {
-    onProgress(0)
-    if (state === 'uploading') await replica.api.uploadBlob(blob, onProgress)
-    // Any other size is not our file: a Wi-Fi login page, for one.
-    else if ((await replica.api.downloadBlob(blob, onProgress)) !== sizeBytes + BLOB_OVERHEAD_BYTES) return
-    await alter(replica, (changes) => changes.holdBlob({ ...blob, uploaded: true }))
-  } catch (cause) {
-    // A download that finds no room fails just as one that finds no network does.
-    const isFull = state === 'downloading' && (await replica.services.files.freeBytes()) < MAX_BLOB_BYTES
-    throw isFull ? new VaultError('storageFailed', { cause }) : cause
-  } finally {
-    shown = Infinity
-    // The section may have gone, and been swept, while its file was on the way.
-    replica.sweepDue ||= !replica.store.getState().sections[blob.sectionId]
-    showStatus(replica, blob.id, undefined)
-  }
-}
-
-/** Sends the files that the server lacks and fetches those that this phone lacks, smallest first. */
+/**
+ * Sends the files that the server lacks and fetches those that this phone lacks. The smallest go first, and those that
+ * have failed go last.
+ */
 export async function syncFiles(
   replica: Replica,
   remote: RemoteBlobs,
   { sections, uploadedSince }: Listing,
+  backoff: Backoff,
   onUploaded: (blobId: string) => void
 ): Promise<void> {
   const holding = new Set([...replica.blobs.values()].map(({ sectionId }) => sectionId))
   const transfers: Transfer[] = []
-  for (const listed of sections) {
-    if (listed.blobMark !== null || holding.has(listed.id)) transfers.push(...(await plan(replica, remote, listed)))
-  }
-  transfers.sort((first, second) => first.sizeBytes - second.sizeBytes)
-
   const failures: unknown[] = []
+  for (const listed of sections.filter(({ id, blobMark }) => blobMark !== null || holding.has(id))) {
+    try {
+      transfers.push(...(await plan(replica, remote, listed)))
+    } catch (error) {
+      failures.push(error)
+    }
+  }
+  const failureCount = ({ blob }: Transfer): number => backoff.failureCount(blob.id)
+  transfers.sort((first, second) => failureCount(first) - failureCount(second) || first.sizeBytes - second.sizeBytes)
+
+  let failedInARow = 0
   const limit = pLimit(AT_ONCE)
   const tryToMove = async (transfer: Transfer): Promise<void> => {
-    // After a few failures the rest would fail too. The next sync tries them again.
-    if (failures.length >= 2 * AT_ONCE || uploadedSince.has(transfer.blob.id)) return
+    if (failedInARow >= MAX_FAILED_IN_A_ROW || uploadedSince.has(transfer.blob.id)) return
     try {
-      await move(replica, transfer)
+      await backoff.attempt(transfer.blob.id, () => move(replica, transfer))
+      failedInARow = 0
       if (transfer.state === 'uploading') onUploaded(transfer.blob.id)
       // Uploading a file that the server already had does not change `blobMark`, so no new listing would show that it
       // is there.
       remote.get(transfer.blob.sectionId)?.ids.add(transfer.blob.id)
     } catch (error) {
+      failures.push(causeOf(error))
+      if (error instanceof Postponed) return
       // The server may have lost the file since it was listed.
       if (transfer.state === 'downloading') remote.delete(transfer.blob.sectionId)
-      if (!isApiError(error, 'not_found', 'forbidden')) failures.push(error)
+      if (isApiError(error, 'unreachable', 'rate_limited') || error instanceof VaultError) failedInARow++
     }
   }
   await Promise.all(transfers.map((transfer) => limit(tryToMove, transfer)))
-  if (failures.length > 0) throw failures[0]
+  const failure = failures.find((error) => !isQuiet(error))
+  if (failure) throw failure
 }

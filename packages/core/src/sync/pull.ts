@@ -2,6 +2,7 @@ import type { Page } from '@tendfold/api'
 import { readRecords } from '../cache'
 import { together } from '../pacing'
 import { alterHeld, isHeld, type Replica, type LocalSection } from '../replica'
+import type { Portions } from './portions'
 import { Settlement } from './settling'
 
 function applyPage(replica: Replica, section: LocalSection, page: Page): Promise<void> {
@@ -20,11 +21,17 @@ function applyPage(replica: Replica, section: LocalSection, page: Page): Promise
 }
 
 /** Reads a section's news to the end. Each page is stored together with its cursor, while the next is on its way. */
-export async function pull(replica: Replica, section: LocalSection): Promise<void> {
+export async function pull(replica: Replica, section: LocalSection, portions: Portions): Promise<void> {
   const lastWriteCursor = section.position.lastWriteCursor ?? undefined
   const readPage = async (since: string | null): Promise<Page | null> =>
     isHeld(replica, section)
-      ? replica.api.readRecords(section.id, { since: since ?? undefined, witness: lastWriteCursor })
+      ? portions.carry(() =>
+          replica.api.readRecords(section.id, {
+            since: since ?? undefined,
+            witness: lastWriteCursor,
+            limit: portions.limit,
+          })
+        )
       : null
 
   let page = await readPage(section.position.cursor)

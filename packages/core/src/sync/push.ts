@@ -1,9 +1,10 @@
-import { MAX_BATCH_CHARS, MAX_BATCH_WRITES, type WireRecord, type WriteResult } from '@tendfold/api'
+import { charsAllowedFor, type WireRecord, type WriteResult } from '@tendfold/api'
 import { readRecords, readUnsent, type CachedRecord, type Position, type QueuePart } from '../cache'
 import type { Entry } from '../items'
 import { together } from '../pacing'
 import { alterHeld, isHeld, underNewestKey, type Replica, type LocalSection } from '../replica'
 import { withoutEarlyDeletions } from './deletions'
+import type { Portions } from './portions'
 import { Settlement, withoutRefused } from './settling'
 
 /** A batch that the server has answered. */
@@ -18,19 +19,14 @@ interface Receipt {
 async function readBatch(
   { services }: Replica,
   section: LocalSection,
+  { limit }: Portions,
   part: QueuePart,
   previous: CachedRecord[] = []
 ): Promise<CachedRecord[]> {
-  const unsent = await readUnsent(
-    services.database,
-    section.id,
-    previous.at(-1)?.record.id ?? '',
-    MAX_BATCH_WRITES,
-    part
-  )
+  const unsent = await readUnsent(services.database, section.id, previous.at(-1)?.record.id ?? '', limit, part)
   let chars = 0
   return unsent.filter(({ record }) => {
-    const fits = chars < MAX_BATCH_CHARS
+    const fits = chars < charsAllowedFor(limit)
     if (record.kind !== 'deleted') chars += record.sealed.ct.length
     return fits
   })
@@ -39,6 +35,7 @@ async function readBatch(
 async function send(
   replica: Replica,
   section: LocalSection,
+  portions: Portions,
   batch: CachedRecord[],
   from: Position
 ): Promise<Receipt | null> {
@@ -48,12 +45,14 @@ async function send(
     batch.map(({ record, state }) => (state === 'queued' ? underNewestKey(replica, section, record) : record))
   )
   const newestKnownCursor = from.lastWriteCursor ?? from.cursor
-  const { results, cursor, contiguous } = await replica.api.writeRecords(section.id, {
-    keyId,
-    witness: newestKnownCursor,
-    refuseStale: true,
-    writes,
-  })
+  const { results, cursor, contiguous } = await portions.carry(() =>
+    replica.api.writeRecords(section.id, {
+      keyId,
+      witness: newestKnownCursor,
+      refuseStale: true,
+      writes,
+    })
+  )
   const caughtUp = contiguous && from.lastWriteCursor === null
   return { batch, writes, results, position: { ...from, [caughtUp ? 'cursor' : 'lastWriteCursor']: cursor } }
 }
@@ -88,6 +87,7 @@ function applyReceipt(
 async function sendBatches(
   replica: Replica,
   section: LocalSection,
+  portions: Portions,
   part: QueuePart,
   first: CachedRecord[]
 ): Promise<boolean> {
@@ -98,14 +98,14 @@ async function sendBatches(
   async function applyAndReadOn(): Promise<CachedRecord[]> {
     if (unapplied) await applyReceipt(replica, section, unapplied)
     unapplied = null
-    return readBatch(replica, section, part, batch)
+    return readBatch(replica, section, portions, part, batch)
   }
 
   while (batch.length > 0 && isHeld(replica, section)) {
     const allowed = await withoutRefused(replica, section, batch)
     const { position }: { position: Position } = unapplied ?? section
     const ready = await withoutEarlyDeletions(replica, section, allowed, position)
-    const sending: Promise<Receipt | null> = send(replica, section, ready, position)
+    const sending: Promise<Receipt | null> = send(replica, section, portions, ready, position)
     const [receipt, next] = await together(sending, applyAndReadOn())
     unapplied = receipt
     if (ready.length < allowed.length || receipt?.results.some(({ outcome }) => outcome === 'stale')) isDone = false
@@ -121,11 +121,17 @@ async function sendBatches(
  * Sends a section's queue. Edits that the user's role no longer allows are taken back, with a notice. It resolves with
  * false if someone else wrote meanwhile, so that a merged version or a deletion is still to be sent.
  */
-export async function push(replica: Replica, section: LocalSection): Promise<boolean> {
-  const first = await readBatch(replica, section, 'all')
+export async function push(replica: Replica, section: LocalSection, portions: Portions): Promise<boolean> {
+  const first = await readBatch(replica, section, portions, 'all')
   const beyond = await readUnsent(replica.services.database, section.id, first.at(-1)?.record.id ?? '', 1)
-  if (beyond.length === 0) return sendBatches(replica, section, 'all', first)
+  if (beyond.length === 0) return sendBatches(replica, section, portions, 'all', first)
   // The line can drop between two batches, and a value must not be replaced on the server before its copy is there.
-  await sendBatches(replica, section, 'conflictCopies', await readBatch(replica, section, 'conflictCopies'))
-  return sendBatches(replica, section, 'all', await readBatch(replica, section, 'all'))
+  await sendBatches(
+    replica,
+    section,
+    portions,
+    'conflictCopies',
+    await readBatch(replica, section, portions, 'conflictCopies')
+  )
+  return sendBatches(replica, section, portions, 'all', await readBatch(replica, section, portions, 'all'))
 }

@@ -2,6 +2,8 @@ import { isApiError, type ListedSection } from '@tendfold/api'
 import pLimit from 'p-limit'
 import { sectionsWithUnsent } from '../cache'
 import type { Replica, LocalSection } from '../replica'
+import type { Backoff } from './backoff'
+import { PortionTooLarge, type Portions } from './portions'
 import { pull } from './pull'
 import { push } from './push'
 import { giveUpReplay, startReplay } from './replay'
@@ -13,13 +15,27 @@ const MAX_ATTEMPTS = 3
 /** So that a long download in one section holds up no edit in another. */
 const SECTIONS_AT_ONCE = 3
 
+/** What earlier syncs have learned of the link. */
+export interface Pace {
+  portions: Portions
+  backoff: Backoff
+}
+
+export interface RecordsOutcome {
+  /** As the server listed them. */
+  sections: ListedSection[]
+  /** What went wrong in single sections, while the others were exchanged. */
+  failures: unknown[]
+}
+
+const needsFreshStart = (error: unknown): boolean => error instanceof PortionTooLarge || isApiError(error, ...OUTDATED)
 const stopsEverything = (error: unknown): boolean => isApiError(error, 'unreachable', 'rate_limited')
 
 /** Each round follows someone else's write. What is left after the last goes with the next sync. */
-async function pushAndCatchUp(replica: Replica, section: LocalSection): Promise<void> {
+async function pushAndCatchUp(replica: Replica, section: LocalSection, portions: Portions): Promise<void> {
   for (let round = 0, isDone = false; !isDone && round < MAX_ATTEMPTS; round++) {
-    isDone = await push(replica, section)
-    if (section.position.lastWriteCursor !== null) await pull(replica, section)
+    isDone = await push(replica, section, portions)
+    if (section.position.lastWriteCursor !== null) await pull(replica, section, portions)
   }
 }
 
@@ -27,13 +43,20 @@ async function exchange(
   replica: Replica,
   section: LocalSection,
   listed: ListedSection,
-  hasUnsent: boolean
+  hasUnsent: boolean,
+  { portions, backoff }: Pace
 ): Promise<void> {
   const { cursor, lastWriteCursor } = section.position
+  // Reading and writing back off apart, so that a queue which the server refuses does not keep others' changes away.
+  const paced = (direction: 'read' | 'write', step: typeof pull): Promise<void> => {
+    const from = section.position
+    const isExcused = (error: unknown): boolean => needsFreshStart(error) || section.position !== from
+    return backoff.attempt(`${direction}/${section.id}`, () => step(replica, section, portions), isExcused)
+  }
   try {
-    if (listed.cursor !== cursor || lastWriteCursor !== null) await pull(replica, section)
+    if (listed.cursor !== cursor || lastWriteCursor !== null) await paced('read', pull)
     // Without the section's current key, edits wait for the owner's phone to hand it out.
-    if (hasUnsent && listed.keyId === section.access.ring[0].id) await pushAndCatchUp(replica, section)
+    if (hasUnsent && listed.keyId === section.access.ring[0].id) await paced('write', pushAndCatchUp)
     if (hasUnsent) await giveUpReplay(replica, section)
   } catch (error) {
     if (isApiError(error, 'unknown_cursor')) await startReplay(replica, section)
@@ -41,7 +64,7 @@ async function exchange(
   }
 }
 
-async function attempt(replica: Replica): Promise<ListedSection[]> {
+async function attempt(replica: Replica, pace: Pace): Promise<RecordsOutcome> {
   const sections = await syncSections(replica)
   const unsent = await sectionsWithUnsent(replica.services.database)
   const failures: unknown[] = []
@@ -50,20 +73,23 @@ async function attempt(replica: Replica): Promise<ListedSection[]> {
     const section = replica.sections.get(listed.id)
     if (!section || failures.some(stopsEverything)) return
     // One section's trouble must not hold up the others.
-    await exchange(replica, section, listed, unsent.has(section.id)).catch((error: unknown) => failures.push(error))
+    await exchange(replica, section, listed, unsent.has(section.id), pace).catch((error: unknown) =>
+      failures.push(error)
+    )
   }
   await Promise.all(sections.map((listed) => limit(tryToExchange, listed)))
-  if (failures.length > 0) throw failures.find(stopsEverything) ?? failures[0]
-  return sections
+  const failure = failures.find(stopsEverything) ?? failures.find(needsFreshStart)
+  if (failure) throw failure
+  return { sections, failures }
 }
 
-/** Exchanges the records of every section, and gives the sections as the server listed them. */
-export async function syncRecords(replica: Replica): Promise<ListedSection[]> {
+/** Exchanges the records of every section. */
+export async function syncRecords(replica: Replica, pace: Pace): Promise<RecordsOutcome> {
   for (let attempts = 1; ; attempts++) {
     try {
-      return await attempt(replica)
+      return await attempt(replica, pace)
     } catch (error) {
-      if (attempts === MAX_ATTEMPTS || !isApiError(error, ...OUTDATED)) throw error
+      if (attempts === MAX_ATTEMPTS || !needsFreshStart(error)) throw error
     }
   }
 }

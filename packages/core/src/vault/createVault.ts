@@ -49,7 +49,13 @@ export function createVault(replica: Replica): Vault {
     })
   }
 
+  async function syncUnasked(): Promise<void> {
+    await engine.poll()
+    void restoreCheck.run()
+  }
+
   async function sync(): Promise<void> {
+    engine.endFileWaits()
     await engine.records.run()
     void restoreCheck.run()
   }
@@ -99,7 +105,7 @@ export function createVault(replica: Replica): Vault {
     sync,
     filesSettled,
     resume() {
-      poll ??= setInterval(sync, POLL_MS)
+      poll ??= setInterval(syncUnasked, POLL_MS)
       void history.refresh()
       void decryptAll.run()
       void sync()
