@@ -34,7 +34,7 @@ const MEANINGS: Record<RefusalCode, string> = {
   invitation_withdrawn: 'The invitation was withdrawn, or never existed.',
   section_deleted: 'A repeated claim names a section that was deleted.',
   account_erased: 'The account was erased.',
-  too_large: 'The body is past its limit.',
+  too_large: 'The body is past its limit, or the answer to a batch would be.',
   over_quota: "The section's owner has no room left.",
   rate_limited: "The caller's address has made too many requests or accounts.",
   server_error: 'The server failed. Send the request again later.',
