@@ -6,6 +6,7 @@ import { alterHeld, type Replica } from '../replica'
 import { VaultError } from '../errors'
 import { causeOf, Postponed, type Backoff } from './backoff'
 import { blobsOf, filesAwaitingDeletion } from './deletions'
+import { noteServerFiles } from './serverFiles'
 import { BadCopy, move, type Transfer } from './transfers'
 import { refusalOf } from './unsent'
 
@@ -60,6 +61,7 @@ async function plan(replica: Replica, remote: RemoteBlobs, listed: ListedSection
   )
   if (isRestoring) remote.delete(section.id)
   const onServer = await remoteIds(replica, remote, listed)
+  noteServerFiles(replica, listed, onServer)
   const transfers: Transfer[] = []
   for (const item of deleted) {
     for (const { id, sizeBytes } of blobsOf(item).filter(({ id }) => onServer.has(id) && !replica.blobs.has(id))) {
