@@ -18,6 +18,7 @@ import { useServices } from './hooks/useServices'
 import { SessionContext } from './hooks/useVault'
 import { RootNavigator } from './navigation/RootNavigator'
 import { CrashGuard } from './screens/launch/CrashGuard'
+import { DamagedScreen } from './screens/launch/DamagedScreen'
 import { FailureScreen } from './screens/launch/FailureScreen'
 import { RecoveryScreen } from './screens/launch/RecoveryScreen'
 import { LockGuard } from './screens/lock/LockGuard'
@@ -45,6 +46,8 @@ function Launched(): ReactElement {
     )
   }
   if (launch.phase === 'failed') return <FailureScreen error={launch.error} onRetry={() => openSession(services)} />
+  if (launch.phase === 'damaged')
+    return <DamagedScreen onRebuild={launch.rebuild} onRetry={() => openSession(services)} />
   if (launch.phase === 'needsRecovery') return <RecoveryScreen recovery={launch.recovery} />
   return (
     <SessionContext value={launch.session}>

@@ -80,6 +80,7 @@ export async function openJournaledDatabase(): Promise<Database> {
 
   return {
     query: <Row>(sql: string, params?: SqlValue[]) => database.query<Row>(sql, params).finally(nextTask),
+    erase: () => database.erase().then(compact),
     transact(statements) {
       unfinished += 1
       return database.transact(statements).finally(() => {

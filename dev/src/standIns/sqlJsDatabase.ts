@@ -4,6 +4,10 @@ import type { Database as SqlJsDatabase } from 'sql.js'
 /** Stores a transaction before it commits. If it rejects, the transaction is rolled back. */
 export type Persist = (statements: Statement[]) => Promise<void>
 
+/** There is no file to delete, so this forgets every table without reading it. */
+const ERASE = `PRAGMA writable_schema = ON; DELETE FROM sqlite_master; PRAGMA writable_schema = RESET;
+  VACUUM; PRAGMA user_version = 0`
+
 function runStatements(db: SqlJsDatabase, statements: Statement[]): void {
   for (const { sql, rows } of statements) {
     const prepared = db.prepare(sql)
@@ -39,6 +43,7 @@ export function createSqlJsDatabase(db: SqlJsDatabase, persist?: Persist): Datab
 
   return {
     query: <Row>(sql: string, params: SqlValue[] = []) => inTurn(() => readRows<Row>(db, sql, params)),
+    erase: () => inTurn(() => void db.exec(ERASE)),
     transact: (statements) =>
       inTurn(async () => {
         db.run('BEGIN')

@@ -1,11 +1,19 @@
 import type { Database, SqlValue, Statement } from '@tendfold/core/device'
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite'
+import { isBrokenCache } from '@tendfold/core/vault'
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite'
 import pLimit from 'p-limit'
 
+const FILE_NAME = 'tendfold.db'
+
 async function open(): Promise<SQLiteDatabase> {
-  const db = await openDatabaseAsync('tendfold.db')
-  // FULL, so that a saved edit outlives a dead battery.
-  await db.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL')
+  const db = await openDatabaseAsync(FILE_NAME)
+  try {
+    // FULL, so that a saved edit outlives a dead battery.
+    await db.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL')
+  } catch (error) {
+    // A broken file keeps its connection, through which it is salvaged and then closed. Queries fail by themselves.
+    if (!isBrokenCache(error)) throw error
+  }
   return db
 }
 
@@ -35,5 +43,12 @@ export function createDatabase(): Database {
           for (const statement of statements) await run(db, statement)
         })
       ),
+    erase: () =>
+      withConnection(async (db) => {
+        // expo-sqlite refuses to delete a file that is open.
+        await db.closeAsync()
+        connection = undefined
+        await deleteDatabaseAsync(FILE_NAME)
+      }),
   }
 }

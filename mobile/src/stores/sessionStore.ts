@@ -24,6 +24,7 @@ export interface Recovery {
 type Launch =
   | { phase: 'opening' }
   | { phase: 'failed'; error: unknown }
+  | { phase: 'damaged'; rebuild(): Promise<void> }
   | { phase: 'needsRecovery'; recovery: Recovery }
   | { phase: 'ready'; session: Session }
 
@@ -78,6 +79,9 @@ export async function openSession(services: Services): Promise<void> {
     setRegion(services.region())
     const opening = await openVault(services)
     if (opening.status === 'ready') return startSession(services, opening.vault)
+    if (opening.status === 'damaged') {
+      return enter({ phase: 'damaged', rebuild: () => opening.discard().then(() => openSession(services)) })
+    }
     const recovery: Recovery = {
       recover: async (code) => startSession(services, await opening.recover(code)),
       startOver: async () => startSession(services, await opening.startOver()),

@@ -11,9 +11,12 @@ export function UnreadableRow({ item, canDelete }: { item: UnreadableItem; canDe
       icon="alert-triangle"
       tone="attention"
       title={t('items.unreadable.title')}
-      subtitle={t('items.unreadable.subtitle')}
+      subtitle={t(item.awaitsRepair ? 'items.unreadable.awaitsRepair' : 'items.unreadable.subtitle')}
       after={
-        canDelete && <IconButton icon="trash-2" label={t('items.unreadable.delete')} onPress={() => deleteItem(item)} />
+        canDelete &&
+        !item.awaitsRepair && (
+          <IconButton icon="trash-2" label={t('items.unreadable.delete')} onPress={() => deleteItem(item)} />
+        )
       }
     />
   )

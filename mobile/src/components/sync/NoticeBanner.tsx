@@ -12,7 +12,7 @@ export function NoticeBanner(): ReactElement | null {
   const styles = useBannerStyles()
   const notices = useVaultState((state) => state.notices)
   if (notices.length === 0) return null
-  const count = notices.filter(({ type }) => type === 'refused').length
+  const count = notices.filter(({ type }) => type === 'refused' || type === 'damaged').length
   return (
     <Touchable onPress={() => navigationRef.navigate('Notices')} style={styles.banner}>
       <Icon name="alert-circle" size={16} ink="attention" />

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react'
 import { t } from '../../i18n'
 import { describeUnsent, ItemLineRow, wordVisitDay } from '../items'
 import { Button, Group, Wrap } from '../ui'
+import { DamagedChange } from './DamagedChange'
 import { NoteFrame } from './NoteFrame'
 import { headlineOf, unsentWords } from './noticeWords'
 import { RefusedChange } from './RefusedChange'
@@ -13,6 +14,7 @@ const SHOWN_AT_ONCE = 20
 export function NoticeCard({ notice, onDismiss }: { notice: Notice; onDismiss(): void }): ReactElement {
   const [shown, setShown] = useState(SHOWN_AT_ONCE)
   if (notice.type === 'refused') return <RefusedChange notice={notice} onDismiss={onDismiss} />
+  if (notice.type === 'damaged') return <DamagedChange notice={notice} onDismiss={onDismiss} />
   const { unsent = [] } = notice
   const sentences = [t('notices.gone'), unsentWords([notice]), unsent.length > 0 && t('notices.unsentKept')]
   return (

@@ -16,6 +16,7 @@ export function sectionWordsOf({ relativeName, sectionKind }: Notice): { section
 
 export function headlineOf(notice: Notice): string {
   if (notice.type === 'sectionEnded') return t(`notices.${notice.reason}`, sectionWordsOf(notice))
+  if (notice.type === 'damaged') return t('notices.damaged')
   return t(REFUSALS[notice.reason])
 }
 

@@ -40,6 +40,7 @@ export const items = {
   unreadable: {
     title: 'An item that cannot be opened',
     subtitle: 'It is damaged, or from a newer version of Tendfold. Try updating the app.',
+    awaitsRepair: 'The copy on this phone is damaged. Tendfold will look for a good one when it next syncs.',
     delete: 'Delete the item that cannot be opened',
     deleteTitle: 'Delete this item without reading it?',
     deleteMessage:

@@ -10,11 +10,6 @@ export function putAccountId(id: string): Statement {
   return { sql: 'INSERT INTO account (id) VALUES (?)', rows: [[id]] }
 }
 
-export async function readBox(database: Database, name: string): Promise<Sealed | undefined> {
-  const [row] = await database.query<{ sealed: string }>('SELECT sealed FROM boxes WHERE name = ?', [name])
-  return row && (JSON.parse(row.sealed) as Sealed)
-}
-
 export function putBox(name: string, sealed: Sealed): Statement {
   return { sql: 'INSERT OR REPLACE INTO boxes (name, sealed) VALUES (?, ?)', rows: [[name, JSON.stringify(sealed)]] }
 }

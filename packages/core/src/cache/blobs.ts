@@ -1,5 +1,6 @@
 import type { BlobAddress } from '@tendfold/api'
 import type { Database, Statement } from '../device'
+import { RECORD_KIND } from './parsing'
 
 /** A blob whose file is on this phone. */
 export interface HeldBlob extends BlobAddress {
@@ -27,6 +28,6 @@ export function dropBlobs(ids: string[]): Statement {
 export function readUnusedBlobs(database: Database): Promise<Pick<HeldBlob, 'id' | 'recordId'>[]> {
   return database.query(`SELECT blobs.id, blobs.record_id AS recordId FROM blobs
     LEFT JOIN records ON records.zone_id = blobs.zone_id AND records.id = blobs.record_id
-    WHERE (records.id IS NULL OR json_extract(records.record, '$.kind') = 'deleted')
+    WHERE (records.id IS NULL OR ${RECORD_KIND} = 'deleted')
       AND NOT EXISTS (SELECT 1 FROM deleted WHERE zone_id = blobs.zone_id AND id = blobs.record_id)`)
 }

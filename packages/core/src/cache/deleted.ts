@@ -1,5 +1,6 @@
 import type { LiveRecord, WireRecord } from '@tendfold/api'
 import type { Database, SqlValue, Statement } from '../device'
+import { parseRecord, RECORD_KIND, type RecordPlace } from './parsing'
 
 /** The last version of a deleted record, which the owner's phone keeps for a while. It is still ciphertext. */
 export interface DeletedRecord {
@@ -11,19 +12,22 @@ export interface DeletedRecord {
   deletedAt: number
 }
 
-type DeletedRow = Pick<DeletedRecord, 'rootId' | 'deletedAt'> & { record: string; confirmed: string | null }
+type DeletedRow = RecordPlace &
+  Pick<DeletedRecord, 'rootId' | 'deletedAt'> & { record: string; confirmed: string | null }
 
 const COLUMNS = '(zone_id, id, parent_id, record, confirmed, root_id, deleted_at)'
 const IN_LIST = 'IN (SELECT value FROM json_each(?))'
 const QUEUED_DELETIONS = `records INDEXED BY records_unsent
-  WHERE state <> 'synced' AND state = 'queued' AND json_extract(record, '$.kind') = 'deleted'`
+  WHERE state <> 'synced' AND state = 'queued' AND ${RECORD_KIND} = 'deleted'`
 
 async function select(database: Database, where: string, params: SqlValue[]): Promise<DeletedRecord[]> {
-  const sql = `SELECT record, confirmed, root_id AS rootId, deleted_at AS deletedAt FROM deleted WHERE ${where}`
+  const sql = `SELECT id, parent_id AS parentId, record, confirmed, root_id AS rootId, deleted_at AS deletedAt
+    FROM deleted WHERE ${where}`
   return (await database.query<DeletedRow>(sql, params)).map((row) => ({
-    ...row,
-    record: JSON.parse(row.record) as LiveRecord,
-    confirmed: row.confirmed === null ? null : (JSON.parse(row.confirmed) as WireRecord),
+    rootId: row.rootId,
+    deletedAt: row.deletedAt,
+    record: parseRecord(row.record, row) as LiveRecord,
+    confirmed: row.confirmed === null ? null : parseRecord(row.confirmed, row),
   }))
 }
 
@@ -51,12 +55,12 @@ export function readDeletedBy(database: Database, instant: number): Promise<{ se
 export function copyToDeleted(sectionId: string, ids: string[], level: 'items' | 'children', now: number): Statement {
   const sql = `WITH RECURSIVE family (id, root_id) AS (
       SELECT id, id FROM records WHERE zone_id = ? AND id ${IN_LIST}
-        AND parent_id ${level === 'items' ? 'IS' : 'IS NOT'} NULL AND json_extract(record, '$.kind') <> 'deleted'
+        AND parent_id ${level === 'items' ? 'IS' : 'IS NOT'} NULL AND ${RECORD_KIND} <> 'deleted'
       UNION SELECT child.id, root_id FROM family
         CROSS JOIN records child ON child.zone_id = ? AND child.parent_id = family.id
     ) INSERT OR IGNORE INTO deleted ${COLUMNS}
     SELECT zone_id, records.id, parent_id, record, confirmed, root_id, ? FROM family
-      CROSS JOIN records ON zone_id = ? AND records.id = family.id WHERE json_extract(record, '$.kind') <> 'deleted'`
+      CROSS JOIN records ON zone_id = ? AND records.id = family.id WHERE ${RECORD_KIND} <> 'deleted'`
   return { sql, rows: ids.length > 0 ? [[sectionId, JSON.stringify(ids), sectionId, now, sectionId]] : [] }
 }
 

@@ -1,6 +1,7 @@
 import type { WireRecord } from '@tendfold/api'
 import type { Database, SqlValue, Statement } from '../device'
 import { inBatches } from '../pacing'
+import { parseRecord, RECORD_KIND, type RecordPlace } from './parsing'
 
 /**
  * The edit queue is the records that are not `synced`: `queued` ones were changed here, and `replay` ones were once on
@@ -15,7 +16,7 @@ export interface CachedRecord {
   confirmed: WireRecord | null
 }
 
-interface RecordRow {
+interface RecordRow extends RecordPlace {
   record: string
   state: RecordState
   confirmed: string | null
@@ -23,19 +24,19 @@ interface RecordRow {
 
 /** Each statement is a call into native code, which costs more than the row that it stores. */
 const INSERTED_AT_ONCE = 100
-const SELECT = 'SELECT record, state, confirmed FROM records'
+const SELECT = 'SELECT id, parent_id AS parentId, record, state, confirmed FROM records'
 
 const QUEUE_PARTS = {
   all: '',
-  conflictCopies: "AND parent_id IS NOT NULL AND json_extract(record, '$.kind') = 'conflict'",
+  conflictCopies: `AND parent_id IS NOT NULL AND ${RECORD_KIND} = 'conflict'`,
 }
 export type QueuePart = keyof typeof QUEUE_PARTS
 
 async function select(database: Database, sql: string, params: SqlValue[]): Promise<CachedRecord[]> {
   return (await database.query<RecordRow>(sql, params)).map((row) => ({
-    record: JSON.parse(row.record) as WireRecord,
+    record: parseRecord(row.record, row),
     state: row.state,
-    confirmed: row.confirmed === null ? null : (JSON.parse(row.confirmed) as WireRecord),
+    confirmed: row.confirmed === null ? null : parseRecord(row.confirmed, row),
   }))
 }
 

@@ -31,6 +31,26 @@ const MIGRATIONS = [
     'CREATE INDEX records_unindexed ON records (zone_id, id) WHERE is_indexed = 0',
     "DELETE FROM boxes WHERE name = 'feature/headStart'",
   ],
+  [
+    'CREATE TABLE spares (part TEXT NOT NULL, key TEXT NOT NULL, copy TEXT NOT NULL, PRIMARY KEY (part, key))',
+    `INSERT OR REPLACE INTO spares SELECT 'account', '', id FROM account
+      UNION ALL SELECT 'box', name, sealed FROM boxes WHERE name NOT LIKE 'index/%'
+      UNION ALL SELECT 'access', id, access FROM zones
+      UNION ALL SELECT 'cover', id, record FROM records WHERE (zone_id, id) IN (SELECT id, id FROM zones)`,
+    `CREATE TRIGGER spare_account AFTER INSERT ON account
+      BEGIN INSERT OR REPLACE INTO spares VALUES ('account', '', new.id); END`,
+    `CREATE TRIGGER spare_box AFTER INSERT ON boxes WHEN new.name NOT LIKE 'index/%'
+      BEGIN INSERT OR REPLACE INTO spares VALUES ('box', new.name, new.sealed); END`,
+    `CREATE TRIGGER spare_access AFTER INSERT ON zones
+      BEGIN INSERT OR REPLACE INTO spares VALUES ('access', new.id, new.access); END`,
+    `CREATE TRIGGER spare_cover AFTER INSERT ON records WHEN new.id = new.zone_id
+      BEGIN INSERT OR REPLACE INTO spares VALUES ('cover', new.id, new.record); END`,
+    "CREATE TRIGGER drop_spare_account AFTER DELETE ON account BEGIN DELETE FROM spares WHERE part = 'account'; END",
+    `CREATE TRIGGER drop_spare_box AFTER DELETE ON boxes
+      BEGIN DELETE FROM spares WHERE part = 'box' AND key = old.name; END`,
+    `CREATE TRIGGER drop_spare_section AFTER DELETE ON zones
+      BEGIN DELETE FROM spares WHERE part IN ('access', 'cover') AND key = old.id; END`,
+  ],
 ]
 
 function once(sql: string): Statement {
@@ -46,7 +66,7 @@ export async function migrateCache(database: Database): Promise<void> {
 }
 
 export function clearCache(): Statement[] {
-  return ['account', 'boxes', 'zones', 'records', 'blobs', 'journal', 'deleted'].map((table) =>
+  return ['account', 'boxes', 'zones', 'records', 'blobs', 'journal', 'deleted', 'spares'].map((table) =>
     once(`DELETE FROM ${table}`)
   )
 }

@@ -2,6 +2,10 @@ import type { Sealed } from '@tendfold/api'
 import { z } from 'zod'
 import type { Database, Statement } from '../device'
 import { indexBoxOf } from './firstPart'
+import { parseJson } from './parsing'
+
+/** The box that lists the damage for which a section has already been downloaded again. */
+export const repairBoxOf = (sectionId: string): string => `repair/${sectionId}`
 
 /** How far this phone has followed a section's history on the server. */
 export interface Position {
@@ -23,11 +27,14 @@ const storedPositionSchema = z.object({
 })
 
 function readPosition(text: string): Position {
-  const { cursor, witness, complete } = storedPositionSchema.parse(JSON.parse(text))
+  const stored = storedPositionSchema.safeParse(parseJson(text)).data
+  // A damaged position has the section read again. It shows as whole meanwhile, unless the text still says otherwise.
+  if (!stored) return { cursor: null, lastWriteCursor: null, complete: !String(text).includes('false') }
+  const { cursor, witness, complete } = stored
   return { cursor, lastWriteCursor: witness, complete }
 }
 
-function positionText({ cursor, lastWriteCursor, complete }: Position): string {
+export function positionText({ cursor, lastWriteCursor, complete }: Position): string {
   return JSON.stringify({ cursor, witness: lastWriteCursor, complete })
 }
 
@@ -41,7 +48,7 @@ export async function readSections(database: Database): Promise<CachedSection[]>
   const rows = await database.query<Record<keyof CachedSection, string>>('SELECT id, access, position FROM zones')
   return rows.map((row) => ({
     id: row.id,
-    access: JSON.parse(row.access) as Sealed,
+    access: parseJson(row.access) as Sealed,
     position: readPosition(row.position),
   }))
 }
@@ -61,7 +68,7 @@ export function dropSection(sectionId: string): Statement[] {
   return [
     { sql: 'DELETE FROM zones WHERE id = ?', rows: [[sectionId]] },
     { sql: 'DELETE FROM records WHERE zone_id = ?', rows: [[sectionId]] },
-    { sql: 'DELETE FROM boxes WHERE name = ?', rows: [[indexBoxOf(sectionId)]] },
+    { sql: 'DELETE FROM boxes WHERE name = ?', rows: [[indexBoxOf(sectionId)], [repairBoxOf(sectionId)]] },
     { sql: 'DELETE FROM deleted WHERE zone_id = ?', rows: [[sectionId]] },
   ]
 }

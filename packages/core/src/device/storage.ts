@@ -32,6 +32,8 @@ export interface Database {
   query<Row>(sql: string, params?: SqlValue[]): Promise<Row[]>
   /** All or nothing, and durable once it resolves. */
   transact(statements: Statement[]): Promise<void>
+  /** Leaves an empty database, however broken this one is. */
+  erase(): Promise<void>
 }
 
 /** Encrypted files by id. A write is whole or absent; removing what is missing is no error. */

@@ -39,6 +39,8 @@ export type Item<Type extends ItemType = ItemType> = {
 /** A record that failed to decrypt or parse, or whose type this version does not know. */
 export interface UnreadableItem extends ItemMeta {
   type: 'unreadable'
+  /** This phone's copy is damaged, and the server's may be good. */
+  awaitsRepair?: boolean
 }
 
 export type Entry = Item | UnreadableItem

@@ -2,7 +2,8 @@ import type { WireRecord } from '@tendfold/api'
 import { z } from 'zod'
 import { indexBoxOf, readDescendants, readRecords, readUnindexedIds } from '../cache'
 import { addDays, daySchema, fromWallMs, type Day } from '../time'
-import { decryptInto, openBox } from './payload'
+import { openBox } from './boxes'
+import { decryptInto } from './payload'
 import type { LocalSection, OpeningPart, Replica } from './replica'
 
 /** A week on the relative's clocks, in any zone. */
@@ -25,7 +26,7 @@ export const firstDayNeeded = ({ services }: Replica): Day => addDays(fromWallMs
 
 /** Null if the section has no index that can be trusted. It is then decrypted whole, which only takes longer. */
 export async function openIndex(replica: Replica, section: LocalSection): Promise<OpeningPart | null> {
-  const index = indexSchema.safeParse(await openBox(replica, indexBoxOf(section.id), () => undefined)).data
+  const index = indexSchema.safeParse(await openBox(replica, indexBoxOf(section.id)).catch(() => undefined)).data
   // One that was made while the clock ran ahead has left out what is now the present.
   if (!index || index.from > firstDayNeeded(replica)) return null
   const unread = new Set([...index.ids, ...(await readUnindexedIds(replica.services.database, section.id))])

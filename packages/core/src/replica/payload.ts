@@ -1,6 +1,6 @@
 import { MAX_RECORD_BYTES, type LiveRecord, type WireRecord } from '@tendfold/api'
 import { z } from 'zod'
-import { readBox, type CachedRecord } from '../cache'
+import { isNewerSealed, type CachedRecord } from '../cache'
 import { contexts, Sealer } from '../crypto'
 import {
   authorshipSchema,
@@ -17,6 +17,7 @@ import {
 } from '../items'
 import { recordBytes } from '../items/recordBytes'
 import { VaultError } from '../errors'
+import { DAMAGED, openUnlessDamaged } from './boxes'
 import type { Replica, LocalSection } from './replica'
 
 const payloadSchema = authorshipSchema.extend({ type: itemTypeSchema, data: z.unknown() })
@@ -107,23 +108,21 @@ export async function openEntry(replica: Replica, section: LocalSection, cached:
   }
 }
 
-export async function decryptInto(
-  replica: Replica,
-  section: LocalSection | undefined,
-  cached: CachedRecord
-): Promise<void> {
-  const entry = section && (await openEntry(replica, section, cached))
-  if (entry) section.entries.put(entry)
+/** Whether the ciphertext is whole. What it holds may still be too new for this version to read. */
+export async function decrypts(replica: Replica, section: LocalSection, record: LiveRecord): Promise<boolean> {
+  if (!section.access.ring.some(({ id }) => id === record.keyId)) return false
+  const sealer = sealerFor(replica, section, record.keyId)
+  return (await openUnlessDamaged(sealer, contextOf(section, record), record.sealed)) !== DAMAGED
 }
 
-/** Undefined if there is no such box. One that does not decrypt rejects, unless `ifDamaged` gives a value for it. */
-export async function openBox(
-  { services, identity }: Pick<Replica, 'services' | 'identity'>,
-  name: string,
-  ifDamaged?: () => unknown
-): Promise<unknown> {
-  const sealed = await readBox(services.database, name)
-  return sealed && identity.wrapper.openJson(contexts.local(name), sealed).catch(ifDamaged)
+/** Shows a record that was read from the cache. */
+export async function decryptInto(replica: Replica, section: LocalSection, cached: CachedRecord): Promise<void> {
+  const { record } = cached
+  const entry = await openEntry(replica, section, cached)
+  if (entry?.type === 'unreadable' && record.kind !== 'deleted' && !isNewerSealed(record.sealed)) {
+    entry.awaitsRepair = !(await decrypts(replica, section, record))
+  }
+  if (entry) section.entries.put(entry)
 }
 
 /** Decrypts a version that is not the current one. Undefined for a deletion, and for what cannot be read. */

@@ -20,6 +20,8 @@ const noticeDetailsSchema = z.discriminatedUnion('type', [
     /** What the item belonged to, which may be gone by the time that the notice is read. */
     parent: itemSchema.optional(),
   }),
+  /** An unsent change was damaged on this phone. `before` is the version that it was made from, if there was one. */
+  z.object({ type: z.literal('damaged'), before: itemSchema.optional() }),
   z.object({
     type: z.literal('sectionEnded'),
     reason: z.enum(['removed', 'deleted']),

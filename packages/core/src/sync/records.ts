@@ -6,6 +6,7 @@ import type { Backoff } from './backoff'
 import { PortionTooLarge, type Portions } from './portions'
 import { pull } from './pull'
 import { push } from './push'
+import { repairSection } from './repair'
 import { giveUpReplay, startReplay } from './replay'
 import { syncSections } from './sections'
 
@@ -46,6 +47,7 @@ async function exchange(
   hasUnsent: boolean,
   { portions, backoff }: Pace
 ): Promise<void> {
+  await repairSection(replica, section, hasUnsent)
   const { cursor, lastWriteCursor } = section.position
   // Reading and writing back off apart, so that a queue which the server refuses does not keep others' changes away.
   const paced = (direction: 'read' | 'write', step: typeof pull): Promise<void> => {

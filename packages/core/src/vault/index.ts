@@ -1,4 +1,5 @@
 // The app reaches the floors below through this file, so it also hands on the types that a vault's calls take and give.
+export { isBrokenCache } from '../cache'
 export type { VaultServices } from '../device'
 export * from '../errors'
 export { change, type AgreedId, type Attach, type Change, type Edit, type NewFile, type Put } from '../items'

@@ -1,9 +1,10 @@
-import { migrateCache, readAccountId } from '../cache'
+import { isBrokenCache, mendFromSpare, migrateCache, readAccountId, readCopies } from '../cache'
 import { identityOf, parseRecoveryCode, ROOT_SECRET_BYTES } from '../crypto'
 import { openReplica } from '../replica'
 import { assignCache } from './assignCache'
 import { createVault } from './createVault'
 import { VaultError } from '../errors'
+import { discardBrokenCache, takeInSalvage } from './rebuildCache'
 import { forgetEverything, keepRootSecret, readRootSecret, settleIncomingSecret } from './rootSecret'
 import type { Opening, Vault } from './vault'
 import type { VaultServices } from '../device'
@@ -20,9 +21,18 @@ async function begin(services: VaultServices, kept: Uint8Array | null = null): P
   return open(services, secret)
 }
 
-/** Opens what this phone holds, or starts an account if it holds nothing. It needs no network. */
-export async function openVault(services: VaultServices): Promise<Opening> {
+/** A damaged account id would make the cache look like someone else's. The secret tells which copy of it is right. */
+async function mendAccountId(services: VaultServices): Promise<void> {
+  const { spare } = await readCopies(services.database, 'account', '')
+  const secret = spare !== null && (await readRootSecret(services))
+  if (secret && identityOf(services.cipher, secret).accountId === spare)
+    await mendFromSpare(services.database, 'account', '')
+}
+
+async function openCache(services: VaultServices): Promise<Opening> {
   await migrateCache(services.database)
+  if ((await readAccountId(services.database)) === undefined) await takeInSalvage(services)
+  await mendAccountId(services)
   const accountId = await readAccountId(services.database)
   const opensCache = (candidate: Uint8Array): boolean => identityOf(services.cipher, candidate).accountId === accountId
   await settleIncomingSecret(services, opensCache)
@@ -48,5 +58,15 @@ export async function openVault(services: VaultServices): Promise<Opening> {
       await forgetEverything(services, accountId)
       return begin(services)
     },
+  }
+}
+
+/** Opens what this phone holds, or starts an account if it holds nothing. It needs no network. */
+export async function openVault(services: VaultServices): Promise<Opening> {
+  try {
+    return await openCache(services)
+  } catch (error) {
+    if (!isBrokenCache(error)) throw error
+    return { status: 'damaged', discard: () => discardBrokenCache(services) }
   }
 }
