@@ -1,7 +1,7 @@
 import { showChangeAlert } from '@tendfold/core/alerts'
 import { watchCalendar, type CalendarWatch } from '@tendfold/core/watch'
 import { removeForgottenCopies } from '@tendfold/core/deviceCopy'
-import { openVault, type Vault } from '@tendfold/core/vault'
+import { hasBrokenPages, discardBrokenCache, openVault, type Vault } from '@tendfold/core/vault'
 import { create } from 'zustand'
 import type { Services } from '../device/services'
 import { t } from '../i18n'
@@ -49,6 +49,13 @@ async function replaceSession(services: Services, { vault, calendar }: Session):
   if (isNewAccount) toast(t('account.erase.done'))
 }
 
+/** Someone who has declined the offer can go on using what still opens. The next launch offers it again. */
+let wasRebuildOffered = false
+
+function offerRebuild(services: Services): void {
+  enter({ phase: 'damaged', rebuild: () => discardBrokenCache(services).then(() => openSession(services)) })
+}
+
 function startSession(services: Services, vault: Vault): void {
   const calendar = watchCalendar({ ...services, vault, words: calendarWords })
 
@@ -66,6 +73,19 @@ function startSession(services: Services, vault: Vault): void {
     stopFollowing()
     void replaceSession(services, { vault, calendar })
   })
+  // Launch reads little of the cache, so most breaks in its file show only when a section is decrypted or synced.
+  vault.store.subscribe(async ({ syncProblem }, before) => {
+    const hasStorageFailed = syncProblem === 'device' && before.syncProblem !== 'device'
+    if (!hasStorageFailed || wasRebuildOffered || services.lifecycle.current() === 'background') return
+    if (!(await hasBrokenPages(services.database)) || wasRebuildOffered) return
+    wasRebuildOffered = true
+    stopWatching()
+    stopFollowing()
+    enter({ phase: 'opening' })
+    closeSheets()
+    await Promise.allSettled([calendar.stop(), vault.pause()])
+    offerRebuild(services)
+  })
   // If it fails, the next launch tries again.
   removeForgottenCopies(services, vault.accountId).catch(() => undefined)
 
@@ -79,9 +99,7 @@ export async function openSession(services: Services): Promise<void> {
     setRegion(services.region())
     const opening = await openVault(services)
     if (opening.status === 'ready') return startSession(services, opening.vault)
-    if (opening.status === 'damaged') {
-      return enter({ phase: 'damaged', rebuild: () => opening.discard().then(() => openSession(services)) })
-    }
+    if (opening.status === 'damaged') return offerRebuild(services)
     const recovery: Recovery = {
       recover: async (code) => startSession(services, await opening.recover(code)),
       startOver: async () => startSession(services, await opening.startOver()),

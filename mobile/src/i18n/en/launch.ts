@@ -4,7 +4,7 @@ export const launch = {
     'Your information has not been changed. Unlock your phone, check that it has free space, and try again.',
   damagedTitle: 'The copy on this phone is damaged',
   damagedMessage:
-    'Tendfold can download everything again. First it saves what it can of the changes that you had not sent, so check your latest ones afterwards. Earlier versions of items will be lost. Nobody else is affected.',
+    'Tendfold can download everything again, which needs a connection. First it saves what it can of the changes that you had not sent, so check your latest ones afterwards. Earlier versions of items will be lost. Nobody else is affected.',
   downloadAgain: 'Download everything again',
   recoveryTitle: 'Enter your recovery code',
   recoveryMessage:

@@ -13,6 +13,7 @@ import type { ScreenProps } from '../../navigation/routes'
 const SHOWN_AT_ONCE = 20
 
 function isOnlyCopy(notice: Notice): boolean {
+  if (notice.type === 'damaged') return false
   return notice.type === 'refused' ? notice.reason !== 'deletedHere' : !!notice.unsent?.length
 }
 

@@ -29,6 +29,12 @@ export function isBrokenCache(error: unknown): boolean {
   return /disk image is malformed|malformed database schema|not a database|no such (table|column)/.test(String(error))
 }
 
+/** Reads the whole file, so call it only after the storage has failed. It never rejects. */
+export function hasBrokenPages(database: Database): Promise<boolean> {
+  const verdicts = database.query<{ quick_check: string }>('PRAGMA quick_check(1)')
+  return verdicts.then((rows) => rows.some((row) => row.quick_check !== 'ok'), isBrokenCache)
+}
+
 /** Reads row by row, so that a broken page costs only the rows on it. Any other failure rejects. */
 export async function readSalvage(database: Database): Promise<Salvage> {
   const readIfAble = (sql: string, params?: SqlValue[]): Promise<Record<string, SqlValue>[]> =>

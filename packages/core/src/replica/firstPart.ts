@@ -26,7 +26,7 @@ export const firstDayNeeded = ({ services }: Replica): Day => addDays(fromWallMs
 
 /** Null if the section has no index that can be trusted. It is then decrypted whole, which only takes longer. */
 export async function openIndex(replica: Replica, section: LocalSection): Promise<OpeningPart | null> {
-  const index = indexSchema.safeParse(await openBox(replica, indexBoxOf(section.id)).catch(() => undefined)).data
+  const index = indexSchema.safeParse(await openBox(replica, indexBoxOf(section.id))).data
   // One that was made while the clock ran ahead has left out what is now the present.
   if (!index || index.from > firstDayNeeded(replica)) return null
   const unread = new Set([...index.ids, ...(await readUnindexedIds(replica.services.database, section.id))])

@@ -4,7 +4,7 @@ import { openReplica } from '../replica'
 import { assignCache } from './assignCache'
 import { createVault } from './createVault'
 import { VaultError } from '../errors'
-import { discardBrokenCache, takeInSalvage } from './rebuildCache'
+import { takeInSalvage } from './rebuildCache'
 import { forgetEverything, keepRootSecret, readRootSecret, settleIncomingSecret } from './rootSecret'
 import type { Opening, Vault } from './vault'
 import type { VaultServices } from '../device'
@@ -67,6 +67,6 @@ export async function openVault(services: VaultServices): Promise<Opening> {
     return await openCache(services)
   } catch (error) {
     if (!isBrokenCache(error)) throw error
-    return { status: 'damaged', discard: () => discardBrokenCache(services) }
+    return { status: 'damaged' }
   }
 }

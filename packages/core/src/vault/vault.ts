@@ -60,7 +60,7 @@ export interface Vault {
 
 export type Opening =
   | { status: 'ready'; vault: Vault }
-  /** The cache's file is broken. `discard` saves what it can and erases the rest; then open the vault again. */
-  | { status: 'damaged'; discard(): Promise<void> }
+  /** The cache's file is broken. After `discardBrokenCache`, the vault opens again. */
+  | { status: 'damaged' }
   /** The phone holds data but not its key. `recover` rejects with `mistypedCode` or `wrongCode`. */
   | { status: 'needsRecovery'; recover(code: string): Promise<Vault>; startOver(): Promise<Vault> }

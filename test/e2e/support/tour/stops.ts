@@ -3,6 +3,7 @@ import { calendar, event, local } from '../../../../packages/core/src/ics/__test
 import { showRecoveryCode } from '../account'
 import { attach, openInApp, textFile } from '../attachments'
 import { pickContact, saveAndCall } from '../contacts'
+import { breakCache } from '../damage'
 import { chooseRepeat, openNewItem, saveItem } from '../items'
 import { continueUnlocked, lockAndCancel, removePasscode, setLock, tryLockWithoutPasscode } from '../lock'
 import { exportWith } from '../export'
@@ -127,6 +128,7 @@ export const EMPTY_TOUR: Stop[] = [
       ['empty Care Tasks', tap('tab', 'Tasks'), ['new task', /^Add an? /]],
       ['empty Document Vault', tap('tab', /Papers|Document/), ['new document', /^Add an? /]]]],
   ['recovery', (phone) => phone.loseSecureStore(), ['start over', 'Start over']],
+  ['damaged cache', breakCache],
 ]
 
 /** From the sample family's home screen. */
