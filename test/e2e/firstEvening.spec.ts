@@ -86,7 +86,7 @@ test(`9 contacts, 11 medications and 3 people take at most ${MOST_TAPS} taps`, a
     }
     await expect(row(page, name).first()).toBeVisible()
   }
-  expect(await phone.sentMessages()).toHaveLength(3)
+  await expect.poll(() => phone.sentMessages()).toHaveLength(3)
 
   // The browser shows none of these: allowing contacts, choosing the file, and an app, a person and Send for each message.
   const inSystemScreens = 1 + 1 + 3 * 3

@@ -25,6 +25,7 @@ test('one message invites Sam to three sections, and the hub’s Share removes h
   await expect(row(page, 'Sam')).toContainText(
     /Directory · View only\s+Medical Log · View only\s+Calendar · Can edit.*Invited/
   )
+  await expect.poll(() => phone.sentMessages()).toHaveLength(1)
   const messages = await phone.sentMessages()
   expect(messages).toEqual([expect.stringContaining('Ruth’s Directory, Medical Log and Calendar')])
 

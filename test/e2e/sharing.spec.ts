@@ -23,6 +23,7 @@ async function inviteSam(phone: Phone, choices: Record<string, string> = {}) {
 
 async function sentMessage(phone: Phone) {
   await expect(row(phone.page, 'Sam')).toContainText('Invited')
+  await expect.poll(() => phone.sentMessages()).not.toEqual([])
   return (await phone.sentMessages()).at(-1)!
 }
 
