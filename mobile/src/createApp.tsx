@@ -1,6 +1,5 @@
 import type { ComponentType, ReactElement } from 'react'
 import { App } from './App'
-import { resumeClipboardExpiry } from './components/items/expiringCopy'
 import type { Services } from './device/services'
 import { LockContext } from './hooks/useLock'
 import { ServicesContext } from './hooks/useServices'
@@ -11,7 +10,6 @@ import { catchUp, openSession } from './stores/sessionStore'
 export function createApp(device: Services): ComponentType {
   const { lock, services } = startLock(device)
   void openSession(services)
-  void resumeClipboardExpiry(services)
   services.lifecycle.runInBackground(() => catchUp(services))
   return function Tendfold(): ReactElement {
     return (

@@ -78,7 +78,7 @@ test('the panel shows the device calendar, the clipboard and what was opened', a
   const phone = await openPhone('anna', DESKTOP)
   const panel = panelOf(phone)
   await phone.withServices(async ({ clipboard, outside }) => {
-    await clipboard.write('4417 1234')
+    await clipboard.copySecret('4417 1234', 600_000)
     await outside.openUrl('tel:5550100142')
   })
   await expect(panel.getByRole('region', { name: 'Outside the app' })).toContainText(/4417 1234.*tel:5550100142/)

@@ -73,6 +73,14 @@ test('a secret is masked until revealed, masks again on leaving, and is never fo
   await phone.advanceClock(60_000)
   await expect.poll(() => phone.clipboard()).toBe('')
 
+  await button(page, 'Copy: Password').click()
+  await expect.poll(() => phone.clipboard()).toBe(' Tulip 42 ')
+  await phone.sendToBackground()
+  await phone.copyInAnotherApp('12 Elm Street')
+  await phone.advanceClock(120_000)
+  await phone.bringToForeground()
+  expect(await phone.clipboard()).toBe('12 Elm Street')
+
   await button(page, 'Back').click()
   await page.getByRole('searchbox').fill('tulip')
   await expect(heading(page, 'No accounts or bills match')).toBeVisible()

@@ -72,7 +72,9 @@ it('counts only the chosen files against the limit, and names the others', async
 it.each([
   ['harbor42', 'harbor42', {}],
   ['cafe\u0301 noir', 'caf\u00e9 noir', {}],
-  ['harbor42x', 'harbor42x ', { repeated: 'different' }],
+  [' harbor42x', 'harbor42x ', {}],
+  ['harbor 42x', 'harbor42x', { repeated: 'different' }],
+  ['harbor4 ', 'harbor4 ', { password: 'tooShort' }],
   ['cafe\u0301123', 'cafe\u0301123', { password: 'tooShort' }],
   ['é'.repeat(64), 'é'.repeat(64), { password: 'tooLong' }],
   ['harbor4²', 'harbor4²', { password: 'unusual' }],

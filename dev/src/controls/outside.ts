@@ -11,6 +11,7 @@ function handOver(name: string, dataUrl: string): string {
 
 export const outsideControls = {
   clipboard: (): string => clipboardState.getState().text,
+  copyInAnotherApp: (text: string): void => clipboardState.setState({ text, expiresAt: null }),
   opened: (): Opened[] => outsideState.getState().opened,
   handOver,
   openFile: (name: string, dataUrl: string): void => sharingControls.openLink(handOver(name, dataUrl)),

@@ -86,8 +86,8 @@ export interface Links {
 }
 
 export interface Clipboard {
-  write(text: string): Promise<void>
-  clear(): Promise<void>
+  /** Copies text marked as sensitive, for this phone only. The phone clears it in time, even if the app is closed. */
+  copySecret(text: string, lifetimeMs: number): Promise<void>
 }
 
 /** Face ID, a fingerprint or the passcode. */

@@ -1,10 +1,9 @@
 export function defineClipboard(bridge) {
-  const clipboard = { text: '' }
+  const clipboard = { text: '', lifetimeMs: 0 }
 
-  bridge.define('ExpoClipboard', {
-    setStringAsync(text) {
-      clipboard.text = text
-      return true
+  bridge.define('SecretClipboard', {
+    copyAsync(text, lifetimeMs) {
+      Object.assign(clipboard, { text, lifetimeMs })
     },
   })
 

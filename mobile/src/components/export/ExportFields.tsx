@@ -1,15 +1,12 @@
-import { MIN_PASSWORD_CHARACTERS } from '@tendfold/core/export'
 import { SECTION_KINDS, type SectionKind } from '@tendfold/core/items'
 import type { Relative } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { t } from '../../i18n'
-import { Labelled, TextField, useFormField } from '../form'
-import { AS_TYPED } from '../items/keyboards'
+import { Labelled, useFormField } from '../form'
 import { Group } from '../ui'
 import { FileChoices } from './FileChoices'
 import { TickRow, toggled } from './TickRow'
-
-const PASSWORD_INPUT = { ...AS_TYPED, secureTextEntry: true, autoComplete: 'off' } as const
+import { PasswordFields } from './PasswordFields'
 
 const SECRET_FIELDS = ['accountNumber', 'username', 'password'] as const
 
@@ -33,7 +30,6 @@ export function ExportFields({ relative }: { relative: Relative }): ReactElement
   const { value: chosen, setValue, error, anchor } = useFormField<SectionKind[]>('sections')
   const withFiles = useFormField<boolean>('withFiles')
   const notesHint = relative.notes && chosen.length === SECTION_KINDS.length ? t('exporting.notesGoIn') : undefined
-  const hint = t('exporting.passwordHint', { least: MIN_PASSWORD_CHARACTERS })
   return (
     <>
       <Labelled ref={anchor} label={t('exporting.sections')} hint={notesHint} error={error}>
@@ -53,8 +49,7 @@ export function ExportFields({ relative }: { relative: Relative }): ReactElement
         <TickRow title={t('exporting.withFiles')} checked={withFiles.value} onChange={withFiles.setValue} />
       </Group>
       {withFiles.value && <FileChoices relative={relative} sections={chosen} />}
-      <TextField name="password" label={t('exporting.password')} hint={hint} {...PASSWORD_INPUT} />
-      <TextField name="repeated" label={t('exporting.repeated')} {...PASSWORD_INPUT} />
+      <PasswordFields />
     </>
   )
 }

@@ -13,6 +13,7 @@ import { choiceWords, fieldWords } from './fieldWords'
 import { AS_TYPED, KEYBOARDS } from './keyboards'
 import { NumbersField } from './NumbersField'
 import { SecretButtons } from './SecretButtons'
+import { Spelling } from './Spelling'
 import { TimesField } from './times/TimesField'
 import { useDoseDay } from './useDoseDay'
 import { useSecret } from './useSecret'
@@ -36,10 +37,13 @@ function SecretField(props: FieldProps): ReactElement {
       {...AS_TYPED}
       ref={input}
       onFocus={revealOrLeave}
+      isCode
       secureTextEntry={!secret.revealed}
       importantForAutofill="no"
-      after={<SecretButtons label={props.label} secret={secret} empty={value === ''} />}
-    />
+      after={<SecretButtons label={props.label} secret={secret} canCopy={value !== ''} />}
+    >
+      {secret.revealed && <Spelling secret={value} />}
+    </TextField>
   )
 }
 

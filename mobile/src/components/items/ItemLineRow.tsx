@@ -7,6 +7,7 @@ import { LinkedText } from '../links/LinkedText'
 import { Text } from '../ui'
 import type { ItemLine } from './describe'
 import { SecretButtons } from './SecretButtons'
+import { Spelling } from './Spelling'
 import { useSecret } from './useSecret'
 
 /** The mask has a fixed length, so that it does not give away the secret's. */
@@ -29,9 +30,14 @@ function SecretRow({ line: { label, value }, leading }: ItemLineRowProps): React
       <View style={!stacked && styles.words}>
         <Text variant="caption">{label}</Text>
         {/* Not selectable: the system's own Copy would never clear the clipboard. */}
-        <Text variant="title" aria-label={secret.revealed ? undefined : t('items.secret.hidden')}>
+        <Text
+          variant="title"
+          style={secret.revealed && styles.code}
+          aria-label={secret.revealed ? undefined : t('items.secret.hidden')}
+        >
           {secret.revealed ? value : MASK}
         </Text>
+        {secret.revealed && <Spelling secret={value} />}
       </View>
       <SecretButtons label={label} secret={secret} />
     </View>
@@ -67,5 +73,6 @@ const styles = StyleSheet.create({
   beforeButtons: { paddingEnd: space.xs },
   stacked: { flexDirection: 'column', gap: 0 },
   words: { flex: 1 },
+  code: { fontFamily: fonts.code },
   value: { fontFamily: fonts.semibold },
 })

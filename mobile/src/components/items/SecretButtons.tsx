@@ -7,14 +7,14 @@ import type { Secret } from './useSecret'
 interface SecretButtonsProps {
   label: string
   secret: Secret
-  empty?: boolean
+  canCopy?: boolean
 }
 
-export function SecretButtons({ label, secret, empty }: SecretButtonsProps): ReactElement {
+export function SecretButtons({ label, secret, canCopy = true }: SecretButtonsProps): ReactElement {
   const { revealed, toggle, copy } = secret
   return (
     <View style={styles.buttons}>
-      {!empty && <IconButton icon="copy" label={t('items.secret.copy', { label })} onPress={copy} />}
+      {canCopy && <IconButton icon="copy" label={t('items.secret.copy', { label })} onPress={copy} />}
       <IconButton
         icon={revealed ? 'eye-off' : 'eye'}
         label={t(revealed ? 'items.secret.hide' : 'items.secret.show', { label })}

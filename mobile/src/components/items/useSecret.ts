@@ -1,10 +1,10 @@
 import { NavigationContext } from '@react-navigation/native'
+import { MINUTE_MS } from '@tendfold/core/time'
 import { use, useEffect, useState } from 'react'
 import { useLock } from '../../hooks/useLock'
 import { useServices } from '../../hooks/useServices'
 import { t } from '../../i18n'
 import { attempt, toast } from '../overlays'
-import { copyForAMinute } from './expiringCopy'
 
 export interface Secret {
   revealed: boolean
@@ -19,7 +19,7 @@ export interface Secret {
  * secret with a stricter rule. It masks again when the user leaves the screen or the app.
  */
 export function useSecret(value: string, mayReveal?: () => Promise<boolean>): Secret {
-  const services = useServices()
+  const { clipboard } = useServices()
   const { store, admit } = useLock()
   // Absent in a sheet, which masks by closing.
   const navigation = use(NavigationContext)
@@ -47,7 +47,7 @@ export function useSecret(value: string, mayReveal?: () => Promise<boolean>): Se
     },
     async copy() {
       if (!(await admit(t('lock.reasons.copy')))) return
-      if (await attempt(copyForAMinute(services, value))) toast(t('items.secret.copied'))
+      if (await attempt(clipboard.copySecret(value, MINUTE_MS))) toast(t('items.secret.copied'))
     },
   }
 }

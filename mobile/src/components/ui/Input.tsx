@@ -28,12 +28,14 @@ export interface InputProps extends Omit<TextInputProps, 'style'> {
   invalid?: boolean
   /** Room for a page of writing, with `multiline`. */
   tall?: boolean
+  /** For what is read character by character. */
+  isCode?: boolean
   icon?: IconName
   after?: ReactNode
   ref?: Ref<TextInput>
 }
 
-export function Input({ invalid, tall, icon, after, onFocus, onBlur, ...props }: InputProps): ReactElement {
+export function Input({ invalid, tall, isCode, icon, after, onFocus, onBlur, ...props }: InputProps): ReactElement {
   const styles = useStyles()
   const [focused, setFocused] = useState(false)
   return (
@@ -56,7 +58,7 @@ export function Input({ invalid, tall, icon, after, onFocus, onBlur, ...props }:
           setFocused(false)
           onBlur?.(event)
         }}
-        style={[styles.input, props.multiline && styles.multiline, tall && styles.tall]}
+        style={[styles.input, props.multiline && styles.multiline, tall && styles.tall, isCode && styles.code]}
       />
       {after}
     </InputFrame>
@@ -114,5 +116,6 @@ const useStyles = themedStyles((colors) => ({
     outlineWidth: 0,
   },
   multiline: { minHeight: 112, textAlignVertical: 'top' },
+  code: { fontFamily: fonts.code },
   tall: { minHeight: 220 },
 }))

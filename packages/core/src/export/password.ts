@@ -9,8 +9,11 @@ export interface PasswordProblems {
   repeated?: 'different'
 }
 
-/** "é" can be typed as one character, or as "e" and an accent. PDF readers expect the single character. */
-export const normalizePassword = (password: string): string => password.normalize('NFC')
+/**
+ * A keyboard may add a space that nobody sees or passes on, so spaces at either end do not count.
+ * "é" can be typed as one character, or as "e" and an accent. PDF readers expect the single character.
+ */
+export const normalizePassword = (password: string): string => password.trim().normalize('NFC')
 
 function problemOf(password: string): PasswordProblems['password'] {
   if ([...password].length < MIN_PASSWORD_CHARACTERS) return 'tooShort'
