@@ -1,7 +1,7 @@
 import { expect, test } from './support'
 import { breakCache, damageAndReload } from './support/damage'
-import { addItem, editItem, startInSection } from './support/items'
-import { button, mentioning, row } from './support/screen'
+import { addItem, editItem } from './support/items'
+import { button, mentioning, row, startInSection } from './support/screen'
 
 test('a broken cache is downloaded again, and a damaged edit is told of', async ({ phone }) => {
   const { page } = phone

@@ -1,10 +1,10 @@
-import { openDatabaseAsync } from 'expo-sqlite'
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite'
 import { setImmediate as nextTurn } from 'node:timers/promises'
 import initSqlJs from 'sql.js'
 import { expect, it, vi } from 'vitest'
 import { createDatabase } from '../database'
 
-vi.mock('expo-sqlite', () => ({ openDatabaseAsync: vi.fn(openSharedConnection) }))
+vi.mock('expo-sqlite', () => ({ openDatabaseAsync: vi.fn(openSharedConnection), deleteDatabaseAsync: vi.fn() }))
 
 /** As on a phone, every call yields, and whatever runs during a transaction becomes part of it. */
 async function openSharedConnection() {
@@ -45,5 +45,16 @@ it('tries again after the file could not be opened', async () => {
   openDatabaseAsync.mockRejectedValueOnce(new Error('Disk full'))
   const database = createDatabase()
   await expect(database.query('SELECT 1')).rejects.toThrow('Disk full')
+  expect(await database.query('SELECT 1')).toEqual([1])
+})
+
+it('closes a file that is not a database before deleting it, and then opens a new one', async () => {
+  const refuse = () => Promise.reject(new Error('file is not a database'))
+  const closeAsync = vi.fn()
+  openDatabaseAsync.mockResolvedValueOnce({ execAsync: refuse, getAllAsync: refuse, closeAsync })
+  const database = createDatabase()
+  await expect(database.query('SELECT 1')).rejects.toThrow('not a database')
+  await database.erase()
+  expect(deleteDatabaseAsync).toHaveBeenCalledAfter(closeAsync)
   expect(await database.query('SELECT 1')).toEqual([1])
 })
