@@ -26,7 +26,7 @@ export function sharingOf(section: Section, standingOf: StandingOf): { icon: Ico
   const { role, participants, removing, stalledSince } = section
   if (stalledSince !== undefined) return { icon: 'cloud-off', label: t('sharing.notUpdating') }
   if (role !== 'owner') return { icon: ROLE_ICONS[role], label: t(`roles.${role}`) }
-  if (removing) return { icon: 'user-x', label: t('sharing.removing') }
+  if (removing) return { icon: 'user-x', label: t('sharing.endingShare') }
   const count = countPeople(section)
   if (count > 0) return { icon: 'users', label: t('hub.people', { count }) }
   if (possibleReaders(participants, standingOf).length > 0) return { icon: 'mail', label: t('sharing.invitationOpen') }

@@ -28,6 +28,7 @@ export const sharing = {
   replaceHint: 'You send a new link, and the old one is withdrawn.',
   invitationOpen: 'Invitation open',
   removing: 'Removing…',
+  endingShare: 'Ending a share…',
   removingHint: 'The server has not confirmed yet, so they may still have access. Keep Tendfold open and online.',
   notUpdating: 'Not updating',
   stalled_one: '{{section}} has not updated since {{when}}. Ask its owner to open Tendfold.',
