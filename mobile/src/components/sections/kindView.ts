@@ -60,5 +60,5 @@ export interface KindView<Name extends KindName> {
   /** The fields that "Put this back" sets otherwise than `earlier` has them, and a sentence that says why. */
   keptOnPutBack?(earlier: Item<Name>, present: Item<Name>): { fields: object; remark: string } | undefined
   /** What else the owner should know before deleting it. */
-  deleteWarning?(item: Item<Name>, relative: Relative, vault: Vault): Promise<string[]>
+  deleteWarning?(item: Item<Name>, relative: Relative, vault: Vault, now: WallClock): Promise<string[]>
 }

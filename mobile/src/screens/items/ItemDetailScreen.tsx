@@ -45,7 +45,7 @@ export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>): ReactEle
   } = viewOf(item.type)
   const shown = { item, open, now: wallClockAt(minute, open.relative.timeZone) }
   const remove = async (): Promise<void> =>
-    deleteItem(item, navigation.goBack, await deleteWarning?.(item, open.relative, vault))
+    deleteItem(item, navigation.goBack, await deleteWarning?.(item, open.relative, vault, shown.now))
   const edit = (): void =>
     openForm ? openForm(navigation, item) : navigation.navigate('ItemEdit', { sectionId, type: item.type, itemId })
   // Beside the item where there is room, so that the versions can be compared.

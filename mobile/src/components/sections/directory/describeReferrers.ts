@@ -1,10 +1,12 @@
 import {
   appointmentTitlesWith,
+  doseDayOf,
   prescribedBy,
   UNLOADED_CONTENT,
   type Item,
   type SectionContent,
 } from '@tendfold/core/items'
+import type { WallClock } from '@tendfold/core/time'
 import type { Relative, Section, Vault } from '@tendfold/core/vault'
 import { t } from '../../../i18n'
 import { wordTitle } from '../../items/describe'
@@ -25,9 +27,11 @@ async function wholeContent(vault: Vault, section: Section | undefined): Promise
 export async function describeReferrers(
   contact: Item<'contact'>,
   { sections }: Relative,
-  vault: Vault
+  vault: Vault,
+  now: WallClock
 ): Promise<string[]> {
-  const medications = prescribedBy(await wholeContent(vault, sections.medical), contact).map((item) => wordTitle(item))
+  const prescribed = prescribedBy(await wholeContent(vault, sections.medical), contact)
+  const medications = prescribed.map((item) => wordTitle(item, doseDayOf(now)))
   const appointments = appointmentTitlesWith(await wholeContent(vault, sections.calendar), contact)
   const sentences: string[] = []
   if (medications.length > 0) sentences.push(t('contacts.inMedications', { titles: listOf(medications) }))
