@@ -65,6 +65,7 @@ const WAYS: Record<string, Step[]> = {
   ManagePlan: ['Settings', /^Manage plan/],
   RecoveryCode: ['Settings', /^Recovery code/],
   Restore: ['Settings', 'I have a recovery code'],
+  ReplaceCode: ['Settings', /^Replace my recovery code/],
   EraseAccount: ['Settings', 'Erase my account'],
 }
 

@@ -12,6 +12,7 @@ import { useDoubleDoseAlert } from '../components/today/useDoubleDoseAlert'
 import { useColors, type Colors } from '../constants/theme'
 import { EraseAccountScreen } from '../screens/account/EraseAccountScreen'
 import { RecoveryCodeScreen } from '../screens/account/RecoveryCodeScreen'
+import { ReplaceCodeScreen } from '../screens/account/ReplaceCodeScreen'
 import { RestoreScreen } from '../screens/account/RestoreScreen'
 import { PreviewScreen } from '../screens/attachments/PreviewScreen'
 import { ScanScreen } from '../screens/attachments/ScanScreen'
@@ -105,6 +106,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="ManagePlan" component={ManagePlanScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
+        <Stack.Screen name="ReplaceCode" component={ReplaceCodeScreen} />
         <Stack.Screen name="Restore" component={RestoreScreen} />
         <Stack.Screen name="EraseAccount" component={EraseAccountScreen} />
         {/* Forms rise like modals but stay in the stack: iOS would draw a true modal over our own sheets. */}

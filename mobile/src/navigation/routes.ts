@@ -80,6 +80,7 @@ export type Routes = {
   /** Once the user has a plan, the Paywall gives way to the screen `next`, or closes if there is no `next`. */
   Paywall: PaidRoute | undefined
   RecoveryCode: undefined
+  ReplaceCode: undefined
   Restore: undefined
   EraseAccount: undefined
 }

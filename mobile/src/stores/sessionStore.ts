@@ -35,7 +35,7 @@ function enter(launch: Launch): void {
 }
 
 /**
- * Runs when the account was erased or replaced by a restored one. It clears what the old one left, and opens a new
+ * Runs when the account was erased, or another took its place. It clears what the old one left, and opens a new
  * session.
  */
 async function replaceSession(services: Services, { vault, calendar }: Session): Promise<void> {
@@ -45,8 +45,9 @@ async function replaceSession(services: Services, { vault, calendar }: Session):
   useOverlayStore.setState({ toast: null })
   await openSession(services)
   const launch = useSessionStore.getState()
-  const isNewAccount = launch.phase === 'ready' && !launch.session.vault.store.getState().settings.restoring
-  if (isNewAccount) toast(t('account.erase.done'))
+  if (launch.phase !== 'ready') return
+  const { restoring, replacement } = launch.session.vault.store.getState().settings
+  if (!restoring && !replacement) toast(t('account.erase.done'))
 }
 
 /** Someone who has declined the offer can go on using what still opens. The next launch offers it again. */

@@ -49,8 +49,8 @@ export const errors = {
   erasedCode: 'The account with that code was erased, so there is nothing to restore.',
   restoreOffline: 'Restoring needs a connection. Go online, then try again.',
   codeUnchecked: 'The server could not check the code just now. Try again in a few minutes.',
-  phoneInUse:
-    'Restoring never overwrites the relatives on a phone. Use a device that has none, or first delete your own here and leave the sections shared with you.',
+  phoneInUse: 'Restoring never overwrites your own relatives. Use a device that has none, or first delete them here.',
+  stillReplacing: 'Your recovery code is still being replaced. Finish that first, from the home screen.',
   eraseUnconfirmed:
     'The server did not confirm, so this phone is unchanged. Try again when you are online. If the request did get through, this phone will clear itself.',
   wrongCode: 'That code belongs to a different account than the information on this phone.',

@@ -1,13 +1,38 @@
+import { layOutSheet } from '@tendfold/core/export'
+import { paperFor } from '@tendfold/core/pdf'
+import { wallClockAt } from '@tendfold/core/time'
 import { useState, type ReactElement } from 'react'
 import { useSecret } from '../../components/items/useSecret'
 import { Page, Screen } from '../../components/layout'
 import { attempt, toast } from '../../components/overlays'
 import { Button, Callout, Card, Text } from '../../components/ui'
 import { useLock } from '../../hooks/useLock'
+import { useServices } from '../../hooks/useServices'
 import { useVault, useVaultState } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import type { ScreenProps } from '../../navigation/routes'
 import { CodeGroups } from './CodeGroups'
+import { codeSheet } from './codeSheet'
+import { useAffectedNames } from './useAffectedNames'
+import { useSubmit } from './useSubmit'
+
+function PrintButton({ code }: { code: string }): ReactElement {
+  const services = useServices()
+  const ownName = useVaultState((state) => state.settings.ownName)
+  const relativeNames = useAffectedNames().owned
+  const { submit, busy, error } = useSubmit(async () => {
+    const today = wallClockAt(services.clock.now(), services.clock.timeZone()).day
+    const sheet = codeSheet({ code, ownName, relativeNames, today })
+    const { html, paper } = layOutSheet(sheet, paperFor(services.region().country))
+    await services.outside.print(html, paper)
+  })
+  return (
+    <>
+      <Button label={t('account.sheet.print')} icon="printer" look="outlined" busy={busy} onPress={submit} />
+      {!!error && <Callout tone="danger" message={error} />}
+    </>
+  )
+}
 
 export function RecoveryCodeScreen({ navigation }: ScreenProps<'RecoveryCode'>): ReactElement {
   const lock = useLock()
@@ -32,6 +57,8 @@ export function RecoveryCodeScreen({ navigation }: ScreenProps<'RecoveryCode'>):
 
   async function markSaved(): Promise<void> {
     if (!(await attempt(vault.updateSettings({ recoveryCodeSaved: true })))) return
+    // A replacement waits for this before it erases the old account.
+    void vault.sync()
     if (navigation.isFocused()) navigation.goBack()
     toast(t('account.code.confirmed'))
   }
@@ -45,6 +72,7 @@ export function RecoveryCodeScreen({ navigation }: ScreenProps<'RecoveryCode'>):
             <CodeGroups code={code} />
             <Text variant="caption">{t('account.code.howToWrite')}</Text>
             <Button label={t('account.code.copy')} icon="copy" look="outlined" onPress={secret.copy} />
+            <PrintButton code={code} />
           </Card>
         )}
         <Callout icon="shield" message={t('account.code.warning')} />

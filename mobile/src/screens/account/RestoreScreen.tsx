@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react'
 import { Page, Screen } from '../../components/layout'
-import { Blank, Text } from '../../components/ui'
+import { Blank, Callout, Text } from '../../components/ui'
 import { useVault, useVaultState } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { CodeForm } from './CodeForm'
+import { useAffectedNames } from './useAffectedNames'
 
 export function RestoreScreen(): ReactElement {
   const { account } = useVault()
-  const isInUse = useVaultState((state) => state.relatives.length > 0)
+  const isInUse = useVaultState((state) => state.relatives.some(({ owned }) => owned))
+  const { shared } = useAffectedNames()
   return (
     <Screen title={t('account.restore.title')} offlineWords={t('account.restore.offline')}>
       <Page>
@@ -16,6 +18,12 @@ export function RestoreScreen(): ReactElement {
         ) : (
           <>
             <Text>{t('account.restore.message')}</Text>
+            {shared !== '' && (
+              <Callout
+                title={t('account.restore.givesUp', { names: shared })}
+                message={t('account.restore.givesUpDetail')}
+              />
+            )}
             <CodeForm submitLabel={t('account.restore.confirm')} onSubmit={account.restore} />
             <Text variant="caption" center>
               {t('account.restore.where')}

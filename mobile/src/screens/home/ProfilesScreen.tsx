@@ -14,6 +14,8 @@ import { useVaultState } from '../../hooks/useVault'
 import { useIsWide } from '../../hooks/useWidth'
 import { t } from '../../i18n'
 import type { ScreenProps } from '../../navigation/routes'
+import { ReplacementStatus } from '../account/ReplacementStatus'
+import { ReplacementOffer } from './ReplacementOffer'
 import { RestoreProgressCard } from './RestoreProgressCard'
 import { SaveCodeCard } from './SaveCodeCard'
 import { Welcome } from './Welcome'
@@ -46,6 +48,8 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>): ReactEl
     >
       <Page wide pullToSync>
         {restoring && <RestoreProgressCard />}
+        <ReplacementOffer />
+        <ReplacementStatus />
         {relatives.length === 0 ? (
           isNew && <Welcome onAdd={addRelative} onRestore={() => navigation.navigate('Restore')} />
         ) : (

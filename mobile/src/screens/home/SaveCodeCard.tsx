@@ -1,3 +1,4 @@
+import { isReplacing } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { Card, Row } from '../../components/ui'
 import { useVaultState } from '../../hooks/useVault'
@@ -6,8 +7,9 @@ import { useAppNavigation } from '../../navigation/routes'
 
 export function SaveCodeCard(): ReactElement | null {
   const navigation = useAppNavigation()
-  const isSaved = useVaultState((state) => state.settings.recoveryCodeSaved)
-  if (isSaved) return null
+  // A replacement has its own card, which asks for the new code to be saved.
+  const isNeeded = useVaultState(({ settings }) => !settings.recoveryCodeSaved && !isReplacing(settings.replacement))
+  if (!isNeeded) return null
   return (
     <Card flush>
       <Row

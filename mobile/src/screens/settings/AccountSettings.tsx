@@ -16,6 +16,12 @@ export function AccountSettings(): ReactElement {
         subtitle={t(isSaved ? 'account.code.saved' : 'account.code.unsaved')}
         onPress={() => navigation.navigate('RecoveryCode')}
       />
+      <Row
+        icon="refresh-cw"
+        title={t('account.replace.open')}
+        subtitle={t('account.replace.when')}
+        onPress={() => navigation.navigate('ReplaceCode')}
+      />
       <Row icon="download-cloud" title={t('account.restore.open')} onPress={() => navigation.navigate('Restore')} />
       <Row
         icon="trash-2"

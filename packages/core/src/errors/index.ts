@@ -22,6 +22,8 @@ export type VaultErrorCode =
   | 'codeUnchecked'
   /** Restoring would overwrite relatives. */
   | 'phoneInUse'
+  /** The recovery code is being replaced, and that must end first. */
+  | 'stillReplacing'
   | 'eraseUnconfirmed'
   /** A well-formed recovery code that does not open the data on this phone. */
   | 'wrongCode'

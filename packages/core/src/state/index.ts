@@ -1,3 +1,4 @@
 export * from './notices'
+export * from './replacement'
 export * from './settings'
 export * from './state'

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { replacementSchema } from './replacement'
 
 /** What one person chose on one phone. Stored encrypted, and never synced. */
 export const settingsSchema = z.looseObject({
@@ -7,6 +8,9 @@ export const settingsSchema = z.looseObject({
   recoveryCodeSaved: z.boolean().default(false),
   /** True from restoring an account onto this phone until its first download has ended. */
   restoring: z.boolean().default(false),
+  /** Set by restoring from a code, until the user has said whether their old phone was stolen. */
+  offersReplacement: z.boolean().optional(),
+  replacement: replacementSchema.optional(),
   lockEnabled: z.boolean().default(false),
   /** How long the app may be away before it locks. */
   lockTimeoutSec: z.int().min(0).default(60),

@@ -7,6 +7,7 @@ import { checkClock } from './clock'
 import { noteFileMarks } from './serverFiles'
 import { noteStalls } from './stalls'
 import { countUnsent, unsentFields } from './unsent'
+import { isBeingMoved } from './moving'
 
 /** Enough to register a profile, replay its shares, delete it and see the result. */
 const MAX_ROUNDS = 5
@@ -28,7 +29,7 @@ export function listSections({ api }: Replica): Promise<SectionList> {
 
 export async function purge(replica: Replica, { sectionId, shareId, reason }: EndedSection): Promise<void> {
   const section = replica.sections.get(sectionId)
-  if (!section || !isHeld(replica, section)) return
+  if (!section || !isHeld(replica, section) || isBeingMoved(replica, section)) return
   const { access } = section
   // Someone can be removed and invited again. A restored server may know only of the first share's end, which must not
   // purge the second.

@@ -14,6 +14,7 @@ import { handBack } from './handingBack'
 import { chooseWhole, mergeRecords, rebased } from './merging'
 import { keepMissedChanges } from './olderRestores'
 import { hasUnsentFile, refusalOf } from './unsent'
+import { isBeingMoved } from './moving'
 
 /** Settles local records against what the server said of them, within one changeset. */
 export class Settlement {
@@ -31,6 +32,7 @@ export class Settlement {
 
   /** Takes in a version that was read from the server. */
   async receive(theirs: WireRecord, ours?: CachedRecord): Promise<void> {
+    if (theirs.kind === 'deleted' && isBeingMoved(this.replica, this.section)) return
     if (!ours && theirs.kind === 'item') return this.acceptNew(theirs)
     if (!ours || ours.state === 'synced') return this.accept(theirs)
     // A key that was made moments ago comes with the next section list. The server then refuses our write, and the
@@ -154,6 +156,7 @@ export async function withoutRefused(
   section: LocalSection,
   unsent: CachedRecord[]
 ): Promise<CachedRecord[]> {
+  if (isBeingMoved(replica, section)) return []
   const allowed = ({ record }: CachedRecord): boolean => mayWrite(section.access.role, section.id, record)
   const refusedIds = unsent.filter((ours) => ours.state === 'queued' && !allowed(ours)).map(({ record }) => record.id)
   if (refusedIds.length > 0) {

@@ -48,6 +48,8 @@ export async function sweepFiles(replica: Replica): Promise<void> {
     for (const { id, recordId } of await readUnusedBlobs(database)) if (!refused.has(recordId)) changes.dropBlob(id)
   })
   await replica.exclusive(async () => {
+    // A closed vault lists no files, but those on the phone may now belong to the account that took its place.
+    if (replica.store.getState().closed) return
     const stored = await files.list()
     // A download under way has a status before it is held.
     for (const id of stored) if (!blobStatusOf(replica.store.getState(), id)) await files.remove(id)

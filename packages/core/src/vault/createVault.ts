@@ -4,12 +4,13 @@ import { serially } from '../pacing'
 import { alter, coverOf, heldSections, openBox, writeIndexes, type Replica, type LocalSection } from '../replica'
 import { createSharing, finishAccepting } from '../sharing'
 import { createSyncEngine } from '../sync'
-import { clearPhone, createAccount } from './account'
+import { createAccount, followErasure } from './account'
 import { agreedIds } from './agreedIds'
 import { readFile } from './attachments'
 import { createRecentlyDeleted } from './deleted/recentlyDeleted'
 import { tidyAfterSync } from './deleted/tidying'
 import { createProfile, deleteProfile, updateProfile } from './profiles'
+import { createCodeReplacement, createReplacementSteps } from './replacing'
 import { createRestoreCheck } from './restoring'
 import { saveEdits } from './saving'
 import { settingsSchema } from '../state'
@@ -26,10 +27,12 @@ function isUrgent(section: LocalSection): boolean {
 export function createVault(replica: Replica): Vault {
   const engine = createSyncEngine(
     replica,
-    () => clearPhone(replica),
+    () => followErasure(replica),
     async () => (await tidyAfterSync(vault)) || finishAccepting(replica)
   )
   const restoreCheck = createRestoreCheck(replica, engine.files)
+  const sharing = createSharing({ replica, engine })
+  const replacementSteps = createReplacementSteps(replica, engine, sharing)
   let poll: ReturnType<typeof setInterval> | undefined
   const history = createHistory(replica, () => poll !== undefined)
 
@@ -49,20 +52,26 @@ export function createVault(replica: Replica): Vault {
     })
   }
 
+  function afterSync(): void {
+    void restoreCheck.run()
+    void replacementSteps.run()
+  }
+
   async function syncUnasked(): Promise<void> {
     await engine.poll()
-    void restoreCheck.run()
+    afterSync()
   }
 
   async function sync(): Promise<void> {
     engine.endFileWaits()
     await engine.records.run()
-    void restoreCheck.run()
+    afterSync()
   }
 
   async function filesSettled(): Promise<void> {
     await engine.files.settled()
     await restoreCheck.settled()
+    await replacementSteps.settled()
     await engine.sweep.settled()
   }
 
@@ -70,10 +79,11 @@ export function createVault(replica: Replica): Vault {
     account: createAccount(replica, sync),
     accountId: replica.identity.accountId,
     idSalt: replica.identity.idSalt,
+    codeReplacement: createCodeReplacement(replica),
     history,
     recentlyDeleted: createRecentlyDeleted(replica, thenSync),
     store: replica.store,
-    sharing: createSharing({ replica, engine }),
+    sharing,
     newId: () => randomId(replica.services.cipher),
     agreedIds: (sectionId, names) => agreedIds(replica, sectionId, names),
 

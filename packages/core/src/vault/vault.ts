@@ -5,6 +5,7 @@ import type { Sharing } from '../sharing'
 import type { ProfileFields, Settings, VaultState } from '../state'
 import type { Account } from './account'
 import type { RecentlyDeleted } from './deleted/recentlyDeleted'
+import type { CodeReplacement } from './replacing'
 
 /**
  * What one person holds on one phone. Only `sync`, `sharing` and `account` wait for the network. Refusals are
@@ -15,6 +16,7 @@ export interface Vault {
   readonly accountId: string
   /** Mix it into an id that the system keeps in the clear, so that nobody can confirm a guess at what the id stands for. */
   readonly idSalt: string
+  readonly codeReplacement: CodeReplacement
   readonly history: History
   readonly recentlyDeleted: RecentlyDeleted
   readonly store: Pick<StoreApi<VaultState>, 'getState' | 'getInitialState' | 'subscribe'>

@@ -150,6 +150,7 @@ export const FAMILY_TOUR: Stop[] = [
     ['lock off again', continueUnlocked],
     ['manage plan', /^Manage plan/, ['plans', 'See the plans', ['nothing to restore', 'Restore purchases']]],
     ['recovery code', /^Recovery code/, ['recovery code shown', showRecoveryCode]],
+    ['replace the code', /^Replace my recovery code/],
     ['restore on a phone in use', 'I have a recovery code'],
     ['erase account', 'Erase my account', ['erase account, refused', 'Erase everything']],
     ['default reminder', /^Default reminder/],
