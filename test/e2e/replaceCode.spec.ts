@@ -24,11 +24,14 @@ test('a brother takes over with the printed code, replaces it, and invites someo
   expect(pages[0].text).toMatch(/Ruth.*I have a recovery code/)
 
   const { page } = brother
+  await button(page, 'Not now').click()
   await button(page, 'Settings').click()
   await button(page, 'I have a recovery code').click()
   await expect(mentioning(page, 'This phone gives up its access')).toContainText('Ruth')
   await field(page, 'Recovery code').fill(code)
   await button(page, 'Restore my information').click()
+  // Some of the next steps download or upload the whole family.
+  page.setDefaultTimeout(60_000)
   await button(page, 'Replace my recovery code').click()
   await expect(mentioning(page, 'A new invitation for')).toContainText('Sam')
 
@@ -55,5 +58,5 @@ test('a brother takes over with the printed code, replaces it, and invites someo
     brother.withVault((vault) => Object.values(vault.store.getState().sections).flatMap((each) => each.participants))
   await expect.poll(participants).toMatchObject([{ name: 'Sam', role: 'editor', status: 'invited' }])
   await expect(button(page, /^Invite .*Sam.* again/)).toBeHidden()
-  await button(phone.page, 'Add the first relative').waitFor()
+  await button(phone.page, 'Add the first relative').waitFor({ timeout: 60_000 })
 })

@@ -40,7 +40,7 @@ export const account = {
     paused: 'Paused for now. It continues by itself.',
   },
   sheet: {
-    print: 'Print a sheet to keep with your will',
+    print: 'Print a sheet for your will',
     name: 'Tendfold recovery code',
     title: 'Keep private',
     whose: 'For the account of {{name}}',

@@ -24,6 +24,7 @@ export function codeSheet({ code, ownName, relativeNames, today }: CodeSheetFact
     title: t('account.sheet.title'),
     subtitles: ownName ? [t('account.sheet.whose', { name: ownName })] : [],
     dateline: t('account.sheet.printed', { date: formatDay(today) }),
+    largeType: true,
     blocks: [
       {
         look: 'boxed',
