@@ -87,7 +87,11 @@ test('a record can be corrected and undone, and the hours after midnight belong 
     .getByRole('button', { name: /^Metformin/ })
     .click()
   await button(page, 'Mark as not taken').click()
+  await expect(button(page, /^Metformin.*Not taken/)).toBeVisible()
+  // Folded, the card still says so.
+  await row(page, 'Given by you').click()
   await expect(shown(page, 'Not taken: Metformin 500 mg')).toBeVisible()
+  await row(page, 'Given by you').click()
 
   await button(page, 'Correct the time').click()
   await field(page, 'Time').fill('20:05')
