@@ -1,5 +1,5 @@
 import { conflictCopiesOf, findItem } from '@tendfold/core/items'
-import { expect, test } from 'vitest'
+import { expect, test, vi } from 'vitest'
 import { apiOf, circle, serverForFile, stateOf } from '../sharing/circle'
 import { shareSection } from '../sharing/share'
 import { openConnected, photo, syncFully } from './household'
@@ -142,4 +142,27 @@ test('a phone with only shared sections takes over with the owner’s code, once
   expect(Object.values(stateOf(ben).sections).map(({ role }) => role)).toEqual(Array(6).fill('owner'))
   expect((await bankOn(ben)).account.data.password).toBe('by-ben')
   expect(stateOf(ben).settings).toMatchObject({ restoring: false, offersReplacement: true })
+})
+
+test('a sweep that the move overtakes leaves the new account’s files alone', async () => {
+  const { ann } = await robbedFamily()
+  await carryOn(ann, 'copying')
+  const { database } = ann.services
+  const query = database.query.bind(database)
+  let moving: Promise<void> | undefined
+  vi.spyOn(database, 'query').mockImplementation(async (sql, params) => {
+    // The move joins the queue while the sweep looks for unused blobs, and so runs before the sweep deletes files.
+    if (!moving && /FROM blobs\s+LEFT JOIN/.test(sql)) {
+      moving = ann.vault.codeReplacement.moveToNewAccount()
+      await new Promise(setImmediate)
+    }
+    return query(sql, params)
+  })
+  await ann.vault.dismissNotice()
+  await ann.vault.filesSettled()
+  expect(stateOf(ann).closed).toBe(true)
+
+  await moving
+  await ann.relaunch()
+  expect((await bankOn(ann)).files).toEqual([photo().bytes])
 })

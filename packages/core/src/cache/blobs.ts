@@ -25,8 +25,8 @@ export function dropBlobs(ids: string[]): Statement {
 }
 
 /** Blobs whose record is deleted or gone, and is not kept in Recently deleted. */
-export function readUnusedBlobs(database: Database): Promise<Pick<HeldBlob, 'id' | 'recordId'>[]> {
-  return database.query(`SELECT blobs.id, blobs.record_id AS recordId FROM blobs
+export function readUnusedBlobs(database: Database): Promise<BlobAddress[]> {
+  return database.query(`SELECT blobs.id, blobs.zone_id AS sectionId, blobs.record_id AS recordId FROM blobs
     LEFT JOIN records ON records.zone_id = blobs.zone_id AND records.id = blobs.record_id
     WHERE (records.id IS NULL OR ${RECORD_KIND} = 'deleted')
       AND NOT EXISTS (SELECT 1 FROM deleted WHERE zone_id = blobs.zone_id AND id = blobs.record_id)`)

@@ -56,6 +56,12 @@ export async function readSalvage(database: Database): Promise<Salvage> {
   return salvage
 }
 
+/** The text of the settings' box, if it was saved. */
+export function savedSettingsIn(salvage: Salvage): string {
+  const boxes = salvage[SAVED.findIndex(({ table }) => table === 'boxes')]
+  return String(boxes?.find(([name]) => name === 'settings')?.[1] ?? '')
+}
+
 /** Fills an empty cache, with every section set to be read from its start. */
 export function putSalvage(salvage: Salvage): Statement[] {
   const inserts = SAVED.map(({ table, columns }, index) => ({

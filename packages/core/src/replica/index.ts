@@ -1,5 +1,5 @@
 export type * from './access'
-export { openBox, SETTINGS_AFTER_LOSS } from './boxes'
+export { openBox, openUnlessDamaged, SETTINGS_AFTER_LOSS } from './boxes'
 export * from './changeset'
 export * from './indexing'
 export { openNote, type JournalNote } from './journaling'

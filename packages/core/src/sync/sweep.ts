@@ -1,6 +1,6 @@
 import { dropDeleted, readDeletedBy, readDeletedIds, readRecords, readUnusedBlobs } from '../cache'
 import { groupBy, restoredIdOf } from '../items'
-import { alter, alterHeld, type Changeset, type LocalSection, type Replica } from '../replica'
+import { alter, alterHeld, heldSections, type Changeset, type LocalSection, type Replica } from '../replica'
 import { blobStatusOf, isAboutDeleted } from '../state'
 import { DAY_MS } from '../time'
 
@@ -45,7 +45,11 @@ export async function sweepFiles(replica: Replica): Promise<void> {
   await alter(replica, async (changes) => {
     const { notices } = replica.store.getState()
     const refused = new Set(notices.flatMap((notice) => (notice.type === 'refused' ? notice.item.id : [])))
-    for (const { id, recordId } of await readUnusedBlobs(database)) if (!refused.has(recordId)) changes.dropBlob(id)
+    // After the cache is rebuilt, a file's record may still be on its way back.
+    const downloading = new Set(heldSections(replica).flatMap(({ id, position }) => (position.complete ? [] : id)))
+    for (const { id, sectionId, recordId } of await readUnusedBlobs(database)) {
+      if (!downloading.has(sectionId) && !refused.has(recordId)) changes.dropBlob(id)
+    }
   })
   await replica.exclusive(async () => {
     // A closed vault lists no files, but those on the phone may now belong to the account that took its place.
