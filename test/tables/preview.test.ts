@@ -33,7 +33,7 @@ test('an account keeps its zeros and spaces, and its notes take only what is kno
   expect(problemsIn(read)).toEqual(['', 'spoiledBySpreadsheet'])
 })
 
-test.each(['PIN', 'Door code', 'atm_pin', 'PassWord', 'userName', 'SSN'])(
+test.each(['PIN', 'Door code', 'atm_pin', 'PassWord', 'userName', 'SSN', 'User', 'Passwd', 'P/W'])(
   '%s stays out of the notes',
   async (heading) => {
     expect(JSON.stringify(itemsIn(await preview(`Name,${heading}\nDana,4417`, 'contact')))).toMatch(/^(?!.*4417).*Dana/)

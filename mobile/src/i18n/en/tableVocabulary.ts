@@ -107,7 +107,7 @@ export const MONTHS = 'january, february, march, april, may, june, july, august,
 export const DATE_FILLER = /\b(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|of|the|at)\b|(?<=\d)(?:st|nd|rd|th)\b/g
 
 export const SECRET_HEADING =
-  /pass(?:word|code|phrase|port|key)|secret|secur|log.?[io]n|sign.?in|user.?(?:name|id)|credential|account|routing|combination|maiden|memorable|recovery|(?<!zip.?|post.?|postal.?|area.?)code|\b(?:pins?|pw|pwd|pass|ssn?|social|tax id|tin|cvv|cvc|iban|acct|card|key|token|otp|answer|combo|alarm|safe|lock.?box)\b/i
+  /pass(?:word|wd|code|phrase|port|key)|secret|secur|log.?[io]n|sign.?in|user.?(?:name|id)|credential|account|routing|combination|maiden|memorable|recovery|(?<!zip.?|post.?|postal.?|area.?)code|\b(?:pins?|p\W?w|pwd|pass|user|ssn?|social|tax id|tin|cvv|cvc|iban|acct|card|key|token|otp|answer|combo|alarm|safe|lock.?box)\b/i
 export const SECRET_CELL =
   /\b(?:password|passcode|pwd|ssn|cvv)\b|\b(?:pin|code)\W{0,3}\d{3}|\b\d{3}-\d\d-\d{4}\b|\b(?:\d{4}[ -]?){3}\d{3,4}\b/i
 export const HARMLESS_HEADINGS =
