@@ -42,6 +42,7 @@ export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>): ReactEle
     deleteWarning,
     Footer,
     openForm,
+    isSingle,
   } = viewOf(item.type)
   const shown = { item, open, now: wallClockAt(minute, open.relative.timeZone) }
   const remove = async (): Promise<void> =>
@@ -74,7 +75,7 @@ export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>): ReactEle
             <AttachmentStrip sectionId={sectionId} parentId={itemId} />
             <LastChanged item={item} parts={childrenOf(open.content, itemId, 'attachment')} />
             <EarlierVersionsButton item={item} />
-            {open.canEdit && !item.data.removed && <CopyToButton item={item} open={open} />}
+            {open.canEdit && !item.data.removed && !isSingle && <CopyToButton item={item} open={open} />}
             {Footer && <Footer {...shown} />}
             {open.isOwner && (
               <Button
