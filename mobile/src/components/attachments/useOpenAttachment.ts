@@ -1,4 +1,5 @@
 import type { Item } from '@tendfold/core/items'
+import { endOfPdf } from '@tendfold/core/pdf'
 import type { NewFile } from '@tendfold/core/vault'
 import { useRef } from 'react'
 import type { Services } from '../../device/services'
@@ -6,14 +7,27 @@ import { useServices } from '../../hooks/useServices'
 import { useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
-import { attempt, toast } from '../overlays'
+import { attempt, confirm, toast } from '../overlays'
 import { wordUnsent } from './fileStatus'
 
 export function opensInApp({ kind }: Pick<NewFile, 'kind'>): boolean {
   return kind === 'photo' || kind === 'scan'
 }
 
-export async function openOutside({ outside }: Services, { fileName: name, mimeType, bytes }: NewFile): Promise<void> {
+/** Version 0.1.0 let a cut-off PDF be attached. A reader may still show some of it, so the user can go on. */
+function askAboutIncomplete(name: string): Promise<boolean> {
+  return confirm({
+    title: t('attachments.cutOff.title', { name }),
+    message: t('attachments.cutOff.message'),
+    confirmLabel: t('attachments.cutOff.open'),
+  })
+}
+
+export async function openOutside(
+  { outside }: Services,
+  { kind, fileName: name, mimeType, bytes }: NewFile
+): Promise<void> {
+  if (kind === 'pdf' && endOfPdf(bytes) === undefined && !(await askAboutIncomplete(name))) return
   await outside.viewFile({ name, mimeType, bytes }).catch(() => toast(t('attachments.cannotOpen', { name })))
 }
 

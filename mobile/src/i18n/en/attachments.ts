@@ -16,6 +16,11 @@ export const attachments = {
   removeNow: 'It is removed for everyone who has this section. Its owner can restore it for 30 days.',
   removed: '“{{name}}” was removed.',
   removeOnSave: 'When you save, it is removed for everyone who has this section.',
+  cutOff: {
+    title: '“{{name}}” is incomplete',
+    message: 'Its end is missing, so pages or signatures may be too. Get a whole copy, and attach that.',
+    open: 'Open it anyway',
+  },
   cannotOpen: '“{{name}}” could not be opened. This phone may have no app for that kind of file.',
   kind: { photo: 'Photo', scan: 'Scan', pdf: 'PDF', file: 'File' },
   kilobytes: '{{size, number}} KB',
