@@ -21,7 +21,7 @@ it('reads the one contact that is chosen, and says so when access leaves it out'
     addresses: [{ street: '9 River Road', city: 'Albany', region: 'NY', postcode: '12207', country: '' }],
   })
   await app.tap('Choose from my contacts')
-  await app.screen.findByDisplayValue('Dr. Priya Mehta')
+  await app.seeInField('Dr. Priya Mehta')
   const valuesOf = (label) => app.screen.getAllByLabelText(label).map(({ props }) => props.value)
   expect(valuesOf(/^Label for number/)).toEqual(['iPhone', '', 'Fax work'])
   expect(valuesOf('Address')).toEqual(['9 River Road, Albany, NY 12207'])

@@ -33,7 +33,7 @@ it('keeps a medication and its photo offline, and sends both after a relaunch', 
 
   app = await launch({ native })
   for (const button of [/^Ruth/, /Medical Log/, /^Lisinopril/]) await app.tap(button)
-  await app.screen.findByLabelText(/^Thumbnail of /)
+  await app.findLabelled(/^Thumbnail of /)
 
   const tablet = await openOtherPhone(app)
   const photo = await app.until(async () => {

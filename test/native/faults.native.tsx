@@ -2,7 +2,7 @@
 import { expect, it, jest } from '@jest/globals'
 import { type App, launch, platform } from './launch'
 import { createNativeModules } from './modules'
-import { addRelative, attachPhoto, saveForm, startAppointment, startMedication } from './steps'
+import { addRelative, attachPhoto, saveAppointment, saveForm, startAppointment, startMedication } from './steps'
 
 const ERRORS = ['refuse', 'fail'] as const
 const FAULTS = [...ERRORS, 'hang'] as const
@@ -31,8 +31,6 @@ async function launchInto(...names: (string | RegExp)[]) {
   return app
 }
 
-const expectBusy = (app: App, name: string) => app.screen.findByRole('button', { name, disabled: true })
-
 it('says when a file could not be picked, prepared or shown, and keeps the form and its other files', async () => {
   const app = await launchInto()
   const { native } = app
@@ -56,7 +54,7 @@ it('says when a file could not be picked, prepared or shown, and keeps the form 
   ]) {
     for (const fault of FAULTS) {
       const call = await spoil(app, name, fault, () => tapAll(app, 'Attach', source))
-      await (fault === 'hang' ? expectBusy(app, 'Attach') : app.see(DID_NOT_WORK))
+      await (fault === 'hang' ? app.findDisabled('Attach') : app.see(DID_NOT_WORK))
       call.release()
     }
   }
@@ -84,8 +82,9 @@ it('says when a file could not be picked, prepared or shown, and keeps the form 
     await spoil(app, viewer, fault, () => app.tap(/^Open Leaflet/))
     if (fault !== 'hang') await app.see(/^“Leaflet.pdf” could not be opened/)
   }
+  await app.see(/10 mg/)
   await app.tap('Edit')
-  await app.screen.findByDisplayValue('10 mg')
+  await app.seeInField('Lisinopril')
 })
 
 it('keeps a form through faults in storing, and what it saved through faults at launch', async () => {
@@ -109,7 +108,7 @@ it('keeps a form through faults in storing, and what it saved through faults at 
     }
   }
   const slowDisk = await spoil(app, 'FileSystem.move', 'hang', () => app.tap('Save'))
-  await expectBusy(app, 'Save')
+  await app.findDisabled('Save')
   await spoil(app, 'FileSystem.start', 'hang', slowDisk.release)
   await app.find('Edit')
 
@@ -136,7 +135,8 @@ it('keeps a form through faults in storing, and what it saved through faults at 
   })
 
   await tapAll(app, /^Ruth/, /^Medical Log/)
-  expect(await app.screen.findAllByRole('button', { name: /^Lisinopril/ })).toHaveLength(1)
+  await app.find(/^Lisinopril/)
+  expect(app.screen.queryAllByRole('button', { name: /^Lisinopril/ })).toHaveLength(1)
   await app.tap(/^Lisinopril/)
   await app.see(/10 mg/)
   await app.find(/^Open Photo/)
@@ -148,8 +148,7 @@ it('says when a reminder or a calendar copy was not taken, and then makes each o
   const app = await launchInto()
   const { notifications, calendar } = app.native
   await startAppointment(app)
-  await app.tap('Save')
-  if (isAndroid) await app.tap('Not now')
+  await saveAppointment(app)
   await app.tap('Copy to your phone’s calendar', 'switch')
   await app.tap('Only this appointment')
   await app.tap(/^Personal/, 'radio')
@@ -185,7 +184,7 @@ it('says when a reminder or a calendar copy was not taken, and then makes each o
   notifications.permission.prompts = calendar.permission.prompts = 2
   app.system.setActivity('active')
   await app.see(/^Notifications from Tendfold are turned off/)
-  await app.see(/^Tendfold does not have permission to use the calendar/)
+  await app.see(/^Tendfold no longer has permission to use the calendar/)
 })
 
 it('lets nobody in when the device check goes wrong, and hides the app again after a fault', async () => {
@@ -240,7 +239,7 @@ it('says when a password was not copied or a PDF was not made or sent, and can t
   const send = () => app.tap('Send or save the PDF')
   for (const fault of FAULTS) {
     const call = await spoil(app, 'ExpoSharing.shareAsync', fault, fault === 'refuse' ? printing.release : send)
-    await (fault === 'hang' ? expectBusy(app, 'Send or save the PDF') : app.see(/^The PDF could not be handed over/))
+    await (fault === 'hang' ? app.findDisabled('Send or save the PDF') : app.see(/^The PDF could not be handed over/))
     call.release()
   }
   await app.until(() => expect(native.sharedFiles).toMatchObject([{ mimeType: 'application/pdf' }]))

@@ -25,6 +25,6 @@ module.exports = {
   projects: [getIOSPreset(), getAndroidPreset()].map(project),
   globalSetup: '<rootDir>/startBackend.ts',
   globalTeardown: '<rootDir>/stopBackend.ts',
-  // The first launch also compiles React Native.
-  testTimeout: 300_000,
+  // The first launch also compiles React Native, and one test opens every screen.
+  testTimeout: 900_000,
 }

@@ -1,7 +1,7 @@
 // What React Native's views need on a phone, and a browser cannot show.
 import { expect, it, jest } from '@jest/globals'
 import { launch, platform, type App } from './launch'
-import { addRelative } from './steps'
+import { addRelative, saveForm } from './steps'
 
 const KEYBOARD_HEIGHT = 336
 
@@ -34,7 +34,7 @@ it('hides the screens under a sheet without moving them, and takes the screen re
 it('names a menu, opens a phone number on digits, and speaks an error', async () => {
   const { app, ReactNative } = await launchIn('Directory')
   await app.tap(/^Add an? /)
-  const phone = await app.screen.findByLabelText('Phone')
+  const phone = await app.findLabelled('Phone')
   expect(phone.props.keyboardType).toBe({ ios: 'numbers-and-punctuation', android: 'phone-pad' }[platform])
   const labelProp = { ios: 'aria-label', android: 'accessibilityLabel' }[platform]
   expect(app.screen.UNSAFE_queryAllByProps({ [labelProp]: 'Category' })).not.toHaveLength(0)
@@ -50,10 +50,10 @@ it('names a menu, opens a phone number on digits, and speaks an error', async ()
 
 it('keeps a sheet above a keyboard that Android had open before it', async () => {
   const { app, ReactNative } = await launchIn('Medical Log')
-  await app.screen.findAllByRole('button', { name: /^Add an? / })
+  await app.find(/^Add an? /)
   app.system.showKeyboard()
   await app.tap(/^Add an? /)
-  const close = await app.screen.findByRole('button', { name: 'Close' })
+  const close = await app.find('Close')
   app.fireEvent(close, 'layout', { persist() {}, nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 844 } } })
 
   // iOS reports the keyboard again for each field that takes the focus, so it needs no spacer.
@@ -85,8 +85,7 @@ it('puts a task’s button under its title on a small phone with large text', as
   const { app, ReactNative } = await launchIn('Care Tasks')
   await app.tap(/^Add an? /)
   await app.type('Title', 'Call 212-555-0142')
-  await app.tap('Save')
-  await app.screen.findByRole('button', { name: 'Edit' })
+  await saveForm(app)
   await app.tap('Back')
 
   function directionBetweenTitleAndButton() {

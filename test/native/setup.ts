@@ -8,6 +8,9 @@ import { SERVER_URL } from './wire'
 process.env.EXPO_PUBLIC_SERVER_URL = SERVER_URL
 globalThis.__DEV__ = false
 
+// React notes a stack for every element that it makes, which is slow at the 100 frames that Jest asks for.
+Error.stackTraceLimit = 6
+
 // The base classes of Expo's modules, which a phone supplies from C++.
 installExpoGlobalPolyfill()
 globalThis.expo.getViewConfig = () => ({ validAttributes: {}, directEventTypes: {} })
