@@ -41,7 +41,9 @@ it('keeps a medication and its photo offline, and sends both after a relaunch', 
     return sizeOfPicture(await tablet.vault.readFile(attachment, 'file'))
   })
   expect(photo.width / photo.height).toBeCloseTo(4 / 3)
-  expect(await tablet.itemsIn('medical', 'medication')).toMatchObject([{ data: { name: 'Lisinopril', dose: '10 mg' } }])
+  expect(await tablet.itemsIn('medical', 'medication')).toMatchObject([
+    { data: { name: 'Lisinopril', periods: { first: { dose: '10 mg' } } } },
+  ])
 })
 
 it('sets a reminder and a calendar event, and moves both in the background', async () => {

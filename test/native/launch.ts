@@ -41,6 +41,7 @@ export async function launch(options: LaunchOptions = {}) {
     quitRunningApp = undefined
     isRunning = false
     library.cleanup()
+    system.closeConnections()
     endAppProcess()
     native.quit()
   }

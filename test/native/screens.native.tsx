@@ -3,6 +3,7 @@ import { SECTION_KINDS } from '@tendfold/core/items'
 import type { Words } from './hands'
 import { type App, launch } from './launch'
 import { nativeParentsOf } from './nativeParents'
+import { openOtherPhone } from './otherPhone'
 import { addAppointment, addRelative, attachPhoto, goHome, navigation, saveForm, startMedication } from './steps'
 
 /** A button to tap, or anything else to do. */
@@ -10,15 +11,33 @@ type Step = Words | ((app: App) => unknown)
 
 const hub = ['Ruth']
 const medication = [...hub, /^Medical Log/, /^Lisinopril/]
-const newReading = [...hub, /^Medical Log/, 'Notes', 'Record a reading']
+const notes = [...hub, /^Medical Log/, (app: App) => app.tap('Notes', 'radio')]
+const newReading = [...notes, 'Record a reading']
 const appointment = [/^Cardiology/]
 const scan = [...medication, 'Edit', (app: App) => app.native.photos.willPick(), 'Attach', 'Scan a document']
 const paywall = [...hub, 'Share', 'Medical Log']
 const typeQuestion = (app: App) => app.type('Add a question', 'Can she drive?')
 
-/** For a screen that no tap reaches here: the release sells no plan, and this phone has had no notice. */
+/** For a screen that no tap reaches here: the release sells no plan, and nobody else has changed anything. */
 const jumpTo = (route: string) => () => navigation().navigate(route, navigation().getCurrentRoute()!.params)
 const pastPaywall = (way: Step[], route: string) => [...way, (app: App) => app.see('Share the care'), jumpTo(route)]
+
+async function editWhatAnotherPhoneDeletes(app: App) {
+  const tablet = await openOtherPhone(app)
+  const item = await app.until(async () => {
+    const medications = await tablet.itemsIn('medical', 'medication')
+    expect(medications).toMatchObject([{ data: { notes: 'At night' } }])
+    return medications[0]
+  })
+  app.system.network.isOnline = false
+  await app.tap('Edit')
+  await app.type('Notes', 'With food')
+  await saveForm(app)
+  await tablet.vault.save(item.sectionId, [{ op: 'delete', item }])
+  await tablet.vault.sync()
+  app.system.network.isOnline = true
+  for (const activity of ['background', 'active'] as const) app.system.setActivity(activity)
+}
 
 /** The way from the home screen to each route. A new route needs a line here. */
 const WAYS: Record<string, Step[]> = {
@@ -40,7 +59,7 @@ const WAYS: Record<string, Step[]> = {
   ItemDetail: medication,
   TableImport: [...hub, /^Directory/, 'More', 'Import a table'],
   ItemEdit: [...medication, 'Edit'],
-  LogEntryEdit: [...hub, /^Medical Log/, 'Notes', 'Write a note'],
+  LogEntryEdit: [...notes, 'Write a note'],
   ReadingTable: [...newReading, (app) => app.type('Reading', '120/80'), 'Save', 'Blood pressure over time'],
   DoseEdit: [...medication, 'Change dose'],
   DoseTimes: [...hub, /^Medical Log/, 'Set the times of all medicines'],
@@ -60,13 +79,14 @@ const WAYS: Record<string, Step[]> = {
   AcceptInvitation: [(app) => app.system.openLink('tendfold://invite#cut')],
   WhatChanged: [jumpTo('WhatChanged')],
   EarlierVersions: [...medication, 'Edit', (app) => app.type('Notes', 'At night'), saveForm, 'Earlier versions'],
-  Notices: [jumpTo('Notices')],
   Settings: ['Settings'],
   ManagePlan: ['Settings', /^Manage plan/],
   RecoveryCode: ['Settings', /^Recovery code/],
   Restore: ['Settings', 'I have a recovery code'],
   ReplaceCode: ['Settings', /^Replace my recovery code/],
   EraseAccount: ['Settings', 'Erase my account'],
+  // Last, because it deletes the medication that other ways lead through.
+  Notices: [...medication, editWhatAnotherPhoneDeletes, /change was not saved/],
 }
 
 it('opens every screen', async () => {

@@ -22,7 +22,7 @@ const reactNativeVersion = { major: 0, minor: 86, patch: 3 }
 
 /** React Native's own native side, for one run of the app. */
 export function createSystem(emit: Emit, { activity = 'active', link }: SystemOptions) {
-  const { network, modules: networking } = createNetworking(emit)
+  const { network, closeConnections, modules: networking } = createNetworking(emit)
   const { dateDialog, modules: dateDialogs } = createDateDialogs()
   const handedOver = { urls: [] as string[], messages: [] as string[] }
 
@@ -77,6 +77,8 @@ export function createSystem(emit: Emit, { activity = 'active', link }: SystemOp
       },
     },
     network,
+    /** As when the app's process ends. */
+    closeConnections,
     dateDialog,
     /** What the app gave to other apps. */
     handedOver,
