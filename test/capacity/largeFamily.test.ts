@@ -35,4 +35,4 @@ it('lets a family upload 10,000 records and 500 files, and restore them, under t
     const { bytes } = photo(10_000 + ids.indexOf(attachment.parentId!))
     expect(Buffer.compare(await replacement.vault.readFile(attachment, 'file'), bytes)).toBe(0)
   }
-}, 180_000)
+})

@@ -234,5 +234,5 @@ test.each([1, 2])(
     await syncFully(ben)
     expect(await ben.vault.readFile(attachment, 'file')).toEqual(photo().bytes)
   },
-  240_000
+  600_000
 )

@@ -53,7 +53,7 @@ async function tryHistory(kind: 'task' | 'bill', beforeIndex, afterIndex) {
   return dated.held().content.loaded
 }
 
-test('the first part says the same of a task or bill as all of its records do', { timeout: 60_000 }, async () => {
+test('the first part says the same of a task or bill as all of its records do', async () => {
   let partial = 0
   const property = fc.asyncProperty(fc.constantFrom('task', 'bill'), steps(15, 25), steps(0, 3), async (...history) => {
     if (!(await tryHistory(...history))) partial++
