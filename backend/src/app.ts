@@ -11,6 +11,7 @@ import { limitRequests } from './plugins/rateLimits'
 import { refuseUnknownRoute, sendRefusal } from './plugins/refusals'
 import { accountRoutes, ownAccountRoutes } from './routes/accounts'
 import { attachmentRoutes } from './routes/attachments'
+import { changeRoutes } from './routes/changes'
 import { healthRoutes } from './routes/health'
 import { profileRoutes } from './routes/profiles'
 import { recordRoutes } from './routes/records'
@@ -74,6 +75,7 @@ export async function buildApp(deps: Deps): Promise<FastifyInstance> {
       sectionRoutes,
       shareRoutes,
       recordRoutes,
+      changeRoutes,
       attachmentRoutes,
     ]) {
       await signedIn.register(routes, deps)

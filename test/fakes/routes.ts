@@ -32,6 +32,7 @@ import {
 } from '@tendfold/api'
 import type { BlobFiles } from '@tendfold/core/device'
 import type { ZodType } from 'zod'
+import { waitForChanges } from './changes'
 import { RecordLog } from './recordLog'
 import { acceptedShares, closeExpiredInvitations, listFor, type Section, storeShares } from './sections'
 
@@ -96,6 +97,10 @@ export function createFakeRoutes(now = () => Date.now()): Connect {
         signIn()
         for (const section of sections.values()) closeExpiredInvitations(section, now())
         return structuredClone(listFor(me, [...sections.values()], now()))
+      },
+      async waitForChanges(mark, signal) {
+        signIn()
+        return waitForChanges(me, sections, mark, signal).finally(signIn)
       },
       async putProfile(profileId, profile) {
         signIn()

@@ -36,7 +36,7 @@ const MEANINGS: Record<RefusalCode, string> = {
   account_erased: 'The account was erased.',
   too_large: 'The body is past its limit, or the answer to a batch would be.',
   over_quota: "The section's owner has no room left.",
-  rate_limited: "The caller's address has made too many requests or accounts.",
+  rate_limited: "The caller's address has made too many requests or accounts, or the account has too many waiting.",
   server_error: 'The server failed. Send the request again later.',
   storage_full: 'The disk of the blob folder or of the database is full.',
 }

@@ -69,6 +69,7 @@ export function rowsFor(scene: Scene): Row[] {
     ['POST /tokens', always(404), '/tokens', { loginToken: '0'.repeat(64) }],
     ['DELETE /account', ANY_ACCOUNT, '/account'],
     ['GET /sections', ANY_ACCOUNT, '/sections'],
+    ['POST /changes', ANY_ACCOUNT, '/changes', { mark: null }],
     ['PUT /profiles/:id', signedIn(200, 400, 400, 400, 400, 400), `/profiles/${profileId}`, { zones: scene.zones }],
     ['DELETE /profiles/:id', signedIn(200, 404, 404, 404, 404, 404), `/profiles/${profileId}`],
     ['DELETE /profiles/:id', NOT_THERE, `/profiles/${sectionId}`],

@@ -1,3 +1,4 @@
+import type { ServerChanges } from './schemas/changes'
 import type { Batch, BatchResult, Page, PageQuery } from './schemas/records'
 import type { NewProfile, SectionList } from './schemas/sections'
 import type { AccessUpdate, Claim, Invitation, MemberRole, NewShare, Share, ShareAddress } from './schemas/shares'
@@ -34,6 +35,8 @@ export interface Api {
   eraseAccount(): Promise<void>
   /** `GET /sections` */
   listSections(): Promise<SectionList>
+  /** `POST /changes`. The server holds it for as long as `mark` is current, up to `MAX_HOLD_MS`. */
+  waitForChanges(mark: string | null, signal?: AbortSignal): Promise<ServerChanges>
   /** `PUT /profiles/{id}`. Does nothing to a deleted profile. */
   putProfile(profileId: string, profile: NewProfile): Promise<void>
   /** `DELETE /profiles/{id}` */

@@ -11,8 +11,9 @@ import { readAnswer, throwUnreachable } from './answers'
 import type { Api, BlobAddress, BlobTransport } from './api'
 import { ciphertextChars } from './batch'
 import { isApiError } from './errors'
-import { MAX_RECORD_BYTES } from './limits'
+import { MAX_HOLD_MS, MAX_RECORD_BYTES } from './limits'
 import { tokenSchema } from './schemas/accounts'
+import { serverChangesSchema } from './schemas/changes'
 import { batchResultSchema, pageSchema } from './schemas/records'
 import { doneSchema } from './schemas/requests'
 import { blobListSchema, sectionListSchema } from './schemas/sections'
@@ -78,6 +79,15 @@ export function createApi({ baseUrl, loginToken, transport, adapter }: ApiOption
       }
     },
     listSections: () => call(sectionListSchema, { url: '/sections' }),
+    waitForChanges: (mark, signal) =>
+      call(serverChangesSchema, {
+        method: 'POST',
+        url: '/changes',
+        data: { mark },
+        signal,
+        timeout: MAX_HOLD_MS + TIMEOUT_MS,
+        'axios-retry': { retries: 0 },
+      }),
     async putProfile(profileId, data) {
       await call(doneSchema, { method: 'PUT', url: `/profiles/${profileId}`, data })
     },

@@ -35,3 +35,8 @@ export const MAX_SHARES = 200
  * lacks, so this leaves room for both lists together.
  */
 export const MAX_LISTED_SHARES = 500
+
+/** How long the server holds a request for changes. Many proxies, and iOS, give up after a minute of silence. */
+export const MAX_HOLD_MS = 45_000
+/** More changes than this are left for a sync to read, in pages that fit the link. */
+export const MAX_LIVE_RECORDS = 20

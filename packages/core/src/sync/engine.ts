@@ -1,10 +1,11 @@
-import { ApiError, isApiError } from '@tendfold/api'
+import { ApiError, isApiError, type SectionPage } from '@tendfold/api'
 import { serially, type SerialTask } from '../pacing'
 import type { Replica } from '../replica'
 import type { SyncProblem } from '../state'
 import { MINUTE_MS } from '../time'
 import { Backoff, causeOf } from './backoff'
 import { syncFiles, type Listing, type RemoteBlobs } from './files'
+import { applyLivePages, watchForRest } from './liveSync'
 import { Portions } from './portions'
 import { syncRecords, type Pace } from './records'
 import { sweepFiles } from './sweep'
@@ -16,6 +17,10 @@ export interface SyncEngine {
   records: SerialTask
   /** Runs `records` when nobody has asked for it, so sections that keep failing are left to wait. */
   poll(): Promise<void>
+  /** A poll for when the server would have told of any news. It lists the sections only if the phone has a reason. */
+  pollUnlessAtRest(): Promise<void>
+  /** Takes in what a held request brought, and syncs if that is not enough. */
+  receive(pages: SectionPage[] | null): Promise<void>
   /** Lets the files that keep failing try again in the next run. */
   endFileWaits(): void
   /** Runs beside `records`, so that a large file never holds up a small edit. */
@@ -38,6 +43,10 @@ export function createSyncEngine(
   let nextUploads = new Set<string>()
   let recordProblem: SyncProblem | null = null
   let fileProblem: SyncProblem | null = null
+  /** What the next run is for. With neither, it only does the work that follows an exchange. */
+  let isExchangeDue = false
+  const livePages: SectionPage[] = []
+  let isAtRest = async (): Promise<boolean> => false
 
   const { clock } = replica.services
   const fileBackoff = new Backoff(clock, LONGEST_FILE_WAIT_MS)
@@ -78,12 +87,22 @@ export function createSyncEngine(
   })
 
   async function exchange(): Promise<void> {
+    isAtRest = watchForRest(replica)
+    nextUploads = new Set()
+    const { sections, failures } = await syncRecords(replica, pace)
+    listing = { uploadedSince: nextUploads, sections }
+    void files.run()
+    if (failures.length > 0) throw causeOf(failures[0])
+    if (await tidy()) await exchange()
+  }
+
+  async function catchUp(): Promise<void> {
     try {
-      nextUploads = new Set()
-      const { sections, failures } = await syncRecords(replica, pace)
-      listing = { uploadedSince: nextUploads, sections }
+      const pages = livePages.splice(0)
+      const mustExchange = isExchangeDue || recordProblem !== null
+      isExchangeDue = false
+      if (mustExchange || !(await applyLivePages(replica, pages))) return await exchange()
       void files.run()
-      if (failures.length > 0) throw causeOf(failures[0])
       if (await tidy()) await exchange()
     } catch (error) {
       if (!isApiError(error, 'account_erased')) throw error
@@ -93,20 +112,31 @@ export function createSyncEngine(
 
   const records = serially(async () => {
     if (replica.store.getState().closed) return
-    recordProblem = await exchange().then(() => null, problemOf)
+    recordProblem = await catchUp().then(() => null, problemOf)
     if (recordProblem === null) noteSynced()
     report()
     void sweep.run()
   })
 
+  function poll(): Promise<void> {
+    isExchangeDue = true
+    return records.run()
+  }
+
   function runNow(): Promise<void> {
     pace.backoff.endWaits()
-    return records.run()
+    return poll()
   }
 
   return {
     records: { ...records, run: runNow },
-    poll: records.run,
+    poll,
+    pollUnlessAtRest: async () => ((await isAtRest().catch(() => false)) ? records.run() : poll()),
+    receive(pages) {
+      if (!pages) return poll()
+      livePages.push(...pages)
+      return records.run()
+    },
     endFileWaits: () => fileBackoff.endWaits(),
     files,
     sweep,

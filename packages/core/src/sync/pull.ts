@@ -5,7 +5,7 @@ import { alterHeld, isHeld, type Replica, type LocalSection } from '../replica'
 import type { Portions } from './portions'
 import { Settlement } from './settling'
 
-function applyPage(replica: Replica, section: LocalSection, page: Page): Promise<void> {
+export function applyPage(replica: Replica, section: LocalSection, page: Page): Promise<void> {
   return alterHeld(replica, section, async (changes) => {
     const settlement = new Settlement(replica, section, changes)
     const cached = await readRecords(

@@ -3,7 +3,7 @@ import { createHistory } from '../history'
 import { serially } from '../pacing'
 import { alter, coverOf, heldSections, openBox, writeIndexes, type Replica, type LocalSection } from '../replica'
 import { createSharing, finishAccepting } from '../sharing'
-import { createSyncEngine } from '../sync'
+import { createLiveUpdates, createSyncEngine } from '../sync'
 import { createAccount, followErasure } from './account'
 import { agreedIds } from './agreedIds'
 import { readFile } from './attachments'
@@ -35,6 +35,7 @@ export function createVault(replica: Replica): Vault {
   const replacementSteps = createReplacementSteps(replica, engine, sharing)
   let poll: ReturnType<typeof setInterval> | undefined
   const history = createHistory(replica, () => poll !== undefined)
+  const live = createLiveUpdates(replica, (pages) => engine.receive(pages).then(afterSync))
 
   const decryptAll = serially(async () => {
     const sections = heldSections(replica).sort((first, second) => Number(isUrgent(second)) - Number(isUrgent(first)))
@@ -55,10 +56,11 @@ export function createVault(replica: Replica): Vault {
   function afterSync(): void {
     void restoreCheck.run()
     void replacementSteps.run()
+    if (poll !== undefined && replica.store.getState().syncProblem !== 'unreachable') live.start()
   }
 
   async function syncUnasked(): Promise<void> {
-    await engine.poll()
+    await (live.isRunning() ? engine.pollUnlessAtRest() : engine.poll())
     afterSync()
   }
 
@@ -123,6 +125,7 @@ export function createVault(replica: Replica): Vault {
     async pause() {
       clearInterval(poll)
       poll = undefined
+      live.stop()
       await Promise.all([decryptAll.settled(), engine.records.settled()])
       await writeIndexes(replica)
       await filesSettled()
