@@ -54,7 +54,7 @@ export interface Vault {
   sync(): Promise<void>
   /** Resolves once the files that a sync set moving have arrived or failed. */
   filesSettled(): Promise<void>
-  /** Decrypts every section behind the screens, and syncs now, after each save and on a poll, until `pause`. */
+  /** Decrypts every section behind the screens, and syncs now and at each change here or on the server, until `pause`. */
   resume(): void
   /** For when the app leaves the foreground. Resolves once the work under way has ended. */
   pause(): Promise<void>
