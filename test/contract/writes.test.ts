@@ -12,8 +12,18 @@ describeBoth((connect) => {
     const f = await family(connect)
     const record = item()
     const first = await f.write([record, record])
-    expect(first).toEqual({ results: [CURRENT, CURRENT], cursor: expect.any(String), contiguous: true })
-    expect(await f.write([record])).toEqual({ results: [CURRENT], cursor: first.cursor, contiguous: false })
+    expect(first).toEqual({
+      results: [CURRENT, CURRENT],
+      cursor: expect.any(String),
+      contiguous: true,
+      previousCursor: null,
+    })
+    expect(await f.write([record])).toEqual({
+      results: [CURRENT],
+      cursor: first.cursor,
+      contiguous: false,
+      previousCursor: first.cursor,
+    })
     expect(await f.read()).toEqual({ records: [record], cursor: first.cursor, more: false })
   })
 

@@ -25,7 +25,11 @@ export class RecordLog {
     return record?.kind === 'deleted' ? undefined : record
   }
 
-  write(section: Pick<SectionSnapshot, 'id' | 'role' | 'keyId'>, batch: Batch, now: number): BatchResult {
+  write(
+    section: Pick<SectionSnapshot, 'id' | 'role' | 'keyId' | 'accessMark'>,
+    batch: Batch,
+    now: number
+  ): BatchResult {
     const records = [...this.entries.values()].map(({ record }) => record)
     const snapshot = {
       ...section,
@@ -35,7 +39,7 @@ export class RecordLog {
       hasSendersCursor: this.places.has(batch.witness ?? ''),
       knownWriteIds: this.knownWriteIds,
     }
-    const { results, changed, learnedWriteIds, contiguous } = decideBatch(snapshot, batch, now)
+    const { results, changed, learnedWriteIds, contiguous, previousCursor } = decideBatch(snapshot, batch, now)
     for (const writeId of learnedWriteIds) this.knownWriteIds.add(writeId)
     for (const record of changed) {
       const place = this.places.size + 1
@@ -44,7 +48,7 @@ export class RecordLog {
       this.entries.delete(record.id)
       this.entries.set(record.id, { record, cursor: this.cursor, place })
     }
-    return structuredClone({ results, cursor: this.cursor, contiguous })
+    return structuredClone({ results, cursor: this.cursor, contiguous, previousCursor })
   }
 
   read({ since, witness, limit = MAX_PAGE_RECORDS }: PageQuery): Page {

@@ -1,6 +1,7 @@
 import { MAX_BATCH_WRITES, MAX_PAGE_RECORDS } from '@tendfold/api'
 import { change } from '@tendfold/core/vault'
 import { afterAll, expect, it } from 'vitest'
+import { runSql } from '../support/database'
 import type { Fault, Network } from '../support/network'
 import { startServer } from '../support/server'
 import { household, syncFully } from './household'
@@ -94,4 +95,42 @@ it('sends the copy of a value before the edit that beat it, in case the line dro
   await syncFully(tablet, phone, tablet)
   const copies = [...contentOn(tablet).entries.values()].filter(({ isConflictCopy }) => isConflictCopy)
   expect([contactOn(tablet, id), ...copies]).toMatchObject([{ data: { name: 'Older' } }, { data: { name: 'Older' } }])
+})
+
+/** Lets the device's next three batches reach the server one at a time, last first, with `between` after the first. */
+function reverseBatches(network: Network, between: () => Promise<unknown> = async () => undefined) {
+  const gates: ((fault: undefined) => void)[] = []
+  interfere(network, (count) => (count < 3 ? new Promise((open) => gates.push(open)) : undefined))
+  return async (storedCount: () => Promise<number>) => {
+    for (const isFirst of [true, false]) {
+      await expect.poll(storedCount, { timeout: 20_000 }).toBeGreaterThan(isFirst ? 10 : MAX_BATCH_WRITES)
+      if (isFirst) await between()
+      gates.pop()!(undefined)
+    }
+  }
+}
+
+const storedIn = (sectionId: string) => async () =>
+  (await runSql(server.databaseUrl, `SELECT id FROM records WHERE section_id = '${sectionId}'`)).length
+
+it('reads nothing back when batches that left together arrive in another order', async () => {
+  const { phone, tablet, sectionId, waiting, namesOn } = await withLongQueue()
+  const letThrough = reverseBatches(phone.network)
+  phone.network.requests.length = 0
+  await Promise.all([syncFully(phone, phone, tablet), letThrough(storedIn(sectionId))])
+  expect(waiting()).toEqual([])
+  expect(phone.network.requests.filter((request) => request.endsWith('/records'))).toEqual(
+    Array(3).fill(`POST /sections/${sectionId}/records`)
+  )
+  expect(namesOn(tablet)).toEqual(namesOn(phone))
+})
+
+it('misses no edit that someone made between two batches that left together', async () => {
+  const { phone, tablet, sectionId, waiting, namesOn, add } = await withLongQueue()
+  const letThrough = reverseBatches(phone.network, () => add(tablet, 'Between').then(() => syncFully(tablet)))
+  await Promise.all([syncFully(phone), letThrough(storedIn(sectionId))])
+  expect(waiting()).toEqual([])
+  expect(namesOn(phone)).toContain('Between')
+  await syncFully(tablet)
+  expect(namesOn(tablet)).toEqual(namesOn(phone))
 })

@@ -70,7 +70,8 @@ export function writeBatch(
     if (needed > 0 && needed > (await roomLeft(tx, config, section.ownerId)) + headroom) throw overQuota(config)
 
     const cursor = await store(tx, section, decision, growth, history)
-    return { results: decision.results, cursor, contiguous: decision.contiguous }
+    const { results, contiguous, previousCursor } = decision
+    return { results, cursor, contiguous, previousCursor }
   })
 }
 

@@ -64,5 +64,10 @@ export function checkAccessUpdate(
   if (shares.some((share) => share.status !== 'removed' && !share.ringBox)) {
     throw new ApiError('bad_request', 'A share needs a ringBox until it ends')
   }
+  requireAccessMark(section, accessMark)
+}
+
+/** Refuses a sender whose view of the section's keys and shares is out of date. */
+export function requireAccessMark(section: { accessMark: string }, accessMark: string): void {
   if (accessMark !== section.accessMark) throw new ApiError('stale_access', 'The access list has changed')
 }

@@ -1,4 +1,4 @@
-import { requireWritable } from './access'
+import { requireAccessMark, requireWritable } from './access'
 import { conflictCopyOf, resolveWrite } from './conflict'
 import { ApiError } from './errors'
 import { deriveId } from './ids'
@@ -13,6 +13,7 @@ export interface SectionSnapshot {
   id: string
   role: Role
   keyId: string | null
+  accessMark: string
   cursor: string | null
   /** Whether the section's history holds `batch.witness`, the newest cursor that the sender was given. */
   hasSendersCursor: boolean
@@ -36,6 +37,7 @@ export interface BatchDecision {
    */
   conflictCopyIds: string[]
   contiguous: boolean
+  previousCursor?: string | null
 }
 
 export function unknownCursor(): ApiError {
@@ -57,6 +59,7 @@ export function decideBatch(section: SectionSnapshot, batch: Batch, now: number)
   const results = batch.writes.map((write) => workingCopy.apply(write))
   if (batch.witness !== null && !section.hasSendersCursor) throw unknownCursor()
   if (batch.keyId !== section.keyId) throw new ApiError('stale_key', 'The section has a newer key')
+  if (batch.accessMark !== undefined) requireAccessMark(section, batch.accessMark)
   if (results.reduce((sum, result) => sum + answerChars(result), 0) > MAX_ANSWER_CHARS) {
     throw new ApiError('too_large', `An answer can hold at most ${MAX_ANSWER_CHARS / 1024 ** 2} MB: send fewer writes`)
   }
@@ -71,6 +74,7 @@ export function decideBatch(section: SectionSnapshot, batch: Batch, now: number)
     learnedWriteIds: workingCopy.learnedWriteIds,
     conflictCopyIds: workingCopy.conflictCopyIds,
     contiguous: batch.witness === section.cursor && !workingCopy.changedOtherRecords,
+    previousCursor: workingCopy.changedOtherRecords ? undefined : section.cursor,
   }
 }
 

@@ -51,6 +51,11 @@ export const batchSchema = z.object({
    * `updatedAt` wins and the loser becomes a conflict copy.
    */
   refuseStale: z.boolean().optional(),
+  /**
+   * The section's `accessMark` as its owner last saw it, when they write without listing the sections first. If a key
+   * or a share has changed since, the answer is `stale_access`.
+   */
+  accessMark: idSchema.optional(),
   writes: z.array(recordSchema).min(1).max(MAX_BATCH_WRITES, `A batch can hold at most ${MAX_BATCH_WRITES} writes`),
 })
 export type Batch = z.infer<typeof batchSchema>
@@ -74,6 +79,11 @@ export const batchResultSchema = z.object({
   cursor: cursorSchema.nullable(),
   /** True if nothing but the batch's own writes lies between `witness` and `cursor`, so there is nothing to read. */
   contiguous: z.boolean(),
+  /**
+   * The section's newest cursor before the batch, by which a sender puts batches that it sent at once in order. It is
+   * left out if the batch also changed records that it did not write.
+   */
+  previousCursor: cursorSchema.nullable().optional(),
 })
 export type BatchResult = z.infer<typeof batchResultSchema>
 

@@ -14,7 +14,7 @@ import {
 import { retimed } from './retiming'
 
 /** Clocks that are this close count as agreeing. */
-const TOLERANCE_MS = 2000
+export const CLOCK_TOLERANCE_MS = 2000
 /** Holds the server's time at the last comparison that vouched for unsent edits. */
 const CHECKED_AT_BOX = 'clockCheckedAt'
 
@@ -66,7 +66,7 @@ async function adoptClockError(replica: Replica, clockError: number): Promise<vo
 export async function checkClock(replica: Replica, askedAt: number, serverTime: number): Promise<void> {
   // The server read its clock at some moment during the request, so a slow answer only widens the range.
   const [least, most] = [askedAt - serverTime, replica.services.clock.now() - serverTime]
-  if (replica.clockError < least - TOLERANCE_MS || replica.clockError > most + TOLERANCE_MS) {
+  if (replica.clockError < least - CLOCK_TOLERANCE_MS || replica.clockError > most + CLOCK_TOLERANCE_MS) {
     await adoptClockError(replica, Math.round(Math.min(Math.max(least, 0), most)))
   } else if ((await sectionsWithUnsent(replica.services.database)).size > 0) {
     // A phone with no storage left must still send its edits.

@@ -6,6 +6,7 @@ import { MINUTE_MS } from '../time'
 import { Backoff, causeOf } from './backoff'
 import { syncFiles, type Listing, type RemoteBlobs } from './files'
 import { applyLivePages, watchForRest } from './liveSync'
+import { LastListing } from './lastListing'
 import { Portions } from './portions'
 import { syncRecords, type Pace } from './records'
 import { sweepFiles } from './sweep'
@@ -15,6 +16,8 @@ const LONGEST_FILE_WAIT_MS = 60 * MINUTE_MS
 
 export interface SyncEngine {
   records: SerialTask
+  /** Runs `records`, sending what was just saved before anything else. */
+  syncAfterSave(): Promise<void>
   /** Runs `records` when nobody has asked for it, so sections that keep failing are left to wait. */
   poll(): Promise<void>
   /** A poll for when the server would have told of any news. It lists the sections only if the phone has a reason. */
@@ -53,6 +56,7 @@ export function createSyncEngine(
   const pace: Pace = {
     portions: new Portions(clock, noteReached),
     backoff: new Backoff(clock, LONGEST_SECTION_WAIT_MS),
+    lastListing: new LastListing(clock),
   }
 
   /** On a slow link a sync takes minutes, and the app must not say "offline" all that time. */
@@ -138,6 +142,10 @@ export function createSyncEngine(
       return records.run()
     },
     endFileWaits: () => fileBackoff.endWaits(),
+    syncAfterSave() {
+      pace.lastListing.noteSave()
+      return runNow()
+    },
     files,
     sweep,
   }

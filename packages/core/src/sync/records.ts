@@ -1,14 +1,15 @@
 import { isApiError, type ListedSection } from '@tendfold/api'
 import pLimit from 'p-limit'
 import { sectionsWithUnsent } from '../cache'
-import type { Replica, LocalSection } from '../replica'
+import { isHeld, type Replica, type LocalSection } from '../replica'
 import type { Backoff } from './backoff'
+import type { LastListing } from './lastListing'
 import { PortionTooLarge, type Portions } from './portions'
 import { pull } from './pull'
 import { push } from './push'
 import { repairSection } from './repair'
 import { giveUpReplay, startReplay } from './replay'
-import { syncSections } from './sections'
+import { accessMarkOf, syncSections } from './sections'
 
 /** These refusals mean that the phone acted on an outdated section list, so the sync starts again with a new one. */
 const OUTDATED = ['unknown_cursor', 'stale_key', 'stale_access', 'forbidden', 'not_found', 'unknown_account'] as const
@@ -20,6 +21,7 @@ const SECTIONS_AT_ONCE = 3
 export interface Pace {
   portions: Portions
   backoff: Backoff
+  lastListing: LastListing
 }
 
 export interface RecordsOutcome {
@@ -85,11 +87,36 @@ async function attempt(replica: Replica, pace: Pace): Promise<RecordsOutcome> {
   return { sections, failures }
 }
 
+/**
+ * Sends a save before the sections are listed, so that it reaches the others one round trip sooner. The server refuses
+ * it if the role, the key or the shares are no longer as they were last listed. That matters after a restore, when a
+ * stranger may have claimed a used invitation and the owner's phone must first make a new key.
+ */
+async function sendBeforeListing(replica: Replica, { lastListing, portions }: Pace): Promise<void> {
+  const sections = lastListing.take()
+  if (sections.length === 0) return
+  const unsent = await sectionsWithUnsent(replica.services.database)
+  for (const listed of sections) {
+    const section = replica.sections.get(listed.id)
+    if (!section || !unsent.has(section.id) || !isHeld(replica, section) || listed.role === 'viewer') continue
+    if (section.access.mark !== accessMarkOf(listed) || section.access.ring[0].id !== listed.keyId) continue
+    await repairSection(replica, section, true)
+    const mustReadFirst = section.position.cursor === null || section.position.lastWriteCursor !== null
+    if (!mustReadFirst) await push(replica, section, portions, listed.role === 'owner' ? listed.accessMark : undefined)
+  }
+}
+
 /** Exchanges the records of every section. */
 export async function syncRecords(replica: Replica, pace: Pace): Promise<RecordsOutcome> {
+  // What was refused is still queued, and the exchange below deals with the cause.
+  await sendBeforeListing(replica, pace).catch((error: unknown) => {
+    if (stopsEverything(error) && !needsFreshStart(error)) throw error
+  })
   for (let attempts = 1; ; attempts++) {
     try {
-      return await attempt(replica, pace)
+      const outcome = await attempt(replica, pace)
+      if (outcome.failures.length === 0) pace.lastListing.keep(outcome.sections)
+      return outcome
     } catch (error) {
       if (attempts === MAX_ATTEMPTS || !needsFreshStart(error)) throw error
     }

@@ -56,10 +56,14 @@ function accessFrom(replica: Replica, listed: ListedSection, ours?: Access): Pro
     : memberAccess(replica, listed, ours?.role === 'owner' ? undefined : ours)
 }
 
+export function accessMarkOf(listed: ListedSection): string {
+  return listed.role === 'owner' ? listed.accessMark : memberAccessMark(listed)
+}
+
 /** Takes in a section's role, keys and shares, if they are news. */
 async function adopt(replica: Replica, listed: ListedSection): Promise<void> {
   const known = replica.sections.get(listed.id)
-  if (known?.access.mark === (listed.role === 'owner' ? listed.accessMark : memberAccessMark(listed))) return
+  if (known?.access.mark === accessMarkOf(listed)) return
   const keysBefore = known?.access.ring.length
   await alter(replica, async (changes) => {
     // Keys that do not open must not keep the other sections from syncing.

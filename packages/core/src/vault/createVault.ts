@@ -49,7 +49,7 @@ export function createVault(replica: Replica): Vault {
   function thenSync<Result>(work: Promise<Result>): Promise<Result> {
     return work.finally(() => {
       void engine.sweep.run()
-      if (poll !== undefined) void engine.records.run()
+      if (poll !== undefined) void engine.syncAfterSave()
     })
   }
 
