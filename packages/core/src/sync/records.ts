@@ -106,19 +106,27 @@ async function sendBeforeListing(replica: Replica, { lastListing, portions }: Pa
   }
 }
 
+function positionsOf({ sections }: Replica): string {
+  return [...sections.values()].flatMap(({ position }) => [position.cursor, position.lastWriteCursor]).join()
+}
+
 /** Exchanges the records of every section. */
 export async function syncRecords(replica: Replica, pace: Pace): Promise<RecordsOutcome> {
   // What was refused is still queued, and the exchange below deals with the cause.
   await sendBeforeListing(replica, pace).catch((error: unknown) => {
     if (stopsEverything(error) && !needsFreshStart(error)) throw error
   })
-  for (let attempts = 1; ; attempts++) {
+  for (let attemptsLeft = MAX_ATTEMPTS; ; ) {
+    const before = positionsOf(replica)
     try {
       const outcome = await attempt(replica, pace)
       if (outcome.failures.length === 0) pace.lastListing.keep(outcome.sections)
       return outcome
     } catch (error) {
-      if (attempts === MAX_ATTEMPTS || !needsFreshStart(error)) throw error
+      // Small sections go quickly and let the portions grow again, so a slow link can time out many times in one sync.
+      const isGettingOn = error instanceof PortionTooLarge && positionsOf(replica) !== before
+      if (!isGettingOn) attemptsLeft--
+      if (attemptsLeft === 0 || !needsFreshStart(error)) throw error
     }
   }
 }
