@@ -1,6 +1,7 @@
 import { MAX_BATCH_WRITES, MAX_PAGE_RECORDS } from '@tendfold/api'
 import { change } from '@tendfold/core/vault'
 import { afterAll, expect, it } from 'vitest'
+import { backupsOf } from '../support/backup'
 import { runSql } from '../support/database'
 import type { Fault, Network } from '../support/network'
 import { startServer } from '../support/server'
@@ -132,5 +133,21 @@ it('misses no edit that someone made between two batches that left together', as
   expect(waiting()).toEqual([])
   expect(namesOn(phone)).toContain('Between')
   await syncFully(tablet)
+  expect(namesOn(tablet)).toEqual(namesOn(phone))
+})
+
+it('loses no batch when the server is restored between two that left together', async () => {
+  const { phone, tablet, sectionId, waiting, namesOn } = await withLongQueue()
+  const backups = backupsOf(server)
+  const backup = await backups.take()
+  let letThrough!: (fault: undefined) => void
+  const held = new Promise<undefined>((resolve) => (letThrough = resolve))
+  interfere(phone.network, (count) => (count < 3 ? held : undefined))
+  const syncing = syncFully(phone, phone, tablet)
+  await expect.poll(storedIn(sectionId), { timeout: 20_000 }).toBeGreaterThan(10)
+  await backups.restore(backup)
+  letThrough(undefined)
+  await syncing
+  expect(waiting()).toEqual([])
   expect(namesOn(tablet)).toEqual(namesOn(phone))
 })
