@@ -116,7 +116,7 @@ export async function syncRecords(replica: Replica, pace: Pace): Promise<Records
   await sendBeforeListing(replica, pace).catch((error: unknown) => {
     if (stopsEverything(error) && !needsFreshStart(error)) throw error
   })
-  for (let attemptsLeft = MAX_ATTEMPTS; ; ) {
+  for (let attemptsLeft = MAX_ATTEMPTS; ;) {
     const before = positionsOf(replica)
     try {
       const outcome = await attempt(replica, pace)
