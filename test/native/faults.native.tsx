@@ -165,16 +165,18 @@ it('says when a reminder or a calendar copy was not taken, and then makes each o
     ['ExpoCalendar.saveEventAsync', 'Not copied to your phone’s calendar', notifications.scheduled],
   ] as const) {
     for (const fault of FAULTS) {
-      const call = await spoil(app, name, fault, () => {
-        notifications.loseAll()
-        calendar.loseAll()
-        app.system.setActivity('active')
-      })
-      await app.until(() => expect(unaffected()).toHaveLength(1))
-      if (fault === 'hang') call.release()
+      // The fault lasts, because the app may try again by itself before the notice has been seen.
+      const calls = app.native.untilReleased(name, fault)
+      notifications.loseAll()
+      calendar.loseAll()
+      app.system.setActivity('active')
+      await app.until(() => expect([name, calls.wasReached, unaffected().length]).toEqual([name, true, 1]))
+      if (fault === 'hang') calls.release()
       else {
         await app.see(notice)
-        await app.tap('Try again')
+        const tryAgain = await app.find('Try again')
+        calls.release()
+        app.fireEvent.press(tryAgain)
       }
       await expectOneOfEach()
     }

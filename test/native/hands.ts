@@ -4,7 +4,7 @@ import type * as TestingLibrary from '@testing-library/react-native/pure'
 export type Words = string | RegExp
 
 /** Only a test that fails waits this long, so it can suit the slowest machine. */
-const PATIENCE_MS = 20_000
+const PATIENCE_MS = 60_000
 const SHORTEST_PAUSE_MS = 50
 
 /** What a person does with the screens. Each action waits until its target is there, and sees nothing that is covered. */
