@@ -14,7 +14,7 @@ const INTRODUCTION = `# API
 
 Every route but \`/health\`, \`/accounts\` and \`/tokens\` needs \`Authorization: Bearer TOKEN\`. A body is JSON of at most
 ${MAX_JSON_BYTES.toLocaleString('en')} bytes, or a blob of at most ${MAX_BLOB_BYTES.toLocaleString('en')}. Success is always status 200, and every call is harmless to repeat.
-[Architecture](architecture.md) explains the keys, the cursors and the conflict rule.`
+[Storage](storage.md) explains the keys, and [Sync](sync.md) the cursors and the conflict rule.`
 
 const MEANINGS: Record<RefusalCode, string> = {
   bad_request: 'The request is malformed. The message names the field.',
