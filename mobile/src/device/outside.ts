@@ -71,7 +71,8 @@ async function lend(
 export const outside: Outside = {
   viewFile(plain) {
     if (Platform.OS === 'android') return lend(plain, KEPT_MS.android, viewOnAndroid)
-    if (plain.mimeType === 'application/pdf') return lend(plain, KEPT_MS.iosPreview, ({ uri }) => openPrintDialog({ uri }))
+    if (plain.mimeType === 'application/pdf')
+      return lend(plain, KEPT_MS.iosPreview, ({ uri }) => openPrintDialog({ uri }))
     return lend(plain, KEPT_MS.iosShareSheet, (file) => shareAsync(file.uri))
   },
 

@@ -1,5 +1,13 @@
-import { PdfDict, PdfNumber, type PDF } from '@libpdf/core'
-import type { CheckboxField, DropdownField, ListBoxField, RadioField, TextField } from '@libpdf/core'
+import {
+  PdfDict,
+  PdfNumber,
+  type PDF,
+  CheckboxField,
+  DropdownField,
+  ListBoxField,
+  RadioField,
+  TextField,
+} from '@libpdf/core'
 
 type Question = TextField | CheckboxField | RadioField | DropdownField | ListBoxField
 
