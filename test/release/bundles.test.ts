@@ -94,6 +94,7 @@ describe('the native projects', () => {
       'Calendars',
       'CalendarsFullAccess',
       'Camera',
+      'Contacts',
       'FaceID',
       'PhotoLibrary',
     ])
@@ -111,6 +112,7 @@ describe('the native projects', () => {
       'INTERNET',
       'POST_NOTIFICATIONS',
       'READ_CALENDAR',
+      'READ_CONTACTS',
       'RECEIVE_BOOT_COMPLETED',
       'SCHEDULE_EXACT_ALARM',
       'USE_BIOMETRIC',
