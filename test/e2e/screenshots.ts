@@ -32,6 +32,8 @@ for (const [picture, { width, height, stops }] of Object.entries(PICTURES)) {
     await walk(phone, leadingTo(stops, FAMILY_TOUR), async (name) => {
       if (!missing.delete(name)) return
       const place = [stops.indexOf(name) * (width + GAP) + GAP / 2, GAP / 2, width, height] as const
+      // The sample has a chore that rings as the clock starts, and its banner would hide the header.
+      await phone.page.addStyleTag({ content: ':has(> [data-testid=reminder-banner]) { display: none !important }' })
       const screen = await loadImage(await phone.page.screenshot())
       pen.save()
       pen.beginPath()
