@@ -2,11 +2,11 @@ import {
   PdfDict,
   PdfNumber,
   type PDF,
-  CheckboxField,
-  DropdownField,
-  ListBoxField,
-  RadioField,
-  TextField,
+  type CheckboxField,
+  type DropdownField,
+  type ListBoxField,
+  type RadioField,
+  type TextField,
 } from '@libpdf/core'
 
 type Question = TextField | CheckboxField | RadioField | DropdownField | ListBoxField
