@@ -1,4 +1,6 @@
-import { expect, it } from 'vitest'
+import { MAX_HOLD_MS } from '@tendfold/api'
+import pg from 'pg'
+import { expect, it, onTestFinished, vi } from 'vitest'
 import { item } from '../../../test/contract/family'
 import { PATIENTLY, setUp } from './harness'
 
@@ -29,4 +31,38 @@ it('answers the waiting requests when it stops', async () => {
   const t = await withFullWaitingRoom()
   await t.server.stop()
   expect(await t.answers()).toMatchObject(Array(20).fill({ status: 200, mark: t.mark }))
+})
+
+/** Holds a request of the owner's, which no notice will reach. `runOut` ends its time, and gives its answer. */
+async function withOneWaiting() {
+  const t = await setUp()
+  await t.sql('ALTER TABLE sections DISABLE TRIGGER notify_holders')
+  const { mark } = await t.owner.api.waitForChanges(null)
+  const [timers, queries] = [vi.spyOn(globalThis, 'setTimeout'), vi.spyOn(pg.Pool.prototype, 'query')]
+  onTestFinished(() => void vi.restoreAllMocks())
+  const isOwners = (_: unknown, index: number) => JSON.stringify(queries.mock.calls[index]).includes(t.owner.id)
+  const ownersQueries = () => queries.mock.results.filter(isOwners).map(({ value }) => value)
+
+  const answer = t.owner.api.waitForChanges(mark)
+  await expect.poll(ownersQueries, PATIENTLY).toHaveLength(2)
+  await Promise.all(ownersQueries())
+  function runOut() {
+    const [endHold] = timers.mock.calls.find(([, delay]) => delay === MAX_HOLD_MS)!
+    endHold()
+    return answer
+  }
+  return { ...t, mark, ownersQueries, runOut }
+}
+
+it('spends two queries on a request that ends with no news', async () => {
+  const t = await withOneWaiting()
+  expect(await t.runOut()).toEqual({ mark: t.mark, pages: [] })
+  expect(t.ownersQueries()).toHaveLength(2)
+})
+
+it('tells the next request of a change whose notice was lost', async () => {
+  const t = await withOneWaiting()
+  await t.write([item()])
+  const { mark } = await t.runOut()
+  expect(await t.owner.api.waitForChanges(mark)).toEqual({ mark: expect.not.stringContaining(t.mark), pages: null })
 })

@@ -1,3 +1,4 @@
+import { finished } from 'node:stream'
 import { changesQuerySchema, MAX_HOLD_MS, serverChangesSchema } from '@tendfold/api'
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod'
 import type { Deps } from '../deps'
@@ -21,10 +22,14 @@ export const changeRoutes: FastifyPluginAsyncZod<Deps> = async (app, { pool }) =
       bodyLimit: MAX_QUERY_BYTES,
     },
     (request, reply) => {
-      const deadline = new AbortController()
-      const timer = setTimeout(() => deadline.abort(), MAX_HOLD_MS)
-      reply.raw.once('close', () => deadline.abort())
-      return waitForChanges(pool, feed, request.accountId, request.body.mark, deadline.signal).finally(() =>
+      let timer: NodeJS.Timeout | undefined
+      const deadline = new Promise<'over'>((resolve) => {
+        const end = (): void => resolve('over')
+        timer = setTimeout(end, MAX_HOLD_MS)
+        // This also calls back if the caller has hung up already, as it can while its token is checked.
+        finished(reply.raw, end)
+      })
+      return waitForChanges(pool, feed, request.accountId, request.body.mark, deadline).finally(() =>
         clearTimeout(timer)
       )
     }
