@@ -1,6 +1,6 @@
-import { MAX_RECORD_BYTES } from '@tendfold/api'
+import { MAX_RECORD_BYTES, sectionIdOf } from '@tendfold/api'
 import { expect, it } from 'vitest'
-import { box, item, refusalOf, tombstone } from '../../../test/contract/family'
+import { box, item, newId, refusalOf, tombstone } from '../../../test/contract/family'
 import { setUp } from './harness'
 
 it('counts deletions of records that never existed against the limit, and still takes real ones', async () => {
@@ -11,6 +11,18 @@ it('counts deletions of records that never existed against the limit, and still 
   }
   expect(outcomes).toEqual(['accepted', 'over_quota', 'over_quota', 'over_quota'])
   expect(await refusalOf(t.write([tombstone(t.record)]))).toBe('accepted')
+})
+
+it('gives back the room that a deleted profile’s write ids took', async () => {
+  const t = await setUp({ MAX_BYTES_PER_OWNER: '100000' })
+  const hundred = () => Array.from({ length: 100 }, () => tombstone(item()))
+  await t.write(hundred())
+  await t.owner.api.deleteProfile(t.profileId)
+  const zone = { zoneName: newId(), keyId: t.keyId, ringBox: box() }
+  const profileId = sectionIdOf(t.owner.id, zone.zoneName)
+  await t.owner.api.putProfile(profileId, { zones: [zone] })
+  const batch = { keyId: t.keyId, witness: null, writes: hundred() }
+  expect(await refusalOf(t.owner.api.writeRecords(profileId, batch))).toBe('accepted')
 })
 
 it('refuses a batch whose answer would repeat a large record 500 times, and answers a smaller one', async () => {

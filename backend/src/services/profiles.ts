@@ -40,7 +40,8 @@ export function deleteProfile(pool: Pool, ownerId: string, profileId: string): P
 export async function deleteSections(tx: Transaction, ids: string[]): Promise<void> {
   await tx.query(
     `WITH ended AS (
-         UPDATE sections SET deleted_at = coalesce(deleted_at, now()), key_id = NULL, ring_box = NULL, stored_bytes = 0
+         UPDATE sections SET deleted_at = coalesce(deleted_at, now()), key_id = NULL, ring_box = NULL,
+           stored_bytes = 0, history_bytes = 0
          WHERE id = ANY($1)
        ),
        no_records AS (DELETE FROM records WHERE section_id = ANY($1) AND seq > 0),
