@@ -5,12 +5,15 @@ import { assignCache } from './assignCache'
 import { createVault } from './createVault'
 import { VaultError } from '../errors'
 import { takeInSalvage } from './rebuildCache'
+import { resumeLostReplacement, spareFormerAccount } from './replacing/resuming'
 import { forgetEverything, keepRootSecret, readRootSecret, settleIncomingSecret } from './rootSecret'
 import type { Opening, Vault } from './vault'
 import type { VaultServices } from '../device'
 
 async function open(services: VaultServices, secret: Uint8Array): Promise<Vault> {
-  return createVault(await openReplica(services, identityOf(services.cipher, secret)))
+  const replica = await openReplica(services, identityOf(services.cipher, secret))
+  await resumeLostReplacement(replica)
+  return createVault(replica)
 }
 
 /** Gives an empty cache to a new account, or to the one whose secret this phone still has. */
@@ -31,7 +34,10 @@ async function mendAccountId(services: VaultServices): Promise<void> {
 
 async function openCache(services: VaultServices): Promise<Opening> {
   await migrateCache(services.database)
-  if ((await readAccountId(services.database)) === undefined) await takeInSalvage(services)
+  if ((await readAccountId(services.database)) === undefined) {
+    await spareFormerAccount(services)
+    await takeInSalvage(services)
+  }
   await mendAccountId(services)
   const accountId = await readAccountId(services.database)
   const opensCache = (candidate: Uint8Array): boolean => identityOf(services.cipher, candidate).accountId === accountId

@@ -9,6 +9,7 @@ import { finishReplacing } from './finishing'
 import { leaveOldAccount, type Leaving } from './leaving'
 import { decryptOwnSections } from './ownFiles'
 import { keepProgress, peopleToInvite, replacementOf } from './progress'
+import { noteReplacing } from './resuming'
 
 /** Moves the user's relatives to an account with a new recovery code. `settings.replacement` says how far it has got. */
 export interface CodeReplacement {
@@ -26,10 +27,13 @@ export interface CodeReplacement {
 
 export function createCodeReplacement(replica: Replica): CodeReplacement {
   return {
-    begin: () =>
-      keepProgress(replica, (now) =>
+    async begin() {
+      if (isReplacing(replacementOf(replica))) return
+      await noteReplacing(replica)
+      await keepProgress(replica, (now) =>
         isReplacing(now) ? now : { step: 'reading', toInvite: peopleToInvite(replica, now?.toInvite) }
-      ),
+      )
+    },
     stopWaiting: () => keepProgress(replica, (now) => (now?.step === 'reading' ? { ...now, wait: 'waived' } : now)),
     async moveToNewAccount() {
       if (replacementOf(replica)?.step !== 'copying') return
