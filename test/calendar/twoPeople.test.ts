@@ -211,6 +211,24 @@ describe('while Ann turns Tuesdays into Wednesdays', () => {
     expect(ben.rings().slice(1)).toEqual(rings)
   })
 
+  test.each([
+    [['03-10', '03-11'], '03-18'],
+    [['03-10', '03-11', '03-12'], '03-19'],
+    [['03-10', '03-09'], '03-16'],
+  ])('his skip and his ride follow, though she moved the series to each of %s before he synced', async (days, date) => {
+    const { ann, ben, meet, later } = await twoPhones(TUESDAYS)
+    await ben.save(scheduleEdit(ben.on('03-16'), { status: 'skipped' }), rideEdit(ben.on('03-16'), { name: 'Ben' }))
+    for (const [index, day] of days.entries()) {
+      later()
+      await ann.edit(ann.on(days[index - 1]), 'following', { day })
+    }
+    await meet()
+    for (const each of [ann, ben]) {
+      expect(each.on(date)).toMatchObject({ status: 'skipped', ride: { driver: { name: 'Ben' } } })
+      expect(each.rings()).toHaveLength(3)
+    }
+  })
+
   test('the visit that he delayed can be moved back to its Tuesday', async () => {
     const { ann, ben, meet } = await meanwhile(delay)
     await ben.edit(ben.on('03-17'), 'one', { day: '03-16' })

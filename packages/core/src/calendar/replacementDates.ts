@@ -5,6 +5,8 @@ import { addDays, daysBetween, weekStart, type Day } from '../time'
 import type { Occurrence } from './occurrence'
 
 const UNIT_DAYS = { day: 1, week: 7, month: 31, year: 366 }
+/** More changes of a series' days than another phone is likely to miss while it is offline. */
+const EARLIER_CHANGES_KEPT = 3
 const HALF_MONTH_DAYS = 15
 const NEAREST_FIRST = [0, ...Array.from({ length: HALF_MONTH_DAYS }, (_, at) => [at + 1, -at - 1]).flat()]
 
@@ -18,7 +20,10 @@ function sameWeekAs(day: Day): Day[] {
 
 /** The days that a series has before an edit that moves this visit to `newDay`, or that changes only the rule. */
 export function formerDaysOf({ part, originalDate }: Occurrence, newDay = originalDate): FormerDays {
-  return { rule: part.repeat?.rule ?? '', from: originalDate, to: newDay }
+  const formerDays = { rule: part.repeat?.rule ?? '', from: originalDate, to: newDay }
+  if (!part.replaces) return formerDays
+  const { earlier = [], ...last } = part.replaces
+  return { ...formerDays, earlier: [...earlier, last].slice(-EARLIER_CHANGES_KEPT) }
 }
 
 /**

@@ -14,12 +14,29 @@ import { replacementsFor } from './replacementDates'
 const formerRuleOf = memoize(({ rule, from }: FormerDays) => readRule(from, { rule }))
 const withoutEnding = memoize((part: Part) => endedBy(part, undefined))
 
+/** The dates that one change of days could have put in the place of `lost`, likeliest first. */
+function datesInPlaceOf(lost: Day, formerDays: FormerDays, isNewDate: (day: Day) => boolean): Day[] {
+  const former = formerRuleOf(formerDays)
+  if (!former?.includes(lost)) return []
+  return replacementsFor(formerDays)(lost).filter((day) => isNewDate(day) && !former.includes(day))
+}
+
+/** If Tuesdays became Wednesdays and then Thursdays, this gives a Tuesday's Wednesday. */
+function dateBeforeLastChange(lost: Day, last: FormerDays): Day {
+  const { earlier = [] } = last
+  return earlier.reduce((date, formerDays, index) => {
+    const isNewDate = (day: Day): boolean => !!formerRuleOf(earlier[index + 1] ?? last)?.includes(day)
+    return isNewDate(date) ? date : (datesInPlaceOf(date, formerDays, isNewDate)[0] ?? date)
+  }, lost)
+}
+
 /** The dates of a part that could stand in for one that its former days had, likeliest first. */
 function standInsFor(lost: Day, part: Part): Day[] {
-  const former = part.replaces && formerRuleOf(part.replaces)
-  // A date that the new rule picks too was lost because the series stops, so nothing stands in for it.
-  if (!part.replaces || !former?.includes(lost) || givesDate(withoutEnding(part), lost)) return []
-  return replacementsFor(part.replaces)(lost).filter((day) => givesDate(part, day) && !former.includes(day))
+  if (!part.replaces) return []
+  const date = dateBeforeLastChange(lost, part.replaces)
+  // If the new rule picks the date too, it has no replacement. Either the part still has it, or the series stops.
+  if (givesDate(withoutEnding(part), date)) return givesDate(part, date) ? [date] : []
+  return datesInPlaceOf(date, part.replaces, (day) => givesDate(part, day))
 }
 
 const callsOff = ({ type, data }: OccurrenceRecord): boolean => type === 'scheduleChange' && data.status !== 'scheduled'

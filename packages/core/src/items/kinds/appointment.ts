@@ -29,7 +29,9 @@ const detailsSchema = z.looseObject({
 })
 
 /** The days that a series had until an edit: its `rule`, and where the edited visit went `from` and `to`. */
-const formerDaysSchema = z.looseObject({ rule: z.string(), from: calendarDaySchema, to: calendarDaySchema })
+const changeOfDaysSchema = z.looseObject({ rule: z.string(), from: calendarDaySchema, to: calendarDaySchema })
+/** The last change of days, with a few `earlier` ones, oldest first. */
+const formerDaysSchema = changeOfDaysSchema.extend({ earlier: z.array(changeOfDaysSchema).optional() })
 
 const partSchema = z.looseObject({
   /** With a repeat, `day` is where the rule starts, and is an occurrence only if the rule picks it. */
