@@ -96,3 +96,22 @@ test('a claim that the server forgot before the owner heard of it can be made ag
   await c.ann.vault.sync()
   expect(c.accountOn(c.ann).data.password).toBe('from Ben')
 })
+
+test('a write is refused if a stranger claimed a used invitation between its sync’s list and itself', async () => {
+  const [c, backups] = [await circle(server), backupsOf(server)]
+  const [ben, eve, { link }] = [await openConnected(server.url), await openConnected(server.url), await c.invite()]
+  const backup = await backups.take()
+  await ben.vault.sharing.accept(link)
+  await c.setPassword(c.ann, 'new-password')
+  let evesKeys
+  // The system can suspend the app at this point, for any length of time.
+  c.ann.network.fault = async (request) => {
+    if (evesKeys || !/^POST .*\/records$/.test(request)) return undefined
+    await backups.restore(backup)
+    await eve.vault.sharing.accept(link)
+    evesKeys = (await accessOn(eve, c.sectionId)).ring
+  }
+  await syncFully(c.ann, c.ann)
+  expect(await readableWith(evesKeys, c.ann, c.sectionId)).not.toContain('new-password')
+  expect([c.accountOn(c.ann).pending, stateOf(c.ann).syncProblem]).toEqual([false, null])
+})

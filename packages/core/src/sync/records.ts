@@ -34,10 +34,28 @@ export interface RecordsOutcome {
 const needsFreshStart = (error: unknown): boolean => error instanceof PortionTooLarge || isApiError(error, ...OUTDATED)
 const stopsEverything = (error: unknown): boolean => isApiError(error, 'unreachable', 'rate_limited')
 
+/**
+ * An owner's writes name the shares as they were listed, and the server refuses them if those have changed. That matters
+ * after a restore, when a stranger may have claimed a used invitation and the owner's phone must first make a new key.
+ */
+function pushAsListed(
+  replica: Replica,
+  section: LocalSection,
+  listed: ListedSection,
+  portions: Portions
+): Promise<boolean> {
+  return push(replica, section, portions, listed.role === 'owner' ? listed.accessMark : undefined)
+}
+
 /** Each round follows someone else's write. What is left after the last goes with the next sync. */
-async function pushAndCatchUp(replica: Replica, section: LocalSection, portions: Portions): Promise<void> {
+async function pushAndCatchUp(
+  replica: Replica,
+  section: LocalSection,
+  listed: ListedSection,
+  portions: Portions
+): Promise<void> {
   for (let round = 0, isDone = false; !isDone && round < MAX_ATTEMPTS; round++) {
-    isDone = await push(replica, section, portions)
+    isDone = await pushAsListed(replica, section, listed, portions)
     if (section.position.lastWriteCursor !== null) await pull(replica, section, portions)
   }
 }
@@ -52,15 +70,18 @@ async function exchange(
   await repairSection(replica, section, hasUnsent)
   const { cursor, lastWriteCursor } = section.position
   // Reading and writing back off apart, so that a queue which the server refuses does not keep others' changes away.
-  const paced = (direction: 'read' | 'write', step: typeof pull): Promise<void> => {
+  const paced = (direction: 'read' | 'write', step: () => Promise<void>): Promise<void> => {
     const from = section.position
     const isExcused = (error: unknown): boolean => needsFreshStart(error) || section.position !== from
-    return backoff.attempt(`${direction}/${section.id}`, () => step(replica, section, portions), isExcused)
+    return backoff.attempt(`${direction}/${section.id}`, step, isExcused)
   }
   try {
-    if (listed.cursor !== cursor || lastWriteCursor !== null) await paced('read', pull)
+    if (listed.cursor !== cursor || lastWriteCursor !== null)
+      await paced('read', () => pull(replica, section, portions))
     // Without the section's current key, edits wait for the owner's phone to hand it out.
-    if (hasUnsent && listed.keyId === section.access.ring[0].id) await paced('write', pushAndCatchUp)
+    if (hasUnsent && listed.keyId === section.access.ring[0].id) {
+      await paced('write', () => pushAndCatchUp(replica, section, listed, portions))
+    }
     if (hasUnsent) await giveUpReplay(replica, section)
   } catch (error) {
     if (isApiError(error, 'unknown_cursor')) await startReplay(replica, section)
@@ -89,8 +110,7 @@ async function attempt(replica: Replica, pace: Pace): Promise<RecordsOutcome> {
 
 /**
  * Sends a save before the sections are listed, so that it reaches the others one round trip sooner. The server refuses
- * it if the role, the key or the shares are no longer as they were last listed. That matters after a restore, when a
- * stranger may have claimed a used invitation and the owner's phone must first make a new key.
+ * it if the role, the key or the shares are no longer as they were last listed.
  */
 async function sendBeforeListing(replica: Replica, { lastListing, portions }: Pace): Promise<void> {
   const sections = lastListing.take()
@@ -102,7 +122,7 @@ async function sendBeforeListing(replica: Replica, { lastListing, portions }: Pa
     if (section.access.mark !== accessMarkOf(listed) || section.access.ring[0].id !== listed.keyId) continue
     await repairSection(replica, section, true)
     const mustReadFirst = section.position.cursor === null || section.position.lastWriteCursor !== null
-    if (!mustReadFirst) await push(replica, section, portions, listed.role === 'owner' ? listed.accessMark : undefined)
+    if (!mustReadFirst) await pushAsListed(replica, section, listed, portions)
   }
 }
 
