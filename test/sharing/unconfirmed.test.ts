@@ -39,6 +39,17 @@ test('while a removal lacks its new key, it is pending and the other editors are
   expect(c.accountOn(c.ann).data.password).toBe('from Cy')
 })
 
+test('at no point in a removal that goes well does the section stop for the others', async () => {
+  const c = await circle(server)
+  const [ben, cy] = [await c.join('editor'), await c.join('editor')]
+  const seenByCy = new Set()
+  c.ann.network.fault = async () => {
+    await syncFully(cy)
+    seenByCy.add(stateOf(cy).sections[c.sectionId].stalledSince)
+  }
+  expect([await c.remove(ben), [...seenByCy]]).toEqual(['done', [undefined]])
+})
+
 test('someone leaving does not stop the section for the others', async () => {
   const c = await circle(server)
   const [ben, cy] = [await c.join('editor'), await c.join('editor')]

@@ -6,12 +6,13 @@ import {
   unclaimedShare,
   type MemberRole,
   type NewShare,
+  type OwnedSection,
   type Share,
   type ShareAddress,
 } from '@tendfold/api'
 import { excludeShares, contexts, randomId, randomKey, Sealer, sealRing } from '../crypto'
 import { alter, coverOf, type Changeset, type OwnerAccess, type Replica, type LocalSection } from '../replica'
-import { listSections, mergeShare } from '../sync'
+import { listSections, mergeShare, sendAccess } from '../sync'
 import { VaultError } from '../errors'
 import { formatInvitationLink, INVITATION_SECRET_BYTES } from './link'
 import { shareSecretAt, type InvitationBox, type ShareSecret } from './invitationBox'
@@ -143,13 +144,23 @@ export async function setRole(online: Online, address: ShareAddress, role: Membe
   await keepShare(replica, address.sectionId, await replica.api.setShareRole(address, role, seen?.revision))
 }
 
+/**
+ * The removal and the new key go in one request, so that the section never stops updating for those who stay. If that
+ * fails, the shares are ended alone, which at least shuts their people out. If that fails too, the next sync does both.
+ */
+async function sendRemoval(replica: Replica, listed: OwnedSection, addresses: ShareAddress[]): Promise<void> {
+  const ending = addresses.filter(({ sectionId }) => sectionId === listed.id)
+  if (ending.length === 0) return
+  await sendAccess(replica, listed).catch(() =>
+    Promise.allSettled(ending.map((address) => replica.api.endShare(address)))
+  )
+}
+
 export async function remove({ replica, engine }: Online, addresses: ShareAddress[]): Promise<RemovalOutcome> {
-  // Asks only whether the server is there. A sync would send what is queued under the key that is about to be retired.
-  await listSections(replica)
+  // This only lists, since a sync would send what is queued under the key that is about to be retired.
+  const owned = (await listSections(replica)).sections.filter((listed) => listed.role === 'owner')
   await keepAsEnded(replica, addresses)
-  // Tell the server at once, without waiting for a sync under way. If a call fails, the next sync sends the ended share
-  // with the rest of the list.
-  await Promise.allSettled(addresses.map((address) => replica.api.endShare(address)))
+  await Promise.all(owned.map((listed) => sendRemoval(replica, listed, addresses)))
   await engine.records.run()
   const { sections } = replica.store.getState()
   return addresses.some(({ sectionId }) => sections[sectionId]?.removing) ? 'pending' : 'done'

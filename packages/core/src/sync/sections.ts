@@ -1,4 +1,11 @@
-import { isApiError, type Api, type EndedSection, type ListedSection, type SectionList } from '@tendfold/api'
+import {
+  isApiError,
+  type Api,
+  type EndedSection,
+  type ListedSection,
+  type OwnedSection,
+  type SectionList,
+} from '@tendfold/api'
 import { sealRing } from '../crypto'
 import { alter, alterHeld, emptySection, isHeld, type Access, type OwnerAccess, type Replica } from '../replica'
 import { memberAccess, memberAccessMark, ownerAccess } from './access'
@@ -99,6 +106,22 @@ function deletedAlong(replica: Replica, ended: EndedSection[]): EndedSection[] {
   return unlisted.map(({ id }) => ({ sectionId: id, shareId: null, reason: 'deleted' }))
 }
 
+async function putAccess(
+  { api, identity }: Replica,
+  { id, accessMark }: OwnedSection,
+  { ring, shares }: OwnerAccess
+): Promise<void> {
+  const ringBox = await sealRing(identity.wrapper, id, ring)
+  await api.putAccess(id, { accessMark, keyId: ring[0].id, ringBox, shares })
+}
+
+/** Sends one section's keys and shares at once, without waiting for a sync. The server refuses if `listed` is outdated. */
+export async function sendAccess(replica: Replica, listed: OwnedSection): Promise<void> {
+  await adopt(replica, listed)
+  const access = replica.sections.get(listed.id)?.access
+  if (access?.role === 'owner' && access.mark === null) await putAccess(replica, listed, access)
+}
+
 /** Tells the server what it lacks about the sections that this account owns. True if there was anything. */
 async function tellServer(replica: Replica, list: SectionList): Promise<boolean> {
   const { api, identity } = replica
@@ -118,13 +141,7 @@ async function tellServer(replica: Replica, list: SectionList): Promise<boolean>
     if (access.deleted) deleted.add(access.profileId)
     if (access.mark !== null) continue
     updated = true
-    const ringBox = await sealRing(identity.wrapper, id, access.ring)
-    await api.putAccess(id, {
-      accessMark: section.accessMark,
-      keyId: access.ring[0].id,
-      ringBox,
-      shares: access.shares,
-    })
+    await putAccess(replica, section, access)
   }
   for (const profileId of missing) {
     const accesses = ownSections(replica).filter((access) => access.profileId === profileId)
