@@ -57,11 +57,6 @@ export async function saveForm(app: App) {
   await app.find('Edit')
 }
 
-export async function addMedication(app: App, name?: string) {
-  await startMedication(app, name)
-  await saveForm(app)
-}
-
 export async function addAppointment(app: App, title?: string, day?: Date) {
   await startAppointment(app, title, day)
   await saveAppointment(app)

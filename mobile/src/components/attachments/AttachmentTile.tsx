@@ -1,14 +1,24 @@
 import type { Item } from '@tendfold/core/items'
 import { blobStatusOf } from '@tendfold/core/vault'
-import { useState, type ReactElement } from 'react'
-import { useVaultState } from '../../hooks/useVault'
+import { useCallback, useState, type ReactElement } from 'react'
+import { useVault, useVaultState } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { confirm } from '../overlays'
-import { describeStatus } from './fileStatus'
+import { describeStatus, isOnPhone } from './fileStatus'
 import { FileTile } from './FileTile'
+import { readThumbnailUri, thumbnailsOf } from './pictureUris'
 import { useOpenAttachment } from './useOpenAttachment'
-import { useThumbnail } from './useThumbnail'
+import { useResult } from './useResult'
 import { useUnsentWords } from './useUnsentWords'
+
+/** The address of an attachment's small picture, now or as soon as it reaches this phone. */
+function useThumbnail(attachment: Item<'attachment'>): string | undefined {
+  const vault = useVault()
+  const blobId = attachment.data.thumbnail?.id ?? ''
+  const here = useVaultState((state) => isOnPhone(state.blobs[blobId]))
+  const read = useCallback(() => readThumbnailUri(vault, attachment), [vault, attachment])
+  return useResult(here ? read : undefined).value ?? thumbnailsOf(vault).peek(blobId)
+}
 
 interface AttachmentTileProps {
   attachment: Item<'attachment'>

@@ -9,7 +9,7 @@ import { Group } from '../ui'
 import { NewsRow } from './NewsRow'
 import { linesAbout, useSeenOnClosing, useUnseen } from './useUnseen'
 
-/** On an item's page: what the mark on its row stood for. */
+/** On an item's page: the changes by others that gave its row a dot. */
 export function UnseenChanges({ item, visit }: { item: Item; visit?: Occurrence }): ReactElement {
   const { history } = useVault()
   const navigation = useAppNavigation()

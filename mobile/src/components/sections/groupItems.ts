@@ -51,7 +51,7 @@ function taskGroupOf(
   return current.day === now.day ? 'today' : 'later'
 }
 
-/** By the date that each is at. Those with none come last, and items that tie keep their order. */
+/** Sorts by each item's first date that is overdue or to come. Those with none come last, and ties keep their order. */
 function byCurrentDate<Dated extends KindItem>(items: readonly Dated[], standingFor: StandingFor): Dated[] {
   const deadlineOf = (item: Dated): number => standingFor(item).current?.endAt ?? Number.MAX_SAFE_INTEGER
   return items

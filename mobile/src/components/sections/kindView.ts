@@ -24,7 +24,7 @@ export interface ListedProps<Name extends KindName> extends Omit<ItemViewProps<N
   standing: Standing
   /** Call it before a change that would move the row or hide it. */
   keepRow(item: Item<Name>, standing: Standing): void
-  /** For a row that is being kept, the date that it showed then. */
+  /** While the list keeps a ticked row in its place, the date that the row showed before the tick. */
   keptDay?: Day
 }
 

@@ -81,7 +81,7 @@ function matterOf({ relative, compartment, own }: DoubleDose): Matter {
 
 async function urgentMatters(services: AlertServices): Promise<Matter[]> {
   const [news, doubles] = await Promise.all([urgentNews(services), doubleDoses(services)])
-  // The other person's mark on their record is news of the same dose.
+  // When the other person's record is marked as recorded twice, that is the same double dose, so it counts only once.
   const doubled = new Set(doubles.flatMap(({ compartment }) => compartment.doubles.map(({ id }) => id)))
   return [...news.filter((line) => line.type === 'import' || !doubled.has(line.item.id)), ...doubles.map(matterOf)]
 }

@@ -1,4 +1,4 @@
-import { UNLOADED_CONTENT, type SectionContent } from '../items/index'
+import { UNLOADED_CONTENT, type SectionContent } from '../items'
 import type { VaultState } from '../state'
 
 /** A Calendar section that this phone holds. While its content is not `loaded`, nothing about it may be concluded. */

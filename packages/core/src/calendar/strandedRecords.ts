@@ -46,7 +46,7 @@ function isArrangement(record: OccurrenceRecord): boolean {
   return record.type === 'scheduleChange' && (callsOff(record) || !!record.data.timing || !!record.data.details)
 }
 
-/** The new date keeps what was arranged for it, unless the visit was called off after that. */
+/** If Wednesday has its own driver or change, Tuesday's does not follow, except for a later skip or cancellation. */
 function follows(stranded: OccurrenceRecord, present: readonly OccurrenceRecord[]): boolean {
   const own = present.find(({ type }) => type === stranded.type)
   return !own || (own.editedAt < stranded.editedAt && (callsOff(stranded) || !isArrangement(own)))

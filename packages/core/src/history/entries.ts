@@ -20,7 +20,7 @@ export interface NoteEntry extends Place {
 /** A row of the journal, decrypted. */
 export type JournalEntry = VersionEntry | NoteEntry
 
-async function openVersion(replica: Replica, section: LocalSection, record: WireRecord | null): Promise<Item | null> {
+async function openOrThrow(replica: Replica, section: LocalSection, record: WireRecord | null): Promise<Item | null> {
   const entry = record && (await openEntry(replica, section, { record, state: 'synced', confirmed: null }))
   if (entry?.type === 'unreadable') throw new Error('A version in the journal cannot be read')
   return entry
@@ -30,8 +30,8 @@ async function openRow(replica: Replica, section: LocalSection, row: JournalRow)
   const { id, seenWith } = row
   const body = JSON.parse(row.body) as JournalBody
   if ('note' in body) return { id, seenWith, note: await openNote(replica, section, body.note) }
-  const before = await openVersion(replica, section, body.before)
-  const after = await openVersion(replica, section, body.after)
+  const before = await openOrThrow(replica, section, body.before)
+  const after = await openOrThrow(replica, section, body.after)
   return { id, seenWith, recordId: body.after.id, at: body.after.updatedAt, before, after }
 }
 

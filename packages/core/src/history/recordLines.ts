@@ -25,7 +25,7 @@ export interface Present {
   content: { loaded: false; entries: ReadonlyMap<string, Item> }
 }
 
-const UNKNOWN_AUTHOR: Author = { accountId: '', name: '' }
+export const UNKNOWN_AUTHOR: Author = { accountId: '', name: '' }
 
 type Common = Pick<RecordNews, 'key' | 'profileId' | 'sectionId' | 'entryIds' | 'item'>
 

@@ -5,16 +5,16 @@ import { openRows, type NoteEntry } from './entries'
 import { foldLines, newestFirst } from './folding'
 import { netChangesOf } from './netChanges'
 import type { News } from './news'
-import { linesOf, type Present } from './recordLines'
+import { linesOf, UNKNOWN_AUTHOR, type Present } from './recordLines'
 
-/** Only the owner writes a cover, but they may have given or changed their name since. */
+/** The cover's author is the owner. Their name is taken from their latest edit, since it may have changed. */
 function ownerOf(section: LocalSection): Author {
   let latest: Item | undefined = coverOf(section)
   for (const entry of section.entries.values()) {
     if (entry.type === 'unreadable' || entry.editedBy.accountId !== latest?.editedBy.accountId) continue
     if (entry.editedBy.name && entry.editedAt >= latest.editedAt) latest = entry
   }
-  return latest?.editedBy ?? { accountId: '', name: '' }
+  return latest?.editedBy ?? UNKNOWN_AUTHOR
 }
 
 /** These records as they are now, with all above them. It does not wait for the section to be decrypted. */

@@ -10,18 +10,9 @@ export function visitRecordId(purpose: string, appointment: Parent, originalDate
 
 export const turnIdOf = (parent: Parent, originalDate: string): string => visitRecordId('turn', parent, originalDate)
 
-function onePerVisit({ type, data }: Item, appointment: Parent): string {
-  return visitRecordId(type, appointment, String(data.originalDate))
-}
-
-const DERIVED_IDS: Partial<Record<ItemType, typeof onePerVisit>> = {
-  scheduleChange: onePerVisit,
-  ride: onePerVisit,
-  visitNotes: onePerVisit,
-  turn: ({ data }, parent) => turnIdOf(parent, String(data.originalDate)),
-}
+const ONE_PER_DATE: ItemType[] = ['scheduleChange', 'ride', 'visitNotes', 'turn']
 
 /** The id that a child must have under this parent. Undefined for a type whose ids are free, such as a file. */
-export function idUnder(parent: Parent, child: Item): string | undefined {
-  return DERIVED_IDS[child.type]?.(child, parent)
+export function idUnder(parent: Parent, { type, data }: Item): string | undefined {
+  return ONE_PER_DATE.includes(type) ? visitRecordId(type, parent, String(data.originalDate)) : undefined
 }

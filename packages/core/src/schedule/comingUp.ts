@@ -68,7 +68,7 @@ function comingItems(held: DatedSection, now: number, today: DatedEntry[]): Date
       ? itemEntry(held, series, day, clock)
       : []
   })
-  // What cannot be caught up with a tick, such as a passport, needs all of its notice, and so is never cut.
+  // An expiry or a refill takes time to see to, so it is listed even past the limit.
   return entries.sort(byDate).filter(({ dates }, index) => index < COMING_EACH || dates.settles === 'never')
 }
 
@@ -95,6 +95,3 @@ export function comingUp(holdings: Holdings, now: number): ComingUp {
 export function countToday(held: DatedSection, now: number): number {
   return datedToday(held, now).filter(({ state }) => state === 'open').length
 }
-
-/** For a section's tile: how many of its items are overdue or have expired. */
-export const countOverdue = (held: DatedSection, now: number): number => overdueEntries(held, now).length

@@ -91,7 +91,7 @@ export class Turns {
     return undefined
   }
 
-  /** A payment says nothing of the dates of a repeat that its payer had not seen yet. */
+  /** A bill's payment settles only dates of the repeat that its payer saw, and none of a repeat that was set later. */
   private reachOf({ data: { settlesThrough = DAWN, repeatNumber = 0 } }: Turn): Day {
     const until = this.dates.settles === 'together' ? undefined : this.formerRepeats[repeatNumber]?.until
     return until && until < settlesThrough ? until : settlesThrough

@@ -1,5 +1,5 @@
 import type { ApiErrorCode, MemberRole, Role } from '@tendfold/api'
-import type { SectionContent, SectionKind } from '../items/index'
+import type { SectionContent, SectionKind } from '../items'
 import type { Notice } from './notices'
 import type { Settings } from './settings'
 

@@ -15,7 +15,7 @@ import { retimed } from './retiming'
 
 /** Clocks that are this close count as agreeing. */
 export const CLOCK_TOLERANCE_MS = 2000
-/** Holds the server's time at the last comparison that vouched for unsent edits. */
+/** Holds the server's time when the clocks were last compared. Edits from before then already have the right time. */
 const CHECKED_AT_BOX = 'clockCheckedAt'
 
 async function retimeQueue(

@@ -101,8 +101,8 @@ async function waitingForFiles(replica: Replica, section: LocalSection): Promise
 }
 
 /**
- * The server keeps nothing of a deleted item, so a deletion waits until this phone holds all that it would take. Gives
- * the rest of the batch.
+ * The server keeps nothing of a deleted item, so a deletion waits until this phone has all of the item's records and
+ * files for Recently deleted. Gives the batch without the deletions that must wait.
  */
 export async function withoutEarlyDeletions(
   replica: Replica,

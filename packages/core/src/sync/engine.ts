@@ -5,10 +5,11 @@ import type { SyncProblem } from '../state'
 import { MINUTE_MS } from '../time'
 import { Backoff, causeOf } from './backoff'
 import { syncFiles, type Listing, type RemoteBlobs } from './files'
-import { applyLivePages, watchForRest } from './liveSync'
 import { LastListing } from './lastListing'
+import { applyLivePages } from './livePages'
 import { Portions } from './portions'
 import { syncRecords, type Pace } from './records'
+import { watchForRest } from './rest'
 import { sweepFiles } from './sweep'
 
 const LONGEST_SECTION_WAIT_MS = 5 * MINUTE_MS

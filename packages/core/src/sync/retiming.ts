@@ -18,7 +18,7 @@ export function retimed(
     ? correct(version.editedAt)
     : version.editedAt
 
-  // The save that added the item is known by its time, so the stamps that replaced it need its new name.
+  // An item's first stamp has an id made from its time. If that time is corrected, so is the id in every later stamp.
   const first = firstStampOf(version)
   const renamed = (id: string): string =>
     isUnsent(first) && id === stampIdOf(first) ? stampIdOf({ ...first, at: correct(first.at) }) : id

@@ -92,7 +92,7 @@ async function adopt(replica: Replica, listed: ListedSection): Promise<void> {
   }
 }
 
-function ownSections({ sections }: Replica): (OwnerAccess & { id: string })[] {
+function ownerAccesses({ sections }: Replica): (OwnerAccess & { id: string })[] {
   return [...sections.values()].flatMap(({ id, access }) => (access.role === 'owner' ? { ...access, id } : []))
 }
 
@@ -102,7 +102,9 @@ function ownSections({ sections }: Replica): (OwnerAccess & { id: string })[] {
  */
 function deletedAlong(replica: Replica, ended: EndedSection[]): EndedSection[] {
   const deletedIds = new Set(ended.flatMap(({ sectionId, reason }) => (reason === 'deleted' ? sectionId : [])))
-  const unlisted = ownSections(replica).filter(({ id, profileId }) => deletedIds.has(profileId) && !deletedIds.has(id))
+  const unlisted = ownerAccesses(replica).filter(
+    ({ id, profileId }) => deletedIds.has(profileId) && !deletedIds.has(id)
+  )
   return unlisted.map(({ id }) => ({ sectionId: id, shareId: null, reason: 'deleted' }))
 }
 
@@ -144,7 +146,7 @@ async function tellServer(replica: Replica, list: SectionList): Promise<boolean>
     await putAccess(replica, section, access)
   }
   for (const profileId of missing) {
-    const accesses = ownSections(replica).filter((access) => access.profileId === profileId)
+    const accesses = ownerAccesses(replica).filter((access) => access.profileId === profileId)
     if (!accesses.some(({ id }) => id === profileId)) continue
     updated = true
     const sections = await Promise.all(

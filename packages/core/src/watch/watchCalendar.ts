@@ -1,16 +1,16 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import { shallow } from 'zustand/vanilla/shallow'
 import { withdrawChangeAlert } from '../alerts'
-import { createDeviceCopy, type CopyServices, type CopyStatus } from '../deviceCopy/index'
-import { serially, type SerialTask } from '../pacing/index'
+import { createDeviceCopy, type CopyServices, type CopyStatus } from '../deviceCopy'
+import { serially, type SerialTask } from '../pacing'
 import {
   createReminders,
   ringingSections,
   type ReminderServices,
   type ReminderStatus,
   type ReminderTarget,
-} from '../reminders/index'
-import { MINUTE_MS } from '../time/index'
+} from '../reminders'
+import { MINUTE_MS } from '../time'
 import type { VaultState } from '../state'
 import { heldCalendars } from '../calendar/heldCalendars'
 import { dropStaleChoices } from './staleChoices'

@@ -13,7 +13,7 @@ export interface AgendaRow {
 /**
  * The day to list an occurrence under: its first day on the relative's clock, or today for a stay that is under way.
  */
-export function listedDay(occurrence: Occurrence, viewpoint: Viewpoint): Day {
+function listedDay(occurrence: Occurrence, viewpoint: Viewpoint): Day {
   const { firstDay, lastDay } = daysSpanned(occurrence, viewpoint.relativeZone)
   if (firstDay === lastDay || occurrence.endAt <= viewpoint.now) return firstDay
   const today = todayOf(viewpoint)

@@ -46,7 +46,7 @@ function confirmRemoval(removed: RemovedVisits): Promise<boolean> {
 }
 
 /**
- * Plans an edit, after asking about whatever it would do to other visits unseen. Undefined if the user backs out. The
+ * Plans an edit, after asking about its effects on the series' other visits. Undefined if the user backs out. The
  * content is read afresh after a question, since a sync can arrive while it is open.
  */
 export async function agreeOnRevision(

@@ -36,7 +36,7 @@ export function withFormerStart(theirs: Part[], ours: readonly Part[], imported:
   return rule === imported.rule && timing === imported.timing ? whole : theirs
 }
 
-/** The parts that the last file spoke of: all but the past that was kept from before its start. */
+/** Leaves out the past visits that were kept from before the last file's start, since that file did not hold them. */
 export function withoutKeptPast(parts: readonly Part[], { keptBefore }: Fingerprints): readonly Part[] {
   const later = keptBefore ? splitAt(parts, keptBefore).after : []
   return later.length > 0 ? later : parts

@@ -1,7 +1,8 @@
 import { z } from 'zod'
 import { repeatSchema } from '../../repeats'
-import { addDays, calendarDaySchema, minutesBetween, timeSchema } from '../../time/index'
+import { addDays, calendarDaySchema, minutesBetween, timeSchema } from '../../time'
 import { spellOutNotes } from '../series/sharedNotes'
+import { personSchema } from './turn'
 
 export const MAX_EXTRA_DAYS = 366
 
@@ -72,8 +73,8 @@ export const calendarSchemas = {
     imported: importedSchema,
   }),
   ride: ofOccurrence.extend({
-    /** Null once they have stepped back. `accountId` is there when someone took it in their own name. */
-    driver: z.looseObject({ name: z.string(), accountId: z.string().optional() }).nullable(),
+    /** Null once they have stepped back. */
+    driver: personSchema.nullable(),
     /** Overrides `needsRide` after one tap, which must not rewrite the record that holds the visit's time. */
     needed: z.boolean().optional(),
   }),
@@ -98,10 +99,4 @@ export type Driver = NonNullable<z.infer<typeof calendarSchemas.ride>['driver']>
 /** Its length on the face of the clock. Undefined for an all-day one, and one with no end. */
 export function minutesOf({ day, time, extraDays, endTime }: Timing): number | undefined {
   return time && endTime ? minutesBetween({ day, time }, { day: addDays(day, extraDays), time: endTime }) : undefined
-}
-
-/** Names are compared without case. Two accounts are two people, even if they have one name. */
-export function isSameDriver(first: Driver | null, second: Driver | null): boolean {
-  const areNamesakes = first?.accountId && second?.accountId && first.accountId !== second.accountId
-  return !areNamesakes && first?.name.toLowerCase() === second?.name.toLowerCase()
 }

@@ -4,8 +4,9 @@ import type { Groups, Sides, Split } from '../merge/rules'
 import { splitAppointment } from '../series/groups'
 import { shareNotes } from '../series/sharedNotes'
 import type { RulesByType } from '../typeRules'
-import { isSameDriver, type Part } from './appointment'
+import type { Part } from './appointment'
 import { isRepeatedImport } from './importFingerprints'
+import { isSamePerson } from './turn'
 
 type ScheduleChange = ItemData<'scheduleChange'>
 
@@ -47,7 +48,7 @@ export const calendarRules: RulesByType = {
   },
   ride: {
     blank: ({ originalDate }) => ({ originalDate, driver: null }),
-    agrees: (lost, kept) => isSameDriver(lost.driver, kept.driver),
+    agrees: (lost, kept) => isSamePerson(lost.driver, kept.driver),
   },
   visitNotes: { blank: ({ originalDate }) => ({ originalDate, text: '' }) },
 }

@@ -27,7 +27,7 @@ export function timingText(timing: Timing): string {
 }
 
 /** For a repeat the time zone counts too, since it decides when the later visits fall once clocks change. */
-export function partTimingText({ timing, repeat }: Part): string {
+function partTimingText({ timing, repeat }: Part): string {
   return repeat && timing.time ? `${timingText(timing)} ${timing.timeZone}` : timingText(timing)
 }
 

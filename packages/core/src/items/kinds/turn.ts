@@ -2,7 +2,6 @@ import { z } from 'zod'
 import { daySchema } from '../../time'
 import { instant } from '../fields'
 import type { MergeRules } from '../merge/rules'
-import { isSameDriver } from './appointment'
 
 /** `accountId` is there when someone acted in their own name, from their own phone. */
 export const personSchema = z.looseObject({ name: z.string(), accountId: z.string().optional() })
@@ -29,10 +28,16 @@ export type Person = z.infer<typeof personSchema>
 type Turn = z.infer<typeof turnSchema>
 export type Progress = Pick<Turn, 'status' | 'doneAt' | 'doneBy'>
 
+/** Names are compared without case. Two accounts are two people, even if they have one name. */
+export function isSamePerson(first?: Person | null, second?: Person | null): boolean {
+  const areNamesakes = first?.accountId && second?.accountId && first.accountId !== second.accountId
+  return !areNamesakes && first?.name.toLowerCase() === second?.name.toLowerCase()
+}
+
 export const turnRules: MergeRules<Turn> = {
   together: [['status', 'doneAt', 'doneBy', 'settlesThrough']],
   bookkeeping: ['repeatNumber'],
   blank: ({ originalDate, repeatNumber }) => ({ originalDate, ...(repeatNumber && { repeatNumber }), status: 'open' }),
   // Two people who tick one date agree that it is done.
-  agrees: (lost, kept) => lost.status === kept.status && isSameDriver(lost.takenBy ?? null, kept.takenBy ?? null),
+  agrees: (lost, kept) => lost.status === kept.status && isSamePerson(lost.takenBy, kept.takenBy),
 }

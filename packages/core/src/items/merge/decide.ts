@@ -1,5 +1,5 @@
 import { sameValue } from '../sameValue'
-import type { MergeRules, Side, Sides } from './rules'
+import { SIDES, type MergeRules, type Side, type Sides } from './rules'
 import { isOrReplaces, outlasts, replaces } from './stamps'
 import type { Stamp } from './version'
 
@@ -14,7 +14,6 @@ export interface Decision extends Stamped {
   loser?: Side
 }
 
-const SIDES = ['ours', 'theirs'] as const
 const otherSide = (side: Side): Side => (side === 'ours' ? 'theirs' : 'ours')
 
 /**

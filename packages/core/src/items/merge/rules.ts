@@ -1,6 +1,7 @@
 import type { Fields } from './version'
 
-export type Side = 'ours' | 'theirs'
+export const SIDES = ['ours', 'theirs'] as const
+export type Side = (typeof SIDES)[number]
 
 /** Two versions of something, and the one that both were made from, if that is known. */
 export interface Sides<Value> {

@@ -1,7 +1,7 @@
 import type { Day } from '../../time'
 import type { AppointmentData, Part } from '../kinds/appointment'
 import { GROUP_OF_FINGERPRINT, type Fingerprints } from '../kinds/importFingerprints'
-import type { Groups, Sides, Split } from '../merge/rules'
+import { SIDES, type Groups, type Sides, type Split } from '../merge/rules'
 import { sameValue } from '../sameValue'
 import { outlineOf, type Outline } from './outline'
 import { hasDate, isOneOff } from './parts'
@@ -20,8 +20,6 @@ interface PartGroups {
   dates: Dates
   timelines: Timelines
 }
-
-const SIDES = ['ours', 'theirs'] as const
 
 const shifted = (timeline: Timeline, shifts: Record<Day, Day> = {}): Timeline => ({
   ...timeline,
@@ -81,7 +79,7 @@ export function splitAppointment(versions: Sides<AppointmentData>): Split<Appoin
   }
   const sides = { base: base && groupsOf(base), ours: groupsOf(ours), theirs: groupsOf(theirs) }
 
-  /** A fingerprint goes with its field. So if a clinic's new time loses, its file does not pass for applied. */
+  /** Each fingerprint comes from the side whose field won, so an imported time that lost can be imported again. */
   function fingerprintsFor(groups: Groups): Fingerprints {
     const ofWinners = Object.entries(GROUP_OF_FINGERPRINT).flatMap(([field, key]) => {
       const [winner, another] = SIDES.filter((side) => sameValue(groups[key], sides[side][key]))

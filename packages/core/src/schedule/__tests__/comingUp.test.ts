@@ -1,4 +1,4 @@
-import { comingUp, countOverdue, countToday, entriesAhead, familyUpcoming, isMine } from '@tendfold/core/schedule'
+import { comingUp, countToday, entriesAhead, familyUpcoming, isMine, overdueEntries } from '@tendfold/core/schedule'
 import { SECTION_KINDS, UNLOADED_CONTENT, firstCourse, recognize, type SectionContent } from '@tendfold/core/items'
 import type { Relative } from '@tendfold/core/vault'
 import { expect, test } from 'vitest'
@@ -76,7 +76,7 @@ test('overdue tasks lead, by each relative’s own clock, and the week’s due o
       'Walter tasks': contentOf(task('Auckland', '2027-01-08')),
     })
   ).toEqual(['Auckland!', 'Stay 2027-01-06', 'Today', 'Morning!', 'Cardiology 2027-01-12', 'In a week'])
-  expect(countOverdue(held('tasks', tasks), NOW)).toBe(1)
+  expect(overdueEntries(held('tasks', tasks), NOW)).toHaveLength(1)
 })
 
 test('today’s count takes in a stay and leaves out what was called off', () => {
@@ -128,7 +128,7 @@ test('a paper shows from 30 days before it expires until 30 days after, and is c
   const days = ['2026-12-08', '2026-12-09', '2027-02-07', '2027-02-08']
   const papers = contentOf(...days.map((day) => item('document', { title: day, docType: 'identity', expiryDate: day })))
   expect(titles({ 'Ruth documents': papers })).toEqual(['2026-12-09!', '2027-02-07'])
-  expect(countOverdue(held('documents', papers), NOW)).toBe(2)
+  expect(overdueEntries(held('documents', papers), NOW)).toHaveLength(2)
 })
 
 test('Mine finds the one far date that Ben took of someone else’s endless chore, and then ends', () => {

@@ -11,7 +11,7 @@ export function doseDayOf({ day, time }: WallClock): Day {
 
 /** A day and one of its four times, as text that sorts in order of time. */
 export type Moment = string
-export const BEFORE_ALL: Moment = ''
+const BEFORE_ALL: Moment = ''
 export const NEVER: Moment = 'never'
 
 export function momentOf({ from, fromTime = 'morning' }: DoseStart): Moment {

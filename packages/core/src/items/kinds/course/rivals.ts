@@ -33,7 +33,7 @@ export function combineFollows(values: Required<Sides<unknown>>, newer: Side): C
   return { author: newer, value: { ...base, ...Object.fromEntries(changes) } }
 }
 
-/** Of the doses that 0.1.0 lists for one day, the last is known to be the newest, so they do not count. */
+/** Two periods with one start are rivals, unless they come from 0.1.0, whose order says which is the newer. */
 export const startTogether = (earlier: Period, later: Period): boolean =>
   momentOf(earlier) === momentOf(later) && !later.id.startsWith(UPGRADED_PREFIX)
 
