@@ -1,5 +1,4 @@
-import { createCipheriv, createDecipheriv } from 'node:crypto'
-import { createApi, TAG_BYTES } from '@tendfold/api'
+import { createApi } from '@tendfold/api'
 import type { BlobFiles, Cipher } from '@tendfold/core/device'
 import { openVault, type Vault, type VaultServices } from '@tendfold/core/vault'
 import axios, { type AxiosAdapter } from 'axios'
@@ -7,25 +6,13 @@ import type { Database } from 'sql.js'
 import { withServerClock } from '../../dev/src/standIns/serverClock'
 import { createSqlJsDatabase } from '../../dev/src/standIns/sqlJsDatabase'
 import { createMemoryFiles } from '../fakes/memoryFiles'
+import { importNodeKey } from '../support/nodeCipher'
 import type { Dice } from './dice'
 import type { Request, Wire } from './wire'
 
 /** Real AES-GCM, but on this thread, so that work ends in the same order each time. */
 function seededCipher(dice: Dice): Cipher {
-  return {
-    randomBytes: dice.bytes,
-    importKey: async (key) => ({
-      async encrypt(nonce, plain, associatedData) {
-        const aes = createCipheriv('aes-256-gcm', key, nonce).setAAD(associatedData)
-        return new Uint8Array(Buffer.concat([aes.update(plain), aes.final(), aes.getAuthTag()]))
-      },
-      async decrypt(nonce, sealed, associatedData) {
-        const aes = createDecipheriv('aes-256-gcm', key, nonce).setAAD(associatedData)
-        aes.setAuthTag(sealed.subarray(-TAG_BYTES))
-        return new Uint8Array(Buffer.concat([aes.update(sealed.subarray(0, -TAG_BYTES)), aes.final()]))
-      },
-    }),
-  }
+  return { randomBytes: dice.bytes, importKey: importNodeKey }
 }
 
 /** A real vault whose process can be killed at any request or transaction. */
