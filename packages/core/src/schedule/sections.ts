@@ -1,4 +1,4 @@
-import { isReady, KINDS, SECTION_KINDS, UNLOADED_CONTENT, kindsIn, type SectionContent } from '../items'
+import { holdsDates, isReady, SECTION_KINDS, UNLOADED_CONTENT, type SectionContent } from '../items'
 import type { Relative, Section, VaultState } from '../state'
 import type { Day } from '../time'
 
@@ -11,10 +11,7 @@ export interface DatedSection {
 
 export type Holdings = Pick<VaultState, 'relatives' | 'contents'>
 
-/** The kinds of section that can put something on the schedule. */
-export const DATED_SECTION_KINDS = SECTION_KINDS.filter(
-  (section) => section === 'calendar' || kindsIn(section).some((kind) => KINDS[kind].dates)
-)
+export const DATED_SECTION_KINDS = SECTION_KINDS.filter(holdsDates)
 
 export function datedSections({ relatives, contents }: Holdings): DatedSection[] {
   return relatives.flatMap((relative) =>

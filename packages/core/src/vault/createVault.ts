@@ -1,5 +1,6 @@
 import { randomId } from '../crypto'
 import { createHistory } from '../history'
+import { holdsDates } from '../items'
 import { serially } from '../pacing'
 import { alter, coverOf, heldSections, openBox, writeIndexes, type Replica, type LocalSection } from '../replica'
 import { createSharing, finishAccepting } from '../sharing'
@@ -18,10 +19,10 @@ import type { Vault } from './vault'
 
 const POLL_MS = 10_000
 
-/** Calendars and tasks are decrypted before other sections, because reminders and the home screen wait for them. */
+/** Sections with dates are decrypted before the others, because reminders and the home screen wait for them. */
 function isUrgent(section: LocalSection): boolean {
   const kind = coverOf(section)?.data.kind
-  return kind === 'calendar' || kind === 'tasks'
+  return kind !== undefined && kind !== 'profile' && holdsDates(kind)
 }
 
 export function createVault(replica: Replica): Vault {
@@ -34,29 +35,30 @@ export function createVault(replica: Replica): Vault {
   const sharing = createSharing({ replica, engine })
   const replacementSteps = createReplacementSteps(replica, engine, sharing)
   let poll: ReturnType<typeof setInterval> | undefined
-  const history = createHistory(replica, () => poll !== undefined)
+  const isAppOpen = (): boolean => poll !== undefined
+  const history = createHistory(replica, isAppOpen)
   const live = createLiveUpdates(replica, (pages) => engine.receive(pages).then(afterSync))
 
   const decryptAll = serially(async () => {
     const sections = heldSections(replica).sort((first, second) => Number(isUrgent(second)) - Number(isUrgent(first)))
     const results = await Promise.allSettled(
-      sections.map((section) => replica.decrypting.last(section, () => poll === undefined))
+      sections.map((section) => replica.decrypting.last(section, () => !isAppOpen()))
     )
     if (results.some(({ status }) => status === 'rejected')) replica.store.setState({ syncProblem: 'device' })
-    if (poll !== undefined) await writeIndexes(replica)
+    if (isAppOpen()) await writeIndexes(replica)
   })
 
   function thenSync<Result>(work: Promise<Result>): Promise<Result> {
     return work.finally(() => {
       void engine.sweep.run()
-      if (poll !== undefined) void engine.syncAfterSave()
+      if (isAppOpen()) void engine.syncAfterSave()
     })
   }
 
   function afterSync(): void {
     void restoreCheck.run()
     void replacementSteps.run()
-    if (poll !== undefined && replica.store.getState().syncProblem !== 'unreachable') live.start()
+    if (isAppOpen() && replica.store.getState().syncProblem !== 'unreachable') live.start()
   }
 
   async function syncUnasked(): Promise<void> {

@@ -51,6 +51,11 @@ export function kindsIn(section: SectionKind): KindName[] {
   return KIND_NAMES.filter((name) => KINDS[name].section === section)
 }
 
+/** Whether a section can put something on the schedule. */
+export function holdsDates(section: SectionKind): boolean {
+  return section === 'calendar' || kindsIn(section).some((kind) => KINDS[kind].dates)
+}
+
 export type NamedField = Field & { kind: KindName; name: string }
 
 const namedFields = new Map(
