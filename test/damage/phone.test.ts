@@ -102,6 +102,24 @@ test.each([inCiphertext, inJson])(
   }
 )
 
+test('a save that is damaged as it is stored reaches the others whole, and comes back at the next launch', async () => {
+  const { phone, ben, edit, contactId, reopen, namesOn } = await family()
+  phone.vault.resume()
+  await syncFully(phone)
+  const { database } = phone.services
+  const { transact } = database
+  vi.spyOn(database, 'transact').mockImplementationOnce(async (statements) => {
+    await transact(statements)
+    await damage(phone, 'records', 'record', `id = '${contactId}' AND state = 'queued'`, inCiphertext)
+  })
+  await edit(phone, { name: 'Dr. Kept' })
+  await syncFully(phone, ben)
+  expect(namesOn(ben)).toEqual(['Dr. Kept'])
+  await reopen(phone)
+  await syncFully(phone)
+  expect([namesOn(phone), stateOf(phone).notices]).toEqual([['Dr. Kept'], []])
+})
+
 test('a queued record of a newer type is sent as it is, and is not downloaded again', async () => {
   const { phone, ben, add, sectionId, reopen, contentOn } = await family()
   const id = await add(phone, 'Anna')

@@ -16,17 +16,17 @@ function interfere(network: Network, fate: (count: number) => Promise<Fault | un
   network.fault = (request) => (request.endsWith('/records') ? fate(++count) : undefined)
 }
 
-/** Three batches, and as many pages. */
-async function withLongQueue() {
+/** Three batches, unless a `count` is given. */
+async function withLongQueue(count = 2 * MAX_BATCH_WRITES + 10) {
   const home = await household(server.url)
-  const ids = Array.from({ length: 2 * MAX_BATCH_WRITES + 10 }, home.phone.vault.newId).sort()
+  const ids = Array.from({ length: count }, home.phone.vault.newId).sort()
   const edits = ids.map((id) => ({ op: 'put', id, type: 'contact', data: { name: id, category: 'doctor' } }) as const)
   await home.phone.vault.save(home.sectionId, edits)
   return { ...home, ids, waiting: () => ids.filter((id) => home.contactOn(home.phone, id)?.pending) }
 }
 
 it('keeps the batches and pages that went through before the line dropped, and goes on from there', async () => {
-  const { phone, tablet, sectionId, ids, waiting, namesOn } = await withLongQueue()
+  const { phone, tablet, sectionId, ids, waiting, namesOn } = await withLongQueue(MAX_PAGE_RECORDS + 10)
   interfere(phone.network, (count) => (count > 1 ? 'replyLost' : undefined))
   await syncFully(phone)
   expect(waiting()).toEqual(ids.slice(MAX_BATCH_WRITES))

@@ -12,13 +12,13 @@ export const MAX_BLOB_BYTES = MAX_FILE_BYTES + BLOB_OVERHEAD_BYTES
 export const MAX_BATCH_WRITES = 500
 /** A batch or a page is closed once its ciphertext passes this many characters. */
 export const MAX_BATCH_CHARS = 1024 * 1024
-export const MAX_PAGE_RECORDS = 500
+export const MAX_PAGE_RECORDS = 3 * MAX_BATCH_WRITES
 /** The ciphertext that the answer to one batch may carry back, in the versions that its writes met. */
 export const MAX_ANSWER_CHARS = 3 * MAX_BATCH_CHARS
 
-/** A batch or page that is limited to fewer records is closed after less ciphertext too, in proportion. */
+/** A batch or page that is limited to less than a full batch is closed after less ciphertext too, in proportion. */
 export function charsAllowedFor(recordLimit: number): number {
-  return Math.ceil((MAX_BATCH_CHARS * recordLimit) / MAX_PAGE_RECORDS)
+  return Math.ceil(MAX_BATCH_CHARS * Math.min(1, recordLimit / MAX_BATCH_WRITES))
 }
 
 /** How many earlier write ids a version remembers. */

@@ -52,8 +52,8 @@ export const batchSchema = z.object({
    */
   refuseStale: z.boolean().optional(),
   /**
-   * The section's `accessMark` as its owner last saw it, when they write without listing the sections first. If a key
-   * or a share has changed since, the answer is `stale_access`.
+   * The section's `accessMark` as its owner last saw it. If a key or a share has changed since, the answer is
+   * `stale_access`.
    */
   accessMark: idSchema.optional(),
   writes: z.array(recordSchema).min(1).max(MAX_BATCH_WRITES, `A batch can hold at most ${MAX_BATCH_WRITES} writes`),
@@ -92,7 +92,7 @@ export const pageQuerySchema = z.object({
   since: cursorSchema.optional(),
   /** The newest cursor that the sender was given, checked as it is for a batch. */
   witness: cursorSchema.optional(),
-  /** The most records to send, for a slow link. The page's ciphertext is cut down in proportion. */
+  /** The most records to send, for a slow link. Below 500, the page's ciphertext is cut down in proportion. */
   limit: z.coerce.number().int().min(1).max(MAX_PAGE_RECORDS).optional(),
 })
 export type PageQuery = z.infer<typeof pageQuerySchema>

@@ -1,7 +1,7 @@
 import type { LiveRecord, Sealed, WireRecord } from '@tendfold/api'
 import type { Database, SqlValue, Statement } from '../device'
-import { inBatches } from '../pacing'
 import { DAY_MS } from '../time'
+import { insertMany } from './insertMany'
 
 /** Versions of a record are kept as the cache held them, encrypted. Anything else is a sealed `JournalNote`. */
 export type JournalBody = { before: LiveRecord | null; after: WireRecord } | { note: Sealed }
@@ -24,7 +24,6 @@ export interface JournalRow {
 }
 
 const KEPT_MS = 366 * DAY_MS
-const INSERTED_AT_ONCE = 100
 /** Each write removes this many more expired rows than it adds, so that no save pays for clearing a long absence. */
 const EXTRA_EXPIRED = 50
 
@@ -57,11 +56,7 @@ export function appendToJournal(rows: NewJournalRow[], now: number): Statement[]
     Number(isNews),
     JSON.stringify(body),
   ]
-  const inserts = inBatches(rows, INSERTED_AT_ONCE).map((batch) => ({
-    sql: `INSERT INTO journal (zone_id, record_id, written_at, is_news, body)
-      VALUES ${batch.map(() => '(?, ?, ?, ?, ?)').join()}`,
-    rows: [batch.flatMap(valuesOf)],
-  }))
+  const inserts = insertMany('INSERT INTO journal (zone_id, record_id, written_at, is_news, body)', rows.map(valuesOf))
   const expiry = 'DELETE FROM journal WHERE id IN (SELECT id FROM journal WHERE written_at < ? LIMIT ?)'
   return [{ sql: expiry, rows: [[now - KEPT_MS, rows.length + EXTRA_EXPIRED]] }, ...inserts]
 }

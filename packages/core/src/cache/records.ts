@@ -1,7 +1,7 @@
 import type { WireRecord } from '@tendfold/api'
 import type { Database, SqlValue, Statement } from '../device'
-import { inBatches } from '../pacing'
-import { parseRecord, RECORD_KIND, type RecordPlace } from './parsing'
+import { insertMany } from './insertMany'
+import { parseRecord, type RecordPlace } from './parsing'
 
 /**
  * The edit queue is the records that are not `synced`: `queued` ones were changed here, and `replay` ones were once on
@@ -22,15 +22,7 @@ interface RecordRow extends RecordPlace {
   confirmed: string | null
 }
 
-/** Each statement is a call into native code, which costs more than the row that it stores. */
-const INSERTED_AT_ONCE = 100
 const SELECT = 'SELECT id, parent_id AS parentId, record, state, confirmed FROM records'
-
-const QUEUE_PARTS = {
-  all: '',
-  conflictCopies: `AND parent_id IS NOT NULL AND ${RECORD_KIND} = 'conflict'`,
-}
-export type QueuePart = keyof typeof QUEUE_PARTS
 
 async function select(database: Database, sql: string, params: SqlValue[]): Promise<CachedRecord[]> {
   return (await database.query<RecordRow>(sql, params)).map((row) => ({
@@ -67,11 +59,9 @@ export function readUnsent(
   database: Database,
   sectionId: string,
   afterId: string,
-  limit: number,
-  part: QueuePart = 'all'
+  limit: number
 ): Promise<CachedRecord[]> {
-  const sql = `${SELECT} INDEXED BY records_unsent
-    WHERE state <> 'synced' AND zone_id = ? AND id > ? ${QUEUE_PARTS[part]} ORDER BY id LIMIT ?`
+  const sql = `${SELECT} INDEXED BY records_unsent WHERE state <> 'synced' AND zone_id = ? AND id > ? ORDER BY id LIMIT ?`
   return select(database, sql, [sectionId, afterId, limit])
 }
 
@@ -94,24 +84,20 @@ export function readDescendants(database: Database, sectionId: string, ids: stri
   return select(database, sql, [JSON.stringify(ids), sectionId, sectionId])
 }
 
-function insertInto(sectionId: string, records: CachedRecord[]): Statement {
-  const values = records.flatMap(({ record, state, confirmed }) => [
-    sectionId,
-    record.id,
-    record.parentId,
-    state,
-    JSON.stringify(record),
-    confirmed && JSON.stringify(confirmed),
-  ])
-  const sql = `INSERT OR REPLACE INTO records (zone_id, id, parent_id, state, record, confirmed)
-    VALUES ${records.map(() => '(?, ?, ?, ?, ?, ?)').join()}`
-  return { sql, rows: [values] }
-}
-
 export function putRecords(sectionId: string, records: CachedRecord[]): Statement[] {
   // Records are read and sent in the order of their ids. Stored in that order, a batch touches few pages.
   const inOrder = [...records].sort((first, second) => (first.record.id < second.record.id ? -1 : 1))
-  return inBatches(inOrder, INSERTED_AT_ONCE).map((batch) => insertInto(sectionId, batch))
+  return insertMany(
+    'INSERT OR REPLACE INTO records (zone_id, id, parent_id, state, record, confirmed)',
+    inOrder.map(({ record, state, confirmed }) => [
+      sectionId,
+      record.id,
+      record.parentId,
+      state,
+      JSON.stringify(record),
+      confirmed && JSON.stringify(confirmed),
+    ])
+  )
 }
 
 export function markSynced(sectionId: string, ids: string[]): Statement {

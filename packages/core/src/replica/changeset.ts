@@ -52,9 +52,12 @@ export class Changeset {
     const ids = entries.map(({ id }) => id)
     this.run(cache.markSynced(section.id, ids))
     this.changesOf(section)
-    this.effects.push(() =>
-      entries.forEach((entry) => entry.pending && section.entries.put({ ...entry, pending: false }))
-    )
+    this.effects.push(() => {
+      for (const entry of entries) {
+        section.outbox.delete(entry.id)
+        if (entry.pending) section.entries.put({ ...entry, pending: false })
+      }
+    })
   }
 
   dropRecord(section: LocalSection, id: string): void {
@@ -90,6 +93,7 @@ export class Changeset {
     this.journalErasures.push(cache.dropJournalOf(section.id))
     this.alterSection(section, () => {
       section.entries.clear()
+      section.outbox.clear()
       this.replica.sections.delete(section.id)
     })
     this.dropNotices((notice) => notice.type === 'refused' && notice.item.sectionId === section.id)
@@ -200,7 +204,9 @@ export class Changeset {
     if (this.records.size === 0) return {}
     const contents = { ...this.replica.store.getState().contents }
     for (const [section, changes] of this.records) {
-      for (const [id, { entry }] of changes) {
+      for (const [id, { cached, entry }] of changes) {
+        if (cached && cached.state !== 'synced') section.outbox.set(id, cached)
+        else section.outbox.delete(id)
         if (entry) section.entries.put(entry)
         else section.entries.delete(id)
         this.replica.sweepDue ||= !entry

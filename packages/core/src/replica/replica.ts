@@ -1,6 +1,6 @@
 import type { Api } from '@tendfold/api'
 import type { StoreApi } from 'zustand/vanilla'
-import type { HeldBlob, Position } from '../cache'
+import type { CachedRecord, HeldBlob, Position } from '../cache'
 import type { Identity, Sealer } from '../crypto'
 import type { Item } from '../items'
 import type { VaultState } from '../state'
@@ -33,6 +33,11 @@ export interface LocalSection {
   firstPart?: OpeningPart | null
   /** By key id. */
   readonly sealers: Map<string, Sealer>
+  /**
+   * By id, the unsent records that the app has stored, or checked for damage, since it was launched. Only these are sent,
+   * so a save leaves without being read back.
+   */
+  readonly outbox: Map<string, CachedRecord>
 }
 
 /** The working copy on this phone. Whatever is stored changes through a `Changeset`: the cache first, then memory. */
@@ -58,7 +63,7 @@ export function serverNow({ services, clockError }: Replica): number {
 }
 
 export function emptySection(id: string, access: Access, position: Position): LocalSection {
-  return { id, access, position, entries: new EntryTable(), decryptedTo: null, sealers: new Map() }
+  return { id, access, position, entries: new EntryTable(), decryptedTo: null, sealers: new Map(), outbox: new Map() }
 }
 
 /** False once the section is deleted or lost, which can happen while a request about it is under way. */

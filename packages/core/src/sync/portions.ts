@@ -1,4 +1,4 @@
-import { ApiError, isApiError, MAX_BATCH_WRITES } from '@tendfold/api'
+import { ApiError, isApiError, MAX_BATCH_WRITES, MAX_PAGE_RECORDS } from '@tendfold/api'
 import type { Clock } from '../device'
 
 /** A request that takes less than this could be twice as large and still be far from its timeout. */
@@ -10,7 +10,7 @@ export class PortionTooLarge extends ApiError {}
 
 /** Fits the size of batches and pages to the link. All sections share it, as they share the link. */
 export class Portions {
-  /** The most records that the next batch or page should hold. */
+  /** The most records that the next batch should hold. It also limits the ciphertext that is on its way at once. */
   limit = MAX_BATCH_WRITES
 
   private readonly clock: Clock
@@ -19,6 +19,15 @@ export class Portions {
   constructor(clock: Clock, onCarried: () => void) {
     this.clock = clock
     this.onCarried = onCarried
+  }
+
+  isLinkGood(): boolean {
+    return this.limit === MAX_BATCH_WRITES
+  }
+
+  /** The most records for one page, or for the batches that leave together. A good link takes several batches' worth. */
+  recordsPerTrip(): number {
+    return this.isLinkGood() ? MAX_PAGE_RECORDS : this.limit
   }
 
   /** Makes the request for one batch or page, and learns from how it goes. */

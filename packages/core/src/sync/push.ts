@@ -1,5 +1,5 @@
-import { charsAllowedFor, MAX_BATCH_WRITES, type WireRecord, type WriteResult } from '@tendfold/api'
-import { readRecords, readUnsent, type CachedRecord, type Position, type QueuePart } from '../cache'
+import { charsAllowedFor, ciphertextChars, MAX_BATCH_WRITES, type WireRecord, type WriteResult } from '@tendfold/api'
+import { readRecords, type CachedRecord, type Position } from '../cache'
 import type { Entry } from '../items'
 import { together } from '../pacing'
 import { alterHeld, isHeld, type Replica, type LocalSection } from '../replica'
@@ -8,29 +8,30 @@ import type { Portions } from './portions'
 import { send, type Receipt, type Sent } from './sending'
 import { Settlement, withoutRefused } from './settling'
 
-const BATCHES_AT_ONCE = 3
-
 /**
- * Reads the records that leave together. On a good link they can fill several batches, but they hold no more
- * ciphertext than one batch may, so that they do not crowd each other into a timeout.
+ * Takes the records that leave together off the front of `ids`. On a good link they can fill several batches, but they
+ * hold no more ciphertext than one batch may, so that they do not crowd each other into a timeout.
  */
-async function readGroup(
-  { services }: Replica,
-  section: LocalSection,
-  { limit }: Portions,
-  part: QueuePart,
-  previous: CachedRecord[] = []
-): Promise<CachedRecord[]> {
-  const most = limit === MAX_BATCH_WRITES ? BATCHES_AT_ONCE * limit : limit
-  const unsent = await readUnsent(services.database, section.id, previous.at(-1)?.record.id ?? '', most, part)
-  let chars = 0
-  const group = unsent.filter(({ record }) => {
-    const fits = chars < charsAllowedFor(limit)
-    if (record.kind !== 'deleted') chars += record.sealed.ct.length
-    return fits
-  })
-  // The server takes a deletion only with the section's newest cursor, so no other batch may overtake it.
-  return group.some(({ record }) => record.kind === 'deleted') ? group.slice(0, limit) : group
+function takeGroup({ outbox }: LocalSection, ids: string[], portions: Portions): CachedRecord[] {
+  const group: CachedRecord[] = []
+  let [most, chars, takenCount] = [portions.recordsPerTrip(), 0, 0]
+  for (const id of ids) {
+    const cached = outbox.get(id)
+    // The server takes a deletion only with the section's newest cursor, so no other batch may overtake it.
+    if (cached?.record.kind === 'deleted') most = portions.limit
+    if (group.length >= most || chars >= charsAllowedFor(portions.limit)) break
+    takenCount++
+    if (!cached) continue
+    group.push(cached)
+    chars += ciphertextChars(cached.record)
+  }
+  ids.splice(0, takenCount)
+  return group
+}
+
+function fitsInOneBatch(section: LocalSection, portions: Portions): boolean {
+  const ids = [...section.outbox.keys()].sort()
+  return takeGroup(section, ids, portions).length <= MAX_BATCH_WRITES && ids.length === 0
 }
 
 function applyReceipt(
@@ -59,48 +60,41 @@ function applyReceipt(
   })
 }
 
-/** While one group is on its way, the last one's answers are stored and the next is read. Resolves as `push` does. */
+/** While one group is on its way, the last one's answers are stored. Resolves as `push` does. */
 async function sendGroups(
   replica: Replica,
   section: LocalSection,
   portions: Portions,
-  part: QueuePart,
-  first: CachedRecord[],
+  ids: string[],
   accessMark?: string
 ): Promise<boolean> {
   let unapplied: Receipt | null = null
-  let group = first
   let isDone = true
 
-  async function applyAndReadOn(): Promise<CachedRecord[]> {
+  async function applyLastReceipt(): Promise<void> {
     if (unapplied) await applyReceipt(replica, section, unapplied)
     unapplied = null
-    return readGroup(replica, section, portions, part, group)
   }
 
-  while (group.length > 0 && isHeld(replica, section)) {
-    const allowed = await withoutRefused(replica, section, group)
+  while (ids.length > 0 && isHeld(replica, section)) {
+    const allowed = await withoutRefused(replica, section, takeGroup(section, ids, portions))
     const { position }: { position: Position } = unapplied ?? section
     const ready = await withoutEarlyDeletions(replica, section, allowed, position)
     const sending: Promise<Sent> = send(replica, section, portions, ready, position, accessMark)
-    const [{ receipt, failures }, next] = await together(sending, applyAndReadOn())
-    if (failures.length > 0) {
-      if (receipt) await applyReceipt(replica, section, receipt)
-      throw failures[0]
-    }
+    const [{ receipt, failures }] = await together(sending, applyLastReceipt())
     unapplied = receipt
     const results = receipt?.results ?? []
+    // A write that was not simply accepted can take other records out of the outbox, so the next group waits for that.
+    if (failures.length > 0 || results.some(({ outcome }) => outcome !== 'current')) await applyLastReceipt()
+    if (failures.length > 0) throw failures[0]
     if (results.length < allowed.length || results.some(({ outcome }) => outcome === 'stale')) isDone = false
-    // A write that was not simply accepted can take other records out of the queue, so the group that was read ahead
-    // must be read again.
-    group = receipt?.results.every(({ outcome }) => outcome === 'current') ? next : await applyAndReadOn()
   }
-  if (unapplied) await applyReceipt(replica, section, unapplied)
+  await applyLastReceipt()
   return isDone
 }
 
 /**
- * Sends a section's queue. Edits that the user's role no longer allows are taken back, with a notice. It resolves with
+ * Sends a section's outbox. Edits that the user's role no longer allows are taken back, with a notice. It resolves with
  * false if someone else wrote meanwhile, so that a merged version or a deletion is still to be sent. With an
  * `accessMark`, the server takes nothing unless that is still the section's.
  */
@@ -110,16 +104,10 @@ export async function push(
   portions: Portions,
   accessMark?: string
 ): Promise<boolean> {
-  const read = (part: QueuePart): Promise<CachedRecord[]> => readGroup(replica, section, portions, part)
-  const sendPart = (part: QueuePart, first: CachedRecord[]): Promise<boolean> =>
-    sendGroups(replica, section, portions, part, first, accessMark)
+  const sendAll = (ids: string[]): Promise<boolean> => sendGroups(replica, section, portions, ids.sort(), accessMark)
 
-  const first = await read('all')
-  const beyond = await readUnsent(replica.services.database, section.id, first.at(-1)?.record.id ?? '', 1)
-  const isOneBatch = beyond.length === 0 && first.length <= MAX_BATCH_WRITES
   // The line can drop between two batches, and a value must not be replaced on the server before its copy is there.
-  const copies = isOneBatch ? [] : await read('conflictCopies')
-  if (copies.length === 0) return sendPart('all', first)
-  await sendPart('conflictCopies', copies)
-  return sendPart('all', await read('all'))
+  const copyIds = [...section.outbox.values()].flatMap(({ record }) => (record.kind === 'conflict' ? record.id : []))
+  if (copyIds.length > 0 && !fitsInOneBatch(section, portions)) await sendAll(copyIds)
+  return sendAll([...section.outbox.keys()])
 }

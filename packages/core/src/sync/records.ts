@@ -16,6 +16,8 @@ const OUTDATED = ['unknown_cursor', 'stale_key', 'stale_access', 'forbidden', 'n
 const MAX_ATTEMPTS = 3
 /** So that a long download in one section holds up no edit in another. */
 const SECTIONS_AT_ONCE = 3
+/** All of one relative's, so that a new phone has them after one round trip. */
+const SECTIONS_AT_ONCE_ON_GOOD_LINK = 7
 
 /** What earlier syncs have learned of the link. */
 export interface Pace {
@@ -93,7 +95,7 @@ async function attempt(replica: Replica, pace: Pace): Promise<RecordsOutcome> {
   const sections = await syncSections(replica)
   const unsent = await sectionsWithUnsent(replica.services.database)
   const failures: unknown[] = []
-  const limit = pLimit(SECTIONS_AT_ONCE)
+  const limit = pLimit(pace.portions.isLinkGood() ? SECTIONS_AT_ONCE_ON_GOOD_LINK : SECTIONS_AT_ONCE)
   const tryToExchange = async (listed: ListedSection): Promise<void> => {
     const section = replica.sections.get(listed.id)
     if (!section || failures.some(stopsEverything)) return
@@ -113,14 +115,10 @@ async function attempt(replica: Replica, pace: Pace): Promise<RecordsOutcome> {
  * it if the role, the key or the shares are no longer as they were last listed.
  */
 async function sendBeforeListing(replica: Replica, { lastListing, portions }: Pace): Promise<void> {
-  const sections = lastListing.take()
-  if (sections.length === 0) return
-  const unsent = await sectionsWithUnsent(replica.services.database)
-  for (const listed of sections) {
+  for (const listed of lastListing.take()) {
     const section = replica.sections.get(listed.id)
-    if (!section || !unsent.has(section.id) || !isHeld(replica, section) || listed.role === 'viewer') continue
+    if (!section?.outbox.size || !isHeld(replica, section) || listed.role === 'viewer') continue
     if (section.access.mark !== accessMarkOf(listed) || section.access.ring[0].id !== listed.keyId) continue
-    await repairSection(replica, section, true)
     const mustReadFirst = section.position.cursor === null || section.position.lastWriteCursor !== null
     if (!mustReadFirst) await pushAsListed(replica, section, listed, portions)
   }

@@ -1,6 +1,6 @@
 import { MAX_BATCH_WRITES, SEALED_VERSION, type LiveRecord } from '@tendfold/api'
 import { isPlaceholder, readUnsent, type CachedRecord } from '../cache'
-import { versionOf } from '../items'
+import { sameValue, versionOf } from '../items'
 import {
   alterHeld,
   decrypts,
@@ -13,10 +13,11 @@ import {
 } from '../replica'
 import { Settlement } from './settling'
 
-/** The ciphertexts that the last check passed, so that a queue which has to wait is not decrypted at every poll. */
-const passedLastTime = new WeakMap<LocalSection, Set<string>>()
-
-const ciphertextOf = ({ keyId, sealed }: LiveRecord): string => [keyId, sealed.v, sealed.nonce, sealed.ct].join()
+/** So that a queue which has to wait is not decrypted at every poll. */
+function hasPassedBefore({ outbox }: LocalSection, record: LiveRecord): boolean {
+  const passed = outbox.get(record.id)?.record
+  return passed?.kind === record.kind && passed.keyId === record.keyId && sameValue(passed.sealed, record.sealed)
+}
 
 /**
  * A record that goes back to the server as it came may be under a key that this phone lacks, or be the conflict copy
@@ -57,25 +58,23 @@ async function settleDamaged(
 }
 
 /**
- * Keeps damaged records from being sent, where they would replace a good copy or have their whole batch refused. An
- * edit that is still in memory is stored again. Any other is given up, with a notice.
+ * Puts the stored queue into the section's outbox, without its damaged records, which would replace a good copy or have
+ * their whole batch refused. A damaged edit that is still in memory is stored again. Any other is given up, with a notice.
  */
 export async function repairQueue(replica: Replica, section: LocalSection, hasUnsent: boolean): Promise<void> {
-  const passed = new Set<string>()
-
   async function check(changes: Changeset, cached: CachedRecord): Promise<void> {
     const { record } = cached
-    if (record.kind === 'deleted' || !mustDecrypt(section, record, cached)) return
-    const ciphertext = ciphertextOf(record)
-    const isSound = passedLastTime.get(section)?.has(ciphertext) || (await decrypts(replica, section, record))
-    if (record.sealed.v === SEALED_VERSION) {
-      if (isSound) passed.add(ciphertext)
-      else await settleDamaged(replica, changes, section, cached)
-    } else if (isSound) {
-      // It opens as today's format, so only its number is damaged. One that does not open is newer, and is left alone.
-      const mended: LiveRecord = { ...record, sealed: { ...record.sealed, v: SEALED_VERSION } }
-      await new Settlement(replica, section, changes).keep({ ...cached, record: mended })
+    if (record.kind !== 'deleted' && mustDecrypt(section, record, cached) && !hasPassedBefore(section, record)) {
+      section.outbox.delete(record.id)
+      const opens = await decrypts(replica, section, record)
+      if (!opens && record.sealed.v === SEALED_VERSION) return settleDamaged(replica, changes, section, cached)
+      if (opens && record.sealed.v !== SEALED_VERSION) {
+        // It opens as today's format, so only its number is damaged. One that does not open is newer, and is left alone.
+        const mended: LiveRecord = { ...record, sealed: { ...record.sealed, v: SEALED_VERSION } }
+        return new Settlement(replica, section, changes).keep({ ...cached, record: mended })
+      }
     }
+    section.outbox.set(record.id, cached)
   }
 
   let afterId = hasUnsent ? '' : undefined
@@ -86,5 +85,4 @@ export async function repairQueue(replica: Replica, section: LocalSection, hasUn
       afterId = unsent[MAX_BATCH_WRITES - 1]?.record.id
     })
   }
-  passedLastTime.set(section, passed)
 }
