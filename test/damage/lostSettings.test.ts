@@ -1,4 +1,4 @@
-import { change } from '@tendfold/core/vault'
+import { change, openVault } from '@tendfold/core/vault'
 import { expect, test } from 'vitest'
 import { accessOn, apiOf, circle, readableWith, serverForFile, stateOf } from '../sharing/circle'
 import { openDevice, type Device } from '../support/device'
@@ -48,6 +48,16 @@ test('one that is finished does not begin again', async () => {
 test('if the whole cache goes before the new account is filled, the old account keeps its copy', async () => {
   const { ann, thiefReads } = await replacingUpTo('sending')
   await ann.services.database.erase()
+  await ann.relaunch()
+  await ann.vault.updateSettings({ recoveryCodeSaved: true })
+  await syncFully(ann, ann)
+  expect(await thiefReads()).toContain('old-password')
+})
+
+test('starting over in the middle of one erases nothing on the server', async () => {
+  const { ann, thiefReads } = await replacingUpTo('sending')
+  await ann.services.keyStore.remove('tendfold.recovery-code')
+  await (await openVault(ann.services)).startOver()
   await ann.relaunch()
   await ann.vault.updateSettings({ recoveryCodeSaved: true })
   await syncFully(ann, ann)

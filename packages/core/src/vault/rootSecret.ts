@@ -7,8 +7,6 @@ const CURRENT = 'tendfold.recovery-code'
 const INCOMING = 'tendfold.incoming-code'
 /** The id of an account that this phone has forgotten, until its copies have left the phone's calendar. */
 export const FORGOTTEN_ACCOUNT = 'tendfold.forgotten-account'
-/** The login token of the account whose recovery code is being replaced, until that account is erased. */
-export const LOGIN_BEING_REPLACED = 'tendfold.login-being-replaced'
 
 export async function readRootSecret({ keyStore }: VaultServices): Promise<Uint8Array | null> {
   return parseRecoveryCode((await keyStore.get(CURRENT)) ?? '')

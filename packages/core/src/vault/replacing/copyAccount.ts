@@ -9,6 +9,7 @@ import { copySection, type Move } from './copySection'
 import { missingFilesOf, ownSections } from './ownFiles'
 import { peopleToInvite, replacementOf } from './progress'
 import { renaming } from './renaming'
+import { noteReplacing } from './resuming'
 
 /**
  * The files stay as they are, and are sent again. A file's key opens that file alone, and a file never changes, so a
@@ -77,6 +78,7 @@ export async function copyToNewAccount(replica: Replica): Promise<void> {
     copyBlobs(move),
   ]
 
+  await noteReplacing(replica, identity.accountId)
   await storing(keepIncomingSecret(services, secret))
   await storing(services.keyStore.set(FORGOTTEN_ACCOUNT, former.accountId))
   await storing(services.database.transact(statements.filter(({ rows }) => rows.length > 0)))

@@ -3,7 +3,7 @@ import type { Replica } from '../../replica'
 import type { SyncEngine } from '../../sync'
 import { decryptOwnSections, isAnyFileOnlyOn, ownSections } from './ownFiles'
 import { keepProgress, replacementOf } from './progress'
-import { noteReplaced } from './resuming'
+import { dropReplacingNote } from './resuming'
 
 /** Does nothing unless a replacement has left an account behind. It is harmless to repeat. */
 export async function eraseFormerAccount(replica: Replica): Promise<void> {
@@ -25,6 +25,6 @@ export async function finishReplacing(replica: Replica, engine: SyncEngine): Pro
   await engine.files.settled()
   if (!(await serverHasEverything(replica))) return
   await eraseFormerAccount(replica)
-  await noteReplaced(replica.services)
+  await dropReplacingNote(replica.services)
   await keepProgress(replica, (now) => now && { ...now, step: 'done', formerLoginToken: undefined })
 }
