@@ -1,3 +1,4 @@
+import { MAX_RECORD_BYTES } from '@tendfold/api'
 import { change, stopCourse, takenOn } from '@tendfold/core/items'
 import { expect, test } from 'vitest'
 import { family, FUROSEMIDE } from '../journal/family'
@@ -33,4 +34,18 @@ test('filling a medication offline does not undo someone else’s stop', async (
   for (const { phone } of [ann, maria, ann]) await phone.sync()
   expect(takenOn(ann.item(id).data, MONDAY).state).toBe('stopped')
   expect(ann.item(id).data.notes.length).toBeGreaterThan(60_000)
+})
+
+test('a medication that a merge has filled to the last byte can be stopped once its text is shortened', async () => {
+  const { ann, maria, known } = await family('medical')
+  const id = await known('medication', FUROSEMIDE)
+  await ann.send(change(ann.item(id), { notes: 'n'.repeat(40_000) }))
+  const { type, data, editedBy, editedAt } = ann.item(id)
+  const room = MAX_RECORD_BYTES - JSON.stringify({ type, data: { ...data, purpose: '' }, editedBy, editedAt }).length
+  await maria.send(change(maria.item(id), { purpose: 'p'.repeat(room - 10) }))
+  await expect(stop(maria, id)).rejects.toMatchObject({ code: 'recordTooLarge' })
+
+  await maria.save(change(maria.item(id), { notes: 'n'.repeat(39_800) }))
+  await stop(maria, id)
+  expect(takenOn(maria.item(id).data, MONDAY).state).toBe('stopped')
 })
