@@ -61,8 +61,11 @@ export function checkItem(kind: KindName, draft: ItemDraft, isNew = true): Recor
 }
 
 function unequalFields(item: KindItem, copy: KindItem): NamedField[] {
-  const shown = ({ data }: KindItem, field: NamedField): string => JSON.stringify(field.toDraft(data[field.name]))
-  return fieldsOf(item.type).filter((field) => shown(item, field) !== shown(copy, field))
+  const shown = ({ data }: KindItem, field: NamedField): DraftValue => field.toDraft(data[field.name])
+  // A merge can reorder a medication's doses, which changes their draft text but not their value.
+  return fieldsOf(item.type)
+    .filter(({ name }) => !sameValue(item.data[name], copy.data[name]))
+    .filter((field) => !sameValue(shown(item, field), shown(copy, field)))
 }
 
 /** The fields in which a user can see a conflict copy differ from the item. */

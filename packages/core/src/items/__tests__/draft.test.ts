@@ -130,3 +130,12 @@ it('a conflict copy differs in the fields that it changed, added or emptied', ()
   expect(differingFields(item, copy).map(({ name }) => name)).toEqual(['username', 'password', 'notes'])
   expect(patchFromCopy(item, copy)).toStrictEqual({ username: 'ruth', password: 'old', notes: undefined })
 })
+
+it('doses that a merge has stored in another order do not differ', () => {
+  const first = { dose: '40 mg' }
+  const later = { dose: '60 mg', from: '2027-01-11' }
+  const version = (periods) => ({ type: 'medication', data: { name: 'Furosemide', periods } })
+  const differing = (periods) => differingFields(version({ first, later }), version(periods)).map(({ name }) => name)
+  expect(differing({ later, first })).toEqual([])
+  expect(differing({ first })).toEqual(['periods'])
+})
