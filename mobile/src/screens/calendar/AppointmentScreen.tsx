@@ -1,4 +1,4 @@
-import { isReady } from '@tendfold/core/items'
+import { followId, isReady } from '@tendfold/core/items'
 import { useIsFocused } from '@react-navigation/native'
 import { findOccurrenceOrDropped, isGoingAhead, type Occurrence } from '@tendfold/core/calendar'
 import { useEffect, useRef, type ReactElement, type RefObject } from 'react'
@@ -78,14 +78,15 @@ function AppointmentPage({ open, occurrence }: { open: OpenSection; occurrence: 
 }
 
 export function AppointmentScreen({ route, navigation }: ScreenProps<'Appointment'>): ReactElement | null {
-  const { sectionId, appointmentId, originalDate } = route.params
+  const { sectionId, appointmentId: openedId, originalDate } = route.params
   const open = useSection(sectionId)
   if (!open) return null
+  const appointmentId = followId(open.content, openedId)?.id ?? openedId
   const occurrence = findOccurrenceOrDropped(open.content, appointmentId, originalDate)
   // Wait until the whole section is decrypted: a record still to come may move or cancel this visit.
   if (!occurrence || !isReady(open.content, occurrence.timing.day))
     return <MissingItemScreen content={open.content} itemId={appointmentId} />
-  const edit = (): void => navigation.navigate('AppointmentEdit', route.params)
+  const edit = (): void => navigation.navigate('AppointmentEdit', { sectionId, appointmentId, originalDate })
   const canEdit = open.canEdit && occurrence.status !== 'dropped'
   return (
     <Screen

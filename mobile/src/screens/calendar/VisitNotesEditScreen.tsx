@@ -1,4 +1,4 @@
-import { findOccurrenceOrDropped, questionsOf, recordOf, visitNotesEdit } from '@tendfold/core/calendar'
+import { findOccurrenceOrDropped, questionsOf, recordOf, underPresentId, visitNotesEdit } from '@tendfold/core/calendar'
 import { useState, type ReactElement } from 'react'
 import { ReadOnlyQuestion } from '../../components/calendar/detail/Questions'
 import { FormScreen, TextField } from '../../components/form'
@@ -24,7 +24,8 @@ export function VisitNotesEditScreen({ route, navigation }: ScreenProps<'VisitNo
   const opened = recordOf(seen, 'visitNotes')?.data.text ?? ''
   const save = async ({ text }: { text: string }): Promise<() => void> => {
     if (text.trim() === opened) return navigation.goBack
-    const saved = await vault.save(sectionId, [visitNotesEdit(seen, text.trim())])
+    const visit = underPresentId(seen, open.content) ?? seen
+    const saved = await vault.save(sectionId, [visitNotesEdit(visit, text.trim())])
     if (opened !== '') offerUndo(saved, t('visitNotes.saved'))
     return navigation.goBack
   }

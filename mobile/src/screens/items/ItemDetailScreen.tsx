@@ -1,4 +1,12 @@
-import { childrenOf, conflictCopiesOf, doseDayOf, findKindItem, KINDS, type KindName } from '@tendfold/core/items'
+import {
+  childrenOf,
+  conflictCopiesOf,
+  doseDayOf,
+  findKindItem,
+  followId,
+  KINDS,
+  type KindName,
+} from '@tendfold/core/items'
 import { wallClockAt } from '@tendfold/core/time'
 import type { ReactElement } from 'react'
 import { AttachmentStrip } from '../../components/attachments'
@@ -22,7 +30,7 @@ import { useAppNavigation, type ScreenProps } from '../../navigation/routes'
 import { MissingItemScreen } from './MissingItemScreen'
 
 export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>): ReactElement | null {
-  const { sectionId, itemId } = route.params
+  const { sectionId, itemId: openedId } = route.params
   const navigation = useAppNavigation()
   const open = useSection(sectionId)
   const deleteItem = useDeleteItem(sectionId)
@@ -30,6 +38,7 @@ export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>): ReactEle
   const minute = useNow()
   const wide = useIsWide()
   if (!open) return null
+  const itemId = followId(open.content, openedId)?.id ?? openedId
   const item = findKindItem(open.content, itemId)
   if (!item) return <MissingItemScreen content={open.content} itemId={itemId} />
 

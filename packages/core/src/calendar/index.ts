@@ -22,7 +22,7 @@ export * from './editing/occurrenceEdits'
 export * from './editing/preview'
 export { removedVisits, type RemovedVisits } from './editing/removedVisits'
 export * from './editing/revision'
-export { isMovedPastAnother, scopesFor, type EditScope } from './editing/scopes'
+export { isMovedPastAnother, scopesFor, underPresentId, type EditScope } from './editing/scopes'
 export { endSeriesBefore, nextVisitOf, visitsStoppedFrom } from './editing/stopSeries'
 
 export type { CalendarWords } from './heldCalendars'

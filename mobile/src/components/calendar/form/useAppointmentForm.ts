@@ -5,6 +5,7 @@ import {
   isInSeries,
   newDraft,
   scopesFor,
+  underPresentId,
   type AppointmentDraft,
   type EditScope,
   type Occurrence,
@@ -69,7 +70,7 @@ export function useAppointmentForm(
       opened: { ...draft, contactId: draft.contactId ?? '', attachments: NO_ATTACHMENT_CHANGES, copy },
     }
   })
-  const edited = seen && content.entries.has(seen.appointment.id) ? seen : undefined
+  const edited = seen && underPresentId(seen, content)
   const id = edited?.appointment.id ?? newId
   // Read afresh, since a sync can arrive while the user is choosing which visits to change.
   const latestContent = (): SectionContent => vault.store.getState().contents[section.id] ?? content
@@ -101,10 +102,10 @@ export function useAppointmentForm(
     const { undo } = await vault.save(section.id, [...revision.edits, ...placed])
     if (values.reminderMinutes.length > 0) allowReminders()
     const target = { sectionId: section.id, appointmentId: id, originalDate: revision.originalDate }
-    const outcome = t(mode === 'move' ? 'visit.plans.moved' : 'appointmentForm.saved')
+    const outcome = t(mode === 'move' ? 'visit.plans.moved' : 'form.saved')
     if (edited) offerUndo({ undo, outcome, shown: target, formerDate: edited.originalDate })
     return () => (seen ? navigation.popTo('Appointment', target) : navigation.replace('Appointment', target))
   }
 
-  return { opened, id, edited, isGone: seen !== edited, save }
+  return { opened, id, edited, isGone: !!seen && !edited, save }
 }

@@ -1,6 +1,6 @@
-import { findItem, type SectionContent } from '../../items'
+import { findItem, findLinked, type SectionContent } from '../../items'
 import { findOccurrence } from '../agenda'
-import { hasUsualTime, type Occurrence } from '../occurrence'
+import { hasUsualTime, occurrenceKey, type Occurrence } from '../occurrence'
 import { firstDates, isOneOff, splitAt } from '../../items/series'
 import { seriesOf } from '../series'
 import { draftOf, type AppointmentDraft } from './draft'
@@ -9,6 +9,17 @@ import { firstDayOf, keepsRepeat } from '../../repeats'
 
 /** Which visits of a series an edit applies to. */
 export type EditScope = 'one' | 'following' | 'all'
+
+/**
+ * The version that the user saw, under the id that its appointment has now, since one that is deleted and restored gets
+ * a new id. Undefined while it is deleted.
+ */
+export function underPresentId(seen: Occurrence, content: SectionContent): Occurrence | undefined {
+  if (content.entries.has(seen.appointment.id)) return seen
+  const id = findLinked(content, 'appointment', seen.appointment.id)?.id
+  if (id === undefined) return undefined
+  return { ...seen, key: occurrenceKey(id, seen.originalDate), appointment: { ...seen.appointment, id } }
+}
 
 /** The occurrence as it is now, after whatever was synced since the user saw it. */
 export function latestVersionOf(seen: Occurrence, content: SectionContent): Occurrence {
