@@ -1,5 +1,5 @@
 import type { Locator } from '@playwright/test'
-import { expect, test } from './support'
+import { expect, samplePdf, test } from './support'
 import { saveItem } from './support/items'
 import { button, field, goBack, heading, mentioning, row, shown, startInSection } from './support/screen'
 import { share } from './support/sharing'
@@ -104,4 +104,30 @@ test('deleting a medication changes the list on that day, for a viewer too', asy
   await expect(row(viewer.page, 'Medical Log')).toContainText('0 items')
   await row(viewer.page, 'Emergency summary').click()
   await expect(heading(viewer.page, 'Medications · last changed Jan 11, 2027')).toBeVisible()
+})
+
+test('a paper whose PDF is cut off says so before it is tapped', async ({ phone }) => {
+  const { page } = phone
+  await startInSection(page, 'Emergency summary')
+  // The app no longer lets such a file be attached, so it goes straight into the vault.
+  await phone.withVault(
+    (vault, whole) => {
+      const parentId = vault.newId()
+      const attach = (fileName, bytes) => ({
+        op: 'attach',
+        parentId,
+        file: { kind: 'pdf', fileName, mimeType: 'application/pdf', bytes: Uint8Array.from(bytes) },
+      })
+      return vault.save(vault.store.getState().relatives[0].sections.documents.id, [
+        { op: 'put', id: parentId, type: 'document', data: { title: 'Directive', docType: 'medical_directive' } },
+        attach('Whole.pdf', whole),
+        attach('Cut.pdf', whole.slice(0, -100)),
+      ])
+    },
+    [...(await samplePdf()).buffer]
+  )
+  await expect(row(page, 'Incomplete file')).toHaveCount(1)
+  await expect(row(page, 'Tap to read')).toHaveCount(1)
+  await row(page, 'Incomplete file').click()
+  await expect(mentioning(page, /Cut.pdf.* is incomplete/)).toBeVisible()
 })

@@ -7,6 +7,7 @@ import { t } from '../../i18n'
 import { joinParts } from '../../i18n/format'
 import { useOpenAttachment } from '../attachments'
 import { describeStatus, isOnPhone } from '../attachments/fileStatus'
+import { useIsCutOff } from '../attachments/useIsCutOff'
 import { useUnsentWords } from '../attachments/useUnsentWords'
 import { summaryOf } from '../items'
 import { callButtonFor } from '../items/Reach'
@@ -37,6 +38,8 @@ export function ContactSummary({ item, hasConflictCopy }: SummaryLine<'contact'>
 function FileBadge({ file }: { file: Item<'attachment'> }): ReactElement {
   const status = useVaultStateInView((state) => blobStatusOf(state, file.data.file.id))
   const unsent = useUnsentWords(file, 'label')
+  const isCutOff = useIsCutOff(file)
+  if (isCutOff) return <Badge tone="attention" label={t('attachments.cutOff.badge')} />
   if (isOnPhone(status)) return <Badge icon="eye" label={t('emergency.read')} />
   return <Badge tone="attention" label={unsent ?? describeStatus(status) ?? ''} />
 }

@@ -17,6 +17,7 @@ export const attachments = {
   removed: '“{{name}}” was removed.',
   removeOnSave: 'When you save, it is removed for everyone who has this section.',
   cutOff: {
+    badge: 'Incomplete file',
     title: '“{{name}}” is incomplete',
     message: 'Its end is missing, so pages or signatures may be too. Get a whole copy, and attach that.',
     open: 'Open it anyway',
