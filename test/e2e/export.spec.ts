@@ -1,8 +1,8 @@
 import { textOf, textPages } from '../support/pdfPages'
-import { expect, test } from './support'
+import { expect, samplePdf, test } from './support'
 import { exportWith, sharedFile, startExport } from './support/export'
 import { answerCheck, lockAndCancel, setLock, unlock } from './support/lock'
-import { button, field, mentioning, row, shown } from './support/screen'
+import { button, field, mentioning, row, shown, startInSection } from './support/screen'
 
 const PASSWORD = 'harbor42x'
 const SECRETS = ['0042 7719 3058', 'rweiss38', 'lilac-Teapot-61']
@@ -89,6 +89,41 @@ test('a file that is unticked is only named, and the others go in', async ({ pho
   const text = await textOf((await exportWith(phone, PASSWORD)).bytes, PASSWORD)
   expect(text).toContain(`${fileName} It was not chosen`)
   expect(text).toContain('Attachment 1')
+})
+
+test('a section with more than 60 MB of files is exported once some are unticked', async ({ phone }) => {
+  const { page } = phone
+  // Uploading this much would stall the page for many seconds.
+  await phone.setOffline(true)
+  await startInSection(page, 'Document Vault')
+  await phone.withVault(
+    (vault, small) => {
+      const parentId = vault.newId()
+      const large = new Uint8Array(20 * 1024 * 1024)
+      large.set(small)
+      const attach = (fileName, bytes) => ({
+        op: 'attach',
+        parentId,
+        file: { kind: 'pdf', fileName, mimeType: 'application/pdf', bytes },
+      })
+      return vault.save(vault.store.getState().relatives[0].sections.documents.id, [
+        { op: 'put', id: parentId, type: 'document', data: { title: 'House', docType: 'other' } },
+        attach('Deed.pdf', Uint8Array.from(small)),
+        ...[1, 2, 3].map((number) => attach(`Survey ${number}.pdf`, large)),
+      ])
+    },
+    [...(await samplePdf({ text: 'Deed of the house' })).buffer]
+  )
+  for (const name of ['More', 'Export this section']) await button(page, name).click()
+  await startExport(phone, PASSWORD)
+  await expect(mentioning(page, 'come to 61 MB, and one PDF holds 60 MB')).toBeVisible()
+
+  await button(page, 'Choose files').click()
+  for (const number of [1, 2, 3]) await page.getByRole('checkbox', { name: `Survey ${number}` }).click()
+  await expect(page.getByRole('heading', { name: 'Files: 1 of 60 MB' })).toBeVisible()
+  const text = await textOf((await exportWith(phone, PASSWORD)).bytes, PASSWORD)
+  expect(text).toContain('Deed of the house')
+  expect(text).toContain('Survey 2.pdf It was not chosen')
 })
 
 test('a failed, stopped or refused export shares nothing, and secrets go in when ticked', async ({ phone }) => {
