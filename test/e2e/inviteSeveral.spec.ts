@@ -22,9 +22,7 @@ test('one message invites Sam to three sections, and the hub’s Share removes h
   await fillFields(page, { 'What they can do in Calendar': 'Can edit' })
   await expect(mentioning(page, 'name, photo and birth date')).toBeVisible()
   await button(page, 'Send').click()
-  await expect(row(page, 'Sam')).toContainText(
-    /Directory · View only\s+Medical Log · View only\s+Calendar · Can edit.*Invited/
-  )
+  await expect(row(page, 'Sam')).toContainText(/Directory and Medical Log · View only\s+Calendar · Can edit.*Invited/)
   await expect.poll(() => phone.sentMessages()).toHaveLength(1)
   const messages = await phone.sentMessages()
   expect(messages).toEqual([expect.stringContaining('Ruth’s Directory, Medical Log and Calendar')])
@@ -39,6 +37,7 @@ test('one message invites Sam to three sections, and the hub’s Share removes h
   const sam = await openPhone('sam')
   await sam.openLink(messages[0]!)
   await expect(heading(sam.page, 'Ruth’s Directory, Medical Log and Calendar')).toBeVisible()
+  await expect(sam.page.locator('body')).toContainText(/Directory and Medical LogView only.*CalendarCan edit/)
   await button(sam.page, 'Accept').click()
   await field(sam.page, 'Your name').fill('Sam')
   await button(sam.page, 'Save').click()

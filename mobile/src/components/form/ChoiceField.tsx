@@ -4,19 +4,18 @@ import { Keyboard, Platform, View } from 'react-native'
 import { fonts, size, space, themedStyles, typography, useColors } from '../../constants/theme'
 import { useIsShut } from '../../hooks/useLock'
 import { Icon, InputButton, InputFrame, Text, type Option } from '../ui'
-import { Labelled } from './Labelled'
+import { Labelled, type LabelledProps } from './Labelled'
 import type { FieldProps } from './TextField'
 import { useFormField } from './useFormField'
 
 /** iOS draws its picker as a tall wheel, so there it folds out from a line. Elsewhere it is a menu. */
 const IS_WHEEL = Platform.OS === 'ios'
 
-export function ChoiceField({
-  name,
-  label,
-  hint,
-  options,
-}: FieldProps & { options: readonly Option<string>[] }): ReactElement {
+interface ChoiceFieldProps extends FieldProps, Pick<LabelledProps, 'hideLabel'> {
+  options: readonly Option<string>[]
+}
+
+export function ChoiceField({ name, label, hideLabel, hint, options }: ChoiceFieldProps): ReactElement {
   const styles = useStyles()
   const colors = useColors()
   const { value, setValue, error, anchor } = useFormField<string>(name)
@@ -47,7 +46,7 @@ export function ChoiceField({
   }
   const chosen = options.find((option) => option.value === value)?.label
   return (
-    <Labelled ref={anchor} label={label} hint={hint} error={error}>
+    <Labelled ref={anchor} label={label} hideLabel={hideLabel} hint={hint} error={error}>
       <InputFrame invalid={!!error} focused={unfolded}>
         {IS_WHEEL ? (
           <InputButton aria-label={label} aria-valuetext={chosen} aria-expanded={unfolded} onPress={toggle}>

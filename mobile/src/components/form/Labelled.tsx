@@ -7,16 +7,18 @@ export interface LabelledProps {
   label: string
   hint?: string
   error?: string
+  /** Leaves the label to screen readers, where the row above already says what the control is for. */
+  hideLabel?: boolean
   children: ReactNode
   ref?: Ref<View>
 }
 
 /** A control with its label above, and its hint or error below. */
-export function Labelled({ label, hint, error, children, ref }: LabelledProps): ReactElement {
+export function Labelled({ label, hint, error, hideLabel, children, ref }: LabelledProps): ReactElement {
   useAnnounce(error)
   return (
     <View ref={ref} collapsable={false} style={styles.field}>
-      <Text variant="label">{label}</Text>
+      {!hideLabel && <Text variant="label">{label}</Text>}
       {children}
       {error ? (
         <View role="alert" style={styles.error}>

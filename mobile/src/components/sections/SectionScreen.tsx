@@ -54,7 +54,7 @@ export function SectionScreen({
   const controls = (
     <>
       {right}
-      {isOwner && <IconButton icon="user-plus" label={t('sharing.shareSection')} onPress={() => openShare(section)} />}
+      {isOwner && <IconButton icon="share-2" label={t('sharing.shareSection')} onPress={() => openShare(section)} />}
       {menu.length > 0 && <IconButton icon="more-horizontal" label={t('sections.more')} onPress={openMenu} />}
     </>
   )

@@ -12,7 +12,7 @@ import { sectionChoices, sectionTitle } from './words'
 function ShareButton({ relative }: { relative: Relative }): ReactElement {
   const navigation = useAppNavigation()
   const share = (): void => navigation.navigate('ProfileShare', { profileId: relative.id })
-  return <Button look="outlined" icon="user-plus" label={t('sharing.title')} onPress={share} />
+  return <Button look="outlined" icon="share-2" label={t('sharing.title')} onPress={share} />
 }
 
 function LeaveButton({ relative }: { relative: Relative }): ReactElement {

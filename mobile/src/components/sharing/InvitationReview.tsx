@@ -1,15 +1,14 @@
-import { VaultError, type InvitationPreview } from '@tendfold/core/vault'
+import { VaultError, type InvitationPreview, type Participant } from '@tendfold/core/vault'
 import { useEffect, useState, type ReactElement } from 'react'
 import { useOwnName } from '../../hooks/useOwnName'
 import { useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { describeError } from '../../i18n/describeError'
-import { joinParts } from '../../i18n/format'
 import { useAppNavigation } from '../../navigation/routes'
 import { dropInvitation, holdInvitation, useInvitationStore } from '../../stores/invitationStore'
 import { toast } from '../overlays'
 import { Blank, Button, Group, Loading, Row } from '../ui'
-import { sectionRow, sectionTitle } from './words'
+import { ROLE_ICONS, sectionNames, sectionTitle } from './words'
 
 type Step =
   | { name: 'checking' }
@@ -22,6 +21,10 @@ function isWorthRetrying(error: unknown): boolean {
 
 function titleOf({ relativeName, sections }: InvitationPreview): string {
   return sectionTitle(relativeName, ...sections.map(({ kind }) => kind))
+}
+
+function namesWithRole({ sections }: InvitationPreview, role: Participant['role']): string {
+  return sectionNames(sections.filter((section) => section.role === role).map(({ kind }) => kind))
 }
 
 /** Shows what an invitation is for, and claims it only once the user accepts. */
@@ -73,6 +76,7 @@ export function InvitationReview({ text }: { text: string }): ReactElement {
 
   const { sections, alreadyHeld, from } = step.preview
   const section = titleOf(step.preview)
+  const roles = [...new Set(sections.map(({ role }) => role))]
   if (step.name === 'joining') return <Loading label={t('invitation.joining', { section })} />
   return (
     <Blank
@@ -81,11 +85,13 @@ export function InvitationReview({ text }: { text: string }): ReactElement {
       message={from ? t('invitation.from', { name: from }) : t('invitation.fromSomeone')}
     >
       <Group footnote={alreadyHeld > 0 ? t('invitation.alreadyHeld', { count: alreadyHeld }) : undefined}>
-        {sections.map(({ kind, role }) => (
+        {roles.map((role) => (
           <Row
-            key={kind}
-            {...sectionRow({ kind })}
-            subtitle={joinParts(t(`roles.${role}`), t(`invitation.roleHint.${role}`))}
+            key={role}
+            icon={ROLE_ICONS[role]}
+            overline={roles.length > 1 ? namesWithRole(step.preview, role) : undefined}
+            title={t(`roles.${role}`)}
+            subtitle={t(`invitation.roleHint.${role}`)}
           />
         ))}
       </Group>

@@ -2,7 +2,7 @@ import { SECTION_KINDS, type SectionKind } from '@tendfold/core/items'
 import type { Participant } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { space } from '../../constants/theme'
+import { size, space } from '../../constants/theme'
 import { t } from '../../i18n'
 import { ChoiceField, Labelled, useFormField } from '../form'
 import { CheckboxIcon, Group, Row, Touchable } from '../ui'
@@ -15,14 +15,12 @@ export interface OfferedSections {
 }
 
 function RoleField({ kind }: { kind: SectionKind }): ReactElement {
-  const name = `roles.${kind}`
-  const { value } = useFormField<Participant['role']>(name)
   return (
     <View style={styles.role}>
       <ChoiceField
-        name={name}
+        name={`roles.${kind}`}
         label={t('invite.role', { section: t(`sections.${kind}.name`) })}
-        hint={t(`sharing.roleHint.${value}`)}
+        hideLabel
         options={(['viewer', 'editor'] as const).map((role) => ({ value: role, label: t(`roles.${role}`) }))}
       />
     </View>
@@ -32,7 +30,8 @@ function RoleField({ kind }: { kind: SectionKind }): ReactElement {
 /** The six sections to tick. A ticked one unfolds its role. */
 export function OfferedSectionsField({ relativeName }: { relativeName: string }): ReactElement {
   const { value: ticked, setValue, error, anchor } = useFormField<SectionKind[]>('ticked')
-  const hint = t(ticked.includes('medical') ? 'invite.goesAlongMedical' : 'invite.goesAlong', { name: relativeName })
+  const sees = t(ticked.includes('medical') ? 'invite.goesAlongMedical' : 'invite.goesAlong', { name: relativeName })
+  const hint = `${sees} ${t('invite.editing')}`
   const toggle = (kind: SectionKind): void =>
     setValue(SECTION_KINDS.filter((each) => (each === kind ? !ticked.includes(each) : ticked.includes(each))))
   return (
@@ -55,4 +54,7 @@ export function OfferedSectionsField({ relativeName }: { relativeName: string })
   )
 }
 
-const styles = StyleSheet.create({ role: { paddingHorizontal: space.lg, paddingBottom: space.sm } })
+const styles = StyleSheet.create({
+  // It lines up with the section's name.
+  role: { paddingStart: space.lg + size.disc + space.md, paddingEnd: space.md, paddingBottom: space.sm },
+})

@@ -1,3 +1,4 @@
+import { groupBy } from '@tendfold/core/items'
 import type { Holding, Recipient, Relative } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { ActivityIndicator } from 'react-native'
@@ -12,7 +13,7 @@ import { useIsOffline } from './useIsOffline'
 import { useOpenShare } from './useOpenShare'
 import { useSendChoices } from './useSendChoices'
 import { useSharingChange } from './useSharingChange'
-import { sectionRow } from './words'
+import { sectionNames, sectionRow } from './words'
 
 interface RecipientRowProps {
   recipient: Recipient
@@ -32,7 +33,9 @@ export function RecipientRow({ recipient: { name, holdings }, relative }: Recipi
 
   const describe = (holding: Holding): string =>
     joinParts(t(`roles.${holding.role}`), standings.length > 1 && t(`sharing.status.${standingOf(holding)}`))
-  const lines = holdings.map((holding) => joinParts(t(`sections.${holding.section.kind}.name`), describe(holding)))
+  const lines = [...groupBy(holdings, describe)].map(([access, alike]) =>
+    joinParts(sectionNames(alike.map(({ section }) => section.kind)), access)
+  )
 
   async function showActions(): Promise<void> {
     const addresses = holdings.map(({ section, shareId }) => ({ sectionId: section.id, shareId }))

@@ -100,6 +100,7 @@ export const invite = {
   goesAlongMedical:
     'They see everything in the ticked sections, with {{name}}’s name, photo and birth date, and no other section.',
   role: 'What they can do in {{section}}',
+  editing: '“Can edit” lets them add and change items, but not delete or share them.',
   how: 'Next you choose how to send it. Whoever accepts it first gets the ticked sections, so send it to this person alone. It works for 7 days.',
   message:
     'I would like to share {{sections}} with you in the Tendfold app. Open this link on your phone:\n\n{{- link}}\n\nIf it does not open, copy this whole message and choose “I have an invitation” in Tendfold. It works once, within 7 days.',
