@@ -9,7 +9,7 @@ import { nameGiving } from '../items/givingWords'
 import { labelled, quote } from './compare'
 import { describeClockNews, describeGivingNews } from './givingNews'
 import { describeItemChange } from './itemNews'
-import { describeTurnNews } from './turnNews'
+import { describeTurnNews, wordIfTicked } from './turnNews'
 import { describeVisitNews } from './visitNews'
 
 export interface NewsWords {
@@ -96,6 +96,8 @@ export function summarizeNews(line: News): string {
   if (line.item.type === 'giving') return t('pillBox.news.summary', { who })
   const deed = line.type === 'dispute' ? line.type : deedOf(line)
   const words = { who, name: nameOf(line.item) }
+  const done = line.type !== 'dispute' && wordIfTicked(line)
+  if (done) return t('news.did.ticked', { ...words, done })
   if (deed === 'added' || deed === 'changed') return t(`news.did.${deed}`, { ...words, context: line.item.type })
   return t(`news.did.${deed}`, words)
 }

@@ -13,6 +13,7 @@ import { t } from '../../i18n'
 import { capitalize, formatTime } from '../../i18n/format'
 import { wordOccurrence, type Reader } from '../calendar/detail/differences'
 import { describeBriefly, type Viewpoint } from '../calendar/when'
+import type { Surroundings } from '../items/describe'
 import { labelled, quote, wordChangedLine } from './compare'
 import type { NewsWords } from './newsWords'
 
@@ -91,14 +92,20 @@ function wordRide({ driver, needed }: Item<'ride'>['data'], hadDriver: boolean):
 }
 
 /** What one person did to an appointment, or to one of its visits. It gives no title where any item's would do. */
-export function describeVisitNews(line: RecordNews, appointment: Appointment, reader: Reader): Partial<NewsWords> {
+export function describeVisitNews(
+  line: RecordNews,
+  appointment: Appointment,
+  reader: Reader & Surroundings
+): Partial<NewsWords> {
   const { before } = line
   const record = line.after ?? line.before
   const isDeleted = line.type === 'deleted'
   const visit = visitOf(record.type === 'appointment' ? record : appointment, record, line.at, before)
   if (!visit) return {}
   const name = visit.details.title
-  const when = capitalize(wordStart(visit, reader.viewpoint))
+  // This one visit may have been moved, and a line such as "Ben is going" must give the time at which it now starts.
+  const present = reader.content && findOccurrenceOrDropped(reader.content, appointment.id, visit.originalDate)
+  const when = capitalize(wordStart(present ?? visit, reader.viewpoint))
   const isTold = (key: string): boolean => line.type !== 'changed' || line.groups.includes(key)
   const tell = (event: string, ...more: string[]): NewsWords => ({
     title: labelled(name, event),

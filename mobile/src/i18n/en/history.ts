@@ -27,6 +27,7 @@ export const news = {
     added_note: '{{who}} wrote a note',
     changed: '{{who}} changed {{name}}',
     changed_note: '{{who}} changed a note',
+    ticked: '{{who}} marked {{name}} as {{done}}',
     deleted: '{{who}} deleted {{name}}',
     restored: '{{who}} restored {{name}}',
     dispute: '{{who}} and you both changed {{name}}',
@@ -56,7 +57,7 @@ export const news = {
     cancelled: '{{name}} was cancelled',
     skipped: '{{name}} was skipped',
     scheduled: '{{name}} is back on the calendar',
-    series: 'This holds for other visits in the series too',
+    series: 'This applies to other visits in the series too',
     movedFrom: 'Moved from {{when}}',
   },
   turn: {

@@ -29,8 +29,8 @@ function changed(before, patch, parent?) {
   return { type: 'changed', by, at: now, item: parent ?? after, before, after, groups: changedGroups(before, after) }
 }
 
-function told(line) {
-  const { title, details } = describeNews(line, reader, 'Calendar')
+function told(line, content?) {
+  const { title, details } = describeNews(line, { ...reader, content }, 'Calendar')
   return [title, ...details].filter(Boolean).join(' | ').replace(/\s/g, ' ')
 }
 
@@ -96,7 +96,7 @@ it.each([
   ],
   [
     changed(series, { parts: split }),
-    'Cardiology was moved | January 28 10:30 AM → 9:00 AM | This holds for other visits in the series too',
+    'Cardiology was moved | January 28 10:30 AM → 9:00 AM | This applies to other visits in the series too',
   ],
   [added(ofVisit('scheduleChange', { status: 'cancelled' }), series), 'Cardiology was cancelled | January 21 10:30 AM'],
   [
@@ -136,6 +136,15 @@ it('does not say that an appointment was added when only a question was', () => 
   expect(summarizeNews(added(ofVisit('question', { text: 'Can she fly?' }), series))).toBe('Maria changed Cardiology')
 })
 
+it('gives a ride the time to which its one visit was moved', () => {
+  const moved = { ...timing, day: '2027-01-21', time: '14:30' }
+  const move = { ...ofVisit('scheduleChange', { status: 'scheduled', timing: moved }), parentId: series.id }
+  const content = { loaded: true, entries: new Map([series, move].map((each) => [each.id, each])) }
+  expect(told(added(ofVisit('ride', { driver: { name: 'Sam' } }), series), content)).toBe(
+    'Cardiology: Sam is going | January 21 2:30 PM'
+  )
+})
+
 const monthly = { from: '2026-11-08', repeat: { rule: 'FREQ=MONTHLY' } }
 const chore = record('task', { ...task.data, dueAt: monthly })
 const bill = record('bill', { payee: 'Electricity', amount: '$140', dueAt: monthly })
@@ -152,6 +161,12 @@ it.each([
   [{ ...changed(turn({}), { ...ticked.data, takenBy: by }, chore), groups: ['takenBy'] }, 'Groceries: Maria’s turn'],
 ])('tells what one person did to one date, case %#', (line, words) => {
   expect(told(line)).toBe(`${words} | For Friday, January 8`)
+})
+
+it('says on Home that a date was paid or done, and not merely changed', () => {
+  expect(summarizeNews(added(ticked, bill))).toBe('Maria marked Electricity as paid')
+  expect(summarizeNews(changed(turn({}), ticked.data, chore))).toBe('Maria marked Groceries as done')
+  expect(summarizeNews(changed(ticked, { takenBy: by }, bill))).toBe('Maria changed Electricity')
 })
 
 it('says who a dispute is with, and gives neither value', () => {
