@@ -29,7 +29,7 @@ test('a halved dose and a note added offline both stand, and Undo takes back onl
   }
 
   await editItem(sam.page, { Notes: 'Meant for another medicine' })
-  await expect(shown(sam.page, 'Changes saved')).toBeVisible()
+  await expect(shown(sam.page, 'Changes saved.')).toBeVisible()
   await button(sam.page, 'Undo').click()
   await expect(shown(sam.page, 'Take with food')).toBeVisible()
 

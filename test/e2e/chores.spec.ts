@@ -98,7 +98,7 @@ test('a weekly chore and a monthly bill go through two months on two phones', as
     await pay(sam).click()
     await expect(bill(sam)).toContainText(/Due February 14.*Overdue/)
     await meet(sam, anna)
-    await expect(bill(anna)).toContainText('Paid today by Sam')
+    await expect(bill(anna)).toContainText('Paid today by Sam, for January 14')
     await pay(anna).click()
     await expect(bill(anna)).toContainText('Due March 14')
     await expect(pay(anna)).toBeHidden()

@@ -19,7 +19,7 @@ test('a change, a correction, a stop and a resume each keep what came before', a
   await expect(field(page, 'Morning amount')).toHaveValue('')
   await fillFields(page, { Dose: '200 mg', 'Morning amount': '1/' })
   await button(page, 'Save').click()
-  await expect(mentioning(page, 'Choose the first of today’s times')).toBeVisible()
+  await expect(mentioning(page, 'Choose when today this starts.')).toBeVisible()
   await expect(mentioning(page, 'Enter an amount such as')).toBeVisible()
   await pick(page, 'Morning')
   await fillFields(page, { 'Morning amount': '' })
@@ -84,9 +84,9 @@ test('a new medication has amounts by weekday, a doctor, and a dose planned for 
 
 test('the grid sets times, search finds today’s, and a refill moves its date', async ({ phone }) => {
   const page = await openSample(phone)
-  await button(page, 'Set the times of all medicines').click()
+  await button(page, 'Set the times of all medications').click()
   for (const cell of ['Vitamin D3: Morning', 'Lisinopril: Morning', 'Lisinopril: Bedtime']) await tickBox(page, cell)
-  await expect(mentioning(page, 'These times hold from tomorrow')).toHaveCount(1)
+  await expect(mentioning(page, 'These times start tomorrow')).toHaveCount(1)
   await button(page, 'Save').click()
   await page.getByRole('searchbox').fill('morning')
   await expect(row(page, 'Morning')).toHaveText([/Apixaban/, /Furosemide/, /Lisinopril/, /Vitamin D3/])

@@ -60,7 +60,7 @@ test('a wrong file says why, and a long one draws only the rows in view', async 
   await button(page, 'Select all').click()
   expect(await page.getByRole('checkbox').count()).toBeLessThan(50)
   await button(page, 'Import 1,000 appointments').click()
-  await expect(shown(page, 'Imported 1,000 appointments')).toBeVisible()
+  await expect(shown(page, 'Imported 1,000 appointments.')).toBeVisible()
 })
 
 test('a .zip is previewed, an ambiguous time is left unticked, and a video link reaches the visit', async ({

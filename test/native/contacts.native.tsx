@@ -23,7 +23,7 @@ it('reads the one contact that is chosen, and says so when access leaves it out'
   await app.tap('Choose from my contacts')
   await app.seeInField('Dr. Priya Mehta')
   const valuesOf = (label) => app.screen.getAllByLabelText(label).map(({ props }) => props.value)
-  expect(valuesOf(/^Label for number/)).toEqual(['iPhone', '', 'Fax work'])
+  expect(valuesOf(/^Label for phone/)).toEqual(['iPhone', '', 'Fax work'])
   expect(valuesOf('Address')).toEqual(['9 River Road, Albany, NY 12207'])
 
   await app.tap('Save and add another')

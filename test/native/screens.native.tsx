@@ -62,7 +62,7 @@ const WAYS: Record<string, Step[]> = {
   LogEntryEdit: [...notes, 'Write a note'],
   ReadingTable: [...newReading, (app) => app.type('Reading', '120/80'), 'Save', 'Blood pressure over time'],
   DoseEdit: [...medication, 'Change dose'],
-  DoseTimes: [...hub, /^Medical Log/, 'Set the times of all medicines'],
+  DoseTimes: [...hub, /^Medical Log/, 'Set the times of all medications'],
   Viewer: [...medication, /^Open .* · /],
   IncomingFile: [(app) => app.system.openLink('file:///Inbox/gone.pdf')],
   Scan: scan,

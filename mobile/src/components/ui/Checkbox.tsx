@@ -1,11 +1,17 @@
 import type { ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
+import { View } from 'react-native'
+import { themedStyles } from '../../constants/theme'
 import { Icon } from './Icon'
 import { Touchable } from './Touchable'
 
 /** Only the picture, for a row that is a checkbox as a whole. */
 export function CheckboxIcon({ checked }: { checked: boolean }): ReactElement {
-  return <Icon name={checked ? 'check-square' : 'square'} size={24} ink={checked ? 'primary' : 'muted'} />
+  const styles = useStyles()
+  return (
+    <View style={[styles.box, checked && styles.filled]}>
+      {checked && <Icon name="check" size={18} ink="onPrimary" />}
+    </View>
+  )
 }
 
 interface CheckboxProps {
@@ -15,6 +21,7 @@ interface CheckboxProps {
 }
 
 export function Checkbox({ label, checked, onChange }: CheckboxProps): ReactElement {
+  const styles = useStyles()
   return (
     <Touchable
       role="checkbox"
@@ -28,4 +35,16 @@ export function Checkbox({ label, checked, onChange }: CheckboxProps): ReactElem
   )
 }
 
-const styles = StyleSheet.create({ checkbox: { alignItems: 'center' } })
+const useStyles = themedStyles((colors) => ({
+  checkbox: { alignItems: 'center' },
+  box: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 7,
+    borderWidth: 2,
+    borderColor: colors.muted,
+  },
+  filled: { borderColor: colors.primary, backgroundColor: colors.primary },
+}))

@@ -5,7 +5,6 @@ export const appointmentForm = {
   editTitle: 'Edit appointment',
   moveTitle: 'Move appointment',
   followUpTitle: 'Book a follow-up',
-  saved: 'Your changes are saved.',
   moveOne: 'Only this one moves, with its ride, questions and notes. The others stay as they are.',
   moveOnly: 'Its ride, questions and notes move with it.',
   allDay: 'All day',

@@ -27,7 +27,7 @@ export const form = {
   discardMessage: 'What you entered here has not been saved.',
   discardTitle: 'Leave without saving?',
   keepEditing: 'Keep editing',
-  saved: 'Changes saved',
+  saved: 'Changes saved.',
   saveAndAdd: 'Save and add another',
   savedAndReady: 'Saved. Ready for the next one.',
 } as const

@@ -77,7 +77,7 @@ export const dosing = {
   },
   problems: {
     day: 'Choose a date.',
-    fromTime: 'Choose the first of today’s times that this holds for.',
+    fromTime: 'Choose when today this starts.',
     stopped: 'It is stopped on that day. Choose an earlier day, or correct the stop first.',
     notStopped: 'It had not been stopped by that day. Choose a later day.',
     resumeBeforeStop: 'It cannot be resumed before it was stopped.',
@@ -112,10 +112,11 @@ export const dosing = {
   },
   grid: {
     title: 'Set times',
-    open: 'Set the times of all medicines',
-    intro: 'Tick when each medicine is taken. Amounts are on each medicine’s own page.',
+    open: 'Set the times of all medications',
+    intro:
+      'Tick when each medication is taken. It will show every day, unless you choose its days on its own page. Amounts are there too.',
     cell: '{{name}}: {{time}}',
-    fromTomorrow: 'These times hold from tomorrow. To change today’s, use Change dose.',
+    fromTomorrow: 'These times start tomorrow. To change today’s, use Change dose.',
     noAmount: 'A new time has no amount until you enter one.',
     saved: 'Times saved.',
   },

@@ -63,7 +63,7 @@ export const kinds = {
         label: 'Times of day',
         choices: { morning: 'Morning', noon: 'Noon', evening: 'Evening', bedtime: 'Bedtime', asNeeded: 'As needed' },
       },
-      schedule: { label: 'Schedule', hint: 'Such as “Twice daily, with food”.' },
+      schedule: { label: 'Schedule', hint: 'Any other directions, such as “With food”.' },
       purpose: { label: 'What it is for', hint: 'Such as “Blood pressure”.' },
       prescriberContactId: { label: 'Prescribed by' },
       startDate: { label: 'Start date' },

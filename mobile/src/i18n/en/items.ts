@@ -53,8 +53,8 @@ export const items = {
     unnamed: 'This was changed in two places at once. The other version, from {{when}}, differs here:',
     same: 'This was changed in two places at once. The other version says the same as this one.',
     use: 'Use this version',
-    used: 'Changed to that version',
-    dismissed: 'Other version dismissed',
+    used: 'Changed to that version.',
+    dismissed: 'Other version dismissed.',
   },
   secret: {
     hidden: 'Hidden',

@@ -58,7 +58,7 @@ export const pillBox = {
   },
   clock: {
     title: 'Clock times',
-    message: 'These hold for everyone who shares this Medical Log.',
+    message: 'These apply to everyone who shares this Medical Log.',
     outOfOrder: 'Choose a time that is later than the one above.',
     saved: 'The clock times are saved.',
     changed: 'The times of doses were changed',

@@ -69,7 +69,12 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.md,
   },
   taken: { paddingEnd: space.xs, backgroundColor: colors.tones.primary.tint },
-  needed: { flexWrap: 'wrap', justifyContent: 'space-between', backgroundColor: colors.tones.attention.tint },
+  needed: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    backgroundColor: colors.tones.attention.tint,
+  },
   // The words take the spare room, unless the button has a line to itself.
   need: { flexGrow: 1000 },
   take: { flexGrow: 1 },

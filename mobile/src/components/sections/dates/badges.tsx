@@ -26,10 +26,15 @@ export function standingBadges(
   const due = dueBadge(current, today)
   if (last?.state !== 'done' || wallClockAt(last.doneAt ?? 0, last.relative.timeZone).day !== today) return due
   const who = wordAuthor(last.doneBy ?? {}, ownAccountId)
+  // Beside "Due February 15", a bare "Paid today" would read as if February were paid.
+  const label =
+    current && last.dates.settles !== 'together'
+      ? t('turns.paidTodayFor', { who, day: wordWhen({ day: last.day }, today) })
+      : t('turns.doneToday', { who, ...forSort(last) })
   return (
     <>
       {due}
-      <Badge icon="check" label={t('turns.doneToday', { who, ...forSort(last) })} />
+      <Badge icon="check" label={label} />
     </>
   )
 }

@@ -23,12 +23,13 @@ export function ChoreRow(props: ListedProps<'task'>): ReactElement {
     keepRow(item, standing)
     void setStatus(shown, checked ? 'done' : 'open')
   }
+  const badgeSaysWhen = shown.day === now.day && !shown.time && !shown.missedSince
   const subtitle = settled
     ? joinParts(
         wordSettled(settled, accountId),
         current ? t('turns.next', { when: wordWhen(current, now.day) }) : t('turns.over')
       )
-    : joinParts(shown.responsible?.name, wordDue(shown, now.day), wordRepeat(shown))
+    : joinParts(shown.responsible?.name, !badgeSaysWhen && wordDue(shown, now.day), wordRepeat(shown))
   const checkbox = canEdit && {
     leading: undefined,
     before: <Checkbox label={t('tasks.tick', { title: item.data.title })} checked={!!settled} onChange={tick} />,
