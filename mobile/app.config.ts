@@ -123,6 +123,7 @@ export const appConfig: ExpoConfig = {
       },
     ],
     'expo-background-task',
+    'react-native-quick-crypto',
     // The app is in English, which Android would still mirror on a right-to-left phone.
     ['expo-localization', { supportsRTL: false }],
     // An app that is built with Xcode 27 is stopped at launch unless it has a scene.

@@ -1,5 +1,7 @@
+import * as nodeCrypto from 'node:crypto'
 import type { ExportJob } from '@tendfold/core/export'
 import { paperFor, type Printer } from '@tendfold/core/pdf'
+import { pdfCipherFrom } from '@tendfold/mobile/src/device/pdfCipher'
 
 export const PASSWORD = 'harbor42x'
 
@@ -27,6 +29,7 @@ export function jobWith(printer: Printer, given: GivenFile[], notes = 'Take with
     paper: paperFor('US'),
     isChosen: () => true,
     printer,
+    loadCipher: async () => pdfCipherFrom(nodeCrypto),
     readFile: async ({ bytes }) => bytes ?? Promise.reject(new Error('Not here')),
     shrinkPhoto: async (jpeg) => jpeg,
     beforeStep: async () => {},

@@ -52,6 +52,33 @@ it('prints markup and any script as text, under a password with a decomposed acc
   for (const note of notes) expect(text).toContain(note)
 })
 
+it.each([PASSWORD, 'пароль Zoë 密码', `${'é'.repeat(63)}x`])('opens only with password %#', async (password) => {
+  const printer = { toPdf: () => pdfSaying('Take with food') }
+  const { bytes } = await exportPdf({ ...jobWith(printer, []), password })
+  expect(await textOf(bytes, password)).toContain('Take with food')
+  for (const wrong of [undefined, password.slice(0, -1), password.toUpperCase()]) {
+    await expect(textOf(bytes, wrong)).rejects.toMatchObject({ name: 'PasswordException' })
+  }
+})
+
+it('leaves the photos and the password’s hashes to the cipher that is handed in', async () => {
+  const photo = createCanvas(40, 30).toBuffer('image/jpeg')
+  const job = jobWith(chromiumPrinter, [['photo', 'Label.jpg', photo]])
+  const cipher = await job.loadCipher()
+  const encryptedSizes: number[] = []
+  const hashes = ['sha256', 'sha384', 'sha512'].map((name) => vi.spyOn(cipher, name))
+  const cbc = (...settings) => ({
+    encrypt(data) {
+      encryptedSizes.push(data.length)
+      return cipher.cbc(...settings).encrypt(data)
+    },
+    decrypt: (data) => cipher.cbc(...settings).decrypt(data),
+  })
+  await exportPdf({ ...job, loadCipher: async () => ({ ...cipher, cbc }) })
+  expect(encryptedSizes).toContain(photo.length)
+  for (const hash of hashes) expect(hash).toHaveBeenCalled()
+})
+
 it('refuses attachments past the limit before reading one, and can list them instead', async () => {
   const scan: GivenFile = ['scan', 'Scan.pdf', new Uint8Array(21 * 1024 * 1024)]
   const job = { ...jobWith(chromiumPrinter, [scan, scan, scan]), readFile: vi.fn() }

@@ -3,11 +3,21 @@ export const HARMLESS_MENTIONS = {
   // Each checks for it first.
   'core-js': ['.toSorted'],
   expo: ['.transfer', 'SharedArrayBuffer'],
+  'get-intrinsic': ['Atomics', 'SharedArrayBuffer'],
   lodash: ['Buffer'],
   pvtsutils: ['Buffer'],
   scheduler: ['MessageChannel'],
   tslib: ['Iterator'],
+  util: ['Iterator', 'SharedArrayBuffer', 'WebAssembly'], // The first and last are only in strings.
   'whatwg-url-minimum': ['Iterator'],
+
+  // The export's cipher. Each has a `Buffer` of its own or imports one, and checks for `SharedArrayBuffer` first.
+  '@craftzdog/react-native-buffer': ['Buffer', 'SharedArrayBuffer'],
+  buffer: ['Buffer', 'SharedArrayBuffer'],
+  'react-native-quick-crypto': ['.subtle', 'Buffer', 'SharedArrayBuffer'], // The first is its own too.
+  'readable-stream': ['Buffer'],
+  'safe-buffer': ['Buffer'],
+  string_decoder: ['Buffer'],
 
   // In parts that the app never calls: signatures, other formatters, and repeats outside UTC.
   '@formatjs/intl-datetimeformat': ['Intl.ListFormat'],

@@ -17,6 +17,7 @@ import { links } from './links'
 import { phoneNetwork } from './network'
 import { notifier, ringDueReminders } from './notifier'
 import { outside } from './outside'
+import { loadPdfCipher } from './pdfCipher'
 import { pickers, temporaryFiles } from './pickers'
 import { printer } from './printer'
 import { region } from './region'
@@ -47,6 +48,7 @@ export async function createBrowserServices(serverUrl: string): Promise<Services
     images,
     outside,
     printer,
+    loadPdfCipher,
     links,
     clipboard,
     deviceCheck,

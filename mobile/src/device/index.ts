@@ -16,6 +16,7 @@ import { createLinks } from './links'
 import { createNotifier } from './notifier'
 import { sweepInbox } from './openedFile'
 import { outside } from './outside'
+import { loadPdfCipher } from './pdfCipher'
 import { pickers } from './pickers'
 import { printer } from './printer'
 import { region } from './region'
@@ -42,6 +43,7 @@ export function createDeviceServices(serverUrl: string): Services {
     images,
     outside,
     printer,
+    loadPdfCipher,
     links: createLinks(),
     clipboard,
     deviceCheck,

@@ -2,7 +2,7 @@ import type { Billing } from '@tendfold/core/billing'
 import type { DeviceCalendar, Notifier } from '@tendfold/core/device'
 import type { PickedContact } from '@tendfold/core/items'
 import type { AppActivity, CheckOutcome } from '@tendfold/core/lock'
-import type { Paper, Printer } from '@tendfold/core/pdf'
+import type { Paper, PdfCipher, Printer } from '@tendfold/core/pdf'
 import type { VaultServices } from '@tendfold/core/vault'
 import type { ComponentType } from 'react'
 
@@ -154,6 +154,8 @@ export interface Services extends VaultServices {
   images: Images
   outside: Outside
   printer: Printer
+  /** Only an export needs this cipher, so a launch does not load it. */
+  loadPdfCipher(): Promise<PdfCipher>
   links: Links
   clipboard: Clipboard
   deviceCheck: DeviceCheck

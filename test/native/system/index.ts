@@ -4,6 +4,7 @@ import { displayModules } from './display'
 import { type Emit, sendsEvents } from './events'
 import { createExpoShell } from './expoShell'
 import { createNetworking } from './networking'
+import { quickCryptoModules } from './quickCrypto'
 
 type Activity = 'active' | 'inactive' | 'background'
 
@@ -68,6 +69,7 @@ export function createSystem(emit: Emit, { activity = 'active', link }: SystemOp
       ...displayModules,
       ...networking,
       ...dateDialogs,
+      ...quickCryptoModules,
       ...ofPlatform[platform],
       PlatformConstants: { getConstants: () => ({ ...VERSIONS[platform], reactNativeVersion }) },
       AppState: {

@@ -71,6 +71,7 @@ export async function makeExport(
     isChosen: ({ id }) => choices.withFiles && !choices.filesLeftOut.includes(id),
     paper: paperFor(services.region().country),
     printer: services.printer,
+    loadCipher: services.loadPdfCipher,
     readFile: (attachment) => vault.readFile(attachment, 'file'),
     shrinkPhoto: async (jpeg) => (await services.images.toJpeg(jpegUri(jpeg), PRINTED_PHOTO)).bytes,
     beforeStep,

@@ -1,5 +1,5 @@
 import type { Item } from '../items'
-import type { Paper, Printer } from '../pdf'
+import type { Paper, PdfCipher, Printer } from '../pdf'
 import type { Binder } from '../pdf/binder'
 import { headingsHtml, reportHtml } from './layout'
 import { normalizePassword, checkPassword } from './password'
@@ -8,7 +8,7 @@ import type { Omission, Report, ReportFile, ReportWords } from './report'
 /** The PDF is put together in memory, which takes several times its size. */
 export const MAX_EXPORT_MEGABYTES = 60
 const MEGABYTE = 1024 * 1024
-/** A photo above this size is shrunk first, because encrypting the PDF is slow and takes longer with every byte. */
+/** A photo above this size is shrunk first, so that the PDF takes less memory to make and is small enough to send. */
 const LARGE_PHOTO_BYTES = 400 * 1024
 
 export class ExportTooLarge extends Error {
@@ -27,6 +27,7 @@ export interface ExportJob {
   /** A file that is not chosen is only named. */
   isChosen(attachment: Item<'attachment'>): boolean
   printer: Printer
+  loadCipher(): Promise<PdfCipher>
   readFile(attachment: Item<'attachment'>): Promise<Uint8Array>
   /** Scales a photo down to the size that a page can show. */
   shrinkPhoto(jpeg: Uint8Array): Promise<Uint8Array>
@@ -76,7 +77,7 @@ export async function exportPdf(job: ExportJob): Promise<ExportedPdf> {
 
   // The library is large, and most launches never need it.
   const { Binder } = await import('../pdf/binder')
-  const binder = new Binder(paper)
+  const binder = new Binder(paper, await job.loadCipher())
   // Attachments are added before the text is printed, because the text says which of them could not be included.
   const files: ReportFile[] = []
   let tried = 0

@@ -1,3 +1,4 @@
+export type * from './cipher'
 export { endOfPdf, isPdf } from './extent'
 export * from './paper'
 export * from './scan'
