@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { runSql } from '../support/database'
 
-const MIGRATIONS = join(import.meta.dirname, '../../backend/migrations')
+export const MIGRATIONS = join(import.meta.dirname, '../../backend/migrations')
 /** In the order that they were made, which puts parents first. */
 const TABLES = `SELECT relname AS name FROM pg_class
   WHERE relkind = 'r' AND relnamespace = 'public'::regnamespace AND relname <> 'migrations' ORDER BY oid`

@@ -1,11 +1,15 @@
 import { createHash } from 'node:crypto'
 import { join } from 'node:path'
+import { isKindItem, titleOf, type Edit, type SectionKind } from '@tendfold/core/items'
 import initSqlJs from 'sql.js'
 import { createSqlJsDatabase } from '../../dev/src/standIns/sqlJsDatabase'
+import { words } from '../../packages/core/src/calendar/__tests__/content'
 import { openDevice, type Device } from '../support/device'
 import { createNetwork } from '../support/network'
 
 export const FROZEN = join(import.meta.dirname, '../../dev/frozen')
+
+export const REMINDER_WORDS = { ...words, privateDueTitle: 'Due', describeDue: (sort, title) => `${sort}: ${title}` }
 
 export function pathsOf(release: string) {
   const at = (name: string) => join(FROZEN, release, name)
@@ -52,4 +56,22 @@ export async function readWhole({ vault }: Device) {
   // A sample lists participants as 0.1.0 showed them, without their accounts.
   const asListed = (key, value) => (key === 'participants' ? value.map(({ accountId, ...shown }) => shown) : value)
   return JSON.parse(JSON.stringify(whole, asListed))
+}
+
+/** One of Ruth's sections on a phone, decrypted. */
+export async function sectionOn({ vault }: Device, kind: SectionKind) {
+  const relative = vault.store.getState().relatives.find(({ displayName }) => displayName === 'Ruth')!
+  const section = relative.sections[kind]!
+  await vault.load(section.id)
+  const content = () => vault.store.getState().contents[section.id]!
+  const nameOf = (entry) => (isKindItem(entry) ? titleOf(entry) : entry.data.parts?.[0].details.title)
+  return {
+    id: section.id,
+    content,
+    /** As the schedule's functions take it. */
+    dated: () => ({ relative, section, content: content() }),
+    item: (name: string) =>
+      [...content().entries.values()].find((entry) => !entry.isConflictCopy && nameOf(entry) === name),
+    save: (...edits: Edit[]) => vault.save(section.id, edits),
+  }
 }
