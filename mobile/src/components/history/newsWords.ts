@@ -31,7 +31,7 @@ function deedOf({ type, item, before, after }: RecordNews): RecordNews['type'] |
 }
 
 /** What an item is called, without its dose or the like. */
-export function nameOf(item: Item): string {
+export function shortNameOf(item: Item): string {
   if (isKindItem(item)) return titleParts(item)[0] ?? t(`kinds.${item.type}.name`)
   if (item.type === 'giving') return nameGiving(item.data)
   if (item.type === 'doseClock') return t('pillBox.clock.inSentence')
@@ -42,7 +42,7 @@ export function nameOf(item: Item): string {
 function describeRecordNews(line: RecordNews, reader: Reader & Surroundings): NewsWords {
   const { item } = line
   const record = line.after ?? line.before
-  const name = nameOf(item)
+  const name = shortNameOf(item)
   if (record.type === 'attachment') {
     const isRenamed = line.before && !line.before.data.removed && line.before.data.fileName !== record.data.fileName
     const ifKept = isRenamed ? 'renamed' : 'added'
@@ -80,7 +80,7 @@ export function describeNews(line: News, reader: Reader & Surroundings, sectionN
       return { title: t('news.imported', { count: line.itemIds.length }), details: [sectionNames] }
     case 'dispute':
       return {
-        title: t('news.item.dispute', { name: nameOf(line.item) }),
+        title: t('news.item.dispute', { name: shortNameOf(line.item) }),
         details: [t('news.item.disputeHint', { who: whoDid(line) })],
       }
     default:
@@ -95,7 +95,7 @@ export function summarizeNews(line: News): string {
   if (line.type === 'import') return t('news.did.import', { who })
   if (line.item.type === 'giving') return t('pillBox.news.summary', { who })
   const deed = line.type === 'dispute' ? line.type : deedOf(line)
-  const words = { who, name: nameOf(line.item) }
+  const words = { who, name: shortNameOf(line.item) }
   const done = line.type !== 'dispute' && wordIfTicked(line)
   if (done) return t('news.did.ticked', { ...words, done })
   if (deed === 'added' || deed === 'changed') return t(`news.did.${deed}`, { ...words, context: line.item.type })

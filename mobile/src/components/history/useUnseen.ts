@@ -5,8 +5,8 @@ import { useEffect, useEffectEvent } from 'react'
 import { useStore } from 'zustand'
 import { useVault } from '../../hooks/useVault'
 import { useAppNavigation } from '../../navigation/routes'
+import { visitDayOf } from '../items/describeItem'
 import { attempt } from '../overlays'
-import { visitDateOf } from './visitNews'
 
 type OneDate = Pick<Occurrence, 'originalDate'>
 type Unseen = readonly News[]
@@ -30,7 +30,7 @@ export const recordOfLine = (line: NewsOfItem): Item =>
 /** The lines about an item. Given one date of a series, those about its other dates are left out. */
 export function linesAbout(unseen: Unseen, itemId: string, date?: OneDate): NewsOfItem[] {
   return (linesByItem(unseen).get(itemId) ?? []).filter(
-    (line) => !date || [undefined, date.originalDate].includes(visitDateOf(recordOfLine(line)))
+    (line) => !date || [undefined, date.originalDate].includes(visitDayOf(recordOfLine(line)))
   )
 }
 

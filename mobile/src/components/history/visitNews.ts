@@ -14,18 +14,13 @@ import { capitalize, formatTime } from '../../i18n/format'
 import { wordOccurrence, type Reader } from '../calendar/detail/differences'
 import { describeBriefly, type Viewpoint } from '../calendar/when'
 import type { Surroundings } from '../items/describe'
+import { visitDayOf } from '../items/describeItem'
 import { labelled, quote, wordChangedLine } from './compare'
 import type { NewsWords } from './newsWords'
 
 type Appointment = Item<'appointment'>
 
 const alone = (item: Appointment): SectionContent => ({ loaded: true, entries: new Map([[item.id, item]]) })
-
-/** The original date of the one visit that a record belongs to. Undefined if it belongs to the whole appointment. */
-export function visitDateOf({ data }: Item): Day | undefined {
-  const date = data.originalDate ?? data.occurrenceDate
-  return typeof date === 'string' ? date : undefined
-}
 
 /**
  * The visit that stands for a change to `record`. For a change to a whole series it is the first visit after `at` in
@@ -38,7 +33,7 @@ export function visitOf(
   before?: Item | null
 ): Occurrence | undefined {
   const { id, data } = appointment
-  const date = visitDateOf(record)
+  const date = visitDayOf(record)
   if (date) return findOccurrenceOrDropped(alone(appointment), id, date)
   const formerParts = before?.type === 'appointment' ? before.data.parts : data.parts
   const changed = data.parts.filter((part) => !formerParts.some((former) => sameValue(former, part))).pop()

@@ -2,7 +2,7 @@ import { findOccurrenceOrDropped, type Occurrence } from '@tendfold/core/calenda
 import { findKindItem, isKindItem, type Item } from '@tendfold/core/items'
 import { useState, type ReactElement } from 'react'
 import { useViewpoint } from '../../components/calendar/useViewpoint'
-import { nameOf } from '../../components/history/newsWords'
+import { shortNameOf } from '../../components/history/newsWords'
 import { useEarlierVersions, type EarlierVersion } from '../../components/history/useEarlierVersions'
 import { VersionCard } from '../../components/history/VersionCard'
 import { versionLines } from '../../components/history/versionLines'
@@ -39,7 +39,7 @@ function Versions({ open, item, visit }: { open: OpenSection; item: Item; visit?
   return (
     <>
       <Text role="heading" variant="heading">
-        {visit?.details.title ?? nameOf(item)}
+        {visit?.details.title ?? shortNameOf(item)}
       </Text>
       <Text variant="caption">{t('versions.intro')}</Text>
       {versions

@@ -9,8 +9,7 @@ import { AS_PLANNED, needsRideEdit, rideEdit, scheduleEdit, visitNotesEdit } fro
 
 export const visitNotesOf = (occurrence: Occurrence): string => recordOf(occurrence, 'visitNotes')?.data.text ?? ''
 
-export const joinNotes = (ours: string, theirs = ''): string =>
-  ours.includes(theirs) ? ours : `${ours}\n\n${theirs}`.trim()
+const joinNotes = (ours: string, theirs = ''): string => (ours.includes(theirs) ? ours : `${ours}\n\n${theirs}`.trim())
 
 /**
  * The details of a visit that moves onto another date of its series. What was typed for the moving visit alone wins,
