@@ -1,6 +1,6 @@
-const { getDefaultConfig } = require('expo/metro-config')
+const { baseConfig } = require('../mobile/metroBase')
 
-const config = getDefaultConfig(__dirname)
+const config = baseConfig(__dirname)
 config.resolver.assetExts.push('wasm')
 
 module.exports = config

@@ -1,4 +1,4 @@
-const { getDefaultConfig } = require('expo/metro-config')
+const { baseConfig } = require('./metroBase')
 
 // The address is compiled into the code, so a build must not reuse what was compiled for another.
-module.exports = { ...getDefaultConfig(__dirname), cacheVersion: `server=${process.env.EXPO_PUBLIC_SERVER_URL}` }
+module.exports = { ...baseConfig(__dirname), cacheVersion: `server=${process.env.EXPO_PUBLIC_SERVER_URL}` }

@@ -6,7 +6,7 @@ import Feather from '@expo/vector-icons/Feather'
 import { useFonts } from 'expo-font'
 import { StatusBar } from 'expo-status-bar'
 import { useEffect, type ReactElement } from 'react'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { View } from 'react-native'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
 import { BareScreen, Measured } from './components/layout'
 import { OverlayHost } from './components/overlays/OverlayHost'
@@ -75,7 +75,7 @@ export function App(): ReactElement | null {
 
   if (!fontsLoaded && !fontError) return null
   return (
-    <GestureHandlerRootView style={styles.app}>
+    <View style={styles.app}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="auto" />
         <Measured>
@@ -88,7 +88,7 @@ export function App(): ReactElement | null {
           </LockGuard>
         </Measured>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </View>
   )
 }
 

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import { useMemo, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useOpenIncomingFiles } from '../components/attachments/useOpenIncomingFiles'
 import { useContestedRideAlert } from '../components/calendar/detail/useContestedRideAlert'
 import { useOfferReminders } from '../components/reminders/useOfferReminders'
@@ -64,7 +64,7 @@ function themeOf({ primary, ground, surface, title, border, danger }: Colors): T
 
 export function RootNavigator(): ReactElement {
   const colors = useColors()
-  const theme = useMemo(() => themeOf(colors), [colors])
+  const theme = themeOf(colors)
   useCloseGoneScreens()
   useAnnounceNotices()
   useOpenInvitationLink()
@@ -76,52 +76,53 @@ export function RootNavigator(): ReactElement {
   useDoubleDoseAlert()
   return (
     <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
+      {/* With `getComponent`, a screen's code runs when it is first opened, and not at launch. */}
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Profiles" component={ProfilesScreen} />
-        <Stack.Screen name="FamilyCalendar" component={FamilyCalendarScreen} />
-        <Stack.Screen name="ProfileHub" component={ProfileHubScreen} />
-        <Stack.Screen name="ProfileSearch" component={ProfileSearchScreen} />
-        <Stack.Screen name="EmergencySummary" component={EmergencySummaryScreen} />
-        <Stack.Screen name="Print" component={PrintScreen} />
-        <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
-        <Stack.Screen name="Sections" component={SectionTabs} />
-        <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
-        <Stack.Screen name="Appointment" component={AppointmentScreen} />
-        <Stack.Screen name="IncomingFile" component={IncomingFileScreen} />
-        <Stack.Screen name="ReadingTable" component={ReadingTableScreen} />
-        <Stack.Screen name="TableImport" component={TableImportScreen} />
-        <Stack.Screen name="CalendarImport" component={ImportScreen} />
+        <Stack.Screen name="Profiles" getComponent={() => ProfilesScreen} />
+        <Stack.Screen name="FamilyCalendar" getComponent={() => FamilyCalendarScreen} />
+        <Stack.Screen name="ProfileHub" getComponent={() => ProfileHubScreen} />
+        <Stack.Screen name="ProfileSearch" getComponent={() => ProfileSearchScreen} />
+        <Stack.Screen name="EmergencySummary" getComponent={() => EmergencySummaryScreen} />
+        <Stack.Screen name="Print" getComponent={() => PrintScreen} />
+        <Stack.Screen name="RecentlyDeleted" getComponent={() => RecentlyDeletedScreen} />
+        <Stack.Screen name="Sections" getComponent={() => SectionTabs} />
+        <Stack.Screen name="ItemDetail" getComponent={() => ItemDetailScreen} />
+        <Stack.Screen name="Appointment" getComponent={() => AppointmentScreen} />
+        <Stack.Screen name="IncomingFile" getComponent={() => IncomingFileScreen} />
+        <Stack.Screen name="ReadingTable" getComponent={() => ReadingTableScreen} />
+        <Stack.Screen name="TableImport" getComponent={() => TableImportScreen} />
+        <Stack.Screen name="CalendarImport" getComponent={() => ImportScreen} />
         {/* A swipe here moves the picture, and must not close it. */}
         <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>
-          <Stack.Screen name="Viewer" component={ViewerScreen} />
-          <Stack.Screen name="Preview" component={PreviewScreen} />
+          <Stack.Screen name="Viewer" getComponent={() => ViewerScreen} />
+          <Stack.Screen name="Preview" getComponent={() => PreviewScreen} />
         </Stack.Group>
-        <Stack.Screen name="ProfileShare" component={ProfileShareScreen} />
-        <Stack.Screen name="Share" component={ShareScreen} />
-        <Stack.Screen name="AcceptInvitation" component={AcceptInvitationScreen} />
-        <Stack.Screen name="Notices" component={NoticesScreen} />
-        <Stack.Screen name="WhatChanged" component={WhatChangedScreen} />
-        <Stack.Screen name="EarlierVersions" component={EarlierVersionsScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="ManagePlan" component={ManagePlanScreen} />
-        <Stack.Screen name="Paywall" component={PaywallScreen} />
-        <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
-        <Stack.Screen name="ReplaceCode" component={ReplaceCodeScreen} />
-        <Stack.Screen name="Restore" component={RestoreScreen} />
-        <Stack.Screen name="EraseAccount" component={EraseAccountScreen} />
+        <Stack.Screen name="ProfileShare" getComponent={() => ProfileShareScreen} />
+        <Stack.Screen name="Share" getComponent={() => ShareScreen} />
+        <Stack.Screen name="AcceptInvitation" getComponent={() => AcceptInvitationScreen} />
+        <Stack.Screen name="Notices" getComponent={() => NoticesScreen} />
+        <Stack.Screen name="WhatChanged" getComponent={() => WhatChangedScreen} />
+        <Stack.Screen name="EarlierVersions" getComponent={() => EarlierVersionsScreen} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen name="ManagePlan" getComponent={() => ManagePlanScreen} />
+        <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
+        <Stack.Screen name="RecoveryCode" getComponent={() => RecoveryCodeScreen} />
+        <Stack.Screen name="ReplaceCode" getComponent={() => ReplaceCodeScreen} />
+        <Stack.Screen name="Restore" getComponent={() => RestoreScreen} />
+        <Stack.Screen name="EraseAccount" getComponent={() => EraseAccountScreen} />
         {/* Forms rise like modals but stay in the stack: iOS would draw a true modal over our own sheets. */}
         <Stack.Group screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}>
-          <Stack.Screen name="ProfileEdit" component={ProfileEditScreen} />
-          <Stack.Screen name="ItemEdit" component={ItemEditScreen} />
-          <Stack.Screen name="DoseEdit" component={DoseEditScreen} />
-          <Stack.Screen name="DoseTimes" component={DoseTimesScreen} />
-          <Stack.Screen name="AppointmentEdit" component={AppointmentEditScreen} />
-          <Stack.Screen name="VisitNotesEdit" component={VisitNotesEditScreen} />
-          <Stack.Screen name="LogEntryEdit" component={LogEntryEditScreen} />
-          <Stack.Screen name="Invite" component={InviteScreen} />
-          <Stack.Screen name="Export" component={ExportScreen} />
-          <Stack.Screen name="Scan" component={ScanScreen} />
-          <Stack.Screen name="QuestionEdit" component={QuestionEditScreen} />
+          <Stack.Screen name="ProfileEdit" getComponent={() => ProfileEditScreen} />
+          <Stack.Screen name="ItemEdit" getComponent={() => ItemEditScreen} />
+          <Stack.Screen name="DoseEdit" getComponent={() => DoseEditScreen} />
+          <Stack.Screen name="DoseTimes" getComponent={() => DoseTimesScreen} />
+          <Stack.Screen name="AppointmentEdit" getComponent={() => AppointmentEditScreen} />
+          <Stack.Screen name="VisitNotesEdit" getComponent={() => VisitNotesEditScreen} />
+          <Stack.Screen name="LogEntryEdit" getComponent={() => LogEntryEditScreen} />
+          <Stack.Screen name="Invite" getComponent={() => InviteScreen} />
+          <Stack.Screen name="Export" getComponent={() => ExportScreen} />
+          <Stack.Screen name="Scan" getComponent={() => ScanScreen} />
+          <Stack.Screen name="QuestionEdit" getComponent={() => QuestionEditScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

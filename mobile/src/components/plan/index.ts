@@ -1,2 +1,2 @@
 export * from './PlanProvider'
-export * from './useWithPlan'
+export { useWithPlan } from './useWithPlan'

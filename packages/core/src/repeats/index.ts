@@ -1,4 +1,16 @@
 export * from './draft'
-export * from './pattern'
+export {
+  MONDAY,
+  MONTH_WEEKS,
+  monthWeeksOf,
+  patternOn,
+  readPattern,
+  REPEAT_UNITS,
+  ruleMovedTo,
+  WEEKDAYS,
+  writeRule,
+  type MonthWeek,
+  type Pattern,
+} from './pattern'
 export * from './repeat'
 export * from './rule'

@@ -1,4 +1,4 @@
-import { tzOffset } from '@date-fns/tz'
+import { tzOffset } from '@date-fns/tz/tzOffset'
 import { DAY_MS, MINUTE_MS, fromWallMs, toWallMs, type Day, type Time, type WallClock } from './days'
 
 const checkedZones = new Map<string, boolean>()

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image'
 import { useRef, useState, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { fitContainer, ResumableZoom, type ResumableZoomRefType, type Size } from 'react-native-zoom-toolkit'
 import { space } from '../../../constants/theme'
 import { t } from '../../../i18n'
@@ -63,7 +64,8 @@ export function ZoomablePicture({ uri, label, paging }: ZoomablePictureProps): R
 
   return (
     <>
-      <View style={styles.stage} onLayout={({ nativeEvent }) => resize(nativeEvent.layout)}>
+      {/* The app has no other gestures. At its root, this view would load Reanimated at every launch. */}
+      <GestureHandlerRootView style={styles.stage} onLayout={({ nativeEvent }) => resize(nativeEvent.layout)}>
         {fitted && (
           <ResumableZoom
             ref={zoom}
@@ -85,7 +87,7 @@ export function ZoomablePicture({ uri, label, paging }: ZoomablePictureProps): R
             />
           </ResumableZoom>
         )}
-      </View>
+      </GestureHandlerRootView>
       {/* The arrows appear on both sides, so that the zoom buttons stay under the finger. */}
       <View style={styles.buttons}>
         {moveButton('left')}
