@@ -47,6 +47,13 @@ const upwardImports = readdirSync(CORE)
     }
   })
 
+/** A call in the body of a component or hook, and not in a function inside it, whose answer can change by itself. */
+const readWhileDrawing = {
+  selector:
+    ':function[id.name=/^(use)?[A-Z]/] CallExpression[callee.property.name=/^(now|timeZone|region|getState|isFocused)$/]:not(:function :function *)',
+  message: 'React Compiler would keep the first answer. Read it through a hook, such as useNow or usePhoneZone.',
+}
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '**/.data', '**/test-results', '**/playwright-report']),
   expo,
@@ -79,7 +86,7 @@ export default defineConfig(
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
-  // Metro runs every import at launch, and only some phones need these.
+  // A bare import runs at launch, and only some phones need these.
   {
     files: ['mobile/src/device/timeZones.ts'],
     rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['^@formatjs/'] }] },
@@ -90,6 +97,10 @@ export default defineConfig(
     files: ['packages/core/src/**'],
     ignores: ['**/__tests__/**'],
     rules: { 'import/no-restricted-paths': ['error', { zones: upwardImports }] },
+  },
+  {
+    files: ['mobile/src/**', 'dev/src/**'],
+    rules: { 'no-restricted-syntax': ['error', readWhileDrawing] },
   },
   // Users' text must never reach a log.
   { files: ['packages/**', 'mobile/src/**'], rules: { 'no-console': 'error' } },

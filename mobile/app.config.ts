@@ -60,6 +60,7 @@ export const appConfig: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   primaryColor: PRIMARY,
   icon: './assets/icon.png',
+  experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,

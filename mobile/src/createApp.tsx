@@ -2,6 +2,7 @@ import type { ComponentType, ReactElement } from 'react'
 import { App } from './App'
 import type { Services } from './device/services'
 import { LockContext } from './hooks/useLock'
+import { PhoneZoneProvider } from './hooks/usePhoneSettings'
 import { ServicesContext } from './hooks/useServices'
 import { startLock } from './lock/startLock'
 import { catchUp, openSession } from './stores/sessionStore'
@@ -15,7 +16,9 @@ export function createApp(device: Services): ComponentType {
     return (
       <ServicesContext value={services}>
         <LockContext value={lock}>
-          <App />
+          <PhoneZoneProvider>
+            <App />
+          </PhoneZoneProvider>
         </LockContext>
       </ServicesContext>
     )

@@ -3,6 +3,12 @@ const { getAndroidPreset, getIOSPreset } = require('jest-expo/config/getPlatform
 const SOURCE = '\\.[jt]sx?$'
 /** React Native is written in Flow, and Expo's modules expect Expo's own compiler settings. */
 const NEEDS_BABEL = `/node_modules/(react-native/|@react-native|expo).*${SOURCE}`
+const APP_SOURCE = `/mobile/src/.*${SOURCE}`
+
+const withExpoPreset = (caller) => [
+  'babel-jest',
+  { caller, presets: ['babel-preset-expo'], babelrc: false, configFile: false },
+]
 
 function project({ transform: { [SOURCE]: babel, ...assets }, watchPlugins: _watch, ...preset }) {
   const { caller } = babel[1]
@@ -13,7 +19,9 @@ function project({ transform: { [SOURCE]: babel, ...assets }, watchPlugins: _wat
     setupFiles: ['@react-native/jest-preset/jest/setup.js', 'react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/setup.ts'],
     transform: {
-      [NEEDS_BABEL]: ['babel-jest', { caller, presets: ['babel-preset-expo'], babelrc: false, configFile: false }],
+      [NEEDS_BABEL]: withExpoPreset(caller),
+      // With React Compiler, as Metro builds it, so that a screen that goes stale on a phone goes stale here.
+      [APP_SOURCE]: withExpoPreset({ ...caller, supportsReactCompiler: true }),
       '\\.(m?js|tsx?)$': ['<rootDir>/transform.cjs', { platform: caller.platform }],
       ...assets,
     },

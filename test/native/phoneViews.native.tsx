@@ -99,3 +99,26 @@ it('puts a task’s button under its title on a small phone with large text', as
   await app.until(() => expect(directionBetweenTitleAndButton()).toBe('column'))
   await app.see('Call 212-\u2060555-\u20600142')
 })
+
+it('follows a change of the phone’s time zone and first weekday on screens that are already open', async () => {
+  const { app } = await launchIn('Care Tasks')
+  await app.tap('Add a task')
+  await app.type('Title', 'Pay the rent')
+  await saveForm(app)
+  const lastChanged = () => app.screen.getByText(/^Last changed/).props.children
+  const atHome = lastChanged()
+  app.native.region.timeZone = 'Pacific/Chatham'
+  await app.until(() => expect(lastChanged()).not.toBe(atHome))
+
+  await app.tap('Back')
+  await app.tap('Calendar', 'tab')
+  await app.tap('Month', 'radio')
+  const initials = () => app.screen.queryAllByText(/^[MTWFS]$/, { includeHiddenElements: true })
+  const week = () =>
+    initials()
+      .map(({ props }) => props.children)
+      .join('')
+  await app.until(() => expect(week()).toBe('SMTWTFS'))
+  app.native.region.firstWeekday = 2
+  await app.until(() => expect(week()).toBe('MTWTFSS'))
+})

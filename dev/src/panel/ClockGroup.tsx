@@ -1,8 +1,8 @@
 import { milliseconds, type Duration } from 'date-fns'
-import type { ReactElement } from 'react'
+import { useSyncExternalStore, type ReactElement } from 'react'
 import { clockControls } from '../controls/clock'
 import { formatMoment, usePhoneMinute } from '../frame/phoneTime'
-import { clock } from '../standIns/clock'
+import { clock, onClockChange } from '../standIns/clock'
 import { Group } from './Group'
 
 const STEPS: Record<string, Duration> = {
@@ -13,11 +13,12 @@ const STEPS: Record<string, Duration> = {
 
 export function ClockGroup(): ReactElement {
   const minute = usePhoneMinute()
+  const zone = useSyncExternalStore(onClockChange, clock.timeZone)
 
   return (
     <Group title="Clock">
       <p>
-        {formatMoment(minute)} · {clock.timeZone()}
+        {formatMoment(minute)} · {zone}
       </p>
       <div className="panel-row">
         {Object.entries(STEPS).map(([label, step]) => (

@@ -4,7 +4,7 @@ import type { DeletedItem, Section } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { SECTION_ICONS } from '../../constants/sections'
 import { useFromClock } from '../../hooks/useNow'
-import { useServices } from '../../hooks/useServices'
+import { usePhoneZone } from '../../hooks/usePhoneSettings'
 import { useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { joinParts } from '../../i18n/format'
@@ -24,7 +24,7 @@ interface DeletedRowProps {
 export function DeletedRow({ deleted, section, onForgotten }: DeletedRowProps): ReactElement {
   const { item, parent, children, deletedAt, expiresAt } = deleted
   const vault = useVault()
-  const timeZone = useServices().clock.timeZone()
+  const timeZone = usePhoneZone()
   const directory = useDirectory(section.profileId)
   const daysLeft = useFromClock((now) => Math.max(1, Math.ceil((expiresAt - now) / DAY_MS)))
   const title = nameOf(item)

@@ -52,23 +52,40 @@ export function FormScreen<Values extends FormikValues>(props: FormScreenProps<V
   const [failure, setFailure] = useState<string>()
   const [hasTried, setHasTried] = useState(false)
 
-  const problemsOf = (values: Values): [string, unknown][] =>
-    Object.entries(validate?.(values) ?? {}).filter(([, problem]) => problem)
   const form = useFormik<Values>({
     initialValues,
-    validate: (values) => Object.fromEntries(problemsOf(values)) as FormikErrors<Values>,
+    validate: (values) =>
+      Object.fromEntries(
+        Object.entries(validate?.(values) ?? {}).filter(([, problem]) => problem)
+      ) as FormikErrors<Values>,
     // Validating redraws the whole form, so it starts only after the first tap on Save, when errors begin to show.
     validateOnChange: hasTried,
     onSubmit: onSave,
   })
-  useAskBeforeLeaving(form.dirty)
+  // `form` is new at every key, and these parts are not. So a key draws the fields again, but not the frame around them.
+  const { dirty, isSubmitting, submitForm, validateForm } = form
+  useAskBeforeLeaving(dirty)
 
-  function showFirstProblem(): void {
-    const problems = new Map(problemsOf(form.values))
-    const [name, view] = [...fieldViews].find(([field]) => problems.has(field)) ?? []
+  async function showFirstProblem(): Promise<void> {
+    const problems = await validateForm()
+    const [name, view] = [...fieldViews].find(([field]) => field in problems) ?? []
     if (!name || !body.current) return
-    AccessibilityInfo.announceForAccessibility(String(problems.get(name)))
+    AccessibilityInfo.announceForAccessibility(String(problems[name]))
     view?.measureLayout(body.current, (_x, y) => page.current?.scrollTo({ y }))
+  }
+
+  /** Resolves with whether the form is leaving. */
+  async function submit(insteadOfLeaving?: () => void): Promise<boolean> {
+    const leave = (await submitForm()) as (() => void) | undefined
+    if (leave) leaveWithoutAsking(insteadOfLeaving ?? leave)
+    else await showFirstProblem()
+    return !!leave
+  }
+
+  function showFailure(error: unknown): false {
+    setFailure(describeError(error))
+    page.current?.scrollTo({ y: 0 })
+    return false
   }
 
   async function save(insteadOfLeaving?: () => void): Promise<void> {
@@ -76,43 +93,35 @@ export function FormScreen<Values extends FormikValues>(props: FormScreenProps<V
     saving.current = true
     setHasTried(true)
     setFailure(undefined)
-    try {
-      const leave = (await form.submitForm()) as (() => void) | undefined
-      // `saving` stays set, since the form can still be tapped while it slides away.
-      if (leave) return leaveWithoutAsking(insteadOfLeaving ?? leave)
-      showFirstProblem()
-    } catch (error) {
-      setFailure(describeError(error))
-      page.current?.scrollTo({ y: 0 })
-    }
-    saving.current = false
+    // After a save it stays set, since the form can still be tapped while it slides away.
+    saving.current = await submit(insteadOfLeaving).catch(showFailure)
   }
 
   return (
-    <Screen
-      title={title}
-      offlineWords={offlineWords}
-      left={<Button look="plain" label={t('common.cancel')} onPress={navigation.goBack} />}
-      right={<Button look="plain" label={saveLabel} disabled={form.isSubmitting} onPress={() => save()} />}
-    >
-      <Page ref={page}>
-        <View ref={body} collapsable={false} style={styles.body}>
-          {failure !== undefined && <Callout tone="danger" message={failure} />}
-          <FormikProvider value={form}>
+    <FormikProvider value={form}>
+      <Screen
+        title={title}
+        offlineWords={offlineWords}
+        left={<Button look="plain" label={t('common.cancel')} onPress={navigation.goBack} />}
+        right={<Button look="plain" label={saveLabel} disabled={isSubmitting} onPress={() => save()} />}
+      >
+        <Page ref={page}>
+          <View ref={body} collapsable={false} style={styles.body}>
+            {failure !== undefined && <Callout tone="danger" message={failure} />}
             <FieldViews value={fieldViews}>{children}</FieldViews>
-          </FormikProvider>
-          {onAddAnother && (
-            <Button
-              look="outlined"
-              icon="plus"
-              label={t('form.saveAndAdd')}
-              disabled={form.isSubmitting}
-              onPress={() => save(onAddAnother)}
-            />
-          )}
-        </View>
-      </Page>
-    </Screen>
+            {onAddAnother && (
+              <Button
+                look="outlined"
+                icon="plus"
+                label={t('form.saveAndAdd')}
+                disabled={isSubmitting}
+                onPress={() => save(onAddAnother)}
+              />
+            )}
+          </View>
+        </Page>
+      </Screen>
+    </FormikProvider>
   )
 }
 

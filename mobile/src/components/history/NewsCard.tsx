@@ -1,7 +1,7 @@
 import { wallClockAt } from '@tendfold/core/time'
 import type { ReactElement } from 'react'
 import { useNow } from '../../hooks/useNow'
-import { useServices } from '../../hooks/useServices'
+import { usePhoneZone } from '../../hooks/usePhoneSettings'
 import { useVaultState } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { useAppNavigation } from '../../navigation/routes'
@@ -13,7 +13,7 @@ import { useUnseen } from './useUnseen'
 /** Home's one row for all that others have changed. */
 export function NewsCard(): ReactElement | null {
   const navigation = useAppNavigation()
-  const timeZone = useServices().clock.timeZone()
+  const timeZone = usePhoneZone()
   const today = wallClockAt(useNow(), timeZone).day
   const lines = useUnseen((unseen) => unseen)
   const [newest] = lines

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space } from '../../constants/theme'
 import { useSaveEdits } from '../../hooks/useSaveEdits'
-import { useServices } from '../../hooks/useServices'
+import { usePhoneZone } from '../../hooks/usePhoneSettings'
 import { useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { joinParts } from '../../i18n/format'
@@ -23,7 +23,7 @@ export function VersionCard({ earlier, present, lines, remark, canEdit }: Versio
   const navigation = useAppNavigation()
   const save = useSaveEdits(present.sectionId)
   const who = wordAuthor(earlier.editedBy, useVault().accountId)
-  const when = wordInstant(earlier.editedAt, useServices().clock.timeZone())
+  const when = wordInstant(earlier.editedAt, usePhoneZone())
 
   async function restore(): Promise<void> {
     const isSaved = await save([putBack(present, earlier)], t('versions.wasPutBack'))

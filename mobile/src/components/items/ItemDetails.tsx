@@ -1,6 +1,6 @@
 import { fieldsOf, findLinked, KINDS, type FieldType, type KindItem, type NamedField } from '@tendfold/core/items'
 import type { ReactElement } from 'react'
-import { useServices } from '../../hooks/useServices'
+import { usePhoneZone } from '../../hooks/usePhoneSettings'
 import type { OpenSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { Group, IconDisc, type IconName } from '../ui'
@@ -41,7 +41,7 @@ interface ItemDetailsProps {
 /** A row for each field that is set. */
 export function ItemDetails({ item, open: { relative, content }, told }: ItemDetailsProps): ReactElement {
   const directory = useDirectory(relative.id)
-  const timeZone = useServices().clock.timeZone()
+  const timeZone = usePhoneZone()
   const { title, statusField } = KINDS[item.type]
   const inHeading = [...title, ...told, statusField]
 

@@ -1,6 +1,6 @@
 import type { Item } from '@tendfold/core/items'
 import type { ReactElement } from 'react'
-import { useServices } from '../../hooks/useServices'
+import { usePhoneZone } from '../../hooks/usePhoneSettings'
 import { useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { Text } from '../ui'
@@ -10,7 +10,7 @@ import { wordAuthor, wordInstant } from './describe'
 export function LastChanged({ item, parts }: { item: Item; parts: readonly Item[] }): ReactElement {
   const { editedBy, editedAt } = parts.reduce((last, part) => (part.editedAt > last.editedAt ? part : last), item)
   const who = wordAuthor(editedBy, useVault().accountId)
-  const when = wordInstant(editedAt, useServices().clock.timeZone())
+  const when = wordInstant(editedAt, usePhoneZone())
   return (
     <Text variant="caption" center>
       {t('authors.lastChanged', { who, when })}

@@ -4,7 +4,7 @@ import { isMeantFor, listenerOf, offsetsFor } from '@tendfold/core/reminders'
 import { entriesAhead, isOutstanding, visitEntry, type DatedEntry } from '@tendfold/core/schedule'
 import type { ReactElement } from 'react'
 import { useNow } from '../../hooks/useNow'
-import { useSection, useVault, useVaultState } from '../../hooks/useVault'
+import { useSection, useVault, useVaultState, type OpenSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { showSheet } from '../overlays'
 import { Row } from '../ui'
@@ -46,10 +46,16 @@ export function RemindersRow({ occurrence }: { occurrence: Occurrence }): ReactE
   return open ? <EntryRemindersRow entry={visitEntry(open, occurrence)} /> : null
 }
 
+/** Not in the component, where React Compiler would keep the generator, and the next render would find it used up. */
+function nextEntryOf(item: KindItem, open: OpenSection, now: number): DatedEntry | undefined {
+  const [next] = entriesAhead(open, now, (entry) => entry.seriesId === item.id && isOutstanding(entry))
+  return next
+}
+
 /** The row for an item's next date. Draws nothing if it has none. */
 export function ItemRemindersRow({ item }: { item: KindItem }): ReactElement | null {
   const open = useSection(item.sectionId)
   const now = useNow()
-  const [next] = open ? entriesAhead(open, now, (entry) => entry.seriesId === item.id && isOutstanding(entry)) : []
+  const next = open && nextEntryOf(item, open, now)
   return next ? <EntryRemindersRow entry={next} /> : null
 }

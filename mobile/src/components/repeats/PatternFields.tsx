@@ -2,7 +2,7 @@ import { MONTH_WEEKS, monthWeeksOf, patternOn, writeRule, type MonthWeek, type P
 import { weekdayOf, type Day } from '@tendfold/core/time'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useServices } from '../../hooks/useServices'
+import { useFirstWeekday } from '../../hooks/usePhoneSettings'
 import { t } from '../../i18n'
 import { Labelled, TextField, useFormField } from '../form'
 import { Callout, Chip, ChipChoice, Text, Wrap } from '../ui'
@@ -18,7 +18,7 @@ interface PatternProps<Shape> {
 function Weekdays({ name, pattern }: PatternProps<Extract<Pattern, { unit: 'week' }>>): ReactElement {
   const { update } = useRepeatDraft(name)
   const { error, anchor } = useFormField<string>(repeatFieldName(name, 'rule'))
-  const { firstWeekday } = useServices().region()
+  const firstWeekday = useFirstWeekday()
   const week = Array.from({ length: 7 }, (_, index) => (firstWeekday + index) % 7)
   const isChosen = (weekday: number): boolean => pattern.weekdays.includes(weekday)
   function toggle(tapped: number): void {

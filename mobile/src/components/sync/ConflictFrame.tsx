@@ -3,7 +3,7 @@ import type { Edit } from '@tendfold/core/vault'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { showOutcome, useSaveEdits } from '../../hooks/useSaveEdits'
-import { useServices } from '../../hooks/useServices'
+import { usePhoneZone } from '../../hooks/usePhoneSettings'
 import { useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { wordInstant } from '../items/describe'
@@ -38,7 +38,7 @@ export function ConflictFrame({
   const vault = useVault()
   const { name, accountId } = copy.editedBy
   const author = accountId === vault.accountId ? 'yours' : name ? 'by' : 'unnamed'
-  const when = wordInstant(copy.editedAt, useServices().clock.timeZone())
+  const when = wordInstant(copy.editedAt, usePhoneZone())
   const differs = children.length > 0
   const save = useSaveEdits(copy.sectionId)
   const dismissal: Edit = { op: 'dismiss', conflictCopy: copy }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
-import { useServices } from '../../hooks/useServices'
+import { usePhoneZone } from '../../hooks/usePhoneSettings'
 import { useVaultState } from '../../hooks/useVault'
 import { Icon, Text, useAnnounceChange } from '../ui'
 import { wordStalled } from './stalledWords'
@@ -9,8 +9,8 @@ import { useBannerStyles } from './SyncBanner'
 /** It is on every screen, because Home, search and the emergency summary all draw on a section that has stopped. */
 export function StalledBanner(): ReactElement | null {
   const styles = useBannerStyles()
-  const { clock } = useServices()
-  const words = useVaultState((state) => wordStalled(state, clock))
+  const phoneZone = usePhoneZone()
+  const words = useVaultState((state) => wordStalled(state, phoneZone))
   useAnnounceChange(words)
   if (!words) return null
   return (

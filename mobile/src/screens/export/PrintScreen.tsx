@@ -12,7 +12,7 @@ import { usePrint } from '../../components/sheets/usePrint'
 import { weekSheet, wordWeek } from '../../components/sheets/weekSheet'
 import { Callout, Group, Loading, Row, SwitchRow, Text } from '../../components/ui'
 import { useNow } from '../../hooks/useNow'
-import { useServices } from '../../hooks/useServices'
+import { useFirstWeekday } from '../../hooks/usePhoneSettings'
 import { useContent, useRelative } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import type { ScreenProps } from '../../navigation/routes'
@@ -32,7 +32,7 @@ function SheetChoices({ relative }: { relative: Relative }): ReactElement {
   const medical = useContent(relative.sections.medical?.id)
   const tables = medical.loaded ? readingTables(medical) : []
   const today = wallClockAt(useNow(), relative.timeZone).day
-  const nextWeek = addDays(weekStart(today, useServices().region().firstWeekday), 7)
+  const nextWeek = addDays(weekStart(today, useFirstWeekday()), 7)
 
   const printEmergency = (): Promise<void> => print(['medical', 'directory', 'documents'], emergencySheet)
   const printMedications = (): Promise<void> =>

@@ -9,7 +9,7 @@ import { CardList, Screen, type ListGroup } from '../../components/layout'
 import { ChangeAlertOffer } from '../../components/reminders/ChangeAlertOffer'
 import { Blank, Loading } from '../../components/ui'
 import { useNow } from '../../hooks/useNow'
-import { useServices } from '../../hooks/useServices'
+import { usePhoneZone } from '../../hooks/usePhoneSettings'
 import { useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { capitalize } from '../../i18n/format'
@@ -44,7 +44,7 @@ function useSeenBefore(count: number, unseen: readonly News[]): SeenPage | undef
 const renderRow = (listed: Listed): ReactElement => <NewsRow {...listed} />
 
 export function WhatChangedScreen(): ReactElement {
-  const timeZone = useServices().clock.timeZone()
+  const timeZone = usePhoneZone()
   const today = wallClockAt(useNow(), timeZone).day
   const unseen = useUnseen((lines) => lines)
   const [count, setCount] = useState(PAGE_SIZE)

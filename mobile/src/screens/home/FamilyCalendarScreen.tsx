@@ -8,7 +8,7 @@ import { Chip, ChipChoice, Wrap } from '../../components/ui'
 import { useIsMe } from '../../hooks/useIsMe'
 import { useNow } from '../../hooks/useNow'
 import { useOwnName } from '../../hooks/useOwnName'
-import { useServices } from '../../hooks/useServices'
+import { usePhoneZone } from '../../hooks/usePhoneSettings'
 import { t } from '../../i18n'
 
 const VIEWS = ['upcoming', 'month'] as const
@@ -17,7 +17,7 @@ const VIEWS = ['upcoming', 'month'] as const
 export function FamilyCalendarScreen(): ReactElement {
   const holdings = useHoldings()
   const now = useNow()
-  const phoneZone = useServices().clock.timeZone()
+  const phoneZone = usePhoneZone()
   const viewpoint = useMemo(() => ({ now, relativeName: '', relativeZone: phoneZone, phoneZone }), [now, phoneZone])
   const [view, setView] = useState<(typeof VIEWS)[number]>('upcoming')
   const [showsMine, setShowsMine] = useState(false)

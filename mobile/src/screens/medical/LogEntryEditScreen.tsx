@@ -13,6 +13,7 @@ import { itemProblems } from '../../components/items/itemProblems'
 import { measuresOnOffer, ReadingFields } from '../../components/notes/ReadingFields'
 import { Callout } from '../../components/ui'
 import { useOfferUndo } from '../../hooks/useSaveEdits'
+import { usePhoneZone } from '../../hooks/usePhoneSettings'
 import { useServices } from '../../hooks/useServices'
 import { useSection, useVault, type OpenSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
@@ -31,6 +32,7 @@ type LogEntryFormProps = Pick<Routes['LogEntryEdit'], 'type' | 'tableKey'> & { o
 function LogEntryForm({ open, type, tableKey = 'bloodPressure', seen }: LogEntryFormProps): ReactElement {
   const { section, relative, content } = open
   const { clock } = useServices()
+  const phoneZone = usePhoneZone()
   const navigation = useAppNavigation()
   const vault = useVault()
   const offerUndo = useOfferUndo(section.id)
@@ -65,7 +67,7 @@ function LogEntryForm({ open, type, tableKey = 'bloodPressure', seen }: LogEntry
     return seen ? () => navigation.popTo('ItemDetail', detail) : navigation.goBack
   }
 
-  const isAway = clock.timeZone() !== relative.timeZone
+  const isAway = phoneZone !== relative.timeZone
   return (
     <FormScreen
       title={t(`kinds.${type}.${seen ? 'edit' : 'new'}`)}

@@ -14,6 +14,7 @@ import { PhotoField } from '../../components/profile/PhotoField'
 import { TimeZoneField } from '../../components/profile/TimeZoneField'
 import { Button } from '../../components/ui'
 import { showOutcome } from '../../hooks/useSaveEdits'
+import { usePhoneZone } from '../../hooks/usePhoneSettings'
 import { useServices } from '../../hooks/useServices'
 import { useRelative, useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
@@ -23,11 +24,12 @@ export function ProfileEditScreen({ route, navigation }: ScreenProps<'ProfileEdi
   const { profileId } = route.params
   const vault = useVault()
   const { clock } = useServices()
+  const phoneZone = usePhoneZone()
   const relative = useRelative(profileId)
-  const [seen] = useState(relative ?? { displayName: '', timeZone: clock.timeZone() })
+  const [seen] = useState(relative ?? { displayName: '', timeZone: phoneZone })
 
   function validate(draft: ProfileDraft): FormProblems<ProfileDraft> {
-    const { displayName, birthDate } = checkProfile(draft, wallClockAt(clock.now(), clock.timeZone()).day)
+    const { displayName, birthDate } = checkProfile(draft, wallClockAt(clock.now(), phoneZone).day)
     return {
       displayName: displayName && t(`profile.${displayName}`),
       birthDate: birthDate && t(`profile.${birthDate}`),

@@ -41,8 +41,9 @@ export function WhenFields({ viewpoint }: { viewpoint: Viewpoint }): ReactElemen
   const { values, initialValues, setValues } = useFormikContext<AppointmentDraft>()
   const { allDay, day, time, endDay, endTime } = values
   const { fontScale } = useWindowDimensions()
-  const set = (patch: Partial<AppointmentDraft>): void => void setValues({ ...values, ...patch })
-  const move = (start: Partial<WallClock>): void => set(moveStart(values, start, initialValues))
+  const set = (patch: Partial<AppointmentDraft>): void => void setValues((draft) => ({ ...draft, ...patch }))
+  const move = (start: Partial<WallClock>): void =>
+    void setValues((draft) => ({ ...draft, ...moveStart(draft, start, initialValues) }))
   const setEnd = (end: string): void => set({ endTime: end, endDay: end && endDay })
   const toggle = (name: 'allDay' | 'severalDays', isOn: boolean, patch: Partial<AppointmentDraft>): ReactElement => (
     <Chip
@@ -67,7 +68,7 @@ export function WhenFields({ viewpoint }: { viewpoint: Viewpoint }): ReactElemen
               {...field('endTime')}
               mode="time"
               placeholder={t('appointmentForm.optional')}
-              opensAt={isDay(day) && isTime(time) ? addMinutes(values, 60).time : undefined}
+              opensAt={isDay(day) && isTime(time) ? addMinutes({ day, time }, 60).time : undefined}
               onChange={setEnd}
             />
           </View>

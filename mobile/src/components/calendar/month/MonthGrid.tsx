@@ -3,7 +3,7 @@ import type { Day } from '@tendfold/core/time'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { fonts, size, space } from '../../../constants/theme'
-import { useServices } from '../../../hooks/useServices'
+import { useFirstWeekday } from '../../../hooks/usePhoneSettings'
 import { useWidth } from '../../../hooks/useWidth'
 import { t } from '../../../i18n'
 import { formatDay } from '../../../i18n/format'
@@ -19,7 +19,7 @@ export interface MonthGridProps {
 }
 
 export function MonthGrid({ countsOn, today, chosen, onChoose }: MonthGridProps): ReactElement {
-  const weeks = monthWeeks(chosen, useServices().region().firstWeekday)
+  const weeks = monthWeeks(chosen, useFirstWeekday())
   // On a narrow phone the card reaches into the page's margins, so that each day stays large enough for a thumb.
   const marginHorizontal = Math.max(-space.lg, Math.min(0, (useWidth() - 7 * size.target) / 2 - space.lg))
   const month = formatDay(chosen, 'monthYear')

@@ -2,7 +2,7 @@ import { amountsAt, choicesWithAmount, type AmountsDraft, type Dosing, type Time
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space } from '../../../constants/theme'
-import { useServices } from '../../../hooks/useServices'
+import { useFirstWeekday } from '../../../hooks/usePhoneSettings'
 import { t } from '../../../i18n'
 import { Labelled, TextField, useFormField } from '../../form'
 import { Card, Checkbox, CheckboxIcon, Input, Text, Touchable } from '../../ui'
@@ -59,7 +59,7 @@ interface AmountFieldsProps {
 export function AmountFields({ name, choice, former }: AmountFieldsProps): ReactElement {
   const { value: draft, setValue } = useFormField<AmountsDraft>(name)
   const { error, anchor } = useFormField(`${name}.weekdays`)
-  const { firstWeekday } = useServices().region()
+  const firstWeekday = useFirstWeekday()
   const { amount, differsByWeekday, weekdays } = draft
   const time = wordTimeChoice(choice)
   const label = choice === 'asNeeded' ? t('dosing.form.amountAsNeeded') : t('dosing.form.amount', { time })

@@ -3,7 +3,7 @@ import { canBeTicked, isMine, isOutstanding, type ItemEntry } from '@tendfold/co
 import type { Day } from '@tendfold/core/time'
 import type { ReactElement } from 'react'
 import { useIsMe } from '../../../hooks/useIsMe'
-import { useServices } from '../../../hooks/useServices'
+import { usePhoneZone } from '../../../hooks/usePhoneSettings'
 import { useVault } from '../../../hooks/useVault'
 import { t } from '../../../i18n'
 import { joinParts } from '../../../i18n/format'
@@ -42,14 +42,11 @@ export function TurnRow({ entry, today, canEdit }: { entry: ItemEntry; today: Da
   const actions = useEntryActions(entry.section.id)
   const isMe = useIsMe()
   const { accountId } = useVault()
-  const { clock } = useServices()
+  const phoneZone = usePhoneZone()
   const title = wordWhen(entry, today, true)
   const subtitle = isOutstanding(entry)
     ? entry.responsible?.name
-    : joinParts(
-        wordSettled(entry, accountId),
-        entry.doneAt !== undefined && wordInstant(entry.doneAt, clock.timeZone())
-      )
+    : joinParts(wordSettled(entry, accountId), entry.doneAt !== undefined && wordInstant(entry.doneAt, phoneZone))
   const offer = async (): Promise<void> => (await choose(title, actionsFor(entry, actions, isMe)))?.()
   return (
     <Row title={title} subtitle={subtitle} onPress={canEdit && canBeTicked(entry) ? offer : undefined}>

@@ -2,6 +2,7 @@ import { taskProgress, type Item } from '@tendfold/core/items'
 import { change } from '@tendfold/core/vault'
 import { editsWithOthers, useOwnName } from '../../../hooks/useOwnName'
 import { useSaveEdits } from '../../../hooks/useSaveEdits'
+import { usePhoneZone } from '../../../hooks/usePhoneSettings'
 import { useServices } from '../../../hooks/useServices'
 import { useVault } from '../../../hooks/useVault'
 import { t } from '../../../i18n'
@@ -17,12 +18,13 @@ interface Task {
 export function useTask(item: Item<'task'>): Task {
   const { accountId, store } = useVault()
   const { clock } = useServices()
+  const phoneZone = usePhoneZone()
   const ownName = useOwnName()
   const save = useSaveEdits(item.sectionId)
   const { status, doneAt, doneById, doneByName } = item.data
   const describeDone = (): Task['done'] => ({
     by: t('tasks.doneBy', { who: wordAuthor({ accountId: doneById, name: doneByName }, accountId) }),
-    when: doneAt === undefined ? undefined : wordInstant(doneAt, clock.timeZone()),
+    when: doneAt === undefined ? undefined : wordInstant(doneAt, phoneZone),
   })
   return {
     done: status === 'done' ? describeDone() : undefined,
