@@ -136,6 +136,27 @@ it('misses no edit that someone made between two batches that left together', as
   expect(namesOn(tablet)).toEqual(namesOn(phone))
 })
 
+it.each(['an edit', 'a restore'])('loses nothing of a queue of seven batches to %s part-way', async (event) => {
+  const { phone, tablet, ids, waiting, namesOn, add } = await withLongQueue(6 * MAX_BATCH_WRITES + 10)
+  const backups = backupsOf(server)
+  const backup = await backups.take()
+  let eventEnded: Promise<unknown> | undefined
+  interfere(phone.network, async (count) => {
+    if (count < 4) return
+    eventEnded ??= expect
+      .poll(() => waiting().length, { timeout: 60_000 })
+      .toBe(3 * MAX_BATCH_WRITES + 10)
+      .then(() =>
+        event === 'an edit' ? add(tablet, 'Between').then(() => syncFully(tablet)) : backups.restore(backup)
+      )
+    await eventEnded
+  })
+  await syncFully(phone, tablet)
+  expect(waiting()).toEqual([])
+  expect(namesOn(tablet)).toEqual(namesOn(phone))
+  expect(namesOn(tablet)).toHaveLength(ids.length + (event === 'an edit' ? 2 : 1))
+})
+
 it('loses no batch when the server is restored between two that left together', async () => {
   const { phone, tablet, sectionId, waiting, namesOn } = await withLongQueue()
   const backups = backupsOf(server)

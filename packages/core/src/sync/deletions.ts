@@ -107,10 +107,9 @@ async function waitingForFiles(replica: Replica, section: LocalSection): Promise
 export async function withoutEarlyDeletions(
   replica: Replica,
   section: LocalSection,
-  batch: cache.CachedRecord[],
-  { lastWriteCursor }: cache.Position
+  batch: cache.CachedRecord[]
 ): Promise<cache.CachedRecord[]> {
-  if (lastWriteCursor !== null) return batch.filter(({ record }) => record.kind !== 'deleted')
+  if (section.position.lastWriteCursor !== null) return batch.filter(({ record }) => record.kind !== 'deleted')
   const ids = batch.flatMap(({ record, state }) => (record.kind === 'deleted' && state === 'queued' ? record.id : []))
   if (ids.length === 0) return batch
   await alterHeld(replica, section, (changes) => keepLateChanges(replica, changes, section, ids))

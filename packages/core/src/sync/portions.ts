@@ -25,8 +25,8 @@ export class Portions {
     return this.limit === MAX_BATCH_WRITES
   }
 
-  /** The most records for one page, or for the batches that leave together. A good link takes several batches' worth. */
-  recordsPerTrip(): number {
+  /** The most records for the next page. Pages cannot overlap as batches do, so a good link gets larger ones. */
+  pageLimit(): number {
     return this.isLinkGood() ? MAX_PAGE_RECORDS : this.limit
   }
 

@@ -29,7 +29,7 @@ export async function pull(replica: Replica, section: LocalSection, portions: Po
           replica.api.readRecords(section.id, {
             since: since ?? undefined,
             witness: lastWriteCursor,
-            limit: portions.recordsPerTrip(),
+            limit: portions.pageLimit(),
           })
         )
       : null

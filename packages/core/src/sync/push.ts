@@ -1,44 +1,39 @@
-import { charsAllowedFor, ciphertextChars, MAX_BATCH_WRITES, type WireRecord, type WriteResult } from '@tendfold/api'
-import { readRecords, type CachedRecord, type Position } from '../cache'
+import { charsAllowedFor, ciphertextChars, type WireRecord, type WriteResult } from '@tendfold/api'
+import { readRecords, type CachedRecord } from '../cache'
 import type { Entry } from '../items'
-import { together } from '../pacing'
 import { alterHeld, isHeld, type Replica, type LocalSection } from '../replica'
 import { withoutEarlyDeletions } from './deletions'
 import type { Portions } from './portions'
-import { send, type Receipt, type Sent } from './sending'
+import { newestCursorOf, OpenBatches, sendBatch, type Answer } from './sending'
 import { Settlement, withoutRefused } from './settling'
 
-/**
- * Takes the records that leave together off the front of `ids`. On a good link they can fill several batches, but they
- * hold no more ciphertext than one batch may, so that they do not crowd each other into a timeout.
- */
-function takeGroup({ outbox }: LocalSection, ids: string[], portions: Portions): CachedRecord[] {
-  const group: CachedRecord[] = []
-  let [most, chars, takenCount] = [portions.recordsPerTrip(), 0, 0]
+const BATCHES_AT_ONCE = 3
+
+const isDeletion = ({ record }: CachedRecord): boolean => record.kind === 'deleted'
+
+/** Takes the next batch off the front of `ids`. It is closed by `limit` records, or once its ciphertext fills `room`. */
+function takeBatch({ outbox }: LocalSection, ids: string[], limit: number, room: number): CachedRecord[] {
+  const batch: CachedRecord[] = []
+  let [chars, takenCount] = [0, 0]
   for (const id of ids) {
-    const cached = outbox.get(id)
-    // The server takes a deletion only with the section's newest cursor, so no other batch may overtake it.
-    if (cached?.record.kind === 'deleted') most = portions.limit
-    if (group.length >= most || chars >= charsAllowedFor(portions.limit)) break
+    if (batch.length === limit || chars >= room) break
     takenCount++
+    const cached = outbox.get(id)
     if (!cached) continue
-    group.push(cached)
+    batch.push(cached)
     chars += ciphertextChars(cached.record)
   }
   ids.splice(0, takenCount)
-  return group
+  return batch
 }
 
-function fitsInOneBatch(section: LocalSection, portions: Portions): boolean {
+function fitsInOneBatch(section: LocalSection, { limit }: Portions): boolean {
   const ids = [...section.outbox.keys()].sort()
-  return takeGroup(section, ids, portions).length <= MAX_BATCH_WRITES && ids.length === 0
+  return takeBatch(section, ids, limit, charsAllowedFor(limit)).length === section.outbox.size
 }
 
-function applyReceipt(
-  replica: Replica,
-  section: LocalSection,
-  { records, writes, results, position }: Receipt
-): Promise<void> {
+function applyAnswer(replica: Replica, section: LocalSection, answer: Answer): Promise<void> {
+  const { records, writes, results, previousCursor, cursor } = answer
   return alterHeld(replica, section, async (changes) => {
     // Most writes are taken just as they are stored, and need not be read or written again.
     const taken: Entry[] = []
@@ -56,41 +51,52 @@ function applyReceipt(
     const cached = await readRecords(replica.services.database, section.id, otherIds)
     await Promise.all(others.map(({ write, result }) => settlement.settle(write, result, cached.get(write.id))))
     await settlement.dropOrphans()
-    changes.moveTo(section, position)
+
+    const { position } = section
+    const isCaughtUp = position.lastWriteCursor === null && previousCursor === position.cursor
+    changes.moveTo(section, isCaughtUp ? { ...position, cursor } : { ...position, lastWriteCursor: cursor })
   })
 }
 
-/** While one group is on its way, the last one's answers are stored. Resolves as `push` does. */
-async function sendGroups(
+/** Sends the next batch whenever one is answered, so that the server always has one to work on. Resolves as `push` does. */
+async function sendInBatches(
   replica: Replica,
   section: LocalSection,
   portions: Portions,
   ids: string[],
   accessMark?: string
 ): Promise<boolean> {
-  let unapplied: Receipt | null = null
+  // The server takes a deletion only with the section's newest cursor, so no other batch may overtake it.
+  const sendsSingly = !portions.isLinkGood() || [...section.outbox.values()].some(isDeletion)
+  const open = new OpenBatches()
   let isDone = true
 
-  async function applyLastReceipt(): Promise<void> {
-    if (unapplied) await applyReceipt(replica, section, unapplied)
-    unapplied = null
+  // Together the open batches hold no more ciphertext than one may, so that they do not crowd each other into a timeout.
+  const roomLeft = (): number => charsAllowedFor(portions.limit) - open.charsUnderWay()
+  const hasRoom = (): boolean => open.count() < (sendsSingly ? 1 : BATCHES_AT_ONCE) && roomLeft() > 0
+  const hasMoreToSend = (): boolean => ids.length > 0 && open.failures.length === 0 && isHeld(replica, section)
+
+  async function sendNext(): Promise<void> {
+    const allowed = await withoutRefused(replica, section, takeBatch(section, ids, portions.limit, roomLeft()))
+    const ready = sendsSingly
+      ? await withoutEarlyDeletions(replica, section, allowed)
+      : allowed.filter((cached) => !isDeletion(cached))
+    if (ready.length < allowed.length) isDone = false
+    if (ready.length > 0) open.add(ready, sendBatch(replica, section, portions, ready, accessMark))
   }
 
-  while (ids.length > 0 && isHeld(replica, section)) {
-    const allowed = await withoutRefused(replica, section, takeGroup(section, ids, portions))
-    const { position }: { position: Position } = unapplied ?? section
-    const ready = await withoutEarlyDeletions(replica, section, allowed, position)
-    const sending: Promise<Sent> = send(replica, section, portions, ready, position, accessMark)
-    const [{ receipt, failures }] = await together(sending, applyLastReceipt())
-    unapplied = receipt
-    const results = receipt?.results ?? []
-    // A write that was not simply accepted can take other records out of the outbox, so the next group waits for that.
-    if (failures.length > 0 || results.some(({ outcome }) => outcome !== 'current')) await applyLastReceipt()
-    if (failures.length > 0) throw failures[0]
-    if (results.length < allowed.length || results.some(({ outcome }) => outcome === 'stale')) isDone = false
+  async function applyNext(): Promise<void> {
+    const answer = await open.takeAnswerAfter(newestCursorOf(section.position))
+    if (answer?.results.some(({ outcome }) => outcome === 'stale')) isDone = false
+    if (answer) await applyAnswer(replica, section, answer)
   }
-  await applyLastReceipt()
-  return isDone
+
+  // After a failure the loop goes on until the open batches have ended, so that none outlives its sync.
+  while (hasMoreToSend() || open.count() > 0) {
+    await (hasMoreToSend() && hasRoom() ? sendNext() : applyNext()).catch((error: unknown) => open.failures.push(error))
+  }
+  if (open.failures.length > 0) throw open.failures[0]
+  return isDone && !open.hasDroppedAnswer
 }
 
 /**
@@ -104,10 +110,10 @@ export async function push(
   portions: Portions,
   accessMark?: string
 ): Promise<boolean> {
-  const sendAll = (ids: string[]): Promise<boolean> => sendGroups(replica, section, portions, ids.sort(), accessMark)
+  const send = (ids: string[]): Promise<boolean> => sendInBatches(replica, section, portions, ids.sort(), accessMark)
 
   // The line can drop between two batches, and a value must not be replaced on the server before its copy is there.
   const copyIds = [...section.outbox.values()].flatMap(({ record }) => (record.kind === 'conflict' ? record.id : []))
-  if (copyIds.length > 0 && !fitsInOneBatch(section, portions)) await sendAll(copyIds)
-  return sendAll([...section.outbox.keys()])
+  if (copyIds.length > 0 && !fitsInOneBatch(section, portions)) await send(copyIds)
+  return send([...section.outbox.keys()])
 }

@@ -1,81 +1,79 @@
-import { MAX_BATCH_WRITES, type BatchResult, type WireRecord, type WriteResult } from '@tendfold/api'
+import { ciphertextChars, type BatchResult, type WireRecord } from '@tendfold/api'
 import type { CachedRecord, Position } from '../cache'
 import { underNewestKey, type LocalSection, type Replica } from '../replica'
 import type { Portions } from './portions'
 
-/** Records that the server has answered for. */
-export interface Receipt {
+/** A batch that the server has answered for. */
+export interface Answer extends BatchResult {
   records: CachedRecord[]
   /** The records as they went: those under an older key were encrypted again. */
   writes: WireRecord[]
-  results: WriteResult[]
-  position: Position
+  /** The phone's newest cursor when the batch left. The server took the batch only because it knew that cursor. */
+  sentAtCursor: string | null
 }
 
-export interface Sent {
-  /** Records that are missing from it stay in the queue. */
-  receipt: Receipt | null
-  failures: unknown[]
-}
+export const newestCursorOf = ({ cursor, lastWriteCursor }: Position): string | null => lastWriteCursor ?? cursor
 
-type Answer = BatchResult & Pick<Receipt, 'records' | 'writes'>
-
-/** The answers whose batches the server stored one directly after another, starting at `cursor`. */
-function unbrokenRun(answers: Answer[], cursor: string | null): Answer[] {
-  const next = answers.find(({ previousCursor }) => previousCursor === cursor)
-  if (!next) return []
-  const others = answers.filter((answer) => answer !== next)
-  return [next, ...unbrokenRun(others, next.cursor)]
-}
-
-/**
- * The phone keeps one cursor, by which it later notices a restored server, so that cursor must vouch for every record
- * that is marked as synced. The last cursor of an unbroken run vouches for the whole run. Any other answer is treated
- * as if it had been lost on the way, which is harmless.
- */
-function receiptOf(answers: Answer[], from: Position): Receipt | null {
-  const run = unbrokenRun(answers, from.lastWriteCursor ?? from.cursor)
-  const counted = run.length > 0 ? run : answers.slice(0, 1)
-  const last = counted.at(-1)
-  if (!last) return null
-  const caughtUp = run.length > 0 && from.lastWriteCursor === null
-  return {
-    records: counted.flatMap(({ records }) => records),
-    writes: counted.flatMap(({ writes }) => writes),
-    results: counted.flatMap(({ results }) => results),
-    position: { ...from, [caughtUp ? 'cursor' : 'lastWriteCursor']: last.cursor },
-  }
-}
-
-/** Sends the records all at once, in as many batches as they need. These can reach the server in any order. */
-export async function send(
+export async function sendBatch(
   replica: Replica,
   section: LocalSection,
   portions: Portions,
-  unsent: CachedRecord[],
-  from: Position,
+  records: CachedRecord[],
   accessMark?: string
-): Promise<Sent> {
+): Promise<Answer> {
   const keyId = section.access.ring[0].id
-  const allWrites = await Promise.all(
-    unsent.map(({ record, state }) => (state === 'queued' ? underNewestKey(replica, section, record) : record))
+  const writes = await Promise.all(
+    records.map(({ record, state }) => (state === 'queued' ? underNewestKey(replica, section, record) : record))
   )
-  const newestKnownCursor = from.lastWriteCursor ?? from.cursor
+  const sentAtCursor = newestCursorOf(section.position)
+  const result = await portions.carry(() =>
+    replica.api.writeRecords(section.id, { keyId, witness: sentAtCursor, refuseStale: true, accessMark, writes })
+  )
+  return { ...result, records, writes, sentAtCursor }
+}
 
-  async function sendFrom(start: number): Promise<Answer> {
-    const end = start + MAX_BATCH_WRITES
-    const writes = allWrites.slice(start, end)
-    const result = await portions.carry(() =>
-      replica.api.writeRecords(section.id, { keyId, witness: newestKnownCursor, refuseStale: true, accessMark, writes })
-    )
-    return { ...result, records: unsent.slice(start, end), writes }
+/** The batches that have left and whose answers have not been taken yet. They can reach the server in any order. */
+export class OpenBatches {
+  readonly failures: unknown[] = []
+  /** Whether an answer had to be treated as lost. That is harmless: its records stay queued, and are sent again. */
+  hasDroppedAnswer = false
+
+  /** Each request that has not ended, with the length of its ciphertext. */
+  private readonly underWay = new Map<Promise<unknown>, number>()
+  private answers: Answer[] = []
+
+  count(): number {
+    return this.underWay.size + this.answers.length
   }
 
-  const batchCount = Math.ceil(unsent.length / MAX_BATCH_WRITES)
-  const outcomes = await Promise.allSettled(
-    Array.from({ length: batchCount }, (_, index) => sendFrom(index * MAX_BATCH_WRITES))
-  )
-  const answers = outcomes.flatMap((outcome) => (outcome.status === 'fulfilled' ? [outcome.value] : []))
-  const failures = outcomes.flatMap((outcome): unknown[] => (outcome.status === 'rejected' ? [outcome.reason] : []))
-  return { receipt: receiptOf(answers, from), failures }
+  charsUnderWay(): number {
+    return [...this.underWay.values()].reduce((sum, chars) => sum + chars, 0)
+  }
+
+  add(records: CachedRecord[], request: Promise<Answer>): void {
+    const ended: Promise<unknown> = request
+      .then(
+        (answer) => this.answers.push(answer),
+        (failure: unknown) => this.failures.push(failure)
+      )
+      .then(() => this.underWay.delete(ended))
+    const chars = records.reduce((sum, { record }) => sum + ciphertextChars(record), 0)
+    this.underWay.set(ended, chars)
+  }
+
+  /**
+   * Waits for the answer that the phone may count next, given its newest cursor. Undefined once there is none.
+   *
+   * The phone keeps one cursor, by which it later notices a restored server, so that cursor must vouch for every record
+   * that is marked as synced. An answer's cursor does if its batch was stored directly after the phone's cursor, or at
+   * least on a server that knew it.
+   */
+  async takeAnswerAfter(cursor: string | null): Promise<Answer | undefined> {
+    const findDirect = (): Answer | undefined => this.answers.find(({ previousCursor }) => previousCursor === cursor)
+    while (!findDirect() && this.underWay.size > 0) await Promise.race(this.underWay.keys())
+    const next = findDirect() ?? this.answers.find(({ sentAtCursor }) => sentAtCursor === cursor)
+    this.hasDroppedAnswer ||= !next && this.answers.length > 0
+    this.answers = next ? this.answers.filter((answer) => answer !== next) : []
+    return next
+  }
 }
