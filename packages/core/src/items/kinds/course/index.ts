@@ -13,7 +13,7 @@ export {
   stopCourse,
   type DatedStart,
 } from './edits'
-export { DOSE_DAY_TURNS_AT, doseDayOf, periodsOf, stopsOf } from './moments'
+export { doseDayOf, periodsOf, stopsOf } from './moments'
 export { firstCourse, plainCourseOn, type PlainCourse } from './plain'
 export { rivalDosesOf, sameDosing } from './rivals'
 export { COURSE_PARTS, TIMES_OF_DAY } from './shape'

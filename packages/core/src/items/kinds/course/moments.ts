@@ -2,7 +2,7 @@ import { addDays, type Day, type WallClock } from '../../../time'
 import { TIMES_OF_DAY, type Course, type DoseStart, type Period, type Stop } from './shape'
 
 /** A bedtime dose that is given after midnight still belongs to the evening before. */
-export const DOSE_DAY_TURNS_AT = '04:00'
+const DOSE_DAY_TURNS_AT = '04:00'
 
 /** The day of doses that is running when the relative's clocks show `now`. */
 export function doseDayOf({ day, time }: WallClock): Day {
