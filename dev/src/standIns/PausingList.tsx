@@ -7,7 +7,7 @@ import { Activity, useEffect, useRef, useState, type ReactElement } from 'react'
  * A FlashList that pauses while another screen is on top. A browser gives a hidden screen no size, so the list would
  * measure its rows as having no height, and then draw all of them or none.
  */
-export function PausingList<Value>({ data, ...props }: FlashListProps<Value>): ReactElement {
+export function PausingList<Value>({ data, onScroll, ...props }: FlashListProps<Value>): ReactElement {
   const isHidden = !useIsFocused()
   // A paused list throws if its data shrinks. It resumes a moment after it shows again, so it keeps its rows until then.
   const isPaused = useLagging(isHidden) || isHidden
@@ -25,8 +25,10 @@ export function PausingList<Value>({ data, ...props }: FlashListProps<Value>): R
         {...props}
         ref={ref}
         data={kept}
-        onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+        onScroll={(event) => {
+          const { contentOffset, layoutMeasurement } = event.nativeEvent
           if (layoutMeasurement.height > 0) offset.current = contentOffset.y
+          onScroll?.(event)
         }}
       />
     </Activity>

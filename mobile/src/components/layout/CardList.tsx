@@ -1,5 +1,5 @@
-import type { ListRenderItem } from '@shopify/flash-list'
-import { use, useCallback, useMemo, type ReactElement, type ReactNode } from 'react'
+import { FlashList, type ListRenderItem } from '@shopify/flash-list'
+import { use, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space } from '../../constants/theme'
 import { useIsWide } from '../../hooks/useWidth'
@@ -23,12 +23,14 @@ interface CardListProps<Value> {
   onEndReached?: () => void
 }
 
+/** FlashList would otherwise fill the screen two rows at a time, and draw itself again after each pair. */
+const SCREENFUL_AT_ONCE = { initialDrawBatchSize: 8 }
 const KEEP_TOP_IN_VIEW = { disabled: true }
 /**
- * How far beyond the screen rows are drawn, in points. It is FlashList's default on a phone, and half of that on the
- * web.
+ * How far beyond the screen rows are drawn, in points. A list opens with only what shows. Once it is scrolled, it draws
+ * as far ahead as FlashList does by default on a phone.
  */
-const DRAWN_BEYOND_VIEW = 250
+const DRAWN_BEYOND_VIEW = { atFirst: 0, onceScrolled: 250 }
 
 /** A screen's body for any number of rows: it looks like a page of groups, and draws only what is in view. */
 export function CardList<Value>({
@@ -44,7 +46,8 @@ export function CardList<Value>({
   const arrangement = useIsWide() ? whenWide : 'stacked'
   const columns = arrangement === 'tiles' ? 2 : 1
   const lines = useMemo(() => linesOf(groups), [groups])
-  const { List } = use(ListContext)
+  const { List = FlashList } = use(ListContext)
+  const [drawDistance, setDrawDistance] = useState(DRAWN_BEYOND_VIEW.atFirst)
   const renderLine = useCallback<ListRenderItem<Line<Value>>>(
     ({ item: line }) => (
       <ListLine line={line} arrangement={arrangement}>
@@ -59,7 +62,9 @@ export function CardList<Value>({
       keyExtractor={(line) => (line.type === 'row' ? keyOf(line.row) : `heading/${line.key}`)}
       getItemType={(line) => line.type}
       numColumns={columns}
-      drawDistance={DRAWN_BEYOND_VIEW}
+      overrideProps={SCREENFUL_AT_ONCE}
+      drawDistance={drawDistance}
+      onScroll={() => setDrawDistance(DRAWN_BEYOND_VIEW.onceScrolled)}
       CellRendererComponent={ListCell}
       overrideItemLayout={(layout, line) => void (layout.span = line.type === 'heading' ? columns : 1)}
       renderItem={renderLine}

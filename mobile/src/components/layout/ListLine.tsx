@@ -42,14 +42,12 @@ export function ListLine({ line, arrangement, children }: ListLineProps): ReactE
   }
   const isTile = arrangement === 'tiles'
   const isFirst = line.index === 0
+  const card = [styles.card, isFirst || isTile ? styles.first : styles.divided, (line.last || isTile) && styles.last]
+  if (arrangement === 'stacked') return <View style={card}>{children}</View>
   return (
     <View style={[styles.line, isTile && (line.index % 2 === 0 ? styles.startTile : styles.endTile)]}>
       {isBeside && <View style={styles.margin}>{isFirst && heading}</View>}
-      <View
-        style={[styles.row, isFirst || isTile ? styles.first : styles.divided, (line.last || isTile) && styles.last]}
-      >
-        {children}
-      </View>
+      <View style={[card, styles.filling]}>{children}</View>
     </View>
   )
 }
@@ -61,7 +59,8 @@ const useStyles = themedStyles((colors) => ({
   startTile: { paddingEnd: space.md / 2, paddingBottom: space.md },
   endTile: { paddingStart: space.md / 2, paddingBottom: space.md },
   margin: { width: '30%', paddingTop: space.sm, paddingEnd: space.md },
-  row: { flex: 1, justifyContent: 'center', backgroundColor: colors.surface },
+  card: { backgroundColor: colors.surface },
+  filling: { flex: 1, justifyContent: 'center' },
   first: { borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
   last: {
     borderBottomLeftRadius: radius.lg,

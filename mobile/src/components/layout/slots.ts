@@ -1,4 +1,4 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list'
+import type { FlashListProps } from '@shopify/flash-list'
 import { createContext, use, type ComponentType, type ReactNode } from 'react'
 
 export interface BannerProps {
@@ -23,5 +23,5 @@ export function useScreenSlots(): ScreenSlots {
   return slots
 }
 
-/** The component with which `CardList` scrolls and recycles its rows. An entry point may hand in another. */
-export const ListContext = createContext<{ List<Value>(props: FlashListProps<Value>): ReactNode }>({ List: FlashList })
+/** An entry point may hand in the component with which `CardList` scrolls and recycles its rows, in place of FlashList. */
+export const ListContext = createContext<{ List?<Value>(props: FlashListProps<Value>): ReactNode }>({})

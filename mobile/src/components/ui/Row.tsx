@@ -35,7 +35,7 @@ export interface RowProps {
 /** With large text on a narrow screen it stacks: `leading` goes above the words, `after` below, and `icon` is left out. */
 export function Row(props: RowProps): ReactElement {
   const { title, titleInk, overline, subtitle, icon, tone, leading, before, after, children, selected, onPress } = props
-  const { chevron = onPress !== undefined && !after && selected === undefined } = props
+  const chevron = props.chevron ?? (onPress !== undefined && !after && selected === undefined)
   const stacked = useIsCramped()
   const fit = (words: ReactNode): ReactNode => (stacked && typeof words === 'string' ? keepNumbersWhole(words) : words)
   const style = [styles.main, !!before && styles.afterControl, !!after && styles.beforeControl]
@@ -55,25 +55,29 @@ export function Row(props: RowProps): ReactElement {
       {props.unseen ? <UnseenDot /> : chevron && <Icon name="chevron-right" ink="muted" />}
     </>
   )
+  const line = (
+    <View style={[styles.row, !!before && styles.startsWithControl]}>
+      {before}
+      {onPress ? (
+        <Touchable
+          role={selected === undefined ? 'button' : 'radio'}
+          aria-checked={selected}
+          onPress={() => onPress()}
+          style={style}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={style}>{content}</View>
+      )}
+      {!!after && !stacked && <View style={styles.after}>{after}</View>}
+    </View>
+  )
+  if (!stacked) return line
   return (
     <View>
-      <View style={styles.row}>
-        {!!before && <View style={styles.before}>{before}</View>}
-        {onPress ? (
-          <Touchable
-            role={selected === undefined ? 'button' : 'radio'}
-            aria-checked={selected}
-            onPress={() => onPress()}
-            style={style}
-          >
-            {content}
-          </Touchable>
-        ) : (
-          <View style={style}>{content}</View>
-        )}
-        {!!after && !stacked && <View style={styles.after}>{after}</View>}
-      </View>
-      {!!after && stacked && <View style={[styles.after, styles.below]}>{after}</View>}
+      {line}
+      {!!after && <View style={[styles.after, styles.below]}>{after}</View>}
     </View>
   )
 }
@@ -92,7 +96,7 @@ const styles = StyleSheet.create({
   afterControl: { paddingStart: space.xs },
   beforeControl: { paddingEnd: space.sm },
   words: { flex: 1, gap: 2 },
-  before: { paddingStart: space.sm },
+  startsWithControl: { paddingStart: space.sm },
   after: { flexDirection: 'row', alignItems: 'center', gap: space.sm, maxWidth: '50%', paddingEnd: space.md },
   above: { alignSelf: 'flex-start' },
   below: { flexWrap: 'wrap', justifyContent: 'flex-end', maxWidth: '100%', paddingBottom: space.md },
