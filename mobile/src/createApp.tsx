@@ -2,6 +2,7 @@ import type { ComponentType, ReactElement } from 'react'
 import { App } from './App'
 import type { Services } from './device/services'
 import { LockContext } from './hooks/useLock'
+import { checkClock } from './hooks/useNow'
 import { PhoneZoneProvider } from './hooks/usePhoneSettings'
 import { ServicesContext } from './hooks/useServices'
 import { startLock } from './lock/startLock'
@@ -12,6 +13,7 @@ export function createApp(device: Services): ComponentType {
   const { lock, services } = startLock(device)
   void openSession(services)
   services.lifecycle.runInBackground(() => catchUp(services))
+  services.lifecycle.onChange(checkClock)
   return function Tendfold(): ReactElement {
     return (
       <ServicesContext value={services}>

@@ -5,10 +5,14 @@ import { useServices } from './useServices'
 const listeners = new Set<() => void>()
 let ticker: ReturnType<typeof setInterval> | undefined
 
-/** Checks every second, so that screens catch up at once when the clock is changed or the app wakes. */
+/** Brings every screen up to the present. It runs each second, and whenever the user returns to the app. */
+export function checkClock(): void {
+  listeners.forEach((notify) => notify())
+}
+
 function subscribe(listener: () => void): () => void {
   listeners.add(listener)
-  ticker ??= setInterval(() => listeners.forEach((notify) => notify()), 1000)
+  ticker ??= setInterval(checkClock, 1000)
   return () => {
     listeners.delete(listener)
     if (listeners.size > 0) return
