@@ -1,4 +1,4 @@
-import { sortedItems, takenOn, type Item, type SectionContent, type TimeOfDay } from '../items'
+import { memoize, sortedItems, takenOn, type Item, type SectionContent, type TimeOfDay } from '../items'
 import type { Day } from '../time'
 
 export interface Planned {
@@ -9,12 +9,20 @@ export interface Planned {
   schedule?: string
 }
 
-export type DayPlan = Record<TimeOfDay | 'asNeeded' | 'untimed', Planned[]>
+export type DayPlan = Record<TimeOfDay | 'asNeeded' | 'untimed', readonly Planned[]>
 
-/** What is to be taken on a day of doses, sorted as a pill box is. Each part is in order of name. */
-export function plannedOn(content: SectionContent, day: Day): DayPlan {
-  const plan: DayPlan = { morning: [], noon: [], evening: [], bedtime: [], asNeeded: [], untimed: [] }
-  for (const medication of sortedItems(content, 'medication')) {
+type Medications = readonly Item<'medication'>[]
+
+function planOf(medications: Medications, day: Day): DayPlan {
+  const plan: Record<keyof DayPlan, Planned[]> = {
+    morning: [],
+    noon: [],
+    evening: [],
+    bedtime: [],
+    asNeeded: [],
+    untimed: [],
+  }
+  for (const medication of medications) {
     const { state, timing, period, doses } = takenOn(medication.data, day)
     for (const { time, dose, amount, periodId } of doses)
       plan[time].push({ medication, dose, amount, schedule: medication.data.periods[periodId]?.schedule })
@@ -27,5 +35,17 @@ export function plannedOn(content: SectionContent, day: Day): DayPlan {
       amount: times?.asNeeded?.amount,
     })
   }
+  return plan
+}
+
+/** Kept until a medication changes, since each time of day asks for the same day's plan. */
+const plansOf = memoize((_medications: Medications) => new Map<Day, DayPlan>())
+
+/** What is to be taken on a day of doses, sorted as a pill box is. Each part is in order of name. */
+export function plannedOn(content: SectionContent, day: Day): DayPlan {
+  const medications = sortedItems(content, 'medication')
+  const plans = plansOf(medications)
+  const plan = plans.get(day) ?? planOf(medications, day)
+  plans.set(day, plan)
   return plan
 }

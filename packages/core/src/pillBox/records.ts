@@ -39,6 +39,10 @@ function recordsUnder(content: SectionContent, key: Day): Giving[] {
   return indexOf(itemsOfType(content, 'giving')).get(key) ?? []
 }
 
+function recordsAt(content: SectionContent, day: Day, time: TimeOfDay): Giving[] {
+  return recordsUnder(content, day).filter(({ data }) => data.time === time)
+}
+
 export function wasTaken({ data }: Giving, { medicationId }: GivenMedicine): boolean {
   return !data.notTaken?.includes(medicationId)
 }
@@ -59,7 +63,7 @@ function doublesAmong(content: SectionContent, records: Giving[]): Giving[] {
 }
 
 export function compartmentOf(content: SectionContent, day: Day, time: TimeOfDay): Compartment {
-  const records = earliestFirst(recordsUnder(content, day).filter(({ data }) => data.time === time))
+  const records = earliestFirst(recordsAt(content, day, time))
   const unrecorded = plannedOn(content, day)[time].filter(
     ({ medication }) => !records.some((each) => lists(each, medication))
   )
@@ -104,8 +108,12 @@ export function untoldDoubles(
   today: Day
 ): { compartment: Compartment; own: Giving[] }[] {
   return Array.from({ length: DAYS_CHECKED }, (_, age) => addDays(today, -age))
-    .filter((day) => recordsUnder(content, day).length > 1)
-    .flatMap((day) => compartmentsOn(content, day))
+    .flatMap((day) =>
+      // This runs after every save, so a day's plan is worked out only for a time that has several records.
+      TIMES_OF_DAY.flatMap((time) =>
+        recordsAt(content, day, time).length > 1 ? compartmentOf(content, day, time) : []
+      )
+    )
     .flatMap((compartment) => {
       const own = compartment.doubles.filter(({ data }) => data.givenBy.accountId === accountId && !data.recordedTwice)
       return own.length > 0 ? { compartment, own } : []
