@@ -9,10 +9,9 @@ export { MEASURE_UNITS, MEASURES, measureOf, type Measure } from './kinds/readin
 
 export type LogEntry = Item<'note' | 'reading'>
 
-const momentOf = ({ data: { at } }: LogEntry): string => `${at.day} ${at.time}`
-
 function newestFirst(first: LogEntry, second: LogEntry): number {
-  if (momentOf(first) !== momentOf(second)) return momentOf(first) < momentOf(second) ? 1 : -1
+  if (first.data.at.day !== second.data.at.day) return first.data.at.day < second.data.at.day ? 1 : -1
+  if (first.data.at.time !== second.data.at.time) return first.data.at.time < second.data.at.time ? 1 : -1
   return (second.data.writtenAt ?? 0) - (first.data.writtenAt ?? 0) || (first.id < second.id ? -1 : 1)
 }
 
