@@ -11,20 +11,29 @@ export { daysSpanned, hasUnsettledCopy, hasUsualTime, isInSeries, occurrenceWith
 export type { Occurrence, OccurrenceRecord } from './occurrence'
 export * from './offsets'
 export { endingOf } from '../items/series'
-export * from './questions'
+export { questionEdit, questionsOf } from './questions'
 export type { Details, Part, Timing } from '../items'
-export * from './rides'
+export { contestedRides, earlierDrivers } from './rides'
 
-export * from './editing/clashes'
-export * from './editing/draft'
+export { findClashes } from './editing/clashes'
+export {
+  draftEdits,
+  draftOf,
+  followUpDraft,
+  moveStart,
+  newDraft,
+  partOf,
+  validateDraft,
+  type AppointmentDraft,
+} from './editing/draft'
 export { visitsLeftAtFormerTime } from './editing/movedVisits'
-export * from './editing/occurrenceEdits'
-export * from './editing/preview'
+export { needsRideEdit, rideEdit, scheduleEdit, visitNotesEdit } from './editing/occurrenceEdits'
+export { previewSeries, type SeriesPreview } from './editing/preview'
 export { removedVisits, type RemovedVisits } from './editing/removedVisits'
-export * from './editing/revision'
+export { planRevision, type Revision } from './editing/revision'
 export { isMovedPastAnother, scopesFor, underPresentId, type EditScope } from './editing/scopes'
 export { endSeriesBefore, nextVisitOf, visitsStoppedFrom } from './editing/stopSeries'
 
 export type { CalendarWords } from './heldCalendars'
 
-export * from './views/month'
+export { monthOccurrences, monthStart, monthWeeks } from './views/month'
