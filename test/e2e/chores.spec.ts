@@ -70,7 +70,7 @@ test('a weekly chore and a monthly bill go through two months on two phones', as
     await show(sam.page, 'Mine')
     await goTo('01-21')
     await meet(sam, anna)
-    await expect(chore(anna)).toContainText('Sam · Due January 21')
+    await expect(chore(anna)).toContainText(/Sam · Every Thursday.*Due today/)
     await tick(sam).click()
     await expect(tick(sam)).toBeChecked()
     await meet(sam, anna)
