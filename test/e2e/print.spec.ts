@@ -1,7 +1,8 @@
 import { textPages } from '../support/pdfPages'
 import { expect, test } from './support'
 import { sharedFile } from './support/export'
-import { button, mentioning } from './support/screen'
+import { addItem } from './support/items'
+import { button, goBack, mentioning, startInSection } from './support/screen'
 
 test('the owner prints each sheet, and is told when the printer fails', async ({ phone }) => {
   const { page } = phone
@@ -29,4 +30,14 @@ test('the owner prints each sheet, and is told when the printer fails', async ({
   expect((await print(/^Medication list/)).bytes.includes('/DCTDecode')).toBe(true)
   expect((await print(/^Next week/)).text).toContain('Physical therapy')
   expect((await print(/^Weight/)).text).toMatch(/Weight.*\d lb/)
+})
+
+test('the emergency sheet keeps a labelled phone number on one line', async ({ phone }) => {
+  const { page } = phone
+  await startInSection(page, 'Directory')
+  await addItem(page, { Name: 'Dr. Mehta', Category: 'Doctor', Phone: 'After hours: (555) 010-0177' })
+  await goBack(page, 2)
+  await button(page, 'Print').click()
+  const { bytes } = await sharedFile(phone, () => button(page, /^Emergency sheet/).click())
+  expect((await textPages(bytes))[0].text).toContain('After hours: (555) 010-0177')
 })

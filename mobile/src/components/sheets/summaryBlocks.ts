@@ -53,7 +53,8 @@ export function contactsBlock(directory: SectionContent): SheetBlock {
   return {
     heading: t('emergency.blocks.contacts.heading'),
     gaps: [...gapsIn(directory), ...unrecordedIn(contacts)],
-    columns: [{ percent: 32 }, { percent: 48 }, { percent: 20 }],
+    // The last is wide enough for a number with its label, such as "After hours: (555) 010-0177".
+    columns: [{ percent: 32 }, { percent: 38 }, { percent: 30 }],
     rows: contacts.lines.map(({ item }) => {
       const { name, phone, relationship, organization, emergencyContact } = item.data
       const role = emergencyContact ? t('emergency.emergencyContact') : organization
