@@ -22,7 +22,7 @@ test('one message invites Sam to three sections, and the hub’s Share removes h
   await fillFields(page, { 'What they can do in Calendar': 'Can edit' })
   await expect(mentioning(page, 'name, photo and birth date')).toBeVisible()
   await button(page, 'Send').click()
-  await expect(row(page, 'Sam')).toContainText(/Directory and Medical Log · View only\s+Calendar · Can edit.*Invited/)
+  await expect(row(page, 'Sam')).toContainText(/View only: Directory and Medical Log\s+Can edit: Calendar.*Invited/)
   await expect.poll(() => phone.sentMessages()).toHaveLength(1)
   const messages = await phone.sentMessages()
   expect(messages).toEqual([expect.stringContaining('Ruth’s Directory, Medical Log and Calendar')])

@@ -34,7 +34,7 @@ export function RecipientRow({ recipient: { name, holdings }, relative }: Recipi
   const describe = (holding: Holding): string =>
     joinParts(t(`roles.${holding.role}`), standings.length > 1 && t(`sharing.status.${standingOf(holding)}`))
   const lines = [...groupBy(holdings, describe)].map(([access, alike]) =>
-    joinParts(sectionNames(alike.map(({ section }) => section.kind)), access)
+    t('sharing.accessTo', { access, sections: sectionNames(alike.map(({ section }) => section.kind)) })
   )
 
   async function showActions(): Promise<void> {

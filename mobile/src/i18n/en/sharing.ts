@@ -4,6 +4,7 @@ export const sharing = {
   byPerson: 'People',
   bySection: 'Sections',
   seeOnly: 'Each person sees only those of {{name}}’s sections that you share with them.',
+  accessTo: '{{access}}: {{sections}}',
   recipientHint: 'Choose a section to change their role in it, or to remove them from it alone.',
   goesAlong: 'People you invite see everything in this section, with {{name}}’s name and photo, and no other section.',
   goesAlongMedical:
