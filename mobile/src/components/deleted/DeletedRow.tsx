@@ -9,8 +9,9 @@ import { useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { joinParts } from '../../i18n/format'
 import { describeItem, ItemLineRow, nameOf, wordVisitDay } from '../items'
-import { wordAuthor, wordInstant } from '../items/describe'
+import { wordInstant } from '../items/describe'
 import { useDirectory } from '../items/useDirectory'
+import { useWordAuthor } from '../items/useWordAuthor'
 import { attempt, confirm, showSheet, toast } from '../overlays'
 import { Button, Group, Row, Text } from '../ui'
 
@@ -24,6 +25,7 @@ interface DeletedRowProps {
 export function DeletedRow({ deleted, section, onForgotten }: DeletedRowProps): ReactElement {
   const { item, parent, children, deletedAt, expiresAt } = deleted
   const vault = useVault()
+  const wordAuthor = useWordAuthor()
   const timeZone = usePhoneZone()
   const directory = useDirectory(section.profileId)
   const daysLeft = useFromClock((now) => Math.max(1, Math.ceil((expiresAt - now) / DAY_MS)))
@@ -33,7 +35,7 @@ export function DeletedRow({ deleted, section, onForgotten }: DeletedRowProps): 
     parent &&
       t(isTakenOff(item) ? 'recentlyDeleted.takenOffBy' : 'recentlyDeleted.takenOff', {
         title: nameOf(parent),
-        name: wordAuthor(item.editedBy, vault.accountId),
+        name: wordAuthor(item.editedBy),
       }),
     wordVisitDay(item),
     files > 0 && t('recentlyDeleted.files', { count: files })

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { fonts, space } from '../../constants/theme'
 import { useIsMe } from '../../hooks/useIsMe'
-import { useVault, useVaultStateInView } from '../../hooks/useVault'
+import { useVaultStateInView } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { joinParts } from '../../i18n/format'
 import { useViewpoint } from '../calendar/useViewpoint'
@@ -13,6 +13,7 @@ import { todayOf, type Viewpoint } from '../calendar/when'
 import { useHasUnseen } from '../history/useUnseen'
 import { ItemIcon } from '../items/ItemIcon'
 import { useOpenItem } from '../items/useOpenItem'
+import { useWordAuthor } from '../items/useWordAuthor'
 import { useEntryActions } from '../sections/dates/useEntryActions'
 import { Checkbox, ConflictBadge, Row, Text } from '../ui'
 import { useTapRest } from '../ui/useTapRest'
@@ -47,7 +48,7 @@ function TickBox({ entry, isAhead }: { entry: ItemEntry; isAhead: boolean }): Re
 export function ItemEntryRow({ entry, under }: EntryRowProps<ItemEntry>): ReactElement {
   const { relative, section, item, turn, responsible } = entry
   const viewpoint = useViewpoint(relative)
-  const { accountId } = useVault()
+  const wordAuthor = useWordAuthor()
   const who = isMine(entry, useIsMe()) ? t('entries.you') : responsible?.name
   const isLate = entry.state === 'overdue'
   const hasConflict = useVaultStateInView(({ contents }) => {
@@ -66,7 +67,7 @@ export function ItemEntryRow({ entry, under }: EntryRowProps<ItemEntry>): ReactE
         <>
           {`${joinParts(relative.displayName, entry.state !== 'done' && who)} · `}
           <Text variant="caption" ink={isLate ? 'danger' : 'muted'} style={isLate && styles.late}>
-            {wordState(entry, viewpoint, accountId, under !== undefined)}
+            {wordState(entry, viewpoint, wordAuthor, under !== undefined)}
           </Text>
         </>
       }

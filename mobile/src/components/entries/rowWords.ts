@@ -3,6 +3,7 @@ import { t } from '../../i18n'
 import { capitalize, formatTime, joinParts } from '../../i18n/format'
 import { describeBriefly, todayOf, wordYourTime, type Viewpoint } from '../calendar/when'
 import { wordTitle } from '../items/describe'
+import type { WordAuthor } from '../items/useWordAuthor'
 import { wordRepeat, wordSettled } from '../sections/dates/entryWords'
 
 /** "Electricity, $140", or "Parking permit expires". */
@@ -34,10 +35,15 @@ function wordComing(entry: ItemEntry, viewpoint: Viewpoint, isUnderItsDay: boole
 }
 
 /** Where one date stands: "Due tomorrow", "Paid by you". Under its day's heading, a chore gives its repeat instead. */
-export function wordState(entry: ItemEntry, viewpoint: Viewpoint, accountId: string, isUnderItsDay: boolean): string {
+export function wordState(
+  entry: ItemEntry,
+  viewpoint: Viewpoint,
+  wordAuthor: WordAuthor,
+  isUnderItsDay: boolean
+): string {
   const { state, dates, doneBy } = entry
   if (state === 'overdue') return wordLate(entry, viewpoint)
   if (state === 'missed') return t('entries.missed')
   const isComing = state === 'open' || (dates.settles === 'automatically' && !doneBy)
-  return isComing ? wordComing(entry, viewpoint, isUnderItsDay) : wordSettled(entry, accountId)
+  return isComing ? wordComing(entry, viewpoint, isUnderItsDay) : wordSettled(entry, wordAuthor)
 }

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native'
 import { space } from '../../constants/theme'
 import { useSaveEdits } from '../../hooks/useSaveEdits'
 import { usePhoneZone } from '../../hooks/usePhoneSettings'
-import { useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { joinParts } from '../../i18n/format'
 import { useAppNavigation } from '../../navigation/routes'
-import { wordAuthor, wordInstant, type ItemLine } from '../items/describe'
+import { wordInstant, type ItemLine } from '../items/describe'
 import { ItemLineRow } from '../items/ItemLineRow'
+import { useWordAuthor } from '../items/useWordAuthor'
 import { Button, Group, Row } from '../ui'
 import type { EarlierVersion } from './useEarlierVersions'
 
@@ -22,7 +22,8 @@ interface VersionCardProps extends EarlierVersion {
 export function VersionCard({ earlier, present, lines, remark, canEdit }: VersionCardProps): ReactElement {
   const navigation = useAppNavigation()
   const save = useSaveEdits(present.sectionId)
-  const who = wordAuthor(earlier.editedBy, useVault().accountId)
+  const wordAuthor = useWordAuthor()
+  const who = wordAuthor(earlier.editedBy)
   const when = wordInstant(earlier.editedAt, usePhoneZone())
 
   async function restore(): Promise<void> {

@@ -5,7 +5,6 @@ import {
   KINDS,
   titleParts,
   valuesOn,
-  type Author,
   type Course,
   type CoursePart,
   type DoseTimes,
@@ -54,11 +53,6 @@ function wordDueAt(due: Due): string {
 
 export function wordInstant(instant: number, timeZone: string): string {
   return wordDayAndTime(wallClockAt(instant, timeZone))
-}
-
-/** For the middle of a sentence: "you", "Anna" or "someone else". */
-export function wordAuthor({ accountId, name }: Partial<Author>, ownAccountId: string): string {
-  return accountId === ownAccountId ? t('authors.you') : name || t('authors.unnamed')
 }
 
 function withUnit(value: string, unit: unknown): string {

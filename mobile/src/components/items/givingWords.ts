@@ -5,8 +5,9 @@ import { t } from '../../i18n'
 import { isolate } from '../../i18n/direction'
 import { capitalize, formatDay, formatTime, joinParts } from '../../i18n/format'
 import { listWords } from '../../i18n/listWords'
-import { wordAuthor, wordInstant } from './describe'
+import { wordInstant } from './describe'
 import { wordTimeChoice } from './doseWords'
+import type { WordAuthor } from './useWordAuthor'
 
 /** Partial, because the notice of a change that was never sent holds only the fields that the user entered. */
 type GivingFields = Partial<Giving['data']>
@@ -25,9 +26,9 @@ export function listNotTaken({ medicines = [], notTaken = [] }: GivingFields): s
 }
 
 /** "Given by Maria at 8:05 AM", on the relative's clock. */
-export function wordGiven(record: Giving, ownAccountId: string, timeZone: string): string {
+export function wordGiven(record: Giving, wordAuthor: WordAuthor, timeZone: string): string {
   const { givenAt, givenBy } = record.data
-  const words = { who: wordAuthor(givenBy, ownAccountId), time: formatTime(wallClockAt(givenAt, timeZone).time) }
+  const words = { who: wordAuthor(givenBy), time: formatTime(wallClockAt(givenAt, timeZone).time) }
   return t(takenIn(record).length > 0 ? 'pillBox.givenBy' : 'pillBox.recordedBy', words)
 }
 

@@ -1,12 +1,12 @@
 import { attachmentsOf, conflictCopiesOf, type LogEntry, type SectionContent } from '@tendfold/core/items'
 import type { ReactElement } from 'react'
-import { useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { formatTime, joinParts } from '../../i18n/format'
 import { useHasUnseen } from '../history/useUnseen'
 import { summaryOf } from '../items'
 import { ItemIcon } from '../items/ItemIcon'
 import { useOpenItem } from '../items/useOpenItem'
+import { useWordAuthor } from '../items/useWordAuthor'
 import { Badge, ConflictBadge, PendingBadge, Row } from '../ui'
 import { wordWriter } from './logWords'
 
@@ -19,7 +19,7 @@ function startOf(text: string): string {
 }
 
 export function LogEntryRow({ item, content }: { item: LogEntry; content: SectionContent }): ReactElement {
-  const byline = joinParts(wordWriter(item, useVault().accountId), formatTime(item.data.at.time))
+  const byline = joinParts(wordWriter(item, useWordAuthor()), formatTime(item.data.at.time))
   const files = attachmentsOf(content, item.id).length
   const words =
     item.type === 'note'

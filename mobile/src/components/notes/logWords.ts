@@ -2,10 +2,10 @@ import type { LogEntry } from '@tendfold/core/items'
 import { daysBetween, type Day } from '@tendfold/core/time'
 import { capitalize, formatDay } from '../../i18n/format'
 import { wordPastDay } from '../history/dayWords'
-import { wordAuthor } from '../items/describe'
+import type { WordAuthor } from '../items/useWordAuthor'
 
-export function wordWriter({ data }: LogEntry, ownAccountId: string): string {
-  return capitalize(wordAuthor({ accountId: data.authorId, name: data.authorName }, ownAccountId))
+export function wordWriter({ data }: LogEntry, wordAuthor: WordAuthor): string {
+  return capitalize(wordAuthor({ accountId: data.authorId, name: data.authorName }))
 }
 
 /** "today", "yesterday" or "Monday, January 4". A day of another year has its year. */

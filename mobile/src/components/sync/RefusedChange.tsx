@@ -7,6 +7,7 @@ import { t } from '../../i18n'
 import { openOutside, plainFile } from '../attachments/useOpenAttachment'
 import { ItemLineRow, nameOf, type ItemLine } from '../items'
 import { useDirectory } from '../items/useDirectory'
+import { useWordAuthor } from '../items/useWordAuthor'
 import { attempt, toast } from '../overlays'
 import { Button, Group, Row, Wrap } from '../ui'
 import { describeRefusal } from './describeRefusal'
@@ -20,6 +21,7 @@ const rowsOf = (lines: ItemLine[]): ReactElement[] =>
 export function RefusedChange({ notice, onDismiss }: { notice: RefusalNotice; onDismiss(): void }): ReactElement {
   const { item } = notice
   const vault = useVault()
+  const wordAuthor = useWordAuthor()
   const services = useServices()
   const { section, relative, content = UNLOADED_CONTENT } = useSection(item.sectionId) ?? {}
   const directory = useDirectory(relative?.id ?? '')
@@ -49,7 +51,7 @@ export function RefusedChange({ notice, onDismiss }: { notice: RefusalNotice; on
   }
 
   return (
-    <NoteFrame title={headlineOf(notice)} message={messageOf(notice, vault.accountId)}>
+    <NoteFrame title={headlineOf(notice)} message={messageOf(notice, wordAuthor)}>
       <Group>
         <Row title={subject} />
         {rowsOf(entered)}

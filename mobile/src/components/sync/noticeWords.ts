@@ -1,7 +1,7 @@
 import type { Notice, RefusalNotice } from '@tendfold/core/vault'
 import { t } from '../../i18n'
+import type { WordAuthor } from '../items/useWordAuthor'
 import { sectionTitle } from '../sharing/words'
-import { wordAuthor } from '../items/describe'
 
 const REFUSALS = {
   viewOnly: 'errors.viewOnly',
@@ -20,8 +20,8 @@ export function headlineOf(notice: Notice): string {
   return t(REFUSALS[notice.reason])
 }
 
-export function messageOf(notice: RefusalNotice, ownAccountId: string): string {
-  const words = { ...sectionWordsOf(notice), name: wordAuthor(notice.item.editedBy, ownAccountId) }
+export function messageOf(notice: RefusalNotice, wordAuthor: WordAuthor): string {
+  const words = { ...sectionWordsOf(notice), name: wordAuthor(notice.item.editedBy) }
   if (notice.reason === 'deletedHere') return t('notices.inRecentlyDeleted', words)
   return t(notice.reason === 'lost' ? 'notices.onlyHere' : 'notices.notSaved', words)
 }

@@ -7,6 +7,7 @@ import { t } from '../../i18n'
 import { formatTime, joinParts } from '../../i18n/format'
 import { wordTimeChoice } from '../items/doseWords'
 import { listNotTaken, wordGiven } from '../items/givingWords'
+import { useWordAuthor } from '../items/useWordAuthor'
 import { choose } from '../overlays'
 import { DisputedBadge } from '../sections/medical/DisputedBadge'
 import { Badge, Button, Card, Checkbox, CheckboxIcon, Icon, PendingBadge, Text, Touchable, Wrap } from '../ui'
@@ -26,12 +27,13 @@ export function CompartmentCard({ open, compartment, isAhead }: CompartmentCardP
   const { time, records, unrecorded, doubles } = compartment
   const styles = useStyles()
   const { accountId } = useVault()
+  const wordAuthor = useWordAuthor()
   const actions = useGiving(open)
   const { isResting, rest } = useTapRest(true)
   const [isUnfolded, setUnfolded] = useState(false)
   const title = wordTimeChoice(time)
   const isComplete = unrecorded.length === 0
-  const word = (record: Giving): string => wordGiven(record, accountId, open.relative.timeZone)
+  const word = (record: Giving): string => wordGiven(record, wordAuthor, open.relative.timeZone)
 
   async function tick(): Promise<unknown> {
     if (isResting) return undefined

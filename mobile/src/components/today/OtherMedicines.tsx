@@ -1,7 +1,7 @@
 import { givenAsNeededOn, lastGiven, medicineOf, plannedOn, type Giving, type Planned } from '@tendfold/core/pillBox'
 import { wallClockAt, type Day } from '@tendfold/core/time'
 import type { ReactElement } from 'react'
-import { useVault, type OpenSection } from '../../hooks/useVault'
+import { type OpenSection } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { joinParts } from '../../i18n/format'
 import { useAppNavigation } from '../../navigation/routes'
@@ -10,6 +10,7 @@ import { describeBriefly } from '../calendar/when'
 import { wordTimeChoice } from '../items/doseWords'
 import { nameGiving, wordGiven, wordMedicine } from '../items/givingWords'
 import { useOpenItem } from '../items/useOpenItem'
+import { useWordAuthor } from '../items/useWordAuthor'
 import { choose } from '../overlays'
 import { DisputedBadge } from '../sections/medical/DisputedBadge'
 import { Button, Group, PendingBadge, Row, type RowProps } from '../ui'
@@ -42,7 +43,7 @@ function PlannedRow({ planned, day, remark, after }: PlannedRowProps): ReactElem
 /** The medicines that are taken as needed, and under them each dose that was given on this day. */
 export function AsNeeded({ open, day, isAhead }: DayProps & { isAhead: boolean }): ReactElement {
   const { content, relative, canEdit } = open
-  const { accountId } = useVault()
+  const wordAuthor = useWordAuthor()
   const viewpoint = useViewpoint(relative)
   const { give, undo, correctTime } = useGiving(open)
 
@@ -88,7 +89,7 @@ export function AsNeeded({ open, day, isAhead }: DayProps & { isAhead: boolean }
           key={record.id}
           icon="check"
           title={nameGiving(record.data)}
-          subtitle={joinParts(record.data.medicines[0]?.amount, wordGiven(record, accountId, relative.timeZone))}
+          subtitle={joinParts(record.data.medicines[0]?.amount, wordGiven(record, wordAuthor, relative.timeZone))}
           onPress={canEdit ? () => offerFor(record) : undefined}
         >
           {record.pending && <PendingBadge />}

@@ -1,12 +1,13 @@
 import { change } from '@tendfold/core/items'
 import { doubleDosesIn, type Compartment } from '@tendfold/core/pillBox'
 import type { Relative } from '@tendfold/core/vault'
-import { useEffect } from 'react'
+import { useEffect, useEffectEvent } from 'react'
 import { useServices } from '../../hooks/useServices'
 import { useVault } from '../../hooks/useVault'
 import { t } from '../../i18n'
 import { formatDay } from '../../i18n/format'
 import { nameGiving, wordGiven } from '../items/givingWords'
+import { useWordAuthor } from '../items/useWordAuthor'
 import { attempt, confirm } from '../overlays'
 import { showDoses } from './showDoses'
 
@@ -16,6 +17,7 @@ import { showDoses } from './showDoses'
  */
 export function useDoubleDoseAlert(): void {
   const vault = useVault()
+  const wordAuthor = useEffectEvent(useWordAuthor())
   const { clock, lifecycle } = useServices()
 
   useEffect(() => {
@@ -23,7 +25,7 @@ export function useDoubleDoseAlert(): void {
 
     async function tell({ id, displayName, timeZone }: Relative, { day, time, doubles }: Compartment): Promise<void> {
       const words = { what: nameGiving({ time }), name: displayName, day: formatDay(day, 'weekdayMonthDay') }
-      const lines = doubles.map((record) => wordGiven(record, vault.accountId, timeZone))
+      const lines = doubles.map((record) => wordGiven(record, (author) => wordAuthor(author), timeZone))
       const isWanted = await confirm({
         title: t('pillBox.double.title'),
         message: [t('pillBox.double.message', words), '', ...lines].join('\n'),

@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native'
 import { summaryOf } from '../../components/items'
 import { lookOf } from '../../components/items/ItemIcon'
 import { useOpenItem } from '../../components/items/useOpenItem'
+import { useWordAuthor } from '../../components/items/useWordAuthor'
 import { CardList, Screen } from '../../components/layout'
 import { wordWriter } from '../../components/notes/logWords'
 import { PrintButton } from '../../components/sheets/PrintButton'
 import { Blank, ConflictBadge, Loading, Text, Touchable } from '../../components/ui'
 import { space } from '../../constants/theme'
-import { useSection, useVault } from '../../hooks/useVault'
+import { useSection } from '../../hooks/useVault'
 import { useIsCramped } from '../../hooks/useWidth'
 import { t } from '../../i18n'
 import { formatDay, formatTime, joinParts } from '../../i18n/format'
@@ -17,13 +18,14 @@ import type { ScreenProps } from '../../navigation/routes'
 
 function ReadingLine({ item, hasConflictCopy }: { item: Item<'reading'>; hasConflictCopy: boolean }): ReactElement {
   const { at, pulse, notes } = item.data
+  const wordAuthor = useWordAuthor()
   const stacked = useIsCramped()
   return (
     <Touchable onPress={useOpenItem(item)} style={styles.line}>
       <View style={!stacked && styles.cells}>
         <View style={!stacked && styles.cell}>
           <Text ink="title">{formatDay(at.day, 'monthDay')}</Text>
-          <Text variant="caption">{joinParts(formatTime(at.time), wordWriter(item, useVault().accountId))}</Text>
+          <Text variant="caption">{joinParts(formatTime(at.time), wordWriter(item, wordAuthor))}</Text>
         </View>
         <View style={!stacked && [styles.cell, styles.value]}>
           <Text variant="title">{summaryOf(item, ['value'])}</Text>

@@ -34,6 +34,15 @@ function dropEndedNotice(replica: Replica, { relativeName, sectionKind }: Invita
   )
 }
 
+/** An owner is first asked for a name when they invite someone, so all that they saved before is signed with none. */
+async function rememberInviter(replica: Replica, accountId: string, name: string): Promise<void> {
+  if (name === '' || replica.store.getState().settings.inviterNames?.[accountId] === name) return
+  await alter(replica, (changes) => {
+    const { settings } = replica.store.getState()
+    return changes.putSettings({ ...settings, inviterNames: { ...settings.inviterNames, [accountId]: name } })
+  })
+}
+
 export async function accept({ replica, engine }: Online, text: string): Promise<AcceptedInvitation> {
   const link = formatInvitationLink(parseInvitationLink(text))
   const { offered } = await lookUp(replica, link)
@@ -41,11 +50,14 @@ export async function accept({ replica, engine }: Online, text: string): Promise
   await engine.records.run()
   for (const { sectionId, contents } of held) {
     const section = replica.sections.get(sectionId)
-    if (!section?.position.complete || !coverOf(section)) {
+    const cover = section && coverOf(section)
+    if (!section?.position.complete || !cover) {
       throw new VaultError(replica.store.getState().syncProblem === 'device' ? 'storageFailed' : 'offline')
     }
     await replica.decrypting.first(section)
     await dropEndedNotice(replica, contents)
+    // Only the owner writes a cover.
+    await rememberInviter(replica, cover.editedBy.accountId, contents.from)
   }
   return { profileId: offered[0].profileId, sectionIds: held.map(({ sectionId }) => sectionId) }
 }

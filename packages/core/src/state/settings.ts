@@ -4,6 +4,8 @@ import { replacementSchema } from './replacement'
 /** What one person chose on one phone. Stored encrypted, and never synced. */
 export const settingsSchema = z.looseObject({
   ownName: z.string().default(''),
+  /** The names of those whose invitations this phone accepted, by account id. */
+  inviterNames: z.record(z.string(), z.string()).optional(),
   /** True once the user has said that they saved the recovery code, or has typed it on this phone. */
   recoveryCodeSaved: z.boolean().default(false),
   /** True from restoring an account onto this phone until its first download has ended. */

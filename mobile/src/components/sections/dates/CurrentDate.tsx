@@ -4,9 +4,10 @@ import type { WallClock } from '@tendfold/core/time'
 import type { ReactElement } from 'react'
 import { useIsMe } from '../../../hooks/useIsMe'
 import { useNow } from '../../../hooks/useNow'
-import { useVault, type OpenSection } from '../../../hooks/useVault'
+import { type OpenSection } from '../../../hooks/useVault'
 import { t } from '../../../i18n'
 import { joinParts } from '../../../i18n/format'
+import { useWordAuthor } from '../../items/useWordAuthor'
 import { Badge, Button, Loading, Text, Wrap } from '../../ui'
 import { standingBadges } from './badges'
 import { forSort, wordDue, wordSettled } from './entryWords'
@@ -15,7 +16,7 @@ import { useEntryActions } from './useEntryActions'
 /** Under the title of an item that is done date by date: the date that is up now, and the buttons that see to it. */
 export function CurrentDate({ item, open, now }: { item: KindItem; open: OpenSection; now: WallClock }): ReactElement {
   const minute = useNow()
-  const { accountId } = useVault()
+  const wordAuthor = useWordAuthor()
   const isMe = useIsMe()
   const { setStatus, take } = useEntryActions(item.sectionId)
   // Until every tick has been decrypted, a date that was seen to would look overdue.
@@ -24,14 +25,14 @@ export function CurrentDate({ item, open, now }: { item: KindItem; open: OpenSec
   const { current, last, isOver } = standing
   if (isOver)
     return last && !last.repeat ? (
-      <Badge icon="check" label={wordSettled(last, accountId)} />
+      <Badge icon="check" label={wordSettled(last, wordAuthor)} />
     ) : (
       <Badge tone="neutral" label={t('turns.over')} />
     )
 
   // With no due date, a payment is recorded under the day on which it is made.
   const entry = current ?? entryOn(open, item, now.day, minute)
-  const badges = standingBadges(standing, now.day, accountId)
+  const badges = standingBadges(standing, now.day, wordAuthor)
   return (
     <>
       {current && <Text variant="title">{joinParts(wordDue(current, now.day), current.responsible?.name)}</Text>}

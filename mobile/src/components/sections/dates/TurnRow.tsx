@@ -4,10 +4,10 @@ import type { Day } from '@tendfold/core/time'
 import type { ReactElement } from 'react'
 import { useIsMe } from '../../../hooks/useIsMe'
 import { usePhoneZone } from '../../../hooks/usePhoneSettings'
-import { useVault } from '../../../hooks/useVault'
 import { t } from '../../../i18n'
 import { joinParts } from '../../../i18n/format'
 import { wordInstant } from '../../items/describe'
+import { useWordAuthor } from '../../items/useWordAuthor'
 import { choose, type Choice } from '../../overlays'
 import { PendingBadge, Row } from '../../ui'
 import { dueBadge } from './badges'
@@ -41,12 +41,12 @@ function actionsFor(
 export function TurnRow({ entry, today, canEdit }: { entry: ItemEntry; today: Day; canEdit: boolean }): ReactElement {
   const actions = useEntryActions(entry.section.id)
   const isMe = useIsMe()
-  const { accountId } = useVault()
+  const wordAuthor = useWordAuthor()
   const phoneZone = usePhoneZone()
   const title = wordWhen(entry, today, true)
   const subtitle = isOutstanding(entry)
     ? entry.responsible?.name
-    : joinParts(wordSettled(entry, accountId), entry.doneAt !== undefined && wordInstant(entry.doneAt, phoneZone))
+    : joinParts(wordSettled(entry, wordAuthor), entry.doneAt !== undefined && wordInstant(entry.doneAt, phoneZone))
   const offer = async (): Promise<void> => (await choose(title, actionsFor(entry, actions, isMe)))?.()
   return (
     <Row title={title} subtitle={subtitle} onPress={canEdit && canBeTicked(entry) ? offer : undefined}>

@@ -2,8 +2,8 @@ import { canBeTicked, type ItemEntry, type Standing } from '@tendfold/core/sched
 import { wallClockAt, type Day } from '@tendfold/core/time'
 import type { ReactElement } from 'react'
 import { t } from '../../../i18n'
-import { wordAuthor } from '../../items/describe'
 import { StatusBadge } from '../../items/StatusBadge'
+import type { WordAuthor } from '../../items/useWordAuthor'
 import { Badge } from '../../ui'
 import { forSort, wordWhen } from './entryWords'
 
@@ -21,11 +21,11 @@ export function dueBadge(entry: ItemEntry | undefined, today: Day): ReactElement
 export function standingBadges(
   { current, last }: Standing,
   today: Day,
-  ownAccountId: string
+  wordAuthor: WordAuthor
 ): ReactElement | undefined {
   const due = dueBadge(current, today)
   if (last?.state !== 'done' || wallClockAt(last.doneAt ?? 0, last.relative.timeZone).day !== today) return due
-  const who = wordAuthor(last.doneBy ?? {}, ownAccountId)
+  const who = wordAuthor(last.doneBy ?? {})
   // Beside "Due February 15", a bare "Paid today" would read as if February were paid.
   const label =
     current && last.dates.settles !== 'together'

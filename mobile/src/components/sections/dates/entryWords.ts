@@ -2,7 +2,7 @@ import type { ItemEntry } from '@tendfold/core/schedule'
 import type { Day } from '@tendfold/core/time'
 import { t } from '../../../i18n'
 import { formatDay, formatTime } from '../../../i18n/format'
-import { wordAuthor } from '../../items/describe'
+import type { WordAuthor } from '../../items/useWordAuthor'
 import { describeRule } from '../../repeats/ruleWords'
 
 /** Give it to `t`, which then prefers the words of the entry's sort: "Paid" for a bill, in place of "Done". */
@@ -25,7 +25,7 @@ export function wordRepeat({ dates: { due } }: ItemEntry): string | undefined {
 }
 
 /** "Done by you", "Paid by Sam" or "Skipped by Anna". */
-export function wordSettled(entry: ItemEntry, ownAccountId: string): string {
-  const who = wordAuthor(entry.doneBy ?? {}, ownAccountId)
+export function wordSettled(entry: ItemEntry, wordAuthor: WordAuthor): string {
+  const who = wordAuthor(entry.doneBy ?? {})
   return entry.state === 'skipped' ? t('turns.skippedBy', { who }) : t('turns.doneBy', { who, ...forSort(entry) })
 }

@@ -2,10 +2,11 @@ import { findLinked, UNLOADED_CONTENT, type Item } from '@tendfold/core/items'
 import { canBeTicked } from '@tendfold/core/schedule'
 import { daysBetween } from '@tendfold/core/time'
 import type { ReactElement } from 'react'
-import { useVault, useVaultState } from '../../../hooks/useVault'
+import { useVaultState } from '../../../hooks/useVault'
 import { t } from '../../../i18n'
 import { joinParts } from '../../../i18n/format'
 import { ItemRow } from '../../items'
+import { useWordAuthor } from '../../items/useWordAuthor'
 import { Button } from '../../ui'
 import { standingBadges } from '../dates/badges'
 import { CurrentDate } from '../dates/CurrentDate'
@@ -30,7 +31,7 @@ function BillRow(props: ListedProps<'bill'>): ReactElement {
   const { item, standing, now, canEdit, keepRow } = props
   const { current, last } = standing
   const { payee, autopay, assigneeName } = item.data
-  const { accountId } = useVault()
+  const wordAuthor = useWordAuthor()
   const { setStatus } = useEntryActions(item.sectionId)
   const accountName = useAccountName(item)
   const payer = autopay ? accountName : (current?.responsible?.name ?? assigneeName)
@@ -42,7 +43,7 @@ function BillRow(props: ListedProps<'bill'>): ReactElement {
         payer
       )
     : last
-      ? joinParts(wordWhen(last, now.day), wordSettled(last, accountId))
+      ? joinParts(wordWhen(last, now.day), wordSettled(last, wordAuthor))
       : joinParts(autopay && t('kinds.bill.fields.autopay.label'), payer)
   const isPayable = current && canBeTicked(current) && daysBetween(now.day, current.day) <= PAYABLE_WITHIN_DAYS
   const label = t('turns.markDone_bill')
@@ -62,7 +63,7 @@ function BillRow(props: ListedProps<'bill'>): ReactElement {
     <ItemRow
       {...props}
       row={{ leading: undefined, subtitle, after }}
-      badge={standingBadges(standing, now.day, accountId)}
+      badge={standingBadges(standing, now.day, wordAuthor)}
     />
   )
 }

@@ -11,11 +11,10 @@ import {
 } from '@tendfold/core/items'
 import { compareDays, type Day } from '@tendfold/core/time'
 import { useState, type ReactElement } from 'react'
-import { useVault } from '../../../hooks/useVault'
 import { t } from '../../../i18n'
 import { joinParts } from '../../../i18n/format'
-import { wordAuthor } from '../../items/describe'
 import { spansToLastDay, wordDosing, wordSpan, wordStop } from '../../items/doseWords'
+import { useWordAuthor } from '../../items/useWordAuthor'
 import { choose, type Choice } from '../../overlays'
 import { Badge, Button, Group, Row } from '../../ui'
 import type { ItemViewProps } from '../kindView'
@@ -49,12 +48,10 @@ function SpanRow({
   mark?: Mark
   today: Day
 }): ReactElement {
-  const { accountId } = useVault()
+  const wordAuthor = useWordAuthor()
   function byline(part: CoursePart, id: string): string | undefined {
     const stamp = enteredBy(item, part, id)
-    return (
-      stamp && t(part === 'resumes' ? 'dosing.resumedBy' : 'dosing.enteredBy', { who: wordAuthor(stamp.by, accountId) })
-    )
+    return stamp && t(part === 'resumes' ? 'dosing.resumedBy' : 'dosing.enteredBy', { who: wordAuthor(stamp.by) })
   }
 
   const dates = wordSpan(span, today)

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
-import { useVault } from '../../../hooks/useVault'
 import { t } from '../../../i18n'
 import { joinParts } from '../../../i18n/format'
 import { ItemRow } from '../../items'
+import { useWordAuthor } from '../../items/useWordAuthor'
 import { Checkbox } from '../../ui'
 import { standingBadges } from '../dates/badges'
 import { wordDue, wordRepeat, wordSettled, wordWhen } from '../dates/entryWords'
@@ -13,7 +13,7 @@ import type { ListedProps } from '../kindView'
 export function ChoreRow(props: ListedProps<'task'>): ReactElement {
   const { item, standing, keptDay, now, canEdit, keepRow } = props
   const { current, last, isOver } = standing
-  const { accountId } = useVault()
+  const wordAuthor = useWordAuthor()
   const { setStatus } = useEntryActions(item.sectionId)
   const settled = isOver || last?.day === keptDay ? last : undefined
   const shown = settled ?? current
@@ -26,7 +26,7 @@ export function ChoreRow(props: ListedProps<'task'>): ReactElement {
   const badgeSaysWhen = shown.day === now.day && !shown.time && !shown.missedSince
   const subtitle = settled
     ? joinParts(
-        wordSettled(settled, accountId),
+        wordSettled(settled, wordAuthor),
         current ? t('turns.next', { when: wordWhen(current, now.day) }) : t('turns.over')
       )
     : joinParts(shown.responsible?.name, !badgeSaysWhen && wordDue(shown, now.day), wordRepeat(shown))
@@ -38,7 +38,7 @@ export function ChoreRow(props: ListedProps<'task'>): ReactElement {
     <ItemRow
       {...props}
       row={{ subtitle, titleInk: settled && 'muted', ...checkbox }}
-      badge={!settled && standingBadges(standing, now.day, accountId)}
+      badge={!settled && standingBadges(standing, now.day, wordAuthor)}
     />
   )
 }

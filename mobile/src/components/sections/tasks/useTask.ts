@@ -6,7 +6,8 @@ import { usePhoneZone } from '../../../hooks/usePhoneSettings'
 import { useServices } from '../../../hooks/useServices'
 import { useVault } from '../../../hooks/useVault'
 import { t } from '../../../i18n'
-import { wordAuthor, wordInstant } from '../../items/describe'
+import { wordInstant } from '../../items/describe'
+import { useWordAuthor } from '../../items/useWordAuthor'
 
 interface Task {
   /** In words. Absent while the task is open. */
@@ -19,11 +20,12 @@ export function useTask(item: Item<'task'>): Task {
   const { accountId, store } = useVault()
   const { clock } = useServices()
   const phoneZone = usePhoneZone()
+  const wordAuthor = useWordAuthor()
   const ownName = useOwnName()
   const save = useSaveEdits(item.sectionId)
   const { status, doneAt, doneById, doneByName } = item.data
   const describeDone = (): Task['done'] => ({
-    by: t('tasks.doneBy', { who: wordAuthor({ accountId: doneById, name: doneByName }, accountId) }),
+    by: t('tasks.doneBy', { who: wordAuthor({ accountId: doneById, name: doneByName }) }),
     when: doneAt === undefined ? undefined : wordInstant(doneAt, phoneZone),
   })
   return {
