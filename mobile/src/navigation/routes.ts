@@ -73,7 +73,7 @@ export type Routes = {
   Notices: undefined
   WhatChanged: undefined
   /** For an appointment, `originalDate` names the visit whose own versions are listed too. */
-  EarlierVersions: { sectionId: string; itemId: string; originalDate?: Day }
+  EarlierVersions: { sectionId: string; itemId: string; originalDate?: Day } | { profileId: string }
 
   Settings: undefined
   ManagePlan: undefined

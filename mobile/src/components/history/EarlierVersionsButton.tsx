@@ -6,17 +6,20 @@ import { useAppNavigation } from '../../navigation/routes'
 import { Button } from '../ui'
 import { useEarlierVersions } from './useEarlierVersions'
 
-/** For the foot of an item's page. It shows once this phone holds an earlier version. */
+/** For the foot of an item's or a relative's page. It shows once this phone holds an earlier version. */
 export function EarlierVersionsButton({ item, visit }: { item: Item; visit?: Occurrence }): ReactElement | null {
   const navigation = useAppNavigation()
   const versions = useEarlierVersions([item, ...(visit?.records ?? [])])
   if (!versions?.length) return null
-  const route = { sectionId: item.sectionId, itemId: item.id, originalDate: visit?.originalDate }
+  const isProfile = item.type === 'cover'
+  const route = isProfile
+    ? { profileId: item.id }
+    : { sectionId: item.sectionId, itemId: item.id, originalDate: visit?.originalDate }
   return (
     <Button
       look="plain"
       icon="clock"
-      label={t('versions.title')}
+      label={t(isProfile ? 'versions.ofProfile' : 'versions.title')}
       onPress={() => navigation.navigate('EarlierVersions', route)}
     />
   )

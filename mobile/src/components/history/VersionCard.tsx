@@ -1,8 +1,7 @@
-import { putBack } from '@tendfold/core/items'
+import type { Item } from '@tendfold/core/items'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space } from '../../constants/theme'
-import { useSaveEdits } from '../../hooks/useSaveEdits'
 import { usePhoneZone } from '../../hooks/usePhoneSettings'
 import { t } from '../../i18n'
 import { joinParts } from '../../i18n/format'
@@ -11,23 +10,23 @@ import { wordInstant, type ItemLine } from '../items/describe'
 import { ItemLineRow } from '../items/ItemLineRow'
 import { useWordAuthor } from '../items/useWordAuthor'
 import { Button, Group, Row } from '../ui'
-import type { EarlierVersion } from './useEarlierVersions'
 
-interface VersionCardProps extends EarlierVersion {
+interface VersionCardProps {
+  earlier: Item
   lines: ItemLine[]
   remark?: string
-  canEdit: boolean
+  /** Resolves with whether it was saved. Absent for someone who can only view. */
+  onPutBack?: () => Promise<boolean>
 }
 
-export function VersionCard({ earlier, present, lines, remark, canEdit }: VersionCardProps): ReactElement {
+export function VersionCard({ earlier, lines, remark, onPutBack }: VersionCardProps): ReactElement {
   const navigation = useAppNavigation()
-  const save = useSaveEdits(present.sectionId)
   const wordAuthor = useWordAuthor()
   const who = wordAuthor(earlier.editedBy)
   const when = wordInstant(earlier.editedAt, usePhoneZone())
 
   async function restore(): Promise<void> {
-    const isSaved = await save([putBack(present, earlier)], t('versions.wasPutBack'))
+    const isSaved = await onPutBack?.()
     if (isSaved && navigation.isFocused()) navigation.goBack()
   }
 
@@ -43,7 +42,7 @@ export function VersionCard({ earlier, present, lines, remark, canEdit }: Versio
         {lines.map((line, index) => (
           <ItemLineRow key={`${line.label}/${index}`} line={line} />
         ))}
-        {canEdit && lines.length > 0 && (
+        {onPutBack && lines.length > 0 && (
           <Button
             look="outlined"
             icon="rotate-ccw"

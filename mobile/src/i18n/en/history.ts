@@ -78,6 +78,7 @@ export const news = {
 
 export const versions = {
   title: 'Earlier versions',
+  ofProfile: 'Earlier versions of the profile',
   intro:
     'Each version shows where it differs from the present one. This phone keeps the versions that it has seen for a year.',
   savedBy: 'Saved by {{who}}',

@@ -1,9 +1,11 @@
 import { SECTION_KINDS } from '@tendfold/core/items'
 import type { ReactElement } from 'react'
+import { EarlierVersionsButton } from '../../components/history/EarlierVersionsButton'
 import { Grid, Page, Screen } from '../../components/layout'
 import { ProfileConflicts } from '../../components/profile/ProfileConflicts'
 import { RelativeHeading } from '../../components/profile/RelativeHeading'
 import { SectionTile } from '../../components/profile/SectionTile'
+import { useOwnProfile } from '../../components/profile/useOwnProfile'
 import { HubSharingButton } from '../../components/sharing/HubSharingButton'
 import { LinkedText } from '../../components/links/LinkedText'
 import { Button, Card, GroupHeading, IconButton, Row } from '../../components/ui'
@@ -15,6 +17,7 @@ import type { ScreenProps } from '../../navigation/routes'
 export function ProfileHubScreen({ route, navigation }: ScreenProps<'ProfileHub'>): ReactElement | null {
   const { profileId } = route.params
   const relative = useRelative(profileId)
+  const profile = useOwnProfile(relative)
   const wide = useIsWide()
   if (!relative) return null
 
@@ -63,6 +66,7 @@ export function ProfileHubScreen({ route, navigation }: ScreenProps<'ProfileHub'
             </Card>
           </>
         )}
+        {profile && <EarlierVersionsButton item={profile} />}
         {relative.owned && (
           <Button look="plain" icon="trash-2" label={t('recentlyDeleted.title')} onPress={openDeleted} />
         )}
