@@ -38,6 +38,24 @@ test('readings are read as typed, keep their unit, and make a table', async ({ p
   await expect(shown(page, /kg$/)).toHaveText(['64.5 kg'])
 })
 
+test('Save and add another starts a blank reading of the same measure and day', async ({ phone }) => {
+  const { page } = phone
+  await startInSection(page, 'Medical Log')
+  await chip(page, 'Notes').click()
+  await button(page, 'Record a reading').click()
+  for (const name of ['Weight', 'kg']) await chip(page, name).click()
+  await fillFields(page, { Reading: '64', Remark: 'At the clinic', Date: '2027-01-05' })
+  await button(page, 'Save and add another').click()
+  await expect(field(page, 'Reading')).toHaveValue('')
+  await expect(field(page, 'Remark')).toHaveValue('')
+  await expect(field(page, 'Date')).toHaveValue('2027-01-05')
+  await save(page, { Reading: '65', Date: '2027-01-06' })
+
+  await button(page, 'Weight over time').click()
+  await expect(row(page, '64 kg')).toContainText('January 5')
+  await expect(row(page, '65 kg')).toContainText('January 6')
+})
+
 test('a note keeps its author when both people correct it, and an editor can take it back', async ({
   phone,
   openPhone,

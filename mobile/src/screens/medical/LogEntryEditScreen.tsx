@@ -1,4 +1,12 @@
-import { findItem, followId, itemDraftOf, revisedData, type ItemDraft, type LogEntry } from '@tendfold/core/items'
+import {
+  findItem,
+  followId,
+  itemDraftOf,
+  revisedData,
+  tableKeyOf,
+  type ItemDraft,
+  type LogEntry,
+} from '@tendfold/core/items'
 import { wallClockAt, type WallClock } from '@tendfold/core/time'
 import { change, type Put } from '@tendfold/core/vault'
 import { useState, type ReactElement } from 'react'
@@ -27,9 +35,22 @@ function draftIn({ attachments, day, time, ...fields }: Values): ItemDraft {
   return { ...fields, ...(fields.measure !== 'bloodPressure' && { pulse: '' }), at: { day, time } }
 }
 
-type LogEntryFormProps = Pick<Routes['LogEntryEdit'], 'type' | 'tableKey'> & { open: OpenSection; seen?: LogEntry }
+type LogEntryFormProps = Pick<Routes['LogEntryEdit'], 'type' | 'tableKey'> & {
+  open: OpenSection
+  seen?: LogEntry
+  /** The entry that was just saved with "Save and add another". The next starts with its measure, day and time. */
+  previous?: LogEntry
+  onAddAnother(saved: LogEntry | undefined): void
+}
 
-function LogEntryForm({ open, type, tableKey = 'bloodPressure', seen }: LogEntryFormProps): ReactElement {
+function LogEntryForm({
+  open,
+  type,
+  tableKey = 'bloodPressure',
+  seen,
+  previous,
+  onAddAnother,
+}: LogEntryFormProps): ReactElement {
   const { section, relative, content } = open
   const { clock } = useServices()
   const phoneZone = usePhoneZone()
@@ -39,11 +60,16 @@ function LogEntryForm({ open, type, tableKey = 'bloodPressure', seen }: LogEntry
   const wallClock = (): WallClock => wallClockAt(clock.now(), relative.timeZone)
   const [newId] = useState(() => vault.newId())
   const [initialValues] = useState<Values>(() => ({
-    ...itemDraftOf(type, seen?.data ?? measuresOnOffer(content).get(tableKey)),
-    ...(seen?.data.at ?? wallClock()),
+    ...itemDraftOf(
+      type,
+      seen?.data ?? measuresOnOffer(content).get(previous?.type === 'reading' ? tableKeyOf(previous) : tableKey)
+    ),
+    ...((seen ?? previous)?.data.at ?? wallClock()),
     attachments: NO_ATTACHMENT_CHANGES,
   }))
   const current = seen && followId(content, seen.id)
+  const findAdded = (): LogEntry | undefined =>
+    findItem(vault.store.getState().contents[section.id] ?? content, type, newId)
 
   function validate(values: Values): Record<string, string | undefined> {
     const { 'at.day': badDate, ...problems } = itemProblems(type, draftIn(values))
@@ -61,7 +87,7 @@ function LogEntryForm({ open, type, tableKey = 'bloodPressure', seen }: LogEntry
         ? [change(seen, data as LogEntry['data']), ...files]
         : [put, ...files.filter(({ op }) => op === 'attach')]
     const saved = await vault.save(section.id, edits)
-    const added = findItem(vault.store.getState().contents[section.id] ?? content, type, newId)
+    const added = findAdded()
     offerUndo(added ? { undo: [change(added, { removed: true })] } : saved, t(`notes.saved.${type}`))
     const detail = { sectionId: section.id, itemId: current?.id ?? newId }
     return seen ? () => navigation.popTo('ItemDetail', detail) : navigation.goBack
@@ -74,6 +100,7 @@ function LogEntryForm({ open, type, tableKey = 'bloodPressure', seen }: LogEntry
       initialValues={initialValues}
       validate={validate}
       onSave={save}
+      onAddAnother={seen ? undefined : () => onAddAnother(findAdded())}
     >
       {seen && !current && <Callout title={t('items.goneTitle')} message={t('items.goneWhileEditing')} />}
       {type === 'reading' ? (
@@ -105,7 +132,18 @@ export function LogEntryEditScreen({ route }: ScreenProps<'LogEntryEdit'>): Reac
   const open = useSection(sectionId)
   // It opens from the entry's own page, so the entry is already decrypted.
   const [seen] = useState(open && findItem(open.content, type, itemId ?? ''))
+  const [previous, setPrevious] = useState<LogEntry>()
   if (!open) return null
   if (itemId && !seen) return <MissingItemScreen content={open.content} itemId={itemId} />
-  return <LogEntryForm open={open} type={type} tableKey={tableKey} seen={seen} />
+  return (
+    <LogEntryForm
+      key={previous?.id}
+      open={open}
+      type={type}
+      tableKey={tableKey}
+      seen={seen}
+      previous={previous}
+      onAddAnother={setPrevious}
+    />
+  )
 }
