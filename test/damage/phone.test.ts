@@ -124,7 +124,10 @@ test('a queued record of a newer type is sent as it is, and is not downloaded ag
   const { phone, ben, add, sectionId, reopen, contentOn } = await family()
   const id = await add(phone, 'Anna')
   const sealer = new Sealer(phone.services.cipher, (await accessOn(phone, sectionId)).ring[0].key)
-  const sealed = await sealer.sealJson(contexts.record(sectionId, id), { type: 'hologram', data: {} })
+  const sealed = await sealer.sealJson(contexts.record(sectionId, { id, parentId: null, kind: 'item' }), {
+    type: 'hologram',
+    data: {},
+  })
   await damage(phone, 'records', 'record', `id = '${id}'`, (text) => JSON.stringify({ ...JSON.parse(text), sealed }))
   await reopen(phone)
   phone.network.requests.length = 0

@@ -36,7 +36,7 @@ export async function accessOn(device: Device, sectionId: string) {
 export async function readableWith(keys: { key: string }[], fetcher: Device, sectionId: string) {
   const { records } = await apiOf(fetcher).readRecords(sectionId, {})
   const tries = (records.filter(({ kind }) => kind !== 'deleted') as LiveRecord[]).flatMap((record) => {
-    const context = contexts.record(sectionId, record.kind === 'conflict' ? record.parentId! : record.id)
+    const context = contexts.record(sectionId, record)
     return keys.map(({ key }) =>
       new Sealer(fetcher.services.cipher, key).openJson(context, record.sealed).catch(() => [])
     )

@@ -22,6 +22,8 @@ interface RecordRow extends RecordPlace {
   confirmed: string | null
 }
 
+/** How SQLite is asked for every row. */
+const NO_LIMIT = -1
 const SELECT = 'SELECT id, parent_id AS parentId, record, state, confirmed FROM records'
 
 async function select(database: Database, sql: string, params: SqlValue[]): Promise<CachedRecord[]> {
@@ -49,8 +51,8 @@ export function readCovers(database: Database): Promise<CachedRecord[]> {
 export function readAfter(
   database: Database,
   sectionId: string,
-  afterId: string,
-  limit: number
+  afterId = '',
+  limit = NO_LIMIT
 ): Promise<CachedRecord[]> {
   return select(database, `${SELECT} WHERE zone_id = ? AND id > ? ORDER BY id LIMIT ?`, [sectionId, afterId, limit])
 }
@@ -58,8 +60,8 @@ export function readAfter(
 export function readUnsent(
   database: Database,
   sectionId: string,
-  afterId: string,
-  limit: number
+  afterId = '',
+  limit = NO_LIMIT
 ): Promise<CachedRecord[]> {
   const sql = `${SELECT} INDEXED BY records_unsent WHERE state <> 'synced' AND zone_id = ? AND id > ? ORDER BY id LIMIT ?`
   return select(database, sql, [sectionId, afterId, limit])

@@ -22,15 +22,13 @@ interface StoredVersion {
   entry: Entry | null
 }
 
-const noteContextOf = (section: LocalSection): string => contexts.local(`journal/${section.id}`)
-
 async function noteRow({ identity }: Replica, section: LocalSection, note: JournalNote): Promise<NewJournalRow> {
-  const sealed = await identity.wrapper.sealJson(noteContextOf(section), note)
+  const sealed = await identity.wrapper.sealJson(contexts.journalNote(section.id), note)
   return { sectionId: section.id, body: { note: sealed }, isNews: true }
 }
 
 export async function openNote({ identity }: Replica, section: LocalSection, sealed: Sealed): Promise<JournalNote> {
-  return noteSchema.parse(await identity.wrapper.openJson(noteContextOf(section), sealed))
+  return noteSchema.parse(await identity.wrapper.openJson(contexts.journalNote(section.id), sealed))
 }
 
 /** The rows for whoever has accepted or left a section, between the access list that it has and the new one. */

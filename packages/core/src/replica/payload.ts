@@ -45,12 +45,8 @@ function sealerFor(replica: Replica, section: LocalSection, keyId: string): Seal
   return sealer
 }
 
-function contextOf(section: LocalSection, { id, parentId, kind }: Sealable): string {
-  return contexts.record(section.id, kind === 'conflict' ? (parentId ?? '') : id)
-}
-
 function openPayload(replica: Replica, section: LocalSection, record: LiveRecord): Promise<unknown> {
-  return sealerFor(replica, section, record.keyId).openJson(contextOf(section, record), record.sealed)
+  return sealerFor(replica, section, record.keyId).openJson(contexts.record(section.id, record), record.sealed)
 }
 
 export async function sealPayload(
@@ -62,7 +58,7 @@ export async function sealPayload(
   const plain = recordBytes(payload as Pick<Item, 'type' | 'data'>)
   if (plain.length > MAX_RECORD_BYTES) throw new VaultError('recordTooLarge')
   const keyId = section.access.ring[0].id
-  return { keyId, sealed: await sealerFor(replica, section, keyId).seal(contextOf(section, record), plain) }
+  return { keyId, sealed: await sealerFor(replica, section, keyId).seal(contexts.record(section.id, record), plain) }
 }
 
 export async function underNewestKey(replica: Replica, section: LocalSection, record: WireRecord): Promise<WireRecord> {
@@ -112,7 +108,7 @@ export async function openEntry(replica: Replica, section: LocalSection, cached:
 export async function decrypts(replica: Replica, section: LocalSection, record: LiveRecord): Promise<boolean> {
   if (!section.access.ring.some(({ id }) => id === record.keyId)) return false
   const sealer = sealerFor(replica, section, record.keyId)
-  return (await openUnlessDamaged(sealer, contextOf(section, record), record.sealed)) !== DAMAGED
+  return (await openUnlessDamaged(sealer, contexts.record(section.id, record), record.sealed)) !== DAMAGED
 }
 
 /** Shows a record that was read from the cache. */

@@ -4,9 +4,6 @@ import { openVersion, type LocalSection, type Replica } from '../replica'
 import type { NoticeDetails, RefusalReason, UnsentChange } from '../state'
 import { handBack, type HandedBack } from './handingBack'
 
-/** How SQLite is asked for every row. */
-const NO_LIMIT = -1
-
 /** Whether this is an attachment whose file exists only on this phone. */
 export function hasUnsentFile({ blobs }: Replica, entry: Entry | undefined): entry is Item<'attachment'> {
   return entry?.type === 'attachment' && !entry.data.removed && blobs.get(entry.data.file.id)?.uploaded === false
@@ -34,7 +31,7 @@ async function parentOf(replica: Replica, section: LocalSection, { parentId }: I
 export async function unsentFields(replica: Replica, section: LocalSection): Promise<UnsentChange[]> {
   const files = await waitingFiles(replica, section)
   const unsent: UnsentChange[] = files.map((file) => ({ type: file.type, data: ownWordsIn(file) }))
-  const rows = await readUnsent(replica.services.database, section.id, '', NO_LIMIT)
+  const rows = await readUnsent(replica.services.database, section.id)
   for (const row of rows.filter(({ state }) => state === 'queued')) {
     const change = await handBack(replica, section, row)
     // A queued conflict copy can hold someone else's value, which lost to the user's.

@@ -38,7 +38,7 @@ export function standingOf(section: Section | undefined, content: SectionContent
   return { parent, action: item.parentId === null ? 'saveAsNew' : undefined }
 }
 
-export async function readStanding(vault: Vault, item: Item): Promise<Standing> {
+async function readStanding(vault: Vault, item: Item): Promise<Standing> {
   await vault.load(item.sectionId)
   const { sections, contents } = vault.store.getState()
   return standingOf(sections[item.sectionId], contents[item.sectionId] ?? UNLOADED_CONTENT, item)

@@ -8,8 +8,6 @@ import type { Rename } from './renaming'
 
 /** So that a long section is never in memory as plain text all at once. */
 const ENCRYPTED_AT_ONCE = 100
-/** How SQLite is asked for every row. */
-const NO_LIMIT = -1
 
 export interface Move {
   replica: Replica
@@ -28,7 +26,7 @@ function resealing(cipher: Cipher, rename: Rename, section: LocalSection, [newKe
   async function reseal({ sealed, ...header }: LiveRecord): Promise<LiveRecord> {
     const opener = openers.get(header.keyId)
     if (!opener) throw new Error('The record’s key is not in the ring')
-    const context = contexts.record(section.id, header.kind === 'conflict' ? (header.parentId ?? '') : header.id)
+    const context = contexts.record(section.id, header)
     // The payload is not parsed as an item, so that what a newer app wrote goes along whole.
     const payload = rename(await opener.openJson(context, sealed))
     return { ...rename(header), keyId: newKey.id, sealed: await sealer.sealJson(rename(context), payload) }
@@ -55,7 +53,7 @@ async function copyJournal(
   async function copyBody(body: cache.JournalBody): Promise<cache.JournalBody> {
     if ('after' in body) return { before: body.before && (await reseal(body.before)), after: await reseal(body.after) }
     const note = rename(await openNote(replica, section, body.note))
-    return { note: await identity.wrapper.sealJson(contexts.local(`journal/${rename(section.id)}`), note) }
+    return { note: await identity.wrapper.sealJson(contexts.journalNote(rename(section.id)), note) }
   }
   const rows = await copyEach(
     await cache.readWholeJournal(replica.services.database, section.id),
@@ -79,7 +77,7 @@ export async function copySection(
   const access: OwnerAccess = { role: 'owner', profileId, zoneName, ring, mark: null, shares: [], names: {} }
   const reseal = resealing(cipher, rename, section, ring)
 
-  const held = await cache.readAfter(database, section.id, '', NO_LIMIT)
+  const held = await cache.readAfter(database, section.id)
   // To sync, the new account is like a server that has lost everything, so what was synced is replayed.
   const records = await copyEach<cache.CachedRecord>(held, async ({ record, state }) => ({
     record: await reseal(record),
