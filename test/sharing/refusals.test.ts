@@ -1,6 +1,6 @@
 import { findOccurrence, scheduleEdit, visitNotesEdit } from '@tendfold/core/calendar'
 import { findItem, itemsOfType, ownWordsIn } from '@tendfold/core/items'
-import { change, saveAgain, standingOf } from '@tendfold/core/vault'
+import { change, saveAgain, refusalTargetOf } from '@tendfold/core/vault'
 import { expect, test } from 'vitest'
 import { describeRefusal } from '../../mobile/src/components/sync/describeRefusal'
 import { item, part } from '../../packages/core/src/calendar/__tests__/content'
@@ -58,8 +58,8 @@ test('a refused cancellation, visit note and file name the visit and what holds,
     Array(3).fill({ parent: { id, data: { parts: [{ details: { title: 'Cardiology' } }] } } })
   )
   for (const notice of stateOf(ben).notices) {
-    const standing = standingOf(stateOf(ben).sections[sectionId], contentOn(ben), notice.item)
-    const { subject, entered, holding } = describeRefusal(notice, standing, contentOn(ben))
+    const target = refusalTargetOf(stateOf(ben).sections[sectionId], contentOn(ben), notice.item)
+    const { subject, entered, holding } = describeRefusal(notice, target, contentOn(ben))
     expect(subject).toMatch(/^Cardiology · Mar\s1,\s2027 at 10:00/)
     expect([...entered, ...holding].map(({ value }) => value)).toEqual(
       {

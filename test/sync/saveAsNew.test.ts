@@ -1,5 +1,5 @@
 import { attachmentsOf, itemsOfType } from '@tendfold/core/items'
-import { saveAgain, standingOf } from '@tendfold/core/vault'
+import { saveAgain, refusalTargetOf } from '@tendfold/core/vault'
 import { expect, onTestFinished, test } from 'vitest'
 import { startServer } from '../support/server'
 import { household, photo, syncFully } from './household'
@@ -16,7 +16,7 @@ test('a change to a deleted item is saved as new together with its refused file'
   const state = tablet.vault.store.getState()
   const savable = state.notices.filter(
     (notice) =>
-      notice.type === 'refused' && standingOf(state.sections[sectionId], contentOn(tablet), notice.item).action
+      notice.type === 'refused' && refusalTargetOf(state.sections[sectionId], contentOn(tablet), notice.item).action
   )
   expect(state.notices).toHaveLength(2)
   expect(savable).toMatchObject([{ item: { type: 'contact' } }])

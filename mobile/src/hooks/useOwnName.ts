@@ -22,6 +22,13 @@ export async function askOwnName(vault: Vault): Promise<string | undefined> {
   return ownName !== undefined && (await attempt(vault.updateSettings({ ownName }))) ? ownName : undefined
 }
 
+/** Call it before a save that others will see. It asks for a name if the user has none, and is false if they back out. */
+export async function askNameIfShared(vault: Vault, sectionId: string): Promise<boolean> {
+  const { sections, settings } = vault.store.getState()
+  if (settings.ownName || !editsWithOthers(sections[sectionId])) return true
+  return (await askOwnName(vault)) !== undefined
+}
+
 /** Gives the user's own name, asking for it the first time. Undefined if they back out. */
 export function useOwnName(): () => Promise<string | undefined> {
   const vault = useVault()

@@ -1,5 +1,5 @@
 import { UNLOADED_CONTENT, type Item } from '@tendfold/core/items'
-import { saveAgain, standingOf, type RefusalNotice } from '@tendfold/core/vault'
+import { saveAgain, refusalTargetOf, type RefusalNotice } from '@tendfold/core/vault'
 import { useState, type ReactElement } from 'react'
 import { useServices } from '../../hooks/useServices'
 import { useSection, useVault } from '../../hooks/useVault'
@@ -26,12 +26,12 @@ export function RefusedChange({ notice, onDismiss }: { notice: RefusalNotice; on
   const { section, relative, content = UNLOADED_CONTENT } = useSection(item.sectionId) ?? {}
   const directory = useDirectory(relative?.id ?? '')
   const [saving, setSaving] = useState(false)
-  const standing = standingOf(section, content, item)
-  const { subject, entered, holding } = describeRefusal(notice, standing, content, {
+  const target = refusalTargetOf(section, content, item)
+  const { subject, entered, holding } = describeRefusal(notice, target, content, {
     timeZone: relative?.timeZone,
     directory,
   })
-  const action = notice.reason === 'deletedHere' && standing.action !== 'apply' ? 'restore' : standing.action
+  const action = notice.reason === 'deletedHere' && target.action !== 'apply' ? 'restore' : target.action
 
   async function save(): Promise<void> {
     setSaving(true)

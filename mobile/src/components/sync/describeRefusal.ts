@@ -1,6 +1,6 @@
 import { findOccurrence } from '@tendfold/core/calendar'
 import { isTakenOff, type SectionContent } from '@tendfold/core/items'
-import type { RefusalNotice, Standing } from '@tendfold/core/vault'
+import type { RefusalNotice, RefusalTarget } from '@tendfold/core/vault'
 import { t } from '../../i18n'
 import { joinParts } from '../../i18n/format'
 import { wordDayAndTime, type ItemLine, type Surroundings } from '../items/describe'
@@ -25,7 +25,7 @@ function changedLines(before: ItemLine[], after: ItemLine[]): ItemLine[] {
 
 export function describeRefusal(
   notice: RefusalNotice,
-  { current, parent }: Standing,
+  { current, parent }: RefusalTarget,
   content: SectionContent,
   surroundings?: Surroundings
 ): RefusalWords {

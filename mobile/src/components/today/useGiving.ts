@@ -13,7 +13,7 @@ import {
   type Giving,
 } from '@tendfold/core/pillBox'
 import { instantOf, wallClockAt, type WallClock } from '@tendfold/core/time'
-import { editsWithOthers, useOwnName } from '../../hooks/useOwnName'
+import { askNameIfShared } from '../../hooks/useOwnName'
 import { showOutcome, useSaveEdits } from '../../hooks/useSaveEdits'
 import { useServices } from '../../hooks/useServices'
 import { useVault, type OpenSection } from '../../hooks/useVault'
@@ -40,7 +40,6 @@ export function useGiving({ section, relative, content, canEdit }: OpenSection):
   const vault = useVault()
   const { clock } = useServices()
   const navigation = useAppNavigation()
-  const ownName = useOwnName()
   const save = useSaveEdits(section.id)
   const { timeZone } = relative
   const instantAt = ({ day, time }: WallClock): number => instantOf(day, time, timeZone)
@@ -70,7 +69,7 @@ export function useGiving({ section, relative, content, canEdit }: OpenSection):
   }
 
   async function record(dose: Dose, medicines: GivenMedicine[], what: string, isTaken = true): Promise<void> {
-    if (editsWithOthers(section) && !(await ownName())) return
+    if (!(await askNameIfShared(vault, section.id))) return
     const givenAt = isTaken ? await timeOfGiving(dose) : clock.now()
     if (givenAt === undefined) return
     const { time } = dose

@@ -15,8 +15,8 @@ import {
 import type { RefusalNotice, Section } from '../state'
 import type { Vault } from './vault'
 
-/** Where a refused change stands now. */
-export interface Standing {
+/** What a refused change would be saved to now. */
+export interface RefusalTarget {
   /** The item that it was meant for, as it is today. */
   current?: Item
   /** What that item belongs to. */
@@ -25,7 +25,7 @@ export interface Standing {
   action?: 'apply' | 'saveAsNew'
 }
 
-export function standingOf(section: Section | undefined, content: SectionContent, item: Item): Standing {
+export function refusalTargetOf(section: Section | undefined, content: SectionContent, item: Item): RefusalTarget {
   const parent = followId(content, item.parentId ?? '')
   const current =
     (item.isConflictCopy ? parent : followId(content, item.id)) ??
@@ -38,10 +38,10 @@ export function standingOf(section: Section | undefined, content: SectionContent
   return { parent, action: item.parentId === null ? 'saveAsNew' : undefined }
 }
 
-async function readStanding(vault: Vault, item: Item): Promise<Standing> {
+async function loadRefusalTarget(vault: Vault, item: Item): Promise<RefusalTarget> {
   await vault.load(item.sectionId)
   const { sections, contents } = vault.store.getState()
-  return standingOf(sections[item.sectionId], contents[item.sectionId] ?? UNLOADED_CONTENT, item)
+  return refusalTargetOf(sections[item.sectionId], contents[item.sectionId] ?? UNLOADED_CONTENT, item)
 }
 
 /** Merges the refused fields into the item, as if they had just been saved from a form that was open all along. */
@@ -68,7 +68,7 @@ async function addUnder(vault: Vault, parent: Pick<Item, 'id' | 'data'>, item: I
 async function editFor(
   vault: Vault,
   notice: RefusalNotice,
-  { current, parent }: Standing
+  { current, parent }: RefusalTarget
 ): Promise<Put | Change | Attach | undefined> {
   return current ? applyTo(current, notice) : parent && addUnder(vault, parent, notice.item)
 }
@@ -92,12 +92,12 @@ export async function saveAgain(vault: Vault, noticeId: string): Promise<void> {
   const notice = refused.find(({ id }) => id === noticeId)
   if (!notice) throw new VaultError('gone')
   const { item } = notice
-  const standing = await readStanding(vault, item)
-  if (!standing.action) throw new VaultError('gone')
+  const target = await loadRefusalTarget(vault, item)
+  if (!target.action) throw new VaultError('gone')
 
-  const along = standing.action === 'saveAsNew' ? refused.filter((other) => other.item.parentId === item.id) : []
+  const along = target.action === 'saveAsNew' ? refused.filter((other) => other.item.parentId === item.id) : []
   const children = along.map((other) => other.item)
-  const edit = await editFor(vault, notice, standing)
+  const edit = await editFor(vault, notice, target)
   await vault.save(item.sectionId, edit ? [edit] : await addAsNew(vault, item, children))
   await vault.dismissNotice(noticeId, ...along.map(({ id }) => id))
 }
@@ -108,13 +108,13 @@ export async function saveAgain(vault: Vault, noticeId: string): Promise<void> {
  */
 export async function saveIfDeletionIsUndone(vault: Vault, notice: RefusalNotice): Promise<boolean> {
   const { item, before } = notice
-  const standing = await readStanding(vault, item)
-  const { current, parent, action } = standing
+  const target = await loadRefusalTarget(vault, item)
+  const { current, parent, action } = target
   const isBack = current !== undefined || (parent !== undefined && parent.id !== item.parentId)
   const wasUndo = before !== undefined && isTakenOff(before) && !isTakenOff(item)
   if (!action || !(isBack || wasUndo)) return false
 
-  const edit = isBack && (await editFor(vault, notice, standing))
+  const edit = isBack && (await editFor(vault, notice, target))
   await vault.save(item.sectionId, [edit ? { ...edit, original: item } : { op: 'reattach', child: item }])
   await vault.dismissNotice(notice.id)
   return true

@@ -1,6 +1,6 @@
 import type { Progress } from '@tendfold/core/items'
 import { progressEdit, takeEdit, type ItemEntry } from '@tendfold/core/schedule'
-import { editsWithOthers, useOwnName } from '../../../hooks/useOwnName'
+import { askNameIfShared, useOwnName } from '../../../hooks/useOwnName'
 import { useSaveEdits } from '../../../hooks/useSaveEdits'
 import { useServices } from '../../../hooks/useServices'
 import { useVault } from '../../../hooks/useVault'
@@ -22,14 +22,15 @@ const dayOf = ({ day }: ItemEntry): string => formatDay(day, 'monthDay')
 
 /** What can be done to one date of a section's tasks or bills. Each saves at once, and offers Undo. */
 export function useEntryActions(sectionId: string): EntryActions {
-  const { accountId, store } = useVault()
+  const vault = useVault()
+  const { accountId, store } = vault
   const { clock } = useServices()
   const ownName = useOwnName()
   const save = useSaveEdits(sectionId)
   return {
     async setStatus(entry, status) {
       // The others would otherwise read "Done by someone else".
-      if (status !== 'open' && editsWithOthers(store.getState().sections[sectionId]) && !(await ownName())) return
+      if (status !== 'open' && !(await askNameIfShared(vault, sectionId))) return
       const edit = progressEdit(entry, status, clock.now(), { accountId, name: store.getState().settings.ownName })
       await save([edit], t(`turns.outcome.${status}`, forSort(entry)))
     },

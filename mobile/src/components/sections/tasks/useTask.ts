@@ -1,6 +1,6 @@
 import { taskProgress, type Item } from '@tendfold/core/items'
 import { change } from '@tendfold/core/vault'
-import { editsWithOthers, useOwnName } from '../../../hooks/useOwnName'
+import { askNameIfShared, useOwnName } from '../../../hooks/useOwnName'
 import { useSaveEdits } from '../../../hooks/useSaveEdits'
 import { usePhoneZone } from '../../../hooks/usePhoneSettings'
 import { useServices } from '../../../hooks/useServices'
@@ -17,7 +17,8 @@ interface Task {
 }
 
 export function useTask(item: Item<'task'>): Task {
-  const { accountId, store } = useVault()
+  const vault = useVault()
+  const { accountId, store } = vault
   const { clock } = useServices()
   const phoneZone = usePhoneZone()
   const wordAuthor = useWordAuthor()
@@ -32,7 +33,7 @@ export function useTask(item: Item<'task'>): Task {
     done: status === 'done' ? describeDone() : undefined,
     async setDone(done) {
       // The others would otherwise read "Done by someone else".
-      if (done && editsWithOthers(store.getState().sections[item.sectionId]) && !(await ownName())) return
+      if (done && !(await askNameIfShared(vault, item.sectionId))) return
       const progress = taskProgress(done, clock.now(), { accountId, name: store.getState().settings.ownName })
       await save([change(item, progress)], t(done ? 'tasks.finished' : 'tasks.reopened'))
     },

@@ -1,5 +1,5 @@
 import type { Edit } from '@tendfold/core/vault'
-import { editsWithOthers, useOwnName } from '../../../hooks/useOwnName'
+import { askNameIfShared } from '../../../hooks/useOwnName'
 import { useOfferUndo } from '../../../hooks/useSaveEdits'
 import { useVault } from '../../../hooks/useVault'
 import { useAppNavigation } from '../../../navigation/routes'
@@ -9,12 +9,11 @@ export function useSaveDoses(sectionId: string): (edits: Edit[], outcome: string
   const vault = useVault()
   const navigation = useAppNavigation()
   const offerUndo = useOfferUndo(sectionId)
-  const ownName = useOwnName()
 
   return async (edits, outcome) => {
     if (edits.length === 0) return navigation.goBack
     // The others would otherwise read "Entered by someone else".
-    if (editsWithOthers(vault.store.getState().sections[sectionId]) && !(await ownName())) return undefined
+    if (!(await askNameIfShared(vault, sectionId))) return undefined
     const saved = await vault.save(sectionId, edits)
     if (saved.undo.length > 0) offerUndo(saved, outcome)
     return navigation.goBack
