@@ -1,5 +1,5 @@
 export * from './BareScreen'
-export * from './CardList'
+export { CardList, type ListGroup } from './CardList'
 export * from './Columns'
 export * from './Screen'
 export { Grid } from './Grid'

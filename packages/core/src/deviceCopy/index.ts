@@ -1,5 +1,5 @@
-export * from './choices'
-export * from './plan'
+export { inheritedCopyChoice, saveCopyChoice, saveRelativeCopy, type CopyChoice } from './choices'
+export { planCopies } from './plan'
 export * from './reconcile'
 export { isCopied, wantedCopies } from './wanted'
 export { removeForgottenCopies } from './removing'

@@ -22,7 +22,18 @@ export * from './kinds'
 export { readNumbers, writeNumbers, type LabelledNumber } from './labelledNumbers'
 export { withPickedContact, type PickedContact } from './pickedContact'
 export * from './lists'
-export * from './logEntries'
+export {
+  keptLogEntries,
+  logEntriesOf,
+  MEASURE_UNITS,
+  measureOf,
+  MEASURES,
+  readingTables,
+  tableKeyOf,
+  type LogEntry,
+  type Measure,
+  type ReadingTable,
+} from './logEntries'
 export { appointmentTitlesWith, prescribedBy } from './references'
 export {
   foldText,

@@ -1,5 +1,5 @@
-export * from './inBatches'
-export * from './inSlices'
+export { inBatches } from './inBatches'
+export { inSlices } from './inSlices'
 export * from './runAllDespiteErrors'
 export * from './serially'
-export * from './together'
+export { together } from './together'

@@ -1,6 +1,6 @@
 export * from './audience'
 export type { ReminderTarget } from './ledger'
-export * from './ownReminders'
+export { hasDoseReminders, saveDoseReminders, saveOwnReminders } from './ownReminders'
 export * from './plan'
 export * from './reconcile'
 export type { ReminderWords } from './titles'

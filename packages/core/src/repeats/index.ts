@@ -1,4 +1,15 @@
-export * from './draft'
+export {
+  firstDayOf,
+  keepsRepeat,
+  MAX_REPEAT_NUMBER,
+  NO_REPEAT,
+  repeatDraftOf,
+  repeatOf,
+  repeatProblems,
+  ruleAfterMove,
+  type RepeatDraft,
+  type RepeatProblems,
+} from './draft'
 export {
   MONDAY,
   MONTH_WEEKS,

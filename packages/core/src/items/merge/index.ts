@@ -1,7 +1,7 @@
 export { dataWithCopy } from './copies'
 export { memberKeyOf, memberOf } from './fieldGroups'
 export { changedGroups, groupKeyOf } from './groups'
-export * from './merge'
+export { fitsInRecord, merge, type Merged } from './merge'
 export type * from './rules'
 export { firstStampOf, keptStampsOf, revisedVersion, stampIdOf, stampOf } from './stamps'
 export * from './version'
