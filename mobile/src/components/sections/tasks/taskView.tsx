@@ -17,6 +17,7 @@ function TaskRow(props: ListedProps<'task'>): ReactElement {
   const { item, canEdit, keepRow } = props
   const { title, assigneeName } = item.data
   const { done, setDone, take } = useTask(item)
+  if (item.data.dueAt?.repeat) return <ChoreRow {...props} />
   const words = done
     ? { subtitle: joinParts(done.by, done.when), titleInk: 'muted' as const }
     : { subtitle: summaryOf(item) }
@@ -66,7 +67,7 @@ function TaskHeader({ item, open, now }: ItemViewProps<'task'>): ReactElement {
 }
 
 export const taskView: KindView<'task'> = {
-  Row: (props) => (props.item.data.dueAt?.repeat ? <ChoreRow {...props} /> : <TaskRow {...props} />),
+  Row: TaskRow,
   Header: (props) => (props.item.data.dueAt?.repeat ? <CurrentDate {...props} /> : <TaskHeader {...props} />),
   Related: ItemDates,
   // Who and when are the whole of a task, so they get rows.
