@@ -119,6 +119,7 @@ async function freeze(server: TestServer) {
   await saveDoseReminders(vault, medical.id, true)
   const reminders = await setReminders(anna)
   await vault.updateSettings({ changeAlerts: false, offersReplacement: true })
+  await vault.updateSettings({ inviterNames: { [sam.vault.accountId]: 'Sam' } })
 
   const synced = await readWhole(anna)
   await editWithNoSignal(anna)

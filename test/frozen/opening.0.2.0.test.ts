@@ -315,6 +315,7 @@ describe('the phone', () => {
       onlyMyVisits: true,
       offersReplacement: true,
     })
+    expect(Object.values(settings.inviterNames)).toEqual(['Sam'])
     expect(hasDoseReminders(settings, relatives[0].sections.medical.id)).toBe(true)
   })
 
