@@ -3,7 +3,8 @@ const { getAndroidPreset, getIOSPreset } = require('jest-expo/config/getPlatform
 const SOURCE = '\\.[jt]sx?$'
 /** React Native is written in Flow, and Expo's modules expect Expo's own compiler settings. */
 const NEEDS_BABEL = `/node_modules/(react-native/|@react-native|expo).*${SOURCE}`
-const APP_SOURCE = `/mobile/src/.*${SOURCE}`
+/** Without the device adapters. They hold no component, and Babel would keep their `import()`, which Jest cannot run. */
+const APP_SOURCE = `/mobile/src/(?!device/.*\\.ts$).*${SOURCE}`
 
 const withExpoPreset = (caller) => [
   'babel-jest',
