@@ -37,10 +37,12 @@ export async function launch(options: LaunchOptions = {}) {
   const library = jest.requireActual<typeof TestingLibrary>('@testing-library/react-native/pure')
   const registration = jest.spyOn(AppRegistry, 'registerComponent')
 
+  let unmount = () => {}
   quitRunningApp = () => {
     quitRunningApp = undefined
     isRunning = false
-    library.cleanup()
+    // The library's `cleanup` would unmount a moment later, and React complains of any redraw in between.
+    unmount()
     system.closeConnections()
     endAppProcess()
     native.quit()
@@ -48,7 +50,9 @@ export async function launch(options: LaunchOptions = {}) {
   await import('../../mobile/index')
 
   /** Draws the root component that the entry point registered. */
-  const mount = () => void library.render(createElement(registration.mock.lastCall![1]()))
+  function mount() {
+    unmount = library.render(createElement(registration.mock.lastCall![1]())).unmount
+  }
   if (options.activity !== 'background') mount()
 
   return {
