@@ -1,31 +1,57 @@
 import { shelfOf, type Entry, type SectionContent, type Shelves } from '../items'
 
-/**
- * A section's entries, by id and by shelf. A shelf that has not changed keeps its array from one snapshot to the next.
- * So recording a dose does not make the screens sort or group years of notes again.
- */
-export class EntryTable {
-  private readonly byId = new Map<string, Entry>()
-  private readonly byShelf = new Map<string, Map<string, Entry>>()
-  private readonly changedShelves = new Set<string>()
-  /** As the last snapshot had them. */
-  private shownShelves: Shelves = new Map()
-
-  get size(): number {
-    return this.byId.size
-  }
+/** Entries by id. `indexById` only grows and is shared between versions, each of which has its own `rows`. */
+class EntryView implements ReadonlyMap<string, Entry> {
+  constructor(
+    protected indexById = new Map<string, number>(),
+    protected rows: (Entry | undefined)[] = [],
+    public size = 0
+  ) {}
 
   get(id: string): Entry | undefined {
-    return this.byId.get(id)
+    const index = this.indexById.get(id)
+    return index === undefined ? undefined : this.rows[index]
   }
 
   has(id: string): boolean {
-    return this.byId.has(id)
+    return this.get(id) !== undefined
   }
 
   values(): MapIterator<Entry> {
-    return this.byId.values()
+    return this.list().values()
   }
+
+  keys(): MapIterator<string> {
+    return Array.from(this.list(), ({ id }) => id).values()
+  }
+
+  entries(): MapIterator<[string, Entry]> {
+    return Array.from(this.list(), (entry): [string, Entry] => [entry.id, entry]).values()
+  }
+
+  [Symbol.iterator](): MapIterator<[string, Entry]> {
+    return this.entries()
+  }
+
+  forEach(visit: (entry: Entry, id: string, map: this) => void): void {
+    for (const entry of this.list()) visit(entry, entry.id, this)
+  }
+
+  private list(): Entry[] {
+    return this.size === this.rows.length ? (this.rows as Entry[]) : this.rows.filter((row) => row !== undefined)
+  }
+}
+
+/**
+ * A section's entries, by id and by shelf. Each change shows a snapshot, which copies one array where a `Map` would hash
+ * every id again. A shelf that has not changed keeps its array, so recording a dose does not make the screens sort years
+ * of notes again.
+ */
+export class EntryTable extends EntryView {
+  private readonly byShelf = new Map<string, Map<string, Entry>>()
+  /** As the last snapshot had them. */
+  private shownShelves: Shelves = new Map()
+  private readonly changedShelves = new Set<string>()
 
   private openShelf(entry: Entry): Map<string, Entry> {
     const name = shelfOf(entry)
@@ -36,20 +62,28 @@ export class EntryTable {
   }
 
   put(entry: Entry): void {
-    const previous = this.byId.get(entry.id)
-    if (previous && shelfOf(previous) !== shelfOf(entry)) this.openShelf(previous).delete(entry.id)
+    const index = this.indexById.get(entry.id) ?? this.rows.length
+    if (index === this.rows.length) this.indexById.set(entry.id, index)
+    const previous = this.rows[index]
+    if (!previous) this.size++
+    else if (shelfOf(previous) !== shelfOf(entry)) this.openShelf(previous).delete(entry.id)
     this.openShelf(entry).set(entry.id, entry)
-    this.byId.set(entry.id, entry)
+    this.rows[index] = entry
   }
 
   delete(id: string): void {
-    const entry = this.byId.get(id)
-    if (entry) this.openShelf(entry).delete(id)
-    this.byId.delete(id)
+    const index = this.indexById.get(id)
+    const entry = this.get(id)
+    if (index === undefined || !entry) return
+    this.openShelf(entry).delete(id)
+    this.rows[index] = undefined
+    this.size--
   }
 
   clear(): void {
-    this.byId.clear()
+    this.indexById = new Map()
+    this.rows = []
+    this.size = 0
     this.byShelf.clear()
     this.shownShelves = new Map()
   }
@@ -59,6 +93,6 @@ export class EntryTable {
     for (const name of this.changedShelves) shelves.set(name, [...(this.byShelf.get(name)?.values() ?? [])])
     this.changedShelves.clear()
     this.shownShelves = shelves
-    return Object.assign(new Map(this.byId), { shelves })
+    return Object.assign(new EntryView(this.indexById, this.rows.slice(), this.size), { shelves })
   }
 }
