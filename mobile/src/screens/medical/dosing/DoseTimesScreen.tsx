@@ -8,7 +8,7 @@ import {
 } from '@tendfold/core/items'
 import { gridEdits, gridLines, type GridLine } from '@tendfold/core/pillBox'
 import type { Day } from '@tendfold/core/time'
-import { useState, type ReactElement } from 'react'
+import { useDeferredValue, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { FormScreen, useFormField } from '../../../components/form'
 import { wordTitle } from '../../../components/items/describe'
@@ -21,6 +21,9 @@ import { t } from '../../../i18n'
 import { joinParts } from '../../../i18n/format'
 import type { ScreenProps } from '../../../navigation/routes'
 import { useSaveDoses } from './useSaveDoses'
+
+/** Enough to fill a tablet. The other rows are drawn once these show. */
+const ROWS_DRAWN_FIRST = 12
 
 function GridRow({
   name,
@@ -83,6 +86,7 @@ function TimesGrid({ open: { section, relative, content } }: { open: OpenSection
   const today = useDoseDay(relative.timeZone)
   const saveDoses = useSaveDoses(section.id)
   const [lines] = useState(() => gridLines(content, today))
+  const drawnCount = useDeferredValue(lines.length, ROWS_DRAWN_FIRST)
 
   return (
     <FormScreen
@@ -92,7 +96,7 @@ function TimesGrid({ open: { section, relative, content } }: { open: OpenSection
     >
       <Text>{t(lines.length > 0 ? 'dosing.grid.intro' : 'itemLists.noneUnder.active.title')}</Text>
       <Group>
-        {lines.map((line, index) => (
+        {lines.slice(0, drawnCount).map((line, index) => (
           <GridRow key={index} name={`rows.${index}`} line={line} today={today} />
         ))}
       </Group>
