@@ -115,3 +115,28 @@ test('a write is refused if a stranger claimed a used invitation between its syn
   expect(await readableWith(evesKeys, c.ann, c.sectionId)).not.toContain('new-password')
   expect([c.accountOn(c.ann).pending, stateOf(c.ann).syncProblem]).toEqual([false, null])
 })
+
+test('someone who left while their phone was listing its sections stays gone after a restore', async () => {
+  const [c, backups] = [await circle(server), backupsOf(server)]
+  const ben = await c.join('editor')
+  const backup = await backups.take()
+  // The first list after he has left stands for one that the server made just before.
+  ben.services.connect = (...credentials) => {
+    const api = ben.network.connect(...credentials)
+    const outdatedLists = []
+    return {
+      ...api,
+      listSections: async () => outdatedLists.pop() ?? api.listSections(),
+      async endShare(address) {
+        outdatedLists.push(await api.listSections())
+        await api.endShare(address)
+      },
+    }
+  }
+  await (await ben.relaunch()).sharing.leave(c.sectionId)
+  await expectSettled(ben)
+
+  await backups.restore(backup)
+  await syncFully(ben, c.ann)
+  expect([stateOf(c.ann).sections[c.sectionId]!.participants, stateOf(ben).relatives]).toEqual([[], []])
+})

@@ -135,8 +135,10 @@ export function sharesClaimedBy(section: SharedSection, memberId: string, claim:
   const claimId = claimIdOf(claim.claimToken)
   const share = section.shares.find((candidate) => candidate.claimId === claimId)
   if (!share) throw invitationWithdrawn()
-  if (claim.sectionId && share.status === 'removed') throw invitationUsed()
   const { memberBox } = claim
+  // Leaving is harmless to repeat. A phone would take a refusal for a removal, and no longer tell a restored server.
+  if (!memberBox && share.left && share.memberId === memberId) return []
+  if (claim.sectionId && share.status === 'removed') throw invitationUsed()
   if (!memberBox && (share.memberId ?? memberId) === memberId) return [{ ...endedShare(share), memberId, left: true }]
   const { claimed } = invitationFor(section, claimId, memberId, now)
   return claimed ? [] : [{ ...share, status: 'accepted', memberId, memberBox, inviteBox: null }]
