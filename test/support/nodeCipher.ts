@@ -1,8 +1,7 @@
 import { createCipheriv, createDecipheriv, createSecretKey } from 'node:crypto'
 import { TAG_BYTES } from '@tendfold/api'
-import type { BytesOrBase64, Cipher } from '@tendfold/core/device'
+import type { Cipher } from '@tendfold/core/device'
 
-const toBytes = (value: BytesOrBase64) => (typeof value === 'string' ? Buffer.from(value, 'base64') : value)
 const plainArray = ({ buffer, byteOffset, length }: Buffer) => new Uint8Array(buffer, byteOffset, length)
 
 /** The same AES-256-GCM as `webCipher`, without the thread that Node's WebCrypto wakes for each record. */
@@ -13,9 +12,8 @@ export const importNodeKey: Cipher['importKey'] = async (raw) => {
       const aes = createCipheriv('aes-256-gcm', key, nonce).setAAD(associatedData)
       return plainArray(Buffer.concat([aes.update(plain), aes.final(), aes.getAuthTag()]))
     },
-    async decrypt(nonce, ciphertext, associatedData) {
-      const sealed = toBytes(ciphertext)
-      const aes = createDecipheriv('aes-256-gcm', key, toBytes(nonce)).setAAD(associatedData)
+    async decrypt(nonce, sealed, associatedData) {
+      const aes = createDecipheriv('aes-256-gcm', key, nonce).setAAD(associatedData)
       const plain = aes.setAuthTag(sealed.subarray(-TAG_BYTES)).update(sealed.subarray(0, -TAG_BYTES))
       aes.final()
       return plainArray(plain)

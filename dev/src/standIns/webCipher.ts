@@ -1,17 +1,14 @@
-import type { BytesOrBase64, Cipher } from '@tendfold/core/device'
-import { toUint8Array } from 'js-base64'
+import type { Cipher } from '@tendfold/core/device'
 
 const KEY_BYTES = 32
 const NONCE_BYTES = 12
 
-/** The phones' cipher takes bytes only as a Uint8Array. WebCrypto takes any buffer, so this check makes it as strict. */
+/** The phones' cipher takes only a Uint8Array. WebCrypto takes any buffer, so this check makes it as strict. */
 function requireBytes(name: string, value: Uint8Array, length?: number): Uint8Array<ArrayBuffer> {
   if (!(value instanceof Uint8Array)) throw new TypeError(`The ${name} must be a Uint8Array`)
   if (length !== undefined && value.length !== length) throw new RangeError(`The ${name} must be ${length} bytes`)
   return value as Uint8Array<ArrayBuffer>
 }
-
-const toBytes = (value: BytesOrBase64): Uint8Array => (typeof value === 'string' ? toUint8Array(value) : value)
 
 export const webCipher: Cipher = {
   randomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
@@ -31,10 +28,6 @@ export const webCipher: Cipher = {
         }
         return new Uint8Array(await crypto.subtle[direction](algorithm, key, requireBytes('input', input)))
       }
-    return {
-      encrypt: run('encrypt'),
-      decrypt: async (nonce, ciphertext, associatedData) =>
-        run('decrypt')(toBytes(nonce), toBytes(ciphertext), associatedData),
-    }
+    return { encrypt: run('encrypt'), decrypt: run('decrypt') }
   },
 }

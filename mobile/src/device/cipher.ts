@@ -1,12 +1,7 @@
-import type { BytesOrBase64, Cipher } from '@tendfold/core/device'
+import type { Cipher } from '@tendfold/core/device'
 import { AESEncryptionKey, AESSealedData, aesDecryptAsync, aesEncryptAsync, getRandomValues } from 'expo-crypto'
 
 const TAG_BYTES = 16
-
-function byteLengthOf(value: BytesOrBase64): number {
-  // Four characters of base64 hold three bytes, and its padding holds none.
-  return typeof value === 'string' ? Math.floor((value.replaceAll('=', '').length * 3) / 4) : value.length
-}
 
 export const cipher: Cipher = {
   // Not `getRandomBytes`, which may use `Math.random` under a debugger.
@@ -24,7 +19,7 @@ export const cipher: Cipher = {
         const sealed = AESSealedData.fromParts(nonce, ciphertext, TAG_BYTES)
         const plain = await aesDecryptAsync(sealed, key, { additionalData })
         // Android hands back its whole output buffer, which the system's cipher may size with room to spare.
-        const length = byteLengthOf(ciphertext) - TAG_BYTES
+        const length = ciphertext.length - TAG_BYTES
         return plain.length > length ? plain.slice(0, length) : plain
       },
     }

@@ -1,7 +1,7 @@
 import { idFromBytes, NONCE_BYTES, SEALED_VERSION, type Sealed } from '@tendfold/api'
-// Every record passes through here, and @scure/base is slow without a JIT. This one uses the engine's `btoa`.
+// Every record passes through here, and @scure/base is slow without a JIT. This one uses the engine's `atob`.
 import { fromUint8Array, toUint8Array } from 'js-base64'
-import type { AesKey, BytesOrBase64, Cipher } from '../device'
+import type { AesKey, Cipher } from '../device'
 import { publicRandomBytes } from './publicRandom'
 
 const KEY_BYTES = 32
@@ -54,7 +54,7 @@ export class Sealer {
   }
 
   async openJson(context: string, sealed: Sealed): Promise<unknown> {
-    return JSON.parse(decoder.decode(await this.decrypt(context, sealed.nonce, sealed.ct)))
+    return JSON.parse(decoder.decode(await this.decrypt(context, toUint8Array(sealed.nonce), toUint8Array(sealed.ct))))
   }
 
   async sealBlob(context: string, plain: Uint8Array): Promise<Uint8Array> {
@@ -79,7 +79,7 @@ export class Sealer {
     return { nonce, ciphertext: await (await this.key()).encrypt(nonce, plain, encoder.encode(context)) }
   }
 
-  private async decrypt(context: string, nonce: BytesOrBase64, ciphertext: BytesOrBase64): Promise<Uint8Array> {
+  private async decrypt(context: string, nonce: Uint8Array, ciphertext: Uint8Array): Promise<Uint8Array> {
     return (await this.key()).decrypt(nonce, ciphertext, encoder.encode(context))
   }
 }

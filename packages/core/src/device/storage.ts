@@ -1,12 +1,9 @@
 import type { BlobTransport } from '@tendfold/api'
 
-/** Stored ciphertext is base64, which the phone's native code decodes far sooner than JavaScript without a JIT can. */
-export type BytesOrBase64 = Uint8Array | string
-
 /** AES-256-GCM. Ciphertext ends with the 16-byte tag; `decrypt` rejects if anything was altered. */
 export interface AesKey {
   encrypt(nonce: Uint8Array, plain: Uint8Array, associatedData: Uint8Array): Promise<Uint8Array>
-  decrypt(nonce: BytesOrBase64, ciphertext: BytesOrBase64, associatedData: Uint8Array): Promise<Uint8Array>
+  decrypt(nonce: Uint8Array, ciphertext: Uint8Array, associatedData: Uint8Array): Promise<Uint8Array>
 }
 
 export interface Cipher {
